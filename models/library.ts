@@ -1,0 +1,26 @@
+import type {Dive} from './dive';
+import type {DiverProfile} from './diver';
+import type {GasMix} from './gas';
+import type {Settings} from './settings';
+import type {Trip} from './trip';
+
+/** Everything that the user has stored. Each key is one file. */
+export interface Library {
+  trips: Trip[];
+  dives: Dive[];
+  divers: DiverProfile[];
+  gases: GasMix[];
+  settings: Settings;
+}
+
+/** The collections that one save replaces, all of them or none. */
+export type Changes = Partial<Library>;
+
+export const byId = <T extends {id: string}>(records: T[]): Map<string, T> =>
+  new Map(records.map(record => [record.id, record]));
+
+/** Replaces the records that are there, in place, and appends the rest. */
+export const upsert = <T extends {id: string}>(
+  records: T[],
+  next: T[],
+): T[] => [...byId([...records, ...next]).values()];

@@ -1,0 +1,80 @@
+import type {Changes, Library} from '../models/library';
+import type {Files} from './device';
+import {
+  COLLECTIONS,
+  EMPTY_LIBRARY,
+  SCHEMAS,
+  type Collection,
+} from './storage/collections';
+import {dataFolder, type Folder} from './storage/folder';
+import {loadCollection, type StorageNotice} from './storage/loading';
+import {newQueue} from './storage/queue';
+import {replaceTogether, settle} from './storage/transaction';
+import {wrap} from './storage/versioned';
+
+export type {StorageNotice};
+
+export interface Storage {
+  /** As it was on opening. */
+  library: Library;
+  notices: StorageNotice[];
+  /** Has taken effect in full if it resolves, and not at all if it rejects. */
+  save(changes: Changes): Promise<void>;
+}
+
+export class NewerDataError extends Error {
+  name = 'NewerDataError';
+}
+
+/**
+ * Records refer to each other, so one newer file of records locks all four:
+ * beside dives that cannot be read, every diver would look free to delete.
+ */
+const isLocked = (collection: Collection, notices: StorageNotice[]) =>
+  notices.some(
+    notice =>
+      notice.kind === 'newer' &&
+      (notice.collection === 'settings') === (collection === 'settings'),
+  );
+
+const savingTo = (folder: Folder, notices: StorageNotice[]) => {
+  const inTurn = newQueue();
+  return async (changes: Changes) => {
+    const changed = COLLECTIONS.filter(collection => changes[collection]);
+    if (changed.some(collection => isLocked(collection, notices))) {
+      throw new NewerDataError('A newer version of the app stored this data');
+    }
+    const texts = changed.map(collection => {
+      const data = SCHEMAS[collection].parse(changes[collection]);
+      return {collection, text: JSON.stringify(wrap(data))};
+    });
+    if (texts.length) {
+      await inTurn(() => replaceTogether(folder, texts));
+    }
+  };
+};
+
+/** Rejects where going on could lose data. Opening again is always safe. */
+export const openStorage = async (files: Files): Promise<Storage> => {
+  const folder = dataFolder(files);
+  await folder.create();
+  await settle(folder);
+
+  let library = EMPTY_LIBRARY;
+  const notices: StorageNotice[] = [];
+  for (const collection of COLLECTIONS) {
+    const {data, notice} = await loadCollection(folder, collection);
+    library = {...library, [collection]: data ?? library[collection]};
+    if (notice) {
+      notices.push(notice);
+    }
+  }
+
+  const save = savingTo(folder, notices);
+  const emptied = notices
+    .filter(notice => notice.kind === 'unreadable')
+    .map(({collection}) => [collection, library[collection]]);
+  // Should this fail, the user is only told again at the next start.
+  await save(Object.fromEntries(emptied)).catch(() => {});
+  return {library, notices, save};
+};

@@ -1,0 +1,27 @@
+import type {z} from 'zod';
+import type {Files} from '../device';
+import {parseJson, unwrap} from './versioned';
+
+/** The one folder that holds everything stored, by file name. */
+export const dataFolder = (files: Files) => {
+  const root = `${files.documentsDir}/shotline`;
+  const at = (name: string) => `${root}/${name}`;
+  return {
+    create: () => files.makeDirectory(root),
+    has: (name: string) => files.exists(at(name)),
+    /** A file that cannot be read counts as damaged. */
+    read: async <T>(name: string, schema: z.ZodType<T>) =>
+      unwrap(await files.read(at(name)).then(parseJson, () => {}), schema),
+    write: (name: string, text: string) => files.write(at(name), text),
+    rename: (from: string, to: string) => files.move(at(from), at(to)),
+    /** Resolves if the file is gone, which the platforms' errors do not tell. */
+    discard: (name: string) =>
+      files.remove(at(name)).catch(async (error: unknown) => {
+        if (await files.exists(at(name))) {
+          throw error;
+        }
+      }),
+  };
+};
+
+export type Folder = ReturnType<typeof dataFolder>;

@@ -1,0 +1,115 @@
+export const PLATFORMS = ['ios', 'android'];
+
+/** As a file's content: it exists and can be moved, but cannot be read. */
+export const UNREADABLE = Symbol('unreadable');
+
+const OPERATIONS = [
+  'makeDirectory',
+  'exists',
+  'read',
+  'write',
+  'move',
+  'remove',
+];
+
+const parentOf = path => path.slice(0, path.lastIndexOf('/'));
+
+/**
+ * The device's `Files` in memory, with one platform's habits. `contents` maps
+ * each path to its text, for a test to read or change.
+ */
+export const memoryFiles = (platform = 'ios', initial = {}) => {
+  const contents = new Map(Object.entries(initial));
+  const directories = new Set([
+    '/documents',
+    '/cache',
+    ...Object.keys(initial).map(parentOf),
+  ]);
+  const need = (found, path) => {
+    if (!found) {
+      throw new Error(`ENOENT: ${path}`);
+    }
+  };
+  return {
+    contents,
+    documentsDir: '/documents',
+    cacheDir: '/cache',
+    makeDirectory: async path => {
+      directories.add(path);
+    },
+    exists: async path => contents.has(path) || directories.has(path),
+    read: async path => {
+      const unreadable = contents.get(path) === UNREADABLE;
+      need(contents.has(path) && !(unreadable && platform === 'android'), path);
+      return unreadable ? '' : contents.get(path);
+    },
+    write: async (path, content) => {
+      need(directories.has(parentOf(path)), path);
+      contents.set(path, content);
+    },
+    move: async (from, to) => {
+      need(contents.has(from) && directories.has(parentOf(to)), from);
+      if (platform === 'ios' && contents.has(to)) {
+        throw new Error(`EEXIST: ${to}`);
+      }
+      contents.set(to, contents.get(from));
+      contents.delete(from);
+    },
+    remove: async path => need(contents.delete(path), path),
+  };
+};
+
+/**
+ * `done` is how much of the operation happens. Then it `fails`, it and all
+ * later ones fail (`keepsFailing`), or the app is killed (`stops`).
+ */
+export const FAULTS = ['fails', 'keepsFailing', 'stops'].flatMap(ending =>
+  ['none', 'half', 'all'].map(done => ({ending, done})),
+);
+
+/** Wraps `files` so that a fault can be set off at any one operation. */
+export const faultyFiles = files => {
+  let intercept = null;
+
+  const perform = async (name, args, done) => {
+    if (done === 'all') {
+      await files[name](...args).catch(() => {});
+    } else if (done === 'half' && name === 'write') {
+      await files.write(args[0], args[1].slice(0, args[1].length / 2));
+    }
+  };
+
+  /**
+   * Runs `job` with the fault at its operation number `at`, from 0. Gives
+   * whether the job got that far, how it ended, and its value if any.
+   */
+  const during = (job, {ending, done}, at) =>
+    new Promise(resolve => {
+      let count = 0;
+      const end = (outcome, value) => {
+        intercept = null;
+        resolve({reached: count > at, outcome, value});
+      };
+      intercept = async (name, args) => {
+        const index = count++;
+        if (index < at || (index > at && ending === 'fails')) {
+          return files[name](...args);
+        }
+        await perform(name, args, index === at ? done : 'none');
+        if (ending === 'stops') {
+          return new Promise(() => end('stopped'));
+        }
+        throw new Error(`EIO: ${name} ${args[0]}`);
+      };
+      job().then(
+        value => end('resolved', value),
+        () => end('rejected'),
+      );
+    });
+
+  const operations = OPERATIONS.map(name => [
+    name,
+    (...args) => (intercept ? intercept(name, args) : files[name](...args)),
+  ]);
+  return {...files, ...Object.fromEntries(operations), during};
+};

@@ -1,0 +1,46 @@
+import {ppO2} from '../gas';
+import type {Water} from '../pressure';
+import type {Segment} from '../segments';
+
+const HARMLESS_BAR = 0.5;
+const CNS_HALF_TIME_MIN = 90;
+/** NOAA's single-exposure limits from 0.6 to 1.6 bar, after our own for 0.5. */
+const LIMITS_MIN = [900, 720, 570, 450, 360, 300, 240, 210, 180, 150, 120, 45];
+/** Travel is summed in slices of this much ppO2. */
+const SLICE_BAR = 0.025;
+
+const exposureLimitMin = (bar: number) => {
+  const place = (bar - HARMLESS_BAR) / 0.1;
+  const last = LIMITS_MIN.length - 1;
+  if (place >= last) {
+    return Math.max(1, LIMITS_MIN[last] * 0.375 ** (place - last));
+  }
+  const below = Math.floor(place);
+  const rise = LIMITS_MIN[below + 1] - LIMITS_MIN[below];
+  return LIMITS_MIN[below] + rise * (place - below);
+};
+
+/** What these segments alone add to the oxygen clocks, and their highest ppO2. */
+export const oxygenDose = (segments: Segment[], water: Water) => {
+  let cnsPct = 0;
+  let otu = 0;
+  let maxPpO2 = 0;
+  for (const {gas, fromM, toM, durationMin} of segments) {
+    const fromBar = ppO2(gas, water, fromM);
+    const toBar = ppO2(gas, water, toM);
+    const slices = Math.ceil(Math.abs(toBar - fromBar) / SLICE_BAR) || 1;
+    const minutes = durationMin / slices;
+    for (let slice = 0.5; slice < slices; slice++) {
+      const bar = fromBar + ((toBar - fromBar) * slice) / slices;
+      if (bar > HARMLESS_BAR) {
+        cnsPct += (100 * minutes) / exposureLimitMin(bar);
+        otu += minutes * ((bar - HARMLESS_BAR) / 0.5) ** 0.83;
+      }
+    }
+    maxPpO2 = Math.max(maxPpO2, fromBar, toBar);
+  }
+  return {cnsPct, otu, maxPpO2};
+};
+
+export const cnsAfterRest = (cnsPct: number, minutes: number): number =>
+  cnsPct * 0.5 ** (minutes / CNS_HALF_TIME_MIN);

@@ -1,0 +1,76 @@
+import type {Dive} from '../../models/dive';
+import type {DiverStart, Finding, Schedule, Supply, Warning} from '../results';
+import {lastLevelIndex} from '../segments';
+import {isShort} from './supplies';
+
+const CNS_CAUTION_PCT = 80;
+const CNS_DANGER_PCT = 100;
+const FAST_ASCENT = 18;
+
+export const danger = (finding: Finding): Warning => ({
+  ...finding,
+  severity: 'danger',
+});
+
+export const caution = (finding: Finding): Warning => ({
+  ...finding,
+  severity: 'caution',
+});
+
+/** `exits` holds, for each level, the dive that surfaces straight from it. */
+export const scheduleWarnings = (
+  schedule: Schedule,
+  exits: Schedule[],
+): Warning[] => {
+  if (schedule.kind === 'outOfRange') {
+    return [danger({code: 'outOfRange', reason: schedule.reason})];
+  }
+  // A shallow level can do the work of a stop without the table showing one.
+  const held = exits.find(exit => exit.kind !== 'noStop')?.segments;
+  return schedule.kind === 'noStop' && held
+    ? [
+        caution({
+          code: 'noDirectAscent',
+          depthM: held[lastLevelIndex(held)].toM,
+        }),
+      ]
+    : [];
+};
+
+/** A plain shortage stands alone, so that one cause gives one warning. */
+export const supplyWarnings = (supply: Supply): Warning[] => {
+  const {gas, usedL, availableL, endBar, minimum} = supply;
+  if (usedL > availableL) {
+    return [danger({code: 'gasShort', gas, usedL, availableL})];
+  }
+  const found: Warning[] = [];
+  if (endBar < gas.cylinder.reserveBar) {
+    found.push(danger({code: 'underReserve', gas, endBar}));
+  }
+  if (minimum && isShort(minimum)) {
+    found.push(danger({code: 'minimumGas', gas, ...minimum}));
+  }
+  return found;
+};
+
+export const exposureWarnings = (
+  dive: Dive,
+  start: DiverStart,
+  cnsPct: number,
+): Warning[] => {
+  const found: Warning[] = [];
+  if (cnsPct > CNS_DANGER_PCT) {
+    found.push(danger({code: 'cns', cnsPct, limitPct: CNS_DANGER_PCT}));
+  } else if (cnsPct > CNS_CAUTION_PCT) {
+    found.push(caution({code: 'cns', cnsPct, limitPct: CNS_CAUTION_PCT}));
+  }
+  if (start.intervalMin === 0) {
+    found.push(caution({code: 'zeroInterval'}));
+  }
+  if (dive.ascentRate > FAST_ASCENT) {
+    found.push(
+      caution({code: 'fastAscent', rate: dive.ascentRate, limit: FAST_ASCENT}),
+    );
+  }
+  return found;
+};

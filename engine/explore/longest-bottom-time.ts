@@ -1,0 +1,49 @@
+import {RANGES} from '../../models/limits';
+import {profileProblems} from '../../models/rules';
+import {hasPlan, type PlanResult} from '../results';
+import {planAt} from '../trip';
+import type {DiveLeg} from '../trip/leg';
+import {concernsOf, type Concern} from './what-if';
+import type {Work} from './work';
+
+export interface LongestBottomTime {
+  /** Null when even the shortest dive to this depth fails. */
+  bottomTimeMin: number | null;
+  limit: Exclude<Concern, 'ppO2'> | 'runTime';
+  diverId: string;
+}
+
+export const isWithin = (plan: {totalRunTimeMin: number}, capMin: number) =>
+  plan.totalRunTimeMin <= capMin + 1e-9;
+
+const limitOf = (result: PlanResult, capMin: number) =>
+  // ppO2 depends on depth alone, so no bottom time cures or causes it.
+  concernsOf(result).find(concern => concern !== 'ppO2') ??
+  (hasPlan(result) && !isWithin(result, capMin) ? 'runTime' : null);
+
+/**
+ * The longest time at the first level that suits every diver. Counts up to the
+ * first failure, because a longer bottom time can give a shorter run time.
+ */
+export function* longestBottomTime(
+  leg: DiveLeg,
+  runTimeCapMin = Infinity,
+): Work<LongestBottomTime> {
+  const {min, max} = RANGES.bottomTimeMin;
+  let bottomTimeMin = null;
+  for (let minutes: number = min; minutes <= max; minutes++) {
+    const dive = {...leg.dive, bottomTimeMin: minutes};
+    if (profileProblems(dive).length) {
+      continue;
+    }
+    for (const result of planAt(leg, dive).results) {
+      const limit = limitOf(result, runTimeCapMin);
+      if (limit) {
+        return {bottomTimeMin, limit, diverId: result.diverId};
+      }
+    }
+    bottomTimeMin = minutes;
+    yield;
+  }
+  return {bottomTimeMin, limit: 'range', diverId: leg.dive.diverId};
+}

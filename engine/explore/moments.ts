@@ -1,0 +1,80 @@
+import type {CarriedGas} from '../../models/gas';
+import {ppO2} from '../gas';
+import {ceilingM, gfAt} from '../gf-line';
+import {pressureAt, type Water} from '../pressure';
+import {endMin, partWay, type Segment} from '../segments';
+import {gradients} from '../tolerance';
+
+/** All that the chart reads out for one instant. */
+export interface Moment {
+  timeMin: number;
+  depthM: number;
+  gas: CarriedGas;
+  ppO2: number;
+  ceilingM: number;
+  /** What the GF line allows at this depth. */
+  allowedGfPct: number;
+  /** Each compartment, fastest first; negative while under ambient pressure. */
+  gfPcts: number[];
+}
+
+const stateAt = (segments: Segment[], water: Water, timeMin: number) => {
+  const segment =
+    segments.find(each => endMin(each) > timeMin) ??
+    segments[segments.length - 1];
+  const share = (timeMin - segment.startMin) / segment.durationMin;
+  const {depthM, loading} = partWay(segment, water, Math.min(1, share));
+  const gfPcts = gradients(loading, pressureAt(water, depthM)).map(
+    g => g * 100,
+  );
+  return {segment, depthM, loading, gfPcts};
+};
+
+export const momentAt = (
+  segments: Segment[],
+  water: Water,
+  timeMin: number,
+): Moment => {
+  const {segment, depthM, loading, gfPcts} = stateAt(segments, water, timeMin);
+  return {
+    timeMin,
+    depthM,
+    gas: segment.gas,
+    ppO2: ppO2(segment.gas, water, depthM),
+    ceilingM: ceilingM(loading, segment.line, water, depthM),
+    allowedGfPct: gfAt(segment.line, depthM) * 100,
+    gfPcts,
+  };
+};
+
+/** Every compartment's gradient at the end of each of `columns` equal slices. */
+export const heatColumns = (
+  segments: Segment[],
+  water: Water,
+  columns: number,
+): number[][] => {
+  const sliceMin = endMin(segments[segments.length - 1]) / columns;
+  return Array.from(
+    {length: columns},
+    (_, column) => stateAt(segments, water, sliceMin * (column + 1)).gfPcts,
+  );
+};
+
+const CEILING_SAMPLES = 48;
+
+/** The ceiling as minutes and metres, at each corner and evenly in between. */
+export const ceilingLine = (segments: Segment[], water: Water) => {
+  const sliceMin = endMin(segments[segments.length - 1]) / CEILING_SAMPLES;
+  const points: [number, number][] = [[0, 0]];
+  for (const segment of segments) {
+    const slices = Math.ceil(segment.durationMin / sliceMin);
+    for (let slice = 1; slice <= slices; slice++) {
+      const {depthM, loading} = partWay(segment, water, slice / slices);
+      points.push([
+        segment.startMin + (segment.durationMin * slice) / slices,
+        ceilingM(loading, segment.line, water, depthM),
+      ]);
+    }
+  }
+  return points;
+};

@@ -1,0 +1,39 @@
+import type {CarriedGas} from '../../models/gas';
+import {endMin, type Segment, type StopKind} from '../segments';
+
+export interface TableRow {
+  /** `passing` is a switch made without holding, as from a travel gas. */
+  kind: StopKind | 'level' | 'passing' | 'surface';
+  depthM: number;
+  timeMin: number;
+  /** When the diver leaves the row. */
+  runTimeMin: number;
+  gas: CarriedGas;
+  isSwitch: boolean;
+}
+
+/** The table that divers copy: every level, stop and switch, then the surface. */
+export const tableOf = (segments: Segment[]): TableRow[] => {
+  const rows = segments.flatMap((segment, index): TableRow[] => {
+    const {kind, gas, fromM: depthM, durationMin, startMin} = segment;
+    const isSwitch = index > 0 && gas !== segments[index - 1].gas;
+    const place = {depthM, gas, isSwitch};
+    if (kind !== 'ascent' && kind !== 'descent') {
+      return [
+        {...place, kind, timeMin: durationMin, runTimeMin: endMin(segment)},
+      ];
+    }
+    return isSwitch
+      ? [{...place, kind: 'passing', timeMin: 0, runTimeMin: startMin}]
+      : [];
+  });
+  const last = segments[segments.length - 1];
+  return rows.concat({
+    kind: 'surface',
+    depthM: 0,
+    timeMin: 0,
+    runTimeMin: endMin(last),
+    gas: last.gas,
+    isSwitch: false,
+  });
+};

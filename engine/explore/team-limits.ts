@@ -1,0 +1,59 @@
+import {hasPlan, type PlanResult, type Supply} from '../results';
+import {planAt} from '../trip';
+import type {DiveLeg} from '../trip/leg';
+import type {Work} from './work';
+
+export interface TeamComparison {
+  /** Each diver's plan if they dived alone. */
+  alone: PlanResult[];
+  /** Each diver's plan on the one schedule. */
+  together: PlanResult[];
+  /** Who is nearest each limit: several divers on a tie. */
+  limits: Record<'stops' | 'gas' | 'oxygen', string[]>;
+}
+
+const strain = ({usedL, availableL, startBar, minimum}: Supply) =>
+  Math.max(
+    usedL / availableL,
+    minimum
+      ? (startBar - minimum.plannedBar + minimum.neededBar) / startBar
+      : 0,
+  );
+
+const highest = (results: PlanResult[], score: (of: PlanResult) => number) => {
+  const scores = results.map(score);
+  const top = Math.max(...scores);
+  return results
+    .filter((_, index) => top > 0 && scores[index] === top)
+    .map(result => result.diverId);
+};
+
+const stopsScore = (result: PlanResult) => {
+  if (!hasPlan(result)) {
+    return Infinity;
+  }
+  // Any dive with stops outranks those without, and there a short limit leads.
+  return result.kind === 'deco'
+    ? 1 + result.totalRunTimeMin
+    : 1 / result.noStopLimitMin;
+};
+
+export function* compareTeam(leg: DiveLeg): Work<TeamComparison> {
+  const {dive, results} = leg;
+  const other = planAt(leg, {...dive, sharedSchedule: !dive.sharedSchedule});
+  yield;
+  const alone = dive.sharedSchedule ? other.results : results;
+  return {
+    alone,
+    together: dive.sharedSchedule ? results : other.results,
+    limits: {
+      stops: highest(alone, stopsScore),
+      gas: highest(results, each =>
+        each.kind === 'blocked' ? 0 : Math.max(...each.supplies.map(strain)),
+      ),
+      oxygen: highest(results, each =>
+        each.kind === 'blocked' ? 0 : each.cnsPct,
+      ),
+    },
+  };
+}

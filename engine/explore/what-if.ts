@@ -1,0 +1,73 @@
+import type {Dive} from '../../models/dive';
+import type {CarriedGas} from '../../models/gas';
+import {deepestM, levelsOf, profileOf} from '../../models/levels';
+import {isInRange, RANGES} from '../../models/limits';
+import {teamOf, withKit, withoutGas} from '../../models/team';
+import {isDanger, type PlanResult, type Warning} from '../results';
+import {planAt} from '../trip';
+import type {DiveLeg} from '../trip/leg';
+import type {Work} from './work';
+
+export type Variation =
+  | {kind: 'longer' | 'deeper' | 'both'}
+  | {kind: 'lost'; gas: CarriedGas};
+
+export interface WhatIf {
+  variation: Variation;
+  /** Null when the case is deeper or longer than a dive may be. */
+  leg: DiveLeg | null;
+}
+
+/** Stretches the deepest level, where going over costs the most. */
+const stretched = (dive: Dive, extraMin: number, extraM: number) => {
+  const levels = levelsOf(dive);
+  const index = levels.findIndex(level => level.depthM === deepestM(dive));
+  const depthM = levels[index].depthM + extraM;
+  const timeMin = levels[index].timeMin + extraMin;
+  levels[index] = {depthM, timeMin};
+  return isInRange(depthM, RANGES.depthM) &&
+    isInRange(timeMin, RANGES.bottomTimeMin)
+    ? {...dive, ...profileOf(levels)}
+    : null;
+};
+
+/** Longer, deeper, both, and each of one diver's deco gases lost. */
+export function* whatIfs(leg: DiveLeg, member: number): Work<WhatIf[]> {
+  const {dive} = leg;
+  const kit = teamOf(dive)[member];
+  const dives: [Variation, Dive | null][] = [
+    [{kind: 'longer'}, stretched(dive, dive.whatIfMin, 0)],
+    [{kind: 'deeper'}, stretched(dive, 0, dive.whatIfDepthM)],
+    [{kind: 'both'}, stretched(dive, dive.whatIfMin, dive.whatIfDepthM)],
+  ];
+  for (const gas of kit.gases.slice(1)) {
+    const without = withKit(dive, member, withoutGas(kit, gas.id));
+    dives.push([{kind: 'lost', gas}, without]);
+  }
+  const cases: WhatIf[] = [];
+  for (const [variation, varied] of dives) {
+    cases.push({variation, leg: varied && planAt(leg, varied)});
+    yield;
+  }
+  return cases;
+}
+
+const CONCERNS: Partial<Record<Warning['code'], Concern>> = {
+  outOfRange: 'range',
+  gasShort: 'gas',
+  underReserve: 'gas',
+  minimumGas: 'minimumGas',
+  ppO2High: 'ppO2',
+  hypoxic: 'ppO2',
+  hypoxicAtSurface: 'ppO2',
+  cns: 'cns',
+};
+
+export type Concern = 'range' | 'gas' | 'minimumGas' | 'ppO2' | 'cns';
+
+/** What a plan's dangers are about. */
+export const concernsOf = (result: PlanResult): Concern[] => [
+  ...new Set(
+    result.warnings.filter(isDanger).flatMap(({code}) => CONCERNS[code] ?? []),
+  ),
+];

@@ -1,0 +1,57 @@
+import {teamOf} from '../models/team';
+import {mixWarnings} from './assess/mix-warnings';
+import {oxygenDose} from './assess/oxygen';
+import {suppliesOf} from './assess/supplies';
+import {
+  exposureWarnings,
+  scheduleWarnings,
+  supplyWarnings,
+} from './assess/warnings';
+import {waterOf} from './pressure';
+import {hasPlan, isDanger, type DecoEngine} from './results';
+import {scheduleDive} from './schedule';
+
+/** Raise this with any change that can alter a result: it voids cached ones. */
+export const ENGINE_VERSION = 1;
+
+/** Each diver's schedule with its gas, oxygen and warnings, dangers first. */
+export const planDive: DecoEngine = (dive, settings, surfaceBar, starts) => {
+  const water = waterOf(surfaceBar, dive.waterType);
+  const schedules = scheduleDive(dive, settings, surfaceBar, starts);
+  const earlyExits = dive.levels.map((_, count) =>
+    scheduleDive(
+      {...dive, levels: dive.levels.slice(0, count)},
+      settings,
+      surfaceBar,
+      starts,
+    ),
+  );
+
+  return teamOf(dive).map((kit, member) => {
+    const schedule = schedules[member];
+    const exits = [...earlyExits, schedules].map(team => team[member]);
+    const waysOut = exits.filter(hasPlan).map(exit => exit.segments);
+    const supplies = suppliesOf(schedule.segments, waysOut, dive, kit, water);
+    const dose = oxygenDose(schedule.segments, water);
+    const cnsPct = starts[member].cnsPct + dose.cnsPct;
+    const warnings = [
+      ...scheduleWarnings(schedule, exits),
+      ...mixWarnings(schedule, {kit, settings, water}),
+      ...supplies.flatMap(supplyWarnings),
+      ...exposureWarnings(dive, starts[member], cnsPct),
+    ];
+    return {
+      ...schedule,
+      ...dose,
+      cnsPct,
+      diveId: dive.id,
+      diverId: kit.diverId,
+      supplies,
+      gasUseL: Object.fromEntries(supplies.map(s => [s.gas.id, s.usedL])),
+      warnings: [
+        ...warnings.filter(isDanger),
+        ...warnings.filter(warning => !isDanger(warning)),
+      ],
+    };
+  });
+};

@@ -1,0 +1,61 @@
+import {isHypoxic} from '../gas';
+import type {Walk, Walker} from './walk';
+
+/** A fill of oxygen often analyses a little under 100 %. */
+const OXYGEN_FROM_PCT = 95;
+
+const leanestBreathable = (walk: Walk, diver: Walker) =>
+  diver.kit.gases.reduce(
+    (leanest, gas) =>
+      gas.o2Pct < leanest.o2Pct && !isHypoxic(gas, walk.water, walk.depthM)
+        ? gas
+        : leanest,
+    diver.gas,
+  );
+
+const isOnOxygen = (diver: Walker) => diver.gas.o2Pct >= OXYGEN_FROM_PCT;
+
+export const endBreak = (diver: Walker): void => {
+  diver.breakGas = null;
+  diver.oxygenMin = 0;
+};
+
+/** Starts and ends the breaks that are due; gives the minutes to the next change. */
+export const takeBreaks = (walk: Walk): number => {
+  const breaks = walk.dive.oxygenBreaks;
+  if (!breaks) {
+    return Infinity;
+  }
+  const roundMin = breaks.onMin + breaks.offMin;
+  return Math.min(
+    ...walk.team.filter(isOnOxygen).map(diver => {
+      diver.oxygenMin %= roundMin;
+      const gas = leanestBreathable(walk, diver);
+      if (gas === diver.gas) {
+        endBreak(diver);
+        return Infinity;
+      }
+      const isDue = diver.oxygenMin >= breaks.onMin;
+      diver.breakGas = isDue ? gas : null;
+      return (isDue ? roundMin : breaks.onMin) - diver.oxygenMin;
+    }),
+  );
+};
+
+/** Only time at stops counts towards a break. */
+export const countOxygen = (walk: Walk, minutes: number): void => {
+  if (walk.dive.oxygenBreaks) {
+    walk.team.filter(isOnOxygen).forEach(diver => {
+      diver.oxygenMin += minutes;
+    });
+  }
+};
+
+/** A break goes on at the next stop, unless its gas is hypoxic there. */
+export const endBreaksBefore = (walk: Walk, nextM: number): void => {
+  if (walk.dive.oxygenBreaks) {
+    walk.team
+      .filter(({breakGas: gas}) => gas && isHypoxic(gas, walk.water, nextM))
+      .forEach(endBreak);
+  }
+};

@@ -1,0 +1,70 @@
+import {midnightOf} from '../../models/clock';
+import {hasPlan} from '../results';
+import {highestGradient} from '../tolerance';
+import {planFollowed, startOf} from './history';
+import type {Leg} from './leg';
+
+const OTU_CAUTION = 300;
+const OTU_DANGER = 850;
+/** When a surface interval is sampled, in minutes. Most changes early. */
+const REST_SAMPLES = [0, 10, 30, 60, 120, 240, 480];
+
+/** The legs up to the first that has no plan: after it nothing is known. */
+export const plannedLegs = (legs: Leg[]): Leg[] =>
+  legs.filter(leg => leg.dive && leg.results.every(hasPlan));
+
+export interface ExposurePoint {
+  clockMin: number;
+  /** The leading compartment's gradient at the surface, from 0 up. */
+  gfPct: number;
+  cnsPct: number;
+}
+
+/** A diver's tissue loading and CNS on entering, on surfacing and in between. */
+export const exposureTrack = (legs: Leg[], diverId: string): ExposurePoint[] =>
+  plannedLegs(legs).flatMap((leg, index, planned) => {
+    const at = (after: Leg | null, clockMin: number) => {
+      const {tissues, cnsPct} = startOf(leg.site, after, diverId, clockMin);
+      const gradient = highestGradient(tissues, leg.site.surfaceBar);
+      return {clockMin, cnsPct, gfPct: Math.max(0, gradient * 100)};
+    };
+    const nextMin = planned[index + 1]?.startMin ?? Infinity;
+    return [
+      at(leg.previous, leg.startMin),
+      ...REST_SAMPLES.map(minutes => leg.endMin + minutes)
+        .filter(clockMin => clockMin <= nextMin)
+        .map(clockMin => at(leg, clockMin)),
+    ];
+  });
+
+export interface OxygenDay {
+  midnightMin: number;
+  peakCnsPct: number;
+  otu: number;
+  over: {severity: 'danger' | 'caution'; limit: number} | null;
+}
+
+/** A dive counts on the day that it starts. */
+export const oxygenByDay = (legs: Leg[], diverId: string): OxygenDay[] => {
+  const days = new Map<number, OxygenDay>();
+  for (const leg of plannedLegs(legs)) {
+    const plan = planFollowed(leg, diverId);
+    if (!plan) {
+      continue;
+    }
+    const midnightMin = midnightOf(leg.startMin);
+    const day = days.get(midnightMin);
+    const surfacedMin = plan.tissuesAtSurface.timestampMin;
+    const {cnsPct} = startOf(leg.site, leg, diverId, surfacedMin);
+    const otu = (day?.otu ?? 0) + plan.otu;
+    let over: OxygenDay['over'] = null;
+    if (otu > OTU_DANGER) {
+      over = {severity: 'danger', limit: OTU_DANGER};
+    } else if (otu > OTU_CAUTION) {
+      over = {severity: 'caution', limit: OTU_CAUTION};
+    }
+    const peakCnsPct = Math.max(day?.peakCnsPct ?? 0, cnsPct);
+    days.set(midnightMin, {midnightMin, peakCnsPct, otu, over});
+  }
+  return [...days.values()];
+};

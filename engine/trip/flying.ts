@@ -1,0 +1,31 @@
+import {hasPlan} from '../results';
+import {plannedLegs} from './exposure';
+import type {Leg} from './leg';
+
+/** Published guidelines, not the tissue model: see docs/model.md. */
+const WAIT_HOURS = {single: 12, repetitive: 18, stops: 48};
+
+export interface Flight {
+  clockMin: number;
+  hours: number;
+  reason: keyof typeof WAIT_HOURS;
+}
+
+/** When everyone on the trip may fly; null while any dive has no plan. */
+export const earliestFlight = (legs: Leg[]): Flight | null => {
+  if (legs.length === 0 || plannedLegs(legs).length < legs.length) {
+    return null;
+  }
+  const withoutStops = legs.length > 1 ? 'repetitive' : 'single';
+  return legs
+    .flatMap(leg => leg.results.filter(hasPlan))
+    .map((plan): Flight => {
+      const reason = plan.kind === 'deco' ? 'stops' : withoutStops;
+      const hours = WAIT_HOURS[reason];
+      const clockMin = plan.tissuesAtSurface.timestampMin + hours * 60;
+      return {clockMin, hours, reason};
+    })
+    .reduce((latest, each) =>
+      each.clockMin > latest.clockMin ? each : latest,
+    );
+};

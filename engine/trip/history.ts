@@ -1,0 +1,84 @@
+import type {Dive} from '../../models/dive';
+import {teamOf} from '../../models/team';
+import {cnsAfterRest, oxygenDose} from '../assess/oxygen';
+import {waterOf} from '../pressure';
+import {hasPlan, type DiverStart} from '../results';
+import {breathe} from '../segments';
+import {restUntil, type Loading} from '../tissues';
+import type {Aftermath, AnyResult, Leg, Site} from './leg';
+
+/** Someone unlisted is assumed to have dived as the lead did, never to be clean. */
+export const partIn = (dive: Dive, diverId: string) => {
+  if (dive.satOutIds.includes(diverId)) {
+    return 'satOut';
+  }
+  const isListed = teamOf(dive).some(kit => kit.diverId === diverId);
+  return isListed ? 'listed' : 'assumed';
+};
+
+/** The plan that a diver followed on this leg, or null if they stayed dry. */
+export const planFollowed = <R extends AnyResult>(
+  {dive, results}: Leg<R>,
+  diverId: string,
+) => {
+  if (!dive || partIn(dive, diverId) === 'satOut') {
+    return null;
+  }
+  const member = teamOf(dive).findIndex(kit => kit.diverId === diverId);
+  const result = results[Math.max(0, member)];
+  return hasPlan(result) ? result : null;
+};
+
+const workOutAftermath = (leg: Leg<AnyResult>, diverId: string) => {
+  const {dive, site, previous} = leg;
+  const plan = planFollowed(leg, diverId);
+  if (!dive || !plan) {
+    return aftermathOf(previous, diverId);
+  }
+  if (partIn(dive, diverId) === 'listed') {
+    const cnsPct = 'cnsPct' in plan ? plan.cnsPct : 0;
+    return {tissues: plan.tissuesAtSurface, cnsPct};
+  }
+  if (aftermathOf(previous, diverId) === aftermathOf(previous, dive.diverId)) {
+    return aftermathOf(leg, dive.diverId);
+  }
+  const start = startOf(site, previous, diverId, leg.startMin);
+  const water = waterOf(site.surfaceBar, dive.waterType);
+  const loading = plan.segments.reduce<Loading>(
+    (before, {gas, fromM, toM, durationMin}) =>
+      breathe(before, gas, water, fromM, toM, durationMin),
+    start.tissues,
+  );
+  return {
+    tissues: {...plan.tissuesAtSurface, ...loading},
+    cnsPct: start.cnsPct + oxygenDose(plan.segments, water).cnsPct,
+  };
+};
+
+/** How a diver last left the water, up to this leg; null if they never went in. */
+const aftermathOf = (
+  leg: Leg<AnyResult> | null,
+  diverId: string,
+): Aftermath | null => {
+  if (leg && !leg.aftermaths.has(diverId)) {
+    leg.aftermaths.set(diverId, workOutAftermath(leg, diverId));
+  }
+  return leg?.aftermaths.get(diverId) ?? null;
+};
+
+/** A diver's state at `clockMin`, after the dives up to `previous`. */
+export const startOf = (
+  site: Site,
+  previous: Leg<AnyResult> | null,
+  diverId: string,
+  clockMin: number,
+): DiverStart => {
+  const last = aftermathOf(previous, diverId);
+  const state = last?.tissues ?? site.rested;
+  const restMin = Math.max(0, clockMin - state.timestampMin);
+  return {
+    tissues: restUntil(state, site.surfaceBar, clockMin),
+    cnsPct: last ? cnsAfterRest(last.cnsPct, restMin) : 0,
+    intervalMin: last && restMin,
+  };
+};

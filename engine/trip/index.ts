@@ -1,0 +1,109 @@
+import {planDive} from '..';
+import {surfacingMin, tripStartMin} from '../../models/clock';
+import type {Dive} from '../../models/dive';
+import {totalBottomMin} from '../../models/levels';
+import type {PlanSettings} from '../../models/settings';
+import {teamOf} from '../../models/team';
+import {ALTITUDE_FROM_M, type Trip} from '../../models/trip';
+import {surfacePressureBar} from '../pressure';
+import {hasPlan, type DecoEngine} from '../results';
+import {restUntil, saturatedWithAir} from '../tissues';
+import {startOf} from './history';
+import type {AnyResult, Blocked, DiveLeg, Leg, Site} from './leg';
+
+/** An arrival counts only where the trip shows it: above 300 m. */
+export const siteOf = (trip: Trip, settings: PlanSettings): Site => {
+  const surfaceBar = surfacePressureBar(trip.elevationM);
+  const startMin = tripStartMin(trip);
+  const arrival = trip.elevationM > ALTITUDE_FROM_M ? trip.arrival : null;
+  const home = saturatedWithAir(
+    arrival ? surfacePressureBar(arrival.fromElevationM) : surfaceBar,
+    startMin - (arrival?.hours ?? 0) * 60,
+  );
+  return {settings, surfaceBar, rested: restUntil(home, surfaceBar, startMin)};
+};
+
+const blockerAfter = <R extends AnyResult>(leg: Leg<R> | null) =>
+  leg &&
+  (leg.blockedBy ?? (leg.dive && leg.results.every(hasPlan) ? null : leg));
+
+/** Puts a dive, or the gap that a lost one leaves, after `previous`. */
+export const followWith = <R extends AnyResult, D extends Dive | null>(
+  engine: DecoEngine<R>,
+  site: Site,
+  previous: Leg<R> | null,
+  id: string,
+  dive: D,
+): Leg<R> & {dive: D} => {
+  const blockedBy = blockerAfter(previous);
+  const startMin = previous
+    ? previous.endMin + (dive?.surfaceIntervalMin ?? 0)
+    : site.rested.timestampMin;
+  const leg: Leg<R> & {dive: D} = {
+    id,
+    dive,
+    index: previous ? previous.index + 1 : 0,
+    site,
+    previous,
+    blockedBy,
+    startMin,
+    endMin: startMin,
+    starts: [],
+    results: [],
+    aftermaths: new Map(),
+  };
+  if (!dive) {
+    return leg;
+  }
+  if (blockedBy) {
+    leg.results = teamOf(dive).map(
+      ({diverId}): Blocked => ({
+        kind: 'blocked',
+        diveId: id,
+        diverId,
+        blockedById: blockedBy.id,
+        warnings: [],
+      }),
+    );
+  } else {
+    leg.starts = teamOf(dive).map(kit =>
+      startOf(site, previous, kit.diverId, startMin),
+    );
+    leg.results = engine(dive, site.settings, site.surfaceBar, leg.starts);
+  }
+  const lead: AnyResult = leg.results[0];
+  const minutes = hasPlan(lead) ? lead.totalRunTimeMin : totalBottomMin(dive);
+  leg.endMin = surfacingMin(startMin, minutes);
+  return leg;
+};
+
+/** Where a dive goes: at a site, after a leg or first. */
+export type Place = Pick<Leg, 'site' | 'previous'>;
+
+export const planAt = ({site, previous}: Place, dive: Dive): DiveLeg =>
+  followWith(planDive, site, previous, dive.id, dive);
+
+/**
+ * Plans a trip's dives in order. Legs of `known`, an earlier answer, are kept
+ * for as long as their site, dive and predecessor are the very same objects.
+ */
+export const planTrip = (
+  site: Site,
+  diveIds: string[],
+  dives: ReadonlyMap<string, Dive>,
+  known: Leg[] = [],
+): Leg[] => {
+  let previous: Leg | null = null;
+  return diveIds.map((id, index) => {
+    const dive = dives.get(id) ?? null;
+    const old = known[index];
+    previous =
+      old?.id === id &&
+      old.dive === dive &&
+      old.site === site &&
+      old.previous === previous
+        ? old
+        : followWith(planDive, site, previous, id, dive);
+    return previous;
+  });
+};

@@ -1,0 +1,53 @@
+import type {Dive} from '../../models/dive';
+import type {PlanSettings} from '../../models/settings';
+import type {DiverStart, PlanResult, Schedule} from '../results';
+import type {TissueState} from '../tissues';
+
+/** What all the dives of a trip share. */
+export interface Site {
+  settings: PlanSettings;
+  surfaceBar: number;
+  /** A diver who has not dived yet, at the start of the first dive. */
+  rested: TissueState;
+}
+
+/** A diver on leaving the water. */
+export interface Aftermath {
+  tissues: TissueState;
+  cnsPct: number;
+}
+
+/** One place in a trip: a dive with its plans, linked to the place before. */
+export interface Leg<R extends AnyResult = PlanResult> {
+  id: string;
+  /** Null for a dive that the trip lists and storage has lost. */
+  dive: Dive | null;
+  index: number;
+  site: Site;
+  previous: Leg<R> | null;
+  /** The earlier dive that has no plan, and so leaves this one without. */
+  blockedBy: Leg<R> | null;
+  /** On the site's clock. After a dive with no plan, only the earliest possible. */
+  startMin: number;
+  endMin: number;
+  starts: DiverStart[];
+  results: (R | Blocked)[];
+  /** Remembers `aftermathOf`, which is asked for any diver at any later leg. */
+  aftermaths: Map<string, Aftermath | null>;
+}
+
+export type Blocked = Extract<PlanResult, {kind: 'blocked'}>;
+export type AnyResult = Schedule | PlanResult;
+
+/** A leg whose dive is there. */
+export type DiveLeg<R extends AnyResult = PlanResult> = Leg<R> & {dive: Dive};
+
+export const isDiveLeg = (leg: Leg): leg is DiveLeg => leg.dive !== null;
+
+export const legsBefore = (leg: Leg): Leg[] => {
+  const legs = [];
+  for (let each = leg.previous; each; each = each.previous) {
+    legs.push(each);
+  }
+  return legs.reverse();
+};

@@ -1,0 +1,36 @@
+import {teamOf} from '../../models/team';
+import {hasPlan} from '../results';
+import {scheduleDive} from '../schedule';
+import {startOf} from './history';
+import type {DiveLeg} from './leg';
+
+export type ResidualCost =
+  | {kind: 'longer'; extraMin: number}
+  | {kind: 'shorterLimit'; limitMin: number; restedLimitMin: number};
+
+/** What the earlier dives cost, against the same dive on rested tissues. */
+export const residualCost = (leg: DiveLeg, member = 0): ResidualCost | null => {
+  const {dive, site} = leg;
+  const actual = leg.results[member];
+  if (!leg.previous || !hasPlan(actual)) {
+    return null;
+  }
+  const starts = teamOf(dive).map(kit =>
+    startOf(site, null, kit.diverId, leg.startMin),
+  );
+  const rested = scheduleDive(dive, site.settings, site.surfaceBar, starts)[
+    member
+  ];
+  if (actual.kind === 'noStop' && rested.kind === 'noStop') {
+    const limitMin = actual.noStopLimitMin;
+    const restedLimitMin = rested.noStopLimitMin;
+    return limitMin < restedLimitMin
+      ? {kind: 'shorterLimit', limitMin, restedLimitMin}
+      : null;
+  }
+  const extraMin = hasPlan(rested)
+    ? actual.tissuesAtSurface.timestampMin -
+      rested.tissuesAtSurface.timestampMin
+    : 0;
+  return extraMin > 0 ? {kind: 'longer', extraMin} : null;
+};

@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
 import {AppRegistry} from 'react-native';
 import App from './App';
-import {name as appName} from './app.json';
+import {name} from './app.json';
+import {phone} from './services/phone';
 
-AppRegistry.registerComponent(appName, () => App);
+const PhoneApp = () => <App device={phone} />;
+
+AppRegistry.registerComponent(name, () => PhoneApp);

@@ -1,0 +1,9 @@
+const SCHEME = 'file://';
+
+/** Both platforms parse the URL, so a bare `#`, `?` or `%` would cut a name. */
+export const toFileUrl = (path: string) =>
+  SCHEME + path.split('/').map(encodeURIComponent).join('/');
+
+/** The file library drops the scheme by itself, but decodes nothing. */
+export const fromFileUrl = (url: string) =>
+  decodeURIComponent(url.slice(SCHEME.length));

@@ -1,0 +1,49 @@
+import {Platform} from 'react-native';
+import {phone} from '../../services/phone';
+import {disk} from './native';
+
+const {files} = phone;
+const folder = `${files.documentsDir}/data`;
+const [first, second] = [`${folder}/a.json`, `${folder}/b.json`];
+
+beforeEach(() => files.makeDirectory(folder));
+
+test('names the private directories of the app', () => {
+  expect(files.documentsDir).toBe(disk.documentsDir);
+  expect(files.cacheDir).toBe(disk.cacheDir);
+});
+
+test('makes a directory again without harm, and keeps it out of iCloud', async () => {
+  await files.write(first, 'kept');
+  await files.makeDirectory(folder);
+  expect(await files.read(first)).toBe('kept');
+  expect(disk.excludedFromICloud.has(folder)).toBe(Platform.OS === 'ios');
+});
+
+test('writes and reads text as UTF-8', async () => {
+  const text = 'Île 青の洞窟 O₂ 🤿';
+  await files.write(first, text);
+  expect(disk.files.get(first)).toEqual(Buffer.from(text));
+  expect(await files.read(first)).toBe(text);
+});
+
+test('writes base64 as the bytes it stands for', async () => {
+  await files.write(first, 'AP+J', 'base64');
+  expect([...disk.files.get(first)]).toEqual([0x00, 0xff, 0x89]);
+});
+
+test('moves and removes a file', async () => {
+  await files.write(first, 'plan');
+  await files.move(first, second);
+  expect(await files.exists(first)).toBe(false);
+  expect(await files.read(second)).toBe('plan');
+  await files.remove(second);
+  expect(await files.exists(second)).toBe(false);
+});
+
+test('rejects when a file is missing or the disk is full', async () => {
+  await expect(files.read(first)).rejects.toThrow('ENOENT');
+  await expect(files.remove(first)).rejects.toThrow();
+  disk.isFull = true;
+  await expect(files.write(first, 'plan')).rejects.toThrow();
+});

@@ -1,0 +1,6 @@
+export {disk} from './disk';
+export {filePicker} from './file-picker';
+export {photoLibrary} from './photo-library';
+export {screenshots} from './screenshots';
+export {shareSheet} from './share-sheet';
+export {system} from './system';

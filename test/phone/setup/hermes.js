@@ -1,0 +1,8 @@
+// Node has these and Hermes does not.
+delete global.crypto;
+delete Intl.PluralRules;
+delete Intl.Locale;
+delete Intl.ListFormat;
+delete Intl.RelativeTimeFormat;
+delete Intl.DisplayNames;
+delete Intl.Segmenter;

@@ -82,7 +82,9 @@ const vectorDrawable = (side: number) => {
             android:strokeWidth="${lineWidth}" />
         <path
             android:fillColor="#ffffff"
-            android:pathData="${start} ${half(2 * buoy.r)} ${half(-2 * buoy.r)} Z" />
+            android:pathData="${start} ${half(2 * buoy.r)} ${half(
+    -2 * buoy.r,
+  )} Z" />
     </group>
 </vector>
 `;
@@ -95,7 +97,10 @@ const draw = async (page: Page, picture: string, px: number, path: string) => {
 };
 
 const drawAndroid = async (page: Page) => {
-  await writeFile(`${ANDROID}/drawable/mark.xml`, vectorDrawable(SIDE.adaptive));
+  await writeFile(
+    `${ANDROID}/drawable/mark.xml`,
+    vectorDrawable(SIDE.adaptive),
+  );
   // Android 7 has no adaptive icons.
   const square = svg(SIDE.square, ground(4, 16));
   const round = svg(SIDE.round, ground(4, 50));

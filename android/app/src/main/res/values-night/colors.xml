@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">@color/sky</color>
+</resources>

@@ -52,7 +52,8 @@ export const SCHEMAS: {[C in Collection]: z.ZodType<Library[C]>} = {
     trips => !hasRepeats(trips.flatMap(trip => trip.diveIds)),
     'a dive is listed twice',
   ),
-  dives: listOf(diveSchema),
+  // Checking dives is most of a start, and compiled is about four times faster.
+  dives: listOf(z.compile(diveSchema)),
   divers: listOf(diverSchema),
   gases: listOf(gasMixSchema),
   settings: settingsSchema,

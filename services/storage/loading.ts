@@ -22,11 +22,17 @@ const countKept = async (folder: Folder, collection: Collection) => {
   return count;
 };
 
-const setAside = async (folder: Folder, collection: Collection) =>
-  folder.rename(
-    fileOf(collection),
-    keptFileOf(collection, (await countKept(folder, collection)) + 1),
-  );
+const setAside = async (folder: Folder, collection: Collection) => {
+  const number = (await countKept(folder, collection)) + 1;
+  await folder.rename(fileOf(collection), keptFileOf(collection, number));
+  return number;
+};
+
+const keptNotice = (collection: Collection, number: number): StorageNotice => ({
+  kind: 'unreadable',
+  collection,
+  keptAs: keptFileOf(collection, number),
+});
 
 /** One passing read error must not cost the user a collection. */
 const readTwiceIfNeeded = async <C extends Collection>(
@@ -42,18 +48,20 @@ export const loadCollection = async <C extends Collection>(
   folder: Folder,
   collection: C,
 ): Promise<Loaded<C>> => {
-  if (await folder.has(fileOf(collection))) {
-    const contents = await readTwiceIfNeeded(folder, collection);
-    if (contents.kind === 'valid') {
-      return {data: contents.data};
-    }
-    if (contents.kind === 'newer') {
-      return {notice: {kind: 'newer', collection}};
-    }
-    await setAside(folder, collection);
+  if (!(await folder.has(fileOf(collection)))) {
+    // A start that was cut short may have set it aside and told nobody.
+    const last = await countKept(folder, collection);
+    return last ? {notice: keptNotice(collection, last)} : {};
   }
-  // Asking the folder also finds a file that an interrupted start set aside.
-  const count = await countKept(folder, collection);
-  const keptAs = keptFileOf(collection, count);
-  return count ? {notice: {kind: 'unreadable', collection, keptAs}} : {};
+  const contents = await readTwiceIfNeeded(folder, collection);
+  switch (contents.kind) {
+    case 'valid':
+      return {data: contents.data};
+    case 'newer':
+      return {notice: {kind: 'newer', collection}};
+    case 'damaged':
+      return {
+        notice: keptNotice(collection, await setAside(folder, collection)),
+      };
+  }
 };

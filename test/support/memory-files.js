@@ -61,11 +61,20 @@ export const memoryFiles = (platform = 'ios', initial = {}) => {
 
 /**
  * `done` is how much of the operation happens. Then it `fails`, it and all
- * later ones fail (`keepsFailing`), or the app is killed (`stops`).
+ * later ones fail (`keepsFailing`), or the app is killed (`stops`). Left out:
+ * a disk that does the work, denies it and never answers again, since no code
+ * could learn the outcome.
  */
-export const FAULTS = ['fails', 'keepsFailing', 'stops'].flatMap(ending =>
-  ['none', 'half', 'all'].map(done => ({ending, done})),
-);
+export const FAULTS = [
+  {ending: 'fails', done: 'none'},
+  {ending: 'fails', done: 'half'},
+  {ending: 'fails', done: 'all'},
+  {ending: 'keepsFailing', done: 'none'},
+  {ending: 'keepsFailing', done: 'half'},
+  {ending: 'stops', done: 'none'},
+  {ending: 'stops', done: 'half'},
+  {ending: 'stops', done: 'all'},
+];
 
 /** Wraps `files` so that a fault can be set off at any one operation. */
 export const faultyFiles = files => {

@@ -1,0 +1,119 @@
+import {MOST} from '../../../models/limits';
+import {
+  BackupRefused,
+  backupText,
+  readBackup,
+} from '../../../services/backup-service';
+import {aDive, aLibrary, edited, EMPTY, idsOf} from '../storage/records';
+import {picked} from './picked';
+
+const library = aLibrary();
+const text = backupText(library);
+const withFields = fields => JSON.stringify({...JSON.parse(text), ...fields});
+const withEdit = (...edit) => withFields({data: edited(library, ...edit)});
+
+const reasonFor = async file => {
+  const error = await readBackup(file).catch(thrown => thrown);
+  expect(error).toBeInstanceOf(BackupRefused);
+  return error.reason;
+};
+
+test.each([
+  ['as written', text],
+  ['with a byte order mark', `\uFEFF${text}`],
+  [
+    'laid out anew',
+    JSON.stringify({data: null, ...JSON.parse(text)}, null, '\r\t'),
+  ],
+])('a full backup opens whole %s', async (_how, variant) => {
+  expect(await readBackup(picked(variant))).toEqual(library);
+});
+
+test('one trip takes its dives, divers and their mixes, and no more', async () => {
+  const backup = await readBackup(picked(backupText(library, 'lake')));
+  expect(idsOf(backup.trips)).toEqual(['lake']);
+  expect(idsOf(backup.dives)).toEqual(['l1']);
+  expect(idsOf(backup.divers)).toEqual(['me']);
+  expect(idsOf(backup.gases)).toEqual(['me-air', 'me-50']);
+  expect(backup.settings).toEqual(library.settings);
+});
+
+test('one trip takes its buddies and those who sat out', async () => {
+  const backup = await readBackup(picked(backupText(library, 'reef')));
+  expect(idsOf(backup.divers)).toEqual(['me', 'buddy', 'guide']);
+  expect(backup.gases).toEqual(library.gases);
+});
+
+test('results are neither written nor read', async () => {
+  const edit = ['dives', 'r1', {stops: []}];
+  expect(backupText(edited(library, ...edit))).toBe(text);
+  expect(await readBackup(picked(withEdit(...edit)))).toEqual(library);
+});
+
+test.each(['trips', 'dives', 'divers', 'gases'])(
+  'a backup made after losing the %s opens',
+  async collection => {
+    const rest = {...library, [collection]: []};
+    expect(await readBackup(picked(backupText(rest)))).toEqual(rest);
+    const reef = await readBackup(picked(backupText(rest, 'reef')));
+    expect(reef[collection]).toEqual([]);
+  },
+);
+
+test.each([
+  ['unreadable', 'nothing', ''],
+  ['foreign', 'UDDF', '<?xml version="1.0"?><uddf/>'],
+  ['foreign', 'null', 'null'],
+  ['foreign', 'other JSON', '{"version":7,"data":{}}'],
+  ['foreign', 'another format', withFields({format: 'logbook'})],
+  ['newer', 'a later version', withFields({version: 2, data: undefined})],
+  ['damaged', 'no version', withFields({version: undefined})],
+  ['damaged', 'half a backup', text.slice(0, text.length / 2)],
+  ['damaged', 'half a backup after a BOM', `\uFEFF${text.slice(0, 99)}`],
+  [
+    'damaged',
+    'no list of dives',
+    withFields({data: {...library, dives: undefined}}),
+  ],
+  ['damaged', 'an invalid dive', withEdit('dives', 'r1', {gfLow: 90})],
+  ['damaged', 'a trip id twice', withEdit('trips', 'lake', {id: 'reef'})],
+  ['damaged', 'a dive id twice', withEdit('dives', 'r1', {id: 'r2'})],
+  ['damaged', 'a diver id twice', withEdit('divers', 'me', {id: 'buddy'})],
+  ['damaged', 'a mix id twice', withEdit('gases', 'me-50', {id: 'me-air'})],
+  [
+    'damaged',
+    'a dive in two trips',
+    withEdit('trips', 'lake', {diveIds: ['r1']}),
+  ],
+  [
+    'damaged',
+    'a dive twice in a trip',
+    withEdit('trips', 'lake', {diveIds: ['l1', 'l1']}),
+  ],
+])('a file is %s if it holds %s', async (reason, _what, variant) => {
+  expect(await reasonFor(picked(variant))).toBe(reason);
+});
+
+test('a file that cannot be read is unreadable', async () => {
+  const read = () => Promise.reject(new Error('EACCES'));
+  expect(await reasonFor({sizeBytes: 10, read})).toBe('unreadable');
+});
+
+test('a file over the limit is refused unread', async () => {
+  const read = jest.fn(async () => text);
+  const sizeBytes = MOST.backupBytes;
+  expect(await reasonFor({sizeBytes: sizeBytes + 1, read})).toBe('tooLarge');
+  expect(read).not.toHaveBeenCalled();
+  expect(await readBackup({sizeBytes, read})).toEqual(library);
+});
+
+test('a backup is not made if its bytes are over the limit', () => {
+  const notes = '海'.repeat(MOST.notesLength);
+  const withDives = length => ({
+    ...EMPTY,
+    dives: Array.from({length}, (_, n) => aDive(`d${n}`, 'reef', 0, {notes})),
+  });
+  const {sizeBytes} = picked(backupText(withDives(2900)));
+  expect(sizeBytes).toBeLessThan(MOST.backupBytes);
+  expect(() => backupText(withDives(3100))).toThrow('tooLarge');
+});

@@ -1,0 +1,4 @@
+export const picked = text => ({
+  sizeBytes: Buffer.byteLength(text),
+  read: async () => text,
+});

@@ -1,0 +1,82 @@
+import {openCache} from '../../../services/cache-service';
+import {FAULTS, memoryFiles, UNREADABLE} from '../../support/memory-files';
+import {atEveryOperation, diskWith, storedText, textsOn} from './disk';
+
+const summary = {
+  outline: [
+    [0, 0],
+    [2, 40],
+    [54, 0],
+  ],
+  surfacingsMin: [54],
+};
+
+const filled = async files => {
+  const cache = await openCache(files);
+  cache.put('reef', 'key', summary);
+  return cache;
+};
+
+const reread = async files => (await openCache(files)).get('reef', 'key');
+
+test('a summary outlives a restart, for its trip and exact key', async () => {
+  const files = memoryFiles();
+  await (await filled(files)).flush(['reef']);
+  const cache = await openCache(files);
+  expect(Object.keys(textsOn(files))).toEqual(['results.json']);
+  expect(cache.get('reef', 'key')).toEqual(summary);
+  expect(cache.get('reef', 'key2')).toBeUndefined();
+  expect(cache.get('lake', 'key')).toBeUndefined();
+});
+
+test('a flush writes only after a change', async () => {
+  const files = memoryFiles();
+  const write = jest.spyOn(files, 'write');
+  const cache = await filled(files);
+  await Promise.all([cache.flush(['reef']), cache.flush(['reef'])]);
+  await (await filled(files)).flush(['reef', 'lake']);
+  expect(write).toHaveBeenCalledTimes(1);
+  cache.put('reef', 'key2', summary);
+  await cache.flush(['reef']);
+  expect(write).toHaveBeenCalledTimes(2);
+});
+
+test('a flush drops the trips that are gone', async () => {
+  const files = memoryFiles();
+  await (await filled(files)).flush(['reef']);
+  await (await openCache(files)).flush([]);
+  expect(await reread(files)).toBeUndefined();
+});
+
+test.each([UNREADABLE, '', '{', storedText([{tripId: 'reef', key: 'key'}])])(
+  'a damaged cache starts empty and is replaced: %p',
+  async text => {
+    const files = diskWith('android', {}, {'results.json': text});
+    expect(await reread(files)).toBeUndefined();
+    await (await filled(files)).flush(['reef']);
+    expect(await reread(files)).toEqual(summary);
+  },
+);
+
+test('a newer cache is left as it is', async () => {
+  const texts = {'results.json': storedText([], 2)};
+  const files = diskWith('ios', {}, texts);
+  await (await filled(files)).flush(['reef']);
+  expect(textsOn(files)).toEqual(texts);
+});
+
+test.each(FAULTS.filter(fault => fault.ending !== 'stops'))(
+  'a flush resolves under %j, and the next one writes',
+  async fault => {
+    const runs = await atEveryOperation(fault, async () => {
+      const files = diskWith('android', {});
+      const cache = await filled(files);
+      return {files, job: () => cache.flush(['reef'])};
+    });
+    for (const {files, job, outcome} of runs) {
+      expect(outcome).toBe('resolved');
+      await job();
+      expect(await reread(files)).toEqual(summary);
+    }
+  },
+);

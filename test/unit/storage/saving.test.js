@@ -1,0 +1,75 @@
+import * as levels from '../../../models/levels';
+import {openStorage} from '../../../services/storage-service';
+import {diskWith, storedText, textsOn} from './disk';
+import {aLibrary, aTrip, edited} from './records';
+
+const library = aLibrary();
+
+const opened = async () => {
+  const files = diskWith('ios', library);
+  return {files, ...(await openStorage(files))};
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['a number out of range', edited(library, 'dives', 'r1', {gfLow: 5})],
+  ['NaN', edited(library, 'dives', 'r1', {maxDepthM: NaN})],
+  ['a broken rule', edited(library, 'gases', 'me-50', {hePct: 60})],
+  ['a missing field', edited(library, 'divers', 'me', {name: undefined})],
+  ['a missing record', {dives: [undefined]}],
+  ['a repeated id', edited(library, 'dives', 'r1', {id: 'r2'})],
+  ['a dive in two trips', edited(library, 'trips', 'lake', {diveIds: ['r1']})],
+  ['bad settings', {trips: [], settings: {...library.settings, ppO2Deco: 16}}],
+])('a save with %s is refused whole, each time', async (_what, changes) => {
+  const {files, save} = await opened();
+  const before = textsOn(files);
+  await expect(save(changes)).rejects.toHaveProperty('name', 'ZodError');
+  await expect(save(changes)).rejects.toHaveProperty('name', 'ZodError');
+  expect(textsOn(files)).toEqual(before);
+});
+
+test('fields that no schema names are not stored', async () => {
+  const {files, save} = await opened();
+  await save(edited(library, 'dives', 'r1', {name: 'Wall', stops: []}));
+  expect(textsOn(files)['dives.json']).toContain('Wall');
+  expect(textsOn(files)['dives.json']).not.toContain('stops');
+});
+
+test('saving one dive checks that dive alone', async () => {
+  const storage = await opened();
+  const usedByEachCheck = jest.spyOn(levels, 'levelsOf');
+  await storage.save(edited(storage.library, 'dives', 'r2', {name: 'Wall'}));
+  expect(usedByEachCheck.mock.calls.map(([dive]) => dive.id)).toEqual(['r2']);
+});
+
+test('overlapping saves land in order, past one that fails', async () => {
+  const files = diskWith('ios', library);
+  const write = async (path, text) => {
+    if (text.includes('Slow')) {
+      await new Promise(resolve => setTimeout(resolve, 5));
+    }
+    if (text === storedText([])) {
+      throw new Error('ENOSPC');
+    }
+    await files.write(path, text);
+  };
+  const {save} = await openStorage({...files, write});
+  const trips = [aTrip('last', 'Last', [])];
+  const gases = library.gases.slice(1);
+  const results = await Promise.allSettled([
+    save({trips: [aTrip('slow', 'Slow', [])], gases}),
+    save({dives: []}),
+    save({trips}),
+  ]);
+  expect(results.map(({status}) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+  expect((await openStorage(files)).library).toEqual({
+    ...library,
+    trips,
+    gases,
+  });
+});

@@ -1,0 +1,95 @@
+import {isDanger, type Warning} from '../../engine/results';
+import {levelsOf} from '../../models/levels';
+import {ALTITUDE_FROM_M} from '../../models/trip';
+import type {Entry} from './entries';
+import {asGiven} from './figures';
+import {nameOr, writable} from './text';
+import {
+  gasesText,
+  gasName,
+  listed,
+  metres,
+  minutes,
+  stopsText,
+} from './wording';
+
+/** Has every code, so that none goes unnamed if the engine ranks it a danger. */
+const WARNING_NAMES: Record<Warning['code'], string> = {
+  outOfRange: 'outside the supported range',
+  ppO2High: 'ppO2 over the limit',
+  hypoxic: 'hypoxic gas',
+  hypoxicAtSurface: 'hypoxic at the surface',
+  gasShort: 'not enough gas',
+  underReserve: 'ends under the reserve',
+  minimumGas: 'too little gas to share',
+  cns: 'CNS over the limit',
+  density: 'gas too dense',
+  narcosis: 'narcosis',
+  counterDiffusion: 'counterdiffusion',
+  unusedGas: 'gas never used',
+  fastAscent: 'fast ascent',
+  noDirectAscent: 'no direct ascent',
+  zeroInterval: 'no surface interval',
+};
+
+const warningText = (warning: Warning) =>
+  WARNING_NAMES[warning.code] +
+  ('gas' in warning ? ` (${gasName(warning.gas)})` : '');
+
+const labelled = (label: string, text: string) => text && `${label}: ${text}`;
+
+const dangers = ({plan}: Entry) =>
+  listed(plan.warnings.filter(isDanger).map(warningText));
+
+const conditions = ({trip, leg: {dive, site}}: Entry) =>
+  `ZHL-16C GF ${dive.gfLow}/${dive.gfHigh}, ${dive.waterType} water, ` +
+  `${metres(trip.elevationM)}, ${asGiven(site.surfaceBar)} bar.`;
+
+const arrival = ({trip}: Entry) =>
+  trip.arrival && trip.elevationM > ALTITUDE_FROM_M
+    ? `from ${metres(trip.arrival.fromElevationM)}, ` +
+      `${asGiven(trip.arrival.hours)} h before the trip's first dive.`
+    : '';
+
+const interval = ({leg}: Entry) => {
+  const {intervalMin} = leg.starts[0];
+  return intervalMin === null
+    ? ''
+    : `Dive ${leg.index + 1} of the trip, ` +
+        `after ${minutes(intervalMin)} at the surface.`;
+};
+
+const buddies = ({leg, team}: Entry) =>
+  labelled(
+    leg.dive.sharedSchedule ? 'Shared team schedule with' : 'Buddies',
+    listed(team.slice(1).map(person => person.name)),
+  );
+
+const levels = ({leg: {dive}}: Entry) =>
+  listed(
+    (dive.levels.length ? levelsOf(dive) : []).map(
+      level => `${metres(level.depthM)} ${minutes(level.timeMin)}`,
+    ),
+  );
+
+/** Says what the formats have no field for, or Subsurface does not read. */
+export const notesOf = (entry: Entry): string => {
+  const {trip, leg, plan, team} = entry;
+  return [
+    'PLANNED DIVE - not dived.',
+    leg.dive.status === 'draft' ? 'DRAFT - not a finished plan.' : '',
+    labelled('DANGER', dangers(entry)),
+    labelled('Name', nameOr(leg.dive.name, '')),
+    `Trip: ${trip.name}. Diver: ${team[0].name}.`,
+    conditions(entry),
+    labelled('Arrival', arrival(entry)),
+    interval(entry),
+    buddies(entry),
+    labelled('Levels', levels(entry)),
+    labelled('Gases', gasesText(entry)),
+    labelled('Stops', stopsText(plan)),
+    writable(leg.dive.notes).trim(),
+  ]
+    .filter(Boolean)
+    .join('\n');
+};

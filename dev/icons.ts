@@ -132,7 +132,9 @@ const drawIosSet = async (
   );
 };
 
-const browser = await chromium.launch({executablePath: '/usr/bin/chromium'});
+const browser = await chromium.launch({
+  executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
+});
 try {
   const page = await browser.newPage();
   await drawAndroid(page);

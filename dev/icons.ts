@@ -3,8 +3,8 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import {chromium, type Page} from '@playwright/test';
 import {MARK} from '../assets/mark';
+import {BRAND} from '../stylesheets/colors';
 
-const SKY = '#3fb9f2';
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Shotline/Images.xcassets';
 
@@ -48,7 +48,7 @@ const offset = (side: number) => ({
 const ground = (insetPct: number, radiusPct: number) => {
   const extent = `${100 - 2 * insetPct}%`;
   return `<rect x="${insetPct}%" y="${insetPct}%" width="${extent}"
-    height="${extent}" rx="${radiusPct}%" fill="${SKY}"/>`;
+    height="${extent}" rx="${radiusPct}%" fill="${BRAND}"/>`;
 };
 
 const svg = (side: number, behind = '') => `

@@ -1,47 +1,11 @@
-import {z} from 'zod';
-import {diveSchema, newDive, type Dive, type Kit} from '../../models/dive';
+import {newDive, type Dive, type Kit} from '../../models/dive';
 import {newDiver} from '../../models/diver';
+import {MOST} from '../../models/limits';
 import {carry} from '../../models/profile-fill';
-import {
-  DEFAULT_SETTINGS,
-  settingsSchema,
-  type Settings,
-} from '../../models/settings';
+import {DEFAULT_SETTINGS, type Settings} from '../../models/settings';
 import {carrying} from '../../models/team';
-import {newTrip, tripSchema, type Trip} from '../../models/trip';
-
-const gas = z.tuple([z.number(), z.number(), z.number().optional()]);
-
-const member = z.object({
-  gf: z.tuple([z.number(), z.number()]),
-  bottomGas: gas,
-  decoGases: z.array(gas).default([]),
-  sacBottom: z.number().optional(),
-  sacDeco: z.number().optional(),
-});
-
-const dive = member.extend({
-  depthM: z.number(),
-  bottomTimeMin: z.number(),
-  surfaceIntervalMin: z.number().default(0),
-  descentRate: z.number().default(DEFAULT_SETTINGS.descentRate),
-  ascentRate: z.number().default(DEFAULT_SETTINGS.ascentRate),
-  switchMin: z.number().default(1),
-  ppO2Deco: settingsSchema.shape.ppO2Deco.default(DEFAULT_SETTINGS.ppO2Deco),
-  levels: z.array(z.tuple([z.number(), z.number()])).default([]),
-  team: z.array(member).default([]),
-});
-
-const file = z.array(
-  z.object({
-    id: z.string(),
-    elevationM: tripSchema.shape.elevationM,
-    water: settingsSchema.shape.waterType,
-    lastStopM: settingsSchema.shape.lastStopM,
-    arrival: tripSchema.shape.arrival.default(null),
-    dives: z.array(dive),
-  }),
-);
+import {newTrip, type Trip} from '../../models/trip';
+import {fileSchema, type MemberInput} from './file-schema';
 
 /** A replay file's trip as the app's records. Each dive has its own ppO2 limit. */
 export interface ReplayTrip {
@@ -49,11 +13,20 @@ export interface ReplayTrip {
   dives: {dive: Dive; settings: Settings}[];
 }
 
-/** The lead of every replayed dive. Buddies are told apart by their place. */
-export const REPLAY_DIVER = {...newDiver('Me', []), id: 'diver0'};
+/** Buddies are told apart by their place in a dive's team. */
+export const REPLAY_TEAM = Array.from(
+  {length: MOST.buddies + 1},
+  (_, place) => ({
+    ...newDiver(place ? `Buddy ${place}` : 'Me', []),
+    id: `diver${place}`,
+  }),
+);
 
-const kitOf = (input: z.infer<typeof member>, place: number): Kit => ({
-  diverId: `diver${place}`,
+/** The lead of every replayed dive. */
+export const [REPLAY_DIVER] = REPLAY_TEAM;
+
+const kitOf = (input: MemberInput, place: number): Kit => ({
+  diverId: REPLAY_TEAM[place].id,
   gfLow: input.gf[0],
   gfHigh: input.gf[1],
   sacBottom: input.sacBottom ?? REPLAY_DIVER.sacBottom,
@@ -69,7 +42,7 @@ const kitOf = (input: z.infer<typeof member>, place: number): Kit => ({
 
 /** Throws a ZodError that names each bad value. */
 export const readTrips = (json: unknown): ReplayTrip[] =>
-  file.parse(json).map((input, tripIndex) => {
+  fileSchema.parse(json).map((input, tripIndex) => {
     const tripId = `trip${tripIndex}`;
     const dives = input.dives.map((each, order) => {
       const settings = {
@@ -80,26 +53,19 @@ export const readTrips = (json: unknown): ReplayTrip[] =>
         descentRate: each.descentRate,
         ascentRate: each.ascentRate,
       };
-      const checked = diveSchema.safeParse({
+      const dive: Dive = {
         ...newDive({tripId, order}, kitOf(each, 0), settings),
         id: `${tripId}-${order}`,
         status: 'planned',
         surfaceIntervalMin: each.surfaceIntervalMin,
         maxDepthM: each.depthM,
         bottomTimeMin: each.bottomTimeMin,
-        levels: each.levels.map(([depthM, timeMin]) => ({depthM, timeMin})),
-        // Only a replay may switch in no time, to match other planners.
-        switchMin: each.switchMin || 1,
+        levels: each.levels,
+        switchMin: each.switchMin,
         buddies: each.team.map((buddy, index) => kitOf(buddy, index + 1)),
         sharedSchedule: true,
-      });
-      if (!checked.success) {
-        checked.error.issues.forEach(issue =>
-          issue.path.unshift(tripIndex, 'dives', order),
-        );
-        throw checked.error;
-      }
-      return {dive: {...checked.data, switchMin: each.switchMin}, settings};
+      };
+      return {dive, settings};
     });
     const trip = {
       ...newTrip(input.id, '2027-01-01'),

@@ -1,0 +1,94 @@
+import {z} from 'zod';
+import {roundUp} from '../../format/rounding';
+import {isInRange, MOST, RANGES, type Range} from '../../models/limits';
+import {
+  gradientProblems,
+  mixProblems,
+  profileProblems,
+} from '../../models/rules';
+import {DEFAULT_SETTINGS, settingsSchema} from '../../models/settings';
+
+// The app's own limits and rules, reported under the replay file's keys.
+
+const within = (range: Range) =>
+  z.number().refine(value => isInRange(value, range), {
+    error: ({input}) =>
+      `Expected a ${range.whole === 'stored' ? 'whole ' : ''}number ` +
+      `${range.aboveMin ? 'above' : 'from'} ${range.min} ` +
+      `up to ${range.max}, received ${input}`,
+    abort: true,
+  });
+
+const depthM = within(RANGES.depthM);
+const timeMin = within(RANGES.bottomTimeMin);
+const elevationM = within(RANGES.elevationM);
+
+const gas = z
+  .tuple([within(RANGES.o2Pct), within(RANGES.hePct), depthM.optional()])
+  .refine(
+    ([o2Pct, hePct]) => !mixProblems({o2Pct, hePct}).length,
+    'Oxygen and helium add up to more than 100 %',
+  );
+
+const member = z.object({
+  gf: z
+    .tuple([within(RANGES.gf), within(RANGES.gf)])
+    .refine(
+      ([gfLow, gfHigh]) => !gradientProblems({gfLow, gfHigh}).length,
+      'GF low is above GF high',
+    ),
+  bottomGas: gas,
+  decoGases: z.array(gas).max(MOST.decoGases).default([]),
+  sacBottom: within(RANGES.sac).optional(),
+  sacDeco: within(RANGES.sac).optional(),
+});
+
+const level = z
+  .tuple([depthM, timeMin])
+  .transform(pair => ({depthM: pair[0], timeMin: pair[1]}));
+
+const dive = member
+  .extend({
+    depthM,
+    bottomTimeMin: timeMin,
+    surfaceIntervalMin: within(RANGES.intervalMin).default(0),
+    descentRate: within(RANGES.rate).default(DEFAULT_SETTINGS.descentRate),
+    ascentRate: within(RANGES.rate).default(DEFAULT_SETTINGS.ascentRate),
+    // Only a replay may switch in no time, to match other planners.
+    switchMin: within({...RANGES.switchMin, min: 0}).default(1),
+    ppO2Deco: within(RANGES.ppO2).default(DEFAULT_SETTINGS.ppO2Deco),
+    levels: z
+      .array(level)
+      .max(MOST.levels - 1)
+      .default([]),
+    team: z.array(member).max(MOST.buddies).default([]),
+  })
+  .superRefine((each, context) =>
+    profileProblems({
+      ...each,
+      maxDepthM: each.depthM,
+      decoAscentRate: null,
+    }).forEach(({field, minimumMin = 0}) =>
+      context.addIssue({
+        code: 'custom',
+        message: `Reaching this depth takes ${roundUp(minimumMin, 2)} min`,
+        path: field.split('.').map((key, i) => (i ? Number(key) : key)),
+      }),
+    ),
+  );
+
+export const fileSchema = z.array(
+  z.object({
+    id: z.string(),
+    elevationM,
+    water: settingsSchema.shape.waterType,
+    lastStopM: settingsSchema.shape.lastStopM,
+    arrival: z
+      .object({fromElevationM: elevationM, hours: within(RANGES.arrivalHours)})
+      .nullable()
+      .default(null),
+    dives: z.array(dive),
+  }),
+);
+
+export type MemberInput = z.infer<typeof member>;

@@ -3,6 +3,8 @@ module.exports = {
   plugins: [
     // zod re-exports namespaces, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
+    // The plural rules polyfill has static class blocks.
+    '@babel/plugin-transform-class-static-block',
     'react-native-worklets/plugin',
   ],
 };

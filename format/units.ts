@@ -50,6 +50,7 @@ const UNITS = {
     metric: unit('litresPerMin', 1, 1, 1),
     imperial: unit('cuFtPerMin', CUBIC_FEET_PER_LITRE, 2, 0.05),
   },
+  capacity: inBoth(unit('cuFt', CUBIC_FEET_PER_LITRE, 0, 5)),
   waterVolume: inBoth(unit('litres', 1, 1, 1)),
   minutes: inBoth(unit('min', 1, 0, 1)),
   hours: inBoth(unit('hours', 1, 0, 1)),
@@ -70,3 +71,7 @@ export const unitOf = (quantity: Quantity, system: UnitSystem): Unit =>
 /** Imperial cylinders are sized by the gas they hold at working pressure. */
 export const capacityL = (volumeL: number, workingPressureBar: number) =>
   (volumeL * workingPressureBar) / BAR_PER_ATMOSPHERE;
+
+/** A starting value that is a round figure in the user's own units. */
+export const roundDepthM = (system: UnitSystem, metres: number, feet: number) =>
+  system === 'metric' ? metres : feet / FEET_PER_METRE;

@@ -37,3 +37,19 @@ export const surfacingMin = (startMin: number, runTimeMin: number): number =>
 /** What the phone's own wall clock reads. */
 export const wallClockMin = (now = new Date()): number =>
   now.getTime() / MINUTE_MS - now.getTimezoneOffset();
+
+const dateAt = (clockMin: number) => new Date(clockMin * MINUTE_MS);
+
+export const dayOfMonth = (clockMin: number) => dateAt(clockMin).getUTCDate();
+
+/** The first midnight of this month, or of one `later` months on. */
+export const monthStart = (clockMin: number, later = 0): number => {
+  const date = dateAt(clockMin);
+  return (
+    Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + later) / MINUTE_MS
+  );
+};
+
+/** The midnight that begins this week's Monday. */
+export const weekStart = (clockMin: number): number =>
+  midnightOf(clockMin) - ((dateAt(clockMin).getUTCDay() + 6) % 7) * DAY_MIN;

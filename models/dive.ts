@@ -6,6 +6,7 @@ import {newId} from './ids';
 import {MOST, RANGES} from './limits';
 import {gradientProblems, profileProblems} from './rules';
 import {waterTypeField, type Settings} from './settings';
+import {roundDepthM} from '../format/units';
 
 const allDifferent = (ids: string[]) => new Set(ids).size === ids.length;
 
@@ -92,6 +93,8 @@ export const diveSchema = kitSchema
 export type Kit = z.infer<typeof kitSchema>;
 export type Dive = z.infer<typeof diveSchema>;
 
+export const DEFAULT_INTERVAL_MIN = 120;
+
 export const newDive = (
   place: Pick<Dive, 'tripId' | 'order'>,
   kit: Kit,
@@ -103,9 +106,8 @@ export const newDive = (
   name: '',
   notes: '',
   status: 'draft',
-  surfaceIntervalMin: place.order ? 120 : 0,
-  // 60 ft in imperial, so that the first figure is round in either system.
-  maxDepthM: settings.units === 'metric' ? 18 : 18.288,
+  surfaceIntervalMin: place.order ? DEFAULT_INTERVAL_MIN : 0,
+  maxDepthM: roundDepthM(settings.units, 18, 60),
   bottomTimeMin: 25,
   levels: [],
   waterType: settings.waterType,

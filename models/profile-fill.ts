@@ -1,8 +1,10 @@
-import type {Kit} from './dive';
+import {newDive, type Dive, type Kit} from './dive';
+import type {Library} from './library';
+import type {Trip} from './trip';
 import {mixesOf, newAir, type DiverProfile} from './diver';
-import type {CarriedGas, Cylinder, GasMix} from './gas';
+import type {CarriedGas, Cylinder, GasMix, Mix} from './gas';
 import {MOST} from './limits';
-import {carrying} from './team';
+import {carrying, teamOf} from './team';
 
 export const carry = (
   {id, name, o2Pct, hePct}: Omit<GasMix, 'role' | 'cylinder'>,
@@ -56,3 +58,31 @@ export const differsFromProfile = (
   gases: GasMix[],
 ): boolean =>
   filledFigures(kit) !== filledFigures(kitFromProfile(diver, gases));
+
+/** A trip's next dive, with the last one's team and water; null with no divers. */
+export const nextDive = (trip: Trip, library: Library): Dive | null => {
+  const {dives, divers, gases, settings} = library;
+  const last = dives.find(dive => dive.id === trip.diveIds.at(-1));
+  const team = (last ? teamOf(last) : []).flatMap(
+    kit => divers.find(diver => diver.id === kit.diverId) ?? [],
+  );
+  const [lead, ...buddies] = (team.length ? team : divers.slice(0, 1)).map(
+    diver => kitFromProfile(diver, gases),
+  );
+  const place = {tripId: trip.id, order: trip.diveIds.length};
+  return lead
+    ? {
+        ...newDive(place, lead, settings),
+        buddies,
+        sharedSchedule: last?.sharedSchedule ?? false,
+        waterType: last?.waterType ?? settings.waterType,
+      }
+    : null;
+};
+
+/** Where a new gas starts: EAN50, or oxygen for a diver who has that already. */
+export const nextDecoMix = (had: Mix[]): GasMix => ({
+  ...newAir(),
+  role: 'deco',
+  o2Pct: had.some(mix => mix.o2Pct === 50) ? 100 : 50,
+});

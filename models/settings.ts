@@ -27,6 +27,12 @@ export type PlanSettings = Pick<
   'ppO2Bottom' | 'ppO2Deco' | 'lastStopM'
 >;
 
+export const planSettingsOf = ({
+  ppO2Bottom,
+  ppO2Deco,
+  lastStopM,
+}: PlanSettings): PlanSettings => ({ppO2Bottom, ppO2Deco, lastStopM});
+
 export const DEFAULT_SETTINGS: Settings = {
   language: 'device',
   units: 'metric',

@@ -1,5 +1,5 @@
 import {PSI_PER_BAR} from '../format/units';
-import type {GasMix, Mix} from './gas';
+import type {Cylinder, GasMix, Mix} from './gas';
 
 export const AIR: Mix = {o2Pct: 21, hePct: 0};
 
@@ -29,3 +29,11 @@ export const STANDARD_CYLINDERS = [
   {name: 'HP100', volumeL: 12.9, workingPressureBar: 3442 / PSI_PER_BAR},
   {name: 'HP120', volumeL: 15.3, workingPressureBar: 3442 / PSI_PER_BAR},
 ];
+
+/** Matches what shows on screen, so 11.1 L at 207 bar is an AL80 too. */
+export const standardCylinder = (size: Omit<Cylinder, 'reserveBar'>) =>
+  STANDARD_CYLINDERS.find(
+    ({volumeL, workingPressureBar}) =>
+      Math.abs(volumeL - size.volumeL) < 0.05 &&
+      Math.abs(workingPressureBar - size.workingPressureBar) < 0.5,
+  );

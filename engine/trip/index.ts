@@ -10,6 +10,7 @@ import {hasPlan, type DecoEngine} from '../results';
 import {restUntil, saturatedWithAir} from '../tissues';
 import {startOf} from './history';
 import type {AnyResult, Blocked, DiveLeg, Leg, Site} from './leg';
+import type {Work} from '../explore/work';
 
 /** An arrival counts only where the trip shows it: above 300 m. */
 export const siteOf = (trip: Trip, settings: PlanSettings): Site => {
@@ -107,3 +108,23 @@ export const planTrip = (
     return previous;
   });
 };
+
+/** Plans these dives one after the other from a place, pausing after each. */
+export function* planOnward(
+  {site, previous}: Place,
+  slots: Slot[],
+): Work<Leg[]> {
+  const legs: Leg[] = [];
+  for (const {id, dive} of slots) {
+    previous = followWith(planDive, site, previous, id, dive);
+    legs.push(previous);
+    yield;
+  }
+  return legs;
+}
+
+/** A place in a trip, whose dive storage may have lost. */
+export type Slot = Pick<Leg, 'id' | 'dive'>;
+
+export const slotsOf = (trip: Trip, dives: ReadonlyMap<string, Dive>): Slot[] =>
+  trip.diveIds.map(id => ({id, dive: dives.get(id) ?? null}));

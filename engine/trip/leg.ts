@@ -1,6 +1,12 @@
 import type {Dive} from '../../models/dive';
 import type {PlanSettings} from '../../models/settings';
-import type {DiverStart, PlanResult, Schedule} from '../results';
+import {waterOf, type Water} from '../pressure';
+import {
+  hasPlan,
+  type DiverStart,
+  type PlanResult,
+  type Schedule,
+} from '../results';
 import type {TissueState} from '../tissues';
 
 /** What all the dives of a trip share. */
@@ -50,4 +56,13 @@ export const legsBefore = (leg: Leg): Leg[] => {
     legs.push(each);
   }
   return legs.reverse();
+};
+
+export const waterAt = ({site, dive}: DiveLeg): Water =>
+  waterOf(site.surfaceBar, dive.waterType);
+
+/** One diver's plan, the lead's by default; null if they have none. */
+export const planOf = (leg: Leg, member = 0) => {
+  const result = leg.results[member];
+  return result && hasPlan(result) ? result : null;
 };

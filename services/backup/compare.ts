@@ -1,4 +1,5 @@
 import type {Dive} from '../../models/dive';
+import {isSame} from '../../models/same';
 import type {Trip} from '../../models/trip';
 import {originOf} from './copies';
 
@@ -7,16 +8,6 @@ export interface FullTrip {
   trip: Trip;
   dives: (Dive | undefined)[];
 }
-
-const isObject = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null;
-
-/** Equal as JSON values, whatever the order of their keys. */
-export const isSame = (a: unknown, b: unknown): boolean =>
-  isObject(a) && isObject(b)
-    ? Object.keys(a).length === Object.keys(b).length &&
-      Object.keys(a).every(key => isSame(a[key], b[key]))
-    : a === b;
 
 const withOriginIds = (trip: Trip): Trip => ({
   ...trip,

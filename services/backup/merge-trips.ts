@@ -1,7 +1,8 @@
 import type {Dive} from '../../models/dive';
 import {byId, type Library} from '../../models/library';
+import {isSame} from '../../models/same';
 import type {Trip} from '../../models/trip';
-import {agree, isSame, type FullTrip} from './compare';
+import {agree, type FullTrip} from './compare';
 import {copyIdOf, freeName, originOf} from './copies';
 import type {Backup} from './file';
 

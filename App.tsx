@@ -1,0 +1,22 @@
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Start} from './components/start';
+import type {Device} from './services/device';
+import {BRAND} from './stylesheets/colors';
+
+const App = ({device}: {device: Device}) => (
+  <GestureHandlerRootView style={styles.launch}>
+    <SafeAreaProvider>
+      <StatusBar barStyle="dark-content" />
+      <Start device={device} />
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+const styles = StyleSheet.create({
+  // Carries the launch screen's colour on until the stored data is open.
+  launch: {flex: 1, backgroundColor: BRAND},
+});
+
+export default App;

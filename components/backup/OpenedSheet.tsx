@@ -1,0 +1,78 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {mergeBackup, type Backup} from '../../services/backup-service';
+import {useLibrary} from '../../state/library';
+import {EditorSheet} from '../generic/EditorSheet';
+import {Note} from '../generic/Note';
+import {Text} from '../generic/Text';
+import {useSave} from '../generic/useSave';
+import {useWords} from '../generic/words';
+import {planSettingsOf} from '../../models/settings';
+import {isSame} from '../../models/same';
+
+interface Props {
+  backup: Backup;
+  onAdded(): void;
+  onClose(): void;
+}
+
+const Line = ({name, details}: {name: string; details: string[]}) => (
+  <View accessible>
+    <Text bold>{name}</Text>
+    <Text kind="small" tone="muted">
+      {details.join(' · ')}
+    </Text>
+  </View>
+);
+
+/** Shows what a file holds, and what adding it would do, before anything changes. */
+export const OpenedSheet = ({backup, onAdded, onClose}: Props) => {
+  const {t, f} = useWords();
+  const library = useLibrary();
+  const {save, notice} = useSave();
+  const {changes, trips, divers} = useMemo(
+    () => mergeBackup(library, backup),
+    [library, backup],
+  );
+  const addsAnything = Object.keys(changes).length > 0;
+  const theirs = planSettingsOf(backup.settings);
+  return (
+    <EditorSheet
+      title={t('backup.holds')}
+      isEdited={false}
+      canSave={addsAnything}
+      saveLabel={t('backup.add')}
+      notice={notice}
+      onSave={() =>
+        save(current => mergeBackup(current, backup).changes, onAdded)
+      }
+      onClose={onClose}>
+      {!addsAnything && <Note kind="info" text={t('backup.nothingNew')} />}
+      {!isSame(theirs, planSettingsOf(library.settings)) && (
+        <Note
+          kind="caution"
+          text={t('backup.otherSettings', {
+            bottom: f.plain(theirs.ppO2Bottom),
+            deco: f.plain(theirs.ppO2Deco),
+            lastStop: f.stopDepth(theirs.lastStopM),
+          })}
+        />
+      )}
+      {trips.length > 0 && <Text kind="heading">{t('trips.title')}</Text>}
+      {trips.map(({name, diveCount, outcome, restoredCount}, index) => (
+        <Line
+          key={index}
+          name={name}
+          details={[
+            t('dive.count', {count: diveCount}),
+            t(`backup.${restoredCount ? 'restored' : outcome}`),
+          ]}
+        />
+      ))}
+      {divers.length > 0 && <Text kind="heading">{t('divers.title')}</Text>}
+      {divers.map(({name, outcome}, index) => (
+        <Line key={index} name={name} details={[t(`backup.${outcome}`)]} />
+      ))}
+    </EditorSheet>
+  );
+};

@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import type {Cylinder, GasMix} from '../../models/gas';
+import {upsert} from '../../models/library';
+import {nextDecoMix} from '../../models/profile-fill';
+import {layout} from '../../stylesheets/layout';
+import {Chip} from '../generic/Chip';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import {ProfileGasSheet} from '../gas/ProfileGasSheet';
+import {gasName, gasTone} from '../plan/names';
+
+interface Props {
+  mixes: GasMix[];
+  cylinder: Cylinder;
+  onChange(mixes: GasMix[]): void;
+}
+
+export const MixList = ({mixes, cylinder, onChange}: Props) => {
+  const words = useWords();
+  const {t} = words;
+  const [open, setOpen] = useState<GasMix>();
+  const finish = (next: GasMix[]) => {
+    setOpen(undefined);
+    onChange(next);
+  };
+  return (
+    <>
+      <Text kind="heading">{t('divers.mixes')}</Text>
+      <View style={layout.wrap}>
+        {mixes.map(mix => (
+          <Chip
+            key={mix.id}
+            label={`${gasName(words, mix)} · ${t(`gas.${mix.role}`)}`}
+            tone={gasTone(mix)}
+            onPress={() => setOpen(mix)}
+          />
+        ))}
+        <Chip
+          label={`+ ${t('gas.add')}`}
+          spoken={t('gas.add')}
+          tone="muted"
+          onPress={() => setOpen(nextDecoMix(mixes))}
+        />
+      </View>
+      {open && (
+        <ProfileGasSheet
+          mix={open}
+          diverCylinder={cylinder}
+          onSave={mix => finish(upsert(mixes, [mix]))}
+          onRemove={
+            mixes.includes(open)
+              ? () => finish(mixes.filter(mix => mix !== open))
+              : undefined
+          }
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </>
+  );
+};

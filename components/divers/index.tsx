@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {FlatList, View} from 'react-native';
+import {CylinderPicture} from '../../assets/CylinderPicture';
+import {mixesOf, type DiverProfile} from '../../models/diver';
+import {useDivers, useGases} from '../../state/library';
+import {layout} from '../../stylesheets/layout';
+import {Button, IconButton} from '../generic/Button';
+import {Empty} from '../generic/Empty';
+import {Pair} from '../generic/Figures';
+import {Row} from '../generic/Row';
+import {Screen} from '../generic/Screen';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import {cylinderName, fractionsName, gradientsName} from '../plan/names';
+import type {ScreenProps} from '../routes';
+import {DeleteDiverSheet} from './DeleteDiverSheet';
+
+export const DiversScreen = ({navigation}: ScreenProps<'Divers'>) => {
+  const words = useWords();
+  const {t} = words;
+  const divers = useDivers();
+  const gases = useGases();
+  const [doomed, setDoomed] = useState<DiverProfile>();
+  return (
+    <Screen
+      footer={
+        <Button
+          look="primary"
+          label={divers.length ? t('divers.add') : t('divers.createMe')}
+          onPress={() => navigation.navigate('DiverEditor', {})}
+        />
+      }>
+      <FlatList
+        data={divers}
+        ListHeaderComponent={
+          <View style={layout.padded}>
+            <Text kind="title">{t('divers.title')}</Text>
+          </View>
+        }
+        ListEmptyComponent={
+          <Empty title={t('divers.empty')} text={t('divers.emptyText')} />
+        }
+        renderItem={({item: diver}) => (
+          <Row
+            picture={
+              <CylinderPicture tone="label" volumeL={diver.cylinder.volumeL} />
+            }
+            actions={
+              <IconButton
+                icon="trash"
+                tone="muted"
+                label={t('common.deleteNamed', {name: diver.name})}
+                onPress={() => setDoomed(diver)}
+              />
+            }
+            onPress={() =>
+              navigation.navigate('DiverEditor', {diverId: diver.id})
+            }>
+            <Text bold>{diver.name}</Text>
+            <View style={layout.pairs}>
+              <Pair label={t('plan.gf')} value={gradientsName(diver)} />
+              <Pair
+                label={t('cylinder.title')}
+                value={cylinderName(words, diver.cylinder)}
+              />
+            </View>
+            <Pair
+              label={t('dive.gases')}
+              value={mixesOf(diver, gases)
+                .map(mix => fractionsName(words, mix))
+                .join(' · ')}
+            />
+          </Row>
+        )}
+      />
+      {doomed && (
+        <DeleteDiverSheet diver={doomed} onClose={() => setDoomed(undefined)} />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,128 @@
+import {useCallback, useState} from 'react';
+import type {Work} from '../../engine/explore/work';
+import {byId} from '../../models/library';
+import {
+  exportFile,
+  isExportable,
+  type ExportFile,
+  type ExportFormat,
+  type ExportTrip,
+} from '../../services/export-service';
+import {shareFile} from '../../services/share-service';
+import {useLibrary, useTrips} from '../../state/library';
+import {useOpenLeg} from '../../state/open-dive';
+import {useServices} from '../../state/services';
+import {planGradually} from '../../state/summaries';
+import {runWork, useWork} from '../../state/work';
+import {Button} from '../generic/Button';
+import {Choice} from '../generic/Choice';
+import {FormScroll} from '../generic/keyboard';
+import {Pending} from '../generic/Pending';
+import {Screen} from '../generic/Screen';
+import {Text} from '../generic/Text';
+import {useAction} from '../generic/useAction';
+import {useWords} from '../generic/words';
+import type {ScreenProps} from '../routes';
+import {Contents} from './Contents';
+
+const FORMATS: ExportFormat[] = ['uddf', 'csv'];
+const SCOPES = ['dive', 'trip', 'all'] as const;
+
+export const ExportScreen = ({route: {params}}: ScreenProps<'Export'>) => {
+  const {t, f} = useWords();
+  const {device} = useServices();
+  const library = useLibrary();
+  const allTrips = useTrips();
+  const openLeg = useOpenLeg();
+  const {run, notice, isBusy} = useAction();
+  const [format, setFormat] = useState(FORMATS[0]);
+  const [scope, setScope] = useState(params.scope);
+  const [written, setWritten] = useState(0);
+
+  const trips = useWork(
+    useCallback(
+      function* (): Work<ExportTrip[]> {
+        const dives = byId(library.dives);
+        const planned = [];
+        for (const trip of allTrips) {
+          if (scope === 'all' || trip.id === params.tripId) {
+            const legs =
+              scope === 'dive' && openLeg
+                ? [openLeg]
+                : yield* planGradually(trip, dives, library.settings);
+            planned.push({trip, legs});
+          }
+        }
+        return planned;
+      },
+      [library, allTrips, openLeg, scope, params.tripId],
+    ),
+  );
+  const count =
+    trips?.flatMap(({legs}) => legs.filter(isExportable)).length ?? 0;
+
+  const write = async () => {
+    setWritten(0);
+    const file = await new Promise<ExportFile>((onDone, onError) =>
+      runWork(exportFile(format, trips ?? [], library.divers), {
+        onDone,
+        onError,
+        onProgress: setWritten,
+      }),
+    );
+    setWritten(count);
+    await shareFile(device, file);
+  };
+
+  return (
+    <Screen
+      notice={notice}
+      footer={
+        <Button
+          look="primary"
+          label={
+            isBusy
+              ? t('export.progress', {
+                  done: f.number(written),
+                  total: f.number(count),
+                })
+              : t('export.action')
+          }
+          disabled={isBusy || count === 0}
+          onPress={() =>
+            run(write, () => ({
+              kind: 'danger',
+              title: t('export.failed'),
+              text: t('export.failedText'),
+            }))
+          }
+        />
+      }>
+      <FormScroll>
+        <Text kind="title">{t('export.title')}</Text>
+        <Choice
+          label={t('export.format')}
+          hint={t(`export.${format}`)}
+          options={FORMATS.map(value => ({value, label: value.toUpperCase()}))}
+          value={format}
+          onChange={setFormat}
+        />
+        <Choice
+          label={t('export.scope')}
+          hint={
+            params.scope === 'dive'
+              ? t(scope === 'dive' ? 'export.withEdits' : 'export.savedOnly')
+              : undefined
+          }
+          options={SCOPES.slice(SCOPES.indexOf(params.scope)).map(value => ({
+            value,
+            label: t(`export.${value}`),
+          }))}
+          value={scope}
+          onChange={setScope}
+        />
+        <Pending>{trips && <Contents trips={trips} count={count} />}</Pending>
+      </FormScroll>
+    </Screen>
+  );
+};

@@ -1,0 +1,117 @@
+import {useState, type ReactNode} from 'react';
+import {capacityL} from '../../format/units';
+import type {Cylinder} from '../../models/gas';
+import {isInRange, RANGES} from '../../models/limits';
+import {cylinderProblems} from '../../models/rules';
+import {STANDARD_CYLINDERS, standardCylinder} from '../../models/standards';
+import {Fields} from '../generic/Field';
+import {NumberField} from '../generic/NumberField';
+import {Picker} from '../generic/Picker';
+import {errorsOf} from '../generic/problems';
+import {useWords} from '../generic/words';
+import {cylinderName} from '../plan/names';
+
+interface Props {
+  value: Cylinder;
+  onChange(cylinder: Cylinder): void;
+  /** A field to go beside the reserve. */
+  children?: ReactNode;
+}
+
+/**
+ * In imperial the size is the gas held at working pressure. It stays put while
+ * that pressure is typed, so the order of entry cannot change the cylinder.
+ */
+const SizeFields = ({value, onChange}: Props) => {
+  const {t, f} = useWords();
+  const {volumeL, workingPressureBar: bar} = value;
+  const [typed, setTyped] = useState<{
+    litres: number;
+    volumeL: number;
+    bar: number;
+  }>();
+  const isCurrent =
+    typed && Object.is(typed.volumeL, volumeL) && Object.is(typed.bar, bar);
+  const heldL = isCurrent ? typed.litres : capacityL(volumeL, bar);
+  const hold = (litres: number, atBar: number) => {
+    const next = litres / capacityL(1, atBar);
+    setTyped({litres, volumeL: next, bar: atBar});
+    onChange({...value, volumeL: next, workingPressureBar: atBar});
+  };
+  const hasPressure = isInRange(bar, RANGES.pressureBar);
+  const isMetric = f.units === 'metric';
+  return (
+    <Fields>
+      {isMetric ? (
+        <NumberField
+          label={t('cylinder.volume')}
+          range={RANGES.volumeL}
+          value={volumeL}
+          onChange={litres => onChange({...value, volumeL: litres})}
+        />
+      ) : (
+        <NumberField
+          label={t('cylinder.capacity')}
+          range={{
+            quantity: 'capacity',
+            min: capacityL(
+              RANGES.volumeL.min,
+              hasPressure ? bar : RANGES.pressureBar.min,
+            ),
+            max: capacityL(
+              RANGES.volumeL.max,
+              hasPressure ? bar : RANGES.pressureBar.max,
+            ),
+          }}
+          value={heldL}
+          onChange={litres => hold(litres, bar)}
+        />
+      )}
+      <NumberField
+        label={t('cylinder.workingPressure')}
+        range={RANGES.pressureBar}
+        value={bar}
+        onChange={next =>
+          isMetric
+            ? onChange({...value, workingPressureBar: next})
+            : hold(heldL, next)
+        }
+      />
+    </Fields>
+  );
+};
+
+export const CylinderFields = ({value, onChange, children}: Props) => {
+  const words = useWords();
+  const {t} = words;
+  const pick = (name: string) =>
+    STANDARD_CYLINDERS.filter(each => each.name === name).forEach(
+      ({volumeL, workingPressureBar}) =>
+        onChange({...value, volumeL, workingPressureBar}),
+    );
+  return (
+    <>
+      <Picker
+        label={t('cylinder.title')}
+        options={STANDARD_CYLINDERS.map(each => ({
+          value: each.name,
+          label: cylinderName(words, each),
+        }))}
+        value={standardCylinder(value)?.name}
+        placeholder={t('cylinder.other')}
+        onChange={pick}
+      />
+      <SizeFields value={value} onChange={onChange} />
+      <Fields>
+        <NumberField
+          label={t('cylinder.reserve')}
+          range={RANGES.reserveBar}
+          value={value.reserveBar}
+          error={errorsOf(words, cylinderProblems(value))('reserveBar')}
+          onChange={reserveBar => onChange({...value, reserveBar})}
+        />
+        {children}
+      </Fields>
+    </>
+  );
+};

@@ -1,0 +1,162 @@
+import {bestMix} from '../../engine/gas';
+import type {Water} from '../../engine/pressure';
+import type {Kit} from '../../models/dive';
+import {mixesOf} from '../../models/diver';
+import {carriedGasSchema, type CarriedGas, type GasMix} from '../../models/gas';
+import {isInRange, RANGES} from '../../models/limits';
+import {fillProblems} from '../../models/rules';
+import {withGas, withoutGas} from '../../models/team';
+import {useDivers, useGases, useSettings} from '../../state/library';
+import {LinkButton} from '../generic/Button';
+import {Check} from '../generic/Choice';
+import {EditorSheet} from '../generic/EditorSheet';
+import {NumberField} from '../generic/NumberField';
+import {Picker} from '../generic/Picker';
+import {errorsOf} from '../generic/problems';
+import {TextField} from '../generic/TextField';
+import {useForm} from '../generic/useForm';
+import {useWords} from '../generic/words';
+import {fractionsName, gasName} from '../plan/names';
+import {CylinderFields} from './CylinderFields';
+import {MixFields} from './MixFields';
+import {SwitchDepthPicker} from './SwitchDepthPicker';
+
+interface Props {
+  gas: CarriedGas;
+  kit: Kit;
+  water: Water;
+  depthM: number;
+  onSave(change: Partial<Kit>): void;
+  onClose(): void;
+}
+
+/** The gas editor for one cylinder on one dive. */
+export const DiveGasSheet = ({
+  gas,
+  kit,
+  water,
+  depthM,
+  onSave,
+  onClose,
+}: Props) => {
+  const words = useWords();
+  const {t, f} = words;
+  const isBottom = gas.id === kit.bottomGasId;
+  const isCarriedDeco = kit.decoGasIds.includes(gas.id);
+  const {value, change, isEdited} = useForm<
+    CarriedGas & {role: GasMix['role']; isTravel: boolean}
+  >({
+    ...gas,
+    role: isBottom ? 'bottom' : 'deco',
+    isTravel: gas.id === kit.travelGasId,
+  });
+  const isDeco = value.role === 'deco';
+  const checked = carriedGasSchema.safeParse(value);
+
+  const diver = useDivers().find(each => each.id === kit.diverId);
+  const gases = useGases();
+  const mixes = diver ? mixesOf(diver, gases) : [];
+  const pick = (id: string) =>
+    mixes
+      .filter(mix => mix.id === id)
+      .forEach(({name, o2Pct, hePct, cylinder}) =>
+        change({
+          name,
+          o2Pct,
+          hePct,
+          cylinder: (isDeco && cylinder) || value.cylinder,
+        }),
+      );
+  const {ppO2Bottom} = useSettings();
+  const best =
+    !isDeco &&
+    isInRange(depthM, RANGES.depthM) &&
+    bestMix(water, depthM, ppO2Bottom);
+
+  return (
+    <EditorSheet
+      title={t(isBottom || isCarriedDeco ? 'gas.edit' : 'gas.add')}
+      isEdited={isEdited}
+      canSave={checked.success}
+      onSave={() =>
+        checked.success &&
+        onSave(withGas(kit, checked.data, value.role, value.isTravel))
+      }
+      onClose={onClose}>
+      {mixes.length > 1 && (
+        <Picker
+          label={t('gas.diversMixes')}
+          options={mixes.map(mix => ({
+            value: mix.id,
+            label: gasName(words, mix),
+          }))}
+          value={
+            mixes.find(mix => gasName(words, mix) === gasName(words, value))?.id
+          }
+          placeholder={t('common.choose')}
+          onChange={pick}
+        />
+      )}
+      {best && (
+        <LinkButton
+          icon="check"
+          label={t('gas.best', {
+            depth: f.depth(depthM),
+            mix: fractionsName(words, best),
+          })}
+          onPress={() => change({...best, name: ''})}
+        />
+      )}
+      <MixFields
+        mix={value}
+        roles={isBottom ? ['bottom'] : ['bottom', 'deco']}
+        roleHint={
+          isBottom || isDeco
+            ? undefined
+            : t('gas.replaces', {gas: gasName(words, kit.gases[0])})
+        }
+        water={water}
+        onChange={change}
+        onStandard={({o2Pct, hePct}) => change({o2Pct, hePct, name: ''})}
+      />
+      {isDeco && (
+        <>
+          <SwitchDepthPicker
+            gas={value}
+            water={water}
+            onChange={switchDepthM => change({switchDepthM})}
+          />
+          <Check
+            label={t('gas.travel')}
+            value={value.isTravel}
+            onChange={isTravel => change({isTravel})}
+          />
+        </>
+      )}
+      <CylinderFields
+        value={value.cylinder}
+        onChange={cylinder => change({cylinder})}>
+        <NumberField
+          label={t('cylinder.startPressure')}
+          range={RANGES.pressureBar}
+          value={value.startPressureBar ?? value.cylinder.workingPressureBar}
+          error={errorsOf(words, fillProblems(value))('startPressureBar')}
+          onChange={startPressureBar => change({startPressureBar})}
+        />
+      </CylinderFields>
+      <TextField
+        label={t('gas.name')}
+        value={value.name}
+        onChange={name => change({name})}
+      />
+      {isCarriedDeco && (
+        <LinkButton
+          icon="trash"
+          tone="danger"
+          label={t('gas.remove')}
+          onPress={() => onSave(withoutGas(kit, gas.id))}
+        />
+      )}
+    </EditorSheet>
+  );
+};

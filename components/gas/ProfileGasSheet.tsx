@@ -1,0 +1,77 @@
+import {SEA_LEVEL_BAR, waterOf} from '../../engine/pressure';
+import {gasMixSchema, type Cylinder, type GasMix} from '../../models/gas';
+import {LinkButton} from '../generic/Button';
+import {Check} from '../generic/Choice';
+import {EditorSheet} from '../generic/EditorSheet';
+import {TextField} from '../generic/TextField';
+import {useForm} from '../generic/useForm';
+import {useWords} from '../generic/words';
+import {CylinderFields} from './CylinderFields';
+import {MixFields} from './MixFields';
+
+const SEA = waterOf(SEA_LEVEL_BAR, 'salt');
+
+interface Props {
+  mix: GasMix;
+  diverCylinder: Cylinder;
+  onSave(mix: GasMix): void;
+  /** Left out for a new mix. */
+  onRemove?(): void;
+  onClose(): void;
+}
+
+/** The gas editor for a mix in a diver's profile. */
+export const ProfileGasSheet = ({
+  mix,
+  diverCylinder,
+  onSave,
+  onRemove,
+  onClose,
+}: Props) => {
+  const {t} = useWords();
+  const {value, change, isEdited} = useForm(mix);
+  const isDeco = value.role === 'deco';
+  const result = {...value, cylinder: isDeco ? value.cylinder : null};
+  return (
+    <EditorSheet
+      title={t(onRemove ? 'gas.edit' : 'gas.add')}
+      isEdited={isEdited}
+      canSave={gasMixSchema.safeParse(result).success}
+      onSave={() => onSave(result)}
+      onClose={onClose}>
+      <MixFields
+        mix={value}
+        roles={['bottom', 'deco']}
+        water={SEA}
+        onChange={change}
+        onStandard={change}
+      />
+      {isDeco && (
+        <Check
+          label={t('gas.ownCylinder')}
+          value={value.cylinder !== null}
+          onChange={isOwn => change({cylinder: isOwn ? diverCylinder : null})}
+        />
+      )}
+      {result.cylinder && (
+        <CylinderFields
+          value={result.cylinder}
+          onChange={cylinder => change({cylinder})}
+        />
+      )}
+      <TextField
+        label={t('gas.name')}
+        value={value.name}
+        onChange={name => change({name})}
+      />
+      {onRemove && (
+        <LinkButton
+          icon="trash"
+          tone="danger"
+          label={t('gas.delete')}
+          onPress={onRemove}
+        />
+      )}
+    </EditorSheet>
+  );
+};

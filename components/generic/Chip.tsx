@@ -1,0 +1,72 @@
+import {View} from 'react-native';
+import type {Tone} from '../../stylesheets/colors';
+import {RADIUS, TARGET} from '../../stylesheets/metrics';
+import {themedStyles, useTheme} from '../../stylesheets/theme';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+}
+
+/** An outlined word that is only read. */
+export const Tag = ({label, tone = 'label'}: Props) => (
+  <View style={[useStyles().tag, {borderColor: useTheme().colors[tone]}]}>
+    <Text kind="small" bold tone={tone}>
+      {label}
+    </Text>
+  </View>
+);
+
+interface ChipProps extends Props {
+  onPress(): void;
+  /** Given, the chip is one of a set to choose from. */
+  chosen?: boolean;
+  disabled?: boolean;
+  spoken?: string;
+}
+
+export const Chip = ({
+  label,
+  tone = 'label',
+  chosen,
+  spoken,
+  ...rest
+}: ChipProps) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-checked={chosen}
+      aria-label={spoken}
+      style={[
+        styles.tag,
+        styles.chip,
+        {borderColor: useTheme().colors[tone]},
+        chosen && styles.chosen,
+      ]}
+      {...rest}>
+      <Text kind="small" bold tone={chosen ? 'onBrand' : tone}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+  chip: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+  },
+  chosen: {backgroundColor: colors.brand},
+}));

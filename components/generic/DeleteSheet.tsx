@@ -1,0 +1,47 @@
+import type {PropsWithChildren} from 'react';
+import type {Edit} from '../../state/library';
+import {Button} from './Button';
+import {Sheet} from './Sheet';
+import {useSave} from './useSave';
+import {useWords} from './words';
+
+interface Props {
+  name: string;
+  label?: string;
+  /** Null while deleting is blocked. */
+  edit: Edit | null;
+  onDeleted(): void;
+  onClose(): void;
+}
+
+/** Asks before deleting. Its children say what will happen. */
+export const DeleteSheet = ({
+  name,
+  label,
+  edit,
+  onDeleted,
+  onClose,
+  children,
+}: PropsWithChildren<Props>) => {
+  const {t} = useWords();
+  const {save, notice} = useSave();
+  return (
+    <Sheet
+      title={t('common.deleteTitle', {name})}
+      onClose={onClose}
+      notice={notice}
+      footer={
+        <>
+          <Button label={t('common.cancel')} onPress={onClose} />
+          <Button
+            look="danger"
+            label={label ?? t('common.delete')}
+            disabled={!edit}
+            onPress={() => edit && save(edit, onDeleted)}
+          />
+        </>
+      }>
+      {children}
+    </Sheet>
+  );
+};

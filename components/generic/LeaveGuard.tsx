@@ -1,0 +1,80 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef, useState, type ReactNode} from 'react';
+import {Button} from './Button';
+import type {Message} from './Note';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
+import {useWords} from './words';
+
+/** Holds back leaving a screen, by button, gesture or Back, while it has edits. */
+export const useLeaveGuard = (isEdited: boolean) => {
+  const navigation = useNavigation();
+  const [pending, setPending] = useState<{go(): void}>();
+  const isFree = useRef(false);
+
+  /** Goes at once if nothing would be lost, and otherwise asks. */
+  const guard = (go: () => void) =>
+    isEdited && !isFree.current ? setPending({go}) : go();
+
+  usePreventRemove(isEdited, ({data}) =>
+    guard(() => navigation.dispatch(data.action)),
+  );
+
+  return {
+    guard,
+    isAsking: pending !== undefined,
+    stay: () => setPending(undefined),
+    /** Goes where the user was heading, else `onward`, without asking. */
+    leave: (onward: () => void = navigation.goBack) => {
+      isFree.current = true;
+      setPending(undefined);
+      (pending?.go ?? onward)();
+    },
+  };
+};
+
+interface Props {
+  guard: ReturnType<typeof useLeaveGuard>;
+  title?: string;
+  canSave: boolean;
+  notice?: Message;
+  onSave(): void;
+  onDiscard?(): void;
+  /** Further ways to keep the edits. */
+  children?: ReactNode;
+}
+
+export const LeaveSheet = ({
+  guard,
+  title,
+  canSave,
+  notice,
+  onSave,
+  onDiscard,
+  children,
+}: Props) => {
+  const {t} = useWords();
+  const discard = () => {
+    onDiscard?.();
+    guard.leave();
+  };
+  return (
+    guard.isAsking && (
+      <Sheet
+        title={title ?? t('leave.title')}
+        onClose={guard.stay}
+        notice={notice}>
+        {canSave ? (
+          <>
+            <Button look="primary" label={t('common.save')} onPress={onSave} />
+            {children}
+          </>
+        ) : (
+          <Text>{t('leave.invalid')}</Text>
+        )}
+        <Button look="danger" label={t('leave.discard')} onPress={discard} />
+        <Button label={t('leave.keepEditing')} onPress={guard.stay} />
+      </Sheet>
+    )
+  );
+};

@@ -1,0 +1,28 @@
+import {useRef, type PropsWithChildren} from 'react';
+import {View} from 'react-native';
+import {layout} from '../../stylesheets/layout';
+import {Text} from './Text';
+import {useWords} from './words';
+
+/**
+ * Shows an answer, or while there is none says that it is being worked out. It
+ * keeps the last answer's room, so that nothing moves under the user's finger.
+ */
+export const Pending = ({children}: PropsWithChildren) => {
+  const {t} = useWords();
+  const height = useRef(0);
+  return (
+    <View
+      aria-busy={!children}
+      style={children ? layout.stack : {minHeight: height.current}}
+      onLayout={event => {
+        height.current = event.nativeEvent.layout.height;
+      }}>
+      {children || (
+        <Text kind="small" tone="muted">
+          {t('common.pending')}
+        </Text>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,128 @@
+import {useMemo, useRef} from 'react';
+import {Keyboard, View} from 'react-native';
+import {Dropdown, type IDropdownRef} from 'react-native-element-dropdown';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon} from '../../assets/icons';
+import {layout} from '../../stylesheets/layout';
+import {GAP, GUTTER, RADIUS} from '../../stylesheets/metrics';
+import {themedStyles, useTheme} from '../../stylesheets/theme';
+import type {Option} from './Choice';
+import {Field, useFieldStyles, type FieldProps} from './Field';
+import {steady} from './steady';
+import {Text} from './Text';
+
+interface Props extends FieldProps {
+  options: Option<string>[];
+  value?: string;
+  /** Shown while no option has `value`. */
+  placeholder?: string;
+  onChange(value: string): void;
+}
+
+const Arrow = () => (
+  <View style={useStyles().arrow}>
+    <Icon name="down" tone="text" size={16} />
+  </View>
+);
+
+const Item = ({label, isChosen}: {label: string; isChosen?: boolean}) => (
+  <View
+    accessible
+    role="radio"
+    aria-checked={isChosen}
+    style={[layout.row, useStyles().item]}>
+    <Text bold={isChosen} style={layout.fill}>
+      {label}
+    </Text>
+    {isChosen && <Icon name="check" size={18} />}
+  </View>
+);
+
+const renderArrow = () => <Arrow />;
+const renderItem = ({label}: Option<string>, isChosen?: boolean) => (
+  <Item label={label} isChosen={isChosen} />
+);
+
+/**
+ * One of many options. The list opens in the middle of the screen: anchored to
+ * its field, it sits a status bar too low on edge-to-edge Android.
+ */
+export const Picker = steady(
+  ({options, value, placeholder = '', onChange, ...field}: Props) => {
+    const styles = useStyles();
+    const {colors} = useTheme();
+    const {top, bottom} = useSafeAreaInsets();
+    const dropdown = useRef<IDropdownRef>(null);
+    // The dropdown writes an index into each item that it is given.
+    const data = useMemo(() => options.map(option => ({...option})), [options]);
+    const shown =
+      options.find(option => option.value === value)?.label ?? placeholder;
+    return (
+      <Field {...field}>
+        <View style={useFieldStyles().box}>
+          <Dropdown
+            ref={dropdown}
+            mode="modal"
+            data={data}
+            labelField="label"
+            valueField="value"
+            value={value}
+            placeholder={shown}
+            // Confirming leaves it to `value` to say what is chosen.
+            confirmSelectItem
+            onConfirmSelectItem={(option: Option<string>) => {
+              dropdown.current?.close();
+              onChange(option.value);
+            }}
+            onChange={Keyboard.dismiss}
+            onFocus={Keyboard.dismiss}
+            autoScroll={false}
+            inverted={false}
+            style={layout.fill}
+            selectedTextStyle={styles.text}
+            placeholderStyle={styles.text}
+            selectedTextProps={{
+              role: 'button',
+              'aria-label': `${field.label}, ${shown}`,
+              numberOfLines: 1,
+              maxFontSizeMultiplier: 2,
+            }}
+            containerStyle={[
+              styles.list,
+              {marginTop: top, marginBottom: bottom + GUTTER},
+            ]}
+            flatListProps={{
+              role: 'radiogroup',
+              accessibilityLabel: field.label,
+              initialNumToRender: 20,
+            }}
+            backgroundColor={colors.scrim}
+            activeColor={colors.badge}
+            renderRightIcon={renderArrow}
+            renderItem={renderItem}
+          />
+        </View>
+      </Field>
+    );
+  },
+);
+
+const useStyles = themedStyles((colors, fonts) => ({
+  text: {
+    paddingLeft: GAP,
+    paddingVertical: 11,
+    lineHeight: 22,
+    textAlign: 'left',
+    fontFamily: fonts.regular,
+    color: colors.text,
+  },
+  arrow: {paddingHorizontal: 8},
+  list: {
+    width: 288,
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    borderColor: colors.hairline,
+    backgroundColor: colors.sheet,
+  },
+  item: {minHeight: 48, paddingHorizontal: GUTTER, paddingVertical: 8},
+}));

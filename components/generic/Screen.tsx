@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Logo} from '../../assets/Logo';
+import {MAX_WIDTH, TARGET} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {IconButton} from './Button';
+import {Footer} from './Footer';
+import {KeyboardFrame} from './keyboard';
+import type {Message} from './Note';
+import {useWords} from './words';
+
+interface Props {
+  /** A back button unless given. */
+  left?: ReactNode;
+  right?: ReactNode;
+  footer?: ReactNode;
+  notice?: Message;
+}
+
+const BackButton = () => (
+  <IconButton
+    icon="back"
+    tone="onBrand"
+    label={useWords().t('common.back')}
+    onPress={useNavigation().goBack}
+  />
+);
+
+/** The blue header, the content, and a footer that stays above the keyboard. */
+export const Screen = ({
+  left = <BackButton />,
+  right,
+  footer,
+  notice,
+  children,
+}: PropsWithChildren<Props>) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sides = {paddingLeft: insets.left, paddingRight: insets.right};
+  return (
+    <KeyboardFrame>
+      <View
+        role="banner"
+        style={[styles.header, sides, {paddingTop: insets.top}]}>
+        <View style={styles.corner}>{left}</View>
+        <Logo />
+        <View style={styles.corner}>{right}</View>
+      </View>
+      <View role="main" style={[styles.page, sides]}>
+        <View style={styles.content}>
+          <View style={styles.page}>{children}</View>
+          <Footer notice={notice}>{footer}</Footer>
+        </View>
+      </View>
+    </KeyboardFrame>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    backgroundColor: colors.brand,
+  },
+  corner: {width: TARGET, height: TARGET, margin: 5},
+  page: {flex: 1, backgroundColor: colors.page},
+  content: {flex: 1, width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center'},
+}));

@@ -1,0 +1,142 @@
+import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {layout} from '../../stylesheets/layout';
+import {GUTTER, MAX_WIDTH} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {IconButton} from './Button';
+import {Footer} from './Footer';
+import {FormScroll, KeyboardFrame} from './keyboard';
+import type {Message} from './Note';
+import {Text} from './Text';
+import {useWords} from './words';
+
+const RISE = 60;
+const DISMISS_AFTER = 80;
+const SETTLE = {duration: 160};
+
+export interface SheetProps {
+  title: string;
+  /** The user asks to close it: by its button, a drag, a tap outside or Back. */
+  onClose(): void;
+  footer?: ReactNode;
+  notice?: Message;
+}
+
+/**
+ * A bottom sheet, open for as long as it is mounted. iOS cannot present one
+ * while it dismisses another, so a sheet that leads to another contains it.
+ */
+export const Sheet = ({
+  title,
+  onClose,
+  footer,
+  notice,
+  children,
+}: PropsWithChildren<SheetProps>) => {
+  const styles = useStyles();
+  const {t} = useWords();
+  const insets = useSafeAreaInsets();
+  const drop = useSharedValue(RISE);
+  useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
+  const slide = useAnimatedStyle(() => ({
+    transform: [{translateY: drop.get()}],
+  }));
+  const drag = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: 8,
+    onUpdate: event => drop.set(Math.max(0, event.translationY)),
+    onDeactivate: event => {
+      drop.set(withTiming(0, SETTLE));
+      if (event.translationY > DISMISS_AFTER) {
+        onClose();
+      }
+    },
+  });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.scrim}>
+        <KeyboardFrame>
+          <View
+            style={[
+              styles.stage,
+              {
+                paddingTop: insets.top + GUTTER,
+                paddingLeft: insets.left,
+                paddingRight: insets.right,
+              },
+            ]}>
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              style={StyleSheet.absoluteFill}
+              onPress={onClose}
+            />
+            <Animated.View style={[styles.sheet, slide]}>
+              <GestureDetector gesture={drag}>
+                <View collapsable={false}>
+                  <View style={styles.grabber} />
+                  <View style={[layout.row, styles.head]}>
+                    <Text kind="heading" numberOfLines={3} style={layout.fill}>
+                      {title}
+                    </Text>
+                    <IconButton
+                      icon="close"
+                      tone="muted"
+                      label={t('common.close')}
+                      onPress={onClose}
+                    />
+                  </View>
+                </View>
+              </GestureDetector>
+              <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
+                {children}
+              </FormScroll>
+              <Footer notice={notice}>{footer}</Footer>
+            </Animated.View>
+          </View>
+        </KeyboardFrame>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  stage: {flex: 1, justifyContent: 'flex-end', alignItems: 'center'},
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    borderTopLeftRadius: 14,
+    borderTopRightRadius: 14,
+    backgroundColor: colors.sheet,
+  },
+  grabber: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginTop: 8,
+    borderRadius: 3,
+    backgroundColor: colors.hairline,
+  },
+  head: {paddingLeft: GUTTER, paddingRight: 4},
+  content: {marginTop: -12},
+}));

@@ -1,0 +1,56 @@
+import {Text as NativeText, type TextProps, type TextStyle} from 'react-native';
+import type {Tone} from '../../stylesheets/colors';
+import {themedStyles, useTheme} from '../../stylesheets/theme';
+
+export interface Props extends TextProps {
+  kind?: 'title' | 'heading' | 'figure' | 'body' | 'small';
+  tone?: Tone;
+  bold?: boolean;
+}
+
+export const Text = ({kind = 'body', tone, bold, style, ...rest}: Props) => {
+  const styles = useStyles();
+  const tones = useTones();
+  const isHeading = kind === 'title' || kind === 'heading';
+  return (
+    <NativeText
+      role={isHeading ? 'heading' : undefined}
+      aria-level={kind === 'heading' ? 2 : undefined}
+      allowFontScaling={useTheme().scalesText}
+      maxFontSizeMultiplier={kind === 'title' ? 1.4 : 2}
+      style={[
+        styles[kind],
+        tones[tone ?? (isHeading ? 'label' : 'text')],
+        bold && styles.bold,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+};
+
+const useStyles = themedStyles((_, fonts) => {
+  const sized = (
+    fontSize: number,
+    lineHeight: number,
+    fontFamily: string,
+  ): TextStyle => ({
+    fontSize,
+    lineHeight,
+    fontFamily,
+  });
+  return {
+    title: sized(26, 34, fonts.bold),
+    heading: sized(18, 26, fonts.bold),
+    figure: {...sized(22, 28, fonts.bold), fontVariant: ['tabular-nums']},
+    body: sized(16, 22, fonts.regular),
+    small: sized(14, 20, fonts.regular),
+    bold: {fontFamily: fonts.medium},
+  };
+});
+
+const useTones = themedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([tone, color]) => [tone, {color}]),
+  ),
+);

@@ -1,0 +1,48 @@
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {fitsLength, MOST} from '../../models/limits';
+import {useTheme} from '../../stylesheets/theme';
+import {Field, useFieldStyles, type FieldProps} from './Field';
+import {steady} from './steady';
+import {useWords} from './words';
+
+interface Props
+  extends FieldProps,
+    Pick<TextInputProps, 'placeholder' | 'multiline' | 'autoFocus'> {
+  value: string;
+  onChange(text: string): void;
+  most?: number;
+}
+
+/** Text that is too long is refused with a message, never cut. */
+export const TextField = steady(
+  ({label, hint, error, onChange, most = MOST.nameLength, ...input}: Props) => {
+    const styles = useFieldStyles();
+    const {t, f} = useWords();
+    const problem = fitsLength(input.value, most)
+      ? error
+      : t('errors.tooLong', {most: f.number(most)});
+    return (
+      <Field label={label} hint={hint} error={problem}>
+        <View style={[styles.box, problem ? styles.invalid : null]}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(problem)}
+            style={[
+              styles.input,
+              styles.inset,
+              input.multiline && own.multiline,
+            ]}
+            placeholderTextColor={useTheme().colors.muted}
+            maxFontSizeMultiplier={2}
+            onChangeText={onChange}
+            {...input}
+          />
+        </View>
+      </Field>
+    );
+  },
+);
+
+const own = StyleSheet.create({
+  multiline: {minHeight: 96, paddingVertical: 10, textAlignVertical: 'top'},
+});

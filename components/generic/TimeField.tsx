@@ -1,0 +1,63 @@
+import {TextInput, View} from 'react-native';
+import {readTime, writeTime, type TimeKind} from '../../format/typed-time';
+import {isInRange, RANGES} from '../../models/limits';
+import {themedStyles} from '../../stylesheets/theme';
+import {Field, useFieldStyles} from './Field';
+import {steady} from './steady';
+import {useTyping} from './useTyping';
+import {useWords} from './words';
+
+interface Props {
+  label: string;
+  error?: string;
+  kind: TimeKind;
+  value: number;
+  onChange(minutes: number): void;
+}
+
+/** Hours and minutes on a keypad with no colon. Says how it read the entry. */
+export const TimeField = steady(
+  ({label, error, kind, value, onChange}: Props) => {
+    const field = useFieldStyles();
+    const {t} = useWords();
+    const range = kind === 'clock' ? RANGES.timeOfDayMin : RANGES.intervalMin;
+    const {text, typingError, ...typing} = useTyping(value, onChange, {
+      read: typed => readTime(typed, kind),
+      write: minutes => writeTime(minutes, kind),
+    });
+    const outOfRange = isInRange(value, range)
+      ? error
+      : t('errors.range', {
+          min: writeTime(range.min, kind),
+          max: writeTime(range.max, kind),
+        });
+    const problem = typingError ? t(`errors.${typingError}`) : outOfRange;
+    const reading =
+      kind === 'clock'
+        ? t('common.atTime', {time: writeTime(value, kind)})
+        : t('common.hoursMinutes', {
+            hours: Math.floor(value / 60),
+            minutes: value % 60,
+          });
+    return (
+      <Field label={label} hint={reading} error={problem}>
+        <View style={[field.box, problem ? field.invalid : null]}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(problem)}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={2}
+            style={[field.input, field.inset, useStyles().input]}
+            value={text}
+            {...typing}
+          />
+        </View>
+      </Field>
+    );
+  },
+);
+
+const useStyles = themedStyles((_, fonts) => ({
+  input: {fontSize: 18, fontFamily: fonts.bold},
+}));

@@ -1,0 +1,32 @@
+import {useCallback} from 'react';
+import {NewerDataError} from '../../services/storage-service';
+import {useCommit, type Edit} from '../../state/library';
+import {useAction} from './useAction';
+import {useWords} from './words';
+
+/** `onSaved` runs only once the edit is stored; otherwise `notice` says why not. */
+export const useSave = () => {
+  const {t} = useWords();
+  const commit = useCommit();
+  const {run, notice} = useAction();
+  const save = useCallback(
+    (edit: Edit, onSaved?: () => void) =>
+      run(
+        async () => {
+          await commit(edit);
+          onSaved?.();
+        },
+        error => ({
+          kind: 'danger',
+          title: t('storage.saveFailed'),
+          text: t(
+            error instanceof NewerDataError
+              ? 'storage.newer'
+              : 'storage.saveFailedText',
+          ),
+        }),
+      ),
+    [run, commit, t],
+  );
+  return {save, notice};
+};

@@ -1,0 +1,63 @@
+import type {TFunction} from 'i18next';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  type PropsWithChildren,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useColorScheme} from 'react-native';
+import {createFormat, type Format} from '../../format';
+import type {Settings} from '../../models/settings';
+import {ThemeContext, themeOf} from '../../stylesheets/theme';
+import {i18n} from '../../translation';
+import {resolveLocale, type Language} from '../../translation/languages';
+
+/** Strings (`t`) and quantities (`f`) in the user's language and units. */
+export interface Words {
+  t: TFunction;
+  f: Format;
+  language: Language;
+  /** Looked up once, since every row of a table names a gas. */
+  gasWords: {air: string; oxygen: string};
+}
+
+const WordsContext = createContext<Words | null>(null);
+
+export const useWords = (): Words => {
+  const words = useContext(WordsContext);
+  if (!words) {
+    throw new Error('Presentation is missing');
+  }
+  return words;
+};
+
+interface Props {
+  settings: Pick<Settings, 'language' | 'units'>;
+  deviceTags: readonly string[];
+}
+
+/** Provides the language, the units and the theme. */
+export const Presentation = ({
+  settings,
+  deviceTags,
+  children,
+}: PropsWithChildren<Props>) => {
+  const {language, tag} = resolveLocale(settings.language, deviceTags);
+  const {t} = useTranslation(undefined, {i18n, lng: language});
+  const words = useMemo(
+    () => ({
+      t,
+      language,
+      gasWords: {air: t('gas.air'), oxygen: t('gas.oxygen')},
+      f: createFormat(tag, settings.units, t('units', {returnObjects: true})),
+    }),
+    [t, language, tag, settings.units],
+  );
+  const palette = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <WordsContext value={words}>
+      <ThemeContext value={themeOf(palette, language)}>{children}</ThemeContext>
+    </WordsContext>
+  );
+};

@@ -1,0 +1,57 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {APP_NAME} from '../assets/Logo';
+import {useTheme} from '../stylesheets/theme';
+import {BackupScreen} from './backup';
+import {DiverEditorScreen} from './divereditor';
+import {DiversScreen} from './divers';
+import {ExportScreen} from './export';
+import {PlannerScreen} from './planner';
+import type {Routes} from './routes';
+import {SettingsScreen} from './settings';
+import {LicencesScreen} from './licences';
+import {ShareScreen} from './share';
+import {TissuesScreen} from './tissues';
+import {TripDetailScreen} from './tripdetail';
+import {TripsScreen} from './trips';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+// Each screen draws the header itself, inside its keyboard frame.
+const OPTIONS = {headerShown: false};
+/** iOS would take a drag along the chart for a swipe back. */
+const DRAGS_SIDEWAYS = {gestureEnabled: false};
+const TITLE = {formatter: () => APP_NAME};
+
+export const Screens = () => {
+  const {page} = useTheme().colors;
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: {...DefaultTheme.colors, background: page},
+    }),
+    [page],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={TITLE}>
+      <Stack.Navigator screenOptions={OPTIONS}>
+        <Stack.Screen name="Trips" component={TripsScreen} />
+        <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+        <Stack.Screen name="Planner" component={PlannerScreen} />
+        <Stack.Screen
+          name="Tissues"
+          component={TissuesScreen}
+          options={DRAGS_SIDEWAYS}
+        />
+        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Divers" component={DiversScreen} />
+        <Stack.Screen name="DiverEditor" component={DiverEditorScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,29 @@
+import {View} from 'react-native';
+import licences from '../../assets/licences.json';
+import {Fold} from '../generic/Fold';
+import {FormScroll} from '../generic/keyboard';
+import {Screen} from '../generic/Screen';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+
+export const LicencesScreen = () => {
+  const {t} = useWords();
+  return (
+    <Screen>
+      <FormScroll>
+        <Text kind="title">{t('licences.title')}</Text>
+        <Text>{t('licences.about')}</Text>
+        <View>
+          {licences.map(({name, licence, text}) => (
+            <Fold
+              key={name}
+              title={name}
+              summary={<Text kind="small">{licence}</Text>}>
+              <Text kind="small">{text}</Text>
+            </Fold>
+          ))}
+        </View>
+      </FormScroll>
+    </Screen>
+  );
+};

@@ -1,0 +1,6 @@
+import {Note, type Message} from '../generic/Note';
+
+export const Notes = ({messages}: {messages: (Message | null)[]}) =>
+  messages.map(
+    (message, index) => message && <Note key={index} {...message} />,
+  );

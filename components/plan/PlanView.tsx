@@ -1,0 +1,103 @@
+import {memo, useMemo} from 'react';
+import {View} from 'react-native';
+import {hasPlan, stopTimeMin, type Surfaced} from '../../engine/results';
+import type {DiveLeg} from '../../engine/trip/leg';
+import {residualCost} from '../../engine/trip/residual-cost';
+import {useDivers} from '../../state/library';
+import {layout} from '../../stylesheets/layout';
+import {Figure, Figures, Pair} from '../generic/Figures';
+import {Fold} from '../generic/Fold';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import {
+  costText,
+  dangersOf,
+  firstStopText,
+  noStopMessage,
+  warningsOf,
+} from './messages';
+import {Notes} from './Notes';
+import {StopTable} from './StopTable';
+import {SupplyRow} from './SupplyRow';
+
+interface Props {
+  leg: DiveLeg;
+  member: number;
+}
+
+const Totals = ({leg, member, plan}: Props & {plan: Surfaced}) => {
+  const words = useWords();
+  const {t, f} = words;
+  const cost = useMemo(() => residualCost(leg, member), [leg, member]);
+  return (
+    <View style={layout.tightStack}>
+      <Figures>
+        <Figure
+          label={t('plan.runTime')}
+          value={f.time(plan.totalRunTimeMin)}
+        />
+        <Figure label={t('plan.ascent')} value={f.time(plan.ascentTimeMin)} />
+        <Figure label={t('plan.maxPpO2')} value={f.ppO2(plan.maxPpO2)} />
+        <Figure label={t('plan.cns')} value={f.load(plan.cnsPct)} />
+      </Figures>
+      <View style={layout.pairs}>
+        {plan.kind === 'deco' && (
+          <>
+            <Pair
+              label={t('plan.firstStop')}
+              value={firstStopText(words, plan)}
+            />
+            <Pair label={t('plan.stops')} value={f.time(stopTimeMin(plan))} />
+          </>
+        )}
+        <Pair
+          label={t('plan.surfacingGf')}
+          value={f.load(plan.surfacingGfPct)}
+        />
+        <Pair label={t('plan.otu')} value={f.otu(plan.otu)} />
+      </View>
+      {cost && (
+        <Text kind="small" tone="caution">
+          {costText(words, cost)}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const Cautions = ({leg}: {leg: DiveLeg}) => (
+  <Notes
+    messages={warningsOf(useWords(), useDivers(), leg.results, 'caution')}
+  />
+);
+
+/** One diver's figures, table and gas, under the whole team's dangers. */
+export const PlanView = memo(({leg, member}: Props) => {
+  const words = useWords();
+  const {t} = words;
+  const plan = leg.results[member];
+  const cautions = leg.results
+    .flatMap(result => result.warnings)
+    .filter(warning => warning.severity === 'caution').length;
+  return (
+    <>
+      {hasPlan(plan) && <Totals leg={leg} member={member} plan={plan} />}
+      <Notes messages={dangersOf(words, useDivers(), leg)} />
+      {hasPlan(plan) && (
+        <>
+          <Notes messages={[noStopMessage(words, leg.dive, plan)]} />
+          <StopTable segments={plan.segments} />
+          <Text kind="heading">{t('table.gas')}</Text>
+          {plan.supplies.map(supply => (
+            <SupplyRow key={supply.gas.id} supply={supply} />
+          ))}
+        </>
+      )}
+      {cautions > 0 && (
+        <Fold tone="caution" title={t('plan.cautions', {count: cautions})}>
+          <Cautions leg={leg} />
+        </Fold>
+      )}
+    </>
+  );
+});

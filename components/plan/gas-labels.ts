@@ -1,0 +1,21 @@
+import {switchesOf, type Segment} from '../../engine/segments';
+import type {Kit} from '../../models/dive';
+import type {Words} from '../generic/words';
+import {gasName, gasTone} from './names';
+
+/** Each carried gas, with the depth at which this plan first switches to it. */
+export const gasLabels = (words: Words, kit: Kit, segments: Segment[]) => {
+  const {t, f} = words;
+  const switches = switchesOf(segments);
+  return kit.gases.map((gas, index) => {
+    const isFirst = segments[0]?.gas.id === gas.id;
+    const at = switches.find(each => each.gas.id === gas.id);
+    const parts = [
+      gasName(words, gas),
+      index > 0 && isFirst && t('gas.travelShort'),
+      at && (index > 0 || !isFirst) && f.stopDepth(at.fromM),
+      segments.length > 0 && !at && !isFirst && t('gas.unused'),
+    ];
+    return {gas, label: parts.filter(Boolean).join(' · '), tone: gasTone(gas)};
+  });
+};

@@ -1,0 +1,150 @@
+import {
+  concernsOf,
+  type Concern,
+  type Variation,
+} from '../../engine/explore/what-if';
+import type {PlanResult, Surfaced, Warning} from '../../engine/results';
+import {partIn} from '../../engine/trip/history';
+import {legsBefore, type DiveLeg, type Leg} from '../../engine/trip/leg';
+import type {ResidualCost} from '../../engine/trip/residual-cost';
+import type {Dive} from '../../models/dive';
+import type {DiverProfile} from '../../models/diver';
+import {RANGES} from '../../models/limits';
+import {teamOf} from '../../models/team';
+import type {Trip} from '../../models/trip';
+import type {Message} from '../generic/Note';
+import type {Words} from '../generic/words';
+import {diveName, diverName, fractionsName} from './names';
+import {wordWarning} from './warning-text';
+
+// What screens, cards and shared text all say about a plan.
+
+/** Every diver's warnings of one severity. In a team, each names its diver. */
+export const warningsOf = (
+  words: Words,
+  divers: DiverProfile[],
+  results: PlanResult[],
+  severity: Warning['severity'],
+) =>
+  results.flatMap(({warnings, diverId}) =>
+    warnings
+      .filter(warning => warning.severity === severity)
+      .map(warning => {
+        const message = wordWarning(words, warning);
+        const name = diverName(words, divers, diverId);
+        return results.length > 1
+          ? {
+              ...message,
+              title: words.t('common.labelled', {
+                label: name,
+                value: message.title,
+              }),
+            }
+          : message;
+      }),
+  );
+
+/** A leg's dangers, or that an earlier dive leaves it with no plan. */
+export const dangersOf = (
+  words: Words,
+  divers: DiverProfile[],
+  leg: Leg,
+): Required<Message>[] =>
+  leg.blockedBy
+    ? [
+        {
+          kind: 'danger',
+          title: words.t('plan.blocked', {
+            name: diveName(words, leg.blockedBy),
+          }),
+          text: words.t('plan.blockedText'),
+        },
+      ]
+    : warningsOf(words, divers, leg.results, 'danger');
+
+export const limitText = ({t, f}: Words, minutes: number): string =>
+  minutes >= RANGES.bottomTimeMin.max
+    ? t('plan.orMore', {time: f.timeLimit(minutes)})
+    : f.timeLimit(minutes);
+
+export const noStopMessage = (
+  words: Words,
+  dive: Dive,
+  plan: Surfaced,
+): Message | null => {
+  if (plan.kind !== 'noStop') {
+    return null;
+  }
+  const {t} = words;
+  const limit = limitText(words, plan.noStopLimitMin);
+  const text = t(dive.levels.length ? 'plan.lastLevelLimit' : 'plan.limit', {
+    limit,
+  });
+  // This caution qualifies the verdict itself, so it never folds away.
+  const proviso = plan.warnings.find(({code}) => code === 'noDirectAscent');
+  return {
+    kind: proviso ? 'caution' : 'good',
+    title: t('plan.noDeco'),
+    text: proviso ? `${text}\n${wordWarning(words, proviso).text}` : text,
+  };
+};
+
+export const firstStopText = ({t, f}: Words, plan: Surfaced): string =>
+  plan.kind === 'deco'
+    ? f.stopDepth(plan.firstStopM ?? plan.stops[0].depthM)
+    : t('plan.none');
+
+export const costText = (words: Words, cost: ResidualCost): string =>
+  cost.kind === 'longer'
+    ? words.t('plan.costLonger', {time: words.f.time(cost.extraMin)})
+    : words.t('plan.costLimit', {
+        limit: limitText(words, cost.limitMin),
+        rested: limitText(words, cost.restedLimitMin),
+      });
+
+/** What is taken for granted about each diver's earlier dives. */
+export const assumptionsOf = (
+  words: Words,
+  divers: DiverProfile[],
+  leg: DiveLeg,
+): string[] => {
+  const earlier = legsBefore(leg).flatMap(each => each.dive ?? []);
+  return teamOf(leg.dive).flatMap(({diverId}) =>
+    (['assumed', 'satOut'] as const).flatMap(part => {
+      const count = earlier.filter(
+        dive => partIn(dive, diverId) === part,
+      ).length;
+      const name = diverName(words, divers, diverId);
+      return count ? words.t(`plan.${part}`, {name, count}) : [];
+    }),
+  );
+};
+
+export const acclimatisationText = ({t, f}: Words, {arrival}: Trip): string =>
+  arrival
+    ? t('trip.arrived', {
+        elevation: f.elevation(arrival.fromElevationM),
+        hours: f.amount('hours', arrival.hours),
+      })
+    : t('trip.acclimatised');
+
+export const variationName = (words: Words, dive: Dive, variation: Variation) =>
+  words.t(`whatIf.${variation.kind}`, {
+    time: words.f.minutes(dive.whatIfMin),
+    depth: words.f.amount('stopDepth', dive.whatIfDepthM),
+    gas: variation.kind === 'lost' ? fractionsName(words, variation.gas) : '',
+  });
+
+/** What fails in a case, for one diver and all on their schedule; empty if nothing. */
+export const concernsText = (
+  {t}: Words,
+  leg: DiveLeg | null,
+  member: number,
+): string => {
+  const concerns: Concern[] = leg?.results
+    .filter((_, index) => leg.dive.sharedSchedule || index === member)
+    .flatMap(concernsOf) ?? ['range'];
+  return [...new Set(concerns)]
+    .map(concern => t(`concerns.${concern}`))
+    .join(' · ');
+};

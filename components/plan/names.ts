@@ -1,0 +1,50 @@
+import {capacityL} from '../../format/units';
+import type {Leg} from '../../engine/trip/leg';
+import type {DiverProfile} from '../../models/diver';
+import {mixName, type Cylinder, type Mix} from '../../models/gas';
+import {standardCylinder} from '../../models/standards';
+import type {Tone} from '../../stylesheets/colors';
+import type {Words} from '../generic/words';
+
+export const fractionsName = ({f, gasWords}: Words, mix: Mix): string =>
+  mixName(mix, gasWords, f.plain);
+
+/** A name of the user's never hides what is in the cylinder. */
+export const gasName = (words: Words, gas: Mix & {name: string}): string => {
+  const fractions = fractionsName(words, gas);
+  const name = gas.name.trim();
+  return name && name !== fractions ? `${name} (${fractions})` : fractions;
+};
+
+export const gasTone = ({o2Pct}: Mix): Tone => {
+  if (o2Pct >= 80) {
+    return 'oxygen';
+  }
+  return o2Pct > 40 ? 'good' : 'label';
+};
+
+const cylinderSize = ({f}: Words, size: Omit<Cylinder, 'reserveBar'>) =>
+  f.units === 'metric'
+    ? f.amount('waterVolume', size.volumeL)
+    : f.amount('capacity', capacityL(size.volumeL, size.workingPressureBar));
+
+export const cylinderName = (
+  words: Words,
+  size: Omit<Cylinder, 'reserveBar'>,
+) => {
+  const measure = cylinderSize(words, size);
+  const name = standardCylinder(size)?.name ?? measure;
+  const pressure = words.f.pressure(size.workingPressureBar);
+  return [...new Set([name, measure, pressure])].join(' · ');
+};
+
+export const diveName = (
+  {t}: Words,
+  {dive, index}: Pick<Leg, 'dive' | 'index'>,
+) => dive?.name.trim() || t('dive.numbered', {number: index + 1});
+
+export const diverName = ({t}: Words, divers: DiverProfile[], id: string) =>
+  divers.find(diver => diver.id === id)?.name ?? t('divers.unknown');
+
+export const gradientsName = (pair: {gfLow: number; gfHigh: number}) =>
+  `${pair.gfLow}/${pair.gfHigh}`;

@@ -1,0 +1,33 @@
+import type {Dive, Kit} from '../../models/dive';
+import type {Words} from '../generic/words';
+
+export type LabelledText = [label: string, value: string];
+
+/** Rates, SAC and water, and each further option that is switched on. */
+export const optionPairs = ({t, f}: Words, dive: Dive, kit: Kit) => {
+  const {decoAscentRate, switchMin, oxygenBreaks: breaks, safetyStop} = dive;
+  const pairs: LabelledText[] = [
+    [t('options.rates'), f.pair('rate', dive.descentRate, dive.ascentRate)],
+    [t('options.sac'), f.pair('sac', kit.sacBottom, kit.sacDeco)],
+    [t('options.water'), t(`options.${dive.waterType}`)],
+  ];
+  if (decoAscentRate !== null) {
+    pairs.push([t('fields.decoAscentRate'), f.rate(decoAscentRate)]);
+  }
+  if (switchMin > 1) {
+    pairs.push([t('fields.switchMin'), f.minutes(switchMin)]);
+  }
+  if (breaks) {
+    pairs.push([
+      t('options.oxygenBreaks'),
+      f.pair('minutes', breaks.onMin, breaks.offMin),
+    ]);
+  }
+  if (safetyStop) {
+    pairs.push([
+      t('table.safety'),
+      `${f.depth(safetyStop.depthM)} · ${f.minutes(safetyStop.timeMin)}`,
+    ]);
+  }
+  return pairs;
+};

@@ -1,0 +1,30 @@
+import {tableOf} from '../../engine/explore/table';
+import type {Segment} from '../../engine/segments';
+import type {Words} from '../generic/words';
+import {fractionsName, gasTone} from './names';
+
+/** The stop table's rows in words, for screens, cards and shared text. */
+export const tableText = (words: Words, segments: Segment[]) => {
+  const {t, f} = words;
+  return tableOf(segments).map(
+    ({kind, depthM, timeMin, runTimeMin, gas, isSwitch}) => {
+      const isStop =
+        kind !== 'level' && kind !== 'passing' && kind !== 'surface';
+      const depth = kind === 'level' ? f.depth(depthM) : f.stopDepth(depthM);
+      const isNamed =
+        kind === 'safety' || kind === 'break' || kind === 'passing';
+      return {
+        depth: kind === 'surface' ? t('table.surface') : depth,
+        stop: isStop ? f.time(timeMin) : '–',
+        runTime: f.runTime(runTimeMin),
+        gas: kind === 'surface' ? '' : fractionsName(words, gas),
+        remark: isNamed ? t(`table.${kind}`) : '',
+        tone: gasTone(gas),
+        isStop,
+        isSwitch,
+      };
+    },
+  );
+};
+
+export type RowText = ReturnType<typeof tableText>[number];

@@ -1,0 +1,91 @@
+import type {Warning} from '../../engine/results';
+import {MAX_DENSITY, MAX_END_M} from '../../engine/gas';
+import type {Message} from '../generic/Note';
+import type {Words} from '../generic/words';
+import {gasName} from './names';
+
+const explain = ({t, f}: Words, warning: Warning): string => {
+  const depth = 'depthM' in warning ? f.depth(warning.depthM) : '';
+  switch (warning.code) {
+    case 'outOfRange':
+      return t(`warnings.outOfRange.${warning.reason}`);
+    case 'ppO2High':
+      return t('warnings.ppO2High.text', {
+        depth,
+        ppO2: f.ppO2(warning.ppO2),
+        limit: f.plain(warning.limitBar),
+      });
+    case 'hypoxic':
+      return t('warnings.hypoxic.text', {depth, ppO2: f.lowPpO2(warning.ppO2)});
+    case 'hypoxicAtSurface':
+      return t(`warnings.hypoxicAtSurface.${warning.severity}`, {
+        ppO2: f.lowPpO2(warning.ppO2),
+      });
+    case 'gasShort':
+      return t('warnings.gasShort.text', {
+        used: f.gasUsed(warning.usedL),
+        available: f.gasLeft(warning.availableL),
+      });
+    case 'underReserve':
+      return t('warnings.underReserve.text', {
+        end: f.pressureLeft(warning.endBar),
+        reserve: f.pressure(warning.gas.cylinder.reserveBar),
+      });
+    case 'minimumGas':
+      return t('warnings.minimumGas.text', {
+        depth,
+        needed: f.pressureNeeded(warning.neededBar),
+        planned: f.pressureLeft(warning.plannedBar),
+      });
+    case 'cns':
+      return t('warnings.cns.text', {
+        cns: f.load(warning.cnsPct),
+        limit: f.share(warning.limitPct),
+      });
+    case 'density':
+      return t(
+        warning.limit === MAX_DENSITY
+          ? 'warnings.density.maximum'
+          : 'warnings.density.recommended',
+        {
+          depth,
+          density: f.density(warning.density),
+          limit: f.density(warning.limit),
+        },
+      );
+    case 'narcosis':
+      return t('warnings.narcosis.text', {
+        depth,
+        end: f.depthFelt(warning.endM),
+        limit: f.depthLimit(MAX_END_M),
+      });
+    case 'counterDiffusion':
+      return t('warnings.counterDiffusion.text', {
+        depth: f.stopDepth(warning.depthM),
+        rise: f.share(warning.n2RisePct),
+        fall: f.share(warning.heFallPct),
+      });
+    case 'unusedGas':
+      return t(`warnings.unusedGas.${warning.reason}`);
+    case 'fastAscent':
+      return t('warnings.fastAscent.text', {
+        rate: f.rate(warning.rate),
+        limit: f.rate(warning.limit),
+      });
+    case 'noDirectAscent':
+      return t('warnings.noDirectAscent.text', {depth});
+    case 'zeroInterval':
+      return t('warnings.zeroInterval.text');
+  }
+};
+
+export const wordWarning = (
+  words: Words,
+  warning: Warning,
+): Required<Message> => ({
+  kind: warning.severity,
+  title: words.t(`warnings.${warning.code}.title`, {
+    gas: 'gas' in warning ? gasName(words, warning.gas) : '',
+  }),
+  text: explain(words, warning),
+});

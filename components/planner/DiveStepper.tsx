@@ -1,0 +1,38 @@
+import {StyleSheet, View} from 'react-native';
+import type {Leg} from '../../engine/trip/leg';
+import type {Dive} from '../../models/dive';
+import {layout} from '../../stylesheets/layout';
+import {IconButton} from '../generic/Button';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+
+interface Props {
+  legs: Leg[];
+  diveId: string;
+  onStep(dive: Dive): void;
+}
+
+export const DiveStepper = ({legs, diveId, onStep}: Props) => {
+  const {t} = useWords();
+  const index = legs.find(leg => leg.id === diveId)?.index ?? legs.length;
+  const total = Math.max(legs.length, index + 1);
+  const step = (by: number) => {
+    const dive = legs[index + by]?.dive;
+    return {disabled: !dive, onPress: () => dive && onStep(dive)};
+  };
+  return (
+    <View style={[layout.row, styles.stepper]}>
+      <IconButton icon="back" label={t('dive.previous')} {...step(-1)} />
+      <Text
+        bold
+        tone="label"
+        role="heading"
+        style={[layout.fill, layout.centred]}>
+        {t('dive.position', {number: index + 1, total})}
+      </Text>
+      <IconButton icon="forward" label={t('dive.next')} {...step(1)} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({stepper: {margin: -11}});

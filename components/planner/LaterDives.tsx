@@ -1,0 +1,50 @@
+import {useCallback} from 'react';
+import {View} from 'react-native';
+import {isDanger} from '../../engine/results';
+import {planOnward} from '../../engine/trip';
+import {planOf, type Leg} from '../../engine/trip/leg';
+import {useOpenTrip} from '../../state/open-trip';
+import {useWork} from '../../state/work';
+import {Pair} from '../generic/Figures';
+import {Flag} from '../generic/Note';
+import {Pending} from '../generic/Pending';
+import {useWords} from '../generic/words';
+
+const isTroubled = (leg: Leg) =>
+  !planOf(leg) || leg.results.some(result => result.warnings.some(isDanger));
+
+/** What the edit in hand does to the rest of the trip. */
+export const LaterDives = ({leg}: {leg: Leg}) => {
+  const saved = useOpenTrip()?.legs;
+  const later = useWork(
+    useCallback(
+      () =>
+        planOnward(
+          {site: leg.site, previous: leg},
+          saved?.slice(leg.index + 1) ?? [],
+        ),
+      [leg, saved],
+    ),
+  );
+  if (!saved?.[leg.index + 1]) {
+    return null;
+  }
+  return <Pending>{later && <Outlook later={later} />}</Pending>;
+};
+
+const Outlook = ({later}: {later: Leg[]}) => {
+  const {t, f} = useWords();
+  const next = planOf(later[0]);
+  const count = later.filter(isTroubled).length;
+  return (
+    <View>
+      <Pair
+        label={t('plan.nextRunTime')}
+        value={next ? f.time(next.totalRunTimeMin) : t('plan.noPlan')}
+      />
+      {count > 0 && (
+        <Flag kind="danger" title={t('plan.laterTroubled', {count})} />
+      )}
+    </View>
+  );
+};

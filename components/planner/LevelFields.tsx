@@ -1,0 +1,107 @@
+import {View} from 'react-native';
+import type {Level} from '../../models/levels';
+import {MOST, RANGES} from '../../models/limits';
+import {profileProblems} from '../../models/rules';
+import {layout} from '../../stylesheets/layout';
+import {LinkButton, TextButton} from '../generic/Button';
+import {Fields} from '../generic/Field';
+import {NumberField} from '../generic/NumberField';
+import {errorsOf} from '../generic/problems';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import type {Editing} from './editing';
+import {roundDepthM} from '../../format/units';
+
+/** A new level starts at about half the last one's depth, on a round figure. */
+export const AddLevel = ({dive, change}: Editing) => {
+  const {t, f} = useWords();
+  const stepM = roundDepthM(f.units, 3, 10);
+  const lastM = dive.levels.at(-1)?.depthM ?? dive.maxDepthM;
+  const level = {
+    depthM: (Math.round(lastM / 2 / stepM) || 1) * stepM,
+    timeMin: 10,
+  };
+  return (
+    <LinkButton
+      icon="plus"
+      label={t('dive.addLevel')}
+      disabled={dive.levels.length + 1 >= MOST.levels}
+      onPress={() => change({levels: [...dive.levels, level]})}
+    />
+  );
+};
+
+export const LevelFields = (editing: Editing) => {
+  const {dive, change} = editing;
+  const {levels} = dive;
+  const words = useWords();
+  const {t} = words;
+  const errorOf = errorsOf(words, profileProblems(dive));
+  const changeLevel = (index: number, patch: Partial<Level>) =>
+    change({
+      levels: levels.map((level, i) =>
+        i === index ? {...level, ...patch} : level,
+      ),
+    });
+
+  return (
+    <>
+      <Fields>
+        <NumberField
+          label={
+            levels.length
+              ? t('dive.levelDepth', {number: 1})
+              : t('dive.maxDepth')
+          }
+          range={RANGES.depthM}
+          value={dive.maxDepthM}
+          onChange={maxDepthM => change({maxDepthM})}
+        />
+        <NumberField
+          label={
+            levels.length
+              ? t('dive.levelTime', {number: 1})
+              : t('dive.bottomTime')
+          }
+          hint={t('dive.includesDescent')}
+          range={RANGES.bottomTimeMin}
+          value={dive.bottomTimeMin}
+          error={errorOf('bottomTimeMin')}
+          onChange={bottomTimeMin => change({bottomTimeMin})}
+        />
+      </Fields>
+      {levels.map((level, index) => (
+        <View key={index} style={layout.stack}>
+          <Fields>
+            <NumberField
+              label={t('dive.levelDepth', {number: index + 2})}
+              range={RANGES.depthM}
+              value={level.depthM}
+              onChange={depthM => changeLevel(index, {depthM})}
+            />
+            <NumberField
+              label={t('dive.levelTime', {number: index + 2})}
+              range={RANGES.bottomTimeMin}
+              value={level.timeMin}
+              error={errorOf(`levels.${index}`)}
+              onChange={timeMin => changeLevel(index, {timeMin})}
+            />
+          </Fields>
+          <View style={[layout.row, layout.snug]}>
+            <Text kind="small" tone="muted" style={layout.fill}>
+              {t('dive.includesTravel')}
+            </Text>
+            <TextButton
+              label={t('common.remove')}
+              spoken={t('dive.removeLevel', {number: index + 2})}
+              onPress={() =>
+                change({levels: levels.filter((_, i) => i !== index)})
+              }
+            />
+          </View>
+        </View>
+      ))}
+      {levels.length > 0 && <AddLevel {...editing} />}
+    </>
+  );
+};

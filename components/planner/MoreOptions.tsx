@@ -1,0 +1,100 @@
+import {View} from 'react-native';
+import {diveSchema} from '../../models/dive';
+import {MOST, RANGES} from '../../models/limits';
+import {profileProblems} from '../../models/rules';
+import {layout, useRules} from '../../stylesheets/layout';
+import {SacFields} from '../divereditor/PersonalFields';
+import {Choice} from '../generic/Choice';
+import {Pair} from '../generic/Figures';
+import {Fold} from '../generic/Fold';
+import {NumberFields} from '../generic/NumberFields';
+import {OptionalNumbers} from '../generic/OptionalNumbers';
+import {TextField} from '../generic/TextField';
+import {useWords} from '../generic/words';
+import {RateFields, WaterChoice} from '../settings/DefaultFields';
+import type {Editing} from './editing';
+import {AddLevel} from './LevelFields';
+import {roundDepthM} from '../../format/units';
+import {optionPairs} from '../plan/option-pairs';
+
+const Options = (editing: Editing) => {
+  const {dive, kit, change, changeKit} = editing;
+  const {t, f} = useWords();
+  const {decoAscentRate} = dive;
+  return (
+    <>
+      {dive.levels.length === 0 && <AddLevel {...editing} />}
+      <RateFields value={dive} onChange={change} />
+      <SacFields value={kit} onChange={changeKit} />
+      <WaterChoice value={dive} onChange={change} />
+      <NumberFields
+        ranges={{
+          switchMin: RANGES.switchMin,
+          stressFactor: RANGES.stressFactor,
+        }}
+        value={dive}
+        onChange={change}
+      />
+      <Choice
+        label={t('options.turnRule')}
+        options={diveSchema.shape.turnRule.options.map(value => ({
+          value,
+          label: t(`options.${value}`),
+        }))}
+        value={dive.turnRule}
+        onChange={turnRule => change({turnRule})}
+      />
+      <View>
+        <OptionalNumbers
+          label={t('options.slowerAscent')}
+          ranges={{decoAscentRate: RANGES.rate}}
+          initial={{decoAscentRate: 3}}
+          value={decoAscentRate === null ? null : {decoAscentRate}}
+          problems={profileProblems(dive)}
+          onChange={rate => change(rate ?? {decoAscentRate: null})}
+        />
+        <OptionalNumbers
+          label={t('options.oxygenBreaks')}
+          ranges={{onMin: RANGES.oxygenOnMin, offMin: RANGES.oxygenOffMin}}
+          initial={{onMin: 12, offMin: 6}}
+          value={dive.oxygenBreaks}
+          onChange={oxygenBreaks => change({oxygenBreaks})}
+        />
+        <OptionalNumbers
+          label={t('options.safetyStop')}
+          ranges={{depthM: RANGES.safetyStopM, timeMin: RANGES.safetyStopMin}}
+          initial={{depthM: roundDepthM(f.units, 5, 15), timeMin: 3}}
+          value={dive.safetyStop}
+          onChange={safetyStop => change({safetyStop})}
+        />
+      </View>
+      <TextField
+        multiline
+        label={t('dive.notes')}
+        most={MOST.notesLength}
+        value={dive.notes}
+        onChange={notes => change({notes})}
+      />
+    </>
+  );
+};
+
+/** Names every option that changes the plan, so that none acts unseen. */
+const Summary = ({dive, kit}: Editing) => (
+  <View style={layout.pairs}>
+    {optionPairs(useWords(), dive, kit).map(([label, value]) => (
+      <Pair key={label} label={label} value={value} />
+    ))}
+  </View>
+);
+
+export const MoreOptions = (editing: Editing) => (
+  <View style={useRules().below}>
+    <Fold
+      title={useWords().t('options.title')}
+      summary={<Summary {...editing} />}
+      locked={!editing.isValid}>
+      <Options {...editing} />
+    </Fold>
+  </View>
+);

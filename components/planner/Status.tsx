@@ -1,0 +1,60 @@
+import {StyleSheet} from 'react-native';
+import {isDanger} from '../../engine/results';
+import type {Leg} from '../../engine/trip/leg';
+import {useOpenPlan} from '../../state/open-dive';
+import {Button} from '../generic/Button';
+import {Amount} from '../generic/Figures';
+import {Flag, type Message} from '../generic/Note';
+import {Touchable} from '../generic/Touchable';
+import {useWords, type Words} from '../generic/words';
+import {useRoutes} from '../routes';
+
+const verdictOf = ({t}: Words, leg: Leg | null): Message => {
+  if (!leg || leg.blockedBy) {
+    return {kind: 'danger', title: t(leg ? 'plan.noPlan' : 'plan.checkInput')};
+  }
+  const warnings = leg.results.flatMap(result => result.warnings);
+  const dangers = warnings.filter(isDanger).length;
+  if (dangers) {
+    return {kind: 'danger', title: t('plan.dangers', {count: dangers})};
+  }
+  return warnings.length
+    ? {kind: 'caution', title: t('plan.cautions', {count: warnings.length})}
+    : {kind: 'good', title: t('plan.noWarnings')};
+};
+
+/** The run time and the warning count, which stay in view, and the way to the card. */
+export const Status = ({
+  member,
+  onPress,
+}: {
+  member: number;
+  onPress(): void;
+}) => {
+  const words = useWords();
+  const {t, f} = words;
+  const navigation = useRoutes();
+  const {leg, plan} = useOpenPlan(member);
+  const runTime = plan ? f.time(plan.totalRunTimeMin) : '–';
+  const verdict = verdictOf(words, leg);
+  return (
+    <>
+      <Touchable
+        testID="status"
+        aria-label={`${t('plan.runTime')} ${runTime}, ${verdict.title}`}
+        aria-live="polite"
+        style={styles.status}
+        onPress={onPress}>
+        <Amount kind="figure">{runTime}</Amount>
+        <Flag {...verdict} />
+      </Touchable>
+      <Button
+        label={t('share.open')}
+        disabled={!plan}
+        onPress={() => navigation.navigate('Share', {member, card: 'plan'})}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({status: {flexGrow: 3, flexShrink: 1}});

@@ -1,0 +1,132 @@
+import {useMemo, useRef, useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {whatIfs} from '../../engine/explore/what-if';
+import {isoDate} from '../../models/clock';
+import {fileName} from '../../services/export/file-name';
+import {
+  saveToPhotos,
+  shareFile,
+  type OutgoingFile,
+} from '../../services/share-service';
+import {useServices} from '../../state/services';
+import {useWork} from '../../state/work';
+import {layout} from '../../stylesheets/layout';
+import {ThemeContext, themeOf} from '../../stylesheets/theme';
+import {ProfileChart} from '../chart/ProfileChart';
+import {Button} from '../generic/Button';
+import {Choice} from '../generic/Choice';
+import type {Message} from '../generic/Note';
+import {Pending} from '../generic/Pending';
+import {Screen} from '../generic/Screen';
+import {useAction} from '../generic/useAction';
+import {useWords} from '../generic/words';
+import {StopTable} from '../plan/StopTable';
+import {Card} from './Card';
+import {factsOf, type Subject} from './facts';
+import {plainText} from './plain-text';
+import {Slate} from './Slate';
+
+const IMAGE_WIDTH_PX = 1080;
+const CARDS = ['plan', 'slate'] as const;
+
+export const Preview = ({
+  subject,
+  first,
+}: {
+  subject: Subject;
+  first: (typeof CARDS)[number];
+}) => {
+  const {leg, member, plan} = subject;
+  const words = useWords();
+  const {t} = words;
+  const {device} = useServices();
+  const {run, notice, isBusy} = useAction();
+  const [card, setCard] = useState(first);
+  const isSlate = card === 'slate';
+  const cases = useWork(
+    useMemo(
+      () => (isSlate ? () => whatIfs(leg, member) : null),
+      [isSlate, leg, member],
+    ),
+  );
+  const facts = factsOf(words, subject);
+  const view = useRef<View>(null);
+  const [size, setSize] = useState({width: 1, height: 1});
+
+  const picture = async (): Promise<OutgoingFile> => ({
+    name: fileName(
+      `${isoDate(leg.startMin)} ${facts.name} ${t(`share.${card}`)}`,
+      'png',
+    ),
+    mimeType: 'image/png',
+    encoding: 'base64',
+    text: await device.capture(view.current!, {
+      widthPx: IMAGE_WIDTH_PX,
+      heightPx: Math.round((IMAGE_WIDTH_PX * size.height) / size.width),
+    }),
+  });
+  const toPhotos = async (): Promise<Message> =>
+    (await saveToPhotos(device, await picture())) === 'saved'
+      ? {kind: 'good', title: t('share.saved')}
+      : {
+          kind: 'caution',
+          title: t('share.refused'),
+          text: t('share.refusedText'),
+        };
+  const doing = (action: () => Promise<Message | void>) => ({
+    disabled: isBusy || (isSlate && !cases),
+    onPress: () =>
+      run(action, () => ({
+        kind: 'danger',
+        title: t('share.failed'),
+        text: t('export.failedText'),
+      })),
+  });
+
+  return (
+    <Screen
+      notice={notice}
+      footer={
+        <>
+          <Button label={t('share.toPhotos')} {...doing(toPhotos)} />
+          <Button
+            label={t('share.asText')}
+            {...doing(() =>
+              device.shareSheet.shareText(plainText(words, subject, cases)),
+            )}
+          />
+          <Button
+            look="primary"
+            label={t('share.image')}
+            {...doing(async () => shareFile(device, await picture()))}
+          />
+        </>
+      }>
+      <ScrollView>
+        <View style={layout.padded}>
+          <Choice
+            label={t('share.card')}
+            options={CARDS.map(value => ({value, label: t(`share.${value}`)}))}
+            value={card}
+            onChange={setCard}
+          />
+        </View>
+        <ThemeContext
+          value={themeOf(isSlate ? 'slate' : 'light', words.language, false)}>
+          <Card ref={view} facts={facts} onSize={setSize}>
+            {isSlate ? (
+              <Pending>
+                {cases && <Slate leg={leg} member={member} cases={cases} />}
+              </Pending>
+            ) : (
+              <>
+                <ProfileChart leg={leg} plan={plan} height={160} />
+                <StopTable segments={plan.segments} />
+              </>
+            )}
+          </Card>
+        </ThemeContext>
+      </ScrollView>
+    </Screen>
+  );
+};

@@ -1,0 +1,99 @@
+import {View} from 'react-native';
+import type {WhatIf} from '../../engine/explore/what-if';
+import {planOf, type DiveLeg} from '../../engine/trip/leg';
+import {layout, useRules} from '../../stylesheets/layout';
+import {themedStyles} from '../../stylesheets/theme';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import {concernsText, variationName} from '../plan/messages';
+import {tableText} from '../plan/table-text';
+
+const figureOf = (amount: string) => amount.split(' ')[0];
+
+const Schedule = ({leg, member}: {leg: DiveLeg | null; member: number}) => {
+  const styles = useStyles();
+  const rules = useRules();
+  const words = useWords();
+  const plan = leg && planOf(leg, member);
+  const concerns = concernsText(words, leg, member);
+  const rows = plan ? tableText(words, plan.segments) : [];
+  return (
+    <View style={styles.column}>
+      {rows.map((row, index) => (
+        <View key={index} style={row.isSwitch && rules.above}>
+          {(row.isSwitch || index === 0) && (
+            <Text bold style={styles.fine}>
+              {row.gas}
+            </Text>
+          )}
+          <View style={styles.figures}>
+            <Text kind="small" bold style={layout.fill}>
+              {index === rows.length - 1
+                ? words.f.number(0)
+                : figureOf(row.depth)}
+            </Text>
+            <Text kind="small" style={styles.stop}>
+              {figureOf(row.stop)}
+            </Text>
+            <Text kind="small" style={[layout.fill, layout.right]}>
+              {row.runTime}
+            </Text>
+          </View>
+        </View>
+      ))}
+      {concerns !== '' && (
+        <Text bold style={[styles.fine, rules.above]}>{`▲ ${concerns}`}</Text>
+      )}
+    </View>
+  );
+};
+
+interface Props {
+  leg: DiveLeg;
+  member: number;
+  cases: WhatIf[];
+}
+
+/** The plan and its what-ifs side by side, each as depth, stop and run time. */
+export const Slate = ({leg, member, cases}: Props) => {
+  const styles = useStyles();
+  const words = useWords();
+  const {t, f} = words;
+  const columns = [
+    {name: t('share.plan'), leg},
+    ...cases.map(each => ({
+      name: variationName(words, leg.dive, each.variation),
+      leg: each.leg,
+    })),
+  ];
+  return (
+    <>
+      <Text kind="small">{t('card.slateKey', {unit: f.unit('depth')})}</Text>
+      <View style={styles.grid}>
+        {columns.map((column, place) => (
+          <View key={place} style={styles.box}>
+            <Text kind="small" bold style={styles.name}>
+              {column.name}
+            </Text>
+            <Schedule leg={column.leg} member={member} />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8},
+  box: {width: '33.3%', borderWidth: 1, borderColor: colors.hairline},
+  name: {
+    minHeight: 48,
+    padding: 4,
+    borderBottomWidth: 2,
+    borderColor: colors.hairline,
+  },
+  column: {padding: 4},
+  figures: {flexDirection: 'row'},
+  stop: {width: 28, textAlign: 'right'},
+  fine: {fontSize: 11, lineHeight: 15},
+}));

@@ -1,0 +1,23 @@
+import {useDivers} from '../../state/library';
+import {useOpenPlan} from '../../state/open-dive';
+import {useOpenTrip} from '../../state/open-trip';
+import {useUncountedTrip} from '../../state/summaries';
+import {Screen} from '../generic/Screen';
+import type {ScreenProps} from '../routes';
+import {Preview} from './Preview';
+
+export const ShareScreen = ({route: {params}}: ScreenProps<'Share'>) => {
+  const {member} = params;
+  const {leg, plan} = useOpenPlan(member);
+  const trip = useOpenTrip()?.trip;
+  const divers = useDivers();
+  const uncounted = useUncountedTrip(trip?.id ?? '', leg?.startMin ?? 0);
+  return trip && leg && plan && uncounted !== undefined ? (
+    <Preview
+      subject={{trip, leg, member, plan, divers, uncounted}}
+      first={params.card}
+    />
+  ) : (
+    <Screen />
+  );
+};

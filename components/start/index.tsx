@@ -1,0 +1,66 @@
+import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
+import {Screens} from '..';
+import {DEFAULT_SETTINGS} from '../../models/settings';
+import type {Device} from '../../services/device';
+import {useCommit, useSettings} from '../../state/library';
+import {useOpening} from '../../state/services';
+import {StateProvider} from '../../state/StateProvider';
+import {changeSettings} from '../../state/edits/settings';
+import {Presentation} from '../generic/words';
+import {ErrorBoundary} from './ErrorBoundary';
+import {Interruption} from './Interruption';
+
+/** The user can change the phone's language while the app is in the background. */
+const useDeviceTags = (device: Device) => {
+  const [tags, setTags] = useState(() => device.languages());
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', () =>
+      setTags(device.languages()),
+    );
+    return () => listener.remove();
+  }, [device]);
+  return tags;
+};
+
+const Opened = ({deviceTags}: {deviceTags: readonly string[]}) => {
+  const settings = useSettings();
+  const commit = useCommit();
+  const [isAcceptedForNow, setAcceptedForNow] = useState(false);
+  // A full disk must not keep a diver from their plans: the notice only returns.
+  const accept = () =>
+    commit(changeSettings({noticeAccepted: true})).catch(() =>
+      setAcceptedForNow(true),
+    );
+  return (
+    <Presentation settings={settings} deviceTags={deviceTags}>
+      <ErrorBoundary>
+        {settings.noticeAccepted || isAcceptedForNow ? (
+          <Screens />
+        ) : (
+          <Interruption about="safety" onPress={accept} />
+        )}
+      </ErrorBoundary>
+    </Presentation>
+  );
+};
+
+/** Opens the stored data, shows the safety notice once, and then the screens. */
+export const Start = ({device}: {device: Device}) => {
+  const {services, failed, retry} = useOpening(device);
+  const deviceTags = useDeviceTags(device);
+  if (failed) {
+    return (
+      <Presentation settings={DEFAULT_SETTINGS} deviceTags={deviceTags}>
+        <Interruption about="openFailed" onPress={retry} />
+      </Presentation>
+    );
+  }
+  return (
+    services && (
+      <StateProvider services={services}>
+        <Opened deviceTags={deviceTags} />
+      </StateProvider>
+    )
+  );
+};

@@ -1,0 +1,85 @@
+import {View} from 'react-native';
+import type {TeamComparison} from '../../engine/explore/team-limits';
+import {planOf, type DiveLeg} from '../../engine/trip/leg';
+import {teamOf} from '../../models/team';
+import {useDivers} from '../../state/library';
+import {Button} from '../generic/Button';
+import {Pair} from '../generic/Figures';
+import {Note} from '../generic/Note';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import {warningsOf} from '../plan/messages';
+import {diverName, gradientsName} from '../plan/names';
+import {CaseRow} from '../whatif/CaseRow';
+
+interface Props extends TeamComparison {
+  leg: DiveLeg;
+  onChange(isShared: boolean): void;
+}
+
+/** Each diver's own plan, who sets each limit, and the one schedule for all. */
+export const Comparison = ({leg, alone, together, limits, onChange}: Props) => {
+  const words = useWords();
+  const {t, f} = words;
+  const divers = useDivers();
+  const nameOf = (id: string) => diverName(words, divers, id);
+  const isShared = leg.dive.sharedSchedule;
+  const apart = {
+    ...leg,
+    dive: {...leg.dive, sharedSchedule: false},
+    results: alone,
+  };
+  const joint = planOf({...leg, results: together});
+  const dangers = warningsOf(words, divers, together, 'danger');
+
+  return (
+    <>
+      <View>
+        <Text bold tone="label">
+          {t('team.ownPlans')}
+        </Text>
+        {teamOf(leg.dive).map((kit, member) => (
+          <CaseRow
+            key={kit.diverId}
+            name={`${nameOf(kit.diverId)} · ${gradientsName(kit)}`}
+            leg={apart}
+            member={member}
+            baseMin={planOf(apart)?.totalRunTimeMin}>
+            <Pair
+              label={t('plan.cns')}
+              value={f.load(planOf(apart, member)?.cnsPct ?? 0)}
+            />
+          </CaseRow>
+        ))}
+      </View>
+      <View>
+        {(['stops', 'gas', 'oxygen'] as const).map(limit => (
+          <Pair
+            key={limit}
+            label={t(`team.limits.${limit}`)}
+            value={limits[limit].map(nameOf).join(' · ') || '–'}
+          />
+        ))}
+      </View>
+      {joint && dangers.length === 0 ? (
+        <Note
+          kind="good"
+          title={t(isShared ? 'team.suits' : 'team.wouldSuit', {
+            time: f.time(joint.totalRunTimeMin),
+          })}
+        />
+      ) : (
+        <Note
+          kind="danger"
+          title={t('team.unsuitable')}
+          text={dangers.map(({title}) => title).join('\n')}
+        />
+      )}
+      <Button
+        look={isShared ? 'secondary' : 'primary'}
+        label={t(isShared ? 'team.useSeparate' : 'team.useShared')}
+        onPress={() => onChange(!isShared)}
+      />
+    </>
+  );
+};

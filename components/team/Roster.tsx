@@ -1,0 +1,85 @@
+import {View} from 'react-native';
+import {partIn} from '../../engine/trip/history';
+import type {Dive} from '../../models/dive';
+import type {DiverProfile} from '../../models/diver';
+import {MOST} from '../../models/limits';
+import {kitFromProfile} from '../../models/profile-fill';
+import {withBuddy} from '../../models/team';
+import {useDivers, useGases} from '../../state/library';
+import {layout} from '../../stylesheets/layout';
+import {LinkButton} from '../generic/Button';
+import {Choice} from '../generic/Choice';
+import {steady} from '../generic/steady';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import type {Editing} from '../planner/editing';
+import {useRoutes} from '../routes';
+
+type Part = ReturnType<typeof partIn>;
+
+const PARTS: Part[] = ['listed', 'assumed', 'satOut'];
+
+interface PartProps {
+  name: string;
+  part: Part;
+  isFull: boolean;
+  onChange(part: Part): void;
+}
+
+const PartChoice = steady(({name, part, isFull, onChange}: PartProps) => {
+  const {t} = useWords();
+  const parts = isFull && part !== 'listed' ? PARTS.slice(1) : PARTS;
+  return (
+    <Choice
+      label={name}
+      options={parts.map(value => ({value, label: t(`team.${value}`)}))}
+      value={part}
+      onChange={onChange}
+    />
+  );
+});
+
+/** What part each other diver has in this dive. */
+export const Roster = ({dive, edit}: Editing) => {
+  const {t} = useWords();
+  const navigation = useRoutes();
+  const gases = useGases();
+  const others = useDivers().filter(diver => diver.id !== dive.diverId);
+  const isFull = dive.buddies.length >= MOST.buddies;
+
+  const withPart = (current: Dive, diver: DiverProfile, part: Part) => {
+    if (part === partIn(current, diver.id)) {
+      return current;
+    }
+    const satOutIds = current.satOutIds.filter(id => id !== diver.id);
+    return part === 'listed'
+      ? withBuddy(current, kitFromProfile(diver, gases))
+      : {
+          ...current,
+          buddies: current.buddies.filter(kit => kit.diverId !== diver.id),
+          satOutIds: part === 'satOut' ? [...satOutIds, diver.id] : satOutIds,
+        };
+  };
+
+  return (
+    <View style={layout.tightStack}>
+      {others.map(diver => (
+        <PartChoice
+          key={diver.id}
+          name={diver.name}
+          part={partIn(dive, diver.id)}
+          isFull={isFull}
+          onChange={part => edit(current => withPart(current, diver, part))}
+        />
+      ))}
+      <Text kind="small" tone="muted">
+        {t(others.length ? 'team.about' : 'team.nobody', {most: MOST.buddies})}
+      </Text>
+      <LinkButton
+        icon="plus"
+        label={t('divers.new')}
+        onPress={() => navigation.navigate('DiverEditor', {})}
+      />
+    </View>
+  );
+};

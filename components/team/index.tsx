@@ -1,0 +1,33 @@
+import {compareTeam} from '../../engine/explore/team-limits';
+import {Fold} from '../generic/Fold';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import type {Editing} from '../planner/editing';
+import {Answer} from '../whatif/Answer';
+import {Comparison} from './Comparison';
+import {Roster} from './Roster';
+
+export const TeamSection = (editing: Editing) => {
+  const {dive, change} = editing;
+  const {t} = useWords();
+  const hasBuddies = dive.buddies.length > 0;
+  const mode = dive.sharedSchedule ? 'team.shared' : 'team.separate';
+  return (
+    <Fold
+      title={t('team.title')}
+      summary={hasBuddies && <Text kind="small">{t(mode)}</Text>}>
+      <Roster {...editing} />
+      {hasBuddies && (
+        <Answer question={compareTeam}>
+          {(comparison, leg) => (
+            <Comparison
+              {...comparison}
+              leg={leg}
+              onChange={sharedSchedule => change({sharedSchedule})}
+            />
+          )}
+        </Answer>
+      )}
+    </Fold>
+  );
+};

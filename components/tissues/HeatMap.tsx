@@ -1,0 +1,58 @@
+import {memo, useMemo} from 'react';
+import {Path} from 'react-native-svg';
+import {COMPARTMENTS} from '../../engine/coefficients';
+import {heatColumns} from '../../engine/explore/moments';
+import type {Surfaced} from '../../engine/results';
+import {waterAt, type DiveLeg} from '../../engine/trip/leg';
+import {HEAT} from '../../stylesheets/colors';
+import {Canvas, Label} from '../chart/parts';
+import {MARGIN, scaleOf} from '../chart/scale';
+import {useWords} from '../generic/words';
+
+const COLUMNS = 96;
+const ROW_HEIGHT = 6;
+const HEIGHT = COMPARTMENTS * ROW_HEIGHT;
+
+export const HeatMap = memo(({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
+  const {t, f} = useWords();
+  const columns = useMemo(
+    () => heatColumns(plan.segments, waterAt(leg), COLUMNS),
+    [leg, plan],
+  );
+  const label = t('chart.heat', {peak: f.load(Math.max(...columns.flat()))});
+  return (
+    <Canvas label={label} height={HEIGHT}>
+      {width => {
+        const {x, left} = scaleOf(width, HEIGHT, COLUMNS, 1);
+        // One path for each colour is far lighter than a shape for each cell.
+        const paths = HEAT.map(() => '');
+        columns.forEach((gfPcts, column) => {
+          const from = Math.round(x(column));
+          const to = Math.round(x(column + 1));
+          gfPcts.forEach((gfPct, row) => {
+            const shade = HEAT.findIndex(({belowPct}) => gfPct < belowPct);
+            paths[shade] += `M${from} ${
+              row * ROW_HEIGHT
+            }H${to}v${ROW_HEIGHT}H${from}Z`;
+          });
+        });
+        return (
+          <>
+            {HEAT.map(
+              ({color}, shade) =>
+                paths[shade] !== '' && (
+                  <Path key={color} d={paths[shade]} fill={color} />
+                ),
+            )}
+            <Label x={left - 5} y={MARGIN.top} anchor="end">
+              {f.number(1)}
+            </Label>
+            <Label x={left - 5} y={HEIGHT - MARGIN.top} anchor="end">
+              {f.number(COMPARTMENTS)}
+            </Label>
+          </>
+        );
+      }}
+    </Canvas>
+  );
+});

@@ -1,0 +1,115 @@
+import {useRef, useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {momentAt} from '../../engine/explore/moments';
+import type {Surfaced} from '../../engine/results';
+import {waterAt, type DiveLeg} from '../../engine/trip/leg';
+import {layout} from '../../stylesheets/layout';
+import {themedStyles} from '../../stylesheets/theme';
+import {ProfileChart} from '../chart/ProfileChart';
+import {MARGIN} from '../chart/scale';
+import {IconButton} from '../generic/Button';
+import {Amount} from '../generic/Figures';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import {CompartmentBars} from './CompartmentBars';
+import {HeatMap} from './HeatMap';
+import {ReadOut} from './ReadOut';
+
+const GLIDE = {duration: 80};
+
+/** The profile over its heat map, read minute by minute by dragging or stepping. */
+export const Scrubber = ({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
+  const styles = useStyles();
+  const {t, f} = useWords();
+  const totalMin = plan.totalRunTimeMin;
+  const [timeMin, setTimeMin] = useState(totalMin);
+  const plotWidth = useRef(1);
+  const cursorPct = useSharedValue(100);
+  const cursor = useAnimatedStyle(() => ({left: `${cursorPct.get()}%`}));
+
+  const show = (minutes: number) => {
+    const within = Math.min(totalMin, Math.max(0, minutes));
+    setTimeMin(within);
+    cursorPct.set(withTiming((100 * within) / totalMin, GLIDE));
+  };
+  const follow = ({x}: {x: number}) => {
+    const minutes = ((x - MARGIN.left) / plotWidth.current) * totalMin;
+    show(minutes < totalMin ? Math.round(minutes) : totalMin);
+  };
+  const drag = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-4, 4],
+    onBegin: follow,
+    onUpdate: follow,
+  });
+
+  const moment = momentAt(plan.segments, waterAt(leg), timeMin);
+  const height = Math.min(240, useWindowDimensions().height * 0.3);
+  return (
+    <>
+      <GestureDetector gesture={drag} touchAction="pan-y">
+        <View collapsable={false}>
+          <ProfileChart leg={leg} plan={plan} height={height} />
+          <HeatMap leg={leg} plan={plan} />
+          <View
+            style={styles.plot}
+            onLayout={({nativeEvent}) => {
+              plotWidth.current = nativeEvent.layout.width;
+            }}>
+            <Animated.View style={[styles.cursor, cursor]} />
+          </View>
+        </View>
+      </GestureDetector>
+      <View style={layout.row}>
+        <IconButton
+          icon="back"
+          label={t('tissues.earlier')}
+          disabled={timeMin === 0}
+          onPress={() => show(Math.ceil(timeMin) - 1)}
+        />
+        <Amount
+          kind="figure"
+          aria-live="polite"
+          style={[layout.fill, layout.centred]}>
+          {f.time(timeMin)}
+        </Amount>
+        <IconButton
+          icon="forward"
+          label={t('tissues.later')}
+          disabled={timeMin === totalMin}
+          onPress={() => show(timeMin + 1)}
+        />
+      </View>
+      <ReadOut moment={moment} />
+      <CompartmentBars moment={moment} />
+      <Text kind="small" tone="muted">
+        {t('tissues.hint')}
+      </Text>
+    </>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  plot: {
+    position: 'absolute',
+    top: MARGIN.top,
+    bottom: 0,
+    left: MARGIN.left,
+    right: MARGIN.right,
+    pointerEvents: 'none',
+  },
+  cursor: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: colors.text,
+  },
+}));

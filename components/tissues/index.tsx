@@ -1,0 +1,32 @@
+import {useOpenPlan} from '../../state/open-dive';
+import {Figure, Figures} from '../generic/Figures';
+import {FormScroll} from '../generic/keyboard';
+import {Screen} from '../generic/Screen';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import type {ScreenProps} from '../routes';
+import {Scrubber} from './Scrubber';
+
+export const TissuesScreen = ({route}: ScreenProps<'Tissues'>) => {
+  const {t, f} = useWords();
+  const {leg, plan} = useOpenPlan(route.params.member);
+  return (
+    <Screen>
+      {leg && plan && (
+        <FormScroll>
+          <Text kind="title">{t('tissues.title')}</Text>
+          <Scrubber leg={leg} plan={plan} />
+          <Text kind="heading">{t('tissues.atSurfacing')}</Text>
+          <Figures>
+            <Figure
+              label={t('plan.surfacingGf')}
+              value={f.load(plan.surfacingGfPct)}
+            />
+            <Figure label={t('plan.cns')} value={f.load(plan.cnsPct)} />
+            <Figure label={t('plan.otu')} value={f.otu(plan.otu)} />
+          </Figures>
+        </FormScroll>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import type {Leg} from '../../engine/trip/leg';
+import {MOST} from '../../models/limits';
+import type {Trip} from '../../models/trip';
+import {deleteDive, duplicateDive, moveDive} from '../../state/edits/dives';
+import {LinkButton} from '../generic/Button';
+import {DeleteSheet} from '../generic/DeleteSheet';
+import {Sheet} from '../generic/Sheet';
+import {Text} from '../generic/Text';
+import {useSave} from '../generic/useSave';
+import {useWords} from '../generic/words';
+import {diveName} from '../plan/names';
+
+export const DiveMenu = ({
+  trip,
+  leg,
+  onClose,
+}: {
+  trip: Trip;
+  leg: Leg;
+  onClose(): void;
+}) => {
+  const words = useWords();
+  const {t} = words;
+  const {save, notice} = useSave();
+  const [isDeleting, setDeleting] = useState(false);
+  const {id, index, dive} = leg;
+  const name = diveName(words, leg);
+  const count = trip.diveIds.length;
+  const move = (by: number) => save(moveDive(trip.id, id, index + by), onClose);
+  return (
+    <Sheet title={name} notice={notice} onClose={onClose}>
+      <View>
+        {dive && (
+          <>
+            <LinkButton
+              icon="up"
+              label={t('dive.moveUp')}
+              disabled={index === 0}
+              onPress={() => move(-1)}
+            />
+            <LinkButton
+              icon="down"
+              label={t('dive.moveDown')}
+              disabled={index === count - 1}
+              onPress={() => move(1)}
+            />
+            <LinkButton
+              icon="copy"
+              label={t('dive.duplicate')}
+              disabled={count >= MOST.divesInTrip}
+              onPress={() => save(duplicateDive(dive), onClose)}
+            />
+          </>
+        )}
+        <LinkButton
+          icon="trash"
+          tone="danger"
+          label={t('dive.delete')}
+          onPress={() => setDeleting(true)}
+        />
+        {isDeleting && (
+          <DeleteSheet
+            name={name}
+            edit={deleteDive(trip.id, id)}
+            onDeleted={onClose}
+            onClose={onClose}>
+            <Text>{t('dive.deleteText')}</Text>
+          </DeleteSheet>
+        )}
+      </View>
+    </Sheet>
+  );
+};

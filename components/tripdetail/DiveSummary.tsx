@@ -1,0 +1,78 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {hasPlan, stopTimeMin} from '../../engine/results';
+import type {DiveLeg} from '../../engine/trip/leg';
+import {residualCost} from '../../engine/trip/residual-cost';
+import {deepestM, totalBottomMin} from '../../models/levels';
+import {useDivers} from '../../state/library';
+import {layout} from '../../stylesheets/layout';
+import {Tag} from '../generic/Chip';
+import {Pair} from '../generic/Figures';
+import {Flag} from '../generic/Note';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import {costText, dangersOf} from '../plan/messages';
+import {diveName} from '../plan/names';
+
+/** The text of a dive's row: the lead diver's figures and everyone's dangers. */
+export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
+  const words = useWords();
+  const {t, f} = words;
+  const {
+    dive,
+    results: [plan],
+  } = leg;
+  const cost = useMemo(() => residualCost(leg), [leg]);
+  return (
+    <>
+      <View style={[layout.row, layout.top]}>
+        <Text bold numberOfLines={2} style={layout.fill}>
+          {diveName(words, leg)}
+        </Text>
+        <Text bold>{f.depth(deepestM(dive))}</Text>
+      </View>
+      <View style={layout.row}>
+        <Text kind="small" style={layout.fill}>
+          {leg.blockedBy ? '' : f.clock(leg.startMin)}
+          {hasPlan(plan) ? ` – ${f.clock(leg.endMin)}` : ''}
+        </Text>
+        <Text kind="small">{f.minutes(totalBottomMin(dive))}</Text>
+      </View>
+      <View style={layout.pairs}>
+        {dive.status === 'draft' && (
+          <Tag label={t('dive.draft')} tone="caution" />
+        )}
+        {hasPlan(plan) && (
+          <>
+            <Pair label={t('plan.run')} value={f.time(plan.totalRunTimeMin)} />
+            {plan.kind === 'deco' ? (
+              <Pair label={t('plan.stops')} value={f.time(stopTimeMin(plan))} />
+            ) : (
+              <Text kind="small" tone="label">
+                {t('plan.noStops')}
+              </Text>
+            )}
+            <Pair
+              label={t('plan.surfacingGf')}
+              value={f.load(plan.surfacingGfPct)}
+            />
+          </>
+        )}
+        {dive.buddies.length > 0 && (
+          <Pair
+            label={t('team.title')}
+            value={f.number(dive.buddies.length + 1)}
+          />
+        )}
+      </View>
+      {cost && (
+        <Text kind="small" tone="muted">
+          {costText(words, cost)}
+        </Text>
+      )}
+      {dangersOf(words, useDivers(), leg).map(({title}, index) => (
+        <Flag key={index} kind="danger" title={title} />
+      ))}
+    </>
+  );
+};

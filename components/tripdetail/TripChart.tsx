@@ -1,0 +1,127 @@
+import {View} from 'react-native';
+import {Path} from 'react-native-svg';
+import {outlineOf} from '../../engine/segments';
+import type {ExposurePoint} from '../../engine/trip/exposure';
+import {planFollowed} from '../../engine/trip/history';
+import type {Leg} from '../../engine/trip/leg';
+import {DAY_MIN, midnightOf} from '../../models/clock';
+import {useTheme} from '../../stylesheets/theme';
+import {Canvas, Label, Line, Water} from '../chart/parts';
+import {MARGIN, scaleOf, type Point} from '../chart/scale';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+
+const HEIGHT = 220;
+const DIVES_HEIGHT = 64;
+/** Night is drawn from 18:00 to 06:00. */
+const HALF_NIGHT_MIN = 360;
+const DATE_WIDTH = 52;
+
+interface Props {
+  legs: Leg[];
+  diverId: string;
+  track: ExposurePoint[];
+}
+
+/** The dives along the top, and under them tissue loading and CNS. */
+export const TripChart = ({legs, diverId, track}: Props) => {
+  const {t, f} = useWords();
+  const {colors} = useTheme();
+  const fromMin = track[0].clockMin - 30;
+  const spanMin = track[track.length - 1].clockMin - fromMin;
+  const peak = (key: 'gfPct' | 'cnsPct') =>
+    Math.max(...track.map(point => point[key]));
+  const topPct =
+    100 * Math.ceil(Math.max(1, peak('cnsPct'), peak('gfPct')) / 100);
+  const series = (key: 'gfPct' | 'cnsPct') =>
+    track.map(
+      (point): Point => [point.clockMin - fromMin, topPct - point[key]],
+    );
+  const profile = legs.flatMap(leg =>
+    outlineOf(planFollowed(leg, diverId)?.segments ?? []).map(
+      ([timeMin, depthM]): Point => [leg.startMin + timeMin - fromMin, depthM],
+    ),
+  );
+  const deepestM = profile.reduce(
+    (most, [, depthM]) => Math.max(most, depthM),
+    1,
+  );
+  const midnights = Array.from(
+    {length: Math.ceil(spanMin / DAY_MIN) + 2},
+    (_, day) => midnightOf(fromMin) + day * DAY_MIN - fromMin,
+  );
+
+  return (
+    <View>
+      <Canvas
+        height={HEIGHT}
+        label={t('chart.trip', {
+          gf: f.load(peak('gfPct')),
+          cns: f.load(peak('cnsPct')),
+        })}>
+        {width => {
+          const dives = scaleOf(width, DIVES_HEIGHT, spanMin, deepestM, {
+            ...MARGIN,
+            bottom: 0,
+          });
+          const loads = scaleOf(width, HEIGHT, spanMin, topPct, {
+            ...MARGIN,
+            top: DIVES_HEIGHT + 14,
+          });
+          const {left, right, bottom, y} = loads;
+          const x = (minutes: number) =>
+            loads.x(Math.min(spanMin, Math.max(0, minutes)));
+          const nights = midnights.map(
+            at =>
+              `M${x(at - HALF_NIGHT_MIN)} ${dives.top}V${bottom}H${x(
+                at + HALF_NIGHT_MIN,
+              )}V${dives.top}Z`,
+          );
+          const every = Math.ceil(
+            (DATE_WIDTH * spanMin) / DAY_MIN / (right - left),
+          );
+          const levels = [0, topPct / 2, topPct];
+          return (
+            <>
+              <Path d={nights.join('')} fill={colors.badge} />
+              <Line
+                d={levels.map(pct => `M${left} ${y(pct)}H${right}`).join('')}
+                tone="hairline"
+              />
+              {levels.map(pct => (
+                <Label key={pct} x={left - 5} y={y(topPct - pct)} anchor="end">
+                  {f.number(pct)}
+                </Label>
+              ))}
+              {midnights
+                .filter(
+                  (at, day) =>
+                    day % every === 0 &&
+                    (day === 0 || at + DAY_MIN / 2 < spanMin),
+                )
+                .map(at => (
+                  <Label
+                    key={at}
+                    x={Math.min(x(at + DAY_MIN / 2), width - DATE_WIDTH / 2)}
+                    y={bottom + 11}>
+                    {f.dayAndMonth(fromMin + at)}
+                  </Label>
+                ))}
+              <Water d={dives.path(profile)} width={0.8} />
+              <Line d={loads.path(series('gfPct'))} tone="label" width={2} />
+              <Line
+                d={loads.path(series('cnsPct'))}
+                tone="oxygen"
+                width={1.5}
+                dashed
+              />
+            </>
+          );
+        }}
+      </Canvas>
+      <Text kind="small" tone="muted">
+        {t('chart.tripKey')}
+      </Text>
+    </View>
+  );
+};

@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {hasPlan} from '../../engine/results';
+import {tripStartMin} from '../../models/clock';
+import {ALTITUDE_FROM_M} from '../../models/trip';
+import type {OpenTrip} from '../../state/open-trip';
+import {useUncountedTrip} from '../../state/summaries';
+import {layout} from '../../stylesheets/layout';
+import {IconButton, LinkButton} from '../generic/Button';
+import {Figure, Figures} from '../generic/Figures';
+import {Note} from '../generic/Note';
+import {Text} from '../generic/Text';
+import {Touchable} from '../generic/Touchable';
+import {useWords} from '../generic/words';
+import {acclimatisationText} from '../plan/messages';
+import {TripSheet} from '../trips/TripSheet';
+
+export const TripHead = ({trip, site, legs}: OpenTrip) => {
+  const words = useWords();
+  const {t, f} = words;
+  const [isEditing, setEditing] = useState(false);
+  const edit = () => setEditing(true);
+  const close = () => setEditing(false);
+  const uncounted = useUncountedTrip(
+    trip.id,
+    tripStartMin(trip),
+    legs.at(-1)?.startMin,
+  );
+  const results = legs.flatMap(leg => leg.results);
+  const plans = results.filter(hasPlan);
+  const isPeakKnown = plans.length > 0 && plans.length === results.length;
+
+  return (
+    <View style={layout.padded}>
+      <View style={layout.row}>
+        <Text kind="title" style={layout.fill}>
+          {trip.name}
+        </Text>
+        <IconButton icon="edit" label={t('trips.edit')} onPress={edit} />
+      </View>
+      <Touchable onPress={edit}>
+        <Figures badge>
+          <Figure
+            label={t('fields.elevationM')}
+            value={f.elevation(trip.elevationM)}
+          />
+          <Figure
+            label={t('trip.surfacePressure')}
+            value={f.surfacePressure(site.surfaceBar)}
+          />
+          <Figure
+            label={t('trip.peakCns')}
+            value={
+              isPeakKnown
+                ? f.load(Math.max(...plans.map(plan => plan.cnsPct)))
+                : '–'
+            }
+          />
+        </Figures>
+      </Touchable>
+      {trip.elevationM > ALTITUDE_FROM_M && (
+        <Note kind="info" text={acclimatisationText(words, trip)}>
+          <LinkButton icon="edit" label={t('trip.setArrival')} onPress={edit} />
+        </Note>
+      )}
+      {uncounted && (
+        <Note
+          kind="caution"
+          text={t('trip.uncounted', {name: uncounted.name})}
+        />
+      )}
+      {isEditing && (
+        <TripSheet purpose="edit" trip={trip} onSaved={close} onClose={close} />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,111 @@
+import {useCallback, useState} from 'react';
+import type {Leg} from '../../engine/trip/leg';
+import {MOST} from '../../models/limits';
+import {moveDive} from '../../state/edits/dives';
+import {useOpenNextDive, useSetOpenDive} from '../../state/open-dive';
+import {useOpenTrip, type OpenTrip} from '../../state/open-trip';
+import {Button, IconButton} from '../generic/Button';
+import {Empty} from '../generic/Empty';
+import {Screen} from '../generic/Screen';
+import {useSave} from '../generic/useSave';
+import {useWords} from '../generic/words';
+import {useRoutes} from '../routes';
+import {DiveMenu} from './DiveMenu';
+import {RepeatDaySheet} from './RepeatDaySheet';
+import {Timeline} from './Timeline';
+import {TripHead} from './TripHead';
+import {TripTotals} from './TripTotals';
+
+const TripDetail = (open: OpenTrip) => {
+  const {trip, legs} = open;
+  const {t} = useWords();
+  const navigation = useRoutes();
+  const setOpenDive = useSetOpenDive();
+  const openNextDive = useOpenNextDive();
+  const {save, notice} = useSave();
+  const [inMenu, setInMenu] = useState<Leg>();
+  const [dayToRepeat, setDayToRepeat] = useState<number>();
+  const isFull = legs.length >= MOST.divesInTrip;
+
+  const add = () =>
+    openNextDive()
+      ? navigation.navigate('Planner')
+      : navigation.navigate('DiverEditor', {thenAddDive: true});
+  const onOpen = useCallback(
+    (leg: Leg) => {
+      setOpenDive(leg.dive);
+      return leg.dive ? navigation.navigate('Planner') : setInMenu(leg);
+    },
+    [setOpenDive, navigation],
+  );
+  const onMove = useCallback(
+    (leg: Leg, to: number) => save(moveDive(trip.id, leg.id, to)),
+    [save, trip.id],
+  );
+
+  return (
+    <Screen
+      right={
+        <IconButton
+          icon="share"
+          tone="onBrand"
+          label={t('export.title')}
+          onPress={() =>
+            navigation.navigate('Export', {scope: 'trip', tripId: trip.id})
+          }
+        />
+      }
+      notice={
+        notice ??
+        (isFull
+          ? {
+              kind: 'info',
+              text: t('errors.tooManyDives', {most: MOST.divesInTrip}),
+            }
+          : undefined)
+      }
+      footer={
+        <Button
+          look="primary"
+          label={t('trip.addDive')}
+          disabled={isFull}
+          onPress={add}
+        />
+      }>
+      <Timeline
+        legs={legs}
+        head={<TripHead {...open} />}
+        foot={
+          legs.length ? (
+            <TripTotals legs={legs} />
+          ) : (
+            <Empty title={t('trip.empty')} text={t('trip.emptyText')} />
+          )
+        }
+        onOpen={onOpen}
+        onMenu={setInMenu}
+        onMove={onMove}
+        onRepeatDay={setDayToRepeat}
+      />
+      {inMenu && (
+        <DiveMenu
+          trip={trip}
+          leg={inMenu}
+          onClose={() => setInMenu(undefined)}
+        />
+      )}
+      {dayToRepeat !== undefined && (
+        <RepeatDaySheet
+          {...open}
+          midnightMin={dayToRepeat}
+          onClose={() => setDayToRepeat(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export const TripDetailScreen = () => {
+  const open = useOpenTrip();
+  return open ? <TripDetail {...open} /> : <Screen />;
+};

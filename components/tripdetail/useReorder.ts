@@ -1,0 +1,128 @@
+import {useEffect, useMemo, useRef, useState} from 'react';
+import type {FlatList, FlatListProps, View} from 'react-native';
+import {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import type {Leg} from '../../engine/trip/leg';
+
+/** Within this of the list's top or bottom, a held dive scrolls the list. */
+const EDGE = 48;
+const SCROLL_STEP = 10;
+const TICK_MS = 16;
+
+/** What a row's handle reports. Finger positions are in the window. */
+export interface Grip {
+  measured(index: number, height: number): void;
+  lift(leg: Leg, fingerY: number): void;
+  move(fingerY: number): void;
+  drop(isCancelled: boolean): void;
+}
+
+/** Where a row lands after `distance`: past each neighbour that it half covers. */
+const landing = (
+  heights: number[],
+  from: number,
+  distance: number,
+  count: number,
+) => {
+  const step = Math.sign(distance);
+  let left = Math.abs(distance);
+  let to = from;
+  while (to + step < count && left > heights[to + step] / 2) {
+    to += step;
+    left -= heights[to];
+  }
+  return to;
+};
+
+/**
+ * Drag to reorder, in a list that draws only the rows near the screen. The
+ * reordering libraries need every row mounted, which a long trip cannot afford.
+ */
+export const useReorder = (
+  count: number,
+  onMove: (leg: Leg, to: number) => void,
+) => {
+  const list = useRef<FlatList<Leg>>(null);
+  const frame = useRef<View>(null);
+  const [drag, setDrag] = useState<{leg: Leg; to: number}>();
+  const fingerInFrame = useSharedValue(0);
+  const followFinger = useAnimatedStyle(() => ({
+    transform: [{translateY: fingerInFrame.get()}],
+  }));
+  const [live] = useState(() => ({
+    heights: [] as number[],
+    leg: undefined as Leg | undefined,
+    /** The finger's place in the scrolled content when it lifted the row. */
+    liftedAt: 0,
+    fingerY: 0,
+    scrolled: 0,
+    top: 0,
+    bottom: Infinity,
+  }));
+
+  const grip = useMemo((): Grip => {
+    const target = (leg: Leg) =>
+      landing(
+        live.heights,
+        leg.index,
+        live.fingerY + live.scrolled - live.liftedAt,
+        count,
+      );
+    return {
+      measured: (index, height) => {
+        live.heights[index] = height || live.heights[index];
+      },
+      lift: (leg, fingerY) => {
+        Object.assign(live, {leg, fingerY, liftedAt: fingerY + live.scrolled});
+        frame.current?.measureInWindow((_x, top, _width, height) =>
+          Object.assign(live, {top, bottom: top + height}),
+        );
+      },
+      move: fingerY => {
+        const {leg} = Object.assign(live, {fingerY});
+        fingerInFrame.set(fingerY - live.top);
+        const next = leg && {leg, to: target(leg)};
+        setDrag(current => (current?.to === next?.to ? current : next));
+      },
+      drop: isCancelled => {
+        const {leg} = live;
+        live.leg = undefined;
+        setDrag(undefined);
+        if (leg && !isCancelled && target(leg) !== leg.index) {
+          onMove(leg, target(leg));
+        }
+      },
+    };
+  }, [live, count, onMove, fingerInFrame]);
+
+  const isDragging = drag !== undefined;
+  useEffect(() => {
+    const tick = () => {
+      const {fingerY, top, bottom, scrolled} = live;
+      const way =
+        Number(fingerY > bottom - EDGE) - Number(fingerY < top + EDGE);
+      // Further off, the list would unmount the row that holds the gesture.
+      const isNear =
+        way * (fingerY + scrolled - live.liftedAt) < 3 * (bottom - top);
+      if (way && isNear) {
+        list.current?.scrollToOffset({
+          offset: Math.max(0, scrolled + way * SCROLL_STEP),
+          animated: false,
+        });
+        grip.move(fingerY);
+      }
+    };
+    const timer = isDragging ? setInterval(tick, TICK_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [isDragging, live, grip]);
+
+  const onScroll: FlatListProps<Leg>['onScroll'] = ({nativeEvent}) => {
+    live.scrolled = nativeEvent.contentOffset.y;
+  };
+  return {
+    drag,
+    grip,
+    frame,
+    followFinger,
+    listProps: {ref: list, onScroll, scrollEventThrottle: TICK_MS},
+  };
+};

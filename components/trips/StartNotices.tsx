@@ -1,0 +1,63 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {useDraft, useIsDiveEdited} from '../../state/open-dive';
+import {useSetOpenTrip} from '../../state/open-trip';
+import {useServices} from '../../state/services';
+import {LinkButton} from '../generic/Button';
+import {Note} from '../generic/Note';
+import {useWords} from '../generic/words';
+import {useRoutes} from '../routes';
+
+/** Only a crash leaves the planner without settling its edits. */
+const UnfinishedDive = () => {
+  const {t} = useWords();
+  const navigation = useRoutes();
+  const setOpenTrip = useSetOpenTrip();
+  const draft = useDraft();
+  const resume = () => {
+    setOpenTrip(draft?.dive.tripId ?? null);
+    navigation.navigate('Planner');
+  };
+  return (
+    useIsDiveEdited() && (
+      <Note kind="info" text={t('trips.unfinished')}>
+        <LinkButton
+          icon="edit"
+          label={t('leave.keepEditing')}
+          onPress={resume}
+        />
+      </Note>
+    )
+  );
+};
+
+/** What the user must know about their data before going on. */
+export const StartNotices = () => {
+  const {t} = useWords();
+  const [notices, setNotices] = useState(useServices().storage.notices);
+  return (
+    <>
+      {notices.map(notice => (
+        <Note
+          key={notice.collection}
+          announce
+          kind="danger"
+          title={t('storage.cannotRead', {
+            collection: t(`storage.collections.${notice.collection}`),
+          })}
+          text={
+            notice.kind === 'newer'
+              ? t('storage.newer')
+              : t('storage.unreadable', {file: notice.keptAs})
+          }>
+          <LinkButton
+            icon="check"
+            label={t('common.dismiss')}
+            onPress={() => setNotices(notices.filter(each => each !== notice))}
+          />
+        </Note>
+      ))}
+      {useIsFocused() && <UnfinishedDive />}
+    </>
+  );
+};

@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import type {Trip} from '../../models/trip';
+import {deleteTrip} from '../../state/edits/trips';
+import {LinkButton} from '../generic/Button';
+import {DeleteSheet} from '../generic/DeleteSheet';
+import {Sheet} from '../generic/Sheet';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import {useRoutes} from '../routes';
+import {TripSheet} from './TripSheet';
+
+export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
+  const {t} = useWords();
+  const navigation = useRoutes();
+  const [step, setStep] = useState<'edit' | 'duplicate' | 'delete'>();
+  const tripId = trip.id;
+  const leaveFor = (go: () => void) => () => {
+    onClose();
+    go();
+  };
+  return (
+    <Sheet title={trip.name} onClose={onClose}>
+      <View>
+        <LinkButton
+          icon="edit"
+          label={t('trips.edit')}
+          onPress={() => setStep('edit')}
+        />
+        <LinkButton
+          icon="copy"
+          label={t('trips.duplicate')}
+          onPress={() => setStep('duplicate')}
+        />
+        <LinkButton
+          icon="share"
+          label={t('export.title')}
+          onPress={leaveFor(() =>
+            navigation.navigate('Export', {scope: 'trip', tripId}),
+          )}
+        />
+        <LinkButton
+          icon="file"
+          label={t('trips.handOver')}
+          onPress={leaveFor(() => navigation.navigate('Backup', {tripId}))}
+        />
+        <LinkButton
+          icon="trash"
+          tone="danger"
+          label={t('trips.delete')}
+          onPress={() => setStep('delete')}
+        />
+        {step === 'delete' ? (
+          <DeleteSheet
+            name={trip.name}
+            edit={deleteTrip(tripId)}
+            onDeleted={onClose}
+            onClose={onClose}>
+            <Text>
+              {t('trips.deleteText', {
+                dives: t('dive.count', {count: trip.diveIds.length}),
+              })}
+            </Text>
+          </DeleteSheet>
+        ) : (
+          step && (
+            <TripSheet
+              purpose={step}
+              trip={trip}
+              onSaved={onClose}
+              onClose={onClose}
+            />
+          )
+        )}
+      </View>
+    </Sheet>
+  );
+};

@@ -1,0 +1,93 @@
+import {surfacePressureBar} from '../../engine/pressure';
+import {isoDate, midnightOfDate} from '../../models/clock';
+import {isInRange, RANGES} from '../../models/limits';
+import {ALTITUDE_FROM_M, tripSchema, type Trip} from '../../models/trip';
+import {saveTrip, saveTripCopy} from '../../state/edits/trips';
+import {DateField} from '../generic/DateField';
+import {EditorSheet} from '../generic/EditorSheet';
+import {Fields} from '../generic/Field';
+import {NumberField} from '../generic/NumberField';
+import {OptionalNumbers} from '../generic/OptionalNumbers';
+import {TextField} from '../generic/TextField';
+import {TimeField} from '../generic/TimeField';
+import {useForm} from '../generic/useForm';
+import {useSave} from '../generic/useSave';
+import {useWords} from '../generic/words';
+
+interface Props {
+  purpose: 'new' | 'edit' | 'duplicate';
+  trip: Trip;
+  onSaved(): void;
+  onClose(): void;
+}
+
+export const TripSheet = ({purpose, trip, onSaved, onClose}: Props) => {
+  const {t, f} = useWords();
+  const {value, change, isEdited} = useForm(trip);
+  const {save, notice} = useSave();
+  const isHigh = value.elevationM > ALTITUDE_FROM_M;
+  const result = {
+    ...value,
+    name: value.name.trim(),
+    arrival: isHigh ? value.arrival : null,
+  };
+  return (
+    <EditorSheet
+      title={t(`trips.${purpose}`)}
+      isEdited={isEdited}
+      canSave={tripSchema.safeParse(result).success}
+      notice={notice}
+      onSave={() =>
+        save(
+          (purpose === 'duplicate' ? saveTripCopy : saveTrip)(result),
+          onSaved,
+        )
+      }
+      onClose={onClose}>
+      <TextField
+        label={t('common.name')}
+        placeholder={t('trips.namePlaceholder')}
+        autoFocus={purpose === 'new'}
+        value={value.name}
+        error={isEdited && !result.name ? t('errors.noName') : undefined}
+        onChange={name => change({name})}
+      />
+      <DateField
+        label={t('trip.startDate')}
+        value={midnightOfDate(value.startDate)}
+        onChange={day => change({startDate: isoDate(day)})}
+      />
+      <Fields>
+        <TimeField
+          kind="clock"
+          label={t('trip.startTime')}
+          value={value.startTimeMin}
+          onChange={startTimeMin => change({startTimeMin})}
+        />
+        <NumberField
+          label={t('fields.elevationM')}
+          hint={
+            isInRange(value.elevationM, RANGES.elevationM)
+              ? f.surfacePressure(surfacePressureBar(value.elevationM))
+              : undefined
+          }
+          range={RANGES.elevationM}
+          value={value.elevationM}
+          onChange={elevationM => change({elevationM})}
+        />
+      </Fields>
+      {isHigh && (
+        <OptionalNumbers
+          label={t('trip.notAcclimatised')}
+          ranges={{
+            fromElevationM: RANGES.elevationM,
+            hours: RANGES.arrivalHours,
+          }}
+          initial={{fromElevationM: 0, hours: 0}}
+          value={value.arrival}
+          onChange={arrival => change({arrival})}
+        />
+      )}
+    </EditorSheet>
+  );
+};

@@ -1,0 +1,33 @@
+import {useMemo, type ReactNode} from 'react';
+import type {Work} from '../../engine/explore/work';
+import type {DiveLeg} from '../../engine/trip/leg';
+import {useOpenLeg} from '../../state/open-dive';
+import {useWork} from '../../state/work';
+import {Pending} from '../generic/Pending';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+
+interface Props<T> {
+  /** Memoised. Null while the question's own input is invalid. */
+  question: ((leg: DiveLeg) => Work<T>) | null;
+  children(answer: T, leg: DiveLeg): ReactNode;
+}
+
+/** Works out a question about the open dive, and shows only a current answer. */
+export const Answer = <T,>({question, children}: Props<T>) => {
+  const {t} = useWords();
+  const leg = useOpenLeg();
+  const start = useMemo(
+    () => (question && leg && !leg.blockedBy ? () => question(leg) : null),
+    [question, leg],
+  );
+  const answer = useWork(start);
+  if (!leg || !start) {
+    return (
+      <Text tone="muted">
+        {t(leg?.blockedBy ? 'plan.noPlan' : 'plan.checkInput')}
+      </Text>
+    );
+  }
+  return <Pending>{answer !== undefined && children(answer, leg)}</Pending>;
+};

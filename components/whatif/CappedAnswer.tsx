@@ -1,0 +1,34 @@
+import {useCallback, useState, type ReactNode} from 'react';
+import type {Work} from '../../engine/explore/work';
+import type {DiveLeg} from '../../engine/trip/leg';
+import {isInRange, RANGES} from '../../models/limits';
+import {OptionalNumbers} from '../generic/OptionalNumbers';
+import {Answer} from './Answer';
+
+interface Props<T> {
+  label: string;
+  solve(leg: DiveLeg, runTimeCapMin?: number): Work<T>;
+  children(answer: T): ReactNode;
+}
+
+/** A solver's answer, under an optional cap on the run time. */
+export const CappedAnswer = <T,>({label, solve, children}: Props<T>) => {
+  const [cap, setCap] = useState<{runTimeCapMin: number} | null>(null);
+  const question = useCallback(
+    (leg: DiveLeg) => solve(leg, cap?.runTimeCapMin),
+    [solve, cap],
+  );
+  const isValid = !cap || isInRange(cap.runTimeCapMin, RANGES.runTimeCapMin);
+  return (
+    <>
+      <OptionalNumbers
+        label={label}
+        ranges={{runTimeCapMin: RANGES.runTimeCapMin}}
+        initial={{runTimeCapMin: 60}}
+        value={cap}
+        onChange={setCap}
+      />
+      <Answer question={isValid ? question : null}>{children}</Answer>
+    </>
+  );
+};

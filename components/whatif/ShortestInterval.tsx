@@ -1,0 +1,35 @@
+import {shortestInterval} from '../../engine/explore/shortest-interval';
+import {Button} from '../generic/Button';
+import {Note} from '../generic/Note';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import type {Editing} from '../planner/editing';
+import {CappedAnswer} from './CappedAnswer';
+
+export const ShortestInterval = ({change}: Editing) => {
+  const {t, f} = useWords();
+  return (
+    <>
+      <Text kind="small" tone="muted">
+        {t('shortest.about')}
+      </Text>
+      <CappedAnswer label={t('shortest.cap')} solve={shortestInterval}>
+        {surfaceIntervalMin =>
+          surfaceIntervalMin === null ? (
+            <Note
+              kind="caution"
+              title={t('shortest.none')}
+              text={t('shortest.noneText')}
+            />
+          ) : (
+            <Button
+              look="primary"
+              label={t('common.use', {value: f.interval(surfaceIntervalMin)})}
+              onPress={() => change({surfaceIntervalMin})}
+            />
+          )
+        }
+      </CappedAnswer>
+    </>
+  );
+};

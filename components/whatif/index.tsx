@@ -1,0 +1,27 @@
+import {usePlace} from '../../state/open-dive';
+import {Fold} from '../generic/Fold';
+import {useWords} from '../generic/words';
+import type {Editing} from '../planner/editing';
+import {LongestBottomTime} from './LongestBottomTime';
+import {ShortestInterval} from './ShortestInterval';
+import {WhatIfs} from './WhatIfs';
+
+/** The planner's questions about other dives than the one entered. */
+export const Explore = (editing: Editing) => {
+  const {t} = useWords();
+  return (
+    <>
+      <Fold title={t('whatIf.title')} locked={!editing.isValid}>
+        <WhatIfs {...editing} />
+      </Fold>
+      <Fold title={t('longest.title')}>
+        <LongestBottomTime {...editing} />
+      </Fold>
+      {usePlace()?.previous && (
+        <Fold title={t('shortest.title')}>
+          <ShortestInterval {...editing} />
+        </Fold>
+      )}
+    </>
+  );
+};

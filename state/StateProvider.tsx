@@ -1,0 +1,18 @@
+import type {PropsWithChildren} from 'react';
+import {RecoilRoot} from 'recoil';
+import {applyChanges} from './atoms';
+import {CacheFlush} from './cache-flush';
+import {ServicesContext, type Services} from './services';
+
+export const StateProvider = ({
+  services,
+  children,
+}: PropsWithChildren<{services: Services}>) => (
+  <ServicesContext value={services}>
+    <RecoilRoot
+      initializeState={({set}) => applyChanges(set, services.storage.library)}>
+      <CacheFlush />
+      {children}
+    </RecoilRoot>
+  </ServicesContext>
+);

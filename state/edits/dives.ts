@@ -1,0 +1,129 @@
+import {planAt, planTrip, siteOf, slotsOf, type Slot} from '../../engine/trip';
+import {isDiveLeg, type Leg} from '../../engine/trip/leg';
+import {DAY_MIN, midnightOf, startingAt} from '../../models/clock';
+import {DEFAULT_INTERVAL_MIN, type Dive} from '../../models/dive';
+import {newId} from '../../models/ids';
+import {byId, upsert} from '../../models/library';
+import {RANGES} from '../../models/limits';
+import type {Trip} from '../../models/trip';
+import type {Edit} from '../library';
+
+const slotOf = (dive: Dive): Slot => ({id: dive.id, dive});
+
+const withInterval = ({id, dive}: Slot, minutes: number): Slot => ({
+  id,
+  dive:
+    dive && dive.surfaceIntervalMin !== minutes
+      ? {...dive, surfaceIntervalMin: Math.min(minutes, RANGES.intervalMin.max)}
+      : dive,
+});
+
+/** Lets `change` rearrange a trip's slots in place, then stores trip and dives. */
+const rearranging =
+  (
+    tripId: string,
+    change: (slots: Slot[], plan: () => Leg[]) => Partial<Trip> | void,
+  ): Edit =>
+  ({trips, dives, settings}) => {
+    const trip = trips.find(each => each.id === tripId);
+    if (!trip) {
+      throw new Error('The trip is gone');
+    }
+    const known = byId(dives);
+    const slots = slotsOf(trip, known);
+    const moved = change(slots, () =>
+      planTrip(siteOf(trip, settings), trip.diveIds, known),
+    );
+    const diveIds = slots.map(slot => slot.id);
+    const gone = trip.diveIds.filter(id => !diveIds.includes(id));
+    const ordered = slots.flatMap(({dive}, order) =>
+      dive && dive.order !== order ? {...dive, order} : dive ?? [],
+    );
+    return {
+      trips: upsert(trips, [{...trip, ...moved, diveIds}]),
+      dives: upsert(dives, ordered).filter(dive => !gone.includes(dive.id)),
+    };
+  };
+
+/** As `rearranging`, about one dive. Does nothing if a second tap finds it gone. */
+const rearrangingAt = (
+  tripId: string,
+  diveId: string,
+  change: (
+    slots: Slot[],
+    index: number,
+    plan: () => Leg[],
+  ) => Partial<Trip> | void,
+) =>
+  rearranging(tripId, (slots, plan) => {
+    const index = slots.findIndex(slot => slot.id === diveId);
+    return index < 0 ? undefined : change(slots, index, plan);
+  });
+
+export const saveDive = (dive: Dive): Edit =>
+  rearranging(dive.tripId, slots => {
+    const index = slots.findIndex(slot => slot.id === dive.id);
+    slots[index < 0 ? slots.length : index] = slotOf(dive);
+  });
+
+export const duplicateDive = (dive: Dive): Edit =>
+  rearrangingAt(dive.tripId, dive.id, (slots, index) => {
+    const minutes = index ? dive.surfaceIntervalMin : DEFAULT_INTERVAL_MIN;
+    slots.splice(
+      index + 1,
+      0,
+      withInterval(slotOf({...dive, id: newId()}), minutes),
+    );
+  });
+
+/** The intervals stay where they are, and the dives move. */
+export const moveDive = (tripId: string, diveId: string, to: number): Edit =>
+  rearrangingAt(tripId, diveId, (slots, from) => {
+    const intervals = slots.map(slot => slot.dive?.surfaceIntervalMin ?? 0);
+    slots.splice(to, 0, ...slots.splice(from, 1));
+    slots.forEach((slot, index) => {
+      slots[index] = withInterval(slot, intervals[index]);
+    });
+  });
+
+/** The next dive keeps its start time. */
+export const deleteDive = (tripId: string, diveId: string): Edit =>
+  rearrangingAt(tripId, diveId, (slots, index, plan) => {
+    const [{previous}, next] = plan().slice(index);
+    slots.splice(index, 1);
+    if (next) {
+      const minutes = previous ? next.startMin - previous.endMin : 0;
+      slots[index] = withInterval(next, minutes);
+    }
+    return next && !previous ? startingAt(next.startMin) : undefined;
+  });
+
+export const legsOfDay = (legs: Leg[], midnightMin: number) =>
+  legs
+    .filter(isDiveLeg)
+    .filter(leg => midnightOf(leg.startMin) === midnightMin);
+
+/** Adds days to the end of the trip, with this day's start time and intervals. */
+export const repeatDay = (
+  tripId: string,
+  midnightMin: number,
+  times: number,
+): Edit =>
+  rearranging(tripId, (slots, plan) => {
+    const legs = plan();
+    const day = legsOfDay(legs, midnightMin);
+    let last = legs[legs.length - 1];
+    for (let count = 0; count < times; count++) {
+      let startMin = midnightOf(last.startMin) + day[0].startMin - midnightMin;
+      do {
+        startMin += DAY_MIN;
+      } while (startMin < last.endMin);
+      for (const leg of day) {
+        const surfaceIntervalMin =
+          leg === day[0] ? startMin - last.endMin : leg.dive.surfaceIntervalMin;
+        const copy = {...leg.dive, id: newId(), surfaceIntervalMin};
+        last = planAt({site: leg.site, previous: last}, copy);
+        slots.push(slotOf(copy));
+      }
+    }
+  });

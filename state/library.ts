@@ -1,0 +1,59 @@
+import {useCallback} from 'react';
+import {useRecoilCallback, useRecoilValue} from 'recoil';
+import type {Changes, Library} from '../models/library';
+import {
+  applyChanges,
+  diversState,
+  gasesState,
+  libraryState,
+  settingsState,
+  derived,
+  tripsState,
+} from './atoms';
+import {tripStartMin} from '../models/clock';
+import {useServices} from './services';
+
+const sortedTripsState = derived('sortedTrips', get =>
+  [...get(tripsState)].sort((a, b) => tripStartMin(a) - tripStartMin(b)),
+);
+
+export const useLibrary = () => useRecoilValue(libraryState);
+export const useTrips = () => useRecoilValue(sortedTripsState);
+export const useDivers = () => useRecoilValue(diversState);
+export const useGases = () => useRecoilValue(gasesState);
+export const useSettings = () => useRecoilValue(settingsState);
+
+/** Reads the library when called, without subscribing to it. */
+export const useReadLibrary = () =>
+  useRecoilCallback(
+    ({snapshot}) =>
+      () =>
+        snapshot.getLoadable(libraryState).getValue(),
+    [],
+  );
+
+export type Edit = (library: Library) => Changes;
+
+/**
+ * Stores an edit and only then shows it, so a screen never shows what was not
+ * saved. Edits wait their turn, so each one sees those before it.
+ */
+export const useCommit = (): ((edit: Edit) => Promise<void>) => {
+  const {storage, inTurn} = useServices();
+  const readLibrary = useReadLibrary();
+  const show = useRecoilCallback(
+    ({set}) =>
+      (changes: Changes) =>
+        applyChanges(set, changes),
+    [],
+  );
+  return useCallback(
+    edit =>
+      inTurn(async () => {
+        const changes = edit(readLibrary());
+        await storage.save(changes);
+        show(changes);
+      }),
+    [storage, inTurn, readLibrary, show],
+  );
+};

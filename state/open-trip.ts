@@ -1,0 +1,40 @@
+import {useRecoilValue, useSetRecoilState} from 'recoil';
+import {planTrip, siteOf} from '../engine/trip';
+import type {Leg, Site} from '../engine/trip/leg';
+import {isSame} from '../models/same';
+import type {Trip} from '../models/trip';
+import {
+  derived,
+  divesByIdState,
+  settingsState,
+  stored,
+  tripsState,
+} from './atoms';
+import {planSettingsOf} from '../models/settings';
+
+export interface OpenTrip {
+  trip: Trip;
+  site: Site;
+  legs: Leg[];
+}
+
+const openTripIdState = stored<string | null>('openTripId', null);
+
+/** The last answer, whose legs are reused up to the first dive that changed. */
+let known: OpenTrip | undefined;
+
+export const openTripState = derived<OpenTrip | null>('openTrip', get => {
+  const id = get(openTripIdState);
+  const trip = get(tripsState).find(each => each.id === id);
+  if (!trip) {
+    return null;
+  }
+  const fresh = siteOf(trip, planSettingsOf(get(settingsState)));
+  const site = known && isSame(known.site, fresh) ? known.site : fresh;
+  const legs = planTrip(site, trip.diveIds, get(divesByIdState), known?.legs);
+  known = {trip, site, legs};
+  return known;
+});
+
+export const useOpenTrip = () => useRecoilValue(openTripState);
+export const useSetOpenTrip = () => useSetRecoilState(openTripIdState);

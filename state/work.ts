@@ -1,0 +1,67 @@
+import {useEffect, useState} from 'react';
+import type {Work} from '../engine/explore/work';
+
+/** Short enough that a tap or a frame never waits long for its turn. */
+const SLICE_MS = 16;
+
+interface Watcher<T> {
+  onDone(value: T): void;
+  onError(error: unknown): void;
+  /** After each slice, with the number of pauses so far. */
+  onProgress?(steps: number): void;
+}
+
+/** Runs work in slices, starting after the next frame. Gives a way to cancel it. */
+export const runWork = <T>(work: Work<T>, watcher: Watcher<T>) => {
+  let steps = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const slice = () => {
+    try {
+      for (const until = Date.now() + SLICE_MS; Date.now() < until; steps++) {
+        const step = work.next();
+        if (step.done) {
+          watcher.onDone(step.value);
+          return;
+        }
+      }
+      watcher.onProgress?.(steps);
+      timer = setTimeout(slice, 0);
+    } catch (error) {
+      watcher.onError(error);
+    }
+  };
+  const frame = requestAnimationFrame(() => {
+    timer = setTimeout(slice, 0);
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+};
+
+interface Outcome<T> {
+  start: () => Work<T>;
+  value: T;
+}
+
+/**
+ * The answer to `start`, which must be memoised. It is undefined while
+ * pending, so that an answer to earlier inputs can never be shown.
+ */
+export const useWork = <T>(start: (() => Work<T>) | null) => {
+  const [outcome, setOutcome] = useState<Outcome<T>>();
+  useEffect(
+    () =>
+      start
+        ? runWork(start(), {
+            onDone: value => setOutcome({start, value}),
+            onError: error =>
+              setOutcome(() => {
+                throw error;
+              }),
+          })
+        : undefined,
+    [start],
+  );
+  return outcome?.start === start ? outcome.value : undefined;
+};

@@ -1,0 +1,85 @@
+export const BRAND = '#3fb9f2';
+
+/** Every text colour keeps 4.5:1 on `page` and on `badge`. */
+const light = {
+  page: '#ffffff',
+  sheet: '#ffffff',
+  badge: '#eaf3f7',
+  hairline: '#cdd6db',
+  outline: '#8497a1',
+  grid: '#e1e6e9',
+  scrim: '#00000080',
+  brand: BRAND,
+  onBrand: '#06293a',
+  logo: '#ffffff',
+  text: '#101a20',
+  muted: '#59666e',
+  label: '#0a6e9f',
+  danger: '#c42420',
+  caution: '#8a5a00',
+  good: '#0c7838',
+  oxygen: '#7a35c9',
+  profileTop: '#ebf6fb',
+  profileBottom: '#88cee8',
+  onProfile: '#06293a',
+};
+
+export type Colors = typeof light;
+export type Tone = keyof Colors;
+
+const dark: Colors = {
+  ...light,
+  page: '#090909',
+  sheet: '#111618',
+  badge: '#16242b',
+  hairline: '#2e373c',
+  outline: '#5d6d76',
+  grid: '#22282b',
+  scrim: '#000000b3',
+  text: '#f2f5f7',
+  muted: '#a0acb3',
+  label: BRAND,
+  danger: '#ff7b70',
+  caution: '#f2b84b',
+  good: '#4fd58a',
+  oxygen: '#c39bff',
+  profileTop: '#10232d',
+  profileBottom: '#1a6486',
+  onProfile: '#ffffff',
+};
+
+const INK = '#000000';
+
+/** Black on white, for copying to wet notes. */
+const slate: Colors = {
+  ...light,
+  badge: light.page,
+  brand: light.page,
+  hairline: INK,
+  onBrand: INK,
+  logo: INK,
+  text: INK,
+  muted: INK,
+  label: INK,
+  danger: INK,
+  caution: INK,
+  good: INK,
+  oxygen: INK,
+};
+
+export const PALETTES = {light, dark, slate};
+
+/** A compartment's gradient in percent, from taking on gas to past its M-value. */
+export const HEAT = [
+  {belowPct: -60, color: BRAND},
+  {belowPct: -35, color: '#2f97c9'},
+  {belowPct: -15, color: '#226f96'},
+  {belowPct: 0, color: '#174a64'},
+  {belowPct: 12, color: '#2b2a22'},
+  {belowPct: 25, color: '#5e4210'},
+  {belowPct: 40, color: '#935f0c'},
+  {belowPct: 55, color: '#c97c0a'},
+  {belowPct: 70, color: '#f59a14'},
+  {belowPct: 85, color: '#ffc24d'},
+  {belowPct: Infinity, color: '#ffeaa6'},
+];

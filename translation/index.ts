@@ -1,0 +1,29 @@
+// Hermes has no Intl.PluralRules. Forcing the polyfill skips its slow detection.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/de.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/es.js';
+import '@formatjs/intl-pluralrules/locale-data/fr.js';
+import '@formatjs/intl-pluralrules/locale-data/it.js';
+import '@formatjs/intl-pluralrules/locale-data/ja.js';
+import {createInstance} from 'i18next';
+import {en} from './resources/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+export const i18n = createInstance();
+
+i18n.init({
+  resources: {
+    en: {translation: en},
+  },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // Nothing here is HTML, so names must stay as they were typed.
+  interpolation: {escapeValue: false},
+});

@@ -72,7 +72,9 @@ export const Picker = steady(
             confirmSelectItem
             onConfirmSelectItem={(option: Option<string>) => {
               dropdown.current?.close();
-              onChange(option.value);
+              if (option.value !== value) {
+                onChange(option.value);
+              }
             }}
             onChange={Keyboard.dismiss}
             onFocus={Keyboard.dismiss}

@@ -65,24 +65,17 @@ const Totals = ({leg, member, plan}: Props & {plan: Surfaced}) => {
   );
 };
 
-const Cautions = ({leg}: {leg: DiveLeg}) => (
-  <Notes
-    messages={warningsOf(useWords(), useDivers(), leg.results, 'caution')}
-  />
-);
-
 /** One diver's figures, table and gas, under the whole team's dangers. */
 export const PlanView = memo(({leg, member}: Props) => {
   const words = useWords();
   const {t} = words;
   const plan = leg.results[member];
-  const cautions = leg.results
-    .flatMap(result => result.warnings)
-    .filter(warning => warning.severity === 'caution').length;
+  const divers = useDivers();
+  const cautions = warningsOf(words, divers, leg.results, 'caution');
   return (
     <>
       {hasPlan(plan) && <Totals leg={leg} member={member} plan={plan} />}
-      <Notes messages={dangersOf(words, useDivers(), leg)} />
+      <Notes messages={dangersOf(words, divers, leg)} />
       {hasPlan(plan) && (
         <>
           <Notes messages={[noStopMessage(words, leg.dive, plan)]} />
@@ -94,8 +87,10 @@ export const PlanView = memo(({leg, member}: Props) => {
         </>
       )}
       {cautions > 0 && (
-        <Fold tone="caution" title={t('plan.cautions', {count: cautions})}>
-          <Cautions leg={leg} />
+        <Fold
+          tone="caution"
+          title={t('plan.cautions', {count: cautions.length})}>
+          <Notes messages={cautions} />
         </Fold>
       )}
     </>

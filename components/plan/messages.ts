@@ -19,30 +19,33 @@ import {wordWarning} from './warning-text';
 
 // What screens, cards and shared text all say about a plan.
 
-/** Every diver's warnings of one severity. In a team, each names its diver. */
+/** Every diver's warnings of one severity. In a team, each names whom it concerns. */
 export const warningsOf = (
   words: Words,
   divers: DiverProfile[],
   results: PlanResult[],
   severity: Warning['severity'],
-) =>
-  results.flatMap(({warnings, diverId}) =>
-    warnings
-      .filter(warning => warning.severity === severity)
-      .map(warning => {
-        const message = wordWarning(words, warning);
-        const name = diverName(words, divers, diverId);
-        return results.length > 1
-          ? {
-              ...message,
-              title: words.t('common.labelled', {
-                label: name,
-                value: message.title,
-              }),
-            }
-          : message;
-      }),
-  );
+) => {
+  const alike = new Map<string, {message: Required<Message>; ids: string[]}>();
+  for (const {warnings, diverId} of results) {
+    for (const warning of warnings.filter(each => each.severity === severity)) {
+      const message = wordWarning(words, warning);
+      const key = message.title + message.text;
+      alike.set(key, {message, ids: [...(alike.get(key)?.ids ?? []), diverId]});
+    }
+  }
+  return [...alike.values()].map(({message, ids}) => {
+    const label = [...new Set(ids)]
+      .map(id => diverName(words, divers, id))
+      .join(' · ');
+    return results.length > 1
+      ? {
+          ...message,
+          title: words.t('common.labelled', {label, value: message.title}),
+        }
+      : message;
+  });
+};
 
 /** A leg's dangers, or that an earlier dive leaves it with no plan. */
 export const dangersOf = (
@@ -89,9 +92,10 @@ export const noStopMessage = (
   };
 };
 
-export const firstStopText = ({t, f}: Words, plan: Surfaced): string =>
-  plan.kind === 'deco'
-    ? f.stopDepth(plan.firstStopM ?? plan.stops[0].depthM)
+/** The table's first stop, which on a shared schedule may be made for a buddy. */
+export const firstStopText = ({t, f}: Words, {kind, stops}: Surfaced): string =>
+  kind === 'deco'
+    ? f.stopDepth((stops.find(stop => stop.kind === 'deco') ?? stops[0]).depthM)
     : t('plan.none');
 
 export const costText = (words: Words, cost: ResidualCost): string =>

@@ -1,5 +1,4 @@
 import {StyleSheet} from 'react-native';
-import {isDanger} from '../../engine/results';
 import type {Leg} from '../../engine/trip/leg';
 import {useOpenPlan} from '../../state/open-dive';
 import {Button} from '../generic/Button';
@@ -8,19 +7,26 @@ import {Flag, type Message} from '../generic/Note';
 import {Touchable} from '../generic/Touchable';
 import {useWords, type Words} from '../generic/words';
 import {useRoutes} from '../routes';
+import type {DiverProfile} from '../../models/diver';
+import {useDivers} from '../../state/library';
+import {warningsOf} from '../plan/messages';
 
-const verdictOf = ({t}: Words, leg: Leg | null): Message => {
+const verdictOf = (
+  words: Words,
+  divers: DiverProfile[],
+  leg: Leg | null,
+): Message => {
+  const {t} = words;
   if (!leg || leg.blockedBy) {
     return {kind: 'danger', title: t(leg ? 'plan.noPlan' : 'plan.checkInput')};
   }
-  const warnings = leg.results.flatMap(result => result.warnings);
-  const dangers = warnings.filter(isDanger).length;
-  if (dangers) {
-    return {kind: 'danger', title: t('plan.dangers', {count: dangers})};
+  for (const kind of ['danger', 'caution'] as const) {
+    const count = warningsOf(words, divers, leg.results, kind).length;
+    if (count) {
+      return {kind, title: t(`plan.${kind}s`, {count})};
+    }
   }
-  return warnings.length
-    ? {kind: 'caution', title: t('plan.cautions', {count: warnings.length})}
-    : {kind: 'good', title: t('plan.noWarnings')};
+  return {kind: 'good', title: t('plan.noWarnings')};
 };
 
 /** The run time and the warning count, which stay in view, and the way to the card. */
@@ -36,7 +42,7 @@ export const Status = ({
   const navigation = useRoutes();
   const {leg, plan} = useOpenPlan(member);
   const runTime = plan ? f.time(plan.totalRunTimeMin) : '–';
-  const verdict = verdictOf(words, leg);
+  const verdict = verdictOf(words, useDivers(), leg);
   return (
     <>
       <Touchable

@@ -87,7 +87,7 @@ const useStyles = themedStyles(colors => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8},
   box: {width: '33.3%', borderWidth: 1, borderColor: colors.hairline},
   name: {
-    minHeight: 48,
+    minHeight: 50,
     padding: 4,
     borderBottomWidth: 2,
     borderColor: colors.hairline,

@@ -7,7 +7,7 @@ import {Canvas, Label, Line} from '../chart/parts';
 import {scaleOf} from '../chart/scale';
 import {useWords} from '../generic/words';
 
-const HEIGHT = 190;
+const HEIGHT = 170;
 const TOP_PCT = 110;
 /** Compartments further under ambient pressure than this are cut off. */
 const BOTTOM_PCT = -50;

@@ -50,7 +50,7 @@ export const Scrubber = ({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
   });
 
   const moment = momentAt(plan.segments, waterAt(leg), timeMin);
-  const height = Math.min(240, useWindowDimensions().height * 0.3);
+  const height = Math.max(130, useWindowDimensions().height * 0.24);
   return (
     <>
       <GestureDetector gesture={drag} touchAction="pan-y">
@@ -66,7 +66,7 @@ export const Scrubber = ({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
           </View>
         </View>
       </GestureDetector>
-      <View style={layout.row}>
+      <View style={[layout.row, layout.snug]}>
         <IconButton
           icon="back"
           label={t('tissues.earlier')}

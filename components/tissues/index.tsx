@@ -14,7 +14,9 @@ export const TissuesScreen = ({route}: ScreenProps<'Tissues'>) => {
     <Screen>
       {leg && plan && (
         <FormScroll>
-          <Text kind="title">{t('tissues.title')}</Text>
+          <Text kind="heading" aria-level={1}>
+            {t('tissues.title')}
+          </Text>
           <Scrubber leg={leg} plan={plan} />
           <Text kind="heading">{t('tissues.atSurfacing')}</Text>
           <Figures>

@@ -56,7 +56,7 @@ export const TripChart = ({legs, diverId, track}: Props) => {
       <Canvas
         height={HEIGHT}
         label={t('chart.trip', {
-          gf: f.load(peak('gfPct')),
+          loading: f.load(peak('gfPct')),
           cns: f.load(peak('cnsPct')),
         })}>
         {width => {

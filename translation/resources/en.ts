@@ -383,9 +383,9 @@ export const en = {
       'Dive profile to {{depth}}, surfacing after {{time}}. The deepest ceiling is {{ceiling}}.',
     heat: 'Heat map of the 16 compartments through the dive. The highest gradient is {{peak}}.',
     bars: 'Gradient of each compartment, fastest first: {{values}}.',
-    trip: 'Dives, tissue loading and CNS through the trip. Surfacing GF peaks at {{gf}} and CNS at {{cns}}.',
+    trip: 'Dives, tissue loading and CNS through the trip. Loading peaks at {{loading}} and CNS at {{cns}}.',
     tripKey:
-      'Solid: tissue loading at the surface (GF, %). Dashed: CNS (%). Nights are shaded.',
+      'Solid: tissue loading, from rested (0 %) to the model’s limit (100 %). Dashed: CNS. Nights are shaded.',
   },
   tissues: {
     title: 'Tissues',
@@ -433,7 +433,7 @@ export const en = {
   team: {
     title: 'Team',
     shown: 'Diver shown',
-    listed: 'Buddy',
+    listed: 'Joins',
     assumed: 'Not listed',
     satOut: 'Sits out',
     about:

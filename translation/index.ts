@@ -7,7 +7,9 @@ import '@formatjs/intl-pluralrules/locale-data/fr.js';
 import '@formatjs/intl-pluralrules/locale-data/it.js';
 import '@formatjs/intl-pluralrules/locale-data/ja.js';
 import {createInstance} from 'i18next';
+import {de} from './resources/de';
 import {en} from './resources/en';
+import {ja} from './resources/ja';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,6 +22,8 @@ export const i18n = createInstance();
 i18n.init({
   resources: {
     en: {translation: en},
+    de: {translation: de},
+    ja: {translation: ja},
   },
   lng: 'en',
   fallbackLng: 'en',

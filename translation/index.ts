@@ -9,6 +9,9 @@ import '@formatjs/intl-pluralrules/locale-data/ja.js';
 import {createInstance} from 'i18next';
 import {de} from './resources/de';
 import {en} from './resources/en';
+import {es} from './resources/es';
+import {fr} from './resources/fr';
+import {it} from './resources/it';
 import {ja} from './resources/ja';
 
 declare module 'i18next' {
@@ -22,7 +25,10 @@ export const i18n = createInstance();
 i18n.init({
   resources: {
     en: {translation: en},
+    fr: {translation: fr},
     de: {translation: de},
+    es: {translation: es},
+    it: {translation: it},
     ja: {translation: ja},
   },
   lng: 'en',

@@ -244,7 +244,7 @@ export const es: Translation = {
     safetyStop: 'Parada de seguridad en inmersiones sin deco',
   },
   plan: {
-    runTime: 'Tiempo acum.',
+    runTime: 'T. acum.',
     run: 'T. acum.',
     ascent: 'Ascenso',
     maxPpO2: 'ppO₂ máx.',
@@ -382,7 +382,7 @@ export const es: Translation = {
   concerns: {
     range: 'Fuera del rango admitido',
     gas: 'Gas insuficiente',
-    minimumGas: 'Por debajo del gas mínimo',
+    minimumGas: 'Bajo el gas mínimo',
     ppO2: 'ppO₂ fuera de límites',
     cns: 'SNC superior al 100 %',
   },
@@ -413,7 +413,7 @@ export const es: Translation = {
     deeper: '{{depth}} más profunda',
     both: 'Más larga y profunda',
     lost: '{{gas}} perdido',
-    holds: 'Gas y ppO₂ dentro de límites',
+    holds: 'Gas y ppO₂ correctos',
     openSlate: 'Abrir la pizarra',
   },
   longest: {
@@ -538,7 +538,7 @@ export const es: Translation = {
     slate: 'Pizarra',
     image: 'Compartir',
     asText: 'Compartir texto',
-    toPhotos: 'Guardar en fotos',
+    toPhotos: 'Guardar foto',
     saved: 'Guardada en fotos',
     refused: 'Sin permiso para guardar fotos',
     refusedText: 'Permítelo en los ajustes del teléfono o usa «Compartir».',
@@ -642,8 +642,8 @@ export const es: Translation = {
         text: 'La saturación de los tejidos al llegar a superficie, en proporción al límite del modelo.',
       },
       runTime: {
-        term: 'Tiempo acumulado',
-        text: 'Minutos desde que dejas la superficie (runtime). En la tabla, el momento de dejar esa fila.',
+        term: 'T. acum.',
+        text: 'Tiempo acumulado (runtime): minutos desde que dejas la superficie. En la tabla, el momento de dejar esa fila.',
       },
       ceiling: {
         term: 'Techo',

@@ -266,13 +266,13 @@ export const fr: Translation = {
     costLonger: '+{{time}} du fait des plongées précédentes',
     costLimit:
       'Limite sans déco {{limit}} ; {{rested}} sans les plongées précédentes',
-    noPlan: 'Pas de plan',
+    noPlan: 'Sans plan',
     blocked: 'Pas de plan tant que « {{name}} » n’en a pas',
     blockedText:
       'La charge des tissus après cette plongée-là est inconnue. Modifiez-la ou supprimez-la d’abord.',
     checkInput: 'À corriger',
     checkInputText: 'Le plan s’affiche une fois les champs signalés corrigés.',
-    noWarnings: 'Sans alerte',
+    noWarnings: '0 alerte',
     dangers_one: '{{count}} danger',
     dangers_other: '{{count}} dangers',
     cautions_one: '{{count}} alerte',
@@ -419,7 +419,7 @@ export const fr: Translation = {
     deeper: '{{depth}} plus profond',
     both: 'Plus long et plus profond',
     lost: '{{gas}} perdu',
-    holds: 'Gaz et PpO₂ dans les limites',
+    holds: 'Gaz et PpO₂ corrects',
     openSlate: 'Ouvrir l’ardoise',
   },
   longest: {
@@ -545,7 +545,7 @@ export const fr: Translation = {
     slate: 'Ardoise',
     image: 'Partager',
     asText: 'Partager le texte',
-    toPhotos: 'Ajouter aux photos',
+    toPhotos: 'Vers Photos',
     saved: 'Fiche ajoutée aux photos',
     refused: 'Enregistrement de photos non autorisé',
     refusedText:

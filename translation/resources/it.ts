@@ -261,9 +261,8 @@ export const it: Translation = {
     noStops: 'Senza tappe',
     none: 'nessuna',
     noDeco: 'Nessuna decompressione richiesta',
-    limit: 'Limite della curva di sicurezza: {{limit}}',
-    lastLevelLimit:
-      'Limite della curva di sicurezza all’ultimo livello: {{limit}}',
+    limit: 'Curva di sicurezza: {{limit}}',
+    lastLevelLimit: 'Curva di sicurezza all’ultimo livello: {{limit}}',
     orMore: '{{time}} o più',
     costLonger: '+{{time}} per le immersioni precedenti',
     costLimit:

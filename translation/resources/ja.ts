@@ -266,7 +266,7 @@ export const ja: WithoutSingulars<Translation> = {
     lastLevelLimit: '最後のレベルでの無減圧潜水可能時間：{{limit}}',
     orMore: '{{time}}以上',
     costLonger: '先行ダイブの影響で+{{time}}',
-    costLimit: '無減圧潜水可能時間{{limit}}（先行ダイブがなければ{{rested}}）',
+    costLimit: '無減圧潜水可能時間{{limit}}（先行ダイブなし：{{rested}}）',
     noPlan: 'プランなし',
     blocked: '「{{name}}」のプランができるまで計算できません',
     blockedText:
@@ -485,7 +485,7 @@ export const ja: WithoutSingulars<Translation> = {
     ownCylinder: '専用のタンクを使う',
     switchDepth: '切り替え深度',
     deepestAllowed: '許容される最大深度',
-    travel: '低酸素ボトムガス用のトラベルガス',
+    travel: '低酸素のボトムガス用のトラベルガスにする',
     travelShort: 'トラベル',
     unused: '未使用',
   },

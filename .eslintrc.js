@@ -42,6 +42,10 @@ const ban = (files, patterns) => ({
 module.exports = {
   root: true,
   extends: '@react-native',
+  plugins: ['simple-import-sort'],
+  rules: {
+    'simple-import-sort/imports': ['error', {groups: [['^\\u0000', '^node:', '^@?\\w', '^\\.']]}],
+  },
   ignorePatterns: ['build', 'android', 'ios'],
   overrides: [
     {

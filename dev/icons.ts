@@ -4,6 +4,7 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import {chromium, type Page} from '@playwright/test';
 import {MARK} from '../assets/mark';
 import {BRAND} from '../stylesheets/colors';
+import {LAUNCH_OPTIONS} from './drive/chromium';
 
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Shotline/Images.xcassets';
@@ -132,9 +133,7 @@ const drawIosSet = async (
   );
 };
 
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
-});
+const browser = await chromium.launch(LAUNCH_OPTIONS);
 try {
   const page = await browser.newPage();
   await drawAndroid(page);

@@ -19,7 +19,7 @@ const worklets = {
   transform: {
     filter: {
       id: {include: /\.[jt]sx?$/, exclude: /\/\.vite\//},
-      code: /worklet|react-native-reanimated|react-native-gesture-handler/,
+      code: /['"]worklet['"]|react-native-(worklets|reanimated|gesture-handler)/,
     },
     handler: async (code: string, filename: string) => {
       const result = await transformAsync(code, {

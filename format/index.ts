@@ -38,6 +38,8 @@ export const createFormat = (
   return {
     ...dateFormats(tag),
     units,
+    /** Sets facts apart on one line. The Japanese font gives the Latin dot no width. */
+    dot: tag.startsWith('ja') ? ' ・ ' : ' · ',
     number,
     plain,
     unit,
@@ -47,6 +49,12 @@ export const createFormat = (
     pair: (quantity: Quantity, first: number, second: number) =>
       `${number(shown(quantity, first))} / ${amount(quantity, second)}`,
     interval: (minutes: number) => writeTime(minutes, 'duration'),
+    /** An interval with its units, for prose: `3 h 0 min`. */
+    duration: (minutes: number) =>
+      `${amount('hours', Math.floor(minutes / 60))} ${amount(
+        'minutes',
+        minutes % 60,
+      )}`,
     runTime: (minutes: number) => number(roundUp(minutes)),
     /** Between two run times as they are shown: `+11 min`. */
     timeChange: (fromMin: number, toMin: number) => {

@@ -10,7 +10,7 @@ export type Reading = {value: number} | {error: TypingError};
 /** Folds full-width forms, and what a Japanese keyboard gives for . , and - */
 export const plainDigits = (text: string): string =>
   text
-    .normalize('NFKC')
+    .replace(/[！-～\s]/g, wide => wide.normalize('NFKC'))
     .replace(/。/g, '.')
     .replace(/、/g, ',')
     .replace(/[−ー]/g, '-')

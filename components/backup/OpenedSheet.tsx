@@ -20,7 +20,7 @@ const Line = ({name, details}: {name: string; details: string[]}) => (
   <View accessible>
     <Text bold>{name}</Text>
     <Text kind="small" tone="muted">
-      {details.join(' · ')}
+      {details.join(useWords().f.dot)}
     </Text>
   </View>
 );

@@ -31,7 +31,9 @@ export const MixList = ({mixes, cylinder, onChange}: Props) => {
         {mixes.map(mix => (
           <Chip
             key={mix.id}
-            label={`${gasName(words, mix)} · ${t(`gas.${mix.role}`)}`}
+            label={`${gasName(words, mix)}${words.f.dot}${t(
+              `gas.${mix.role}`,
+            )}`}
             tone={gasTone(mix)}
             onPress={() => setOpen(mix)}
           />

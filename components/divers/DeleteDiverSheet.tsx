@@ -63,7 +63,7 @@ export const DeleteDiverSheet = ({
           value={used
             .filter(dive => dive.tripId === tripId)
             .map(dive => diveName(words, {dive, index: dive.order}))
-            .join(' · ')}
+            .join(words.f.dot)}
         />
       ))}
     </DeleteSheet>

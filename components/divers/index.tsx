@@ -68,7 +68,7 @@ export const DiversScreen = ({navigation}: ScreenProps<'Divers'>) => {
               label={t('dive.gases')}
               value={mixesOf(diver, gases)
                 .map(mix => fractionsName(words, mix))
-                .join(' · ')}
+                .join(words.f.dot)}
             />
           </Row>
         )}

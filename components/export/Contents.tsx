@@ -14,7 +14,10 @@ export const Contents = memo(
         .filter(leg => !isExportable(leg))
         .map(leg => diveName(words, leg));
       return names.length
-        ? t('common.labelled', {label: trip.name, value: names.join(' · ')})
+        ? t('common.labelled', {
+            label: trip.name,
+            value: names.join(words.f.dot),
+          })
         : [];
     });
     return (

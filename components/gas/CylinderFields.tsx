@@ -34,7 +34,11 @@ const SizeFields = ({value, onChange}: Props) => {
     typed && Object.is(typed.volumeL, volumeL) && Object.is(typed.bar, bar);
   const heldL = isCurrent ? typed.litres : capacityL(volumeL, bar);
   const hold = (litres: number, atBar: number) => {
-    const next = litres / capacityL(1, atBar);
+    const size = {
+      volumeL: litres / capacityL(1, atBar),
+      workingPressureBar: atBar,
+    };
+    const next = (standardCylinder(size) ?? size).volumeL;
     setTyped({litres, volumeL: next, bar: atBar});
     onChange({...value, volumeL: next, workingPressureBar: atBar});
   };

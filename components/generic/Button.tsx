@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Icon, type IconName} from '../../assets/icons';
 import type {Tone} from '../../stylesheets/colors';
 import {layout} from '../../stylesheets/layout';
-import {GAP, RADIUS, TARGET} from '../../stylesheets/metrics';
+import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -103,7 +103,7 @@ const useStyles = themedStyles(colors => ({
     maxWidth: '100%',
     minHeight: 48,
     justifyContent: 'center',
-    paddingHorizontal: GAP,
+    paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: RADIUS,
     backgroundColor: colors.badge,

@@ -1,10 +1,6 @@
 import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
-import {Modal, Pressable, StyleSheet, View} from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -16,10 +12,11 @@ import {GUTTER, MAX_WIDTH} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {IconButton} from './Button';
 import {Footer} from './Footer';
-import {FormScroll, KeyboardFrame} from './keyboard';
+import {FormScroll} from './keyboard';
 import type {Message} from './Note';
 import {Text} from './Text';
 import {useWords} from './words';
+import {Overlay} from './Overlay';
 
 const RISE = 60;
 const DISMISS_AFTER = 80;
@@ -33,10 +30,7 @@ export interface SheetProps {
   notice?: Message;
 }
 
-/**
- * A bottom sheet, open for as long as it is mounted. iOS cannot present one
- * while it dismisses another, so a sheet that leads to another contains it.
- */
+/** A bottom sheet, open for as long as it is mounted. */
 export const Sheet = ({
   title,
   onClose,
@@ -65,61 +59,50 @@ export const Sheet = ({
   });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardFrame>
-          <View
-            style={[
-              styles.stage,
-              {
-                paddingTop: insets.top + GUTTER,
-                paddingLeft: insets.left,
-                paddingRight: insets.right,
-              },
-            ]}>
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              style={StyleSheet.absoluteFill}
-              onPress={onClose}
-            />
-            <Animated.View style={[styles.sheet, slide]}>
-              <GestureDetector gesture={drag}>
-                <View collapsable={false}>
-                  <View style={styles.grabber} />
-                  <View style={[layout.row, styles.head]}>
-                    <Text kind="heading" numberOfLines={3} style={layout.fill}>
-                      {title}
-                    </Text>
-                    <IconButton
-                      icon="close"
-                      tone="muted"
-                      label={t('common.close')}
-                      onPress={onClose}
-                    />
-                  </View>
-                </View>
-              </GestureDetector>
-              <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
-                {children}
-              </FormScroll>
-              <Footer notice={notice}>{footer}</Footer>
-            </Animated.View>
-          </View>
-        </KeyboardFrame>
-      </GestureHandlerRootView>
-    </Modal>
+    <Overlay label={title} onBack={onClose}>
+      <View
+        style={[
+          styles.stage,
+          {
+            paddingTop: insets.top + GUTTER,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        <Animated.View style={[styles.sheet, slide]}>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+              <View style={styles.grabber} />
+              <View style={[layout.row, styles.head]}>
+                <Text kind="heading" numberOfLines={3} style={layout.fill}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  tone="muted"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+            </View>
+          </GestureDetector>
+          <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
+            {children}
+          </FormScroll>
+          <Footer notice={notice}>{footer}</Footer>
+        </Animated.View>
+      </View>
+    </Overlay>
   );
 };
 
 const useStyles = themedStyles(colors => ({
-  scrim: {flex: 1, backgroundColor: colors.scrim},
   stage: {flex: 1, justifyContent: 'flex-end', alignItems: 'center'},
   sheet: {
     flexShrink: 1,

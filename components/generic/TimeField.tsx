@@ -19,7 +19,7 @@ interface Props {
 export const TimeField = steady(
   ({label, error, kind, value, onChange}: Props) => {
     const field = useFieldStyles();
-    const {t} = useWords();
+    const {t, f} = useWords();
     const range = kind === 'clock' ? RANGES.timeOfDayMin : RANGES.intervalMin;
     const {text, typingError, ...typing} = useTyping(value, onChange, {
       read: typed => readTime(typed, kind),
@@ -35,10 +35,7 @@ export const TimeField = steady(
     const reading =
       kind === 'clock'
         ? t('common.atTime', {time: writeTime(value, kind)})
-        : t('common.hoursMinutes', {
-            hours: Math.floor(value / 60),
-            minutes: value % 60,
-          });
+        : f.duration(value);
     return (
       <Field label={label} hint={reading} error={problem}>
         <View style={[field.box, problem ? field.invalid : null]}>

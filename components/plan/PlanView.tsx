@@ -86,7 +86,7 @@ export const PlanView = memo(({leg, member}: Props) => {
           ))}
         </>
       )}
-      {cautions > 0 && (
+      {cautions.length > 0 && (
         <Fold
           tone="caution"
           title={t('plan.cautions', {count: cautions.length})}>

@@ -7,7 +7,7 @@ import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {tableText, type RowText} from './table-text';
 
-const WIDTHS = [5, 4, 4, 5];
+const WIDTHS = [5.4, 3.8, 4.7, 4.4];
 
 const StopRow = memo((row: RowText) => (
   <TableRow widths={WIDTHS}>

@@ -16,6 +16,6 @@ export const gasLabels = (words: Words, kit: Kit, segments: Segment[]) => {
       at && (index > 0 || !isFirst) && f.stopDepth(at.fromM),
       segments.length > 0 && !at && !isFirst && t('gas.unused'),
     ];
-    return {gas, label: parts.filter(Boolean).join(' · '), tone: gasTone(gas)};
+    return {gas, label: parts.filter(Boolean).join(f.dot), tone: gasTone(gas)};
   });
 };

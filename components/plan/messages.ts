@@ -37,7 +37,7 @@ export const warningsOf = (
   return [...alike.values()].map(({message, ids}) => {
     const label = [...new Set(ids)]
       .map(id => diverName(words, divers, id))
-      .join(' · ');
+      .join(words.f.dot);
     return results.length > 1
       ? {
           ...message,
@@ -141,7 +141,7 @@ export const variationName = (words: Words, dive: Dive, variation: Variation) =>
 
 /** What fails in a case, for one diver and all on their schedule; empty if nothing. */
 export const concernsText = (
-  {t}: Words,
+  {t, f}: Words,
   leg: DiveLeg | null,
   member: number,
 ): string => {
@@ -150,5 +150,5 @@ export const concernsText = (
     .flatMap(concernsOf) ?? ['range'];
   return [...new Set(concerns)]
     .map(concern => t(`concerns.${concern}`))
-    .join(' · ');
+    .join(f.dot);
 };

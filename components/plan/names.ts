@@ -35,7 +35,7 @@ export const cylinderName = (
   const measure = cylinderSize(words, size);
   const name = standardCylinder(size)?.name ?? measure;
   const pressure = words.f.pressure(size.workingPressureBar);
-  return [...new Set([name, measure, pressure])].join(' · ');
+  return [...new Set([name, measure, pressure])].join(words.f.dot);
 };
 
 export const diveName = (

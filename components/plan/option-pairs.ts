@@ -26,7 +26,7 @@ export const optionPairs = ({t, f}: Words, dive: Dive, kit: Kit) => {
   if (safetyStop) {
     pairs.push([
       t('table.safety'),
-      `${f.depth(safetyStop.depthM)} · ${f.minutes(safetyStop.timeMin)}`,
+      `${f.depth(safetyStop.depthM)}${f.dot}${f.minutes(safetyStop.timeMin)}`,
     ]);
   }
   return pairs;

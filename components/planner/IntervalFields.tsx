@@ -36,7 +36,7 @@ const StartSheet = ({
       ? t('errors.beforePrevious', {
           time: `${f.shortDay(endMin)} ${f.clock(endMin)}`,
         })
-      : t('errors.intervalTooLong', {most: f.interval(RANGES.intervalMin.max)});
+      : t('errors.intervalTooLong', {most: f.duration(RANGES.intervalMin.max)});
   return (
     <EditorSheet
       title={t('dive.startsAt')}

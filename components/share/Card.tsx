@@ -25,6 +25,7 @@ export const Card = ({
   children,
 }: PropsWithChildren<Props>) => {
   const styles = useStyles();
+  const {t, f} = useWords();
   return (
     <View
       ref={ref}
@@ -64,7 +65,7 @@ export const Card = ({
             <Text kind="small" bold>
               {name}
             </Text>
-            {` · ${lines}`}
+            {`${f.dot}${lines}`}
           </Text>
         ))}
         <View>
@@ -79,7 +80,7 @@ export const Card = ({
         </View>
       </View>
       <Text kind="small" style={styles.notice}>
-        {useWords().t('safety.text')}
+        {t('safety.text')}
       </Text>
     </View>
   );

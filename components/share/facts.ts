@@ -46,7 +46,7 @@ const diverLines = (words: Words, {leg, divers}: Subject) =>
     const figures = [
       `${t('plan.gf')} ${gradientsName(kit)}`,
       plan
-        ? `${f.time(plan.totalRunTimeMin)} · ${t('plan.cns')} ${f.load(
+        ? `${f.time(plan.totalRunTimeMin)}${f.dot}${t('plan.cns')} ${f.load(
             plan.cnsPct,
           )}`
         : t('plan.noPlan'),
@@ -54,7 +54,7 @@ const diverLines = (words: Words, {leg, divers}: Subject) =>
     return [
       diverName(words, divers, kit.diverId),
       [
-        figures.join(' · '),
+        figures.join(f.dot),
         ...(leg.dive.buddies.length ? [gases.join(' | ')] : []),
         ...gauges,
       ].join('\n'),
@@ -75,7 +75,7 @@ export const factsOf = (words: Words, subject: Subject) => {
   return {
     name: diveName(words, leg),
     date: f.date(leg.startMin),
-    subtitle: [trip.name, f.clock(leg.startMin), name].join(' · '),
+    subtitle: [trip.name, f.clock(leg.startMin), name].join(f.dot),
     figures: [
       [t('dive.maxDepth'), f.depth(deepestM(dive))],
       [t('dive.bottomTime'), f.minutes(totalBottomMin(dive))],
@@ -97,7 +97,7 @@ export const factsOf = (words: Words, subject: Subject) => {
         ? t('card.firstDive')
         : t('card.repetitive', {
             number: leg.index + 1,
-            interval: f.interval(intervalMin),
+            interval: f.duration(intervalMin),
           }),
       ...assumptionsOf(words, divers, leg),
       ...(uncounted ? [t('trip.uncounted', {name: uncounted.name})] : []),

@@ -18,7 +18,7 @@ const tableLines = (words: Words, segments: Segment[]) =>
       `${words.t('plan.runTime')} ${row.runTime}`,
     ]
       .filter(Boolean)
-      .join(' · '),
+      .join(words.f.dot),
   );
 
 /** The card as text, with the slate's cases if they are given. */
@@ -33,7 +33,7 @@ export const plainText = (
   const line = ([label, value]: LabelledText) =>
     t('common.labelled', {label, value});
   return [
-    [facts.name, `${facts.date} · ${facts.subtitle}`],
+    [facts.name, `${facts.date}${words.f.dot}${facts.subtitle}`],
     [
       ...facts.figures.map(line),
       line([t('dive.gases'), facts.gases.map(({label}) => label).join(' | ')]),

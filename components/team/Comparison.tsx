@@ -41,7 +41,7 @@ export const Comparison = ({leg, alone, together, limits, onChange}: Props) => {
         {teamOf(leg.dive).map((kit, member) => (
           <CaseRow
             key={kit.diverId}
-            name={`${nameOf(kit.diverId)} · ${gradientsName(kit)}`}
+            name={`${nameOf(kit.diverId)}${f.dot}${gradientsName(kit)}`}
             leg={apart}
             member={member}
             baseMin={planOf(apart)?.totalRunTimeMin}>
@@ -57,7 +57,7 @@ export const Comparison = ({leg, alone, together, limits, onChange}: Props) => {
           <Pair
             key={limit}
             label={t(`team.limits.${limit}`)}
-            value={limits[limit].map(nameOf).join(' · ') || '–'}
+            value={limits[limit].map(nameOf).join(f.dot) || '–'}
           />
         ))}
       </View>

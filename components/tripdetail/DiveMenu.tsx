@@ -11,6 +11,7 @@ import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
 import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
+import {Overlay} from '../generic/Overlay';
 
 export const DiveMenu = ({
   trip,
@@ -30,46 +31,50 @@ export const DiveMenu = ({
   const count = trip.diveIds.length;
   const move = (by: number) => save(moveDive(trip.id, id, index + by), onClose);
   return (
-    <Sheet title={name} notice={notice} onClose={onClose}>
-      <View>
-        {dive && (
-          <>
+    <Overlay label={name}>
+      {!isDeleting && (
+        <Sheet title={name} notice={notice} onClose={onClose}>
+          <View>
+            {dive && (
+              <>
+                <LinkButton
+                  icon="up"
+                  label={t('dive.moveUp')}
+                  disabled={index === 0}
+                  onPress={() => move(-1)}
+                />
+                <LinkButton
+                  icon="down"
+                  label={t('dive.moveDown')}
+                  disabled={index === count - 1}
+                  onPress={() => move(1)}
+                />
+                <LinkButton
+                  icon="copy"
+                  label={t('dive.duplicate')}
+                  disabled={count >= MOST.divesInTrip}
+                  onPress={() => save(duplicateDive(dive), onClose)}
+                />
+              </>
+            )}
             <LinkButton
-              icon="up"
-              label={t('dive.moveUp')}
-              disabled={index === 0}
-              onPress={() => move(-1)}
+              icon="trash"
+              tone="danger"
+              label={t('dive.delete')}
+              onPress={() => setDeleting(true)}
             />
-            <LinkButton
-              icon="down"
-              label={t('dive.moveDown')}
-              disabled={index === count - 1}
-              onPress={() => move(1)}
-            />
-            <LinkButton
-              icon="copy"
-              label={t('dive.duplicate')}
-              disabled={count >= MOST.divesInTrip}
-              onPress={() => save(duplicateDive(dive), onClose)}
-            />
-          </>
-        )}
-        <LinkButton
-          icon="trash"
-          tone="danger"
-          label={t('dive.delete')}
-          onPress={() => setDeleting(true)}
-        />
-        {isDeleting && (
-          <DeleteSheet
-            name={name}
-            edit={deleteDive(trip.id, id)}
-            onDeleted={onClose}
-            onClose={onClose}>
-            <Text>{t('dive.deleteText')}</Text>
-          </DeleteSheet>
-        )}
-      </View>
-    </Sheet>
+          </View>
+        </Sheet>
+      )}
+      {isDeleting && (
+        <DeleteSheet
+          name={name}
+          edit={deleteDive(trip.id, id)}
+          onDeleted={onClose}
+          onClose={onClose}>
+          <Text>{t('dive.deleteText')}</Text>
+        </DeleteSheet>
+      )}
+    </Overlay>
   );
 };

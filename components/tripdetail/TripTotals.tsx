@@ -24,7 +24,7 @@ const Flying = ({legs}: {legs: Leg[]}) => {
     <View style={layout.tightStack}>
       <Text kind="heading">{t('flying.title')}</Text>
       {flight && (
-        <Text bold>{`${f.day(flight.clockMin)} · ${f.clock(
+        <Text bold>{`${f.day(flight.clockMin)}${f.dot}${f.clock(
           flight.clockMin,
         )}`}</Text>
       )}

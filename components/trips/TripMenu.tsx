@@ -9,6 +9,7 @@ import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {useRoutes} from '../routes';
 import {TripSheet} from './TripSheet';
+import {Overlay} from '../generic/Overlay';
 
 export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
   const {t} = useWords();
@@ -20,59 +21,63 @@ export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
     go();
   };
   return (
-    <Sheet title={trip.name} onClose={onClose}>
-      <View>
-        <LinkButton
-          icon="edit"
-          label={t('trips.edit')}
-          onPress={() => setStep('edit')}
-        />
-        <LinkButton
-          icon="copy"
-          label={t('trips.duplicate')}
-          onPress={() => setStep('duplicate')}
-        />
-        <LinkButton
-          icon="share"
-          label={t('export.title')}
-          onPress={leaveFor(() =>
-            navigation.navigate('Export', {scope: 'trip', tripId}),
-          )}
-        />
-        <LinkButton
-          icon="file"
-          label={t('trips.handOver')}
-          onPress={leaveFor(() => navigation.navigate('Backup', {tripId}))}
-        />
-        <LinkButton
-          icon="trash"
-          tone="danger"
-          label={t('trips.delete')}
-          onPress={() => setStep('delete')}
-        />
-        {step === 'delete' ? (
-          <DeleteSheet
-            name={trip.name}
-            edit={deleteTrip(tripId)}
-            onDeleted={onClose}
-            onClose={onClose}>
-            <Text>
-              {t('trips.deleteText', {
-                dives: t('dive.count', {count: trip.diveIds.length}),
-              })}
-            </Text>
-          </DeleteSheet>
-        ) : (
-          step && (
-            <TripSheet
-              purpose={step}
-              trip={trip}
-              onSaved={onClose}
-              onClose={onClose}
+    <Overlay label={trip.name}>
+      {!step && (
+        <Sheet title={trip.name} onClose={onClose}>
+          <View>
+            <LinkButton
+              icon="edit"
+              label={t('trips.edit')}
+              onPress={() => setStep('edit')}
             />
-          )
-        )}
-      </View>
-    </Sheet>
+            <LinkButton
+              icon="copy"
+              label={t('trips.duplicate')}
+              onPress={() => setStep('duplicate')}
+            />
+            <LinkButton
+              icon="share"
+              label={t('export.title')}
+              onPress={leaveFor(() =>
+                navigation.navigate('Export', {scope: 'trip', tripId}),
+              )}
+            />
+            <LinkButton
+              icon="file"
+              label={t('trips.handOver')}
+              onPress={leaveFor(() => navigation.navigate('Backup', {tripId}))}
+            />
+            <LinkButton
+              icon="trash"
+              tone="danger"
+              label={t('trips.delete')}
+              onPress={() => setStep('delete')}
+            />
+          </View>
+        </Sheet>
+      )}
+      {step === 'delete' ? (
+        <DeleteSheet
+          name={trip.name}
+          edit={deleteTrip(tripId)}
+          onDeleted={onClose}
+          onClose={onClose}>
+          <Text>
+            {t('trips.deleteText', {
+              dives: t('dive.count', {count: trip.diveIds.length}),
+            })}
+          </Text>
+        </DeleteSheet>
+      ) : (
+        step && (
+          <TripSheet
+            purpose={step}
+            trip={trip}
+            onSaved={onClose}
+            onClose={onClose}
+          />
+        )
+      )}
+    </Overlay>
   );
 };

@@ -17,7 +17,7 @@ import {TripRow} from './TripRow';
 import {TripSheet} from './TripSheet';
 
 export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
-  const {t} = useWords();
+  const {t, f} = useWords();
   const trips = useTrips();
   const setOpenTrip = useSetOpenTrip();
   const [created, setCreated] = useState<Trip>();
@@ -76,7 +76,7 @@ export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
           <View style={[layout.padded, layout.middle]}>
             {trips.length > 0 && (
               <Text bold tone="muted">
-                {`${t('trips.count', {count: trips.length})} · ${t(
+                {`${t('trips.count', {count: trips.length})}${f.dot}${t(
                   'dive.count',
                   {count: dives},
                 )}`}

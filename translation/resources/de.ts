@@ -38,7 +38,6 @@ export const de: Translation = {
     decrease: '{{label}} verringern',
     previousMonth: 'Vorheriger Monat',
     nextMonth: 'Nächster Monat',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
     atTime: 'Um {{time}}',
     labelled: '{{label}}: {{value}}',
     pending: 'Wird berechnet…',
@@ -450,7 +449,7 @@ export const de: Translation = {
     assumed: 'Ohne Eintrag',
     satOut: 'Setzt aus',
     about:
-      'Bis zu {{most}} Buddys. Wer keinen Eintrag hat, dem wird dieser Tauchgang für spätere so angerechnet, wie der Haupttaucher ihn getaucht ist.',
+      'Der erste Taucher ist der Haupttaucher, mit bis zu {{most}} Buddys. Wer keinen Eintrag hat, dem wird dieser Tauchgang für spätere so angerechnet, wie der Haupttaucher ihn getaucht ist.',
     nobody:
       'Lege für jeden Buddy ein Profil an und füge dann hier bis zu {{most}} hinzu.',
     ownPlans: 'Eigener Plan jedes Tauchers',

@@ -36,7 +36,6 @@ export const en = {
     decrease: 'Decrease {{label}}',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
     atTime: 'At {{time}}',
     labelled: '{{label}}: {{value}}',
     pending: 'Calculating…',
@@ -217,7 +216,7 @@ export const en = {
     gases: 'Gases',
     notes: 'Notes',
     differs: 'Differs from the profile “{{name}}”',
-    refill: 'Refill',
+    refill: 'Use profile',
     moveUp: 'Move up',
     moveDown: 'Move down',
     duplicate: 'Duplicate dive',
@@ -313,7 +312,7 @@ export const en = {
     },
     hypoxic: {
       title: '{{gas}} is hypoxic on the way',
-      text: 'ppO₂ is only {{ppO2}} bar at {{depth}}, where the plan breathes it. Carry a richer gas for that depth.',
+      text: 'ppO₂ is only {{ppO2}} bar at {{depth}}, where the plan breathes it. Carry a gas with more oxygen for that depth.',
     },
     hypoxicAtSurface: {
       title: '{{gas}} is hypoxic at the surface',
@@ -437,7 +436,7 @@ export const en = {
     assumed: 'Not listed',
     satOut: 'Sits out',
     about:
-      'Up to {{most}} buddies. For later dives, anyone not listed is taken to have dived this one as its lead diver did.',
+      'The first diver leads, with up to {{most}} buddies. For later dives, anyone not listed is taken to have dived this one as its lead diver did.',
     nobody:
       'Create a profile for each buddy, then add up to {{most}} of them here.',
     ownPlans: 'Each diver’s own plan',

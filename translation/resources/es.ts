@@ -38,7 +38,6 @@ export const es: Translation = {
     decrease: 'Reducir {{label}}',
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
     atTime: 'Hora: {{time}}',
     labelled: '{{label}}: {{value}}',
     pending: 'Calculando…',
@@ -447,7 +446,7 @@ export const es: Translation = {
     assumed: 'No figura',
     satOut: 'No bucea',
     about:
-      'Hasta {{most}} compañeros. Para las inmersiones posteriores, se supone que quien no figura hizo esta igual que su buceador principal.',
+      'El primer buceador es el principal, con hasta {{most}} compañeros. Para las inmersiones posteriores, se supone que quien no figura hizo esta igual que su buceador principal.',
     nobody:
       'Crea un perfil para cada compañero y luego añade aquí hasta {{most}}.',
     ownPlans: 'El plan de cada buceador',

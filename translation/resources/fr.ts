@@ -38,7 +38,6 @@ export const fr: Translation = {
     decrease: 'Diminuer : {{label}}',
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
     atTime: 'À {{time}}',
     labelled: '{{label}} : {{value}}',
     pending: 'Calcul en cours…',
@@ -453,7 +452,7 @@ export const fr: Translation = {
     assumed: 'Non inscrit',
     satOut: 'Au repos',
     about:
-      'Jusqu’à {{most}} binômes. Pour les plongées suivantes, toute personne non inscrite est supposée avoir fait celle-ci comme son plongeur principal.',
+      'Le premier plongeur est le plongeur principal, avec jusqu’à {{most}} binômes. Pour les plongées suivantes, toute personne non inscrite est supposée avoir fait celle-ci comme son plongeur principal.',
     nobody:
       'Créez un profil pour chaque binôme, puis ajoutez-en jusqu’à {{most}} ici.',
     ownPlans: 'Le plan de chaque plongeur',

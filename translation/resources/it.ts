@@ -38,7 +38,6 @@ export const it: Translation = {
     decrease: 'Riduci {{label}}',
     previousMonth: 'Mese precedente',
     nextMonth: 'Mese successivo',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
     atTime: 'Ore {{time}}',
     labelled: '{{label}}: {{value}}',
     pending: 'Calcolo in corso…',
@@ -450,7 +449,7 @@ export const it: Translation = {
     assumed: 'Non figura',
     satOut: 'A riposo',
     about:
-      'Fino a {{most}} compagni. Per le immersioni successive, si presume che chi non figura abbia svolto questa come il subacqueo principale.',
+      'Il primo subacqueo è il principale, con al massimo {{most}} compagni. Per le immersioni successive, si presume che chi non figura abbia svolto questa come il subacqueo principale.',
     nobody:
       'Crea un profilo per ogni compagno, poi aggiungine qui fino a {{most}}.',
     ownPlans: 'Il piano di ogni subacqueo',

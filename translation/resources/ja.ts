@@ -45,7 +45,6 @@ export const ja: WithoutSingulars<Translation> = {
     decrease: '{{label}}を減らす',
     previousMonth: '前の月',
     nextMonth: '次の月',
-    hoursMinutes: '{{hours}}時間{{minutes}}分',
     atTime: '時刻 {{time}}',
     labelled: '{{label}}：{{value}}',
     pending: '計算中…',
@@ -442,7 +441,7 @@ export const ja: WithoutSingulars<Translation> = {
     assumed: '未登録',
     satOut: '不参加',
     about:
-      'バディは{{most}}人までです。以降のダイブの計算では、未登録の人もこのダイブでメインダイバーと同じ潜水をしたとみなします。',
+      '最初のダイバーがメインダイバーで、バディは{{most}}人までです。以降のダイブの計算では、未登録の人もこのダイブでメインダイバーと同じ潜水をしたとみなします。',
     nobody:
       'バディごとにプロフィールを作成してから、ここで{{most}}人まで追加してください。',
     ownPlans: '各ダイバーの個別プラン',

@@ -1,0 +1,51 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type RefObject,
+} from 'react';
+import {Modal} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {themedStyles} from '../../stylesheets/theme';
+import {KeyboardFrame} from './keyboard';
+
+type Props = PropsWithChildren<{label: string; onBack?(): void}>;
+
+const BackContext = createContext<RefObject<Props['onBack']> | null>(null);
+
+/**
+ * The dimmed layer under a sheet. One inside another reuses it, so a sheet can
+ * give way to the next: iOS can strand a modal when two change at once.
+ */
+export const Overlay = ({label, onBack, children}: Props) => {
+  const styles = useStyles();
+  const outer = useContext(BackContext);
+  const own = useRef(onBack);
+  const back = outer ?? own;
+  useEffect(() => {
+    back.current = onBack ?? back.current;
+  });
+  return outer ? (
+    children
+  ) : (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={() => back.current?.()}>
+      <BackContext value={back}>
+        <GestureHandlerRootView style={styles.scrim}>
+          <KeyboardFrame>{children}</KeyboardFrame>
+        </GestureHandlerRootView>
+      </BackContext>
+    </Modal>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+}));

@@ -1,0 +1,29 @@
+import type {Browser} from '@playwright/test';
+import {LAUNCH_OPTIONS} from './chromium';
+
+// Vite and Playwright load late: they need WebAssembly, and the benchmark that
+// imports this file also runs under `--jitless`, which has none.
+
+const CONFIG = {configFile: 'dev/vite.config.mts', logLevel: 'error'} as const;
+
+/** Builds the app for production and serves it on a free port. */
+export const serveBuild = async () => {
+  const {build, preview} = await import('vite');
+  await build(CONFIG);
+  const server = await preview({...CONFIG, preview: {host: '127.0.0.1'}});
+  return {url: server.resolvedUrls!.local[0], close: () => server.close()};
+};
+
+export const withBuild = async (
+  use: (browser: Browser, url: string) => Promise<void>,
+) => {
+  const server = await serveBuild();
+  const {chromium} = await import('@playwright/test');
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
+  try {
+    await use(browser, server.url);
+  } finally {
+    await browser.close();
+    await server.close();
+  }
+};

@@ -1,0 +1,107 @@
+import {readFile} from 'node:fs/promises';
+import {expect, test as base} from '@playwright/test';
+import {handsOn} from '../../dev/drive/hands';
+import {dataFiles, storeLibrary} from '../../dev/drive/store';
+import {startLibrary} from '../../dev/sample';
+
+export {expect};
+
+/** The divers Me, Buddy and Guide, and one trip, "Reef", of these dives. */
+export const libraryWith = (dives, trip) => {
+  const {library, addTrip} = startLibrary();
+  addTrip({name: 'Reef', startDate: '2027-06-12', ...trip}, dives);
+  return library;
+};
+
+const appOn = page => {
+  const hands = handsOn(page);
+  const {tap, enter} = hands;
+  const text = wanted => page.getByText(wanted).filter({visible: true});
+  const status = page.getByTestId('status');
+
+  const app = {
+    ...hands,
+    text,
+    status,
+    sees: wanted => expect(text(wanted).first()).toBeVisible(),
+    lacks: wanted => expect(text(wanted)).toHaveCount(0),
+    runsFor: minutes =>
+      expect(status).toHaveAccessibleName(new RegExp(` ${minutes} min,`)),
+
+    install: async () => {
+      await page.goto('');
+      await tap('I understand');
+    },
+    start: async (library, texts) => {
+      await storeLibrary(page, library, texts);
+      await page.goto('');
+    },
+    openDive: async (dives, trip) => {
+      await app.start(libraryWith(dives, trip));
+      await tap(/^Reef/);
+      await app.openRow(dives.at(-1).name);
+    },
+    row: name => hands.control('button', new RegExp(`^${name} \\d`)),
+    openRow: name => app.row(name).click(),
+    createTrip: async (name = 'Reef') => {
+      await tap('Create trip');
+      await enter({Name: name});
+      await tap('Save');
+    },
+    /** From a new install to the planner, with a new diver's defaults. */
+    firstDive: async (depth, time) => {
+      await app.install();
+      await app.createTrip();
+      await tap('Add dive');
+      await tap('Save');
+      await enter({'Max depth': depth, 'Bottom time': time});
+    },
+
+    /** The stop table, a row a line. */
+    table: () =>
+      page
+        .getByRole('table')
+        .last()
+        .getByRole('row')
+        .evaluateAll(rows =>
+          rows.slice(1).map(row => row.innerText.replace(/\s+/g, ' ').trim()),
+        ),
+    stored: async collection =>
+      JSON.parse((await dataFiles(page))[`${collection}.json`]).data,
+    setFaults: query =>
+      page.evaluate(to => history.replaceState(null, '', `?${to}`), query),
+    /** What a button hands to the share sheet. */
+    shared: async button => {
+      const [file] = await Promise.all([
+        page.waitForEvent('download'),
+        tap(button),
+      ]);
+      const bytes = await readFile(await file.path());
+      return {name: file.suggestedFilename(), bytes, text: String(bytes)};
+    },
+  };
+  return app;
+};
+
+/** Every test also fails on a page error, or on any request to another origin. */
+export const test = base.extend({
+  app: ({page}, use) => use(appOn(page)),
+  page: async ({page, context, baseURL}, use) => {
+    const problems = [];
+    await context.route(
+      url => url.origin !== new URL(baseURL).origin,
+      route => {
+        problems.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    page.on('websocket', socket => problems.push(`Socket to ${socket.url()}`));
+    page.on('pageerror', error => problems.push(error.stack));
+    page.on(
+      'console',
+      line => line.type() === 'error' && problems.push(line.text()),
+    );
+    await use(page);
+    expect(problems).toEqual([]);
+  },
+});

@@ -1,0 +1,76 @@
+import AxeBuilder from '@axe-core/playwright';
+import {tour} from '../../dev/drive/tour';
+import {de} from '../../translation/resources/de';
+import {en} from '../../translation/resources/en';
+import {es} from '../../translation/resources/es';
+import {fr} from '../../translation/resources/fr';
+import {it as italian} from '../../translation/resources/it';
+import {ja} from '../../translation/resources/ja';
+import {expect, test} from './app';
+
+const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Controls too small for a thumb, and text that runs off the screen. */
+const misfits = () => {
+  const boxes = selector =>
+    [...document.querySelectorAll(selector)]
+      .map(each => ({
+        name: each.ariaLabel ?? each.textContent,
+        box: each.getBoundingClientRect(),
+      }))
+      .filter(({box}) => box.width > 0);
+  return [
+    ...boxes('button, input, [role=radio], [role=checkbox]').filter(
+      ({box}) => Math.min(box.width, box.height) < 43.5,
+    ),
+    ...boxes('[dir=auto]').filter(
+      ({box}) => box.left < 0 || box.right > innerWidth,
+    ),
+  ].map(({name}) => name);
+};
+
+for (const colorScheme of ['light', 'dark']) {
+  test.describe(colorScheme, () => {
+    test.use({colorScheme});
+    test('every screen passes the accessibility check', async ({page}) => {
+      test.slow();
+      await tour(page, en, async name => {
+        // What lies under a sheet is out of reach, and has had its own check.
+        const top = (await page.getByRole('dialog').count())
+          ? '[role=dialog]'
+          : 'html';
+        const {violations} = await new AxeBuilder({page})
+          .include(top)
+          .setLegacyMode()
+          .withTags(WCAG)
+          .analyze();
+        expect
+          .soft(
+            violations.flatMap(({id, nodes}) =>
+              nodes.map(({html}) => `${id}: ${html.slice(0, 160)}`),
+            ),
+            name,
+          )
+          .toEqual([]);
+      });
+    });
+  });
+}
+
+for (const [locale, words] of Object.entries({
+  'en-GB': en,
+  de,
+  fr,
+  es,
+  it: italian,
+  ja,
+})) {
+  test.describe(locale, () => {
+    test.use({locale, viewport: {width: 320, height: 568}});
+    test('every screen fits 320 px, with targets of 44', async ({page}) => {
+      await tour(page, words, async name => {
+        expect.soft(await page.evaluate(misfits), name).toEqual([]);
+      });
+    });
+  });
+}

@@ -1,0 +1,59 @@
+import {dive, technical} from '../../dev/sample';
+import {expect, test} from './app';
+
+const part = (page, diver, name) =>
+  page
+    .getByRole('radiogroup', {name: diver, exact: true})
+    .getByRole('radio', {name})
+    .click();
+
+test('one schedule waits for the most cautious, and is not called suitable with a danger', async ({
+  app,
+  page,
+}) => {
+  await app.openDive([dive('Wall', 30, 22)]);
+  await app.runsFor(26);
+  await app.tap('Team');
+  await part(page, 'Buddy', 'Joins');
+  await app.sees('Sets the stops Buddy');
+  await app.tap('Use one schedule');
+  await app.sees('suits everyone');
+  await app.lacks('No decompression required');
+  const table = await app.table();
+  await app.choose('Buddy');
+  await expect(app.field('GF high')).toHaveValue('70');
+  expect(await app.table()).toEqual(table);
+
+  await app.tap('Bottom gas, EAN32');
+  await app.pick('Cylinder', /^7 L/);
+  await app.tap('Save');
+  await app.choose('Me');
+  await app.sees('One schedule does not suit everyone');
+  await app.lacks('suits everyone');
+  await app.tap('Share card');
+  await expect(page.getByTestId('card')).toContainText(
+    /Buddy: Not enough gas.*Me · GF 40\/80.*Buddy · GF 30\/70/s,
+  );
+});
+
+test('an unlisted diver carries the earlier dive unless marked as sitting out', async ({
+  app,
+  page,
+}) => {
+  await app.openDive([
+    {...dive('First', 30, 40), ...technical([21])},
+    dive('Second', 24, 25, 30),
+  ]);
+  await app.pick('Diver', 'Buddy');
+  await app.sees('Buddy: not listed on 1 earlier dive');
+  await app.sees('from earlier dives');
+  await app.tap('Previous dive');
+  await app.tap('Save');
+  await app.sees('Dive 1 of 2');
+  await app.tap('Team');
+  await part(page, 'Buddy', 'Sits out');
+  await app.tap('Next dive');
+  await app.tap('Save');
+  await app.sees('Buddy: sat out 1 earlier dive.');
+  await app.sees('No decompression required');
+});

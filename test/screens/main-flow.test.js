@@ -1,0 +1,104 @@
+import {act, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Keyboard, Platform} from 'react-native';
+import * as table from '../../engine/explore/table';
+import {fr} from '../../translation/resources/fr';
+import {ja} from '../../translation/resources/ja';
+import {disk, photoLibrary, shareSheet, system} from '../phone/native';
+import {enter, field, firstDive, launch, settle, tap} from './phone';
+
+const status = () => screen.getByTestId('status');
+
+test('a dive is planned, saved, found after a restart, shared and exported', async () => {
+  await firstDive();
+  expect(status()).toHaveTextContent(/^54 min/);
+  expect(screen.getByText('First stop 18 m')).toBeOnTheScreen();
+  await tap('Bottom gas, Air');
+  await tap(/^Cylinder,/);
+  await tap(/^2 × 12 L/, 'radio');
+  await tap('Save');
+  await tap('Save');
+
+  screen.unmount();
+  await launch();
+  await tap(/^Reef/);
+  await tap(/^Dive 1/);
+  expect(screen.getByText('Available 3,600 L')).toBeOnTheScreen();
+
+  await tap('Share card');
+  await tap('Share');
+  await tap('Save to photos');
+  expect(photoLibrary.saved).toHaveLength(1);
+  await tap('Back');
+  await tap('Export');
+  shareSheet.outcome = 'cancelled';
+  await tap('Export file');
+  expect(screen.queryByText('Export failed')).toBeNull();
+  expect(shareSheet.offered.map(({name}) => name.split('.')[1])).toEqual([
+    'png',
+    'uddf',
+  ]);
+  disk.isFull = true;
+  await tap('Export file');
+  expect(screen.getByText('Export failed')).toBeOnTheScreen();
+});
+
+test.each([
+  ['ja-JP', ja, ja.trips.count_other, ja.dive.count_other],
+  ['fr-CA', fr, fr.trips.count_one, fr.dive.count_one],
+])(
+  'a %s phone gets its language and its plurals',
+  async (tag, t, trips, dives) => {
+    system.languageTags = ['nl-NL', tag];
+    await launch();
+    await tap(t.safety.action);
+    await tap(t.trips.create);
+    await enter({[t.common.name]: 'Reef'});
+    await tap(t.common.save);
+    await tap(t.common.back);
+    const counted = (text, count) => text.replace(/{{.*}}/, count);
+    expect(
+      screen.getByText(new RegExp(`^${counted(trips, 1)} . ${counted(dives, 0)}$`)),
+    ).toBeOnTheScreen();
+  },
+);
+
+test('with the keyboard up the run time stays, and Done puts the pad away', async () => {
+  await firstDive();
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: {screenY: 500, height: 300},
+    }),
+  );
+  expect(status()).toHaveTextContent(/^54 min/);
+  await tap('Done');
+  expect(dismiss).toHaveBeenCalled();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+  expect(screen.queryByText('Done')).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  test('the back button asks before a new dive is lost', async () => {
+    await firstDive();
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await settle();
+    await tap('Keep draft');
+    expect(screen.getByText('Draft')).toBeOnTheScreen();
+  });
+}
+
+test('after a crash there is a way back, and the unsaved dive is still there', async () => {
+  await firstDive();
+  const faults = [
+    jest.spyOn(console, 'error').mockImplementation(() => {}),
+    jest.spyOn(table, 'tableOf').mockImplementation(() => {
+      throw new Error('A bug');
+    }),
+  ];
+  await enter({'Max depth': 41});
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  faults.forEach(fault => fault.mockRestore());
+  await tap('Back to trips');
+  await tap('Keep editing');
+  expect(field('Max depth')).toHaveDisplayValue('41');
+});

@@ -8,11 +8,11 @@ import {
   supplyWarnings,
 } from './assess/warnings';
 import {waterOf} from './pressure';
-import {hasPlan, isDanger, type DecoEngine} from './results';
+import {type DecoEngine, isDanger} from './results';
 import {scheduleDive} from './schedule';
 
 /** Raise this with any change that can alter a result: it voids cached ones. */
-export const ENGINE_VERSION = 1;
+export const ENGINE_VERSION = 2;
 
 /** Each diver's schedule with its gas, oxygen and warnings, dangers first. */
 export const planDive: DecoEngine = (dive, settings, surfaceBar, starts) => {
@@ -30,8 +30,7 @@ export const planDive: DecoEngine = (dive, settings, surfaceBar, starts) => {
   return teamOf(dive).map((kit, member) => {
     const schedule = schedules[member];
     const exits = [...earlyExits, schedules].map(team => team[member]);
-    const waysOut = exits.filter(hasPlan).map(exit => exit.segments);
-    const supplies = suppliesOf(schedule.segments, waysOut, dive, kit, water);
+    const supplies = suppliesOf(schedule, exits, dive, kit, water);
     const dose = oxygenDose(schedule.segments, water);
     const cnsPct = starts[member].cnsPct + dose.cnsPct;
     const warnings = [

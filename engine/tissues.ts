@@ -1,6 +1,6 @@
 import {AIR} from '../models/standards';
 import {COMPARTMENTS, HE_RATE, N2_RATE} from './coefficients';
-import {inspired, type Inspired} from './gas';
+import {type Inspired, inspired} from './gas';
 
 /** Inert gas in each compartment, in bar. Never changed once made. */
 export interface Loading {

@@ -77,15 +77,12 @@ const atShallowest = (
   return found;
 };
 
-const whyUnused = (gas: CarriedGas, {kit, settings, water}: Context) => {
-  const fromM = Math.min(
-    deepestDecoM(gas, settings.ppO2Deco, water.surfaceBar),
-    gas.switchDepthM ?? Infinity,
-  );
+const whyUnused = (gas: CarriedGas, kit: Kit, segments: Segment[]) => {
   if (gas.o2Pct <= kit.gases[0].o2Pct) {
     return 'notRicher';
   }
-  return fromM < settings.lastStopM ? 'tooRich' : 'outranked';
+  const isOutranked = segments.some(each => each.gas.o2Pct >= gas.o2Pct);
+  return isOutranked ? 'outranked' : 'tooRich';
 };
 
 /** The rule of fifths for isobaric counter-diffusion. */
@@ -111,7 +108,7 @@ export const mixWarnings = (
       const depthM = Math.max(...breathed.map(s => Math.max(s.fromM, s.toM)));
       found.push(...atDeepest(gas, depthM, context));
     } else if (index > 0 && schedule.kind === 'deco') {
-      const reason = whyUnused(gas, context);
+      const reason = whyUnused(gas, context.kit, schedule.segments);
       found.push(caution({code: 'unusedGas', gas, reason}));
     }
     return found;

@@ -2,7 +2,7 @@ import type {Dive, Kit} from '../../models/dive';
 import type {CarriedGas} from '../../models/gas';
 import {teamOf} from '../../models/team';
 import type {Water} from '../pressure';
-import type {Supply} from '../results';
+import {hasPlan, type Schedule, type Supply} from '../results';
 import {lastLevelIndex, type Segment} from '../segments';
 import {litresUsed, surfaceMinutes} from './gas-use';
 import {gaugeBar, litresAt} from './real-gas';
@@ -22,18 +22,35 @@ const barAfter = (gas: CarriedGas, usedL: number) =>
 export const isShort = (minimum: Minimum) =>
   minimum.plannedBar < minimum.neededBar;
 
+/** In litres, because the gauge stops at 0 and so would pass a reserve of 0. */
+export const isUnderReserve = ({gas, startBar, usedL}: Supply) =>
+  litresAt(gas, startBar) - usedL < litresAt(gas, gas.cylinder.reserveBar);
+
+/** A dive to the surface, and which of its segments is the level to get out of. */
+interface WayOut {
+  segments: Segment[];
+  level: number;
+}
+
+/** Where surfacing straight from a level has no plan, the dive as planned does. */
+const waysOut = (schedule: Schedule, exits: Schedule[]) =>
+  exits.flatMap((exit): WayOut[] => {
+    const way = [exit, schedule].find(hasPlan);
+    const level = lastLevelIndex(exit.segments);
+    return way ? [{segments: way.segments, level}] : [];
+  });
+
 /**
  * Two divers share `gas` at `sharedSac` from its deepest point on this way out:
  * a minute there, then up to the next switch or the surface.
  */
 const minimumOn = (
-  exit: Segment[],
+  {segments: exit, level}: WayOut,
   gas: CarriedGas,
   sharedSac: number,
   kit: Kit,
   water: Water,
 ): Minimum[] => {
-  const level = lastLevelIndex(exit);
   const first = exit.findIndex((each, i) => i >= level && each.gas === gas);
   if (first < 0) {
     return [];
@@ -72,19 +89,20 @@ const turnBar = (gas: CarriedGas, rule: Dive['turnRule'], neededBar = 0) => {
 
 /** `exits` holds, for each level, the dive that surfaces straight from it. */
 export const suppliesOf = (
-  segments: Segment[],
-  exits: Segment[][],
+  schedule: Schedule,
+  exits: Schedule[],
   dive: Dive,
   kit: Kit,
   water: Water,
 ): Supply[] => {
   const heaviestSac = Math.max(...teamOf(dive).map(each => each.sacBottom));
   const sharedSac = 2 * dive.stressFactor * heaviestSac;
+  const ways = waysOut(schedule, exits);
   return kit.gases.map((gas, index) => {
-    const usedL = litresUsed(segments, gas, kit, water);
+    const usedL = litresUsed(schedule.segments, gas, kit, water);
     const startBar = startBarOf(gas);
-    const minimums = exits
-      .flatMap(exit => minimumOn(exit, gas, sharedSac, kit, water))
+    const minimums = ways
+      .flatMap(way => minimumOn(way, gas, sharedSac, kit, water))
       .sort(worstFirst);
     const minimum = minimums.length ? minimums[0] : null;
     return {

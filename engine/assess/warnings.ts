@@ -1,7 +1,7 @@
 import type {Dive} from '../../models/dive';
 import type {DiverStart, Finding, Schedule, Supply, Warning} from '../results';
 import {lastLevelIndex} from '../segments';
-import {isShort} from './supplies';
+import {isShort, isUnderReserve} from './supplies';
 
 const CNS_CAUTION_PCT = 80;
 const CNS_DANGER_PCT = 100;
@@ -44,7 +44,7 @@ export const supplyWarnings = (supply: Supply): Warning[] => {
     return [danger({code: 'gasShort', gas, usedL, availableL})];
   }
   const found: Warning[] = [];
-  if (endBar < gas.cylinder.reserveBar) {
+  if (isUnderReserve(supply)) {
     found.push(danger({code: 'underReserve', gas, endBar}));
   }
   if (minimum && isShort(minimum)) {

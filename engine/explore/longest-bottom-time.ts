@@ -3,7 +3,7 @@ import {profileProblems} from '../../models/rules';
 import {hasPlan, type PlanResult} from '../results';
 import {planAt} from '../trip';
 import type {DiveLeg} from '../trip/leg';
-import {concernsOf, type Concern} from './what-if';
+import {type Concern, concernsOf} from './what-if';
 import type {Work} from './work';
 
 export interface LongestBottomTime {

@@ -22,8 +22,10 @@ const stateAt = (segments: Segment[], water: Water, timeMin: number) => {
   const segment =
     segments.find(each => endMin(each) > timeMin) ??
     segments[segments.length - 1];
-  const share = (timeMin - segment.startMin) / segment.durationMin;
-  const {depthM, loading} = partWay(segment, water, Math.min(1, share));
+  const intoMin = Math.max(0, timeMin - segment.startMin);
+  const share =
+    intoMin < segment.durationMin ? intoMin / segment.durationMin : 1;
+  const {depthM, loading} = partWay(segment, water, share);
   const gfPcts = gradients(loading, pressureAt(water, depthM)).map(
     g => g * 100,
   );

@@ -1,6 +1,6 @@
 import {hasPlan, type PlanResult, type Supply} from '../results';
 import {planAt} from '../trip';
-import type {DiveLeg} from '../trip/leg';
+import type {Blocked, DiveLeg} from '../trip/leg';
 import type {Work} from './work';
 
 export interface TeamComparison {
@@ -12,23 +12,29 @@ export interface TeamComparison {
   limits: Record<'stops' | 'gas' | 'oxygen', string[]>;
 }
 
-const strain = ({usedL, availableL, startBar, minimum}: Supply) =>
+type Assessed = Exclude<PlanResult, Blocked>;
+
+/** Above 1 where the cylinder has a warning. */
+const strain = ({gas, usedL, availableL, startBar, endBar, minimum}: Supply) =>
   Math.max(
     usedL / availableL,
+    (startBar - endBar) / (startBar - gas.cylinder.reserveBar),
     minimum
       ? (startBar - minimum.plannedBar + minimum.neededBar) / startBar
       : 0,
   );
 
-const highest = (results: PlanResult[], score: (of: PlanResult) => number) => {
-  const scores = results.map(score);
+const highest = (results: PlanResult[], score: (of: Assessed) => number) => {
+  const scores = results.map(each =>
+    each.kind === 'blocked' ? 0 : score(each),
+  );
   const top = Math.max(...scores);
   return results
     .filter((_, index) => top > 0 && scores[index] === top)
     .map(result => result.diverId);
 };
 
-const stopsScore = (result: PlanResult) => {
+const stopsScore = (result: Assessed) => {
   if (!hasPlan(result)) {
     return Infinity;
   }
@@ -48,12 +54,8 @@ export function* compareTeam(leg: DiveLeg): Work<TeamComparison> {
     together: dive.sharedSchedule ? results : other.results,
     limits: {
       stops: highest(alone, stopsScore),
-      gas: highest(results, each =>
-        each.kind === 'blocked' ? 0 : Math.max(...each.supplies.map(strain)),
-      ),
-      oxygen: highest(results, each =>
-        each.kind === 'blocked' ? 0 : each.cnsPct,
-      ),
+      gas: highest(results, each => Math.max(...each.supplies.map(strain))),
+      oxygen: highest(results, each => each.cnsPct),
     },
   };
 }

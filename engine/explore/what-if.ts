@@ -18,11 +18,14 @@ export interface WhatIf {
   leg: DiveLeg | null;
 }
 
-/** Stretches the deepest level, where going over costs the most. */
+/** Deepens every level at the greatest depth, and lengthens the first of them. */
 const stretched = (dive: Dive, extraMin: number, extraM: number) => {
-  const levels = levelsOf(dive);
-  const index = levels.findIndex(level => level.depthM === deepestM(dive));
-  const depthM = levels[index].depthM + extraM;
+  const bottomM = deepestM(dive);
+  const depthM = bottomM + extraM;
+  const levels = levelsOf(dive).map(level =>
+    level.depthM === bottomM ? {...level, depthM} : level,
+  );
+  const index = levels.findIndex(level => level.depthM === depthM);
   const timeMin = levels[index].timeMin + extraMin;
   levels[index] = {depthM, timeMin};
   return isInRange(depthM, RANGES.depthM) &&
@@ -65,9 +68,8 @@ const CONCERNS: Partial<Record<Warning['code'], Concern>> = {
 
 export type Concern = 'range' | 'gas' | 'minimumGas' | 'ppO2' | 'cns';
 
-/** What a plan's dangers are about. */
-export const concernsOf = (result: PlanResult): Concern[] => [
-  ...new Set(
-    result.warnings.filter(isDanger).flatMap(({code}) => CONCERNS[code] ?? []),
-  ),
-];
+/** What a plan's dangers are about. A blocked dive has none, yet is not sound. */
+export const concernsOf = ({kind, warnings}: PlanResult): Concern[] => {
+  const found = warnings.filter(isDanger).flatMap(w => CONCERNS[w.code] ?? []);
+  return kind === 'blocked' ? ['range'] : [...new Set(found)];
+};

@@ -1,33 +1,40 @@
-import {COMPARTMENTS} from '../coefficients';
+import {COMPARTMENTS, HE_RATE} from '../coefficients';
 import {inspired} from '../gas';
-import {isUnderLine} from '../gf-line';
+import {type GfLine, isUnderLine} from '../gf-line';
 import {pressureAt, type Water} from '../pressure';
 import {partWay, type Segment} from '../segments';
 
 const SAMPLES = 48;
 
-/** Could a compartment that is above ambient pressure still take on gas here? */
+/** Could a compartment above ambient pressure move further above it here? */
 const mayLoadFurther = (segment: Segment, water: Water) => {
-  const {gas, before, after} = segment;
-  const ambientBar = pressureAt(water, segment.toM);
-  const {n2Bar, heBar} = inspired(gas, pressureAt(water, segment.fromM));
-  if (n2Bar + heBar > ambientBar) {
+  const {gas, before, after, fromM, toM, durationMin} = segment;
+  const fromBar = pressureAt(water, fromM);
+  const toBar = pressureAt(water, toM);
+  const lowestBar = toM > fromM ? fromBar : toBar;
+  const {n2Bar, heBar} = inspired(gas, fromBar);
+  if (n2Bar + heBar > lowestBar) {
     return true;
   }
+  // On a descent, helium has to come in faster than the water pressure rises.
+  const risePerMin = toM > fromM ? (toBar - fromBar) / durationMin : 0;
   for (let i = 0; heBar > 0 && i < COMPARTMENTS; i++) {
-    if (before.pHe[i] < heBar && before.pN2[i] + after.pHe[i] > ambientBar) {
+    if (
+      before.pN2[i] + after.pHe[i] > lowestBar &&
+      HE_RATE[i] * (heBar - before.pHe[i]) > risePerMin
+    ) {
       return true;
     }
   }
   return false;
 };
 
-const crossesLine = (segment: Segment, water: Water) => {
+const crosses = (segment: Segment, line: GfLine, water: Water) => {
   const samples = Math.min(SAMPLES, Math.ceil(segment.durationMin * 8));
   for (let sample = 1; sample <= samples; sample++) {
     // Fast compartments peak early, so the samples crowd towards the start.
     const {depthM, loading} = partWay(segment, water, (sample / samples) ** 2);
-    if (!isUnderLine(loading, segment.line, water, depthM)) {
+    if (!isUnderLine(loading, line, water, depthM)) {
       return true;
     }
   }
@@ -35,21 +42,32 @@ const crossesLine = (segment: Segment, water: Water) => {
 };
 
 /**
+ * GF high is the bound until the ascent begins. It is also the bound for a diver
+ * who came down again already above GF low, and is waiting to get under it.
+ */
+const goesOver = (segment: Segment, hasBegun: boolean, water: Water) => {
+  const {line, before, fromM} = segment;
+  const gfHigh = {...line, firstStopM: null};
+  const bound = (hasBegun ? [line, gfHigh] : [gfHigh]).find(each =>
+    isUnderLine(before, each, water, fromM),
+  );
+  return bound !== undefined && crosses(segment, bound, water);
+};
+
+/**
  * The ascent rules look only at the moment of leaving a stop, which is enough
- * while tissues unload. A switch to far more helium can load one further and
+ * while tissues unload. A change to far more helium can load one further and
  * push it over the line in between.
  */
-export const staysUnderLine = (segments: Segment[], water: Water): boolean =>
-  segments.every((segment, index) => {
-    const {kind, line} = segment;
-    const previous = segments[index - 1];
-    const isOnTheWayUp =
-      kind === 'level'
-        ? previous.kind === 'ascent' && previous.line === line
-        : kind !== 'descent';
+export const staysUnderLine = (segments: Segment[], water: Water): boolean => {
+  let begun: GfLine | null = null;
+  return segments.every(segment => {
+    if (segment.kind !== 'descent' && segment.kind !== 'level') {
+      begun = segment.line;
+    }
     return !(
-      isOnTheWayUp &&
       mayLoadFurther(segment, water) &&
-      crossesLine(segment, water)
+      goesOver(segment, segment.line === begun, water)
     );
   });
+};

@@ -1,5 +1,6 @@
 import {RANGES} from '../../models/limits';
 import {isHypoxic} from '../gas';
+import {isUnderLine} from '../gf-line';
 import {breathe} from '../segments';
 import {tolerates} from '../tolerance';
 import {switchTeam} from './gas-choice';
@@ -35,6 +36,9 @@ export const noStopLimitMin = (walk: Walk, timeMin: number): number => {
   return limitMin;
 };
 
+const isTeamUnderLine = ({team, water, depthM}: Walk) =>
+  team.every(({loading, line}) => isUnderLine(loading, line, water, depthM));
+
 /** Goes straight up, holding only to leave a gas before it turns hypoxic. */
 export const ascendFreely = (walk: Walk, targetM: number): void => {
   while (walk.depthM > targetM) {
@@ -46,6 +50,10 @@ export const ascendFreely = (walk: Walk, targetM: number): void => {
       advance(walk, 'switch', walk.depthM, walk.dive.switchMin);
     }
     travelUp(walk, nextM);
+    // The no-stop test knows nothing of the gas that a hold takes on.
+    if (!isTeamUnderLine(walk)) {
+      walk.failure ??= 'overLine';
+    }
   }
 };
 

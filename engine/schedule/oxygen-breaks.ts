@@ -4,10 +4,10 @@ import type {Walk, Walker} from './walk';
 /** A fill of oxygen often analyses a little under 100 %. */
 const OXYGEN_FROM_PCT = 95;
 
-const leanestBreathable = (walk: Walk, diver: Walker) =>
+const leanestBreathable = (walk: Walk, diver: Walker, depthM: number) =>
   diver.kit.gases.reduce(
     (leanest, gas) =>
-      gas.o2Pct < leanest.o2Pct && !isHypoxic(gas, walk.water, walk.depthM)
+      gas.o2Pct < leanest.o2Pct && !isHypoxic(gas, walk.water, depthM)
         ? gas
         : leanest,
     diver.gas,
@@ -20,27 +20,29 @@ export const endBreak = (diver: Walker): void => {
   diver.oxygenMin = 0;
 };
 
-/** Starts and ends the breaks that are due; gives the minutes to the next change. */
-export const takeBreaks = (walk: Walk): number => {
+const takeBreak = (walk: Walk, diver: Walker, depthM: number) => {
   const breaks = walk.dive.oxygenBreaks;
-  if (!breaks) {
+  const gas = leanestBreathable(walk, diver, depthM);
+  if (!breaks || gas === diver.gas || depthM === 0) {
+    endBreak(diver);
     return Infinity;
   }
   const roundMin = breaks.onMin + breaks.offMin;
-  return Math.min(
-    ...walk.team.filter(isOnOxygen).map(diver => {
-      diver.oxygenMin %= roundMin;
-      const gas = leanestBreathable(walk, diver);
-      if (gas === diver.gas) {
-        endBreak(diver);
-        return Infinity;
-      }
-      const isDue = diver.oxygenMin >= breaks.onMin;
-      diver.breakGas = isDue ? gas : null;
-      return (isDue ? roundMin : breaks.onMin) - diver.oxygenMin;
-    }),
-  );
+  diver.oxygenMin %= roundMin;
+  const isDue = diver.oxygenMin >= breaks.onMin;
+  diver.breakGas = isDue ? gas : null;
+  return (isDue ? roundMin : breaks.onMin) - diver.oxygenMin;
 };
+
+/** Starts and ends the breaks that are due; gives the minutes to the next change. */
+export const takeBreaks = (walk: Walk): number =>
+  walk.dive.oxygenBreaks
+    ? Math.min(
+        ...walk.team
+          .filter(isOnOxygen)
+          .map(diver => takeBreak(walk, diver, walk.depthM)),
+      )
+    : Infinity;
 
 /** Only time at stops counts towards a break. */
 export const countOxygen = (walk: Walk, minutes: number): void => {
@@ -51,11 +53,11 @@ export const countOxygen = (walk: Walk, minutes: number): void => {
   }
 };
 
-/** A break goes on at the next stop, unless its gas is hypoxic there. */
-export const endBreaksBefore = (walk: Walk, nextM: number): void => {
+/** A break goes on at the next stop, on another gas if its own is hypoxic there. */
+export const carryBreaksTo = (walk: Walk, nextM: number): void => {
   if (walk.dive.oxygenBreaks) {
     walk.team
       .filter(({breakGas: gas}) => gas && isHypoxic(gas, walk.water, nextM))
-      .forEach(endBreak);
+      .forEach(diver => takeBreak(walk, diver, nextM));
   }
 };

@@ -3,7 +3,7 @@ import {gfAt} from '../gf-line';
 import {pressureAt} from '../pressure';
 import {minutesUntilTolerated, tolerates} from '../tolerance';
 import {switchTeam} from './gas-choice';
-import {countOxygen, endBreaksBefore, takeBreaks} from './oxygen-breaks';
+import {carryBreaksTo, countOxygen, takeBreaks} from './oxygen-breaks';
 import {
   advance,
   isPastFirstStop,
@@ -124,7 +124,7 @@ export const ascendByStops = (
       const switchMin = switched ? walk.dive.switchMin : 0;
       hold(walk, nextM, Math.max(switchMin, isDue ? 1 : 0), switched);
     }
-    endBreaksBefore(walk, nextM);
+    carryBreaksTo(walk, nextM);
     travelUp(walk, nextM);
   }
 };

@@ -67,7 +67,7 @@ export const advance = (
     const gas = breakGas ?? diver.gas;
     diver.loading = breathe(before, gas, walk.water, fromM, toM, durationMin);
     diver.segments.push({
-      kind: breakGas && kind === 'deco' ? 'break' : kind,
+      kind: breakGas && (kind === 'deco' || kind === 'switch') ? 'break' : kind,
       fromM,
       toM,
       startMin,

@@ -29,9 +29,12 @@ export const exposureTrack = (legs: Leg[], diverId: string): ExposurePoint[] =>
       return {clockMin, cnsPct, gfPct: Math.max(0, gradient * 100)};
     };
     const nextMin = planned[index + 1]?.startMin ?? Infinity;
+    // On their own schedule, a buddy does not surface when the lead does.
+    const ownMin = planFollowed(leg, diverId)?.tissuesAtSurface.timestampMin;
+    const surfacedMin = Math.min(ownMin ?? leg.endMin, nextMin);
     return [
       at(leg.previous, leg.startMin),
-      ...REST_SAMPLES.map(minutes => leg.endMin + minutes)
+      ...REST_SAMPLES.map(minutes => surfacedMin + minutes)
         .filter(clockMin => clockMin <= nextMin)
         .map(clockMin => at(leg, clockMin)),
     ];

@@ -1,4 +1,4 @@
-import {hasPlan} from '../results';
+import {hasPlan, type PlanResult} from '../results';
 import {plannedLegs} from './exposure';
 import type {Leg} from './leg';
 
@@ -11,6 +11,10 @@ export interface Flight {
   reason: keyof typeof WAIT_HOURS;
 }
 
+/** Stops that were entered as levels are still decompression. */
+const decompresses = ({kind, warnings}: PlanResult) =>
+  kind === 'deco' || warnings.some(({code}) => code === 'noDirectAscent');
+
 /** When everyone on the trip may fly; null while any dive has no plan. */
 export const earliestFlight = (legs: Leg[]): Flight | null => {
   if (legs.length === 0 || plannedLegs(legs).length < legs.length) {
@@ -20,7 +24,7 @@ export const earliestFlight = (legs: Leg[]): Flight | null => {
   return legs
     .flatMap(leg => leg.results.filter(hasPlan))
     .map((plan): Flight => {
-      const reason = plan.kind === 'deco' ? 'stops' : withoutStops;
+      const reason = decompresses(plan) ? 'stops' : withoutStops;
       const hours = WAIT_HOURS[reason];
       const clockMin = plan.tissuesAtSurface.timestampMin + hours * 60;
       return {clockMin, hours, reason};

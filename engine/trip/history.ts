@@ -2,9 +2,9 @@ import type {Dive} from '../../models/dive';
 import {teamOf} from '../../models/team';
 import {cnsAfterRest, oxygenDose} from '../assess/oxygen';
 import {waterOf} from '../pressure';
-import {hasPlan, type DiverStart} from '../results';
+import {type DiverStart, hasPlan} from '../results';
 import {breathe} from '../segments';
-import {restUntil, type Loading} from '../tissues';
+import {type Loading, restUntil} from '../tissues';
 import type {Aftermath, AnyResult, Leg, Site} from './leg';
 
 /** Someone unlisted is assumed to have dived as the lead did, never to be clean. */

@@ -1,16 +1,16 @@
-import {planDive} from '..';
 import {surfacingMin, tripStartMin} from '../../models/clock';
 import type {Dive} from '../../models/dive';
 import {totalBottomMin} from '../../models/levels';
 import type {PlanSettings} from '../../models/settings';
 import {teamOf} from '../../models/team';
 import {ALTITUDE_FROM_M, type Trip} from '../../models/trip';
+import {planDive} from '..';
+import type {Work} from '../explore/work';
 import {surfacePressureBar} from '../pressure';
-import {hasPlan, type DecoEngine} from '../results';
+import {type DecoEngine, hasPlan} from '../results';
 import {restUntil, saturatedWithAir} from '../tissues';
 import {startOf} from './history';
 import type {AnyResult, Blocked, DiveLeg, Leg, Site} from './leg';
-import type {Work} from '../explore/work';
 
 /** An arrival counts only where the trip shows it: above 300 m. */
 export const siteOf = (trip: Trip, settings: PlanSettings): Site => {

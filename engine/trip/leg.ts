@@ -1,9 +1,9 @@
 import type {Dive} from '../../models/dive';
 import type {PlanSettings} from '../../models/settings';
-import {waterOf, type Water} from '../pressure';
+import {type Water, waterOf} from '../pressure';
 import {
-  hasPlan,
   type DiverStart,
+  hasPlan,
   type PlanResult,
   type Schedule,
 } from '../results';

@@ -1,0 +1,65 @@
+import {auditSchedule, SLACK_PCT} from './audit-schedule';
+import {airPressure, expose, gradientPct, rest, saturated} from './body';
+
+const {abs, ceil, max} = Math;
+
+const hasSurfaced = ({kind}) => kind === 'deco' || kind === 'noStop';
+const shownMin = plan => ceil(plan.totalRunTimeMin - 1e-7);
+
+/** Carries every diver's tissues through a trip, and audits each schedule. */
+export const auditTrip = (legs, {elevationM, arrival, settings}, diverIds) => {
+  const surfaceBar = airPressure(elevationM);
+  const home = saturated(airPressure(arrival?.fromElevationM ?? elevationM));
+  const arrived = rest(home, surfaceBar, (arrival?.hours ?? 0) * 60);
+  const states = new Map(diverIds.map(id => [id, {body: arrived, outMin: 0}]));
+  const faults = [];
+  let clockMin = 0;
+
+  const entering = id => {
+    const {body, outMin} = states.get(id);
+    return rest(body, surfaceBar, max(0, clockMin - outMin));
+  };
+  const surface = (id, body, plan) =>
+    states.set(id, {body, outMin: clockMin + shownMin(plan)});
+
+  for (const {dive, results, index} of legs) {
+    if (!results.every(hasSurfaced)) {
+      break;
+    }
+    clockMin += index ? dive.surfaceIntervalMin : 0;
+    const barAt = depthM =>
+      surfaceBar + depthM / (dive.waterType === 'salt' ? 10 : 10.3);
+    const listed = [dive, ...dive.buddies].map((kit, i) => ({
+      kit,
+      plan: results[i],
+      body: entering(kit.diverId),
+    }));
+    for (const team of dive.sharedSchedule
+      ? [listed]
+      : listed.map(one => [one])) {
+      const audit = auditSchedule(team, dive, settings, barAt);
+      team.forEach(({kit, plan}, i) => {
+        const gfPct = gradientPct(audit.bodies[i], surfaceBar);
+        if (!(abs(gfPct - plan.surfacingGfPct) < SLACK_PCT)) {
+          audit.faults.push(`${kit.diverId} surfaces at GF ${gfPct}`);
+        }
+        surface(kit.diverId, audit.bodies[i], plan);
+      });
+      faults.push(...audit.faults.map(fault => `dive ${index + 1}: ${fault}`));
+    }
+    const accounted = [
+      ...listed.map(({kit}) => kit.diverId),
+      ...dive.satOutIds,
+    ];
+    for (const id of diverIds.filter(each => !accounted.includes(each))) {
+      const body = results[0].segments.reduce(
+        (before, {gas, fromM, toM, durationMin}) =>
+          expose(before, gas, barAt(fromM), barAt(toM), durationMin),
+        entering(id),
+      );
+      surface(id, body, results[0]);
+    }
+    clockMin += shownMin(results[0]);
+  }
+  return faults;
+};

@@ -1,0 +1,199 @@
+import {stopTimeMin} from '../../../engine/results';
+import {planOnward, planTrip} from '../../../engine/trip';
+import {exposureTrack, oxygenByDay} from '../../../engine/trip/exposure';
+import {earliestFlight} from '../../../engine/trip/flying';
+import {residualCost} from '../../../engine/trip/residual-cost';
+import {isoDate, isoDateTime} from '../../../models/clock';
+import {byId} from '../../../models/library';
+import {
+  AIR,
+  diveOf,
+  EAN50,
+  finish,
+  kitOf,
+  legsOf,
+  lineOf,
+  OXYGEN,
+  planOf,
+} from '../../support/planning';
+
+const after = (surfaceIntervalMin, levels, fields) =>
+  diveOf(levels, {surfaceIntervalMin, ...fields});
+
+const REEF = after(60, '18/25');
+const WRECK = after(60, '30/30');
+const TOO_LONG = after(60, '70/60');
+
+test.each([
+  ['outside the range', TOO_LONG],
+  ['that storage has lost', null],
+  [
+    'with no plan for one buddy',
+    after(60, '40/30', {buddies: [kitOf('buddy', {gf: [10, 10]})]}),
+  ],
+])('every dive after one %s is blocked, and names it', (_, dive) =>
+  expect(
+    legsOf([REEF, dive, REEF, REEF])
+      .slice(2)
+      .map(leg => lineOf(leg.results[0])),
+  ).toEqual(['blocked dive2', 'blocked dive2']),
+);
+
+test('the clock runs on the run times as shown', () =>
+  expect(
+    legsOf([WRECK, WRECK])
+      .flatMap(leg => [leg.startMin, leg.endMin])
+      .map(clockMin => isoDateTime(clockMin).slice(11)),
+  ).toEqual(['09:00:00', '10:02:00', '11:02:00', '12:24:00']));
+
+test('an edit keeps the legs before it and plans all later ones again', () => {
+  const known = legsOf([REEF, REEF, REEF]);
+  const dives = known.map(leg => leg.dive);
+  dives[1] = {...dives[1], bottomTimeMin: 40};
+  const legs = planTrip(
+    known[0].site,
+    known.map(leg => leg.id),
+    byId(dives),
+    known,
+  );
+  expect(legs.map((leg, i) => leg === known[i])).toEqual([true, false, false]);
+  expect(legs[2].results).toEqual(legsOf(dives)[2].results);
+});
+
+test('planning onward from a leg gives the plans of the whole trip', () => {
+  const [, ...later] = legsOf([WRECK, REEF, null, REEF]);
+  const resultsOf = legs => legs.map(leg => leg.results);
+  expect(resultsOf(finish(planOnward(later[0], later)))).toEqual(
+    resultsOf(later),
+  );
+});
+
+test.each([
+  [null, 25],
+  [{fromElevationM: 0, hours: 0}, 35],
+  [{fromElevationM: 0, hours: 48}, 25],
+])(
+  '30 m for 25 min in a lake at 2,000 m, arrival %j, has %i min of stops',
+  (arrival, minutes) =>
+    expect(
+      stopTimeMin(
+        planOf('30/25', {waterType: 'fresh'}, {elevationM: 2000, arrival}),
+      ),
+    ).toBe(minutes),
+);
+
+test.each([
+  ['a first dive', [WRECK], null],
+  ['a dive with stops', [WRECK, WRECK], {kind: 'longer', extraMin: 20}],
+  [
+    'a no-stop dive',
+    [REEF, after(60, '18/10')],
+    {kind: 'shorterLimit', limitMin: 31, restedLimitMin: 33},
+  ],
+  ['a dive a week later', [WRECK, after(10080, '30/30')], null],
+  ['a blocked dive', [TOO_LONG, REEF], null],
+])('what residual loading costs %s', (_, dives, cost) =>
+  expect(residualCost(legsOf(dives).at(-1))).toEqual(cost),
+);
+
+describe('the earliest flight', () => {
+  test.each([
+    ['one no-stop dive', [REEF], 'single 12 2027-06-12T21:27:00'],
+    ['two no-stop dives', [REEF, REEF], 'repetitive 18 2027-06-13T04:54:00'],
+    [
+      'one a day',
+      [REEF, after(1413, '18/25')],
+      'repetitive 18 2027-06-14T03:27:00',
+    ],
+    ['a dive with stops', [WRECK], 'stops 48 2027-06-14T10:02:00'],
+    [
+      'stops the day before',
+      [WRECK, after(1378, '18/25')],
+      'stops 48 2027-06-14T10:02:00',
+    ],
+    [
+      'stops two days before',
+      [WRECK, after(2818, '18/25')],
+      'repetitive 18 2027-06-15T03:27:00',
+    ],
+    [
+      'a safety stop',
+      [diveOf('18/25', {safetyStop: {depthM: 5, timeMin: 3}})],
+      'single 12 2027-06-12T21:30:00',
+    ],
+    [
+      'levels that stand in for stops',
+      [diveOf('30/15 12/10 6/20')],
+      'stops 48 2027-06-14T09:46:00',
+    ],
+  ])('after %s', (_, dives, text) => {
+    const {reason, hours, clockMin} = earliestFlight(legsOf(dives));
+    expect(`${reason} ${hours} ${isoDateTime(clockMin)}`).toBe(text);
+  });
+
+  test.each([[[]], [[REEF, TOO_LONG]], [[REEF, null]]])(
+    'is unknown without a plan for every dive (%#)',
+    dives => expect(earliestFlight(legsOf(dives))).toBeNull(),
+  );
+});
+
+describe('oxygen by day', () => {
+  // Oxygen at 3 m gives 1.5 OTU a minute.
+  const onOxygen = (intervalMin, timeMin, fields) =>
+    after(intervalMin, `3/${timeMin}`, {gases: [OXYGEN], ...fields});
+
+  test('adds up OTU, with a caution over 300 and a danger over 850', () => {
+    const legs = legsOf([
+      onOxygen(0, 190),
+      onOxygen(1200, 110),
+      onOxygen(90, 100),
+      onOxygen(1100, 290),
+      onOxygen(90, 290),
+    ]);
+    expect(
+      oxygenByDay(legs, 'me').map(day => [
+        isoDate(day.midnightMin),
+        Math.round(day.otu),
+        day.over,
+      ]),
+    ).toEqual([
+      ['2027-06-12', 285, null],
+      ['2027-06-13', 315, {severity: 'caution', limit: 300}],
+      ['2027-06-14', 869, {severity: 'danger', limit: 850}],
+    ]);
+  });
+
+  test('peaks with the CNS carried over, which halves in 90 min', () => {
+    const legs = legsOf([onOxygen(0, 60), onOxygen(90, 60), onOxygen(300, 5)]);
+    const [day] = oxygenByDay(legs, 'me');
+    expect(day.peakCnsPct).toBeCloseTo(1.5 * legs[0].results[0].cnsPct);
+  });
+
+  test('counts for someone unlisted, and not for someone who sat out', () => {
+    const legs = legsOf([onOxygen(0, 60, {satOutIds: ['dry']})]);
+    expect(oxygenByDay(legs, 'unlisted')).toEqual(oxygenByDay(legs, 'me'));
+    expect(oxygenByDay(legs, 'dry')).toEqual([]);
+  });
+});
+
+describe('the track of a trip', () => {
+  test('runs forward in time, up to the first dive with no plan', () => {
+    const legs = legsOf([WRECK, REEF, TOO_LONG, REEF]);
+    const track = exposureTrack(legs, 'me');
+    const clock = track.map(point => point.clockMin);
+    expect(track[0]).toEqual({clockMin: legs[0].startMin, gfPct: 0, cnsPct: 0});
+    expect(clock).toEqual([...clock].sort((a, b) => a - b));
+    expect(track).toEqual(exposureTrack(legs.slice(0, 2), 'me'));
+  });
+
+  test('peaks where a buddy surfaces, even long before the lead', () => {
+    const buddies = [kitOf('buddy', {gases: [AIR, EAN50]})];
+    const legs = legsOf([diveOf('45/25', {buddies})]);
+    const {surfacingGfPct, cnsPct} = legs[0].results[1];
+    expect(exposureTrack(legs, 'buddy')[1]).toEqual({
+      clockMin: legs[0].startMin + 61,
+      gfPct: surfacingGfPct,
+      cnsPct,
+    });
+  });
+});

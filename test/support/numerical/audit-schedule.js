@@ -51,7 +51,10 @@ export const auditSchedule = (team, dive, {lastStopM}, barAt) => {
     const isDue = firsts.length > 0 || (isPastFirstStop() && !isAtLevel);
     const switches = team.some((_, i) => {
       const [before, here] = [own(i, index - 1), own(i, index)];
-      const endsBreak = own(i, index - 2).kind === 'break';
+      const endsBreak =
+        team[i].plan.segments
+          .slice(0, index)
+          .findLast(each => each.kind !== 'ascent').kind === 'break';
       return here.gas.o2Pct > before.gas.o2Pct && !endsBreak;
     });
     const leastMin = max(isDue ? 1 : 0, switches ? dive.switchMin : 0);
@@ -90,7 +93,7 @@ export const auditSchedule = (team, dive, {lastStopM}, barAt) => {
       const isAtLevel = depthM === levelM;
       const aboveM = depthM <= lastStopM ? 0 : ceil(depthM / 3) * 3 - 3;
       if (isFree || (isAtLevel && isFromFirstLevel && depthM % 3 > 0)) {
-        hold(0, !isAtLevel);
+        hold(0, isAtLevel);
       } else {
         stop(depthM, max(targetM, aboveM), isAtLevel);
       }

@@ -62,7 +62,6 @@ export const follower = (start, {gfLow, gfHigh}, barAt) => {
           depthM,
           gfPct: gradientPct(body, bar),
           line: isAscending || line.firstStopM ? line : NO_FIRST_STOP,
-          isAscending,
         });
       }
     },
@@ -72,7 +71,7 @@ export const follower = (start, {gfLow, gfHigh}, barAt) => {
       let counts = gradientPct(start, barAt(0)) <= gfHigh;
       return samples.reduce((highest, sample) => {
         const over = sample.gfPct - gfOn(sample.line, sample.depthM);
-        counts ||= sample.isAscending || over <= 0;
+        counts ||= over <= 0;
         return counts ? max(highest, over) : highest;
       }, -100);
     },

@@ -21,7 +21,8 @@ export const Mark = ({color}: {color: string}) => (
 );
 
 export const Logo = memo(() => {
-  const {logo} = useTheme().colors;
+  const {colors} = useTheme();
+  const {logo} = colors;
   return (
     <View accessible role="img" aria-label={APP_NAME}>
       <Svg width={128} height={30} viewBox="0 0 136 32">

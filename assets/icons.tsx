@@ -37,15 +37,18 @@ interface Props {
   size?: number;
 }
 
-export const Icon = memo(({name, tone = 'label', size = 22}: Props) => (
-  <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-    <Path
-      d={PATHS[name]}
-      fill="none"
-      stroke={useTheme().colors[tone]}
-      strokeWidth={2}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  </Svg>
-));
+export const Icon = memo(({name, tone = 'label', size = 22}: Props) => {
+  const {colors} = useTheme();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+      <Path
+        d={PATHS[name]}
+        fill="none"
+        stroke={colors[tone]}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+});

@@ -25,7 +25,8 @@ const DRAGS_SIDEWAYS = {gestureEnabled: false};
 const TITLE = {formatter: () => APP_NAME};
 
 export const Screens = () => {
-  const {page} = useTheme().colors;
+  const {colors} = useTheme();
+  const {page} = colors;
   const theme = useMemo(
     () => ({
       ...DefaultTheme,

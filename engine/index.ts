@@ -12,7 +12,7 @@ import {type DecoEngine, isDanger} from './results';
 import {scheduleDive} from './schedule';
 
 /** Raise this with any change that can alter a result: it voids cached ones. */
-export const ENGINE_VERSION = 2;
+export const ENGINE_VERSION = 1;
 
 /** Each diver's schedule with its gas, oxygen and warnings, dangers first. */
 export const planDive: DecoEngine = (dive, settings, surfaceBar, starts) => {
@@ -26,15 +26,18 @@ export const planDive: DecoEngine = (dive, settings, surfaceBar, starts) => {
       starts,
     ),
   );
+  const exits = [...earlyExits, schedules];
 
   return teamOf(dive).map((kit, member) => {
     const schedule = schedules[member];
-    const exits = [...earlyExits, schedules].map(team => team[member]);
-    const supplies = suppliesOf(schedule, exits, dive, kit, water);
+    const supplies = suppliesOf(member, exits, dive, water);
     const dose = oxygenDose(schedule.segments, water);
     const cnsPct = starts[member].cnsPct + dose.cnsPct;
     const warnings = [
-      ...scheduleWarnings(schedule, exits),
+      ...scheduleWarnings(
+        schedule,
+        exits.map(team => team[member]),
+      ),
       ...mixWarnings(schedule, {kit, settings, water}),
       ...supplies.flatMap(supplyWarnings),
       ...exposureWarnings(dive, starts[member], cnsPct),

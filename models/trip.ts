@@ -25,6 +25,10 @@ export type Trip = z.infer<typeof tripSchema>;
 /** Above this, whether the divers are acclimatised is asked and stated. */
 export const ALTITUDE_FROM_M = 300;
 
+/** An arrival counts only where the trip shows it. */
+export const arrivalOf = (trip: Trip): Trip['arrival'] =>
+  trip.elevationM > ALTITUDE_FROM_M ? trip.arrival : null;
+
 export const newTrip = (name: string, startDate: string): Trip => ({
   id: newId(),
   name,

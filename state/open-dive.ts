@@ -1,5 +1,5 @@
-import {useEffect, useRef} from 'react';
-import {useRecoilCallback, useRecoilValue} from 'recoil';
+import {useCallback, useRef} from 'react';
+import {useRecoilCallback, useRecoilValue, useSetRecoilState} from 'recoil';
 import {planAt, type Place} from '../engine/trip';
 import {planOf} from '../engine/trip/leg';
 import {diveSchema, type Dive} from '../models/dive';
@@ -16,12 +16,16 @@ export interface Draft {
   original: Dive;
   dive: Dive;
   isValid: boolean;
+  /** What the engine is given: null from the moment that an input is invalid. */
+  settled: Dive | null;
 }
 
 const draftState = stored<Draft | null>('draft', null);
-/** What the engine is given: null from the moment that an input is invalid. */
-const settledState = stored<Dive | null>('settledDive', null);
 
+const settledState = derived(
+  'settledDive',
+  get => get(draftState)?.settled ?? null,
+);
 const openIdState = derived('openDiveId', get => get(draftState)?.dive.id);
 
 const placeState = derived<Place | null>('place', get => {
@@ -61,8 +65,10 @@ export const useSetOpenDive = () =>
   useRecoilCallback(
     ({set}) =>
       (dive: Dive | null) => {
-        set(draftState, dive && {original: dive, dive, isValid: true});
-        set(settledState, dive);
+        set(
+          draftState,
+          dive && {original: dive, dive, isValid: true, settled: dive},
+        );
       },
     [],
   );
@@ -83,38 +89,37 @@ export const useOpenNextDive = () => {
   );
 };
 
+const settle = (draft: Draft | null) =>
+  draft && {...draft, settled: draft.isValid ? draft.dive : null};
+
 export const useEditDive = () => {
+  const setDraft = useSetRecoilState(draftState);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timer.current), []);
+  const lastEditMs = useRef(0);
 
-  const settle = useRecoilCallback(
-    ({snapshot, set}) =>
-      () => {
-        timer.current = undefined;
-        const draft = snapshot.getLoadable(draftState).getValue();
-        set(settledState, draft?.isValid ? draft.dive : null);
-      },
-    [],
-  );
-
-  return useRecoilCallback(
-    ({snapshot, set}) =>
-      (edit: (dive: Dive) => Dive) => {
-        const draft = snapshot.getLoadable(draftState).getValue();
+  return useCallback(
+    (edit: (dive: Dive) => Dive) => {
+      const isInBurst = Date.now() - lastEditMs.current < DEBOUNCE_MS;
+      lastEditMs.current = Date.now();
+      clearTimeout(timer.current);
+      if (isInBurst) {
+        timer.current = setTimeout(() => setDraft(settle), DEBOUNCE_MS);
+      }
+      setDraft(draft => {
         if (!draft) {
-          return;
+          return null;
         }
         const dive = edit(draft.dive);
-        const isValid = diveSchema.safeParse(dive).success;
-        set(draftState, {...draft, dive, isValid});
+        const next = {
+          ...draft,
+          dive,
+          isValid: diveSchema.safeParse(dive).success,
+        };
         // Results are found by a diver's place in the team, so that cannot lag.
         const isSameTeam = dive.buddies.length === draft.dive.buddies.length;
-        if (!isValid || !isSameTeam || timer.current === undefined) {
-          set(settledState, isValid ? dive : null);
-        }
-        clearTimeout(timer.current);
-        timer.current = setTimeout(settle, DEBOUNCE_MS);
-      },
-    [settle],
+        return isInBurst && next.isValid && isSameTeam ? next : settle(next);
+      });
+    },
+    [setDraft],
   );
 };

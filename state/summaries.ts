@@ -71,9 +71,12 @@ const useSummarise = () => {
 };
 
 /** A trip's first profile and its dates, from the result cache where it can be. */
-export const useTripSummary = (trip: Trip) => {
+export const useTripSummary = (trip: Trip, isWanted: boolean) => {
   const summaryOf = useSummarise();
-  return useWork(useCallback(() => summaryOf(trip), [summaryOf, trip]));
+  return useWork(
+    useCallback(() => summaryOf(trip), [summaryOf, trip]),
+    isWanted,
+  );
 };
 
 const latestEndMin = (trip: Trip, dives: Dives) =>

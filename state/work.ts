@@ -48,11 +48,13 @@ interface Outcome<T> {
  * The answer to `start`, which must be memoised. It is undefined while
  * pending, so that an answer to earlier inputs can never be shown.
  */
-export const useWork = <T>(start: (() => Work<T>) | null) => {
+export const useWork = <T>(start: (() => Work<T>) | null, isWanted = true) => {
   const [outcome, setOutcome] = useState<Outcome<T>>();
+  const isDone = outcome?.start === start;
+  const isDue = isWanted && !isDone;
   useEffect(
     () =>
-      start
+      start && isDue
         ? runWork(start(), {
             onDone: value => setOutcome({start, value}),
             onError: error =>
@@ -61,7 +63,7 @@ export const useWork = <T>(start: (() => Work<T>) | null) => {
               }),
           })
         : undefined,
-    [start],
+    [start, isDue],
   );
-  return outcome?.start === start ? outcome.value : undefined;
+  return isDone ? outcome.value : undefined;
 };

@@ -16,14 +16,17 @@ interface Props {
   onClose(): void;
 }
 
-const Line = ({name, details}: {name: string; details: string[]}) => (
-  <View accessible>
-    <Text bold>{name}</Text>
-    <Text kind="small" tone="muted">
-      {details.join(useWords().f.dot)}
-    </Text>
-  </View>
-);
+const Line = ({name, details}: {name: string; details: string[]}) => {
+  const {f} = useWords();
+  return (
+    <View accessible>
+      <Text bold>{name}</Text>
+      <Text kind="small" tone="muted">
+        {details.join(f.dot)}
+      </Text>
+    </View>
+  );
+};
 
 /** Shows what a file holds, and what adding it would do, before anything changes. */
 export const OpenedSheet = ({backup, onAdded, onClose}: Props) => {

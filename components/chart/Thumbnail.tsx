@@ -23,8 +23,9 @@ interface Props {
 
 /** The small profile that starts a row. */
 export const Thumbnail = memo(({outline, number}: Props) => {
+  const screen = useWindowDimensions();
   const {colors, fonts} = useTheme();
-  const width = useWindowDimensions().width < 360 ? 52 : 72;
+  const width = screen.width < 360 ? 52 : 72;
   const points = outline.length ? outline : NO_PLAN;
   const [maxX, maxY] = [0, 1].map(axis =>
     Math.max(...points.map(point => point[axis])),

@@ -67,16 +67,19 @@ interface LineProps {
   dashed?: boolean;
 }
 
-export const Line = ({d, tone, width = 1, dashed}: LineProps) => (
-  <Path
-    d={d}
-    fill="none"
-    stroke={useTheme().colors[tone]}
-    strokeWidth={width}
-    strokeLinejoin="round"
-    strokeDasharray={dashed ? '4 3' : undefined}
-  />
-);
+export const Line = ({d, tone, width = 1, dashed}: LineProps) => {
+  const {colors} = useTheme();
+  return (
+    <Path
+      d={d}
+      fill="none"
+      stroke={colors[tone]}
+      strokeWidth={width}
+      strokeLinejoin="round"
+      strokeDasharray={dashed ? '4 3' : undefined}
+    />
+  );
+};
 
 /** A dive profile, filled from pale at the surface to blue at depth. */
 export const Water = ({d, width}: {d: string; width: number}) => {

@@ -39,6 +39,7 @@ export const DiveGasSheet = ({
   onSave,
   onClose,
 }: Props) => {
+  const divers = useDivers();
   const words = useWords();
   const {t, f} = words;
   const isBottom = gas.id === kit.bottomGasId;
@@ -53,7 +54,7 @@ export const DiveGasSheet = ({
   const isDeco = value.role === 'deco';
   const checked = carriedGasSchema.safeParse(value);
 
-  const diver = useDivers().find(each => each.id === kit.diverId);
+  const diver = divers.find(each => each.id === kit.diverId);
   const gases = useGases();
   const mixes = diver ? mixesOf(diver, gases) : [];
   const pick = (id: string) =>

@@ -17,8 +17,9 @@ interface Props {
 
 /** Offers only the stop depths at which the gas is allowed. */
 export const SwitchDepthPicker = ({gas, water, onChange}: Props) => {
+  const {ppO2Deco} = useSettings();
   const {t, f} = useWords();
-  const allowedM = deepestDecoM(gas, useSettings().ppO2Deco, water.surfaceBar);
+  const allowedM = deepestDecoM(gas, ppO2Deco, water.surfaceBar);
   const count = Math.floor(Math.min(allowedM, RANGES.depthM.max) / STOP_STEP_M);
   const depths = Array.from(
     {length: count},

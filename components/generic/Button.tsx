@@ -40,9 +40,10 @@ export const Button = ({
 };
 
 /** Buttons side by side, which stack when their labels do not fit. */
-export const Buttons = ({children}: PropsWithChildren) => (
-  <View style={useStyles().buttons}>{children}</View>
-);
+export const Buttons = ({children}: PropsWithChildren) => {
+  const styles = useStyles();
+  return <View style={styles.buttons}>{children}</View>;
+};
 
 type IconAction = Action & {icon: IconName; tone?: Tone};
 
@@ -52,15 +53,18 @@ export const IconButton = ({
   tone,
   onPress,
   disabled,
-}: IconAction) => (
-  <Touchable
-    aria-label={label}
-    style={useStyles().icon}
-    onPress={() => onPress()}
-    disabled={disabled}>
-    <Icon name={icon} tone={tone} />
-  </Touchable>
-);
+}: IconAction) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      style={styles.icon}
+      onPress={() => onPress()}
+      disabled={disabled}>
+      <Icon name={icon} tone={tone} />
+    </Touchable>
+  );
+};
 
 /** A lesser action, or one line of a menu. */
 export const LinkButton = ({
@@ -69,33 +73,39 @@ export const LinkButton = ({
   tone = 'label',
   onPress,
   disabled,
-}: IconAction) => (
-  <Touchable
-    style={useStyles().link}
-    onPress={() => onPress()}
-    disabled={disabled}>
-    <Icon name={icon} tone={tone} size={20} />
-    <Text bold tone={tone} style={layout.shrink}>
-      {label}
-    </Text>
-  </Touchable>
-);
+}: IconAction) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      style={styles.link}
+      onPress={() => onPress()}
+      disabled={disabled}>
+      <Icon name={icon} tone={tone} size={20} />
+      <Text bold tone={tone} style={layout.shrink}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
 
 /** A word to tap at the end of a line. */
 export const TextButton = ({
   label,
   spoken,
   onPress,
-}: Action & {spoken?: string}) => (
-  <Touchable
-    aria-label={spoken}
-    style={useStyles().word}
-    onPress={() => onPress()}>
-    <Text kind="small" bold tone="label">
-      {label}
-    </Text>
-  </Touchable>
-);
+}: Action & {spoken?: string}) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={spoken}
+      style={styles.word}
+      onPress={() => onPress()}>
+      <Text kind="small" bold tone="label">
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
 
 const useStyles = themedStyles(colors => ({
   button: {

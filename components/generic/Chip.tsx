@@ -11,13 +11,17 @@ interface Props {
 }
 
 /** An outlined word that is only read. */
-export const Tag = ({label, tone = 'label'}: Props) => (
-  <View style={[useStyles().tag, {borderColor: useTheme().colors[tone]}]}>
-    <Text kind="small" bold tone={tone}>
-      {label}
-    </Text>
-  </View>
-);
+export const Tag = ({label, tone = 'label'}: Props) => {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.tag, {borderColor: colors[tone]}]}>
+      <Text kind="small" bold tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+};
 
 interface ChipProps extends Props {
   onPress(): void;
@@ -34,6 +38,7 @@ export const Chip = ({
   spoken,
   ...rest
 }: ChipProps) => {
+  const {colors} = useTheme();
   const styles = useStyles();
   return (
     <Touchable
@@ -43,7 +48,7 @@ export const Chip = ({
       style={[
         styles.tag,
         styles.chip,
-        {borderColor: useTheme().colors[tone]},
+        {borderColor: colors[tone]},
         chosen && styles.chosen,
       ]}
       {...rest}>

@@ -25,13 +25,14 @@ export const Choice = <T extends string | number>({
   onChange,
   ...field
 }: Props<T>) => {
+  const fieldStyles = useFieldStyles();
   const styles = useStyles();
   return (
     <Field {...field}>
       <View
         role="radiogroup"
         aria-label={field.label}
-        style={[useFieldStyles().box, styles.group]}>
+        style={[fieldStyles.box, styles.group]}>
         {options.map(option => {
           const isChosen = option.value === value;
           return (

@@ -111,12 +111,13 @@ export const DateField = ({
   value,
   onChange,
 }: Props & {label: string}) => {
+  const {f} = useWords();
   const [isOpen, setOpen] = useState(false);
   return (
     <View>
       <OpenerField
         label={label}
-        text={useWords().f.date(value)}
+        text={f.date(value)}
         onPress={() => setOpen(!isOpen)}
       />
       {isOpen && (

@@ -16,32 +16,36 @@ export const Field = ({
   hint,
   error,
   children,
-}: PropsWithChildren<FieldProps>) => (
-  <View style={useFieldStyles().field}>
-    <Text kind="small" tone="label" aria-hidden>
-      {label}
-    </Text>
-    {children}
-    {error ? (
-      <Text kind="small" tone="danger" role="alert">
-        {error}
+}: PropsWithChildren<FieldProps>) => {
+  const fieldStyles = useFieldStyles();
+  return (
+    <View style={fieldStyles.field}>
+      <Text kind="small" tone="label" aria-hidden>
+        {label}
       </Text>
-    ) : (
-      hint !== undefined && (
-        <Text kind="small" tone="muted">
-          {hint}
+      {children}
+      {error ? (
+        <Text kind="small" tone="danger" role="alert">
+          {error}
         </Text>
-      )
-    )}
-  </View>
-);
+      ) : (
+        hint !== undefined && (
+          <Text kind="small" tone="muted">
+            {hint}
+          </Text>
+        )
+      )}
+    </View>
+  );
+};
 
 const NARROWEST_FIELD = 136;
 
 /** Two fields side by side, which stack when the text is large. */
 export const Fields = ({children}: PropsWithChildren) => {
+  const {fontScale} = useWindowDimensions();
   const styles = useFieldStyles();
-  const basis = {flexBasis: NARROWEST_FIELD * useWindowDimensions().fontScale};
+  const basis = {flexBasis: NARROWEST_FIELD * fontScale};
   return (
     <View style={styles.fields}>
       {Children.map(

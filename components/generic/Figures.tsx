@@ -11,10 +11,11 @@ export const Amount = ({
   style,
   ...rest
 }: TextProps & {children: string}) => {
+  const styles = useStyles();
   const [number, ...unit] = children.split(' ');
   const isFigure = rest.kind === 'figure';
   return (
-    <Text bold={!isFigure} style={[useStyles().tabular, style]} {...rest}>
+    <Text bold={!isFigure} style={[styles.tabular, style]} {...rest}>
       {number}
       {unit.length > 0 && (
         <Text
@@ -34,26 +35,32 @@ interface Labelled {
 }
 
 /** A blue label over a large value. */
-export const Figure = memo(({label, value, tone}: Labelled) => (
-  <View accessible style={useStyles().figure}>
-    <Text kind="small" tone="label">
-      {label}
-    </Text>
-    <Amount kind="figure" tone={tone}>
-      {value}
-    </Amount>
-  </View>
-));
+export const Figure = memo(({label, value, tone}: Labelled) => {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.figure}>
+      <Text kind="small" tone="label">
+        {label}
+      </Text>
+      <Amount kind="figure" tone={tone}>
+        {value}
+      </Amount>
+    </View>
+  );
+});
 
 /** A blue label beside a plain value. */
-export const Pair = memo(({label, value, tone}: Labelled) => (
-  <Text kind="small" tone={tone} style={useStyles().figure}>
-    <Text kind="small" tone="label">
-      {label}
+export const Pair = memo(({label, value, tone}: Labelled) => {
+  const styles = useStyles();
+  return (
+    <Text kind="small" tone={tone} style={styles.figure}>
+      <Text kind="small" tone="label">
+        {label}
+      </Text>
+      {` ${value}`}
     </Text>
-    {` ${value}`}
-  </Text>
-));
+  );
+});
 
 /** Figures spread across the page, on the pale badge or bare. */
 export const Figures = ({

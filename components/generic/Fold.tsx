@@ -26,9 +26,10 @@ export const Fold = ({
   locked = false,
   children,
 }: PropsWithChildren<Props>) => {
+  const rules = useRules();
   const [isOpen, setOpen] = useState(startsOpen);
   return (
-    <View style={useRules().above}>
+    <View style={rules.above}>
       <Touchable
         aria-expanded={isOpen}
         style={[layout.row, styles.head]}

@@ -25,10 +25,10 @@ export const useLeaveGuard = (isEdited: boolean) => {
     isAsking: pending !== undefined,
     stay: () => setPending(undefined),
     /** Goes where the user was heading, else `onward`, without asking. */
-    leave: (onward: () => void = navigation.goBack) => {
+    leave: (onward?: () => void) => {
       isFree.current = true;
       setPending(undefined);
-      (pending?.go ?? onward)();
+      (pending?.go ?? onward ?? navigation.goBack)();
     },
   };
 };

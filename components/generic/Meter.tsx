@@ -4,10 +4,11 @@ import {themedStyles, useTheme} from '../../stylesheets/theme';
 
 /** A bar filled to `share` (0 to 1). The figure that it shows stands beside it. */
 export const Meter = ({share, tone}: {share: number; tone: Tone}) => {
+  const {colors} = useTheme();
   const styles = useStyles();
   const fill = {
     width: `${Math.min(1, share) * 100}%` as const,
-    backgroundColor: useTheme().colors[tone],
+    backgroundColor: colors[tone],
   };
   return (
     <View style={styles.track} aria-hidden>

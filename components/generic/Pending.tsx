@@ -1,4 +1,4 @@
-import {useRef, type PropsWithChildren} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../stylesheets/layout';
 import {Text} from './Text';
@@ -10,14 +10,12 @@ import {useWords} from './words';
  */
 export const Pending = ({children}: PropsWithChildren) => {
   const {t} = useWords();
-  const height = useRef(0);
+  const [height, setHeight] = useState(0);
   return (
     <View
       aria-busy={!children}
-      style={children ? layout.stack : {minHeight: height.current}}
-      onLayout={event => {
-        height.current = event.nativeEvent.layout.height;
-      }}>
+      style={children ? layout.stack : {minHeight: height}}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       {children || (
         <Text kind="small" tone="muted">
           {t('common.pending')}

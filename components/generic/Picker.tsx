@@ -19,24 +19,30 @@ interface Props extends FieldProps {
   onChange(value: string): void;
 }
 
-const Arrow = () => (
-  <View style={useStyles().arrow}>
-    <Icon name="down" tone="text" size={16} />
-  </View>
-);
+const Arrow = () => {
+  const styles = useStyles();
+  return (
+    <View style={styles.arrow}>
+      <Icon name="down" tone="text" size={16} />
+    </View>
+  );
+};
 
-const Item = ({label, isChosen}: {label: string; isChosen?: boolean}) => (
-  <View
-    accessible
-    role="radio"
-    aria-checked={isChosen}
-    style={[layout.row, useStyles().item]}>
-    <Text bold={isChosen} style={layout.fill}>
-      {label}
-    </Text>
-    {isChosen && <Icon name="check" size={18} />}
-  </View>
-);
+const Item = ({label, isChosen}: {label: string; isChosen?: boolean}) => {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="radio"
+      aria-checked={isChosen}
+      style={[layout.row, styles.item]}>
+      <Text bold={isChosen} style={layout.fill}>
+        {label}
+      </Text>
+      {isChosen && <Icon name="check" size={18} />}
+    </View>
+  );
+};
 
 const renderArrow = () => <Arrow />;
 const renderItem = ({label}: Option<string>, isChosen?: boolean) => (
@@ -49,6 +55,7 @@ const renderItem = ({label}: Option<string>, isChosen?: boolean) => (
  */
 export const Picker = steady(
   ({options, value, placeholder = '', onChange, ...field}: Props) => {
+    const fieldStyles = useFieldStyles();
     const styles = useStyles();
     const {colors} = useTheme();
     const {top, bottom} = useSafeAreaInsets();
@@ -59,7 +66,7 @@ export const Picker = steady(
       options.find(option => option.value === value)?.label ?? placeholder;
     return (
       <Field {...field}>
-        <View style={useFieldStyles().box}>
+        <View style={fieldStyles.box}>
           <Dropdown
             ref={dropdown}
             mode="modal"

@@ -17,15 +17,18 @@ export const Row = ({
   actions,
   onPress,
   children,
-}: PropsWithChildren<Props>) => (
-  <View style={[styles.row, useRules().below]}>
-    <Touchable style={styles.main} onPress={onPress}>
-      {picture}
-      <View style={layout.fill}>{children}</View>
-    </Touchable>
-    <View style={styles.actions}>{actions}</View>
-  </View>
-);
+}: PropsWithChildren<Props>) => {
+  const rules = useRules();
+  return (
+    <View style={[styles.row, rules.below]}>
+      <Touchable style={styles.main} onPress={onPress}>
+        {picture}
+        <View style={layout.fill}>{children}</View>
+      </Touchable>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},

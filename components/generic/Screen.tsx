@@ -19,18 +19,22 @@ interface Props {
   notice?: Message;
 }
 
-const BackButton = () => (
-  <IconButton
-    icon="back"
-    tone="onBrand"
-    label={useWords().t('common.back')}
-    onPress={useNavigation().goBack}
-  />
-);
+const BackButton = () => {
+  const {t} = useWords();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="back"
+      tone="onBrand"
+      label={t('common.back')}
+      onPress={navigation.goBack}
+    />
+  );
+};
 
 /** The blue header, the content, and a footer that stays above the keyboard. */
 export const Screen = ({
-  left = <BackButton />,
+  left,
   right,
   footer,
   notice,
@@ -44,7 +48,9 @@ export const Screen = ({
       <View
         role="banner"
         style={[styles.header, sides, {paddingTop: insets.top}]}>
-        <View style={styles.corner}>{left}</View>
+        <View style={styles.corner}>
+          {left === undefined ? <BackButton /> : left}
+        </View>
         <Logo />
         <View style={styles.corner}>{right}</View>
       </View>

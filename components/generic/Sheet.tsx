@@ -47,7 +47,7 @@ export const Sheet = ({
     transform: [{translateY: drop.get()}],
   }));
   const drag = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetY: 8,
     onUpdate: event => drop.set(Math.max(0, event.translationY)),
     onDeactivate: event => {

@@ -1,48 +1,56 @@
-import {Children, type PropsWithChildren, type ReactNode} from 'react';
+import {memo, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useRules} from '../../stylesheets/layout';
-import {Text} from './Text';
+import {Text, type Props as TextProps} from './Text';
 
-interface RowProps {
-  /** How the width is shared. The first column is set left, the rest right. */
-  widths: readonly number[];
-  isHead?: boolean;
-}
+type CellProps = TextProps & {
+  /** Its share of the row's width. */
+  flex: number;
+  isFirst?: boolean;
+};
 
-export const TableRow = ({
-  widths,
-  isHead,
-  children,
-}: PropsWithChildren<RowProps>) => (
-  <View role="row" accessible style={[styles.row, useRules().below]}>
-    {Children.map(children, (child, column) => (
-      <View
-        role={isHead ? 'columnheader' : 'cell'}
-        style={[column ? styles.right : styles.left, {flex: widths[column]}]}>
-        {child}
-      </View>
-    ))}
-  </View>
-);
+/** One element a cell, because an edit redraws most of a long table. */
+export const Cell = memo(({flex, isFirst, ...text}: CellProps) => (
+  <Text
+    role="cell"
+    style={[isFirst ? styles.left : styles.right, {flex}]}
+    {...text}
+  />
+));
+
+export const TableRow = ({children}: PropsWithChildren) => {
+  const rules = useRules();
+  return (
+    <View role="row" accessible style={[styles.row, rules.below]}>
+      {children}
+    </View>
+  );
+};
 
 interface Props {
   label: string;
   heads: string[];
   widths: readonly number[];
-  children: ReactNode;
 }
 
-export const Table = ({label, heads, widths, children}: Props) => (
+export const Table = ({
+  label,
+  heads,
+  widths,
+  children,
+}: PropsWithChildren<Props>) => (
   <View role="table" aria-label={label}>
-    <TableRow isHead widths={widths}>
+    <TableRow>
       {heads.map((head, column) => (
-        <Text
+        <Cell
           key={column}
+          role="columnheader"
           kind="small"
           tone="label"
-          style={column > 0 && styles.head}>
+          flex={widths[column]}
+          isFirst={column === 0}>
           {head}
-        </Text>
+        </Cell>
       ))}
     </TableRow>
     {children}
@@ -50,8 +58,7 @@ export const Table = ({label, heads, widths, children}: Props) => (
 );
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 5},
-  left: {alignItems: 'flex-start'},
-  right: {alignItems: 'flex-end'},
-  head: {textAlign: 'right'},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 5},
+  left: {fontVariant: ['tabular-nums']},
+  right: {fontVariant: ['tabular-nums'], textAlign: 'right'},
 });

@@ -1,6 +1,7 @@
 import {Text as NativeText, type TextProps, type TextStyle} from 'react-native';
 import type {Tone} from '../../stylesheets/colors';
 import {themedStyles, useTheme} from '../../stylesheets/theme';
+import {memo} from 'react';
 
 export interface Props extends TextProps {
   kind?: 'title' | 'heading' | 'figure' | 'body' | 'small';
@@ -8,26 +9,29 @@ export interface Props extends TextProps {
   bold?: boolean;
 }
 
-export const Text = ({kind = 'body', tone, bold, style, ...rest}: Props) => {
-  const styles = useStyles();
-  const tones = useTones();
-  const isHeading = kind === 'title' || kind === 'heading';
-  return (
-    <NativeText
-      role={isHeading ? 'heading' : undefined}
-      aria-level={kind === 'heading' ? 2 : undefined}
-      allowFontScaling={useTheme().scalesText}
-      maxFontSizeMultiplier={kind === 'title' ? 1.4 : 2}
-      style={[
-        styles[kind],
-        tones[tone ?? (isHeading ? 'label' : 'text')],
-        bold && styles.bold,
-        style,
-      ]}
-      {...rest}
-    />
-  );
-};
+export const Text = memo(
+  ({kind = 'body', tone, bold, style, ...rest}: Props) => {
+    const {scalesText} = useTheme();
+    const styles = useStyles();
+    const tones = useTones();
+    const isHeading = kind === 'title' || kind === 'heading';
+    return (
+      <NativeText
+        role={isHeading ? 'heading' : undefined}
+        aria-level={kind === 'heading' ? 2 : undefined}
+        allowFontScaling={scalesText}
+        maxFontSizeMultiplier={kind === 'title' ? 1.4 : 2}
+        style={[
+          styles[kind],
+          tones[tone ?? (isHeading ? 'label' : 'text')],
+          bold && styles.bold,
+          style,
+        ]}
+        {...rest}
+      />
+    );
+  },
+);
 
 const useStyles = themedStyles((_, fonts) => {
   const sized = (

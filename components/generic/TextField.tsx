@@ -16,6 +16,7 @@ interface Props
 /** Text that is too long is refused with a message, never cut. */
 export const TextField = steady(
   ({label, hint, error, onChange, most = MOST.nameLength, ...input}: Props) => {
+    const {colors} = useTheme();
     const styles = useFieldStyles();
     const {t, f} = useWords();
     const problem = fitsLength(input.value, most)
@@ -32,7 +33,7 @@ export const TextField = steady(
               styles.inset,
               input.multiline && own.multiline,
             ]}
-            placeholderTextColor={useTheme().colors.muted}
+            placeholderTextColor={colors.muted}
             maxFontSizeMultiplier={2}
             onChangeText={onChange}
             {...input}

@@ -18,6 +18,7 @@ interface Props {
 /** Hours and minutes on a keypad with no colon. Says how it read the entry. */
 export const TimeField = steady(
   ({label, error, kind, value, onChange}: Props) => {
+    const styles = useStyles();
     const field = useFieldStyles();
     const {t, f} = useWords();
     const range = kind === 'clock' ? RANGES.timeOfDayMin : RANGES.intervalMin;
@@ -45,7 +46,7 @@ export const TimeField = steady(
             inputMode="numeric"
             selectTextOnFocus
             maxFontSizeMultiplier={2}
-            style={[field.input, field.inset, useStyles().input]}
+            style={[field.input, field.inset, styles.input]}
             value={text}
             {...typing}
           />

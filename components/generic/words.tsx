@@ -43,6 +43,7 @@ export const Presentation = ({
   deviceTags,
   children,
 }: PropsWithChildren<Props>) => {
+  const colorScheme = useColorScheme();
   const {language, tag} = resolveLocale(settings.language, deviceTags);
   const {t} = useTranslation(undefined, {i18n, lng: language});
   const words = useMemo(
@@ -54,7 +55,7 @@ export const Presentation = ({
     }),
     [t, language, tag, settings.units],
   );
-  const palette = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const palette = colorScheme === 'dark' ? 'dark' : 'light';
   return (
     <WordsContext value={words}>
       <ThemeContext value={themeOf(palette, language)}>{children}</ThemeContext>

@@ -1,35 +1,37 @@
 import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {Segment} from '../../engine/segments';
 import {Tag} from '../generic/Chip';
-import {Amount} from '../generic/Figures';
-import {Table, TableRow} from '../generic/Table';
+import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {tableText, type RowText} from './table-text';
 
-const WIDTHS = [5.4, 3.8, 4.7, 4.4];
+const WIDTHS = [5.4, 4.2, 4.7, 4.2];
 
 const StopRow = memo((row: RowText) => (
-  <TableRow widths={WIDTHS}>
-    <>
-      <Text bold={row.isStop}>{row.depth}</Text>
+  <TableRow>
+    <Cell isFirst flex={WIDTHS[0]} bold={row.isStop}>
+      {row.depth}
       {row.remark !== '' && (
-        <Text kind="small" tone="muted">
-          {row.remark}
-        </Text>
+        <Text kind="small" tone="muted">{`\n${row.remark}`}</Text>
       )}
-    </>
-    <Amount bold={row.isStop}>{row.stop}</Amount>
-    <Amount bold={false}>{row.runTime}</Amount>
+    </Cell>
+    <Cell flex={WIDTHS[1]} bold={row.isStop}>
+      {row.stop}
+    </Cell>
+    <Cell flex={WIDTHS[2]}>{row.runTime}</Cell>
     {row.isSwitch ? (
-      <Tag label={row.gas} tone={row.tone} />
+      <View role="cell" style={styles.switch}>
+        <Tag label={row.gas} tone={row.tone} />
+      </View>
     ) : (
-      <Text>{row.gas}</Text>
+      <Cell flex={WIDTHS[3]}>{row.gas}</Cell>
     )}
   </TableRow>
 ));
 
-export const StopTable = memo(({segments}: {segments: Segment[]}) => {
+export const StopTable = ({segments}: {segments: Segment[]}) => {
   const words = useWords();
   const {t} = words;
   return (
@@ -48,4 +50,8 @@ export const StopTable = memo(({segments}: {segments: Segment[]}) => {
       ))}
     </Table>
   );
+};
+
+const styles = StyleSheet.create({
+  switch: {flex: WIDTHS[3], alignItems: 'flex-end'},
 });

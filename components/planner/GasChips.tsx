@@ -23,12 +23,13 @@ interface Props {
 }
 
 export const GasChips = ({member, onChange, ...context}: Props) => {
+  const divers = useDivers();
   const {kit} = context;
   const words = useWords();
   const {t} = words;
   const {plan} = useOpenPlan(member);
   const {cylinder} =
-    useDivers().find(diver => diver.id === kit.diverId) ?? kit.gases[0];
+    divers.find(diver => diver.id === kit.diverId) ?? kit.gases[0];
   const [open, setOpen] = useState<CarriedGas>();
   const isFull = kit.decoGasIds.length >= MOST.decoGases;
   return (

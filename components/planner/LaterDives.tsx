@@ -15,7 +15,8 @@ const isTroubled = (leg: Leg) =>
 
 /** What the edit in hand does to the rest of the trip. */
 export const LaterDives = ({leg}: {leg: Leg}) => {
-  const saved = useOpenTrip()?.legs;
+  const openTrip = useOpenTrip();
+  const saved = openTrip?.legs;
   const later = useWork(
     useCallback(
       () =>

@@ -80,21 +80,28 @@ const Options = (editing: Editing) => {
 };
 
 /** Names every option that changes the plan, so that none acts unseen. */
-const Summary = ({dive, kit}: Editing) => (
-  <View style={layout.pairs}>
-    {optionPairs(useWords(), dive, kit).map(([label, value]) => (
-      <Pair key={label} label={label} value={value} />
-    ))}
-  </View>
-);
+const Summary = ({dive, kit}: Editing) => {
+  const words = useWords();
+  return (
+    <View style={layout.pairs}>
+      {optionPairs(words, dive, kit).map(([label, value]) => (
+        <Pair key={label} label={label} value={value} />
+      ))}
+    </View>
+  );
+};
 
-export const MoreOptions = (editing: Editing) => (
-  <View style={useRules().below}>
-    <Fold
-      title={useWords().t('options.title')}
-      summary={<Summary {...editing} />}
-      locked={!editing.isValid}>
-      <Options {...editing} />
-    </Fold>
-  </View>
-);
+export const MoreOptions = (editing: Editing) => {
+  const rules = useRules();
+  const {t} = useWords();
+  return (
+    <View style={rules.below}>
+      <Fold
+        title={t('options.title')}
+        summary={<Summary {...editing} />}
+        locked={!editing.isValid}>
+        <Options {...editing} />
+      </Fold>
+    </View>
+  );
+};

@@ -36,13 +36,14 @@ export const Planner = ({
   draft: Draft;
   open: OpenTrip;
 }) => {
+  const isDiveEdited = useIsDiveEdited();
   const {t} = useWords();
   const navigation = useRoutes();
   const edit = useEditDive();
   const setOpenDive = useSetOpenDive();
   const {save, notice} = useSave();
   const [isNew] = useState(!open.trip.diveIds.includes(dive.id));
-  const guard = useLeaveGuard(useIsDiveEdited() || isNew);
+  const guard = useLeaveGuard(isDiveEdited || isNew);
   const scroll = useRef<ScrollView>(null);
   const resultsTop = useRef(0);
 

@@ -16,8 +16,9 @@ import {useRoutes} from '../routes';
 import {LaterDives} from './LaterDives';
 
 const History = ({leg}: {leg: DiveLeg}) => {
+  const divers = useDivers();
   const words = useWords();
-  const assumptions = assumptionsOf(words, useDivers(), leg);
+  const assumptions = assumptionsOf(words, divers, leg);
   const uncounted = useUncountedTrip(leg.dive.tripId, leg.startMin);
   return (
     <>

@@ -37,12 +37,13 @@ export const Status = ({
   member: number;
   onPress(): void;
 }) => {
+  const divers = useDivers();
   const words = useWords();
   const {t, f} = words;
   const navigation = useRoutes();
   const {leg, plan} = useOpenPlan(member);
   const runTime = plan ? f.time(plan.totalRunTimeMin) : '–';
-  const verdict = verdictOf(words, useDivers(), leg);
+  const verdict = verdictOf(words, divers, leg);
   return (
     <>
       <Touchable

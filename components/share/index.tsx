@@ -7,9 +7,10 @@ import type {ScreenProps} from '../routes';
 import {Preview} from './Preview';
 
 export const ShareScreen = ({route: {params}}: ScreenProps<'Share'>) => {
+  const openTrip = useOpenTrip();
   const {member} = params;
   const {leg, plan} = useOpenPlan(member);
-  const trip = useOpenTrip()?.trip;
+  const trip = openTrip?.trip;
   const divers = useDivers();
   const uncounted = useUncountedTrip(trip?.id ?? '', leg?.startMin ?? 0);
   return trip && leg && plan && uncounted !== undefined ? (

@@ -41,10 +41,11 @@ const PartChoice = steady(({name, part, isFull, onChange}: PartProps) => {
 
 /** What part each other diver has in this dive. */
 export const Roster = ({dive, edit}: Editing) => {
+  const divers = useDivers();
   const {t} = useWords();
   const navigation = useRoutes();
   const gases = useGases();
-  const others = useDivers().filter(diver => diver.id !== dive.diverId);
+  const others = divers.filter(diver => diver.id !== dive.diverId);
   const isFull = dive.buddies.length >= MOST.buddies;
 
   const withPart = (current: Dive, diver: DiverProfile, part: Part) => {

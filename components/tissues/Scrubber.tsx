@@ -25,6 +25,7 @@ const GLIDE = {duration: 80};
 
 /** The profile over its heat map, read minute by minute by dragging or stepping. */
 export const Scrubber = ({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
+  const screen = useWindowDimensions();
   const styles = useStyles();
   const {t, f} = useWords();
   const totalMin = plan.totalRunTimeMin;
@@ -43,14 +44,14 @@ export const Scrubber = ({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
     show(minutes < totalMin ? Math.round(minutes) : totalMin);
   };
   const drag = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-4, 4],
     onBegin: follow,
     onUpdate: follow,
   });
 
   const moment = momentAt(plan.segments, waterAt(leg), timeMin);
-  const height = Math.max(130, useWindowDimensions().height * 0.24);
+  const height = Math.max(130, screen.height * 0.24);
   return (
     <>
       <GestureDetector gesture={drag} touchAction="pan-y">

@@ -16,6 +16,7 @@ import {diveName} from '../plan/names';
 
 /** The text of a dive's row: the lead diver's figures and everyone's dangers. */
 export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
+  const divers = useDivers();
   const words = useWords();
   const {t, f} = words;
   const {
@@ -70,7 +71,7 @@ export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
           {costText(words, cost)}
         </Text>
       )}
-      {dangersOf(words, useDivers(), leg).map(({title}, index) => (
+      {dangersOf(words, divers, leg).map(({title}, index) => (
         <Flag key={index} kind="danger" title={title} />
       ))}
     </>

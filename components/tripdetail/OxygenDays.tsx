@@ -1,9 +1,7 @@
 import type {OxygenDay} from '../../engine/trip/exposure';
-import {Amount} from '../generic/Figures';
-import {Table, TableRow} from '../generic/Table';
+import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {Notes} from '../plan/Notes';
 
 const WIDTHS = [5, 4, 2];
 
@@ -17,26 +15,19 @@ export const OxygenDays = ({days}: {days: OxygenDay[]}) => {
         heads={[t('dive.day'), t('trip.peakCns'), t('plan.otu')]}
         widths={WIDTHS}>
         {days.map(({midnightMin, peakCnsPct, otu, over}) => (
-          <TableRow key={midnightMin} widths={WIDTHS}>
-            <Text>{f.shortDay(midnightMin)}</Text>
-            <Amount>{f.load(peakCnsPct)}</Amount>
-            <Amount tone={over?.severity}>{f.otu(otu)}</Amount>
+          <TableRow key={midnightMin}>
+            <Cell isFirst flex={WIDTHS[0]}>
+              {f.shortDay(midnightMin)}
+            </Cell>
+            <Cell bold flex={WIDTHS[1]}>
+              {f.load(peakCnsPct)}
+            </Cell>
+            <Cell bold flex={WIDTHS[2]} tone={over?.severity}>
+              {f.otu(otu)}
+            </Cell>
           </TableRow>
         ))}
       </Table>
-      <Notes
-        messages={days.map(
-          ({midnightMin, otu, over}) =>
-            over && {
-              kind: over.severity,
-              text: t('trip.otuOver', {
-                day: f.shortDay(midnightMin),
-                otu: f.otu(otu),
-                limit: over.limit,
-              }),
-            },
-        )}
-      />
     </>
   );
 };

@@ -48,10 +48,10 @@ export const Timeline = ({
         {...listProps}
         data={legs}
         extraData={drag}
-        initialNumToRender={6}
-        maxToRenderPerBatch={2}
+        initialNumToRender={5}
+        maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={16}
-        windowSize={9}
+        windowSize={7}
         ListHeaderComponent={head}
         ListFooterComponent={foot}
         // The trip's editor is a child of the list, and must get the first tap.

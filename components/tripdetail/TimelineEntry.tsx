@@ -27,8 +27,9 @@ export interface EntryActions {
 
 /** Screen readers reorder from the row's menu instead. */
 const Handle = ({leg, grip}: {leg: Leg; grip: Grip}) => {
+  const styles = useStyles();
   const gesture = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: 2,
     onActivate: event => grip.lift(leg, event.absoluteY),
     onUpdate: event => grip.move(event.absoluteY),
@@ -36,7 +37,7 @@ const Handle = ({leg, grip}: {leg: Leg; grip: Grip}) => {
   });
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} testID="drag-handle" style={useStyles().handle}>
+      <View collapsable={false} testID="drag-handle" style={styles.handle}>
         <Icon name="grip" tone="muted" />
       </View>
     </GestureDetector>

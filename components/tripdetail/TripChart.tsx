@@ -29,11 +29,11 @@ export const TripChart = ({legs, diverId, track}: Props) => {
   const {colors} = useTheme();
   const fromMin = track[0].clockMin - 30;
   const spanMin = track[track.length - 1].clockMin - fromMin;
-  const peak = (key: 'gfPct' | 'cnsPct') =>
+  const peak = (key: 'loadingPct' | 'cnsPct') =>
     Math.max(...track.map(point => point[key]));
   const topPct =
-    100 * Math.ceil(Math.max(1, peak('cnsPct'), peak('gfPct')) / 100);
-  const series = (key: 'gfPct' | 'cnsPct') =>
+    100 * Math.ceil(Math.max(1, peak('cnsPct'), peak('loadingPct')) / 100);
+  const series = (key: 'loadingPct' | 'cnsPct') =>
     track.map(
       (point): Point => [point.clockMin - fromMin, topPct - point[key]],
     );
@@ -56,7 +56,7 @@ export const TripChart = ({legs, diverId, track}: Props) => {
       <Canvas
         height={HEIGHT}
         label={t('chart.trip', {
-          loading: f.load(peak('gfPct')),
+          loading: f.load(peak('loadingPct')),
           cns: f.load(peak('cnsPct')),
         })}>
         {width => {
@@ -108,7 +108,11 @@ export const TripChart = ({legs, diverId, track}: Props) => {
                   </Label>
                 ))}
               <Water d={dives.path(profile)} width={0.8} />
-              <Line d={loads.path(series('gfPct'))} tone="label" width={2} />
+              <Line
+                d={loads.path(series('loadingPct'))}
+                tone="label"
+                width={2}
+              />
               <Line
                 d={loads.path(series('cnsPct'))}
                 tone="oxygen"

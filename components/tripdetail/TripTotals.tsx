@@ -1,94 +1,92 @@
-import {memo, useCallback, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {
   exposureTrack,
-  oxygenByDay,
+  oxygenByDiver,
   plannedLegs,
+  type DiverOxygen,
 } from '../../engine/trip/exposure';
-import {earliestFlight} from '../../engine/trip/flying';
 import type {Leg} from '../../engine/trip/leg';
+import {useDivers} from '../../state/library';
 import {useWork} from '../../state/work';
 import {layout} from '../../stylesheets/layout';
+import {Fold} from '../generic/Fold';
 import {Note} from '../generic/Note';
 import {Pending} from '../generic/Pending';
-import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {DiverChips} from '../plan/DiverChips';
+import {diverName} from '../plan/names';
+import {Notes} from '../plan/Notes';
+import {Flying} from './Flying';
 import {OxygenDays} from './OxygenDays';
 import {TripChart} from './TripChart';
 
-const Flying = ({legs}: {legs: Leg[]}) => {
-  const {t, f} = useWords();
-  const flight = earliestFlight(legs);
+/** A longer trip's chart and table wait for a tap, so that it opens quickly. */
+const OPEN_UP_TO_DIVES = 40;
+
+const OxygenWarnings = ({oxygen}: {oxygen: DiverOxygen[]}) => {
+  const words = useWords();
+  const {t, f} = words;
+  const divers = useDivers();
+  const messages = oxygen.flatMap(({diverId, days}) =>
+    days.map(
+      ({midnightMin, otu, over}) =>
+        over && {
+          kind: over.severity,
+          title: diverName(words, divers, diverId),
+          text: t('trip.otuOver', {
+            day: f.shortDay(midnightMin),
+            otu: f.otu(otu),
+            limit: over.limit,
+          }),
+        },
+    ),
+  );
+  return <Notes messages={messages} />;
+};
+
+const OneDiver = ({legs, oxygen}: {legs: Leg[]; oxygen: DiverOxygen[]}) => {
+  const [member, setMember] = useState(0);
+  const {diverId, days} = oxygen[member];
   return (
-    <View style={layout.tightStack}>
-      <Text kind="heading">{t('flying.title')}</Text>
-      {flight && (
-        <Text bold>{`${f.day(flight.clockMin)}${f.dot}${f.clock(
-          flight.clockMin,
-        )}`}</Text>
-      )}
-      <Text kind="small">
-        {flight
-          ? t(`flying.${flight.reason}`, {
-              hours: f.amount('hours', flight.hours),
-            })
-          : t('flying.unknown')}
-      </Text>
-      <Text kind="small" tone="muted">
-        {t('flying.source')}
-      </Text>
-    </View>
+    <>
+      <DiverChips
+        diverIds={oxygen.map(each => each.diverId)}
+        member={member}
+        onChange={setMember}
+      />
+      <TripChart
+        legs={plannedLegs(legs)}
+        diverId={diverId}
+        track={exposureTrack(legs, diverId)}
+      />
+      <OxygenDays days={days} />
+    </>
   );
 };
 
-/** The whole trip for one diver at a time, and when the team may fly. */
-export const TripTotals = memo(({legs}: {legs: Leg[]}) => {
+/** When the team may fly, everyone's oxygen warnings, and each diver's whole trip. */
+export const TripTotals = ({legs}: {legs: Leg[]}) => {
   const {t} = useWords();
-  const diverIds = [
-    ...new Set(legs.flatMap(leg => leg.results.map(result => result.diverId))),
-  ];
-  const [chosenId, setChosenId] = useState('');
-  const member = Math.max(0, diverIds.indexOf(chosenId));
-  const diverId = diverIds[member];
-  const totals = useWork(
-    useCallback(
-      function* () {
-        const track = exposureTrack(legs, diverId);
-        yield;
-        return {track, days: oxygenByDay(legs, diverId)};
-      },
-      [legs, diverId],
-    ),
-  );
-  const planned = plannedLegs(legs);
-
+  const oxygen = useWork(useCallback(() => oxygenByDiver(legs), [legs]));
   return (
     <View style={layout.padded}>
-      <Text kind="heading">{t('trip.whole')}</Text>
-      {planned.length < legs.length && (
-        <Note kind="caution" text={t('trip.partial')} />
-      )}
-      <DiverChips
-        diverIds={diverIds}
-        member={member}
-        onChange={index => setChosenId(diverIds[index])}
-      />
-      {planned.length > 0 && (
-        <Pending>
-          {totals && (
-            <>
-              <TripChart
-                legs={planned}
-                diverId={diverId}
-                track={totals.track}
-              />
-              <OxygenDays days={totals.days} />
-            </>
-          )}
-        </Pending>
-      )}
-      <Flying legs={legs} />
+      <Pending>
+        {oxygen && (
+          <>
+            <OxygenWarnings oxygen={oxygen} />
+            <Flying legs={legs} />
+            <Fold
+              title={t('trip.whole')}
+              startsOpen={legs.length <= OPEN_UP_TO_DIVES}>
+              {plannedLegs(legs).length < legs.length && (
+                <Note kind="caution" text={t('trip.partial')} />
+              )}
+              {oxygen.length > 0 && <OneDiver legs={legs} oxygen={oxygen} />}
+            </Fold>
+          </>
+        )}
+      </Pending>
     </View>
   );
-});
+};

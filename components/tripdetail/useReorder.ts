@@ -102,7 +102,7 @@ export const useReorder = (
         Number(fingerY > bottom - EDGE) - Number(fingerY < top + EDGE);
       // Further off, the list would unmount the row that holds the gesture.
       const isNear =
-        way * (fingerY + scrolled - live.liftedAt) < 3 * (bottom - top);
+        way * (fingerY + scrolled - live.liftedAt) < 2.5 * (bottom - top);
       if (way && isNear) {
         list.current?.scrollToOffset({
           offset: Math.max(0, scrolled + way * SCROLL_STEP),

@@ -10,6 +10,7 @@ import {useRoutes} from '../routes';
 
 /** Only a crash leaves the planner without settling its edits. */
 const UnfinishedDive = () => {
+  const isDiveEdited = useIsDiveEdited();
   const {t} = useWords();
   const navigation = useRoutes();
   const setOpenTrip = useSetOpenTrip();
@@ -19,7 +20,7 @@ const UnfinishedDive = () => {
     navigation.navigate('Planner');
   };
   return (
-    useIsDiveEdited() && (
+    isDiveEdited && (
       <Note kind="info" text={t('trips.unfinished')}>
         <LinkButton
           icon="edit"
@@ -33,8 +34,10 @@ const UnfinishedDive = () => {
 
 /** What the user must know about their data before going on. */
 export const StartNotices = () => {
+  const {storage} = useServices();
+  const isFocused = useIsFocused();
   const {t} = useWords();
-  const [notices, setNotices] = useState(useServices().storage.notices);
+  const [notices, setNotices] = useState(storage.notices);
   return (
     <>
       {notices.map(notice => (
@@ -57,7 +60,7 @@ export const StartNotices = () => {
           />
         </Note>
       ))}
-      {useIsFocused() && <UnfinishedDive />}
+      {isFocused && <UnfinishedDive />}
     </>
   );
 };

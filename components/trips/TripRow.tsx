@@ -10,6 +10,7 @@ import {Pair} from '../generic/Figures';
 import {Row} from '../generic/Row';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
+import {useIsFocused} from '@react-navigation/native';
 
 interface Props {
   trip: Trip;
@@ -19,7 +20,8 @@ interface Props {
 
 export const TripRow = memo(({trip, onOpen, onMenu}: Props) => {
   const {t, f} = useWords();
-  const summary = useTripSummary(trip);
+  const isFocused = useIsFocused();
+  const summary = useTripSummary(trip, isFocused);
   const startMin = tripStartMin(trip);
   const endMin = summary?.surfacingsMin.at(-1) ?? startMin;
   return (

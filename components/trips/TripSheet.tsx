@@ -1,7 +1,12 @@
 import {surfacePressureBar} from '../../engine/pressure';
 import {isoDate, midnightOfDate} from '../../models/clock';
 import {isInRange, RANGES} from '../../models/limits';
-import {ALTITUDE_FROM_M, tripSchema, type Trip} from '../../models/trip';
+import {
+  ALTITUDE_FROM_M,
+  arrivalOf,
+  tripSchema,
+  type Trip,
+} from '../../models/trip';
 import {saveTrip, saveTripCopy} from '../../state/edits/trips';
 import {DateField} from '../generic/DateField';
 import {EditorSheet} from '../generic/EditorSheet';
@@ -29,7 +34,7 @@ export const TripSheet = ({purpose, trip, onSaved, onClose}: Props) => {
   const result = {
     ...value,
     name: value.name.trim(),
-    arrival: isHigh ? value.arrival : null,
+    arrival: arrivalOf(value),
   };
   return (
     <EditorSheet

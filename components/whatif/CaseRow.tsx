@@ -29,6 +29,7 @@ export const CaseRow = ({
   baseMin,
   children,
 }: PropsWithChildren<Props>) => {
+  const rules = useRules();
   const words = useWords();
   const {t, f} = words;
   const [isOpen, setOpen] = useState(false);
@@ -37,7 +38,7 @@ export const CaseRow = ({
   return (
     <>
       <Touchable
-        style={[layout.row, styles.row, useRules().below]}
+        style={[layout.row, styles.row, rules.below]}
         disabled={!leg}
         onPress={() => setOpen(true)}>
         <View style={layout.fill}>

@@ -8,6 +8,7 @@ import {WhatIfs} from './WhatIfs';
 
 /** The planner's questions about other dives than the one entered. */
 export const Explore = (editing: Editing) => {
+  const place = usePlace();
   const {t} = useWords();
   return (
     <>
@@ -17,7 +18,7 @@ export const Explore = (editing: Editing) => {
       <Fold title={t('longest.title')}>
         <LongestBottomTime {...editing} />
       </Fold>
-      {usePlace()?.previous && (
+      {place?.previous && (
         <Fold title={t('shortest.title')}>
           <ShortestInterval {...editing} />
         </Fold>

@@ -19,20 +19,20 @@ export const dataFiles = (page: Page, texts: Record<string, string> = {}) =>
     const done = new Promise(resolve => (transaction.oncomplete = resolve));
     const store = transaction.objectStore('files');
     Object.entries(given).forEach(([name, text]) =>
-      store.put(text, FOLDER + name),
+      store.put(new Blob([text]), FOLDER + name),
     );
     const [paths, contents] = await Promise.all([
       answer(store.getAllKeys()),
       answer(store.getAll()),
       done,
     ]);
-    return Object.fromEntries<string>(
-      paths.flatMap((path, i) =>
-        String(path).startsWith(FOLDER)
-          ? [[String(path).slice(FOLDER.length), contents[i]]]
-          : [],
-      ),
-    );
+    const found: Record<string, string> = {};
+    for (const [index, path] of paths.map(String).entries()) {
+      if (path.startsWith(FOLDER)) {
+        found[path.slice(FOLDER.length)] = await contents[index].text();
+      }
+    }
+    return found;
   }, texts);
 
 /** Stores a library before the app has started. `texts` replace whole files. */

@@ -32,3 +32,9 @@ export const gaugeBar = (gas: CarriedGas, litres: number): number => {
   }
   return bar;
 };
+
+export const startBarOf = (gas: CarriedGas): number =>
+  gas.startPressureBar ?? gas.cylinder.workingPressureBar;
+
+export const barAfter = (gas: CarriedGas, usedL: number): number =>
+  gaugeBar(gas, litresAt(gas, startBarOf(gas)) - usedL);

@@ -1,7 +1,8 @@
 import type {Dive} from '../../models/dive';
 import type {DiverStart, Finding, Schedule, Supply, Warning} from '../results';
 import {lastLevelIndex} from '../segments';
-import {isShort, isUnderReserve} from './supplies';
+import {isShort} from './minimum-gas';
+import {isUnderReserve} from './supplies';
 
 const CNS_CAUTION_PCT = 80;
 const CNS_DANGER_PCT = 100;

@@ -21,17 +21,21 @@ export const passesNoStop = (walk: Walk, extraMin = 0): boolean => {
 export const noStopLimitMin = (walk: Walk, timeMin: number): number => {
   // Helium going in while nitrogen comes out can fail the test and pass it again
   // later, so each minute is tried. On other gases a failure is final.
-  let step = walk.team.some(diver => diver.gas.hePct > 0) ? 1 : 256;
+  const growth = walk.team.some(diver => diver.gas.hePct > 0) ? 1 : 3;
+  let step = 1;
   let limitMin = Math.floor(timeMin);
   let failsAtMin = RANGES.bottomTimeMin.max + 1;
   while (limitMin + 1 < failsAtMin) {
-    const trialMin = Math.min(limitMin + step, failsAtMin - 1);
+    const trialMin = Math.min(
+      limitMin + step,
+      Math.floor((limitMin + failsAtMin) / 2),
+    );
     if (passesNoStop(walk, trialMin - timeMin)) {
       limitMin = trialMin;
     } else {
       failsAtMin = trialMin;
     }
-    step = Math.ceil(step / 2);
+    step *= growth;
   }
   return limitMin;
 };

@@ -1,8 +1,10 @@
 import {midnightOf} from '../../models/clock';
 import {hasPlan} from '../results';
-import {highestGradient} from '../tolerance';
+import {gradients} from '../tolerance';
 import {planFollowed, startOf} from './history';
 import type {Leg} from './leg';
+import type {Work} from '../explore/work';
+import {saturatedWithAir} from '../tissues';
 
 const OTU_CAUTION = 300;
 const OTU_DANGER = 850;
@@ -15,18 +17,25 @@ export const plannedLegs = (legs: Leg[]): Leg[] =>
 
 export interface ExposurePoint {
   clockMin: number;
-  /** The leading compartment's gradient at the surface, from 0 up. */
-  gfPct: number;
+  /**
+   * The fullest compartment, from rested (0) to its surface M-value (100). A
+   * gradient would not do: it is 0 long before the extra gas is gone.
+   */
+  loadingPct: number;
   cnsPct: number;
 }
 
 /** A diver's tissue loading and CNS on entering, on surfacing and in between. */
 export const exposureTrack = (legs: Leg[], diverId: string): ExposurePoint[] =>
   plannedLegs(legs).flatMap((leg, index, planned) => {
+    const {surfaceBar} = leg.site;
+    const rested = gradients(saturatedWithAir(surfaceBar, 0), surfaceBar);
     const at = (after: Leg | null, clockMin: number) => {
       const {tissues, cnsPct} = startOf(leg.site, after, diverId, clockMin);
-      const gradient = highestGradient(tissues, leg.site.surfaceBar);
-      return {clockMin, cnsPct, gfPct: Math.max(0, gradient * 100)};
+      const shares = gradients(tissues, surfaceBar).map(
+        (gradient, i) => (gradient - rested[i]) / (1 - rested[i]),
+      );
+      return {clockMin, cnsPct, loadingPct: 100 * Math.max(0, ...shares)};
     };
     const nextMin = planned[index + 1]?.startMin ?? Infinity;
     // On their own schedule, a buddy does not surface when the lead does.
@@ -71,3 +80,19 @@ export const oxygenByDay = (legs: Leg[], diverId: string): OxygenDay[] => {
   }
   return [...days.values()];
 };
+
+export interface DiverOxygen {
+  diverId: string;
+  days: OxygenDay[];
+}
+
+/** The same for everyone who is listed on a dive with a plan. */
+export function* oxygenByDiver(legs: Leg[]): Work<DiverOxygen[]> {
+  const results = plannedLegs(legs).flatMap(leg => leg.results);
+  const all = [];
+  for (const diverId of new Set(results.map(result => result.diverId))) {
+    all.push({diverId, days: oxygenByDay(legs, diverId)});
+    yield;
+  }
+  return all;
+}

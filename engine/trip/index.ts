@@ -3,7 +3,7 @@ import type {Dive} from '../../models/dive';
 import {totalBottomMin} from '../../models/levels';
 import type {PlanSettings} from '../../models/settings';
 import {teamOf} from '../../models/team';
-import {ALTITUDE_FROM_M, type Trip} from '../../models/trip';
+import {arrivalOf, type Trip} from '../../models/trip';
 import {planDive} from '..';
 import type {Work} from '../explore/work';
 import {surfacePressureBar} from '../pressure';
@@ -12,11 +12,10 @@ import {restUntil, saturatedWithAir} from '../tissues';
 import {startOf} from './history';
 import type {AnyResult, Blocked, DiveLeg, Leg, Site} from './leg';
 
-/** An arrival counts only where the trip shows it: above 300 m. */
 export const siteOf = (trip: Trip, settings: PlanSettings): Site => {
   const surfaceBar = surfacePressureBar(trip.elevationM);
   const startMin = tripStartMin(trip);
-  const arrival = trip.elevationM > ALTITUDE_FROM_M ? trip.arrival : null;
+  const arrival = arrivalOf(trip);
   const home = saturatedWithAir(
     arrival ? surfacePressureBar(arrival.fromElevationM) : surfaceBar,
     startMin - (arrival?.hours ?? 0) * 60,

@@ -1,6 +1,6 @@
 import {isDanger, type Warning} from '../../engine/results';
 import {levelsOf} from '../../models/levels';
-import {ALTITUDE_FROM_M} from '../../models/trip';
+import {arrivalOf} from '../../models/trip';
 import type {Entry} from './entries';
 import {asGiven} from './figures';
 import {nameOr, writable} from './text';
@@ -45,11 +45,13 @@ const conditions = ({trip, leg: {dive, site}}: Entry) =>
   `ZHL-16C GF ${dive.gfLow}/${dive.gfHigh}, ${dive.waterType} water, ` +
   `${metres(trip.elevationM)}, ${asGiven(site.surfaceBar)} bar.`;
 
-const arrival = ({trip}: Entry) =>
-  trip.arrival && trip.elevationM > ALTITUDE_FROM_M
-    ? `from ${metres(trip.arrival.fromElevationM)}, ` +
-      `${asGiven(trip.arrival.hours)} h before the trip's first dive.`
+const arrival = ({trip}: Entry) => {
+  const from = arrivalOf(trip);
+  return from
+    ? `from ${metres(from.fromElevationM)}, ` +
+        `${asGiven(from.hours)} h before the trip's first dive.`
     : '';
+};
 
 const interval = ({leg}: Entry) => {
   const {intervalMin} = leg.starts[0];

@@ -192,7 +192,7 @@ export const de: Translation = {
     repetitive:
       '{{hours}} nach Wiederholungstauchgängen oder mehrtägigem Tauchen.',
     stops:
-      '{{hours}} nach dem letzten Tauchgang mit Dekostopps, der vorsichtige Wert der Spanne von 24 bis 48 h.',
+      '{{hours}} nach dem letzten dekopflichtigen Tauchgang. DAN verlangt mindestens 24 h; dies ist der vorsichtige Wert.',
     unknown: 'Unbekannt, solange ein Tauchgang keinen Plan hat.',
     source:
       'Nach den veröffentlichten Richtlinien des Divers Alert Network (DAN), nicht nach dem Gewebemodell.',

@@ -186,7 +186,7 @@ export const en = {
     single: '{{hours}} after a single no-stop dive.',
     repetitive: '{{hours}} after repetitive or multi-day diving.',
     stops:
-      '{{hours}} after the last dive with stops, the cautious end of 24 to 48 h.',
+      '{{hours}} after the last dive that needs decompression. DAN asks for at least 24 h; this is the cautious figure.',
     unknown: 'Not known while a dive has no plan.',
     source:
       'From the published guidelines of Divers Alert Network (DAN), not from the tissue model.',

@@ -189,7 +189,7 @@ export const es: Translation = {
     single: '{{hours}} tras una única inmersión sin paradas.',
     repetitive: '{{hours}} tras inmersiones sucesivas o varios días de buceo.',
     stops:
-      '{{hours}} tras la última inmersión con paradas, el extremo prudente del margen de 24 a 48 h.',
+      '{{hours}} tras la última inmersión con descompresión. DAN pide al menos 24 h; esta es la cifra prudente.',
     unknown: 'No se sabe mientras haya una inmersión sin plan.',
     source:
       'Según las recomendaciones publicadas por Divers Alert Network (DAN), no según el modelo de tejidos.',

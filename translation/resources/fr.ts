@@ -193,7 +193,7 @@ export const fr: Translation = {
     repetitive:
       '{{hours}} après des plongées successives ou sur plusieurs jours.',
     stops:
-      '{{hours}} après la dernière plongée avec paliers, la valeur prudente de la fourchette de 24 à 48 h.',
+      '{{hours}} après la dernière plongée avec décompression. DAN demande au moins 24 h, et cette valeur est plus prudente.',
     unknown: 'Délai inconnu tant qu’une plongée n’a pas de plan.',
     source:
       'D’après les recommandations publiées par Divers Alert Network (DAN), et non d’après le modèle des tissus.',

@@ -193,7 +193,7 @@ export const it: Translation = {
     single: '{{hours}} dopo una singola immersione in curva di sicurezza.',
     repetitive: '{{hours}} dopo immersioni ripetitive o su più giorni.',
     stops:
-      '{{hours}} dopo l’ultima immersione con tappe, il valore più prudente tra 24 e 48 h.',
+      '{{hours}} dopo l’ultima immersione con decompressione. DAN chiede almeno 24 h; questo è il valore prudente.',
     unknown: 'Non determinabile finché un’immersione è senza piano.',
     source:
       'Dalle linee guida pubblicate da Divers Alert Network (DAN), non dal modello dei tessuti.',

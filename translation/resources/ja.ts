@@ -196,7 +196,7 @@ export const ja: WithoutSingulars<Translation> = {
     single: '1本のみの無減圧ダイブから{{hours}}後です。',
     repetitive: '反復潜水または複数日の潜水から{{hours}}後です。',
     stops:
-      '減圧停止のある最後のダイブから{{hours}}後です。24〜48時間のうち安全側の値です。',
+      '減圧が必要な最後のダイブから{{hours}}後です。DANの推奨は24時間以上で、これは安全側の値です。',
     unknown: 'プランのないダイブがある間は算出できません。',
     source:
       'Divers Alert Network（DAN）の公表ガイドラインに基づくもので、組織モデルによる計算ではありません。',

@@ -95,6 +95,13 @@ describe('minimum gas', () => {
     expect(nitrox.minimum).toBeNull();
   });
 
+  test('lasts to the surface for a buddy who has no gas to switch to', () => {
+    const own = at(40, 1) + at(30.5, 19 / 9);
+    const buddy = neededL(bottomOf('40/20')) / 60;
+    const team = {gases: [AIR, EAN50], buddies: [kitOf('buddy')]};
+    expect(neededL(bottomOf('40/20', team))).toBeCloseTo(30 * (own + buddy));
+  });
+
   test('is also kept in a deco gas breathed deeper than 21 m', () => {
     const [, early] = planOf('40/20', {gases: [AIR, [32, 0], EAN50]}).supplies;
     expect(early.minimum).toMatchObject({

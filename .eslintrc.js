@@ -44,7 +44,10 @@ module.exports = {
   extends: '@react-native',
   plugins: ['simple-import-sort'],
   rules: {
-    'simple-import-sort/imports': ['error', {groups: [['^\\u0000', '^node:', '^@?\\w', '^\\.']]}],
+    'simple-import-sort/imports': [
+      'error',
+      {groups: [['^\\u0000', '^node:', '^@?\\w', '^\\.']]},
+    ],
   },
   ignorePatterns: ['build', 'android', 'ios'],
   overrides: [

@@ -42,14 +42,14 @@ html {
   color-scheme: light dark;
 }
 
-/* The transform keeps sheets, which are position: fixed, inside the phone's width. */
+/* Containment keeps sheets, which are position: fixed, inside the phone's width. */
 body {
   max-width: 430px;
   height: 100%;
   margin: 0 auto;
   overflow: hidden;
   background: #3fb9f2;
-  transform: translateZ(0);
+  contain: strict;
 }
 
 /* A low window is a phone on its side. */
@@ -57,6 +57,11 @@ body {
   body {
     max-width: none;
   }
+}
+
+/* A phone lays out only what changed; this lets the browser do the same. */
+main {
+  contain: strict;
 }
 
 #root {

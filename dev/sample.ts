@@ -1,5 +1,5 @@
-import {newDive, type Dive} from '../models/dive';
-import {newAir, newDiver, type DiverProfile} from '../models/diver';
+import {type Dive, newDive} from '../models/dive';
+import {type DiverProfile, newAir, newDiver} from '../models/diver';
 import type {Cylinder, GasMix} from '../models/gas';
 import type {Library} from '../models/library';
 import {carry, kitFromProfile} from '../models/profile-fill';

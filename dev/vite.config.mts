@@ -79,6 +79,8 @@ export default defineConfig(({mode}) => {
       outDir: '../build/web',
       emptyOutDir: true,
       chunkSizeWarningLimit: 3000,
+      // Preloading would put its own line above the banner.
+      modulePreload: false,
       rolldownOptions: {
         shimMissingExports: true,
         // Has V8 compile while it loads, the nearest it comes to Hermes's bytecode.

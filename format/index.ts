@@ -1,7 +1,7 @@
 import {dateFormats} from './dates';
 import {roundAsTyped, roundDown, roundNearest, roundUp} from './rounding';
 import {writeTime} from './typed-time';
-import {unitOf, type Quantity, type Unit, type UnitSystem} from './units';
+import {type Quantity, type Unit, unitOf, type UnitSystem} from './units';
 
 type Rounding = (value: number, digits: number) => number;
 

@@ -1,12 +1,12 @@
 import {z} from 'zod';
+import {roundDepthM} from '../format/units';
 import {personalFields} from './diver';
 import {idField, numberIn, obeying, optionalName, textUpTo} from './fields';
 import {carriedGasSchema} from './gas';
 import {newId} from './ids';
 import {MOST, RANGES} from './limits';
 import {gradientProblems, profileProblems} from './rules';
-import {waterTypeField, type Settings} from './settings';
-import {roundDepthM} from '../format/units';
+import {type Settings, waterTypeField} from './settings';
 
 const allDifferent = (ids: string[]) => new Set(ids).size === ids.length;
 

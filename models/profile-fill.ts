@@ -1,10 +1,10 @@
-import {newDive, type Dive, type Kit} from './dive';
-import type {Library} from './library';
-import type {Trip} from './trip';
-import {mixesOf, newAir, type DiverProfile} from './diver';
+import {type Dive, type Kit, newDive} from './dive';
+import {type DiverProfile, mixesOf, newAir} from './diver';
 import type {CarriedGas, Cylinder, GasMix, Mix} from './gas';
+import type {Library} from './library';
 import {MOST} from './limits';
 import {carrying, teamOf} from './team';
+import type {Trip} from './trip';
 
 export const carry = (
   {id, name, o2Pct, hePct}: Omit<GasMix, 'role' | 'cylinder'>,

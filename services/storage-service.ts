@@ -1,10 +1,10 @@
 import type {Changes, Library} from '../models/library';
 import type {Files} from './device';
 import {
+  type Collection,
   COLLECTIONS,
   EMPTY_LIBRARY,
   SCHEMAS,
-  type Collection,
 } from './storage/collections';
 import {dataFolder, type Folder} from './storage/folder';
 import {loadCollection, type StorageNotice} from './storage/loading';

@@ -2,7 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {RecoilRoot} from 'recoil';
 import {applyChanges} from './atoms';
 import {CacheFlush} from './cache-flush';
-import {ServicesContext, type Services} from './services';
+import {type Services, ServicesContext} from './services';
 
 export const StateProvider = ({
   services,

@@ -1,4 +1,4 @@
-import {atom, selector, type GetRecoilValue, type RecoilState} from 'recoil';
+import {atom, type GetRecoilValue, type RecoilState, selector} from 'recoil';
 import {byId, type Changes, type Library} from '../models/library';
 
 // Recoil freezes values in development, and the engine memoises inside its own.

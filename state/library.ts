@@ -1,16 +1,16 @@
 import {useCallback} from 'react';
 import {useRecoilCallback, useRecoilValue} from 'recoil';
+import {tripStartMin} from '../models/clock';
 import type {Changes, Library} from '../models/library';
 import {
   applyChanges,
+  derived,
   diversState,
   gasesState,
   libraryState,
   settingsState,
-  derived,
   tripsState,
 } from './atoms';
-import {tripStartMin} from '../models/clock';
 import {useServices} from './services';
 
 const sortedTripsState = derived('sortedTrips', get =>

@@ -1,10 +1,10 @@
 import {useCallback, useRef} from 'react';
 import {useRecoilCallback, useRecoilValue, useSetRecoilState} from 'recoil';
-import {planAt, type Place} from '../engine/trip';
+import {type Place, planAt} from '../engine/trip';
 import {planOf} from '../engine/trip/leg';
-import {diveSchema, type Dive} from '../models/dive';
-import {isSame} from '../models/same';
+import {type Dive, diveSchema} from '../models/dive';
 import {nextDive} from '../models/profile-fill';
+import {isSame} from '../models/same';
 import {derived, libraryState, stored} from './atoms';
 import {openTripState} from './open-trip';
 

@@ -2,6 +2,7 @@ import {useRecoilValue, useSetRecoilState} from 'recoil';
 import {planTrip, siteOf} from '../engine/trip';
 import type {Leg, Site} from '../engine/trip/leg';
 import {isSame} from '../models/same';
+import {planSettingsOf} from '../models/settings';
 import type {Trip} from '../models/trip';
 import {
   derived,
@@ -10,7 +11,6 @@ import {
   stored,
   tripsState,
 } from './atoms';
-import {planSettingsOf} from '../models/settings';
 
 export interface OpenTrip {
   trip: Trip;

@@ -1,8 +1,8 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import {openCache, type ResultCache} from '../services/cache-service';
 import type {Device} from '../services/device';
-import {openStorage, type Storage} from '../services/storage-service';
 import {newQueue} from '../services/storage/queue';
+import {openStorage, type Storage} from '../services/storage-service';
 
 /** The device, and what has been opened on it. */
 export interface Services {

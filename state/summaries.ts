@@ -8,7 +8,7 @@ import {planOf} from '../engine/trip/leg';
 import {DAY_MIN, tripStartMin} from '../models/clock';
 import type {Dive} from '../models/dive';
 import {totalBottomMin} from '../models/levels';
-import {planSettingsOf, type PlanSettings} from '../models/settings';
+import {type PlanSettings, planSettingsOf} from '../models/settings';
 import type {Trip} from '../models/trip';
 import type {ResultCache, TripSummary} from '../services/cache-service';
 import {divesByIdState, tripsState} from './atoms';

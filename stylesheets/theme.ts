@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
-import {PALETTES, type Colors} from './colors';
+import {type Colors, PALETTES} from './colors';
 
 // A family is named after its file, which is also its PostScript name: Android
 // finds fonts by the first and iOS by the second.

@@ -1,14 +1,14 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {mergeBackup, type Backup} from '../../services/backup-service';
+import {isSame} from '../../models/same';
+import {planSettingsOf} from '../../models/settings';
+import {type Backup, mergeBackup} from '../../services/backup-service';
 import {useLibrary} from '../../state/library';
 import {EditorSheet} from '../generic/EditorSheet';
 import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
 import {useWords} from '../generic/words';
-import {planSettingsOf} from '../../models/settings';
-import {isSame} from '../../models/same';
 
 interface Props {
   backup: Backup;

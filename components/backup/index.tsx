@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {APP_NAME} from '../../assets/Logo';
 import {isoDate, wallClockMin} from '../../models/clock';
 import {
+  type Backup,
   BackupRefused,
   backupText,
   readBackup,
-  type Backup,
 } from '../../services/backup-service';
 import {fileName} from '../../services/export/file-name';
 import {shareFile} from '../../services/share-service';

@@ -2,15 +2,15 @@ import {memo, useMemo} from 'react';
 import {Circle, G, Path} from 'react-native-svg';
 import {ceilingLine} from '../../engine/explore/moments';
 import type {Surfaced} from '../../engine/results';
-import {outlineOf, switchesOf, type Segment} from '../../engine/segments';
-import {waterAt, type DiveLeg} from '../../engine/trip/leg';
+import {outlineOf, type Segment, switchesOf} from '../../engine/segments';
+import {type DiveLeg, waterAt} from '../../engine/trip/leg';
 import {unitOf} from '../../format/units';
 import {deepestM} from '../../models/levels';
 import {useTheme} from '../../stylesheets/theme';
 import {useWords} from '../generic/words';
 import {fractionsName, gasTone} from '../plan/names';
 import {Canvas, Label, Line, Water} from './parts';
-import {scaleOf, ticks, type Point, type Scale} from './scale';
+import {type Point, type Scale, scaleOf, ticks} from './scale';
 
 const LABEL_HEIGHT = 12;
 const LABEL_WIDTH = 46;

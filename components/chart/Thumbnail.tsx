@@ -3,7 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import Svg, {Text} from 'react-native-svg';
 import {svgFont, useTheme} from '../../stylesheets/theme';
 import {Line, Water} from './parts';
-import {scaleOf, type Point} from './scale';
+import {type Point, scaleOf} from './scale';
 
 const HEIGHT = 52;
 const EDGE = {left: 1, right: 1, top: 1, bottom: 1};

@@ -1,4 +1,4 @@
-import {useId, useState, type ReactNode} from 'react';
+import {type ReactNode, useId, useState} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Stop, Text} from 'react-native-svg';
 import type {Tone} from '../../stylesheets/colors';

@@ -4,10 +4,10 @@ import type {Cylinder, GasMix} from '../../models/gas';
 import {upsert} from '../../models/library';
 import {nextDecoMix} from '../../models/profile-fill';
 import {layout} from '../../stylesheets/layout';
+import {ProfileGasSheet} from '../gas/ProfileGasSheet';
 import {Chip} from '../generic/Chip';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {ProfileGasSheet} from '../gas/ProfileGasSheet';
 import {gasName, gasTone} from '../plan/names';
 
 interface Props {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {FlatList, View} from 'react-native';
 import {CylinderPicture} from '../../assets/CylinderPicture';
-import {mixesOf, type DiverProfile} from '../../models/diver';
+import {type DiverProfile, mixesOf} from '../../models/diver';
 import {useDivers, useGases} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {Button, IconButton} from '../generic/Button';

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {isExportable, type ExportTrip} from '../../services/export-service';
+import {type ExportTrip, isExportable} from '../../services/export-service';
 import {Note} from '../generic/Note';
 import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';

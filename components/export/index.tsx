@@ -2,11 +2,11 @@ import {useCallback, useState} from 'react';
 import type {Work} from '../../engine/explore/work';
 import {byId} from '../../models/library';
 import {
-  exportFile,
-  isExportable,
   type ExportFile,
+  exportFile,
   type ExportFormat,
   type ExportTrip,
+  isExportable,
 } from '../../services/export-service';
 import {shareFile} from '../../services/share-service';
 import {useLibrary, useTrips} from '../../state/library';

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {capacityL} from '../../format/units';
 import type {Cylinder} from '../../models/gas';
 import {isInRange, RANGES} from '../../models/limits';

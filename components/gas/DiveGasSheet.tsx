@@ -2,7 +2,7 @@ import {bestMix} from '../../engine/gas';
 import type {Water} from '../../engine/pressure';
 import type {Kit} from '../../models/dive';
 import {mixesOf} from '../../models/diver';
-import {carriedGasSchema, type CarriedGas, type GasMix} from '../../models/gas';
+import {type CarriedGas, carriedGasSchema, type GasMix} from '../../models/gas';
 import {isInRange, RANGES} from '../../models/limits';
 import {fillProblems} from '../../models/rules';
 import {withGas, withoutGas} from '../../models/team';

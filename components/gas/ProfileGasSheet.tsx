@@ -1,5 +1,5 @@
 import {SEA_LEVEL_BAR, waterOf} from '../../engine/pressure';
-import {gasMixSchema, type Cylinder, type GasMix} from '../../models/gas';
+import {type Cylinder, type GasMix, gasMixSchema} from '../../models/gas';
 import {LinkButton} from '../generic/Button';
 import {Check} from '../generic/Choice';
 import {EditorSheet} from '../generic/EditorSheet';

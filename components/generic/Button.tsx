@@ -5,6 +5,7 @@ import type {Tone} from '../../stylesheets/colors';
 import {layout} from '../../stylesheets/layout';
 import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {steady} from './steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -20,24 +21,27 @@ const TONES = {
   danger: 'danger',
 } as const;
 
-export const Button = ({
-  label,
-  look = 'secondary',
-  onPress,
-  disabled,
-}: Action & {look?: keyof typeof TONES}) => {
-  const styles = useStyles();
-  return (
-    <Touchable
-      style={[styles.button, look === 'primary' && styles.primary]}
-      onPress={() => onPress()}
-      disabled={disabled}>
-      <Text bold tone={TONES[look]} style={layout.centred}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-};
+export const Button = steady(
+  'onPress',
+  ({
+    label,
+    look = 'secondary',
+    onPress,
+    disabled,
+  }: Action & {look?: keyof typeof TONES}) => {
+    const styles = useStyles();
+    return (
+      <Touchable
+        style={[styles.button, look === 'primary' && styles.primary]}
+        onPress={() => onPress()}
+        disabled={disabled}>
+        <Text bold tone={TONES[look]} style={layout.centred}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  },
+);
 
 /** Buttons side by side, which stack when their labels do not fit. */
 export const Buttons = ({children}: PropsWithChildren) => {
@@ -47,24 +51,21 @@ export const Buttons = ({children}: PropsWithChildren) => {
 
 type IconAction = Action & {icon: IconName; tone?: Tone};
 
-export const IconButton = ({
-  label,
-  icon,
-  tone,
-  onPress,
-  disabled,
-}: IconAction) => {
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={label}
-      style={styles.icon}
-      onPress={() => onPress()}
-      disabled={disabled}>
-      <Icon name={icon} tone={tone} />
-    </Touchable>
-  );
-};
+export const IconButton = steady(
+  'onPress',
+  ({label, icon, tone, onPress, disabled}: IconAction) => {
+    const styles = useStyles();
+    return (
+      <Touchable
+        aria-label={label}
+        style={styles.icon}
+        onPress={() => onPress()}
+        disabled={disabled}>
+        <Icon name={icon} tone={tone} />
+      </Touchable>
+    );
+  },
+);
 
 /** A lesser action, or one line of a menu. */
 export const LinkButton = ({
@@ -89,23 +90,22 @@ export const LinkButton = ({
 };
 
 /** A word to tap at the end of a line. */
-export const TextButton = ({
-  label,
-  spoken,
-  onPress,
-}: Action & {spoken?: string}) => {
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={spoken}
-      style={styles.word}
-      onPress={() => onPress()}>
-      <Text kind="small" bold tone="label">
-        {label}
-      </Text>
-    </Touchable>
-  );
-};
+export const TextButton = steady(
+  'onPress',
+  ({label, spoken, onPress}: Action & {spoken?: string}) => {
+    const styles = useStyles();
+    return (
+      <Touchable
+        aria-label={spoken}
+        style={styles.word}
+        onPress={() => onPress()}>
+        <Text kind="small" bold tone="label">
+          {label}
+        </Text>
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = themedStyles(colors => ({
   button: {

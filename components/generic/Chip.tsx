@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import type {Tone} from '../../stylesheets/colors';
 import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles, useTheme} from '../../stylesheets/theme';
+import {steady} from './steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -31,33 +32,30 @@ interface ChipProps extends Props {
   spoken?: string;
 }
 
-export const Chip = ({
-  label,
-  tone = 'label',
-  chosen,
-  spoken,
-  ...rest
-}: ChipProps) => {
-  const {colors} = useTheme();
-  const styles = useStyles();
-  return (
-    <Touchable
-      role={chosen === undefined ? 'button' : 'radio'}
-      aria-checked={chosen}
-      aria-label={spoken}
-      style={[
-        styles.tag,
-        styles.chip,
-        {borderColor: colors[tone]},
-        chosen && styles.chosen,
-      ]}
-      {...rest}>
-      <Text kind="small" bold tone={chosen ? 'onBrand' : tone}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-};
+export const Chip = steady(
+  'onPress',
+  ({label, tone = 'label', chosen, spoken, ...rest}: ChipProps) => {
+    const {colors} = useTheme();
+    const styles = useStyles();
+    return (
+      <Touchable
+        role={chosen === undefined ? 'button' : 'radio'}
+        aria-checked={chosen}
+        aria-label={spoken}
+        style={[
+          styles.tag,
+          styles.chip,
+          {borderColor: colors[tone]},
+          chosen && styles.chosen,
+        ]}
+        {...rest}>
+        <Text kind="small" bold tone={chosen ? 'onBrand' : tone}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = themedStyles(colors => ({
   tag: {

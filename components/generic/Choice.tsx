@@ -3,7 +3,7 @@ import {Icon} from '../../assets/icons';
 import {layout} from '../../stylesheets/layout';
 import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
-import {Field, useFieldStyles, type FieldProps} from './Field';
+import {Field, type FieldProps, useFieldStyles} from './Field';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

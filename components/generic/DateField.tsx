@@ -6,7 +6,7 @@ import {layout} from '../../stylesheets/layout';
 import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {IconButton} from './Button';
-import {Field, useFieldStyles, type FieldProps} from './Field';
+import {Field, type FieldProps, useFieldStyles} from './Field';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useWords} from './words';

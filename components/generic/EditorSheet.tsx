@@ -1,4 +1,4 @@
-import {useState, type PropsWithChildren} from 'react';
+import {type PropsWithChildren, useState} from 'react';
 import {Button} from './Button';
 import {Sheet, type SheetProps} from './Sheet';
 import {useWords} from './words';

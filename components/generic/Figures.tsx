@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {Tone} from '../../stylesheets/colors';
 import {GAP, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
-import {Text, type Props as TextProps} from './Text';
+import {type Props as TextProps, Text} from './Text';
 
 /** Sets a formatted quantity with its number in bold and its unit plain. */
 export const Amount = ({

@@ -1,4 +1,4 @@
-import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import {memo, type PropsWithChildren, type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
 import type {Tone} from '../../stylesheets/colors';
@@ -17,31 +17,44 @@ interface Props {
   locked?: boolean;
 }
 
+type HeadProps = Pick<Props, 'title' | 'tone' | 'summary'> & {
+  isOpen: boolean;
+  onPress(): void;
+};
+
+const Head = memo(
+  ({title, tone = 'label', summary, isOpen, onPress}: HeadProps) => (
+    <Touchable
+      aria-expanded={isOpen}
+      style={[layout.row, styles.head]}
+      onPress={onPress}>
+      <View style={layout.fill}>
+        <Text bold tone={tone}>
+          {title}
+        </Text>
+        {!isOpen && summary}
+      </View>
+      <Icon name={isOpen ? 'up' : 'down'} tone={tone} size={18} />
+    </Touchable>
+  ),
+);
+
 /** A section that is one tap away. Its content is not mounted until then. */
 export const Fold = ({
-  title,
-  tone = 'label',
-  summary,
   startsOpen = false,
   locked = false,
   children,
+  ...head
 }: PropsWithChildren<Props>) => {
   const rules = useRules();
   const [isOpen, setOpen] = useState(startsOpen);
   return (
     <View style={rules.above}>
-      <Touchable
-        aria-expanded={isOpen}
-        style={[layout.row, styles.head]}
-        onPress={() => setOpen(!isOpen || locked)}>
-        <View style={layout.fill}>
-          <Text bold tone={tone}>
-            {title}
-          </Text>
-          {!isOpen && summary}
-        </View>
-        <Icon name={isOpen ? 'up' : 'down'} tone={tone} size={18} />
-      </Touchable>
+      <Head
+        {...head}
+        isOpen={isOpen}
+        onPress={() => setOpen(!isOpen || locked)}
+      />
       {isOpen && <View style={styles.content}>{children}</View>}
     </View>
   );

@@ -4,7 +4,7 @@ import {useRules} from '../../stylesheets/layout';
 import {GUTTER} from '../../stylesheets/metrics';
 import {Buttons} from './Button';
 import {BottomEdge} from './keyboard';
-import {Note, type Message} from './Note';
+import {type Message, Note} from './Note';
 
 /** What stays in view at the bottom: the last action's outcome, and the actions. */
 export const Footer = ({

@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef, useState, type ReactNode} from 'react';
+import {type ReactNode, useRef, useState} from 'react';
 import {Button} from './Button';
 import type {Message} from './Note';
 import {Sheet} from './Sheet';

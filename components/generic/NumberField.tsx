@@ -6,7 +6,7 @@ import {unitOf} from '../../format/units';
 import {isInRange, type Range} from '../../models/limits';
 import {TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
-import {Field, useFieldStyles, type FieldProps} from './Field';
+import {Field, type FieldProps, useFieldStyles} from './Field';
 import {steady} from './steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -28,6 +28,7 @@ const rangeError = ({t, f}: Words, {quantity, min, max, aboveMin}: Range) =>
 
 /** The one number field: typed or stepped, in the user's units. */
 export const NumberField = steady(
+  'onChange',
   ({label, hint, error, value, onChange, range}: Props) => {
     const field = useFieldStyles();
     const styles = useStyles();

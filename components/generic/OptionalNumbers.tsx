@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import type {Range} from '../../models/limits';
 import type {Problem} from '../../models/rules';
 import {Check} from './Choice';
-import {NumberFields, type FieldName} from './NumberFields';
+import {type FieldName, NumberFields} from './NumberFields';
 
 interface Props<Key extends string> {
   label: string;

@@ -1,10 +1,10 @@
 import {
   createContext,
+  type PropsWithChildren,
+  type RefObject,
   useContext,
   useEffect,
   useRef,
-  type PropsWithChildren,
-  type RefObject,
 } from 'react';
 import {Modal} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';

@@ -1,4 +1,4 @@
-import {useState, type PropsWithChildren} from 'react';
+import {type PropsWithChildren, useState} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../stylesheets/layout';
 import {Text} from './Text';

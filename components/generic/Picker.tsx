@@ -7,7 +7,7 @@ import {layout} from '../../stylesheets/layout';
 import {GAP, GUTTER, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles, useTheme} from '../../stylesheets/theme';
 import type {Option} from './Choice';
-import {Field, useFieldStyles, type FieldProps} from './Field';
+import {Field, type FieldProps, useFieldStyles} from './Field';
 import {steady} from './steady';
 import {Text} from './Text';
 
@@ -54,6 +54,7 @@ const renderItem = ({label}: Option<string>, isChosen?: boolean) => (
  * its field, it sits a status bar too low on edge-to-edge Android.
  */
 export const Picker = steady(
+  'onChange',
   ({options, value, placeholder = '', onChange, ...field}: Props) => {
     const fieldStyles = useFieldStyles();
     const styles = useStyles();

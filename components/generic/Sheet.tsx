@@ -1,4 +1,4 @@
-import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
+import {type PropsWithChildren, type ReactNode, useEffect} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
@@ -14,9 +14,9 @@ import {IconButton} from './Button';
 import {Footer} from './Footer';
 import {FormScroll} from './keyboard';
 import type {Message} from './Note';
+import {Overlay} from './Overlay';
 import {Text} from './Text';
 import {useWords} from './words';
-import {Overlay} from './Overlay';
 
 const RISE = 60;
 const DISMISS_AFTER = 80;

@@ -1,7 +1,7 @@
 import {memo, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useRules} from '../../stylesheets/layout';
-import {Text, type Props as TextProps} from './Text';
+import {type Props as TextProps, Text} from './Text';
 
 type CellProps = TextProps & {
   /** Its share of the row's width. */

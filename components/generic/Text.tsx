@@ -1,7 +1,7 @@
+import {memo} from 'react';
 import {Text as NativeText, type TextProps, type TextStyle} from 'react-native';
 import type {Tone} from '../../stylesheets/colors';
 import {themedStyles, useTheme} from '../../stylesheets/theme';
-import {memo} from 'react';
 
 export interface Props extends TextProps {
   kind?: 'title' | 'heading' | 'figure' | 'body' | 'small';

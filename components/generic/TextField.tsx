@@ -1,7 +1,7 @@
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {fitsLength, MOST} from '../../models/limits';
 import {useTheme} from '../../stylesheets/theme';
-import {Field, useFieldStyles, type FieldProps} from './Field';
+import {Field, type FieldProps, useFieldStyles} from './Field';
 import {steady} from './steady';
 import {useWords} from './words';
 
@@ -15,6 +15,7 @@ interface Props
 
 /** Text that is too long is refused with a message, never cut. */
 export const TextField = steady(
+  'onChange',
   ({label, hint, error, onChange, most = MOST.nameLength, ...input}: Props) => {
     const {colors} = useTheme();
     const styles = useFieldStyles();

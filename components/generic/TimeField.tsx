@@ -1,5 +1,5 @@
 import {TextInput, View} from 'react-native';
-import {readTime, writeTime, type TimeKind} from '../../format/typed-time';
+import {readTime, type TimeKind, writeTime} from '../../format/typed-time';
 import {isInRange, RANGES} from '../../models/limits';
 import {themedStyles} from '../../stylesheets/theme';
 import {Field, useFieldStyles} from './Field';
@@ -17,6 +17,7 @@ interface Props {
 
 /** Hours and minutes on a keypad with no colon. Says how it read the entry. */
 export const TimeField = steady(
+  'onChange',
   ({label, error, kind, value, onChange}: Props) => {
     const styles = useStyles();
     const field = useFieldStyles();

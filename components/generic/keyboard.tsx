@@ -1,17 +1,17 @@
 import {
+  type PropsWithChildren,
+  type RefObject,
   useEffect,
   useRef,
   useState,
-  type PropsWithChildren,
-  type RefObject,
 } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
   ScrollView,
+  type ScrollViewProps,
   TextInput,
   View,
-  type ScrollViewProps,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../stylesheets/layout';

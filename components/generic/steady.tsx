@@ -1,26 +1,31 @@
 import {
+  type FunctionComponent,
   memo,
   useCallback,
   useLayoutEffect,
   useRef,
-  type FunctionComponent,
 } from 'react';
 import {isSame} from '../../models/same';
 
 /**
- * Memoises a field by the values of its props, which but for `onChange` must be
- * plain data, so that an edit draws only the fields that it changed.
+ * Memoises a control by the values of its props, which but for its one handler
+ * must be plain data. The compiler alone cannot: lists of options and handlers
+ * are built afresh from the dive on every edit.
  */
-export const steady = <P extends {onChange(value: never): void}>(
+export const steady = <
+  Handler extends string,
+  P extends Record<Handler, (value: never) => void>,
+>(
+  handler: Handler,
   Component: FunctionComponent<P>,
 ) => {
   const Memoised: FunctionComponent<P> = memo(Component, isSame);
   return function Steady(props: P) {
-    const latest = useRef(props.onChange);
+    const latest = useRef(props[handler]);
     useLayoutEffect(() => {
-      latest.current = props.onChange;
+      latest.current = props[handler];
     });
-    const onChange = useCallback((value: never) => latest.current(value), []);
-    return <Memoised {...props} onChange={onChange} />;
+    const stable = useCallback((value: never) => latest.current(value), []);
+    return <Memoised {...props} {...{[handler]: stable}} />;
   };
 };

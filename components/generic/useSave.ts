@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 import {NewerDataError} from '../../services/storage-service';
-import {useCommit, type Edit} from '../../state/library';
+import {type Edit, useCommit} from '../../state/library';
 import {useAction} from './useAction';
 import {useWords} from './words';
 

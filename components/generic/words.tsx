@@ -1,9 +1,9 @@
 import type {TFunction} from 'i18next';
 import {
   createContext,
+  type PropsWithChildren,
   useContext,
   useMemo,
-  type PropsWithChildren,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {useColorScheme} from 'react-native';
@@ -11,7 +11,7 @@ import {createFormat, type Format} from '../../format';
 import type {Settings} from '../../models/settings';
 import {ThemeContext, themeOf} from '../../stylesheets/theme';
 import {i18n} from '../../translation';
-import {resolveLocale, type Language} from '../../translation/languages';
+import {type Language, resolveLocale} from '../../translation/languages';
 
 /** Strings (`t`) and quantities (`f`) in the user's language and units. */
 export interface Words {

@@ -1,4 +1,4 @@
-import {Note, type Message} from '../generic/Note';
+import {type Message, Note} from '../generic/Note';
 
 export const Notes = ({messages}: {messages: (Message | null)[]}) =>
   messages.map(

@@ -5,7 +5,7 @@ import {Tag} from '../generic/Chip';
 import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {tableText, type RowText} from './table-text';
+import {type RowText, tableText} from './table-text';
 
 const WIDTHS = [5.4, 4.2, 4.7, 4.2];
 

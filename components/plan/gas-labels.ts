@@ -1,4 +1,4 @@
-import {switchesOf, type Segment} from '../../engine/segments';
+import {type Segment, switchesOf} from '../../engine/segments';
 import type {Kit} from '../../models/dive';
 import type {Words} from '../generic/words';
 import {gasName, gasTone} from './names';

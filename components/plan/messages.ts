@@ -1,11 +1,11 @@
 import {
-  concernsOf,
   type Concern,
+  concernsOf,
   type Variation,
 } from '../../engine/explore/what-if';
 import type {PlanResult, Surfaced, Warning} from '../../engine/results';
 import {partIn} from '../../engine/trip/history';
-import {legsBefore, type DiveLeg, type Leg} from '../../engine/trip/leg';
+import {type DiveLeg, type Leg, legsBefore} from '../../engine/trip/leg';
 import type {ResidualCost} from '../../engine/trip/residual-cost';
 import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
@@ -19,23 +19,32 @@ import {wordWarning} from './warning-text';
 
 // What screens, cards and shared text all say about a plan.
 
-/** Every diver's warnings of one severity. In a team, each names whom it concerns. */
+/** A team's warnings of one severity, each once, with the divers who have it. */
+export const groupWarnings = (
+  results: PlanResult[],
+  severity: Warning['severity'],
+) => {
+  const alike = new Map<string, {warning: Warning; ids: Set<string>}>();
+  for (const {warnings, diverId} of results) {
+    for (const warning of warnings.filter(each => each.severity === severity)) {
+      const gas = 'gas' in warning && {...warning.gas, id: ''};
+      const key = JSON.stringify({...warning, gas});
+      alike.set(key, {warning, ids: new Set(alike.get(key)?.ids).add(diverId)});
+    }
+  }
+  return [...alike.values()];
+};
+
+/** The same in words. In a team, each names whom it concerns. */
 export const warningsOf = (
   words: Words,
   divers: DiverProfile[],
   results: PlanResult[],
   severity: Warning['severity'],
-) => {
-  const alike = new Map<string, {message: Required<Message>; ids: string[]}>();
-  for (const {warnings, diverId} of results) {
-    for (const warning of warnings.filter(each => each.severity === severity)) {
-      const message = wordWarning(words, warning);
-      const key = message.title + message.text;
-      alike.set(key, {message, ids: [...(alike.get(key)?.ids ?? []), diverId]});
-    }
-  }
-  return [...alike.values()].map(({message, ids}) => {
-    const label = [...new Set(ids)]
+) =>
+  groupWarnings(results, severity).map(({warning, ids}) => {
+    const message = wordWarning(words, warning);
+    const label = [...ids]
       .map(id => diverName(words, divers, id))
       .join(words.f.dot);
     return results.length > 1
@@ -45,7 +54,6 @@ export const warningsOf = (
         }
       : message;
   });
-};
 
 /** A leg's dangers, or that an earlier dive leaves it with no plan. */
 export const dangersOf = (

@@ -1,7 +1,7 @@
-import {capacityL} from '../../format/units';
 import type {Leg} from '../../engine/trip/leg';
+import {capacityL} from '../../format/units';
 import type {DiverProfile} from '../../models/diver';
-import {mixName, type Cylinder, type Mix} from '../../models/gas';
+import {type Cylinder, type Mix, mixName} from '../../models/gas';
 import {standardCylinder} from '../../models/standards';
 import type {Tone} from '../../stylesheets/colors';
 import type {Words} from '../generic/words';

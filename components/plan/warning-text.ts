@@ -1,5 +1,5 @@
-import type {Warning} from '../../engine/results';
 import {MAX_DENSITY, MAX_END_M} from '../../engine/gas';
+import type {Warning} from '../../engine/results';
 import type {Message} from '../generic/Note';
 import type {Words} from '../generic/words';
 import {gasName} from './names';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {planOf, type Leg} from '../../engine/trip/leg';
+import {type Leg, planOf} from '../../engine/trip/leg';
 import {midnightOf} from '../../models/clock';
 import {isInRange, RANGES} from '../../models/limits';
 import {DateField, OpenerField} from '../generic/DateField';

@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 import {View} from 'react-native';
 import {isDanger} from '../../engine/results';
 import {planOnward} from '../../engine/trip';
-import {planOf, type Leg} from '../../engine/trip/leg';
+import {type Leg, planOf} from '../../engine/trip/leg';
 import {useOpenTrip} from '../../state/open-trip';
 import {useWork} from '../../state/work';
 import {Pair} from '../generic/Figures';

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {roundDepthM} from '../../format/units';
 import type {Level} from '../../models/levels';
 import {MOST, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
@@ -10,7 +11,6 @@ import {errorsOf} from '../generic/problems';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import type {Editing} from './editing';
-import {roundDepthM} from '../../format/units';
 
 /** A new level starts at about half the last one's depth, on a round figure. */
 export const AddLevel = ({dive, change}: Editing) => {

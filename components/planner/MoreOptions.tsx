@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {roundDepthM} from '../../format/units';
 import {diveSchema} from '../../models/dive';
 import {MOST, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
@@ -11,11 +12,10 @@ import {NumberFields} from '../generic/NumberFields';
 import {OptionalNumbers} from '../generic/OptionalNumbers';
 import {TextField} from '../generic/TextField';
 import {useWords} from '../generic/words';
+import {optionPairs} from '../plan/option-pairs';
 import {RateFields, WaterChoice} from '../settings/DefaultFields';
 import type {Editing} from './editing';
 import {AddLevel} from './LevelFields';
-import {roundDepthM} from '../../format/units';
-import {optionPairs} from '../plan/option-pairs';
 
 const Options = (editing: Editing) => {
   const {dive, kit, change, changeKit} = editing;

@@ -1,13 +1,13 @@
 import {useCallback, useRef, useState} from 'react';
-import {View, type ScrollView} from 'react-native';
+import {type ScrollView, View} from 'react-native';
 import type {Dive} from '../../models/dive';
 import {teamOf, withKit} from '../../models/team';
 import {saveDive} from '../../state/edits/dives';
 import {
+  type Draft,
   useEditDive,
   useIsDiveEdited,
   useSetOpenDive,
-  type Draft,
 } from '../../state/open-dive';
 import type {OpenTrip} from '../../state/open-trip';
 import {layout} from '../../stylesheets/layout';

@@ -11,7 +11,8 @@ import {Note} from '../generic/Note';
 import {Touchable} from '../generic/Touchable';
 import {useWords} from '../generic/words';
 import {assumptionsOf} from '../plan/messages';
-import {PlanView} from '../plan/PlanView';
+import {PlanDetails} from '../plan/PlanDetails';
+import {PlanSummary} from '../plan/PlanSummary';
 import {useRoutes} from '../routes';
 import {LaterDives} from './LaterDives';
 
@@ -60,7 +61,8 @@ export const Results = memo(({member}: {member: number}) => {
           </View>
         </Touchable>
       )}
-      <PlanView leg={leg} member={member} />
+      <PlanSummary leg={leg} member={member} />
+      <PlanDetails leg={leg} member={member} />
       <History leg={leg} />
       <LaterDives leg={leg} />
     </>

@@ -6,22 +6,15 @@ import {Amount} from '../generic/Figures';
 import {Flag, type Message} from '../generic/Note';
 import {Touchable} from '../generic/Touchable';
 import {useWords, type Words} from '../generic/words';
+import {groupWarnings} from '../plan/messages';
 import {useRoutes} from '../routes';
-import type {DiverProfile} from '../../models/diver';
-import {useDivers} from '../../state/library';
-import {warningsOf} from '../plan/messages';
 
-const verdictOf = (
-  words: Words,
-  divers: DiverProfile[],
-  leg: Leg | null,
-): Message => {
-  const {t} = words;
+const verdictOf = ({t}: Words, leg: Leg | null): Message => {
   if (!leg || leg.blockedBy) {
     return {kind: 'danger', title: t(leg ? 'plan.noPlan' : 'plan.checkInput')};
   }
   for (const kind of ['danger', 'caution'] as const) {
-    const count = warningsOf(words, divers, leg.results, kind).length;
+    const count = groupWarnings(leg.results, kind).length;
     if (count) {
       return {kind, title: t(`plan.${kind}s`, {count})};
     }
@@ -37,13 +30,12 @@ export const Status = ({
   member: number;
   onPress(): void;
 }) => {
-  const divers = useDivers();
   const words = useWords();
   const {t, f} = words;
   const navigation = useRoutes();
   const {leg, plan} = useOpenPlan(member);
   const runTime = plan ? f.time(plan.totalRunTimeMin) : '–';
-  const verdict = verdictOf(words, divers, leg);
+  const verdict = verdictOf(words, leg);
   return (
     <>
       <Touchable

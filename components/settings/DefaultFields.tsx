@@ -1,5 +1,5 @@
 import {RANGES} from '../../models/limits';
-import {waterTypeField, type Settings} from '../../models/settings';
+import {type Settings, waterTypeField} from '../../models/settings';
 import {Choice} from '../generic/Choice';
 import {NumberFields} from '../generic/NumberFields';
 import {useWords} from '../generic/words';

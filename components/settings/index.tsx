@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {UNIT_SYSTEMS} from '../../format/units';
-import {isSame} from '../../models/same';
 import {RANGES} from '../../models/limits';
-import {settingsSchema, type Settings} from '../../models/settings';
+import {isSame} from '../../models/same';
+import {type Settings, settingsSchema} from '../../models/settings';
 import {version} from '../../package.json';
 import {changeSettings} from '../../state/edits/settings';
 import {useSettings} from '../../state/library';

@@ -4,9 +4,9 @@ import {whatIfs} from '../../engine/explore/what-if';
 import {isoDate} from '../../models/clock';
 import {fileName} from '../../services/export/file-name';
 import {
+  type OutgoingFile,
   saveToPhotos,
   shareFile,
-  type OutgoingFile,
 } from '../../services/share-service';
 import {useServices} from '../../state/services';
 import {useWork} from '../../state/work';

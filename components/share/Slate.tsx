@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {WhatIf} from '../../engine/explore/what-if';
-import {planOf, type DiveLeg} from '../../engine/trip/leg';
+import {type DiveLeg, planOf} from '../../engine/trip/leg';
 import {layout, useRules} from '../../stylesheets/layout';
 import {themedStyles} from '../../stylesheets/theme';
 import {Text} from '../generic/Text';

@@ -1,5 +1,5 @@
 import type {Surfaced} from '../../engine/results';
-import {planOf, type DiveLeg} from '../../engine/trip/leg';
+import {type DiveLeg, planOf} from '../../engine/trip/leg';
 import type {DiverProfile} from '../../models/diver';
 import {deepestM, totalBottomMin} from '../../models/levels';
 import {teamOf} from '../../models/team';
@@ -13,7 +13,7 @@ import {
   noStopMessage,
 } from '../plan/messages';
 import {diveName, diverName, fractionsName, gradientsName} from '../plan/names';
-import {optionPairs, type LabelledText} from '../plan/option-pairs';
+import {type LabelledText, optionPairs} from '../plan/option-pairs';
 
 export interface Subject {
   trip: Trip;

@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-import {Screens} from '..';
 import {DEFAULT_SETTINGS} from '../../models/settings';
 import type {Device} from '../../services/device';
+import {changeSettings} from '../../state/edits/settings';
 import {useCommit, useSettings} from '../../state/library';
 import {useOpening} from '../../state/services';
 import {StateProvider} from '../../state/StateProvider';
-import {changeSettings} from '../../state/edits/settings';
+import {Screens} from '..';
 import {Presentation} from '../generic/words';
 import {ErrorBoundary} from './ErrorBoundary';
 import {Interruption} from './Interruption';

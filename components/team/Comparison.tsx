@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {TeamComparison} from '../../engine/explore/team-limits';
-import {planOf, type DiveLeg} from '../../engine/trip/leg';
+import {type DiveLeg, planOf} from '../../engine/trip/leg';
 import {teamOf} from '../../models/team';
 import {useDivers} from '../../state/library';
 import {Button} from '../generic/Button';

@@ -26,18 +26,21 @@ interface PartProps {
   onChange(part: Part): void;
 }
 
-const PartChoice = steady(({name, part, isFull, onChange}: PartProps) => {
-  const {t} = useWords();
-  const parts = isFull && part !== 'listed' ? PARTS.slice(1) : PARTS;
-  return (
-    <Choice
-      label={name}
-      options={parts.map(value => ({value, label: t(`team.${value}`)}))}
-      value={part}
-      onChange={onChange}
-    />
-  );
-});
+const PartChoice = steady(
+  'onChange',
+  ({name, part, isFull, onChange}: PartProps) => {
+    const {t} = useWords();
+    const parts = isFull && part !== 'listed' ? PARTS.slice(1) : PARTS;
+    return (
+      <Choice
+        label={name}
+        options={parts.map(value => ({value, label: t(`team.${value}`)}))}
+        value={part}
+        onChange={onChange}
+      />
+    );
+  },
+);
 
 /** What part each other diver has in this dive. */
 export const Roster = ({dive, edit}: Editing) => {

@@ -1,29 +1,28 @@
 import {memo, useMemo} from 'react';
 import {Path} from 'react-native-svg';
 import {COMPARTMENTS} from '../../engine/coefficients';
-import {heatColumns} from '../../engine/explore/moments';
+import {HEAT_COLUMNS, heatColumns} from '../../engine/explore/moments';
 import type {Surfaced} from '../../engine/results';
-import {waterAt, type DiveLeg} from '../../engine/trip/leg';
+import {type DiveLeg, waterAt} from '../../engine/trip/leg';
 import {HEAT} from '../../stylesheets/colors';
 import {Canvas, Label} from '../chart/parts';
 import {MARGIN, scaleOf} from '../chart/scale';
 import {useWords} from '../generic/words';
 
-const COLUMNS = 96;
 const ROW_HEIGHT = 6;
 const HEIGHT = COMPARTMENTS * ROW_HEIGHT;
 
 export const HeatMap = memo(({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
   const {t, f} = useWords();
   const columns = useMemo(
-    () => heatColumns(plan.segments, waterAt(leg), COLUMNS),
+    () => heatColumns(plan.segments, waterAt(leg), HEAT_COLUMNS),
     [leg, plan],
   );
   const label = t('chart.heat', {peak: f.load(Math.max(...columns.flat()))});
   return (
     <Canvas label={label} height={HEIGHT}>
       {width => {
-        const {x, left} = scaleOf(width, HEIGHT, COLUMNS, 1);
+        const {x, left} = scaleOf(width, HEIGHT, HEAT_COLUMNS, 1);
         // One path for each colour is far lighter than a shape for each cell.
         const paths = HEAT.map(() => '');
         columns.forEach((gfPcts, column) => {

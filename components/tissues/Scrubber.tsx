@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {momentAt} from '../../engine/explore/moments';
 import type {Surfaced} from '../../engine/results';
-import {waterAt, type DiveLeg} from '../../engine/trip/leg';
+import {type DiveLeg, waterAt} from '../../engine/trip/leg';
 import {layout} from '../../stylesheets/layout';
 import {themedStyles} from '../../stylesheets/theme';
 import {ProfileChart} from '../chart/ProfileChart';

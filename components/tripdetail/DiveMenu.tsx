@@ -6,12 +6,12 @@ import type {Trip} from '../../models/trip';
 import {deleteDive, duplicateDive, moveDive} from '../../state/edits/dives';
 import {LinkButton} from '../generic/Button';
 import {DeleteSheet} from '../generic/DeleteSheet';
+import {Overlay} from '../generic/Overlay';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
 import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
-import {Overlay} from '../generic/Overlay';
 
 export const DiveMenu = ({
   trip,

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {isInRange, MOST, RANGES} from '../../models/limits';
 import {legsOfDay, repeatDay} from '../../state/edits/dives';
 import type {OpenTrip} from '../../state/open-trip';
@@ -6,7 +7,6 @@ import {NumberField} from '../generic/NumberField';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
 import {useWords} from '../generic/words';
-import {useState} from 'react';
 
 interface Props extends OpenTrip {
   midnightMin: number;

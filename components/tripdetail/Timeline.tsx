@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {FlatList, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import type {Leg} from '../../engine/trip/leg';
@@ -8,7 +8,7 @@ import {themedStyles} from '../../stylesheets/theme';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
-import {TimelineEntry, type EntryActions} from './TimelineEntry';
+import {type EntryActions, TimelineEntry} from './TimelineEntry';
 import {useReorder} from './useReorder';
 
 interface Props

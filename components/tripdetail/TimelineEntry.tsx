@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {Icon} from '../../assets/icons';
 import {outlineOf} from '../../engine/segments';
-import {isDiveLeg, planOf, type Leg} from '../../engine/trip/leg';
+import {isDiveLeg, type Leg, planOf} from '../../engine/trip/leg';
 import {midnightOf} from '../../models/clock';
 import {layout} from '../../stylesheets/layout';
 import {GUTTER, TARGET} from '../../stylesheets/metrics';

@@ -7,7 +7,7 @@ import type {Leg} from '../../engine/trip/leg';
 import {DAY_MIN, midnightOf} from '../../models/clock';
 import {useTheme} from '../../stylesheets/theme';
 import {Canvas, Label, Line, Water} from '../chart/parts';
-import {MARGIN, scaleOf, type Point} from '../chart/scale';
+import {MARGIN, type Point, scaleOf} from '../chart/scale';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 

@@ -1,10 +1,10 @@
 import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {
+  type DiverOxygen,
   exposureTrack,
   oxygenByDiver,
   plannedLegs,
-  type DiverOxygen,
 } from '../../engine/trip/exposure';
 import type {Leg} from '../../engine/trip/leg';
 import {useDivers} from '../../state/library';

@@ -3,7 +3,7 @@ import type {Leg} from '../../engine/trip/leg';
 import {MOST} from '../../models/limits';
 import {moveDive} from '../../state/edits/dives';
 import {useOpenNextDive, useSetOpenDive} from '../../state/open-dive';
-import {useOpenTrip, type OpenTrip} from '../../state/open-trip';
+import {type OpenTrip, useOpenTrip} from '../../state/open-trip';
 import {Button, IconButton} from '../generic/Button';
 import {Empty} from '../generic/Empty';
 import {Screen} from '../generic/Screen';

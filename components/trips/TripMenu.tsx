@@ -4,12 +4,12 @@ import type {Trip} from '../../models/trip';
 import {deleteTrip} from '../../state/edits/trips';
 import {LinkButton} from '../generic/Button';
 import {DeleteSheet} from '../generic/DeleteSheet';
+import {Overlay} from '../generic/Overlay';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {useRoutes} from '../routes';
 import {TripSheet} from './TripSheet';
-import {Overlay} from '../generic/Overlay';
 
 export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
   const {t} = useWords();

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {midnightOf, tripStartMin} from '../../models/clock';
@@ -10,7 +11,6 @@ import {Pair} from '../generic/Figures';
 import {Row} from '../generic/Row';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {useIsFocused} from '@react-navigation/native';
 
 interface Props {
   trip: Trip;

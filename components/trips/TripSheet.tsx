@@ -4,8 +4,8 @@ import {isInRange, RANGES} from '../../models/limits';
 import {
   ALTITUDE_FROM_M,
   arrivalOf,
-  tripSchema,
   type Trip,
+  tripSchema,
 } from '../../models/trip';
 import {saveTrip, saveTripCopy} from '../../state/edits/trips';
 import {DateField} from '../generic/DateField';

@@ -1,4 +1,4 @@
-import {useMemo, type ReactNode} from 'react';
+import {type ReactNode, useMemo} from 'react';
 import type {Work} from '../../engine/explore/work';
 import type {DiveLeg} from '../../engine/trip/leg';
 import {useOpenLeg} from '../../state/open-dive';

@@ -1,4 +1,4 @@
-import {useCallback, useState, type ReactNode} from 'react';
+import {type ReactNode, useCallback, useState} from 'react';
 import type {Work} from '../../engine/explore/work';
 import type {DiveLeg} from '../../engine/trip/leg';
 import {isInRange, RANGES} from '../../models/limits';

@@ -1,7 +1,7 @@
-import {useState, type PropsWithChildren} from 'react';
+import {type PropsWithChildren, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
-import {planOf, type DiveLeg} from '../../engine/trip/leg';
+import {type DiveLeg, planOf} from '../../engine/trip/leg';
 import {layout, useRules} from '../../stylesheets/layout';
 import {Amount, Pair} from '../generic/Figures';
 import {Flag} from '../generic/Note';
@@ -10,7 +10,8 @@ import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
 import {useWords} from '../generic/words';
 import {concernsText, firstStopText} from '../plan/messages';
-import {PlanView} from '../plan/PlanView';
+import {PlanDetails} from '../plan/PlanDetails';
+import {PlanSummary} from '../plan/PlanSummary';
 
 interface Props {
   name: string;
@@ -71,7 +72,8 @@ export const CaseRow = ({
       </Touchable>
       {isOpen && leg && (
         <Sheet title={name} onClose={() => setOpen(false)}>
-          <PlanView leg={leg} member={member} />
+          <PlanSummary leg={leg} member={member} />
+          <PlanDetails leg={leg} member={member} />
         </Sheet>
       )}
     </>

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {View} from 'react-native';
 import {whatIfs} from '../../engine/explore/what-if';
-import {planOf, type DiveLeg} from '../../engine/trip/leg';
+import {type DiveLeg, planOf} from '../../engine/trip/leg';
 import {RANGES} from '../../models/limits';
 import {Button} from '../generic/Button';
 import {NumberFields} from '../generic/NumberFields';

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {roundUp} from '../../format/rounding';
-import {isInRange, MOST, RANGES, type Range} from '../../models/limits';
+import {isInRange, MOST, type Range, RANGES} from '../../models/limits';
 import {
   gradientProblems,
   mixProblems,

@@ -1,4 +1,4 @@
-import {newDive, type Dive, type Kit} from '../../models/dive';
+import {type Dive, type Kit, newDive} from '../../models/dive';
 import {newDiver} from '../../models/diver';
 import {MOST} from '../../models/limits';
 import {carry} from '../../models/profile-fill';

@@ -1,5 +1,5 @@
 import {planDive} from '../../engine';
-import {hasPlan, type DecoEngine, type PlanResult} from '../../engine/results';
+import {type DecoEngine, hasPlan, type PlanResult} from '../../engine/results';
 import {followWith, siteOf} from '../../engine/trip';
 import type {AnyResult, Leg} from '../../engine/trip/leg';
 import {DEFAULT_SETTINGS} from '../../models/settings';

@@ -49,6 +49,8 @@ export const momentAt = (
   };
 };
 
+export const HEAT_COLUMNS = 96;
+
 /** Every compartment's gradient at the end of each of `columns` equal slices. */
 export const heatColumns = (
   segments: Segment[],

@@ -1,10 +1,10 @@
 import {midnightOf} from '../../models/clock';
+import type {Work} from '../explore/work';
 import {hasPlan} from '../results';
+import {saturatedWithAir} from '../tissues';
 import {gradients} from '../tolerance';
 import {planFollowed, startOf} from './history';
 import type {Leg} from './leg';
-import type {Work} from '../explore/work';
-import {saturatedWithAir} from '../tissues';
 
 const OTU_CAUTION = 300;
 const OTU_DANGER = 850;

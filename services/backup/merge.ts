@@ -1,6 +1,6 @@
 import type {Changes, Library} from '../../models/library';
 import type {Backup} from './file';
-import {mergeDivers, type DiverOutcome} from './merge-divers';
+import {type DiverOutcome, mergeDivers} from './merge-divers';
 import {mergeTrips, type TripOutcome} from './merge-trips';
 
 export interface BackupMerge {

@@ -1,5 +1,5 @@
 import {hasPlan, type Surfaced} from '../../engine/results';
-import {isDiveLeg, type DiveLeg, type Leg} from '../../engine/trip/leg';
+import {type DiveLeg, isDiveLeg, type Leg} from '../../engine/trip/leg';
 import type {DiverProfile} from '../../models/diver';
 import {byId} from '../../models/library';
 import {teamOf} from '../../models/team';

@@ -1,6 +1,6 @@
 import type {Surfaced} from '../../engine/results';
-import {isStop, switchesOf, type StopKind} from '../../engine/segments';
-import {mixName, type Mix} from '../../models/gas';
+import {isStop, type StopKind, switchesOf} from '../../engine/segments';
+import {type Mix, mixName} from '../../models/gas';
 import type {Entry} from './entries';
 import {asGiven} from './figures';
 

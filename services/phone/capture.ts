@@ -1,5 +1,5 @@
 import {PixelRatio, Platform} from 'react-native';
-import {captureRef, type CaptureOptions} from 'react-native-view-shot';
+import {type CaptureOptions, captureRef} from 'react-native-view-shot';
 import type {Capture} from '../device';
 
 /** Past this, iOS's usual way of drawing a view gives a blank, and succeeds. */

@@ -1,5 +1,5 @@
 import type {Library} from '../../models/library';
-import {fileOf, SCHEMAS, type Collection} from './collections';
+import {type Collection, fileOf, SCHEMAS} from './collections';
 import type {Folder} from './folder';
 
 export type StorageNotice =

@@ -1,4 +1,4 @@
-import {COLLECTIONS, fileOf, type Collection} from './collections';
+import {type Collection, COLLECTIONS, fileOf} from './collections';
 import type {Folder} from './folder';
 
 // A save writes its files beside the current ones while a marker exists.

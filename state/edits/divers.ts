@@ -1,8 +1,8 @@
 import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
 import type {GasMix} from '../../models/gas';
-import {upsert, type Library} from '../../models/library';
-import {isOnTeam, withKit, withoutMember, teamOf} from '../../models/team';
+import {type Library, upsert} from '../../models/library';
+import {isOnTeam, teamOf, withKit, withoutMember} from '../../models/team';
 import type {Edit} from '../library';
 
 /** The mixes that remain once this diver's own are taken out. */

@@ -1,4 +1,4 @@
-import {planAt, planTrip, siteOf, slotsOf, type Slot} from '../../engine/trip';
+import {planAt, planTrip, siteOf, type Slot, slotsOf} from '../../engine/trip';
 import {isDiveLeg, type Leg} from '../../engine/trip/leg';
 import {DAY_MIN, midnightOf, startingAt} from '../../models/clock';
 import {DEFAULT_INTERVAL_MIN, type Dive} from '../../models/dive';

@@ -58,14 +58,16 @@ const appOn = page => {
     },
 
     /** The stop table, a row a line. */
-    table: () =>
-      page
+    table: async () => {
+      await hands.settled();
+      return page
         .getByRole('table')
         .last()
         .getByRole('row')
         .evaluateAll(rows =>
           rows.slice(1).map(row => row.innerText.replace(/\s+/g, ' ').trim()),
-        ),
+        );
+    },
     stored: async collection =>
       JSON.parse((await dataFiles(page))[`${collection}.json`]).data,
     setFaults: query =>

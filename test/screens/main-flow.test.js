@@ -57,7 +57,9 @@ test.each([
     await tap(t.common.back);
     const counted = (text, count) => text.replace(/{{.*}}/, count);
     expect(
-      screen.getByText(new RegExp(`^${counted(trips, 1)} . ${counted(dives, 0)}$`)),
+      screen.getByText(
+        new RegExp(`^${counted(trips, 1)} . ${counted(dives, 0)}$`),
+      ),
     ).toBeOnTheScreen();
   },
 );

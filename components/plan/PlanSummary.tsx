@@ -1,24 +1,15 @@
-import {memo, useMemo} from 'react';
+import {useMemo} from 'react';
 import {View} from 'react-native';
-import {hasPlan, stopTimeMin, type Surfaced} from '../../engine/results';
-import type {DiveLeg} from '../../engine/trip/leg';
+import {stopTimeMin, type Surfaced} from '../../engine/results';
+import {type DiveLeg, planOf} from '../../engine/trip/leg';
 import {residualCost} from '../../engine/trip/residual-cost';
 import {useDivers} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {Figure, Figures, Pair} from '../generic/Figures';
-import {Fold} from '../generic/Fold';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {
-  costText,
-  dangersOf,
-  firstStopText,
-  noStopMessage,
-  warningsOf,
-} from './messages';
+import {costText, dangersOf, firstStopText, noStopMessage} from './messages';
 import {Notes} from './Notes';
-import {StopTable} from './StopTable';
-import {SupplyRow} from './SupplyRow';
 
 interface Props {
   leg: DiveLeg;
@@ -65,34 +56,20 @@ const Totals = ({leg, member, plan}: Props & {plan: Surfaced}) => {
   );
 };
 
-/** One diver's figures, table and gas, under the whole team's dangers. */
-export const PlanView = memo(({leg, member}: Props) => {
+/** One diver's figures and verdict, with the whole team's dangers. */
+export const PlanSummary = ({leg, member}: Props) => {
   const words = useWords();
-  const {t} = words;
-  const plan = leg.results[member];
   const divers = useDivers();
-  const cautions = warningsOf(words, divers, leg.results, 'caution');
+  const plan = planOf(leg, member);
   return (
     <>
-      {hasPlan(plan) && <Totals leg={leg} member={member} plan={plan} />}
-      <Notes messages={dangersOf(words, divers, leg)} />
-      {hasPlan(plan) && (
-        <>
-          <Notes messages={[noStopMessage(words, leg.dive, plan)]} />
-          <StopTable segments={plan.segments} />
-          <Text kind="heading">{t('table.gas')}</Text>
-          {plan.supplies.map(supply => (
-            <SupplyRow key={supply.gas.id} supply={supply} />
-          ))}
-        </>
-      )}
-      {cautions.length > 0 && (
-        <Fold
-          tone="caution"
-          title={t('plan.cautions', {count: cautions.length})}>
-          <Notes messages={cautions} />
-        </Fold>
-      )}
+      {plan && <Totals leg={leg} member={member} plan={plan} />}
+      <Notes
+        messages={[
+          ...dangersOf(words, divers, leg),
+          plan && noStopMessage(words, leg.dive, plan),
+        ]}
+      />
     </>
   );
-});
+};

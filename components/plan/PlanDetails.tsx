@@ -1,0 +1,43 @@
+import {memo} from 'react';
+import {type DiveLeg, planOf} from '../../engine/trip/leg';
+import {useDivers} from '../../state/library';
+import {Fold} from '../generic/Fold';
+import {Text} from '../generic/Text';
+import {useWords} from '../generic/words';
+import {groupWarnings, warningsOf} from './messages';
+import {Notes} from './Notes';
+import {StopTable} from './StopTable';
+import {SupplyRow} from './SupplyRow';
+
+const Cautions = ({leg}: {leg: DiveLeg}) => {
+  const words = useWords();
+  const divers = useDivers();
+  return <Notes messages={warningsOf(words, divers, leg.results, 'caution')} />;
+};
+
+/** One diver's stop table and gas, and the whole team's cautions. */
+export const PlanDetails = memo(
+  ({leg, member}: {leg: DiveLeg; member: number}) => {
+    const {t} = useWords();
+    const plan = planOf(leg, member);
+    const count = groupWarnings(leg.results, 'caution').length;
+    return (
+      <>
+        {plan && (
+          <>
+            <StopTable segments={plan.segments} />
+            <Text kind="heading">{t('table.gas')}</Text>
+            {plan.supplies.map(supply => (
+              <SupplyRow key={supply.gas.id} supply={supply} />
+            ))}
+          </>
+        )}
+        {count > 0 && (
+          <Fold tone="caution" title={t('plan.cautions', {count})}>
+            <Cautions leg={leg} />
+          </Fold>
+        )}
+      </>
+    );
+  },
+);

@@ -28,8 +28,6 @@ export const svgFont = (fontFamily: string) => ({
 export interface Theme {
   colors: Colors;
   fonts: typeof FONTS.latin;
-  /** False inside an image, which must look the same whatever the text size. */
-  scalesText: boolean;
 }
 
 const themes = new Map<string, Theme>();
@@ -38,14 +36,12 @@ const themes = new Map<string, Theme>();
 export const themeOf = (
   palette: keyof typeof PALETTES,
   language: string,
-  scalesText = true,
 ): Theme => {
   const script = language === 'ja' ? 'japanese' : 'latin';
-  const key = [palette, script, scalesText].join();
+  const key = [palette, script].join();
   const theme = themes.get(key) ?? {
     colors: PALETTES[palette],
     fonts: FONTS[script],
-    scalesText,
   };
   themes.set(key, theme);
   return theme;

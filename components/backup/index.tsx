@@ -12,7 +12,7 @@ import {shareFile} from '../../services/share-service';
 import {useLibrary, useTrips} from '../../state/library';
 import {useServices} from '../../state/services';
 import {Button} from '../generic/Button';
-import {FormScroll} from '../generic/keyboard';
+import {FormScroll} from '../generic/FormScroll';
 import type {Message} from '../generic/Note';
 import {Picker} from '../generic/Picker';
 import {Screen} from '../generic/Screen';

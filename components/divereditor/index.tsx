@@ -4,7 +4,7 @@ import {useDivers, useGases} from '../../state/library';
 import {useOpenNextDive} from '../../state/open-dive';
 import {CylinderFields} from '../gas/CylinderFields';
 import {Button} from '../generic/Button';
-import {FormScroll} from '../generic/keyboard';
+import {FormScroll} from '../generic/FormScroll';
 import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
 import {Screen} from '../generic/Screen';
 import {Terms} from '../generic/Terms';

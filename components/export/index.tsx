@@ -16,7 +16,7 @@ import {planGradually} from '../../state/summaries';
 import {runWork, useWork} from '../../state/work';
 import {Button} from '../generic/Button';
 import {Choice} from '../generic/Choice';
-import {FormScroll} from '../generic/keyboard';
+import {FormScroll} from '../generic/FormScroll';
 import {Pending} from '../generic/Pending';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';

@@ -85,7 +85,11 @@ export const NumberField = steady(
               inputMode={range.whole ? 'numeric' : 'decimal'}
               selectTextOnFocus
               maxFontSizeMultiplier={2}
-              style={[field.input, styles.input]}
+              style={[
+                field.input,
+                styles.input,
+                text.length > 4 && styles.long,
+              ]}
               value={text}
               {...typing}
             />
@@ -109,6 +113,7 @@ const useStyles = themedStyles((colors, fonts) => ({
   },
   // The input reaches over its unit, so that the whole middle takes the tap.
   middle: {flex: 1, flexDirection: 'column-reverse'},
+  long: {fontSize: 14},
   unit: {
     marginTop: -UNIT_HEIGHT,
     fontSize: 11,

@@ -3,11 +3,12 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Logo} from '../../assets/Logo';
+import {layout} from '../../stylesheets/layout';
 import {MAX_WIDTH, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {IconButton} from './Button';
 import {Footer} from './Footer';
-import {KeyboardFrame} from './keyboard';
+import {KeyboardFrame, useKeyboard} from './keyboard';
 import type {Message} from './Note';
 import {useWords} from './words';
 
@@ -42,12 +43,18 @@ export const Screen = ({
 }: PropsWithChildren<Props>) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {isCramped} = useKeyboard();
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
   return (
     <KeyboardFrame>
       <View
         role="banner"
-        style={[styles.header, sides, {paddingTop: insets.top}]}>
+        style={[
+          styles.header,
+          sides,
+          {paddingTop: insets.top},
+          isCramped && layout.hidden,
+        ]}>
         <View style={styles.corner}>
           {left === undefined ? <BackButton /> : left}
         </View>

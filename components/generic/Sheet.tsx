@@ -12,7 +12,8 @@ import {GUTTER, MAX_WIDTH} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {IconButton} from './Button';
 import {Footer} from './Footer';
-import {FormScroll} from './keyboard';
+import {FormScroll} from './FormScroll';
+import {useKeyboard} from './keyboard';
 import type {Message} from './Note';
 import {Overlay} from './Overlay';
 import {Text} from './Text';
@@ -41,6 +42,7 @@ export const Sheet = ({
   const styles = useStyles();
   const {t} = useWords();
   const insets = useSafeAreaInsets();
+  const {isCramped} = useKeyboard();
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
   const slide = useAnimatedStyle(() => ({
@@ -77,7 +79,7 @@ export const Sheet = ({
         />
         <Animated.View style={[styles.sheet, slide]}>
           <GestureDetector gesture={drag}>
-            <View collapsable={false}>
+            <View collapsable={false} style={isCramped && layout.hidden}>
               <View style={styles.grabber} />
               <View style={[layout.row, styles.head]}>
                 <Text kind="heading" numberOfLines={3} style={layout.fill}>

@@ -1,7 +1,7 @@
-import {memo, type PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, type PropsWithChildren, useContext} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useRules} from '../../stylesheets/layout';
-import {type Props as TextProps, Text} from './Text';
+import {type Props as TextProps, Text, TextScale} from './Text';
 
 type CellProps = TextProps & {
   /** Its share of the row's width. */
@@ -27,6 +27,9 @@ export const TableRow = ({children}: PropsWithChildren) => {
   );
 };
 
+/** Columns cannot stack, so their text grows only as far as the screen is wider. */
+const NARROWEST = 300;
+
 interface Props {
   label: string;
   heads: string[];
@@ -38,24 +41,30 @@ export const Table = ({
   heads,
   widths,
   children,
-}: PropsWithChildren<Props>) => (
-  <View role="table" aria-label={label}>
-    <TableRow>
-      {heads.map((head, column) => (
-        <Cell
-          key={column}
-          role="columnheader"
-          kind="small"
-          tone="label"
-          flex={widths[column]}
-          isFirst={column === 0}>
-          {head}
-        </Cell>
-      ))}
-    </TableRow>
-    {children}
-  </View>
-);
+}: PropsWithChildren<Props>) => {
+  const most = useContext(TextScale);
+  const {width} = useWindowDimensions();
+  return (
+    <TextScale value={Math.min(most, Math.max(1, width / NARROWEST))}>
+      <View role="table" aria-label={label}>
+        <TableRow>
+          {heads.map((head, column) => (
+            <Cell
+              key={column}
+              role="columnheader"
+              kind="small"
+              tone="label"
+              flex={widths[column]}
+              isFirst={column === 0}>
+              {head}
+            </Cell>
+          ))}
+        </TableRow>
+        {children}
+      </View>
+    </TextScale>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 5},

@@ -1,7 +1,10 @@
-import {memo} from 'react';
+import {createContext, memo, useContext} from 'react';
 import {Text as NativeText, type TextProps, type TextStyle} from 'react-native';
 import type {Tone} from '../../stylesheets/colors';
-import {themedStyles, useTheme} from '../../stylesheets/theme';
+import {themedStyles} from '../../stylesheets/theme';
+
+/** How far the phone's text size may enlarge the text inside. */
+export const TextScale = createContext(2);
 
 export interface Props extends TextProps {
   kind?: 'title' | 'heading' | 'figure' | 'body' | 'small';
@@ -11,7 +14,7 @@ export interface Props extends TextProps {
 
 export const Text = memo(
   ({kind = 'body', tone, bold, style, ...rest}: Props) => {
-    const {scalesText} = useTheme();
+    const most = useContext(TextScale);
     const styles = useStyles();
     const tones = useTones();
     const isHeading = kind === 'title' || kind === 'heading';
@@ -19,8 +22,7 @@ export const Text = memo(
       <NativeText
         role={isHeading ? 'heading' : undefined}
         aria-level={kind === 'heading' ? 2 : undefined}
-        allowFontScaling={scalesText}
-        maxFontSizeMultiplier={kind === 'title' ? 1.4 : 2}
+        maxFontSizeMultiplier={kind === 'title' ? Math.min(1.4, most) : most}
         style={[
           styles[kind],
           tones[tone ?? (isHeading ? 'label' : 'text')],

@@ -12,7 +12,7 @@ import {
 import type {OpenTrip} from '../../state/open-trip';
 import {layout} from '../../stylesheets/layout';
 import {Button, IconButton} from '../generic/Button';
-import {FormScroll} from '../generic/keyboard';
+import {FormScroll} from '../generic/FormScroll';
 import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
 import {Screen} from '../generic/Screen';
 import {Terms} from '../generic/Terms';

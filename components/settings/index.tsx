@@ -14,7 +14,7 @@ import {Chip} from '../generic/Chip';
 import {Choice} from '../generic/Choice';
 import {Field} from '../generic/Field';
 import {Pair} from '../generic/Figures';
-import {FormScroll} from '../generic/keyboard';
+import {FormScroll} from '../generic/FormScroll';
 import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
 import {Note} from '../generic/Note';
 import {NumberFields} from '../generic/NumberFields';

@@ -18,6 +18,7 @@ import {Choice} from '../generic/Choice';
 import type {Message} from '../generic/Note';
 import {Pending} from '../generic/Pending';
 import {Screen} from '../generic/Screen';
+import {TextScale} from '../generic/Text';
 import {useAction} from '../generic/useAction';
 import {useWords} from '../generic/words';
 import {StopTable} from '../plan/StopTable';
@@ -112,19 +113,21 @@ export const Preview = ({
           />
         </View>
         <ThemeContext
-          value={themeOf(isSlate ? 'slate' : 'light', words.language, false)}>
-          <Card ref={view} facts={facts} onSize={setSize}>
-            {isSlate ? (
-              <Pending>
-                {cases && <Slate leg={leg} member={member} cases={cases} />}
-              </Pending>
-            ) : (
-              <>
-                <ProfileChart leg={leg} plan={plan} height={160} />
-                <StopTable segments={plan.segments} />
-              </>
-            )}
-          </Card>
+          value={themeOf(isSlate ? 'slate' : 'light', words.language)}>
+          <TextScale value={1}>
+            <Card ref={view} facts={facts} onSize={setSize}>
+              {isSlate ? (
+                <Pending>
+                  {cases && <Slate leg={leg} member={member} cases={cases} />}
+                </Pending>
+              ) : (
+                <>
+                  <ProfileChart leg={leg} plan={plan} height={160} />
+                  <StopTable segments={plan.segments} />
+                </>
+              )}
+            </Card>
+          </TextScale>
         </ThemeContext>
       </ScrollView>
     </Screen>

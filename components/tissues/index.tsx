@@ -1,6 +1,6 @@
 import {useOpenPlan} from '../../state/open-dive';
 import {Figure, Figures} from '../generic/Figures';
-import {FormScroll} from '../generic/keyboard';
+import {FormScroll} from '../generic/FormScroll';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';

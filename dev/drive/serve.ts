@@ -15,13 +15,13 @@ export const serveBuild = async () => {
 };
 
 export const withBuild = async (
-  use: (browser: Browser, url: string) => Promise<void>,
+  run: (browser: Browser, url: string) => Promise<void>,
 ) => {
   const server = await serveBuild();
   const {chromium} = await import('@playwright/test');
   const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
-    await use(browser, server.url);
+    await run(browser, server.url);
   } finally {
     await browser.close();
     await server.close();

@@ -87,8 +87,8 @@ const appOn = page => {
 
 /** Every test also fails on a page error, or on any request to another origin. */
 export const test = base.extend({
-  app: ({page}, use) => use(appOn(page)),
-  page: async ({page, context, baseURL}, use) => {
+  app: ({page}, provide) => provide(appOn(page)),
+  page: async ({page, context, baseURL}, provide) => {
     const problems = [];
     await context.route(
       url => url.origin !== new URL(baseURL).origin,
@@ -103,7 +103,7 @@ export const test = base.extend({
       'console',
       line => line.type() === 'error' && problems.push(line.text()),
     );
-    await use(page);
+    await provide(page);
     expect(problems).toEqual([]);
   },
 });

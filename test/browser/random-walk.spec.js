@@ -5,7 +5,7 @@ import {roundUp} from '../../format/rounding';
 import {readNumber} from '../../format/typed-number';
 import {byId} from '../../models/library';
 import {seeded} from '../support/random-trips';
-import {expect, libraryWith, test} from './app';
+import {expect, test} from './app';
 
 const STEPS = 150;
 const TYPED = [

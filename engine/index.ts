@@ -40,7 +40,12 @@ export const planDive: DecoEngine = (dive, settings, surfaceBar, starts) => {
       ),
       ...mixWarnings(schedule, {kit, settings, water}),
       ...supplies.flatMap(supplyWarnings),
-      ...exposureWarnings(dive, starts[member], cnsPct),
+      ...exposureWarnings(
+        dive,
+        starts[member],
+        cnsPct,
+        starts[member].otu + dose.otu,
+      ),
     ];
     return {
       ...schedule,

@@ -53,6 +53,7 @@ export type Finding =
     }
   | {code: 'fastAscent'; rate: number; limit: number}
   | {code: 'noDirectAscent'; depthM: number}
+  | {code: 'otu'; otu: number; limit: number}
   | {code: 'zeroInterval'};
 
 export type Warning = Finding & {severity: 'danger' | 'caution'};
@@ -101,6 +102,8 @@ export const stopTimeMin = (plan: {stops: Stop[]}): number =>
 export interface DiverStart {
   tissues: TissueState;
   cnsPct: number;
+  /** From the dives that started earlier on the same day. */
+  otu: number;
   /** Since they last surfaced; null before their first dive. */
   intervalMin: number | null;
 }

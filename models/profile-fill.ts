@@ -59,7 +59,7 @@ export const differsFromProfile = (
 ): boolean =>
   filledFigures(kit) !== filledFigures(kitFromProfile(diver, gases));
 
-/** A trip's next dive, with the last one's team and water; null with no divers. */
+/** A trip's next dive, with the last one's team, water and safety stop; null with no divers. */
 export const nextDive = (trip: Trip, library: Library): Dive | null => {
   const {dives, divers, gases, settings} = library;
   const last = dives.find(dive => dive.id === trip.diveIds.at(-1));
@@ -74,6 +74,7 @@ export const nextDive = (trip: Trip, library: Library): Dive | null => {
     ? {
         ...newDive(place, lead, settings),
         buddies,
+        safetyStop: last?.safetyStop ?? null,
         sharedSchedule: last?.sharedSchedule ?? false,
         waterType: last?.waterType ?? settings.waterType,
       }

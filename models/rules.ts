@@ -8,6 +8,7 @@ export interface Problem {
     | 'gfOrder'
     | 'reserveTooHigh'
     | 'startUnderReserve'
+    | 'overfilled'
     | 'shorterThanDescent'
     | 'shorterThanTravel'
     | 'decoRateFaster';
@@ -33,15 +34,24 @@ export const cylinderProblems = (cylinder: {
     'reserveBar',
   );
 
+/** Generous fills are common. More than this is a slip that would invent gas. */
+const MOST_FILL = 1.2;
+
 export const fillProblems = (gas: {
   startPressureBar: number | null;
-  cylinder: {reserveBar: number};
-}) =>
-  when(
+  cylinder: {workingPressureBar: number; reserveBar: number};
+}) => [
+  ...when(
+    (gas.startPressureBar ?? 0) > MOST_FILL * gas.cylinder.workingPressureBar,
+    'overfilled',
+    'startPressureBar',
+  ),
+  ...when(
     (gas.startPressureBar ?? Infinity) <= gas.cylinder.reserveBar,
     'startUnderReserve',
     'startPressureBar',
-  );
+  ),
+];
 
 export const profileProblems = (
   dive: Profile & {

@@ -16,7 +16,7 @@ export const derived = <T>(key: string, compute: (get: GetRecoilValue) => T) =>
   });
 
 export const tripsState = stored<Library['trips']>('trips');
-export const divesState = stored<Library['dives']>('dives');
+const divesState = stored<Library['dives']>('dives');
 export const diversState = stored<Library['divers']>('divers');
 export const gasesState = stored<Library['gases']>('gases');
 export const settingsState = stored<Library['settings']>('settings');

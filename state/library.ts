@@ -24,7 +24,7 @@ export const useGases = () => useRecoilValue(gasesState);
 export const useSettings = () => useRecoilValue(settingsState);
 
 /** Reads the library when called, without subscribing to it. */
-export const useReadLibrary = () =>
+const useReadLibrary = () =>
   useRecoilCallback(
     ({snapshot}) =>
       () =>

@@ -5,6 +5,7 @@ import {planOf} from '../engine/trip/leg';
 import {type Dive, diveSchema} from '../models/dive';
 import {nextDive} from '../models/profile-fill';
 import {isSame} from '../models/same';
+import {teamOf} from '../models/team';
 import {derived, libraryState, stored} from './atoms';
 import {openTripState} from './open-trip';
 
@@ -15,6 +16,8 @@ const DEBOUNCE_MS = 40;
 export interface Draft {
   original: Dive;
   dive: Dive;
+  /** Whose kit and plan are shown, as a place in the team. */
+  member: number;
   isValid: boolean;
   /** What the engine is given: null from the moment that an input is invalid. */
   settled: Dive | null;
@@ -61,17 +64,36 @@ export const useOpenPlan = (member: number) => {
   return {leg, plan: leg && planOf(leg, member)};
 };
 
-export const useSetOpenDive = () =>
-  useRecoilCallback(
-    ({set}) =>
-      (dive: Dive | null) => {
-        set(
-          draftState,
-          dive && {original: dive, dive, isValid: true, settled: dive},
-        );
-      },
-    [],
+/** Follows the shown diver into `dive`; null if they are not on it. */
+const memberIn = (dive: Dive, draft: Draft | null) => {
+  const shownId = draft && teamOf(draft.dive)[draft.member].diverId;
+  const member = teamOf(dive).findIndex(kit => kit.diverId === shownId);
+  return member < 0 ? null : member;
+};
+
+/** Shows the lead diver, unless told to stay with the one who is shown now. */
+export const useSetOpenDive = () => {
+  const setDraft = useSetRecoilState(draftState);
+  return useCallback(
+    (dive: Dive | null, keepsDiver = false) =>
+      setDraft(
+        draft =>
+          dive && {
+            original: dive,
+            dive,
+            member: memberIn(dive, keepsDiver ? draft : null) ?? 0,
+            isValid: true,
+            settled: dive,
+          },
+      ),
+    [setDraft],
   );
+};
+
+export const useShowMember = () => {
+  const setDraft = useSetRecoilState(draftState);
+  return (member: number) => setDraft(draft => draft && {...draft, member});
+};
 
 /** Opens a new dive at the end of the open trip; false if there is no diver yet. */
 export const useOpenNextDive = () => {
@@ -110,13 +132,14 @@ export const useEditDive = () => {
           return null;
         }
         const dive = edit(draft.dive);
+        // Results are found by a diver's place in the team, so that cannot lag.
+        const isSameTeam = dive.buddies.length === draft.dive.buddies.length;
         const next = {
           ...draft,
           dive,
+          member: isSameTeam ? draft.member : memberIn(dive, draft) ?? 0,
           isValid: diveSchema.safeParse(dive).success,
         };
-        // Results are found by a diver's place in the team, so that cannot lag.
-        const isSameTeam = dive.buddies.length === draft.dive.buddies.length;
         return isInBurst && next.isValid && isSameTeam ? next : settle(next);
       });
     },

@@ -5,6 +5,7 @@ import {themedStyles} from './theme';
 export const layout = StyleSheet.create({
   fill: {flex: 1},
   hidden: {display: 'none'},
+  besideInput: {paddingVertical: GAP},
   shrink: {flexShrink: 1},
   stack: {gap: GAP},
   tightStack: {gap: 4},

@@ -49,7 +49,10 @@ export const MixList = ({mixes, cylinder, onChange}: Props) => {
         <ProfileGasSheet
           mix={open}
           diverCylinder={cylinder}
-          onSave={mix => finish(upsert(mixes, [mix]))}
+          isDefault={open === mixes.find(mix => mix.role === 'bottom')}
+          onSave={(mix, isDefault) =>
+            finish(upsert(isDefault ? [mix, ...mixes] : mixes, [mix]))
+          }
           onRemove={
             mixes.includes(open)
               ? () => finish(mixes.filter(mix => mix !== open))

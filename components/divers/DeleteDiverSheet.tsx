@@ -54,6 +54,9 @@ export const DeleteDiverSheet = ({
           onChange={setHeirId}
         />
       )}
+      {heirId && used.some(dive => isOnTeam(dive, heirId)) && (
+        <Note kind="danger" text={t('divers.heirOnTeam')} />
+      )}
       {[...new Set(used.map(dive => dive.tripId))].map(tripId => (
         <Pair
           key={tripId}

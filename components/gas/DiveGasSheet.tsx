@@ -2,7 +2,12 @@ import {bestMix} from '../../engine/gas';
 import type {Water} from '../../engine/pressure';
 import type {Kit} from '../../models/dive';
 import {mixesOf} from '../../models/diver';
-import {type CarriedGas, carriedGasSchema, type GasMix} from '../../models/gas';
+import {
+  type CarriedGas,
+  carriedGasSchema,
+  type Cylinder,
+  type GasMix,
+} from '../../models/gas';
 import {isInRange, RANGES} from '../../models/limits';
 import {fillProblems} from '../../models/rules';
 import {withGas, withoutGas} from '../../models/team';
@@ -52,6 +57,11 @@ export const DiveGasSheet = ({
     isTravel: gas.id === kit.travelGasId,
   });
   const isDeco = value.role === 'deco';
+  // A start pressure belongs to the cylinder that it was read from.
+  const inCylinder = (cylinder: Cylinder) =>
+    cylinder.workingPressureBar === value.cylinder.workingPressureBar
+      ? {cylinder}
+      : {cylinder, startPressureBar: null};
   const checked = carriedGasSchema.safeParse(value);
 
   const diver = divers.find(each => each.id === kit.diverId);
@@ -65,7 +75,7 @@ export const DiveGasSheet = ({
           name,
           o2Pct,
           hePct,
-          cylinder: (isDeco && cylinder) || value.cylinder,
+          ...inCylinder((isDeco && cylinder) || value.cylinder),
         }),
       );
   const {ppO2Bottom} = useSettings();
@@ -136,7 +146,7 @@ export const DiveGasSheet = ({
       )}
       <CylinderFields
         value={value.cylinder}
-        onChange={cylinder => change({cylinder})}>
+        onChange={cylinder => change(inCylinder(cylinder))}>
         <NumberField
           label={t('cylinder.startPressure')}
           range={RANGES.pressureBar}

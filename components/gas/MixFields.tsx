@@ -10,11 +10,12 @@ import {useSettings} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {Chip} from '../generic/Chip';
 import {Choice} from '../generic/Choice';
-import {Fields} from '../generic/Field';
+import {Field, Fields} from '../generic/Field';
 import {Figure, Figures} from '../generic/Figures';
 import {Note} from '../generic/Note';
 import {NumberField} from '../generic/NumberField';
 import {NumberFields} from '../generic/NumberFields';
+import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {fractionsName} from '../plan/names';
 
@@ -54,6 +55,10 @@ export const MixFields = ({
     isInRange(mix.hePct, RANGES.hePct);
   const hasMod = isValid && isInRange(limitBar, RANGES.ppO2);
   const deepestM = Math.max(0, modM(mix, limitBar, water.surfaceBar));
+  // Without helium the two are one depth, and must not round apart.
+  const end = mix.hePct
+    ? f.depthFelt(endM(mix, water, deepestM))
+    : f.depthLimit(deepestM);
 
   return (
     <>
@@ -86,13 +91,21 @@ export const MixFields = ({
           value={limitBar}
           onChange={setPreviewBar}
         />
-        <Choice
-          label={t('gas.role')}
-          hint={roleHint}
-          options={roles.map(value => ({value, label: t(`gas.${value}`)}))}
-          value={mix.role}
-          onChange={role => onChange({role})}
-        />
+        {roles.length > 1 ? (
+          <Choice
+            label={t('gas.role')}
+            hint={roleHint}
+            options={roles.map(value => ({value, label: t(`gas.${value}`)}))}
+            value={mix.role}
+            onChange={role => onChange({role})}
+          />
+        ) : (
+          <Field label={t('gas.role')}>
+            <Text bold style={layout.besideInput}>
+              {t('gas.bottomGas')}
+            </Text>
+          </Field>
+        )}
       </Fields>
       <Figures badge>
         <Figure
@@ -103,10 +116,7 @@ export const MixFields = ({
           label={t('gas.mod')}
           value={hasMod ? f.depthLimit(deepestM) : '–'}
         />
-        <Figure
-          label={t('gas.endAtMod')}
-          value={hasMod ? f.depthFelt(endM(mix, water, deepestM)) : '–'}
-        />
+        <Figure label={t('gas.endAtMod')} value={hasMod ? end : '–'} />
       </Figures>
       {isValid && isHypoxic(mix, water, 0) && (
         <Note kind="caution" text={t('gas.hypoxic')} />

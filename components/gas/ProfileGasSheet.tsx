@@ -14,7 +14,9 @@ const SEA = waterOf(SEA_LEVEL_BAR, 'salt');
 interface Props {
   mix: GasMix;
   diverCylinder: Cylinder;
-  onSave(mix: GasMix): void;
+  /** Whether new dives take it as their bottom gas. */
+  isDefault: boolean;
+  onSave(mix: GasMix, isDefault: boolean): void;
   /** Left out for a new mix. */
   onRemove?(): void;
   onClose(): void;
@@ -24,12 +26,17 @@ interface Props {
 export const ProfileGasSheet = ({
   mix,
   diverCylinder,
+  isDefault,
   onSave,
   onRemove,
   onClose,
 }: Props) => {
   const {t} = useWords();
-  const {value, change, isEdited} = useForm(mix);
+  const {
+    value: {isFirst, ...value},
+    change,
+    isEdited,
+  } = useForm({...mix, isFirst: isDefault || !onRemove});
   const isDeco = value.role === 'deco';
   const result = {...value, cylinder: isDeco ? value.cylinder : null};
   return (
@@ -37,7 +44,7 @@ export const ProfileGasSheet = ({
       title={t(onRemove ? 'gas.edit' : 'gas.add')}
       isEdited={isEdited}
       canSave={gasMixSchema.safeParse(result).success}
-      onSave={() => onSave(result)}
+      onSave={() => onSave(result, isFirst && !isDeco)}
       onClose={onClose}>
       <MixFields
         mix={value}
@@ -46,6 +53,13 @@ export const ProfileGasSheet = ({
         onChange={change}
         onStandard={change}
       />
+      {!isDeco && !isDefault && (
+        <Check
+          label={t('gas.asDefault')}
+          value={isFirst}
+          onChange={ticked => change({isFirst: ticked})}
+        />
+      )}
       {isDeco && (
         <Check
           label={t('gas.ownCylinder')}

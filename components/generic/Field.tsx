@@ -1,14 +1,25 @@
-import {Children, type PropsWithChildren} from 'react';
+import {
+  Children,
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {GAP, RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Text} from './Text';
+import {useAnnounce} from './useAnnounce';
 
 export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
 }
+
+/** Where a form's fields make it known that they have an error. */
+export const WrongFields = createContext<Set<View | null> | null>(null);
 
 /** A label above a control, and its error or hint below. */
 export const Field = ({
@@ -17,9 +28,21 @@ export const Field = ({
   error,
   children,
 }: PropsWithChildren<FieldProps>) => {
-  const fieldStyles = useFieldStyles();
+  const styles = useFieldStyles();
+  const wrongFields = useContext(WrongFields);
+  useAnnounce(error);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    const {current} = view;
+    if (error) {
+      wrongFields?.add(current);
+    }
+    return () => {
+      wrongFields?.delete(current);
+    };
+  }, [error, wrongFields]);
   return (
-    <View style={fieldStyles.field}>
+    <View ref={view} collapsable={false} style={styles.field}>
       <Text kind="small" tone="label" aria-hidden>
         {label}
       </Text>

@@ -1,22 +1,53 @@
-import {type RefObject, useEffect, useRef, useState} from 'react';
-import {ScrollView, type ScrollViewProps, TextInput, View} from 'react-native';
+import {
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  type ScrollViewProps,
+  TextInput,
+  View,
+} from 'react-native';
 import {layout} from '../../stylesheets/layout';
+import {WrongFields} from './Field';
 import {useKeyboard} from './keyboard';
 
 /** Leaves room under a field for its error. */
 const CLEARANCE = 48;
 
-type Props = ScrollViewProps & {scrollRef?: RefObject<ScrollView | null>};
+export interface Form {
+  /** Scrolls to a field that has an error, or else to this view. */
+  showErrorOr(view: View | null): void;
+}
+
+type Props = ScrollViewProps & {ref?: Ref<Form>};
 
 /** Scrolls a form, and brings the field in use back into view when it shrinks. */
-export const FormScroll = ({scrollRef, ...props}: Props) => {
-  const ownRef = useRef<ScrollView>(null);
-  const scroll = scrollRef ?? ownRef;
+export const FormScroll = ({ref, ...props}: Props) => {
+  const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
 
   const [visibleHeight, setVisibleHeight] = useState(0);
   const {isTyping} = useKeyboard();
+
+  const [wrongFields] = useState(() => new Set<View | null>());
+
+  useImperativeHandle(ref, () => ({
+    showErrorOr: view => {
+      const [target = view] = wrongFields;
+      Keyboard.dismiss();
+      if (content.current) {
+        target?.measureLayout(content.current, (_left, y) =>
+          scroll.current?.scrollTo({y}),
+        );
+      }
+    },
+  }));
 
   // iOS shrinks the frame before it reports the keyboard, and Android after.
   useEffect(() => {
@@ -46,7 +77,7 @@ export const FormScroll = ({scrollRef, ...props}: Props) => {
       onLayout={event => setVisibleHeight(event.nativeEvent.layout.height)}
       {...props}>
       <View ref={content} collapsable={false} style={layout.padded}>
-        {props.children}
+        <WrongFields value={wrongFields}>{props.children}</WrongFields>
       </View>
     </ScrollView>
   );

@@ -5,6 +5,7 @@ import {layout} from '../../stylesheets/layout';
 import {RADIUS} from '../../stylesheets/metrics';
 import {themedStyles, useTheme} from '../../stylesheets/theme';
 import {Text} from './Text';
+import {useAnnounce} from './useAnnounce';
 
 const LOOKS = {
   danger: {icon: 'danger', tone: 'danger'},
@@ -25,11 +26,11 @@ type Props = PropsWithChildren<Message & {announce?: boolean}>;
 export const Note = memo(({kind, title, text, announce, children}: Props) => {
   const styles = useStyles();
   const {colors} = useTheme();
+  useAnnounce(announce ? title ?? text : undefined);
   const {icon, tone} = LOOKS[kind];
   return (
     <View
       role={announce ? 'alert' : undefined}
-      aria-live={announce ? 'assertive' : undefined}
       style={[
         styles.note,
         kind === 'info' ? styles.info : {borderColor: colors[tone]},

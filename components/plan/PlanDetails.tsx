@@ -4,10 +4,10 @@ import {useDivers} from '../../state/library';
 import {Fold} from '../generic/Fold';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {groupWarnings, warningsOf} from './messages';
 import {Notes} from './Notes';
 import {StopTable} from './StopTable';
 import {SupplyRow} from './SupplyRow';
+import {groupWarnings, warningsOf} from './team-warnings';
 
 const Cautions = ({leg}: {leg: DiveLeg}) => {
   const words = useWords();

@@ -8,8 +8,9 @@ import {layout} from '../../stylesheets/layout';
 import {Figure, Figures, Pair} from '../generic/Figures';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {costText, dangersOf, firstStopText, noStopMessage} from './messages';
+import {costText, firstStopText} from './messages';
 import {Notes} from './Notes';
+import {verdictOf} from './verdict';
 
 interface Props {
   leg: DiveLeg;
@@ -64,12 +65,7 @@ export const PlanSummary = ({leg, member}: Props) => {
   return (
     <>
       {plan && <Totals leg={leg} member={member} plan={plan} />}
-      <Notes
-        messages={[
-          ...dangersOf(words, divers, leg),
-          plan && noStopMessage(words, leg.dive, plan),
-        ]}
-      />
+      <Notes messages={verdictOf(words, divers, leg, member)} />
     </>
   );
 };

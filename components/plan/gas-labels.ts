@@ -1,4 +1,4 @@
-import {type Segment, switchesOf} from '../../engine/segments';
+import {lastLevelIndex, type Segment, switchesOf} from '../../engine/segments';
 import type {Kit} from '../../models/dive';
 import type {Words} from '../generic/words';
 import {gasName, gasTone} from './names';
@@ -12,8 +12,14 @@ export const gasLabels = (words: Words, kit: Kit, segments: Segment[]) => {
     const at = switches.find(each => each.gas.id === gas.id);
     const parts = [
       gasName(words, gas),
-      index > 0 && isFirst && t('gas.travelShort'),
       at && (index > 0 || !isFirst) && f.stopDepth(at.fromM),
+      index > 0 &&
+        isFirst &&
+        t('gas.travelTo', {
+          depth: f.stopDepth(
+            (switches[0] ?? segments[lastLevelIndex(segments)]).fromM,
+          ),
+        }),
       segments.length > 0 && !at && !isFirst && t('gas.unused'),
     ];
     return {gas, label: parts.filter(Boolean).join(f.dot), tone: gasTone(gas)};

@@ -8,11 +8,13 @@ export const tableText = (words: Words, segments: Segment[]) => {
   const {t, f} = words;
   return tableOf(segments).map(
     ({kind, depthM, timeMin, runTimeMin, gas, isSwitch}) => {
-      const isStop =
-        kind !== 'level' && kind !== 'passing' && kind !== 'surface';
+      const isStop = kind !== 'level' && timeMin > 0;
       const depth = kind === 'level' ? f.depth(depthM) : f.stopDepth(depthM);
       const isNamed =
-        kind === 'safety' || kind === 'break' || kind === 'passing';
+        kind === 'safety' ||
+        kind === 'break' ||
+        kind === 'passing' ||
+        kind === 'travel';
       return {
         depth: kind === 'surface' ? t('table.surface') : depth,
         stop: isStop ? f.time(timeMin) : '–',

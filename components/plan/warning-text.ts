@@ -42,6 +42,11 @@ const explain = ({t, f}: Words, warning: Warning): string => {
         cns: f.load(warning.cnsPct),
         limit: f.share(warning.limitPct),
       });
+    case 'otu':
+      return t('warnings.otu.text', {
+        otu: f.otu(warning.otu),
+        limit: warning.limit,
+      });
     case 'density':
       return t(
         warning.limit === MAX_DENSITY

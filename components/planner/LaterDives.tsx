@@ -30,10 +30,22 @@ export const LaterDives = ({leg}: {leg: Leg}) => {
   if (!saved?.[leg.index + 1]) {
     return null;
   }
-  return <Pending>{later && <Outlook later={later} />}</Pending>;
+  return (
+    <Pending>
+      {later && (
+        <Outlook later={later} savedStartMin={saved[leg.index + 1].startMin} />
+      )}
+    </Pending>
+  );
 };
 
-const Outlook = ({later}: {later: Leg[]}) => {
+const Outlook = ({
+  later,
+  savedStartMin,
+}: {
+  later: Leg[];
+  savedStartMin: number;
+}) => {
   const {t, f} = useWords();
   const next = planOf(later[0]);
   const count = later.filter(isTroubled).length;
@@ -43,6 +55,15 @@ const Outlook = ({later}: {later: Leg[]}) => {
         label={t('plan.nextRunTime')}
         value={next ? f.time(next.totalRunTimeMin) : t('plan.noPlan')}
       />
+      {next && later[0].startMin !== savedStartMin && (
+        <Flag
+          kind="info"
+          title={t('plan.nextMoves', {
+            from: f.clock(savedStartMin),
+            to: f.clock(later[0].startMin),
+          })}
+        />
+      )}
       {count > 0 && (
         <Flag kind="danger" title={t('plan.laterTroubled', {count})} />
       )}

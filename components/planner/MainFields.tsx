@@ -2,17 +2,19 @@ import {View} from 'react-native';
 import {waterOf} from '../../engine/pressure';
 import {deepestM} from '../../models/levels';
 import {differsFromProfile, kitFromProfile} from '../../models/profile-fill';
-import {isOnTeam} from '../../models/team';
+import {isSame} from '../../models/same';
+import {carrying, isOnTeam} from '../../models/team';
 import {useDivers, useGases} from '../../state/library';
 import {usePlace} from '../../state/open-dive';
 import {layout} from '../../stylesheets/layout';
 import {GradientFields} from '../divereditor/PersonalFields';
-import {TextButton} from '../generic/Button';
+import {LinkButton, TextButton} from '../generic/Button';
 import {Fields} from '../generic/Field';
 import {Picker} from '../generic/Picker';
 import {Text} from '../generic/Text';
 import {TextField} from '../generic/TextField';
 import {useWords} from '../generic/words';
+import {diverName} from '../plan/names';
 import type {Editing} from './editing';
 import {GasChips} from './GasChips';
 import {IntervalFields} from './IntervalFields';
@@ -21,7 +23,8 @@ import {LevelFields} from './LevelFields';
 /** All that a plain dive needs. */
 export const MainFields = (editing: Editing) => {
   const {dive, kit, member, change, changeKit} = editing;
-  const {t} = useWords();
+  const words = useWords();
+  const {t} = words;
   const divers = useDivers();
   const gases = useGases();
   const place = usePlace();
@@ -66,6 +69,15 @@ export const MainFields = (editing: Editing) => {
           water={waterOf(place.site.surfaceBar, dive.waterType)}
           depthM={deepestM(dive)}
           onChange={changeKit}
+        />
+      )}
+      {!isSame(kit.gases, dive.gases) && (
+        <LinkButton
+          icon="copy"
+          label={t('team.sameGases', {
+            name: diverName(words, divers, dive.diverId),
+          })}
+          onPress={() => changeKit(carrying(dive.gases, dive.travelGasId))}
         />
       )}
       {diver && differsFromProfile(kit, diver, gases) && (

@@ -1,5 +1,5 @@
 import {useCallback, useRef, useState} from 'react';
-import {type ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import type {Dive} from '../../models/dive';
 import {teamOf, withKit} from '../../models/team';
 import {saveDive} from '../../state/edits/dives';
@@ -8,11 +8,12 @@ import {
   useEditDive,
   useIsDiveEdited,
   useSetOpenDive,
+  useShowMember,
 } from '../../state/open-dive';
 import type {OpenTrip} from '../../state/open-trip';
 import {layout} from '../../stylesheets/layout';
 import {Button, IconButton} from '../generic/Button';
-import {FormScroll} from '../generic/FormScroll';
+import {type Form, FormScroll} from '../generic/FormScroll';
 import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
 import {Screen} from '../generic/Screen';
 import {Terms} from '../generic/Terms';
@@ -30,7 +31,7 @@ import {Results} from './Results';
 import {Status} from './Status';
 
 export const Planner = ({
-  draft: {dive, original, isValid},
+  draft: {dive, original, member, isValid},
   open,
 }: {
   draft: Draft;
@@ -44,12 +45,11 @@ export const Planner = ({
   const {save, notice} = useSave();
   const [isNew] = useState(!open.trip.diveIds.includes(dive.id));
   const guard = useLeaveGuard(isDiveEdited || isNew);
-  const scroll = useRef<ScrollView>(null);
-  const resultsTop = useRef(0);
+  const form = useRef<Form>(null);
+  const results = useRef<View>(null);
 
   const team = teamOf(dive);
-  const [chosen, setMember] = useState(0);
-  const member = Math.min(chosen, team.length - 1);
+  const showMember = useShowMember();
   const change = useCallback(
     (patch: Partial<Dive>) => edit(current => ({...current, ...patch})),
     [edit],
@@ -66,7 +66,7 @@ export const Planner = ({
 
   const saveAs = (status: Dive['status']) => () =>
     save(saveDive({...dive, status}), () => {
-      setOpenDive({...dive, status});
+      setOpenDive({...dive, status}, true);
       guard.leave();
     });
 
@@ -88,9 +88,7 @@ export const Planner = ({
         <>
           <Status
             member={member}
-            onPress={() =>
-              scroll.current?.scrollTo({y: isValid ? resultsTop.current : 0})
-            }
+            onPress={() => form.current?.showErrorOr(results.current)}
           />
           <Button
             look="primary"
@@ -100,25 +98,21 @@ export const Planner = ({
           />
         </>
       }>
-      <FormScroll scrollRef={scroll}>
+      <FormScroll ref={form}>
         <DiveStepper
           legs={open.legs}
           diveId={dive.id}
-          onStep={next => guard.guard(() => setOpenDive(next))}
+          onStep={next => guard.guard(() => setOpenDive(next, true))}
         />
         <DiverChips
           diverIds={team.map(kit => kit.diverId)}
           member={member}
           disabled={!isValid}
-          onChange={setMember}
+          onChange={showMember}
         />
         <MainFields {...editing} />
         <MoreOptions {...editing} />
-        <View
-          style={layout.stack}
-          onLayout={event => {
-            resultsTop.current = event.nativeEvent.layout.y;
-          }}>
+        <View style={layout.stack} ref={results} collapsable={false}>
           <Results member={member} />
         </View>
         <View>
@@ -133,7 +127,7 @@ export const Planner = ({
         canSave={isValid}
         notice={notice}
         onSave={saveAs('planned')}
-        onDiscard={() => setOpenDive(original)}>
+        onDiscard={() => setOpenDive(original, true)}>
         {dive.status === 'draft' && (
           <Button label={t('leave.keepDraft')} onPress={saveAs('draft')} />
         )}

@@ -62,8 +62,8 @@ export const Results = memo(({member}: {member: number}) => {
         </Touchable>
       )}
       <PlanSummary leg={leg} member={member} />
-      <PlanDetails leg={leg} member={member} />
       <History leg={leg} />
+      <PlanDetails leg={leg} member={member} />
       <LaterDives leg={leg} />
     </>
   );

@@ -1,20 +1,27 @@
 import {StyleSheet} from 'react-native';
 import type {Leg} from '../../engine/trip/leg';
 import {useOpenPlan} from '../../state/open-dive';
+import {useUncountedTrip} from '../../state/summaries';
 import {Button} from '../generic/Button';
 import {Amount} from '../generic/Figures';
 import {Flag, type Message} from '../generic/Note';
 import {Touchable} from '../generic/Touchable';
 import {useWords, type Words} from '../generic/words';
-import {groupWarnings} from '../plan/messages';
+import {groupWarnings} from '../plan/team-warnings';
 import {useRoutes} from '../routes';
 
-const verdictOf = ({t}: Words, leg: Leg | null): Message => {
+const countOf = (
+  {t}: Words,
+  leg: Leg | null,
+  hasUncountedTrip: boolean,
+): Message => {
   if (!leg || leg.blockedBy) {
     return {kind: 'danger', title: t(leg ? 'plan.noPlan' : 'plan.checkInput')};
   }
   for (const kind of ['danger', 'caution'] as const) {
-    const count = groupWarnings(leg.results, kind).length;
+    const count =
+      groupWarnings(leg.results, kind).length +
+      Number(kind === 'caution' && hasUncountedTrip);
     if (count) {
       return {kind, title: t(`plan.${kind}s`, {count})};
     }
@@ -35,7 +42,11 @@ export const Status = ({
   const navigation = useRoutes();
   const {leg, plan} = useOpenPlan(member);
   const runTime = plan ? f.time(plan.totalRunTimeMin) : '–';
-  const verdict = verdictOf(words, leg);
+  const uncounted = useUncountedTrip(
+    leg?.dive.tripId ?? '',
+    leg?.startMin ?? 0,
+  );
+  const verdict = countOf(words, leg, Boolean(uncounted));
   return (
     <>
       <Touchable

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {UNIT_SYSTEMS} from '../../format/units';
 import {RANGES} from '../../models/limits';
 import {isSame} from '../../models/same';
 import {type Settings, settingsSchema} from '../../models/settings';
@@ -25,6 +24,7 @@ import {useSave} from '../generic/useSave';
 import {useWords} from '../generic/words';
 import type {ScreenProps} from '../routes';
 import {RateFields, WaterChoice} from './DefaultFields';
+import {UnitsChoice} from './UnitsChoice';
 
 export const SettingsScreen = ({navigation}: ScreenProps<'Settings'>) => {
   const {t, f} = useWords();
@@ -75,12 +75,7 @@ export const SettingsScreen = ({navigation}: ScreenProps<'Settings'>) => {
             ))}
           </View>
         </Field>
-        <Choice
-          label={t('settings.units')}
-          options={UNIT_SYSTEMS.map(value => ({
-            value,
-            label: t(`settings.${value}`),
-          }))}
+        <UnitsChoice
           value={settings.units}
           onChange={units => choose({units})}
         />

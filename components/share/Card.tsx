@@ -6,6 +6,7 @@ import {GAP, GUTTER} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Tag} from '../generic/Chip';
 import {Figure, Figures, Pair} from '../generic/Figures';
+import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {Notes} from '../plan/Notes';
@@ -60,6 +61,13 @@ export const Card = ({
         </View>
         <Notes messages={facts.messages} />
         {children}
+        {facts.cautions.length > 0 && (
+          <View>
+            {facts.cautions.map((title, index) => (
+              <Flag key={index} kind="caution" title={title} />
+            ))}
+          </View>
+        )}
         {facts.divers.map(([name, lines], index) => (
           <Text key={index} kind="small">
             <Text kind="small" bold>

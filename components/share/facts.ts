@@ -1,7 +1,7 @@
 import type {Surfaced} from '../../engine/results';
 import {type DiveLeg, planOf} from '../../engine/trip/leg';
 import type {DiverProfile} from '../../models/diver';
-import {deepestM, totalBottomMin} from '../../models/levels';
+import {deepestM} from '../../models/levels';
 import {teamOf} from '../../models/team';
 import {ALTITUDE_FROM_M, type Trip} from '../../models/trip';
 import type {Words} from '../generic/words';
@@ -9,11 +9,12 @@ import {gasLabels} from '../plan/gas-labels';
 import {
   acclimatisationText,
   assumptionsOf,
-  dangersOf,
-  noStopMessage,
+  bottomTimeText,
 } from '../plan/messages';
 import {diveName, diverName, fractionsName, gradientsName} from '../plan/names';
 import {type LabelledText, optionPairs} from '../plan/option-pairs';
+import {warningsOf} from '../plan/team-warnings';
+import {verdictOf} from '../plan/verdict';
 
 export interface Subject {
   trip: Trip;
@@ -69,30 +70,26 @@ export const factsOf = (words: Words, subject: Subject) => {
   const kit = teamOf(dive)[member];
   const name = diverName(words, divers, kit.diverId);
   const {intervalMin} = leg.starts[member];
-  const scheduleKey = dive.sharedSchedule
-    ? 'card.sharedSchedule'
-    : 'card.ownSchedule';
   return {
     name: diveName(words, leg),
     date: f.date(leg.startMin),
     subtitle: [trip.name, f.clock(leg.startMin), name].join(f.dot),
     figures: [
       [t('dive.maxDepth'), f.depth(deepestM(dive))],
-      [t('dive.bottomTime'), f.minutes(totalBottomMin(dive))],
+      [t('dive.bottomTime'), bottomTimeText(words, dive)],
       [t('plan.runTime'), f.time(plan.totalRunTimeMin)],
     ] satisfies LabelledText[],
     gases: gasLabels(words, kit, plan.segments),
-    messages: [
-      ...dangersOf(words, divers, leg),
-      noStopMessage(words, dive, plan),
-    ],
+    messages: verdictOf(words, divers, leg, member),
+    cautions: warningsOf(words, divers, leg.results, 'caution').map(
+      ({title}) => title,
+    ),
     divers: diverLines(words, subject),
     conditions: [
       ...optionPairs(words, dive, kit),
       [t('fields.elevationM'), f.elevation(trip.elevationM)],
     ] satisfies LabelledText[],
     remarks: [
-      ...(dive.buddies.length ? [t(scheduleKey, {name})] : []),
       intervalMin === null
         ? t('card.firstDive')
         : t('card.repetitive', {

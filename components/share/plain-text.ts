@@ -38,15 +38,8 @@ export const plainText = (
       ...facts.figures.map(line),
       line([t('dive.gases'), facts.gases.map(({label}) => label).join(' | ')]),
     ],
-    ...facts.messages.flatMap(message =>
-      message
-        ? [
-            [
-              `${message.kind === 'danger' ? '▲ ' : ''}${message.title}`,
-              message.text,
-            ],
-          ]
-        : [],
+    ...facts.messages.map(({kind, title, text}) =>
+      [kind === 'danger' ? `▲ ${title}` : title, text].filter(Boolean),
     ),
     tableLines(words, plan.segments),
     ...cases.map(each => {
@@ -61,10 +54,12 @@ export const plainText = (
         ...(varied ? tableLines(words, varied.segments) : []),
       ];
     }),
+    facts.cautions,
     facts.divers.map(line),
     [...facts.conditions.map(line), ...facts.remarks],
     [t('safety.text')],
   ]
+    .filter(lines => lines.length > 0)
     .map(lines => lines.join('\n'))
     .join('\n\n');
 };

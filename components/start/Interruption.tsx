@@ -1,3 +1,4 @@
+import type {PropsWithChildren} from 'react';
 import {layout} from '../../stylesheets/layout';
 import {Button} from '../generic/Button';
 import {Empty} from '../generic/Empty';
@@ -12,7 +13,11 @@ interface Props {
 }
 
 /** A whole screen with one thing to read and one way on. */
-export const Interruption = ({about, onPress}: Props) => {
+export const Interruption = ({
+  about,
+  onPress,
+  children,
+}: PropsWithChildren<Props>) => {
   const {t} = useWords();
   return (
     <Screen
@@ -27,6 +32,7 @@ export const Interruption = ({about, onPress}: Props) => {
           text={t(`${about}.text`)}
         />
         <Text style={layout.centred}>{t(`${about}.more`)}</Text>
+        {children}
       </FormScroll>
     </Screen>
   );

@@ -8,6 +8,7 @@ import {useOpening} from '../../state/services';
 import {StateProvider} from '../../state/StateProvider';
 import {Screens} from '..';
 import {Presentation} from '../generic/words';
+import {UnitsChoice} from '../settings/UnitsChoice';
 import {ErrorBoundary} from './ErrorBoundary';
 import {Interruption} from './Interruption';
 
@@ -27,9 +28,10 @@ const Opened = ({deviceTags}: {deviceTags: readonly string[]}) => {
   const settings = useSettings();
   const commit = useCommit();
   const [isAcceptedForNow, setAcceptedForNow] = useState(false);
+  const [units, setUnits] = useState(settings.units);
   // A full disk must not keep a diver from their plans: the notice only returns.
   const accept = () =>
-    commit(changeSettings({noticeAccepted: true})).catch(() =>
+    commit(changeSettings({noticeAccepted: true, units})).catch(() =>
       setAcceptedForNow(true),
     );
   return (
@@ -38,7 +40,9 @@ const Opened = ({deviceTags}: {deviceTags: readonly string[]}) => {
         {settings.noticeAccepted || isAcceptedForNow ? (
           <Screens />
         ) : (
-          <Interruption about="safety" onPress={accept} />
+          <Interruption about="safety" onPress={accept}>
+            <UnitsChoice value={units} onChange={setUnits} />
+          </Interruption>
         )}
       </ErrorBoundary>
     </Presentation>

@@ -8,8 +8,8 @@ import {Pair} from '../generic/Figures';
 import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {warningsOf} from '../plan/messages';
 import {diverName, gradientsName} from '../plan/names';
+import {warningsOf} from '../plan/team-warnings';
 import {CaseRow} from '../whatif/CaseRow';
 
 interface Props extends TeamComparison {

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {hasPlan, stopTimeMin} from '../../engine/results';
 import type {DiveLeg} from '../../engine/trip/leg';
 import {residualCost} from '../../engine/trip/residual-cost';
-import {deepestM, totalBottomMin} from '../../models/levels';
+import {deepestM} from '../../models/levels';
 import {useDivers} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {Tag} from '../generic/Chip';
@@ -11,10 +11,11 @@ import {Pair} from '../generic/Figures';
 import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {costText, dangersOf} from '../plan/messages';
-import {diveName} from '../plan/names';
+import {bottomTimeText, costText, stopsText} from '../plan/messages';
+import {diveName, diverName} from '../plan/names';
+import {dangersOf} from '../plan/team-warnings';
 
-/** The text of a dive's row: the lead diver's figures and everyone's dangers. */
+/** The text of a dive's row: the lead diver's figures, any buddy's longer stops, and all dangers. */
 export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
   const divers = useDivers();
   const words = useWords();
@@ -24,6 +25,13 @@ export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
     results: [plan],
   } = leg;
   const cost = useMemo(() => residualCost(leg), [leg]);
+  const slower = leg.results
+    .filter(hasPlan)
+    .filter(
+      each =>
+        each.kind === 'deco' &&
+        (plan.kind !== 'deco' || stopTimeMin(each) > stopTimeMin(plan)),
+    );
   return (
     <>
       <View style={[layout.row, layout.top]}>
@@ -32,12 +40,12 @@ export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
         </Text>
         <Text bold>{f.depth(deepestM(dive))}</Text>
       </View>
-      <View style={layout.row}>
-        <Text kind="small" style={layout.fill}>
+      <View style={[layout.pairs, layout.spread]}>
+        <Text kind="small">
           {leg.blockedBy ? '' : f.clock(leg.startMin)}
           {hasPlan(plan) ? ` – ${f.clock(leg.endMin)}` : ''}
         </Text>
-        <Text kind="small">{f.minutes(totalBottomMin(dive))}</Text>
+        <Text kind="small">{bottomTimeText(words, dive)}</Text>
       </View>
       <View style={layout.pairs}>
         {dive.status === 'draft' && (
@@ -66,6 +74,16 @@ export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
           />
         )}
       </View>
+      {slower.map(buddy => (
+        <Flag
+          key={buddy.diverId}
+          kind="caution"
+          title={t('common.labelled', {
+            label: diverName(words, divers, buddy.diverId),
+            value: stopsText(words, buddy),
+          })}
+        />
+      ))}
       {cost && (
         <Text kind="small" tone="muted">
           {costText(words, cost)}

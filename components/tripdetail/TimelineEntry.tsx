@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {Icon} from '../../assets/icons';
 import {outlineOf} from '../../engine/segments';
-import {isDiveLeg, type Leg, planOf} from '../../engine/trip/leg';
+import {isDiveLeg, type Leg, opensDay, planOf} from '../../engine/trip/leg';
 import {midnightOf} from '../../models/clock';
 import {layout} from '../../stylesheets/layout';
 import {GUTTER, TARGET} from '../../stylesheets/metrics';
@@ -60,10 +60,7 @@ export const TimelineEntry = memo(
     const {t, f} = words;
     const {dive, previous} = leg;
     const dayMin = midnightOf(leg.startMin);
-    const opensDay =
-      !leg.blockedBy &&
-      dive &&
-      (!previous || midnightOf(previous.startMin) < dayMin);
+    const hasHeading = !leg.blockedBy && dive && opensDay(leg);
     const plan = planOf(leg);
 
     return (
@@ -79,7 +76,7 @@ export const TimelineEntry = memo(
             </Text>
           </Text>
         )}
-        {opensDay && (
+        {hasHeading && (
           <View style={styles.day}>
             <Text kind="heading" style={layout.fill}>
               {f.day(dayMin)}

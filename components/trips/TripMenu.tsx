@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
+import {freeName} from '../../models/free-name';
 import type {Trip} from '../../models/trip';
 import {deleteTrip} from '../../state/edits/trips';
+import {useTrips} from '../../state/library';
 import {LinkButton} from '../generic/Button';
 import {DeleteSheet} from '../generic/DeleteSheet';
 import {Overlay} from '../generic/Overlay';
@@ -15,6 +17,7 @@ export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
   const {t} = useWords();
   const navigation = useRoutes();
   const [step, setStep] = useState<'edit' | 'duplicate' | 'delete'>();
+  const trips = useTrips();
   const tripId = trip.id;
   const leaveFor = (go: () => void) => () => {
     onClose();
@@ -72,7 +75,11 @@ export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
         step && (
           <TripSheet
             purpose={step}
-            trip={trip}
+            trip={
+              step === 'edit'
+                ? trip
+                : {...trip, name: freeName(trip.name, trips)}
+            }
             onSaved={onClose}
             onClose={onClose}
           />

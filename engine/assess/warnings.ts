@@ -54,12 +54,23 @@ export const supplyWarnings = (supply: Supply): Warning[] => {
   return found;
 };
 
+const OTU_LIMITS = [
+  {severity: 'danger', limit: 850},
+  {severity: 'caution', limit: 300},
+] as const;
+
+/** The highest limit that a day's OTU is over. */
+export const otuLimitPassed = (otu: number) =>
+  OTU_LIMITS.find(({limit}) => otu > limit) ?? null;
+
 export const exposureWarnings = (
   dive: Dive,
   start: DiverStart,
   cnsPct: number,
+  otu: number,
 ): Warning[] => {
-  const found: Warning[] = [];
+  const over = otuLimitPassed(otu);
+  const found: Warning[] = over ? [{code: 'otu', otu, ...over}] : [];
   if (cnsPct > CNS_DANGER_PCT) {
     found.push(danger({code: 'cns', cnsPct, limitPct: CNS_DANGER_PCT}));
   } else if (cnsPct > CNS_CAUTION_PCT) {

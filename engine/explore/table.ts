@@ -3,7 +3,7 @@ import {endMin, type Segment, type StopKind} from '../segments';
 
 export interface TableRow {
   /** `passing` is a switch made without holding, as from a travel gas. */
-  kind: StopKind | 'level' | 'passing' | 'surface';
+  kind: StopKind | 'travel' | 'level' | 'passing' | 'surface';
   depthM: number;
   timeMin: number;
   /** When the diver leaves the row. */
@@ -11,6 +11,19 @@ export interface TableRow {
   gas: CarriedGas;
   isSwitch: boolean;
 }
+
+const surfaceRow = (
+  gas: CarriedGas,
+  runTimeMin: number,
+  kind: TableRow['kind'],
+): TableRow => ({
+  kind,
+  depthM: 0,
+  timeMin: 0,
+  runTimeMin,
+  gas,
+  isSwitch: false,
+});
 
 /** The table that divers copy: every level, stop and switch, then the surface. */
 export const tableOf = (segments: Segment[]): TableRow[] => {
@@ -27,13 +40,10 @@ export const tableOf = (segments: Segment[]): TableRow[] => {
       ? [{...place, kind: 'passing', timeMin: 0, runTimeMin: startMin}]
       : [];
   });
+  // A dive that starts on a travel gas must not look as if it started on the next.
+  if (rows[0].isSwitch) {
+    rows.unshift(surfaceRow(segments[0].gas, 0, 'travel'));
+  }
   const last = segments[segments.length - 1];
-  return rows.concat({
-    kind: 'surface',
-    depthM: 0,
-    timeMin: 0,
-    runTimeMin: endMin(last),
-    gas: last.gas,
-    isSwitch: false,
-  });
+  return rows.concat(surfaceRow(last.gas, endMin(last), 'surface'));
 };

@@ -1,4 +1,5 @@
 import {midnightOf} from '../../models/clock';
+import {otuLimitPassed} from '../assess/warnings';
 import type {Work} from '../explore/work';
 import {hasPlan} from '../results';
 import {saturatedWithAir} from '../tissues';
@@ -6,8 +7,6 @@ import {gradients} from '../tolerance';
 import {planFollowed, startOf} from './history';
 import type {Leg} from './leg';
 
-const OTU_CAUTION = 300;
-const OTU_DANGER = 850;
 /** When a surface interval is sampled, in minutes. Most changes early. */
 const REST_SAMPLES = [0, 10, 30, 60, 120, 240, 480];
 
@@ -68,13 +67,8 @@ export const oxygenByDay = (legs: Leg[], diverId: string): OxygenDay[] => {
     const day = days.get(midnightMin);
     const surfacedMin = plan.tissuesAtSurface.timestampMin;
     const {cnsPct} = startOf(leg.site, leg, diverId, surfacedMin);
-    const otu = (day?.otu ?? 0) + plan.otu;
-    let over: OxygenDay['over'] = null;
-    if (otu > OTU_DANGER) {
-      over = {severity: 'danger', limit: OTU_DANGER};
-    } else if (otu > OTU_CAUTION) {
-      over = {severity: 'caution', limit: OTU_CAUTION};
-    }
+    const {otu} = startOf(leg.site, leg, diverId, leg.startMin);
+    const over = otuLimitPassed(otu);
     const peakCnsPct = Math.max(day?.peakCnsPct ?? 0, cnsPct);
     days.set(midnightMin, {midnightMin, peakCnsPct, otu, over});
   }

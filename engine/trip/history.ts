@@ -1,3 +1,4 @@
+import {midnightOf} from '../../models/clock';
 import type {Dive} from '../../models/dive';
 import {teamOf} from '../../models/team';
 import {cnsAfterRest, oxygenDose} from '../assess/oxygen';
@@ -29,15 +30,23 @@ export const planFollowed = <R extends AnyResult>(
   return hasPlan(result) ? result : null;
 };
 
+const otuOnDay = (last: Aftermath | null, clockMin: number) =>
+  last?.midnightMin === midnightOf(clockMin) ? last.otu : 0;
+
 const workOutAftermath = (leg: Leg<AnyResult>, diverId: string) => {
   const {dive, site, previous} = leg;
   const plan = planFollowed(leg, diverId);
   if (!dive || !plan) {
     return aftermathOf(previous, diverId);
   }
+  // A bare schedule has no oxygen figures, and whoever asked for one needs none.
+  const {cnsPct, otu} = 'otu' in plan ? plan : {cnsPct: 0, otu: 0};
+  const day = {
+    otu: otuOnDay(aftermathOf(previous, diverId), leg.startMin) + otu,
+    midnightMin: midnightOf(leg.startMin),
+  };
   if (partIn(dive, diverId) === 'listed') {
-    const cnsPct = 'cnsPct' in plan ? plan.cnsPct : 0;
-    return {tissues: plan.tissuesAtSurface, cnsPct};
+    return {tissues: plan.tissuesAtSurface, cnsPct, ...day};
   }
   if (aftermathOf(previous, diverId) === aftermathOf(previous, dive.diverId)) {
     return aftermathOf(leg, dive.diverId);
@@ -52,6 +61,7 @@ const workOutAftermath = (leg: Leg<AnyResult>, diverId: string) => {
   return {
     tissues: {...plan.tissuesAtSurface, ...loading},
     cnsPct: start.cnsPct + oxygenDose(plan.segments, water).cnsPct,
+    ...day,
   };
 };
 
@@ -79,6 +89,7 @@ export const startOf = (
   return {
     tissues: restUntil(state, site.surfaceBar, clockMin),
     cnsPct: last ? cnsAfterRest(last.cnsPct, restMin) : 0,
+    otu: otuOnDay(last, clockMin),
     intervalMin: last && restMin,
   };
 };

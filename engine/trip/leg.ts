@@ -1,3 +1,4 @@
+import {midnightOf} from '../../models/clock';
 import type {Dive} from '../../models/dive';
 import type {PlanSettings} from '../../models/settings';
 import {type Water, waterOf} from '../pressure';
@@ -21,6 +22,9 @@ export interface Site {
 export interface Aftermath {
   tissues: TissueState;
   cnsPct: number;
+  /** The sum for the day that began at `midnightMin`. */
+  otu: number;
+  midnightMin: number;
 }
 
 /** One place in a trip: a dive with its plans, linked to the place before. */
@@ -66,3 +70,6 @@ export const planOf = (leg: Leg, member = 0) => {
   const result = leg.results[member];
   return result && hasPlan(result) ? result : null;
 };
+
+export const opensDay = ({previous, startMin}: Leg): boolean =>
+  !previous || previous.startMin < midnightOf(startMin);

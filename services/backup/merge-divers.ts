@@ -1,6 +1,6 @@
 import type {DiverProfile} from '../../models/diver';
+import {freeName} from '../../models/free-name';
 import {byId, type Library} from '../../models/library';
-import {freeName} from './copies';
 import type {Backup} from './file';
 
 export interface DiverOutcome {

@@ -1,9 +1,10 @@
 import type {Dive} from '../../models/dive';
+import {freeName} from '../../models/free-name';
 import {byId, type Library} from '../../models/library';
 import {isSame} from '../../models/same';
 import type {Trip} from '../../models/trip';
 import {agree, type FullTrip} from './compare';
-import {copyIdOf, freeName, originOf} from './copies';
+import {copyIdOf, originOf} from './copies';
 import type {Backup} from './file';
 
 export interface TripOutcome {

@@ -23,6 +23,7 @@ const WARNING_NAMES: Record<Warning['code'], string> = {
   underReserve: 'ends under the reserve',
   minimumGas: 'too little gas to share',
   cns: 'CNS over the limit',
+  otu: 'OTU over the daily limit',
   density: 'gas too dense',
   narcosis: 'narcosis',
   counterDiffusion: 'counterdiffusion',

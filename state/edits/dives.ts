@@ -1,5 +1,5 @@
 import {planAt, planTrip, siteOf, type Slot, slotsOf} from '../../engine/trip';
-import {isDiveLeg, type Leg} from '../../engine/trip/leg';
+import {isDiveLeg, type Leg, opensDay} from '../../engine/trip/leg';
 import {DAY_MIN, midnightOf, startingAt} from '../../models/clock';
 import {DEFAULT_INTERVAL_MIN, type Dive} from '../../models/dive';
 import {newId} from '../../models/ids';
@@ -66,14 +66,24 @@ export const saveDive = (dive: Dive): Edit =>
     slots[index < 0 ? slots.length : index] = slotOf(dive);
   });
 
+/** The copy joins the same day. If the night has room, the next day stays put. */
 export const duplicateDive = (dive: Dive): Edit =>
-  rearrangingAt(dive.tripId, dive.id, (slots, index) => {
-    const minutes = index ? dive.surfaceIntervalMin : DEFAULT_INTERVAL_MIN;
-    slots.splice(
-      index + 1,
-      0,
-      withInterval(slotOf({...dive, id: newId()}), minutes),
+  rearrangingAt(dive.tripId, dive.id, (slots, index, plan) => {
+    const [leg, ...later] = plan().slice(index);
+    const surfaceIntervalMin = opensDay(leg)
+      ? DEFAULT_INTERVAL_MIN
+      : dive.surfaceIntervalMin;
+    const copy = planAt(
+      {site: leg.site, previous: leg},
+      {...dive, id: newId(), surfaceIntervalMin},
     );
+    const morning = later.find(opensDay);
+    const nightMin =
+      (morning?.dive?.surfaceIntervalMin ?? 0) - (copy.endMin - leg.endMin);
+    if (morning && nightMin >= DEFAULT_INTERVAL_MIN) {
+      slots[morning.index] = withInterval(morning, nightMin);
+    }
+    slots.splice(index + 1, 0, copy);
   });
 
 /** The intervals stay where they are, and the dives move. */

@@ -137,8 +137,11 @@ test('levels, a travel gas, a switch depth and oxygen breaks are stored', async 
   await app.enter({'Level 2 depth': 45});
   await expect.poll(app.table).toContain('45 m – 30 10/70');
   const table = await app.table();
-  expect(table[0]).toBe('9 m In passing – 1 10/70');
-  expect(table.find(row => row.endsWith('EAN50'))).toMatch(/^18 m/);
+  expect(table.slice(0, 2)).toEqual([
+    '0 m Travel gas – 0 EAN50',
+    '9 m In passing – 1 10/70',
+  ]);
+  expect(table.slice(1).find(row => row.endsWith('EAN50'))).toMatch(/^18 m/);
   expect(table.filter(row => row.includes('O₂ break 6 min'))).not.toEqual([]);
 
   await app.tap('Save');
@@ -215,4 +218,38 @@ test('dragging along the chart reads out that moment', async ({app, page}) => {
   await page.mouse.up();
   await app.tap('A minute later');
   await app.sees('12 min');
+});
+
+test('a start pressure cannot outgrow or outlive its cylinder', async ({
+  app,
+}) => {
+  await app.firstDive(30, 20);
+  await app.tap('Bottom gas, Air');
+  await app.enter({'Start pressure': 290});
+  await app.sees('over 20 % above the working pressure');
+  await app.enter({'Working pressure': 300, 'Start pressure': 290});
+  await app.pick('Cylinder', /^AL80/);
+  await expect(app.field('Start pressure')).toHaveValue('207');
+});
+
+test('the status leads to a wrong field, however far down', async ({app}) => {
+  await app.firstDive(30, 20);
+  await app.tap(/^More options/);
+  await app.tap('What if');
+  await app.enter({'Longer by': '', 'Dive name': 'Wall'});
+  await expect(app.field('Longer by')).not.toBeInViewport();
+  await app.status.click();
+  await expect(app.field('Longer by')).toBeInViewport();
+});
+
+test('the dive that takes a day over 850 OTU has a danger, on its card too', async ({
+  app,
+}) => {
+  const long = index => ({
+    ...dive(`D${index}`, 15, 130, 30),
+    ...technical([50]),
+  });
+  await app.openDive([1, 2, 3, 4, 5].map(long));
+  await app.tap('Share card');
+  await app.sees(/The day’s dives add up to 9\d\d OTU, which is over 850/);
 });

@@ -57,3 +57,36 @@ test('an unlisted diver carries the earlier dive unless marked as sitting out', 
   await app.sees('Buddy: sat out 1 earlier dive.');
   await app.sees('No decompression required');
 });
+
+test('a buddy’s stops are never hidden behind the lead’s no-stop dive', async ({
+  app,
+  page,
+}) => {
+  await app.openDive([dive('Wall', 30, 22)]);
+  await app.tap('Team');
+  await part(page, 'Buddy', 'Joins');
+  await app.tap('Share card');
+  await app.sees('Me: No decompression required');
+  await app.sees(/Buddy: Run time \d+ min · Stops \d+ min/);
+  await app.tap('Back');
+  await app.tap('Save');
+  await expect(app.row('Wall')).toContainText(/Buddy: Stops \d+ min/);
+});
+
+test('the fields stay with the chosen diver as others join and leave', async ({
+  app,
+  page,
+}) => {
+  await app.openDive([{...dive('Wall', 45, 20), ...technical([21, 35], [50])}]);
+  await app.tap('Team');
+  await part(page, 'Buddy', 'Joins');
+  await part(page, 'Guide', 'Joins');
+  await app.choose('Guide');
+  await app.tap('Same gases as “Me”');
+  await part(page, 'Buddy', 'Sits out');
+  await expect(app.field('GF high')).toHaveValue('85');
+  await app.sees('EAN50 · 21 m');
+  await part(page, 'Guide', 'Sits out');
+  await part(page, 'Buddy', 'Joins');
+  await expect(app.field('GF high')).toHaveValue('80');
+});

@@ -56,6 +56,7 @@ export const de: Translation = {
     mixOver100: 'O₂ und He ergeben zusammen mehr als 100 %.',
     gfOrder: 'GF Low darf nicht über GF High liegen.',
     reserveTooHigh: 'Die Reserve muss unter dem Betriebsdruck liegen.',
+    overfilled: 'Das liegt mehr als 20 % über dem Betriebsdruck.',
     startUnderReserve: 'Der Startdruck muss über der Reserve liegen.',
     shorterThanDescent: 'Allein der Abstieg dauert mindestens {{minimum}}.',
     shorterThanTravel: 'Der Weg zu diesem Level dauert mindestens {{minimum}}.',
@@ -281,6 +282,8 @@ export const de: Translation = {
       '{{name}}: bei {{count}} früheren Tauchgängen nicht eingetragen. Sie werden daher so angerechnet, wie ihr Haupttaucher sie getaucht ist.',
     satOut_one: '{{name}}: bei {{count}} früheren Tauchgang ausgesetzt.',
     satOut_other: '{{name}}: bei {{count}} früheren Tauchgängen ausgesetzt.',
+    nextMoves:
+      'Die Pause bleibt, der nächste Tauchgang rückt von {{from}} auf {{to}}',
     nextRunTime: 'Laufzeit des nächsten Tauchgangs',
     laterTroubled_one: '{{count}} späterer Tauchgang mit Gefahr oder ohne Plan',
     laterTroubled_other:
@@ -294,6 +297,7 @@ export const de: Translation = {
     surface: 'Oberfläche',
     safety: 'Sicherheits\u00adstopp',
     break: 'O₂-Pause',
+    travel: 'Reisegas',
     passing: 'Ohne Halt',
   },
   supply: {
@@ -345,6 +349,10 @@ export const de: Translation = {
     cns: {
       title: 'Hohe Sauerstoffbelastung',
       text: 'Der CNS-Wert erreicht {{cns}} und liegt damit über {{limit}}.',
+    },
+    otu: {
+      title: 'Hohe Sauerstoffdosis für den Tag',
+      text: 'Die Tauchgänge des Tages ergeben {{otu}} OTU und damit mehr als {{limit}}.',
     },
     density: {
       title: 'Hohe Gasdichte: {{gas}}',
@@ -452,6 +460,7 @@ export const de: Translation = {
       'Der erste Taucher ist der Haupttaucher, mit bis zu {{most}} Buddys. Wer keinen Eintrag hat, dem wird dieser Tauchgang für spätere so angerechnet, wie der Haupttaucher ihn getaucht ist.',
     nobody:
       'Lege für jeden Buddy ein Profil an und füge dann hier bis zu {{most}} hinzu.',
+    sameGases: 'Gleiche Gase wie „{{name}}“',
     ownPlans: 'Eigener Plan jedes Tauchers',
     limits: {
       stops: 'Bestimmt die Stopps',
@@ -494,7 +503,8 @@ export const de: Translation = {
     switchDepth: 'Wechseltiefe',
     deepestAllowed: 'So tief wie zulässig',
     travel: 'Reisegas für ein hypoxisches Grundgas',
-    travelShort: 'Reisegas',
+    travelTo: 'Reisegas bis {{depth}}',
+    asDefault: 'Grundgas für neue Tauchgänge',
     unused: 'ungenutzt',
   },
   cylinder: {
@@ -530,6 +540,8 @@ export const de: Translation = {
       'Dieser Taucher ist bei {{count, number}} Tauchgängen eingetragen',
     reassignText:
       'Wähle, wer übernimmt. Gase und Gradientenfaktoren bleiben wie geplant.',
+    heirOnTeam:
+      'Dieser Taucher ist bei einigen dieser Tauchgänge schon dabei. Dort bleiben nur seine eigenen Gase und Gradientenfaktoren, der Plan kann also kürzer werden.',
     noHeir:
       'Füge einen anderen Taucher hinzu, der übernimmt, oder lösche, was unten aufgeführt ist.',
     reassignTo: 'Übertragen an',

@@ -53,6 +53,7 @@ export const en = {
     mixOver100: 'O₂ and He add up to more than 100 %.',
     gfOrder: 'GF low must not exceed GF high.',
     reserveTooHigh: 'The reserve must be under the working pressure.',
+    overfilled: 'This is over 20 % above the working pressure.',
     startUnderReserve: 'The start pressure must be over the reserve.',
     shorterThanDescent: 'The descent alone needs at least {{minimum}}.',
     shorterThanTravel: 'Reaching this level needs at least {{minimum}}.',
@@ -274,6 +275,8 @@ export const en = {
       '{{name}}: not listed on {{count}} earlier dives, so taken to have dived them as their lead diver did.',
     satOut_one: '{{name}}: sat out {{count}} earlier dive.',
     satOut_other: '{{name}}: sat out {{count}} earlier dives.',
+    nextMoves:
+      'The interval stays, so the next dive moves from {{from}} to {{to}}',
     nextRunTime: 'Run time of the next dive',
     laterTroubled_one: '{{count}} later dive has a danger or no plan',
     laterTroubled_other: '{{count}} later dives have a danger or no plan',
@@ -286,6 +289,7 @@ export const en = {
     surface: 'Surface',
     safety: 'Safety stop',
     break: 'O₂ break',
+    travel: 'Travel gas',
     passing: 'In passing',
   },
   supply: {
@@ -336,6 +340,10 @@ export const en = {
     cns: {
       title: 'High oxygen exposure',
       text: 'CNS reaches {{cns}}, which is over {{limit}}.',
+    },
+    otu: {
+      title: 'High oxygen dose for the day',
+      text: 'The day’s dives add up to {{otu}} OTU, which is over {{limit}}.',
     },
     density: {
       title: '{{gas}} is dense',
@@ -439,6 +447,7 @@ export const en = {
       'The first diver leads, with up to {{most}} buddies. For later dives, anyone not listed is taken to have dived this one as its lead diver did.',
     nobody:
       'Create a profile for each buddy, then add up to {{most}} of them here.',
+    sameGases: 'Same gases as “{{name}}”',
     ownPlans: 'Each diver’s own plan',
     limits: {
       stops: 'Sets the stops',
@@ -480,7 +489,8 @@ export const en = {
     switchDepth: 'Switch depth',
     deepestAllowed: 'As deep as allowed',
     travel: 'Travel gas for a hypoxic bottom mix',
-    travelShort: 'travel',
+    travelTo: 'travel to {{depth}}',
+    asDefault: 'Bottom gas for new dives',
     unused: 'unused',
   },
   cylinder: {
@@ -514,6 +524,8 @@ export const en = {
     inUse_other: 'This diver is on {{count, number}} dives',
     reassignText:
       'Choose who takes over. The gases and gradient factors stay as they were planned.',
+    heirOnTeam:
+      'That diver is already on some of these dives. There, only their own gases and gradient factors remain, so the plan can become shorter.',
     noHeir: 'Add another diver to take over, or delete what is listed below.',
     reassignTo: 'Reassign to',
     reassignAndDelete: 'Reassign and delete',

@@ -55,6 +55,7 @@ export const es: Translation = {
     mixOver100: 'O₂ y He suman más del 100 %.',
     gfOrder: 'El GF bajo no debe superar el GF alto.',
     reserveTooHigh: 'La reserva debe ser menor que la presión de trabajo.',
+    overfilled: 'Supera en más de un 20 % la presión de trabajo.',
     startUnderReserve: 'La presión inicial debe ser mayor que la reserva.',
     shorterThanDescent: 'Solo el descenso ya requiere al menos {{minimum}}.',
     shorterThanTravel: 'Llegar a este nivel requiere al menos {{minimum}}.',
@@ -279,6 +280,8 @@ export const es: Translation = {
       '{{name}}: no figura en {{count}} inmersiones anteriores, así que se supone que las hizo igual que el buceador principal de cada una.',
     satOut_one: '{{name}}: no participó en {{count}} inmersión anterior.',
     satOut_other: '{{name}}: no participó en {{count}} inmersiones anteriores.',
+    nextMoves:
+      'El intervalo se mantiene y la siguiente inmersión pasa de {{from}} a {{to}}',
     nextRunTime: 'Tiempo acum. de la siguiente',
     laterTroubled_one: '{{count}} inmersión posterior con peligro o sin plan',
     laterTroubled_other:
@@ -292,6 +295,7 @@ export const es: Translation = {
     surface: 'Superficie',
     safety: 'Parada de seguridad',
     break: 'Pausa del O₂',
+    travel: 'Gas de viaje',
     passing: 'De paso',
   },
   supply: {
@@ -343,6 +347,10 @@ export const es: Translation = {
     cns: {
       title: 'Alta exposición al oxígeno',
       text: 'El SNC llega al {{cns}} y supera el {{limit}}.',
+    },
+    otu: {
+      title: 'Dosis diaria de oxígeno alta',
+      text: 'Las inmersiones del día suman {{otu}} OTU, más de {{limit}}.',
     },
     density: {
       title: '{{gas}}: densidad alta',
@@ -449,6 +457,7 @@ export const es: Translation = {
       'El primer buceador es el principal, con hasta {{most}} compañeros. Para las inmersiones posteriores, se supone que quien no figura hizo esta igual que su buceador principal.',
     nobody:
       'Crea un perfil para cada compañero y luego añade aquí hasta {{most}}.',
+    sameGases: 'Mismos gases que «{{name}}»',
     ownPlans: 'El plan de cada buceador',
     limits: {
       stops: 'Marca las paradas',
@@ -491,7 +500,8 @@ export const es: Translation = {
     switchDepth: 'Profundidad de cambio',
     deepestAllowed: 'La máxima permitida',
     travel: 'Gas de viaje para una mezcla de fondo hipóxica',
-    travelShort: 'de viaje',
+    travelTo: 'viaje hasta {{depth}}',
+    asDefault: 'Gas de fondo de las inmersiones nuevas',
     unused: 'sin usar',
   },
   cylinder: {
@@ -525,6 +535,8 @@ export const es: Translation = {
     inUse_other: 'Este buceador figura en {{count, number}} inmersiones',
     reassignText:
       'Elige quién lo sustituye. Los gases y los factores de gradiente quedan como se planificaron.',
+    heirOnTeam:
+      'Ese buceador ya figura en algunas de estas inmersiones. En ellas solo quedan sus propios gases y factores de gradiente, así que el plan puede acortarse.',
     noHeir:
       'Añade otro buceador que lo sustituya, o elimina lo que aparece abajo.',
     reassignTo: 'Reasignar a',

@@ -55,6 +55,7 @@ export const fr: Translation = {
     mixOver100: 'O₂ et He totalisent plus de 100 %.',
     gfOrder: 'Le GF bas ne doit pas dépasser le GF haut.',
     reserveTooHigh: 'La réserve doit être inférieure à la pression de service.',
+    overfilled: 'C’est plus de 20 % au-dessus de la pression de service.',
     startUnderReserve:
       'La pression de départ doit être supérieure à la réserve.',
     shorterThanDescent: 'La descente seule demande au moins {{minimum}}.',
@@ -283,6 +284,8 @@ export const fr: Translation = {
     satOut_one: '{{name}} : n’a pas participé à {{count}} plongée précédente.',
     satOut_other:
       '{{name}} : n’a pas participé à {{count}} plongées précédentes.',
+    nextMoves:
+      'L’intervalle est conservé, la plongée suivante passe de {{from}} à {{to}}',
     nextRunTime: 'Runtime de la plongée suivante',
     laterTroubled_one:
       '{{count}} plongée ultérieure présente un danger ou n’a pas de plan',
@@ -297,6 +300,7 @@ export const fr: Translation = {
     surface: 'Surface',
     safety: 'Palier de sécurité',
     break: 'Pause d’O₂',
+    travel: 'Gaz de transit',
     passing: 'Au passage',
   },
   supply: {
@@ -348,6 +352,10 @@ export const fr: Translation = {
     cns: {
       title: 'Forte exposition à l’oxygène',
       text: 'Le SNC atteint {{cns}}, soit plus de {{limit}}.',
+    },
+    otu: {
+      title: 'Forte dose d’oxygène sur la journée',
+      text: 'Les plongées du jour totalisent {{otu}} OTU, soit plus de {{limit}}.',
     },
     density: {
       title: '{{gas}} : densité élevée',
@@ -455,6 +463,7 @@ export const fr: Translation = {
       'Le premier plongeur est le plongeur principal, avec jusqu’à {{most}} binômes. Pour les plongées suivantes, toute personne non inscrite est supposée avoir fait celle-ci comme son plongeur principal.',
     nobody:
       'Créez un profil pour chaque binôme, puis ajoutez-en jusqu’à {{most}} ici.',
+    sameGases: 'Mêmes gaz que « {{name}} »',
     ownPlans: 'Le plan de chaque plongeur',
     limits: {
       stops: 'Impose les paliers',
@@ -497,7 +506,8 @@ export const fr: Translation = {
     switchDepth: 'Profondeur de changement',
     deepestAllowed: 'Au plus profond autorisé',
     travel: 'Gaz de transit (travel) pour un mélange fond hypoxique',
-    travelShort: 'transit',
+    travelTo: 'transit jusqu’à {{depth}}',
+    asDefault: 'Gaz de fond des nouvelles plongées',
     unused: 'inutilisé',
   },
   cylinder: {
@@ -532,6 +542,8 @@ export const fr: Translation = {
     inUse_other: 'Ce plongeur figure sur {{count, number}} plongées',
     reassignText:
       'Choisissez qui le remplace. Les gaz et les facteurs de gradient restent tels qu’ils ont été planifiés.',
+    heirOnTeam:
+      'Ce plongeur participe déjà à certaines de ces plongées. Seuls ses propres gaz et facteurs de gradient y restent, et le plan peut donc raccourcir.',
     noHeir:
       'Ajoutez un autre plongeur pour le remplacer, ou supprimez ce qui est listé ci-dessous.',
     reassignTo: 'Réattribuer à',

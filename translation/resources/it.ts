@@ -56,6 +56,7 @@ export const it: Translation = {
     gfOrder: 'Il GF basso non deve superare il GF alto.',
     reserveTooHigh:
       'La riserva deve essere inferiore alla pressione di esercizio.',
+    overfilled: 'Supera di oltre il 20 % la pressione di esercizio.',
     startUnderReserve:
       'La pressione iniziale deve essere superiore alla riserva.',
     shorterThanDescent: 'La sola discesa richiede almeno {{minimum}}.',
@@ -283,6 +284,8 @@ export const it: Translation = {
       '{{name}}: non figura in {{count}} immersioni precedenti, quindi si presume che le abbia svolte come il subacqueo principale di ciascuna.',
     satOut_one: '{{name}}: ha saltato {{count}} immersione precedente.',
     satOut_other: '{{name}}: ha saltato {{count}} immersioni precedenti.',
+    nextMoves:
+      'L’intervallo resta, quindi la prossima immersione passa da {{from}} a {{to}}',
     nextRunTime: 'Runtime della successiva',
     laterTroubled_one:
       '{{count}} immersione successiva con un pericolo o senza piano',
@@ -297,6 +300,7 @@ export const it: Translation = {
     surface: 'Superficie',
     safety: 'Sosta di sicurezza',
     break: 'Pausa dall’O₂',
+    travel: 'Gas di viaggio',
     passing: 'In transito',
   },
   supply: {
@@ -348,6 +352,10 @@ export const it: Translation = {
     cns: {
       title: 'Elevata esposizione all’ossigeno',
       text: 'Il CNS arriva a {{cns}}, cioè oltre {{limit}}.',
+    },
+    otu: {
+      title: 'Dose giornaliera di ossigeno elevata',
+      text: 'Le immersioni del giorno sommano {{otu}} OTU, cioè oltre {{limit}}.',
     },
     density: {
       title: '{{gas}}: densità elevata',
@@ -452,6 +460,7 @@ export const it: Translation = {
       'Il primo subacqueo è il principale, con al massimo {{most}} compagni. Per le immersioni successive, si presume che chi non figura abbia svolto questa come il subacqueo principale.',
     nobody:
       'Crea un profilo per ogni compagno, poi aggiungine qui fino a {{most}}.',
+    sameGases: 'Stessi gas di «{{name}}»',
     ownPlans: 'Il piano di ogni subacqueo',
     limits: {
       stops: 'Determina le tappe',
@@ -494,7 +503,8 @@ export const it: Translation = {
     switchDepth: 'Profondità di cambio',
     deepestAllowed: 'La massima consentita',
     travel: 'Gas di viaggio per una miscela di fondo ipossica',
-    travelShort: 'di viaggio',
+    travelTo: 'viaggio fino a {{depth}}',
+    asDefault: 'Miscela di fondo per le nuove immersioni',
     unused: 'non in uso',
   },
   cylinder: {
@@ -529,6 +539,8 @@ export const it: Translation = {
     inUse_other: 'Questo subacqueo figura in {{count, number}} immersioni',
     reassignText:
       'Scegli chi subentra. I gas e i gradient factor restano come sono stati pianificati.',
+    heirOnTeam:
+      'Quel subacqueo partecipa già ad alcune di queste immersioni. Lì restano solo i suoi gas e fattori di gradiente, quindi il piano può accorciarsi.',
     noHeir:
       'Aggiungi un altro subacqueo che subentri, oppure elimina ciò che è elencato qui sotto.',
     reassignTo: 'Riassegna a',

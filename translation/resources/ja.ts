@@ -63,6 +63,7 @@ export const ja: WithoutSingulars<Translation> = {
     mixOver100: 'O2とHeの合計が100 %を超えています。',
     gfOrder: 'GF LowはGF High以下にしてください。',
     reserveTooHigh: '予備ガスは常用圧力より低くしてください。',
+    overfilled: '常用圧力を20 %より多く超えています。',
     startUnderReserve: '開始圧力は予備ガスより高くしてください。',
     shorterThanDescent: '潜降だけで{{minimum}}以上かかります。',
     shorterThanTravel: 'このレベルへの移動に{{minimum}}以上かかります。',
@@ -278,6 +279,8 @@ export const ja: WithoutSingulars<Translation> = {
     assumed_other:
       '{{name}}：先行ダイブ{{count}}本で未登録のため、各ダイブのメインダイバーと同じ潜水をしたとみなします。',
     satOut_other: '{{name}}：先行ダイブ{{count}}本に不参加です。',
+    nextMoves:
+      '水面休息時間は変わらないため、次のダイブは{{from}}から{{to}}に移ります',
     nextRunTime: '次のダイブのランタイム',
     laterTroubled_other:
       '以降のダイブ{{count}}本に危険があるか、プランがありません',
@@ -290,6 +293,7 @@ export const ja: WithoutSingulars<Translation> = {
     surface: '水面',
     safety: '安全停止',
     break: 'O2ブレイク',
+    travel: 'トラベルガス',
     passing: '通過時',
   },
   supply: {
@@ -341,6 +345,10 @@ export const ja: WithoutSingulars<Translation> = {
     cns: {
       title: '酸素曝露量が多くなります',
       text: 'CNSが{{cns}}に達し、{{limit}}を超えます。',
+    },
+    otu: {
+      title: '1日の酸素量が多くなります',
+      text: 'この日のダイブの合計は{{otu}} OTUで、{{limit}}を超えます。',
     },
     density: {
       title: '{{gas}}の密度が高くなります',
@@ -444,6 +452,7 @@ export const ja: WithoutSingulars<Translation> = {
       '最初のダイバーがメインダイバーで、バディは{{most}}人までです。以降のダイブの計算では、未登録の人もこのダイブでメインダイバーと同じ潜水をしたとみなします。',
     nobody:
       'バディごとにプロフィールを作成してから、ここで{{most}}人まで追加してください。',
+    sameGases: '「{{name}}」と同じガスにする',
     ownPlans: '各ダイバーの個別プラン',
     limits: {
       stops: '停止を左右する人',
@@ -485,7 +494,8 @@ export const ja: WithoutSingulars<Translation> = {
     switchDepth: '切り替え深度',
     deepestAllowed: '許容される最大深度',
     travel: '低酸素のボトムガス用のトラベルガスにする',
-    travelShort: 'トラベル',
+    travelTo: '{{depth}}までトラベル',
+    asDefault: '新しいダイブのボトムガスにする',
     unused: '未使用',
   },
   cylinder: {
@@ -519,6 +529,8 @@ export const ja: WithoutSingulars<Translation> = {
     inUse_other: 'このダイバーは{{count, number}}本のダイブに登録されています',
     reassignText:
       '引き継ぐ人を選んでください。ガスとグラディエントファクターは計画時のまま変わりません。',
+    heirOnTeam:
+      'このダイバーはすでに一部のダイブに参加しています。そのダイブでは本人のガスとGFだけが残るため、プランが短くなることがあります。',
     noHeir: '引き継ぐダイバーを追加するか、下記の項目を削除してください。',
     reassignTo: '引き継ぐ人',
     reassignAndDelete: '引き継いで削除',

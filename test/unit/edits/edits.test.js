@@ -70,9 +70,14 @@ test.each([
     'a 12T09:00, b 12T10:30, c 13T07:00',
   ],
   [
-    'a copy follows its original',
+    'a copy follows its original, and the next day stays put',
     duplicateDive(tripOf(0).dives[0]),
-    'a 12T09:00, a 12T11:30, b 12T13:00, c 13T09:30',
+    'a 12T09:00, a 12T11:30, b 12T13:00, c 13T07:00',
+  ],
+  [
+    'a copy of a morning’s dive stays in that day',
+    duplicateDive(tripOf(0, 60, 1200).dives[2]),
+    'a 12T09:00, b 12T10:30, c 13T07:00, c 13T09:30',
   ],
   [
     'a day repeats after the last one',

@@ -12,7 +12,7 @@ describe('a hypoxic bottom gas', () => {
 
   test('takes over from the travel gas at the first stop depth where it can', () =>
     expect(lineOf(planOf('70/15', fields))).toBe(
-      '10/70 at 9 [70:11.1] 39:1 36:1 33:1 30:2 27:3 24:3 EAN50 21:2 18:2 15:3 12:5 9:7 O2 6:10 3:19 = 81.8',
+      '0:0 travel 10/70 at 9 [70:11.1] 39:1 36:1 33:1 30:2 27:3 24:3 EAN50 21:2 18:2 15:3 12:5 9:7 O2 6:10 3:19 = 81.8',
     ));
 
   test('is left in time on a no-stop dive, whatever switch depth was chosen', () => {
@@ -21,7 +21,9 @@ describe('a hypoxic bottom gas', () => {
       [...EAN50, {switchDepthM: 3}],
     ];
     const plan = planOf('15/10', {gases, travel: 1});
-    expect(lineOf(plan)).toBe('10/70 at 9 [15:9.2] EAN50 9:1 switch = 12.7');
+    expect(lineOf(plan)).toBe(
+      '0:0 travel 10/70 at 9 [15:9.2] EAN50 9:1 switch = 12.7',
+    );
     expect(plan.kind).toBe('noStop');
     expect(warningsOf(plan, 'hypoxic')).toEqual([]);
   });

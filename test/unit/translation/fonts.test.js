@@ -24,8 +24,8 @@ const REGIONS = {
   ja: ['JP'],
 };
 
-/** Date ranges take the wave dash in Japanese alone. */
-const JAPANESE_ONLY = /〜/g;
+/** `format/` writes the wave dash and the wide dot in Japanese alone. */
+const JAPANESE_ONLY = /[〜・]/g;
 
 const literalsIn = filename => {
   const literals = [];

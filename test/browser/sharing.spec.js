@@ -27,7 +27,7 @@ test('the shared text says which dive it is, unsaved edits and dangers included'
     'Down / up: 18 / 9 m/min',
     'Water: Salt',
     'Elevation: 0 m',
-    'after a surface interval of 3:00',
+    'after a surface interval of 3 h 0 min',
     'Plans are estimates.',
   ]) {
     expect(text).toContain(line);

@@ -31,13 +31,18 @@ const settledState = derived(
 );
 const openIdState = derived('openDiveId', get => get(draftState)?.dive.id);
 
-const placeState = derived<Place | null>('place', get => {
-  const open = get(openTripState);
+// Each apart, so that saving the dive does not have it planned again.
+const siteState = derived('site', get => get(openTripState)?.site ?? null);
+const previousState = derived('previousLeg', get => {
+  const legs = get(openTripState)?.legs ?? [];
   const id = get(openIdState);
-  const saved = open?.legs.find(leg => leg.id === id);
-  return (
-    open && (saved ?? {site: open.site, previous: open.legs.at(-1) ?? null})
-  );
+  const saved = legs.find(leg => leg.id === id);
+  return saved ? saved.previous : legs.at(-1) ?? null;
+});
+
+const placeState = derived<Place | null>('place', get => {
+  const site = get(siteState);
+  return site && {site, previous: get(previousState)};
 });
 
 const openLegState = derived('openLeg', get => {

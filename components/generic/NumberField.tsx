@@ -113,7 +113,7 @@ const useStyles = themedStyles((colors, fonts) => ({
   },
   // The input reaches over its unit, so that the whole middle takes the tap.
   middle: {flex: 1, flexDirection: 'column-reverse'},
-  long: {fontSize: 14},
+  long: {fontSize: 13},
   unit: {
     marginTop: -UNIT_HEIGHT,
     fontSize: 11,

@@ -28,7 +28,11 @@ export const PlanDetails = memo(
             <StopTable segments={plan.segments} />
             <Text kind="heading">{t('table.gas')}</Text>
             {plan.supplies.map(supply => (
-              <SupplyRow key={supply.gas.id} supply={supply} />
+              <SupplyRow
+                key={supply.gas.id}
+                supply={supply}
+                segments={plan.segments}
+              />
             ))}
           </>
         )}

@@ -2,57 +2,65 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {CylinderPicture} from '../../assets/CylinderPicture';
 import type {Supply} from '../../engine/results';
+import type {Segment} from '../../engine/segments';
 import {layout} from '../../stylesheets/layout';
 import {Pair} from '../generic/Figures';
 import {Meter} from '../generic/Meter';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {cylinderName, gasName, gasTone} from './names';
+import {cylinderName, depthName, gasName, gasTone} from './names';
 
 /** One cylinder: its use against what is available, and its gauge pressures. */
-export const SupplyRow = memo(({supply}: {supply: Supply}) => {
-  const words = useWords();
-  const {t, f} = words;
-  const {gas, usedL, availableL, startBar, endBar, minimum, turnBar} = supply;
-  const tone = gasTone(gas);
-  return (
-    <View style={layout.row} accessible>
-      <CylinderPicture tone={tone} volumeL={gas.cylinder.volumeL} />
-      <View style={[layout.fill, layout.tightStack]}>
-        <Text bold>
-          {gasName(words, gas)}
-          <Text kind="small" tone="muted">
-            {`  ${cylinderName(words, gas.cylinder)}`}
+export const SupplyRow = memo(
+  ({supply, segments}: {supply: Supply; segments: Segment[]}) => {
+    const words = useWords();
+    const {t, f} = words;
+    const {gas, usedL, availableL, startBar, endBar, minimum, turnBar} = supply;
+    const tone = gasTone(gas);
+    return (
+      <View style={layout.row} accessible>
+        <CylinderPicture tone={tone} volumeL={gas.cylinder.volumeL} />
+        <View style={[layout.fill, layout.tightStack]}>
+          <Text bold>
+            {gasName(words, gas)}
+            <Text kind="small" tone="muted">
+              {`  ${cylinderName(words, gas.cylinder)}`}
+            </Text>
           </Text>
-        </Text>
-        <Meter
-          share={usedL / availableL}
-          tone={usedL > availableL ? 'danger' : tone}
-        />
-        <View style={layout.pairs}>
-          <Pair label={t('supply.uses')} value={f.gasUsed(usedL)} />
-          <Pair label={t('supply.available')} value={f.gasLeft(availableL)} />
-        </View>
-        <View style={layout.pairs}>
-          <Pair label={t('supply.start')} value={f.pressure(startBar)} />
-          {turnBar !== null && (
-            <Pair label={t('supply.turn')} value={f.pressureNeeded(turnBar)} />
-          )}
-          <Pair label={t('supply.end')} value={f.pressureLeft(endBar)} />
-        </View>
-        {minimum && (
+          <Meter
+            share={usedL / availableL}
+            tone={usedL > availableL ? 'danger' : tone}
+          />
           <View style={layout.pairs}>
-            <Pair
-              label={t('supply.minimum')}
-              value={f.pressureNeeded(minimum.neededBar)}
-            />
-            <Pair
-              label={t('supply.leaving', {depth: f.depth(minimum.depthM)})}
-              value={f.pressureLeft(minimum.plannedBar)}
-            />
+            <Pair label={t('supply.uses')} value={f.gasUsed(usedL)} />
+            <Pair label={t('supply.available')} value={f.gasLeft(availableL)} />
           </View>
-        )}
+          <View style={layout.pairs}>
+            <Pair label={t('supply.start')} value={f.pressure(startBar)} />
+            {turnBar !== null && (
+              <Pair
+                label={t('supply.turn')}
+                value={f.pressureNeeded(turnBar)}
+              />
+            )}
+            <Pair label={t('supply.end')} value={f.pressureLeft(endBar)} />
+          </View>
+          {minimum && (
+            <View style={layout.pairs}>
+              <Pair
+                label={t('supply.minimum')}
+                value={f.pressureNeeded(minimum.neededBar)}
+              />
+              <Pair
+                label={t('supply.leaving', {
+                  depth: depthName(words, segments, minimum.depthM),
+                })}
+                value={f.pressureLeft(minimum.plannedBar)}
+              />
+            </View>
+          )}
+        </View>
       </View>
-    </View>
-  );
-});
+    );
+  },
+);

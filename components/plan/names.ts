@@ -1,3 +1,4 @@
+import type {Segment} from '../../engine/segments';
 import type {Leg} from '../../engine/trip/leg';
 import {capacityL} from '../../format/units';
 import type {DiverProfile} from '../../models/diver';
@@ -48,3 +49,9 @@ export const diverName = ({t}: Words, divers: DiverProfile[], id: string) =>
 
 export const gradientsName = (pair: {gfLow: number; gfHigh: number}) =>
   `${pair.gfLow}/${pair.gfHigh}`;
+
+/** A depth as the stop table writes it: a level as entered, a stop as tables do. */
+export const depthName = ({f}: Words, segments: Segment[], depthM: number) =>
+  segments.some(({kind, toM}) => kind === 'level' && toM === depthM)
+    ? f.depth(depthM)
+    : f.stopDepth(depthM);

@@ -30,7 +30,13 @@ export const warningsOf = (
   severity: Warning['severity'],
 ) =>
   groupWarnings(results, severity).map(({warning, ids}) => {
-    const message = wordWarning(words, warning);
+    // The whole team dives the same levels.
+    const [lead] = results;
+    const message = wordWarning(
+      words,
+      warning,
+      lead.kind === 'blocked' ? [] : lead.segments,
+    );
     const label = [...ids]
       .map(id => diverName(words, divers, id))
       .join(words.f.dot);

@@ -30,7 +30,9 @@ const noStopMessage = (
   return {
     kind: isForAll && !proviso ? 'good' : 'caution',
     title: isForAll ? value : t('common.labelled', {label, value}),
-    text: proviso ? `${text}\n${wordWarning(words, proviso).text}` : text,
+    text: proviso
+      ? `${text}\n${wordWarning(words, proviso, plan.segments).text}`
+      : text,
   };
 };
 

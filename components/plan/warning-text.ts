@@ -1,11 +1,11 @@
 import {MAX_DENSITY, MAX_END_M} from '../../engine/gas';
 import type {Warning} from '../../engine/results';
+import type {Segment} from '../../engine/segments';
 import type {Message} from '../generic/Note';
 import type {Words} from '../generic/words';
-import {gasName} from './names';
+import {depthName, gasName} from './names';
 
-const explain = ({t, f}: Words, warning: Warning): string => {
-  const depth = 'depthM' in warning ? f.depth(warning.depthM) : '';
+const explain = ({t, f}: Words, warning: Warning, depth: string): string => {
   switch (warning.code) {
     case 'outOfRange':
       return t(`warnings.outOfRange.${warning.reason}`);
@@ -66,7 +66,7 @@ const explain = ({t, f}: Words, warning: Warning): string => {
       });
     case 'counterDiffusion':
       return t('warnings.counterDiffusion.text', {
-        depth: f.stopDepth(warning.depthM),
+        depth,
         rise: f.share(warning.n2RisePct),
         fall: f.share(warning.heFallPct),
       });
@@ -87,10 +87,15 @@ const explain = ({t, f}: Words, warning: Warning): string => {
 export const wordWarning = (
   words: Words,
   warning: Warning,
+  segments: Segment[],
 ): Required<Message> => ({
   kind: warning.severity,
   title: words.t(`warnings.${warning.code}.title`, {
     gas: 'gas' in warning ? gasName(words, warning.gas) : '',
   }),
-  text: explain(words, warning),
+  text: explain(
+    words,
+    warning,
+    'depthM' in warning ? depthName(words, segments, warning.depthM) : '',
+  ),
 });

@@ -64,11 +64,13 @@ export const Planner = ({
     changeKit: patch => edit(current => withKit(current, member, patch)),
   };
 
-  const saveAs = (status: Dive['status']) => () =>
-    save(saveDive({...dive, status}), () => {
-      setOpenDive({...dive, status}, true);
+  const saveAs = (status: Dive['status']) => () => {
+    const saved = status === dive.status ? dive : {...dive, status};
+    save(saveDive(saved), () => {
+      setOpenDive(saved, true);
       guard.leave();
     });
+  };
 
   return (
     <Screen

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useMemo} from 'react';
 import {FlatList, View} from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -31,6 +32,7 @@ export const Timeline = ({
 }: Props) => {
   const styles = useStyles();
   const words = useWords();
+  const isFocused = useIsFocused();
   const {drag, grip, frame, listProps, followFinger} = useReorder(
     legs.length,
     onMove,
@@ -48,10 +50,11 @@ export const Timeline = ({
         {...listProps}
         data={legs}
         extraData={drag}
-        initialNumToRender={5}
+        initialNumToRender={4}
         maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={16}
-        windowSize={7}
+        // Under the planner it keeps only what coming back must redraw at once.
+        windowSize={isFocused ? 7 : 1}
         ListHeaderComponent={head}
         ListFooterComponent={foot}
         // The trip's editor is a child of the list, and must get the first tap.

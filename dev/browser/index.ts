@@ -8,7 +8,6 @@ const download = (name: string, content: BlobPart, type: string) => {
   link.download = name;
   link.href = URL.createObjectURL(new Blob([content], {type}));
   link.click();
-  URL.revokeObjectURL(link.href);
 };
 
 const pickFile: PickFile = () =>

@@ -1,5 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Keyboard, Platform} from 'react-native';
+import {Text as SvgText} from 'react-native-svg';
 import * as table from '../../engine/explore/table';
 import {fr} from '../../translation/resources/fr';
 import {ja} from '../../translation/resources/ja';
@@ -103,4 +104,38 @@ test('after a crash there is a way back, and the unsaved dive is still there', a
   await tap('Back to trips');
   await tap('Keep editing');
   expect(field('Max depth')).toHaveDisplayValue('41');
+});
+
+test('the charts and the remaining screens draw with native components', async () => {
+  const layOutCharts = () =>
+    screen
+      .getAllByRole('img')
+      .forEach(chart =>
+        fireEvent(chart, 'layout', {
+          nativeEvent: {layout: {x: 0, y: 0, width: 358, height: 170}},
+          persist() {},
+        }),
+      );
+  const svgTexts = () =>
+    screen.UNSAFE_getAllByType(SvgText).map(text => text.props.children);
+
+  await firstDive();
+  await tap('Open the profile and tissues');
+  layOutCharts();
+  expect(svgTexts()).toEqual(expect.arrayContaining(['Ceiling', 'GF limit']));
+  await tap('Back');
+  await tap('Save');
+  expect(screen.getByText('Oxygen by day')).toBeOnTheScreen();
+  await tap('Back');
+  await tap('Settings');
+  await tap('Imperial', 'radio');
+  await tap('Backup and hand-over');
+  await tap('Share as a file');
+  expect(JSON.parse(shareSheet.offered[0].bytes).data.dives).toMatchObject([
+    {maxDepthM: 40},
+  ]);
+  await tap('Back');
+  await tap('Back');
+  await tap('Divers');
+  expect(screen.getByText(/84 cu ft/)).toBeOnTheScreen();
 });

@@ -51,7 +51,7 @@ export const GasChips = ({member, onChange, ...context}: Props) => {
           ),
         )}
         <Chip
-          label={`+ ${t('gas.add')}`}
+          label={kit.decoGasIds.length ? '+' : `+ ${t('gas.add')}`}
           spoken={t('gas.add')}
           tone="muted"
           disabled={isFull}

@@ -108,14 +108,12 @@ test('after a crash there is a way back, and the unsaved dive is still there', a
 
 test('the charts and the remaining screens draw with native components', async () => {
   const layOutCharts = () =>
-    screen
-      .getAllByRole('img')
-      .forEach(chart =>
-        fireEvent(chart, 'layout', {
-          nativeEvent: {layout: {x: 0, y: 0, width: 358, height: 170}},
-          persist() {},
-        }),
-      );
+    screen.getAllByRole('img').forEach(chart =>
+      fireEvent(chart, 'layout', {
+        nativeEvent: {layout: {x: 0, y: 0, width: 358, height: 170}},
+        persist() {},
+      }),
+    );
   const svgTexts = () =>
     screen.UNSAFE_getAllByType(SvgText).map(text => text.props.children);
 

@@ -129,6 +129,9 @@ const useStyles = themedStyles((colors, fonts) => ({
   arrow: {paddingHorizontal: 8},
   list: {
     width: 288,
+    // In a wide window the dropdown ignores its mode and would start at the field.
+    left: 0,
+    alignSelf: 'center',
     overflow: 'hidden',
     borderRadius: RADIUS,
     borderColor: colors.hairline,

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {tour} from '../../dev/drive/tour';
+import {dive} from '../../dev/sample';
 import {de} from '../../translation/resources/de';
 import {en} from '../../translation/resources/en';
 import {es} from '../../translation/resources/es';
@@ -7,6 +8,7 @@ import {fr} from '../../translation/resources/fr';
 import {it as italian} from '../../translation/resources/it';
 import {ja} from '../../translation/resources/ja';
 import {expect, test} from './app';
+import {missingText} from './picture';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -74,3 +76,23 @@ for (const [locale, words] of Object.entries({
     });
   });
 }
+
+test.describe('in a desktop window', () => {
+  test.use({viewport: {width: 1400, height: 900}});
+  test('the app has a phone’s width, and pickers and the card are whole', async ({
+    app,
+    page,
+  }) => {
+    await app.openDive([dive('Wall', 30, 20)]);
+    expect((await page.getByRole('main').boundingBox()).width).toBe(430);
+    await app.tap('Diver, Me');
+    await expect(app.control('radio', 'Guide')).toBeInViewport({ratio: 0.99});
+    await app.choose('Guide');
+    await app.tap('Share card');
+    const {bytes} = await app.shared('Share');
+    expect(await missingText(page.getByTestId('card'), bytes)).toEqual({
+      blank: [],
+      cutOff: [],
+    });
+  });
+});

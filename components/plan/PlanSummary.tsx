@@ -50,7 +50,7 @@ const Totals = ({leg, member, plan}: Props & {plan: Surfaced}) => {
       </View>
       {cost && (
         <Text kind="small" tone="caution">
-          {costText(words, cost)}
+          {costText(words, leg.dive, cost)}
         </Text>
       )}
     </View>

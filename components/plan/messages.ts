@@ -29,13 +29,25 @@ export const firstStopText = ({t, f}: Words, {kind, stops}: Surfaced): string =>
     ? f.stopDepth((stops.find(stop => stop.kind === 'deco') ?? stops[0]).depthM)
     : t('plan.none');
 
-export const costText = (words: Words, cost: ResidualCost): string =>
-  cost.kind === 'longer'
-    ? words.t('plan.costLonger', {time: words.f.time(cost.extraMin)})
-    : words.t('plan.costLimit', {
-        limit: limitText(words, cost.limitMin),
-        rested: limitText(words, cost.restedLimitMin),
-      });
+export const costText = (
+  words: Words,
+  dive: Dive,
+  cost: ResidualCost,
+): string => {
+  const {t, f} = words;
+  if (cost.kind === 'longer') {
+    return t('plan.costLonger', {time: f.time(cost.extraMin)});
+  }
+  const value = t('plan.costLimit', {
+    limit: limitText(words, cost.limitMin),
+    rested: limitText(words, cost.restedLimitMin),
+  });
+  // The limit is the last level's, and must not pass for the max depth's.
+  const last = dive.levels.at(-1);
+  return last
+    ? t('common.labelled', {label: f.depth(last.depthM), value})
+    : value;
+};
 
 /** What is taken for granted about each diver's earlier dives. */
 export const assumptionsOf = (

@@ -86,7 +86,7 @@ export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
       ))}
       {cost && (
         <Text kind="small" tone="muted">
-          {costText(words, cost)}
+          {costText(words, leg.dive, cost)}
         </Text>
       )}
       {dangersOf(words, divers, leg).map(({title}, index) => (

@@ -64,9 +64,10 @@ const CONCERNS: Partial<Record<Warning['code'], Concern>> = {
   hypoxic: 'ppO2',
   hypoxicAtSurface: 'ppO2',
   cns: 'cns',
+  otu: 'otu',
 };
 
-export type Concern = 'range' | 'gas' | 'minimumGas' | 'ppO2' | 'cns';
+export type Concern = 'range' | 'gas' | 'minimumGas' | 'ppO2' | 'cns' | 'otu';
 
 /** What a plan's dangers are about. A blocked dive has none, yet is not sound. */
 export const concernsOf = ({kind, warnings}: PlanResult): Concern[] => {

@@ -250,6 +250,8 @@ test('the dive that takes a day over 850 OTU has a danger, on its card too', asy
     ...technical([50]),
   });
   await app.openDive([1, 2, 3, 4, 5].map(long));
+  await app.tap('What if');
+  await app.sees('Over 850 OTU a day');
   await app.tap('Share card');
   await app.sees(/The day’s dives add up to 9\d\d OTU, which is over 850/);
 });

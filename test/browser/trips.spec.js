@@ -170,3 +170,12 @@ test('editing a profile or deleting its mix leaves saved dives whole', async ({
   expect(await app.stored('dives')).toEqual(library.dives);
   expect(await app.stored('gases')).toHaveLength(3);
 });
+
+test('a row names the level that its no-stop limit is for', async ({
+  app,
+  page,
+}) => {
+  await page.goto('?sample');
+  await app.tap(/^Red Sea/);
+  await expect(app.row('East wall')).toContainText('14 m: No-stop limit');
+});

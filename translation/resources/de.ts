@@ -390,6 +390,7 @@ export const de: Translation = {
     },
   },
   concerns: {
+    otu: 'Über 850 OTU am Tag',
     range: 'Außerhalb des unterstützten Bereichs',
     gas: 'Zu wenig Gas',
     minimumGas: 'Unter Mindestgas',
@@ -437,6 +438,7 @@ export const de: Translation = {
     none: 'Keine Grundzeit passt',
     gas: 'den Gasvorrat',
     minimumGas: 'das Mindestgas',
+    otu: 'die OTU des Tages',
     cns: 'den CNS-Wert',
     runTime: 'die Laufzeit',
     range: 'den unterstützten Bereich',

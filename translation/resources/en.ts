@@ -378,6 +378,7 @@ export const en = {
     },
   },
   concerns: {
+    otu: 'Over 850 OTU a day',
     range: 'Outside supported range',
     gas: 'Not enough gas',
     minimumGas: 'Under minimum gas',
@@ -424,6 +425,7 @@ export const en = {
     none: 'No bottom time fits',
     gas: 'gas',
     minimumGas: 'minimum gas',
+    otu: 'the day’s OTU',
     cns: 'CNS',
     runTime: 'the run time',
     range: 'the supported range',

@@ -387,6 +387,7 @@ export const es: Translation = {
     },
   },
   concerns: {
+    otu: 'Más de 850 OTU al día',
     range: 'Fuera del rango admitido',
     gas: 'Gas insuficiente',
     minimumGas: 'Bajo el gas mínimo',
@@ -434,6 +435,7 @@ export const es: Translation = {
     none: 'Ningún tiempo de fondo sirve',
     gas: 'el gas',
     minimumGas: 'el gas mínimo',
+    otu: 'las OTU del día',
     cns: 'el SNC',
     runTime: 'el tiempo acumulado',
     range: 'el rango admitido',

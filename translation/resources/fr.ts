@@ -393,6 +393,7 @@ export const fr: Translation = {
     },
   },
   concerns: {
+    otu: 'Plus de 850 OTU par jour',
     range: 'Hors du domaine pris en charge',
     gas: 'Gaz insuffisant',
     minimumGas: 'Sous le gaz minimum',
@@ -440,6 +441,7 @@ export const fr: Translation = {
     none: 'Aucun temps de fond ne convient',
     gas: 'le gaz',
     minimumGas: 'le gaz minimum',
+    otu: 'les OTU du jour',
     cns: 'le SNC',
     runTime: 'le runtime',
     range: 'le domaine pris en charge',

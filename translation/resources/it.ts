@@ -391,6 +391,7 @@ export const it: Translation = {
     },
   },
   concerns: {
+    otu: 'Oltre 850 OTU al giorno',
     range: 'Fuori dai limiti supportati',
     gas: 'Gas insufficiente',
     minimumGas: 'Sotto il gas minimo',
@@ -437,6 +438,7 @@ export const it: Translation = {
     none: 'Nessun tempo di fondo è adatto',
     gas: 'il gas',
     minimumGas: 'il gas minimo',
+    otu: 'le OTU del giorno',
     cns: 'il CNS',
     runTime: 'il runtime',
     range: 'i limiti supportati',

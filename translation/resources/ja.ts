@@ -384,6 +384,7 @@ export const ja: WithoutSingulars<Translation> = {
     },
   },
   concerns: {
+    otu: '1日850 OTU超',
     range: '対応範囲外',
     gas: 'ガス不足',
     minimumGas: 'ミニマムガス未満',
@@ -430,6 +431,7 @@ export const ja: WithoutSingulars<Translation> = {
     none: '条件に合うボトムタイムがありません',
     gas: 'ガス量',
     minimumGas: 'ミニマムガス',
+    otu: '1日のOTU',
     cns: 'CNS',
     runTime: 'ランタイム',
     range: '対応範囲',

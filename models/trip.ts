@@ -29,6 +29,10 @@ export const ALTITUDE_FROM_M = 300;
 export const arrivalOf = (trip: Trip): Trip['arrival'] =>
   trip.elevationM > ALTITUDE_FROM_M ? trip.arrival : null;
 
+/** A dive's index in its trip. One that is not saved yet goes at the end. */
+export const placeIn = ({diveIds}: Trip, diveId: string): number =>
+  diveIds.includes(diveId) ? diveIds.indexOf(diveId) : diveIds.length;
+
 export const newTrip = (name: string, startDate: string): Trip => ({
   id: newId(),
   name,

@@ -6,6 +6,7 @@ import {type Dive, diveSchema} from '../models/dive';
 import {nextDive} from '../models/profile-fill';
 import {isSame} from '../models/same';
 import {teamOf} from '../models/team';
+import {placeIn} from '../models/trip';
 import {derived, libraryState, stored} from './atoms';
 import {openTripState} from './open-trip';
 
@@ -34,10 +35,10 @@ const openIdState = derived('openDiveId', get => get(draftState)?.dive.id);
 // Each apart, so that saving the dive does not have it planned again.
 const siteState = derived('site', get => get(openTripState)?.site ?? null);
 const previousState = derived('previousLeg', get => {
-  const legs = get(openTripState)?.legs ?? [];
+  const open = get(openTripState);
   const id = get(openIdState);
-  const saved = legs.find(leg => leg.id === id);
-  return saved ? saved.previous : legs.at(-1) ?? null;
+  const index = open && id ? placeIn(open.trip, id) : 0;
+  return open && index > 0 ? open.chain.legAt(index - 1) : null;
 });
 
 const placeState = derived<Place | null>('place', get => {
@@ -57,6 +58,15 @@ const isEditedState = derived('isEdited', get => {
 });
 
 export const useDraft = () => useRecoilValue(draftState);
+/** Reads the dive as edited when called, without subscribing to it. */
+export const useReadDive = () =>
+  useRecoilCallback(
+    ({snapshot}) =>
+      () =>
+        snapshot.getLoadable(draftState).getValue()?.dive,
+    [],
+  );
+
 export const usePlace = () => useRecoilValue(placeState);
 export const useIsDiveEdited = () => useRecoilValue(isEditedState);
 

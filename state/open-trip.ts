@@ -1,6 +1,7 @@
 import {useRecoilValue, useSetRecoilState} from 'recoil';
-import {planTrip, siteOf} from '../engine/trip';
-import type {Leg, Site} from '../engine/trip/leg';
+import {siteOf} from '../engine/trip';
+import {type Chain, chainFrom, slotsOf} from '../engine/trip/chain';
+import type {Site} from '../engine/trip/leg';
 import {isSame} from '../models/same';
 import {planSettingsOf} from '../models/settings';
 import type {Trip} from '../models/trip';
@@ -15,7 +16,7 @@ import {
 export interface OpenTrip {
   trip: Trip;
   site: Site;
-  legs: Leg[];
+  chain: Chain;
 }
 
 const openTripIdState = stored<string | null>('openTripId', null);
@@ -31,8 +32,9 @@ export const openTripState = derived<OpenTrip | null>('openTrip', get => {
   }
   const fresh = siteOf(trip, planSettingsOf(get(settingsState)));
   const site = known && isSame(known.site, fresh) ? known.site : fresh;
-  const legs = planTrip(site, trip.diveIds, get(divesByIdState), known?.legs);
-  known = {trip, site, legs};
+  const slots = slotsOf(trip, get(divesByIdState));
+  const chain = chainFrom({site, previous: null}, slots, known?.chain);
+  known = {trip, site, chain};
   return known;
 });
 

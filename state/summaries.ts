@@ -1,9 +1,15 @@
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useRecoilValue} from 'recoil';
 import {ENGINE_VERSION} from '../engine';
 import type {Work} from '../engine/explore/work';
 import {outlineOf} from '../engine/segments';
-import {planOnward, siteOf, slotsOf} from '../engine/trip';
+import {siteOf} from '../engine/trip';
+import {
+  chainFrom,
+  planGradually,
+  type Slot,
+  slotsOf,
+} from '../engine/trip/chain';
 import {planOf} from '../engine/trip/leg';
 import {DAY_MIN, tripStartMin} from '../models/clock';
 import type {Dive} from '../models/dive';
@@ -22,35 +28,25 @@ const LOOK_BACK_MIN = 2 * DAY_MIN;
 /** No supported ascent, stops and travel together, takes longer. */
 const LONGEST_ASCENT_MIN = 600;
 
-/** Plans a trip that is not the open one, pausing after each dive. */
-export const planGradually = (
-  trip: Trip,
-  dives: Dives,
-  settings: PlanSettings,
-) =>
-  planOnward(
-    {site: siteOf(trip, settings), previous: null},
-    slotsOf(trip, dives),
-  );
-
 function* summarise(
   trip: Trip,
-  dives: Dives,
+  slots: Slot[],
   settings: PlanSettings,
   cache: ResultCache,
 ): Work<TripSummary> {
-  const inputs = trip.diveIds.map(id => dives.get(id));
   const key = JSON.stringify([
     ENGINE_VERSION,
     planSettingsOf(settings),
     trip,
-    inputs,
+    slots.map(slot => slot.dive),
   ]);
   const cached = cache.get(trip.id, key);
   if (cached) {
     return cached;
   }
-  const legs = yield* planGradually(trip, dives, settings);
+  const legs = yield* planGradually(
+    chainFrom({site: siteOf(trip, settings), previous: null}, slots),
+  );
   const first = legs.length ? planOf(legs[0]) : null;
   const summary = {
     outline: first ? outlineOf(first.segments) : [],
@@ -60,21 +56,30 @@ function* summarise(
   return summary;
 }
 
-const useSummarise = () => {
-  const {cache} = useServices();
-  const dives = useRecoilValue(divesByIdState);
-  const settings = useSettings();
-  return useCallback(
-    (trip: Trip) => summarise(trip, dives, settings, cache),
-    [dives, settings, cache],
-  );
+const knownSlots = new WeakMap<Trip, Slot[]>();
+
+/** The same list until one of the trip's own dives changes. */
+const steadySlotsOf = (trip: Trip, dives: Dives) => {
+  const fresh = slotsOf(trip, dives);
+  const known = knownSlots.get(trip);
+  const slots = known?.every(({dive}, i) => dive === fresh[i].dive)
+    ? known
+    : fresh;
+  knownSlots.set(trip, slots);
+  return slots;
 };
 
 /** A trip's first profile and its dates, from the result cache where it can be. */
 export const useTripSummary = (trip: Trip, isWanted: boolean) => {
-  const summaryOf = useSummarise();
+  const {cache} = useServices();
+  const settings = useSettings();
+  const dives = useRecoilValue(divesByIdState);
+  const slots = useMemo(() => steadySlotsOf(trip, dives), [trip, dives]);
   return useWork(
-    useCallback(() => summaryOf(trip), [summaryOf, trip]),
+    useCallback(
+      () => summarise(trip, slots, settings, cache),
+      [trip, slots, settings, cache],
+    ),
     isWanted,
   );
 };
@@ -97,7 +102,8 @@ export const useUncountedTrip = (
   fromMin: number,
   toMin = fromMin,
 ) => {
-  const summaryOf = useSummarise();
+  const {cache} = useServices();
+  const settings = useSettings();
   const trips = useRecoilValue(tripsState);
   const dives = useRecoilValue(divesByIdState);
   const search = useCallback(
@@ -109,7 +115,12 @@ export const useUncountedTrip = (
           tripStartMin(trip) < toMin &&
           latestEndMin(trip, dives) >= sinceMin
         ) {
-          const {surfacingsMin} = yield* summaryOf(trip);
+          const {surfacingsMin} = yield* summarise(
+            trip,
+            slotsOf(trip, dives),
+            settings,
+            cache,
+          );
           if (surfacingsMin.some(min => min >= sinceMin && min <= toMin)) {
             return trip;
           }
@@ -117,7 +128,7 @@ export const useUncountedTrip = (
       }
       return null;
     },
-    [summaryOf, trips, dives, tripId, fromMin, toMin],
+    [cache, settings, trips, dives, tripId, fromMin, toMin],
   );
   return useWork(search);
 };

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 import type {Work} from '../engine/explore/work';
 
 /** Short enough that a tap or a frame never waits long for its turn. */
@@ -56,7 +56,8 @@ export const useWork = <T>(start: (() => Work<T>) | null, isWanted = true) => {
     () =>
       start && isDue
         ? runWork(start(), {
-            onDone: value => setOutcome({start, value}),
+            // As a transition, drawing a long answer gives way to the next edit.
+            onDone: value => startTransition(() => setOutcome({start, value})),
             onError: error =>
               setOutcome(() => {
                 throw error;

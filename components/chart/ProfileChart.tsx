@@ -1,5 +1,5 @@
-import {memo, useMemo} from 'react';
-import {Circle, G, Path} from 'react-native-svg';
+import {Fragment, memo, useMemo} from 'react';
+import {Circle, Path} from 'react-native-svg';
 import {ceilingLine} from '../../engine/explore/moments';
 import type {Surfaced} from '../../engine/results';
 import {outlineOf, type Segment, switchesOf} from '../../engine/segments';
@@ -42,8 +42,8 @@ const Axes = ({
       <Label x={left} y={bottom + 11}>
         {f.unit('minutes')}
       </Label>
-      {times.map(time => (
-        <Label key={time} x={x(time)} y={bottom + 11}>
+      {times.map((time, index) => (
+        <Label key={index} x={x(time)} y={bottom + 11}>
           {f.number(time)}
         </Label>
       ))}
@@ -99,7 +99,7 @@ const Switches = ({scale, segments}: {scale: Scale; segments: Segment[]}) => {
       named.push({id: gas.id, x, y});
     }
     return (
-      <G key={index}>
+      <Fragment key={index}>
         <Circle
           cx={x}
           cy={y}
@@ -116,7 +116,7 @@ const Switches = ({scale, segments}: {scale: Scale; segments: Segment[]}) => {
             {fractionsName(words, gas)}
           </Label>
         )}
-      </G>
+      </Fragment>
     );
   });
 };

@@ -1,4 +1,4 @@
-import {type ReactNode, useId, useState} from 'react';
+import {memo, type ReactNode, useId, useState} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Stop, Text} from 'react-native-svg';
 import type {Tone} from '../../stylesheets/colors';
@@ -39,26 +39,22 @@ interface LabelProps {
   children: string;
 }
 
-export const Label = ({
-  x,
-  y,
-  anchor = 'middle',
-  tone,
-  children,
-}: LabelProps) => {
-  const {colors, fonts} = useTheme();
-  return (
-    <Text
-      x={x}
-      y={y + 4}
-      textAnchor={anchor}
-      fontSize={11}
-      {...svgFont(tone ? fonts.medium : fonts.regular)}
-      fill={colors[tone ?? 'muted']}>
-      {children}
-    </Text>
-  );
-};
+export const Label = memo(
+  ({x, y, anchor = 'middle', tone, children}: LabelProps) => {
+    const {colors, fonts} = useTheme();
+    return (
+      <Text
+        x={x}
+        y={y + 4}
+        textAnchor={anchor}
+        fontSize={11}
+        {...svgFont(tone ? fonts.medium : fonts.regular)}
+        fill={colors[tone ?? 'muted']}>
+        {children}
+      </Text>
+    );
+  },
+);
 
 interface LineProps {
   d: string;

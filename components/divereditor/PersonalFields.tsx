@@ -3,19 +3,14 @@ import {RANGES} from '../../models/limits';
 import {gradientProblems} from '../../models/rules';
 import {NumberFields} from '../generic/NumberFields';
 
-type Personal = Pick<
-  DiverProfile,
-  'gfLow' | 'gfHigh' | 'sacBottom' | 'sacDeco'
->;
-
-interface Props {
-  value: Personal;
-  onChange(change: Partial<Personal>): void;
+interface Props<Key extends keyof DiverProfile> {
+  value: Pick<DiverProfile, Key>;
+  onChange(change: Partial<Pick<DiverProfile, Key>>): void;
 }
 
 // A profile and a dive edit these in the same way.
 
-export const GradientFields = (props: Props) => (
+export const GradientFields = (props: Props<'gfLow' | 'gfHigh'>) => (
   <NumberFields
     ranges={{gfLow: RANGES.gf, gfHigh: RANGES.gf}}
     problems={gradientProblems(props.value)}
@@ -23,7 +18,7 @@ export const GradientFields = (props: Props) => (
   />
 );
 
-export const SacFields = (props: Props) => (
+export const SacFields = (props: Props<'sacBottom' | 'sacDeco'>) => (
   <NumberFields
     ranges={{sacBottom: RANGES.sac, sacDeco: RANGES.sac}}
     {...props}

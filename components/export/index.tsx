@@ -1,5 +1,6 @@
 import {useCallback, useState} from 'react';
 import type {Work} from '../../engine/explore/work';
+import {chainOf, planGradually} from '../../engine/trip/chain';
 import {byId} from '../../models/library';
 import {
   type ExportFile,
@@ -12,7 +13,6 @@ import {shareFile} from '../../services/share-service';
 import {useLibrary, useTrips} from '../../state/library';
 import {useOpenLeg} from '../../state/open-dive';
 import {useServices} from '../../state/services';
-import {planGradually} from '../../state/summaries';
 import {runWork, useWork} from '../../state/work';
 import {Button} from '../generic/Button';
 import {Choice} from '../generic/Choice';
@@ -49,7 +49,7 @@ export const ExportScreen = ({route: {params}}: ScreenProps<'Export'>) => {
             const legs =
               scope === 'dive' && openLeg
                 ? [openLeg]
-                : yield* planGradually(trip, dives, library.settings);
+                : yield* planGradually(chainOf(trip, dives, library.settings));
             planned.push({trip, legs});
           }
         }

@@ -1,32 +1,45 @@
 import {memo, type PropsWithChildren} from 'react';
-import {View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 import type {Tone} from '../../stylesheets/colors';
 import {GAP, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {Blank, Blanks} from './Blank';
 import {type Props as TextProps, Text} from './Text';
 
-/** Sets a formatted quantity with its number in bold and its unit plain. */
-export const Amount = ({
-  children,
-  style,
-  ...rest
-}: TextProps & {children: string}) => {
+const partsOf = (amount: string) => {
+  const [number, ...unit] = amount.split(' ');
+  return {number, unit: unit.join(' ')};
+};
+
+/** A blank for a number in bold, and its unit plain. */
+const WithUnit = memo(({unit, style, ...rest}: TextProps & {unit: string}) => {
   const styles = useStyles();
-  const [number, ...unit] = children.split(' ');
   const isFigure = rest.kind === 'figure';
   return (
     <Text bold={!isFigure} style={[styles.tabular, style]} {...rest}>
-      {number}
-      {unit.length > 0 && (
+      <Blank />
+      {unit !== '' && (
         <Text
           kind={isFigure ? 'small' : rest.kind}
           tone={isFigure ? 'muted' : rest.tone}>
-          {` ${unit.join(' ')}`}
+          {` ${unit}`}
         </Text>
       )}
     </Text>
   );
+});
+
+/** Sets a formatted quantity. */
+export const Amount = ({children, ...rest}: TextProps & {children: string}) => {
+  const {number, unit} = partsOf(children);
+  return (
+    <Blanks value={[number]}>
+      <WithUnit unit={unit} {...rest} />
+    </Blanks>
+  );
 };
+
+export type LabelledText = [label: string, value: string];
 
 interface Labelled {
   label: string;
@@ -35,30 +48,35 @@ interface Labelled {
 }
 
 /** A blue label over a large value. */
-export const Figure = memo(({label, value, tone}: Labelled) => {
-  const styles = useStyles();
-  return (
-    <View accessible style={styles.figure}>
-      <Text kind="small" tone="label">
-        {label}
-      </Text>
-      <Amount kind="figure" tone={tone}>
-        {value}
-      </Amount>
-    </View>
-  );
-});
+export const Figure = memo(
+  ({label, value, tone, style}: Labelled & {style?: ViewStyle}) => {
+    const styles = useStyles();
+    const {number, unit} = partsOf(value);
+    return (
+      <Blanks value={[number]}>
+        <View accessible style={[styles.figure, style]}>
+          <Text kind="small" tone="label">
+            {label}
+          </Text>
+          <WithUnit kind="figure" tone={tone} unit={unit} />
+        </View>
+      </Blanks>
+    );
+  },
+);
 
 /** A blue label beside a plain value. */
 export const Pair = memo(({label, value, tone}: Labelled) => {
   const styles = useStyles();
   return (
-    <Text kind="small" tone={tone} style={styles.figure}>
-      <Text kind="small" tone="label">
-        {label}
+    <Blanks value={[` ${value}`]}>
+      <Text kind="small" tone={tone} style={styles.figure}>
+        <Text kind="small" tone="label">
+          {label}
+        </Text>
+        <Blank />
       </Text>
-      {` ${value}`}
-    </Text>
+    </Blanks>
   );
 });
 

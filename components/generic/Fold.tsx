@@ -1,9 +1,11 @@
-import {memo, type PropsWithChildren, type ReactNode, useState} from 'react';
+import {type PropsWithChildren, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
 import type {Tone} from '../../stylesheets/colors';
 import {layout, useRules} from '../../stylesheets/layout';
 import {GAP} from '../../stylesheets/metrics';
+import {type LabelledText, Pair} from './Figures';
+import {steady} from './steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -11,18 +13,30 @@ interface Props {
   title: string;
   tone?: Tone;
   /** Stands in for the content while it is folded away. */
-  summary?: ReactNode;
+  summary?: string | LabelledText[];
   startsOpen?: boolean;
   /** Keeps it from closing, so that it cannot hide an error. */
   locked?: boolean;
 }
+
+const Summary = ({children}: {children: string | LabelledText[]}) =>
+  typeof children === 'string' ? (
+    <Text kind="small">{children}</Text>
+  ) : (
+    <View style={layout.pairs}>
+      {children.map(([label, value]) => (
+        <Pair key={label} label={label} value={value} />
+      ))}
+    </View>
+  );
 
 type HeadProps = Pick<Props, 'title' | 'tone' | 'summary'> & {
   isOpen: boolean;
   onPress(): void;
 };
 
-const Head = memo(
+const Head = steady(
+  'onPress',
   ({title, tone = 'label', summary, isOpen, onPress}: HeadProps) => (
     <Touchable
       aria-expanded={isOpen}
@@ -32,7 +46,7 @@ const Head = memo(
         <Text bold tone={tone}>
           {title}
         </Text>
-        {!isOpen && summary}
+        {!isOpen && summary !== undefined && <Summary>{summary}</Summary>}
       </View>
       <Icon name={isOpen ? 'up' : 'down'} tone={tone} size={18} />
     </Touchable>

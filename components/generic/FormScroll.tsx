@@ -15,6 +15,7 @@ import {
 import {layout} from '../../stylesheets/layout';
 import {WrongFields} from './Field';
 import {useKeyboard} from './keyboard';
+import {FormParts, type Parts} from './OnScreenFirst';
 
 /** Leaves room under a field for its error. */
 const CLEARANCE = 48;
@@ -36,6 +37,16 @@ export const FormScroll = ({ref, ...props}: Props) => {
   const {isTyping} = useKeyboard();
 
   const [wrongFields] = useState(() => new Set<View | null>());
+  const [parts] = useState<Parts>(() => new Map());
+
+  const locateParts = () =>
+    scroll.current
+      ?.getNativeScrollRef()
+      ?.measureInWindow((_x, y, _width, height) =>
+        parts.forEach((setBelow, view) =>
+          view?.measureInWindow((_left, top) => setBelow(top > y + height)),
+        ),
+      );
 
   useImperativeHandle(ref, () => ({
     showErrorOr: view => {
@@ -73,11 +84,18 @@ export const FormScroll = ({ref, ...props}: Props) => {
       scrollEventThrottle={100}
       onScroll={event => {
         offset.current = event.nativeEvent.contentOffset.y;
+        locateParts();
       }}
-      onLayout={event => setVisibleHeight(event.nativeEvent.layout.height)}
+      onLayout={({nativeEvent}) => {
+        setVisibleHeight(nativeEvent.layout.height);
+        locateParts();
+      }}
+      onContentSizeChange={locateParts}
       {...props}>
       <View ref={content} collapsable={false} style={layout.padded}>
-        <WrongFields value={wrongFields}>{props.children}</WrongFields>
+        <WrongFields value={wrongFields}>
+          <FormParts value={parts}>{props.children}</FormParts>
+        </WrongFields>
       </View>
     </ScrollView>
   );

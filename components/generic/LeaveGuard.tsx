@@ -4,6 +4,7 @@ import {Button} from './Button';
 import type {Message} from './Note';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
+import {useLatest} from './useLatest';
 import {useWords} from './words';
 
 /** Holds back leaving a screen, by button, gesture or Back, while it has edits. */
@@ -11,10 +12,12 @@ export const useLeaveGuard = (isEdited: boolean) => {
   const navigation = useNavigation();
   const [pending, setPending] = useState<{go(): void}>();
   const isFree = useRef(false);
+  // Kept apart, so that the first edit does not draw the whole screen again.
+  const hasEdits = useLatest(isEdited);
 
   /** Goes at once if nothing would be lost, and otherwise asks. */
   const guard = (go: () => void) =>
-    isEdited && !isFree.current ? setPending({go}) : go();
+    hasEdits.current && !isFree.current ? setPending({go}) : go();
 
   usePreventRemove(isEdited, ({data}) =>
     guard(() => navigation.dispatch(data.action)),

@@ -26,6 +26,30 @@ const rangeError = ({t, f}: Words, {quantity, min, max, aboveMin}: Range) =>
     max: f.amount(quantity, max, roundDown),
   });
 
+interface StepperProps {
+  label: string;
+  direction: 1 | -1;
+  onPress(): void;
+}
+
+const Stepper = steady(
+  'onPress',
+  ({label, direction, onPress}: StepperProps) => {
+    const styles = useStyles();
+    const {t} = useWords();
+    return (
+      <Touchable
+        aria-label={t(direction > 0 ? 'common.increase' : 'common.decrease', {
+          label,
+        })}
+        style={styles.stepper}
+        onPress={onPress}>
+        <Icon name={direction > 0 ? 'plus' : 'minus'} size={20} />
+      </Touchable>
+    );
+  },
+);
+
 /** The one number field: typed or stepped, in the user's units. */
 export const NumberField = steady(
   'onChange',
@@ -60,14 +84,11 @@ export const NumberField = steady(
       const most = f.shown(quantity, range.max, roundDown);
       const next = Math.min(most, Math.max(least, (onGrid + direction) * step));
       return (
-        <Touchable
-          aria-label={t(direction > 0 ? 'common.increase' : 'common.decrease', {
-            label,
-          })}
-          style={styles.stepper}
-          onPress={() => onChange(toStored(next))}>
-          <Icon name={direction > 0 ? 'plus' : 'minus'} size={20} />
-        </Touchable>
+        <Stepper
+          label={label}
+          direction={direction}
+          onPress={() => onChange(toStored(next))}
+        />
       );
     };
 

@@ -1,11 +1,6 @@
-import {
-  type FunctionComponent,
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import {type FunctionComponent, memo, useCallback} from 'react';
 import {isSame} from '../../models/same';
+import {useLatest} from './useLatest';
 
 /**
  * Memoises a control by the values of its props, which but for its one handler
@@ -21,11 +16,11 @@ export const steady = <
 ) => {
   const Memoised: FunctionComponent<P> = memo(Component, isSame);
   return function Steady(props: P) {
-    const latest = useRef(props[handler]);
-    useLayoutEffect(() => {
-      latest.current = props[handler];
-    });
-    const stable = useCallback((value: never) => latest.current(value), []);
+    const latest = useLatest(props[handler]);
+    const stable = useCallback(
+      (value: never) => latest.current(value),
+      [latest],
+    );
     return <Memoised {...props} {...{[handler]: stable}} />;
   };
 };

@@ -12,6 +12,7 @@ import type {Settings} from '../../models/settings';
 import {ThemeContext, themeOf} from '../../stylesheets/theme';
 import {i18n} from '../../translation';
 import {type Language, resolveLocale} from '../../translation/languages';
+import {remembering} from '../../translation/remembering';
 
 /** Strings (`t`) and quantities (`f`) in the user's language and units. */
 export interface Words {
@@ -48,7 +49,7 @@ export const Presentation = ({
   const {t} = useTranslation(undefined, {i18n, lng: language});
   const words = useMemo(
     () => ({
-      t,
+      t: remembering(t),
       language,
       gasWords: {air: t('gas.air'), oxygen: t('gas.oxygen')},
       f: createFormat(tag, settings.units, t('units', {returnObjects: true})),

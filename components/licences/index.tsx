@@ -15,10 +15,7 @@ export const LicencesScreen = () => {
         <Text>{t('licences.about')}</Text>
         <View>
           {licences.map(({name, licence, text}) => (
-            <Fold
-              key={name}
-              title={name}
-              summary={<Text kind="small">{licence}</Text>}>
+            <Fold key={name} title={name} summary={licence}>
               <Text kind="small">{text}</Text>
             </Fold>
           ))}

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Segment} from '../../engine/segments';
+import {Blank, Blanks} from '../generic/Blank';
 import {Tag} from '../generic/Chip';
 import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';
@@ -9,7 +10,8 @@ import {type RowText, tableText} from './table-text';
 
 const WIDTHS = [5.4, 4.2, 4.7, 4.2];
 
-const StopRow = memo((row: RowText) => (
+/** All of a row but its two times, which are what an edit changes. */
+const StopRow = memo((row: Omit<RowText, 'stop' | 'runTime'>) => (
   <TableRow>
     <Cell isFirst flex={WIDTHS[0]} bold={row.isStop}>
       {row.depth}
@@ -18,9 +20,11 @@ const StopRow = memo((row: RowText) => (
       )}
     </Cell>
     <Cell flex={WIDTHS[1]} bold={row.isStop}>
-      {row.stop}
+      <Blank at={0} />
     </Cell>
-    <Cell flex={WIDTHS[2]}>{row.runTime}</Cell>
+    <Cell flex={WIDTHS[2]}>
+      <Blank at={1} />
+    </Cell>
     {row.isSwitch ? (
       <View role="cell" style={styles.switch}>
         <Tag label={row.gas} tone={row.tone} />
@@ -44,10 +48,14 @@ export const StopTable = ({segments}: {segments: Segment[]}) => {
         t('table.gas'),
       ]}
       widths={WIDTHS}>
-      {tableText(words, segments).map((row, index, rows) => (
-        // Counted from the surface, where an edit changes the fewest rows' places.
-        <StopRow key={rows.length - index} {...row} />
-      ))}
+      {tableText(words, segments).map(
+        ({stop, runTime, ...row}, index, rows) => (
+          // Stops count from the surface: an edit adds or drops the deepest.
+          <Blanks key={index && rows.length - index} value={[stop, runTime]}>
+            <StopRow {...row} />
+          </Blanks>
+        ),
+      )}
     </Table>
   );
 };

@@ -1,7 +1,6 @@
 import type {Dive, Kit} from '../../models/dive';
+import type {LabelledText} from '../generic/Figures';
 import type {Words} from '../generic/words';
-
-export type LabelledText = [label: string, value: string];
 
 /** Rates, SAC and water, and each further option that is switched on. */
 export const optionPairs = ({t, f}: Words, dive: Dive, kit: Kit) => {

@@ -1,23 +1,25 @@
 import {StyleSheet, View} from 'react-native';
-import type {Leg} from '../../engine/trip/leg';
 import type {Dive} from '../../models/dive';
+import {placeIn} from '../../models/trip';
+import type {OpenTrip} from '../../state/open-trip';
 import {layout} from '../../stylesheets/layout';
 import {IconButton} from '../generic/Button';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 
 interface Props {
-  legs: Leg[];
+  open: OpenTrip;
   diveId: string;
   onStep(dive: Dive): void;
 }
 
-export const DiveStepper = ({legs, diveId, onStep}: Props) => {
+export const DiveStepper = ({open, diveId, onStep}: Props) => {
   const {t} = useWords();
-  const index = legs.find(leg => leg.id === diveId)?.index ?? legs.length;
-  const total = Math.max(legs.length, index + 1);
+  const {slots} = open.chain;
+  const index = placeIn(open.trip, diveId);
+  const total = Math.max(slots.length, index + 1);
   const step = (by: number) => {
-    const dive = legs[index + by]?.dive;
+    const dive = slots[index + by]?.dive;
     return {disabled: !dive, onPress: () => dive && onStep(dive)};
   };
   return (

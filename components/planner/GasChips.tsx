@@ -11,6 +11,7 @@ import {layout} from '../../stylesheets/layout';
 import {DiveGasSheet} from '../gas/DiveGasSheet';
 import {Chip} from '../generic/Chip';
 import {Field} from '../generic/Field';
+import {steady} from '../generic/steady';
 import {useWords} from '../generic/words';
 import {gasLabels} from '../plan/gas-labels';
 
@@ -22,16 +23,15 @@ interface Props {
   onChange(change: Partial<Kit>): void;
 }
 
-export const GasChips = ({member, onChange, ...context}: Props) => {
-  const divers = useDivers();
-  const {kit} = context;
-  const words = useWords();
-  const {t} = words;
-  const {plan} = useOpenPlan(member);
-  const {cylinder} =
-    divers.find(diver => diver.id === kit.diverId) ?? kit.gases[0];
-  const [open, setOpen] = useState<CarriedGas>();
-  const isFull = kit.decoGasIds.length >= MOST.decoGases;
+interface ChipsProps {
+  gases: ReturnType<typeof gasLabels>;
+  /** With no gas, the user wants to add one. */
+  onPress(gas?: CarriedGas): void;
+}
+
+const Chips = steady('onPress', ({gases, onPress}: ChipsProps) => {
+  const {t} = useWords();
+  const isFull = gases.length > MOST.decoGases;
   return (
     <Field
       label={t('dive.gases')}
@@ -39,25 +39,41 @@ export const GasChips = ({member, onChange, ...context}: Props) => {
         isFull ? t('errors.tooManyGases', {most: MOST.decoGases}) : undefined
       }>
       <View style={layout.wrap}>
-        {gasLabels(words, kit, plan?.segments ?? []).map(
-          ({gas, label, tone}, index) => (
-            <Chip
-              key={gas.id}
-              label={label}
-              spoken={`${t(index ? 'gas.decoGas' : 'gas.bottomGas')}, ${label}`}
-              tone={tone}
-              onPress={() => setOpen(gas)}
-            />
-          ),
-        )}
+        {gases.map(({gas, label, tone}, index) => (
+          <Chip
+            key={gas.id}
+            label={label}
+            spoken={`${t(index ? 'gas.decoGas' : 'gas.bottomGas')}, ${label}`}
+            tone={tone}
+            onPress={() => onPress(gas)}
+          />
+        ))}
         <Chip
-          label={kit.decoGasIds.length ? '+' : `+ ${t('gas.add')}`}
+          label={gases.length > 1 ? '+' : `+ ${t('gas.add')}`}
           spoken={t('gas.add')}
           tone="muted"
           disabled={isFull}
-          onPress={() => setOpen(carry(nextDecoMix(kit.gases), cylinder))}
+          onPress={() => onPress()}
         />
       </View>
+    </Field>
+  );
+});
+
+export const GasChips = ({member, onChange, ...context}: Props) => {
+  const divers = useDivers();
+  const {kit} = context;
+  const words = useWords();
+  const {plan} = useOpenPlan(member);
+  const {cylinder} =
+    divers.find(diver => diver.id === kit.diverId) ?? kit.gases[0];
+  const [open, setOpen] = useState<CarriedGas>();
+  return (
+    <>
+      <Chips
+        gases={gasLabels(words, kit, plan?.segments ?? [])}
+        onPress={gas => setOpen(gas ?? carry(nextDecoMix(kit.gases), cylinder))}
+      />
       {open && (
         <DiveGasSheet
           {...context}
@@ -69,6 +85,6 @@ export const GasChips = ({member, onChange, ...context}: Props) => {
           onClose={() => setOpen(undefined)}
         />
       )}
-    </Field>
+    </>
   );
 };

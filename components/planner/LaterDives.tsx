@@ -1,7 +1,7 @@
-import {useCallback} from 'react';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {isDanger} from '../../engine/results';
-import {planOnward} from '../../engine/trip';
+import {chainFrom, planGradually} from '../../engine/trip/chain';
 import {type Leg, planOf} from '../../engine/trip/leg';
 import {useOpenTrip} from '../../state/open-trip';
 import {useWork} from '../../state/work';
@@ -15,27 +15,31 @@ const isTroubled = (leg: Leg) =>
 
 /** What the edit in hand does to the rest of the trip. */
 export const LaterDives = ({leg}: {leg: Leg}) => {
-  const openTrip = useOpenTrip();
-  const saved = openTrip?.legs;
-  const later = useWork(
-    useCallback(
-      () =>
-        planOnward(
-          {site: leg.site, previous: leg},
-          saved?.slice(leg.index + 1) ?? [],
-        ),
-      [leg, saved],
-    ),
+  const saved = useOpenTrip()?.chain;
+  const next = leg.index + 1;
+  const start = useMemo(
+    () =>
+      saved?.slots[next]
+        ? () =>
+            planGradually(
+              chainFrom(
+                {site: leg.site, previous: leg},
+                saved.slots.slice(next),
+              ),
+            )
+        : null,
+    [leg, saved, next],
   );
-  if (!saved?.[leg.index + 1]) {
-    return null;
-  }
+  const later = useWork(start);
   return (
-    <Pending>
-      {later && (
-        <Outlook later={later} savedStartMin={saved[leg.index + 1].startMin} />
-      )}
-    </Pending>
+    saved &&
+    start && (
+      <Pending>
+        {later && (
+          <Outlook later={later} savedStartMin={saved.legAt(next).startMin} />
+        )}
+      </Pending>
+    )
   );
 };
 

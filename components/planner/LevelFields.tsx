@@ -4,11 +4,11 @@ import type {Level} from '../../models/levels';
 import {MOST, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
 import {layout} from '../../stylesheets/layout';
-import {LinkButton, TextButton} from '../generic/Button';
+import {Aside} from '../generic/Aside';
+import {LinkButton} from '../generic/Button';
 import {Fields} from '../generic/Field';
 import {NumberField} from '../generic/NumberField';
 import {errorsOf} from '../generic/problems';
-import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import type {Editing} from './editing';
 
@@ -87,18 +87,14 @@ export const LevelFields = (editing: Editing) => {
               onChange={timeMin => changeLevel(index, {timeMin})}
             />
           </Fields>
-          <View style={[layout.row, layout.snug]}>
-            <Text kind="small" tone="muted" style={layout.fill}>
-              {t('dive.includesTravel')}
-            </Text>
-            <TextButton
-              label={t('common.remove')}
-              spoken={t('dive.removeLevel', {number: index + 2})}
-              onPress={() =>
-                change({levels: levels.filter((_, i) => i !== index)})
-              }
-            />
-          </View>
+          <Aside
+            text={t('dive.includesTravel')}
+            label={t('common.remove')}
+            spoken={t('dive.removeLevel', {number: index + 2})}
+            onPress={() =>
+              change({levels: levels.filter((_, i) => i !== index)})
+            }
+          />
         </View>
       ))}
       {levels.length > 0 && <AddLevel {...editing} />}

@@ -1,20 +1,18 @@
-import {View} from 'react-native';
 import {waterOf} from '../../engine/pressure';
 import {deepestM} from '../../models/levels';
 import {differsFromProfile, kitFromProfile} from '../../models/profile-fill';
 import {isSame} from '../../models/same';
-import {carrying, isOnTeam} from '../../models/team';
+import {carrying} from '../../models/team';
 import {useDivers, useGases} from '../../state/library';
 import {usePlace} from '../../state/open-dive';
-import {layout} from '../../stylesheets/layout';
 import {GradientFields} from '../divereditor/PersonalFields';
-import {LinkButton, TextButton} from '../generic/Button';
+import {Aside} from '../generic/Aside';
+import {LinkButton} from '../generic/Button';
 import {Fields} from '../generic/Field';
-import {Picker} from '../generic/Picker';
-import {Text} from '../generic/Text';
 import {TextField} from '../generic/TextField';
 import {useWords} from '../generic/words';
 import {diverName} from '../plan/names';
+import {DiverPicker} from './DiverPicker';
 import type {Editing} from './editing';
 import {GasChips} from './GasChips';
 import {IntervalFields} from './IntervalFields';
@@ -23,16 +21,13 @@ import {LevelFields} from './LevelFields';
 /** All that a plain dive needs. */
 export const MainFields = (editing: Editing) => {
   const {dive, kit, member, change, changeKit} = editing;
+  const {gfLow, gfHigh} = kit;
   const words = useWords();
   const {t} = words;
   const divers = useDivers();
   const gases = useGases();
   const place = usePlace();
   const diver = divers.find(each => each.id === kit.diverId);
-  const fillFrom = (id: string) =>
-    divers
-      .filter(each => each.id === id)
-      .forEach(each => changeKit(kitFromProfile(each, gases)));
 
   return (
     <>
@@ -43,14 +38,11 @@ export const MainFields = (editing: Editing) => {
           value={dive.name}
           onChange={name => change({name})}
         />
-        <Picker
-          label={t('dive.diver')}
-          options={divers
-            .filter(each => each === diver || !isOnTeam(dive, each.id))
-            .map(({id, name}) => ({value: id, label: name}))}
-          value={kit.diverId}
-          placeholder={t('divers.unknown')}
-          onChange={fillFrom}
+        <DiverPicker
+          diverId={kit.diverId}
+          leadId={dive.diverId}
+          buddies={dive.buddies}
+          onChange={changeKit}
         />
       </Fields>
       {place?.previous && (
@@ -61,7 +53,7 @@ export const MainFields = (editing: Editing) => {
         />
       )}
       <LevelFields {...editing} />
-      <GradientFields value={kit} onChange={changeKit} />
+      <GradientFields value={{gfLow, gfHigh}} onChange={changeKit} />
       {place && (
         <GasChips
           kit={kit}
@@ -81,15 +73,11 @@ export const MainFields = (editing: Editing) => {
         />
       )}
       {diver && differsFromProfile(kit, diver, gases) && (
-        <View style={[layout.row, layout.snug]}>
-          <Text kind="small" tone="muted" style={layout.fill}>
-            {t('dive.differs', {name: diver.name})}
-          </Text>
-          <TextButton
-            label={t('dive.refill')}
-            onPress={() => fillFrom(diver.id)}
-          />
-        </View>
+        <Aside
+          text={t('dive.differs', {name: diver.name})}
+          label={t('dive.refill')}
+          onPress={() => changeKit(kitFromProfile(diver, gases))}
+        />
       )}
     </>
   );

@@ -3,10 +3,9 @@ import {roundDepthM} from '../../format/units';
 import {diveSchema} from '../../models/dive';
 import {MOST, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
-import {layout, useRules} from '../../stylesheets/layout';
+import {useRules} from '../../stylesheets/layout';
 import {SacFields} from '../divereditor/PersonalFields';
 import {Choice} from '../generic/Choice';
-import {Pair} from '../generic/Figures';
 import {Fold} from '../generic/Fold';
 import {NumberFields} from '../generic/NumberFields';
 import {OptionalNumbers} from '../generic/OptionalNumbers';
@@ -79,26 +78,15 @@ const Options = (editing: Editing) => {
   );
 };
 
-/** Names every option that changes the plan, so that none acts unseen. */
-const Summary = ({dive, kit}: Editing) => {
-  const words = useWords();
-  return (
-    <View style={layout.pairs}>
-      {optionPairs(words, dive, kit).map(([label, value]) => (
-        <Pair key={label} label={label} value={value} />
-      ))}
-    </View>
-  );
-};
-
+/** Folded, it names every option that changes the plan, so that none acts unseen. */
 export const MoreOptions = (editing: Editing) => {
   const rules = useRules();
-  const {t} = useWords();
+  const words = useWords();
   return (
     <View style={rules.below}>
       <Fold
-        title={t('options.title')}
-        summary={<Summary {...editing} />}
+        title={words.t('options.title')}
+        summary={optionPairs(words, editing.dive, editing.kit)}
         locked={!editing.isValid}>
         <Options {...editing} />
       </Fold>

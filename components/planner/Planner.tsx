@@ -1,70 +1,44 @@
-import {useCallback, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {Dive} from '../../models/dive';
-import {teamOf, withKit} from '../../models/team';
 import {saveDive} from '../../state/edits/dives';
 import {
   type Draft,
-  useEditDive,
   useIsDiveEdited,
+  useReadDive,
   useSetOpenDive,
-  useShowMember,
 } from '../../state/open-dive';
 import type {OpenTrip} from '../../state/open-trip';
-import {layout} from '../../stylesheets/layout';
 import {Button, IconButton} from '../generic/Button';
 import {type Form, FormScroll} from '../generic/FormScroll';
 import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
 import {Screen} from '../generic/Screen';
-import {Terms} from '../generic/Terms';
 import {useSave} from '../generic/useSave';
 import {useWords} from '../generic/words';
-import {DiverChips} from '../plan/DiverChips';
 import {useRoutes} from '../routes';
-import {TeamSection} from '../team';
-import {Explore} from '../whatif';
+import {DiveForm} from './DiveForm';
 import {DiveStepper} from './DiveStepper';
-import type {Editing} from './editing';
-import {MainFields} from './MainFields';
-import {MoreOptions} from './MoreOptions';
-import {Results} from './Results';
 import {Status} from './Status';
 
-export const Planner = ({
-  draft: {dive, original, member, isValid},
-  open,
-}: {
-  draft: Draft;
+interface Props extends Pick<Draft, 'original' | 'member' | 'isValid'> {
   open: OpenTrip;
-}) => {
+}
+
+/** The frame around the form. It does not follow the inputs, so an edit skips it. */
+export const Planner = ({original, member, isValid, open}: Props) => {
   const isDiveEdited = useIsDiveEdited();
   const {t} = useWords();
   const navigation = useRoutes();
-  const edit = useEditDive();
+  const readDive = useReadDive();
   const setOpenDive = useSetOpenDive();
   const {save, notice} = useSave();
-  const [isNew] = useState(!open.trip.diveIds.includes(dive.id));
+  const [isNew] = useState(!open.trip.diveIds.includes(original.id));
   const guard = useLeaveGuard(isDiveEdited || isNew);
   const form = useRef<Form>(null);
   const results = useRef<View>(null);
 
-  const team = teamOf(dive);
-  const showMember = useShowMember();
-  const change = useCallback(
-    (patch: Partial<Dive>) => edit(current => ({...current, ...patch})),
-    [edit],
-  );
-  const editing: Editing = {
-    dive,
-    isValid,
-    member,
-    kit: team[member],
-    edit,
-    change,
-    changeKit: patch => edit(current => withKit(current, member, patch)),
-  };
-
   const saveAs = (status: Dive['status']) => () => {
+    const dive = readDive() ?? original;
     const saved = status === dive.status ? dive : {...dive, status};
     save(saveDive(saved), () => {
       setOpenDive(saved, true);
@@ -81,7 +55,10 @@ export const Planner = ({
           label={t('export.title')}
           disabled={!isValid}
           onPress={() =>
-            navigation.navigate('Export', {scope: 'dive', tripId: dive.tripId})
+            navigation.navigate('Export', {
+              scope: 'dive',
+              tripId: original.tripId,
+            })
           }
         />
       }
@@ -102,26 +79,11 @@ export const Planner = ({
       }>
       <FormScroll ref={form}>
         <DiveStepper
-          legs={open.legs}
-          diveId={dive.id}
+          open={open}
+          diveId={original.id}
           onStep={next => guard.guard(() => setOpenDive(next, true))}
         />
-        <DiverChips
-          diverIds={team.map(kit => kit.diverId)}
-          member={member}
-          disabled={!isValid}
-          onChange={showMember}
-        />
-        <MainFields {...editing} />
-        <MoreOptions {...editing} />
-        <View style={layout.stack} ref={results} collapsable={false}>
-          <Results member={member} />
-        </View>
-        <View>
-          <Explore {...editing} />
-          <TeamSection {...editing} />
-          <Terms />
-        </View>
+        <DiveForm resultsRef={results} />
       </FormScroll>
       <LeaveSheet
         guard={guard}
@@ -130,7 +92,7 @@ export const Planner = ({
         notice={notice}
         onSave={saveAs('planned')}
         onDiscard={() => setOpenDive(original, true)}>
-        {dive.status === 'draft' && (
+        {original.status === 'draft' && (
           <Button label={t('leave.keepDraft')} onPress={saveAs('draft')} />
         )}
       </LeaveSheet>

@@ -8,11 +8,12 @@ import {useUncountedTrip} from '../../state/summaries';
 import {ProfileChart} from '../chart/ProfileChart';
 import {MARGIN} from '../chart/scale';
 import {Note} from '../generic/Note';
+import {OnScreenFirst} from '../generic/OnScreenFirst';
 import {Touchable} from '../generic/Touchable';
 import {useWords} from '../generic/words';
 import {assumptionsOf} from '../plan/messages';
 import {PlanDetails} from '../plan/PlanDetails';
-import {PlanSummary} from '../plan/PlanSummary';
+import {PlanTotals} from '../plan/PlanTotals';
 import {useRoutes} from '../routes';
 import {LaterDives} from './LaterDives';
 
@@ -52,19 +53,28 @@ export const Results = memo(({member}: {member: number}) => {
   return (
     <>
       {plan && (
-        <Touchable
-          aria-label={t('tissues.open')}
-          onPress={() => navigation.navigate('Tissues', {member})}>
-          <ProfileChart leg={leg} plan={plan} height={170} />
-          <View style={styles.expand}>
-            <Icon name="expand" size={18} />
-          </View>
-        </Touchable>
+        <>
+          <OnScreenFirst>
+            <Touchable
+              aria-label={t('tissues.open')}
+              onPress={() => navigation.navigate('Tissues', {member})}>
+              <ProfileChart leg={leg} plan={plan} height={170} />
+              <View style={styles.expand}>
+                <Icon name="expand" size={18} />
+              </View>
+            </Touchable>
+          </OnScreenFirst>
+          <OnScreenFirst>
+            <PlanTotals leg={leg} member={member} plan={plan} />
+          </OnScreenFirst>
+        </>
       )}
-      <PlanSummary leg={leg} member={member} />
-      <History leg={leg} />
-      <PlanDetails leg={leg} member={member} />
-      <LaterDives leg={leg} />
+      <OnScreenFirst>
+        <PlanDetails leg={leg} member={member}>
+          <History leg={leg} />
+        </PlanDetails>
+        <LaterDives leg={leg} />
+      </OnScreenFirst>
     </>
   );
 });

@@ -1,4 +1,7 @@
+import {useCallback} from 'react';
 import type {Dive, Kit} from '../../models/dive';
+import {teamOf, withKit} from '../../models/team';
+import {useDraft, useEditDive} from '../../state/open-dive';
 
 /** What the planner's inputs get: the dive, and the diver whose kit is shown. */
 export interface Editing {
@@ -10,3 +13,23 @@ export interface Editing {
   change(change: Partial<Dive>): void;
   changeKit(change: Partial<Kit>): void;
 }
+
+export const useEditing = (): Editing | null => {
+  const draft = useDraft();
+  const edit = useEditDive();
+  const member = draft?.member ?? 0;
+  const change = useCallback(
+    (patch: Partial<Dive>) => edit(dive => ({...dive, ...patch})),
+    [edit],
+  );
+  const changeKit = useCallback(
+    (patch: Partial<Kit>) => edit(dive => withKit(dive, member, patch)),
+    [edit, member],
+  );
+  if (!draft) {
+    return null;
+  }
+  const {dive, isValid} = draft;
+  const kit = teamOf(dive)[member];
+  return {dive, isValid, member, kit, edit, change, changeKit};
+};

@@ -6,10 +6,18 @@ import {Planner} from './Planner';
 export const PlannerScreen = () => {
   const draft = useDraft();
   const open = useOpenTrip();
+  if (!draft || !open) {
+    return <Screen />;
+  }
+  const {original, member, isValid} = draft;
   // The key gives each dive that is stepped to fields of its own.
-  return draft && open ? (
-    <Planner key={draft.dive.id} draft={draft} open={open} />
-  ) : (
-    <Screen />
+  return (
+    <Planner
+      key={original.id}
+      original={original}
+      member={member}
+      isValid={isValid}
+      open={open}
+    />
   );
 };

@@ -4,6 +4,7 @@ import type {DiverProfile} from '../../models/diver';
 import {deepestM} from '../../models/levels';
 import {teamOf} from '../../models/team';
 import {ALTITUDE_FROM_M, type Trip} from '../../models/trip';
+import type {LabelledText} from '../generic/Figures';
 import type {Words} from '../generic/words';
 import {gasLabels} from '../plan/gas-labels';
 import {
@@ -12,7 +13,7 @@ import {
   bottomTimeText,
 } from '../plan/messages';
 import {diveName, diverName, fractionsName, gradientsName} from '../plan/names';
-import {type LabelledText, optionPairs} from '../plan/option-pairs';
+import {optionPairs} from '../plan/option-pairs';
 import {warningsOf} from '../plan/team-warnings';
 import {verdictOf} from '../plan/verdict';
 

@@ -1,9 +1,9 @@
 import type {WhatIf} from '../../engine/explore/what-if';
 import type {Segment} from '../../engine/segments';
 import {planOf} from '../../engine/trip/leg';
+import type {LabelledText} from '../generic/Figures';
 import type {Words} from '../generic/words';
 import {concernsText, variationName} from '../plan/messages';
-import type {LabelledText} from '../plan/option-pairs';
 import {tableText} from '../plan/table-text';
 import {factsOf, type Subject} from './facts';
 

@@ -1,6 +1,5 @@
 import {compareTeam} from '../../engine/explore/team-limits';
 import {Fold} from '../generic/Fold';
-import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import type {Editing} from '../planner/editing';
 import {Answer} from '../whatif/Answer';
@@ -13,9 +12,7 @@ export const TeamSection = (editing: Editing) => {
   const hasBuddies = dive.buddies.length > 0;
   const mode = dive.sharedSchedule ? 'team.shared' : 'team.separate';
   return (
-    <Fold
-      title={t('team.title')}
-      summary={hasBuddies && <Text kind="small">{t(mode)}</Text>}>
+    <Fold title={t('team.title')} summary={hasBuddies ? t(mode) : undefined}>
       <Roster {...editing} />
       {hasBuddies && (
         <Answer question={compareTeam}>

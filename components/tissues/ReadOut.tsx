@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {Moment} from '../../engine/explore/moments';
 import {Figure, Figures} from '../generic/Figures';
 import {useWords} from '../generic/words';
@@ -18,9 +18,7 @@ export const ReadOut = ({moment}: {moment: Moment}) => {
   return (
     <Figures badge>
       {figures.map(([label, value]) => (
-        <View key={label} style={styles.third}>
-          <Figure label={label} value={value} />
-        </View>
+        <Figure key={label} label={label} value={value} style={styles.third} />
       ))}
     </Figures>
   );

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
@@ -30,18 +30,21 @@ export const Scrubber = ({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
   const {t, f} = useWords();
   const totalMin = plan.totalRunTimeMin;
   const [timeMin, setTimeMin] = useState(totalMin);
-  const plotWidth = useRef(1);
-  const cursorPct = useSharedValue(100);
-  const cursor = useAnimatedStyle(() => ({left: `${cursorPct.get()}%`}));
+  const plotWidth = useSharedValue(1);
+  const cursorShare = useSharedValue(1);
+  const cursor = useAnimatedStyle(() => ({
+    transform: [{translateX: (cursorShare.get() - 1) * plotWidth.get()}],
+  }));
 
-  const show = (minutes: number) => {
+  const show = (minutes: number, glides = true) => {
     const within = Math.min(totalMin, Math.max(0, minutes));
+    const share = within / totalMin;
+    cursorShare.set(glides ? withTiming(share, GLIDE) : share);
     setTimeMin(within);
-    cursorPct.set(withTiming((100 * within) / totalMin, GLIDE));
   };
   const follow = ({x}: {x: number}) => {
-    const minutes = ((x - MARGIN.left) / plotWidth.current) * totalMin;
-    show(minutes < totalMin ? Math.round(minutes) : totalMin);
+    const minutes = ((x - MARGIN.left) / plotWidth.get()) * totalMin;
+    show(minutes < totalMin ? Math.round(minutes) : totalMin, false);
   };
   const drag = usePanGesture({
     disableReanimated: true,
@@ -60,9 +63,9 @@ export const Scrubber = ({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
           <HeatMap leg={leg} plan={plan} />
           <View
             style={styles.plot}
-            onLayout={({nativeEvent}) => {
-              plotWidth.current = nativeEvent.layout.width;
-            }}>
+            onLayout={({nativeEvent}) =>
+              plotWidth.set(nativeEvent.layout.width)
+            }>
             <Animated.View style={[styles.cursor, cursor]} />
           </View>
         </View>
@@ -110,7 +113,7 @@ const useStyles = themedStyles(colors => ({
     top: 0,
     bottom: 0,
     width: 2,
-    marginLeft: -1,
+    right: -1,
     backgroundColor: colors.text,
   },
 }));

@@ -1,3 +1,4 @@
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useOpenPlan} from '../../state/open-dive';
 import {Figure, Figures} from '../generic/Figures';
 import {FormScroll} from '../generic/FormScroll';
@@ -13,21 +14,23 @@ export const TissuesScreen = ({route}: ScreenProps<'Tissues'>) => {
   return (
     <Screen>
       {leg && plan && (
-        <FormScroll>
-          <Text kind="heading" aria-level={1}>
-            {t('tissues.title')}
-          </Text>
-          <Scrubber leg={leg} plan={plan} />
-          <Text kind="heading">{t('tissues.atSurfacing')}</Text>
-          <Figures>
-            <Figure
-              label={t('plan.surfacingGf')}
-              value={f.load(plan.surfacingGfPct)}
-            />
-            <Figure label={t('plan.cns')} value={f.load(plan.cnsPct)} />
-            <Figure label={t('plan.otu')} value={f.otu(plan.otu)} />
-          </Figures>
-        </FormScroll>
+        <GestureHandlerRootView>
+          <FormScroll>
+            <Text kind="heading" aria-level={1}>
+              {t('tissues.title')}
+            </Text>
+            <Scrubber leg={leg} plan={plan} />
+            <Text kind="heading">{t('tissues.atSurfacing')}</Text>
+            <Figures>
+              <Figure
+                label={t('plan.surfacingGf')}
+                value={f.load(plan.surfacingGfPct)}
+              />
+              <Figure label={t('plan.cns')} value={f.load(plan.cnsPct)} />
+              <Figure label={t('plan.otu')} value={f.otu(plan.otu)} />
+            </Figures>
+          </FormScroll>
+        </GestureHandlerRootView>
       )}
     </Screen>
   );

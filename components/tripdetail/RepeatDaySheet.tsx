@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {planAtOnce} from '../../engine/trip/chain';
 import {isInRange, MOST, RANGES} from '../../models/limits';
 import {legsOfDay, repeatDay} from '../../state/edits/dives';
 import type {OpenTrip} from '../../state/open-trip';
@@ -13,10 +14,11 @@ interface Props extends OpenTrip {
   onClose(): void;
 }
 
-export const RepeatDaySheet = ({trip, legs, midnightMin, onClose}: Props) => {
+export const RepeatDaySheet = ({trip, chain, midnightMin, onClose}: Props) => {
   const {t, f} = useWords();
   const {save, notice} = useSave();
   const [times, setTimes] = useState(1);
+  const legs = planAtOnce(chain);
   const added = times * legsOfDay(legs, midnightMin).length;
   const fits = legs.length + added <= MOST.divesInTrip;
   return (

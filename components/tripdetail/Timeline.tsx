@@ -1,7 +1,11 @@
-import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useMemo} from 'react';
 import {FlatList, View} from 'react-native';
-import Animated from 'react-native-reanimated';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import type {Chain} from '../../engine/trip/chain';
 import type {Leg} from '../../engine/trip/leg';
 import {layout} from '../../stylesheets/layout';
 import {GAP, GUTTER, RADIUS} from '../../stylesheets/metrics';
@@ -14,15 +18,29 @@ import {useReorder} from './useReorder';
 
 interface Props
   extends Pick<EntryActions, 'onOpen' | 'onMenu' | 'onRepeatDay'> {
-  legs: Leg[];
+  chain: Chain;
   head: ReactElement;
   foot: ReactElement;
-  onMove(leg: Leg, to: number): void;
+  onMove(from: number, to: number): void;
 }
+
+/** The name of the dive being dragged, under the finger. */
+const Lifted = ({leg, y}: {leg: Leg; y: SharedValue<number>}) => {
+  const styles = useStyles();
+  const words = useWords();
+  const follow = useAnimatedStyle(() => ({transform: [{translateY: y.get()}]}));
+  return (
+    <Animated.View style={[styles.lifted, follow]}>
+      <Text bold tone="onBrand" numberOfLines={1}>
+        {diveName(words, leg)}
+      </Text>
+    </Animated.View>
+  );
+};
 
 /** A trip's dives by day. Only those near the screen are drawn. */
 export const Timeline = ({
-  legs,
+  chain,
   head,
   foot,
   onMove,
@@ -30,11 +48,8 @@ export const Timeline = ({
   onMenu,
   onRepeatDay,
 }: Props) => {
-  const styles = useStyles();
-  const words = useWords();
-  const isFocused = useIsFocused();
-  const {drag, grip, frame, listProps, followFinger} = useReorder(
-    legs.length,
+  const {drag, grip, frame, listProps, fingerInFrame} = useReorder(
+    chain.slots.length,
     onMove,
   );
   const actions = useMemo(
@@ -42,40 +57,36 @@ export const Timeline = ({
     [onOpen, onMenu, onRepeatDay, grip],
   );
   const dropSide = (index: number) =>
-    drag?.to === index ? Math.sign(drag.to - drag.leg.index) : 0;
+    drag?.to === index ? Math.sign(drag.to - drag.from) : 0;
 
   return (
-    <View ref={frame} collapsable={false} style={layout.fill}>
-      <FlatList
-        {...listProps}
-        data={legs}
-        extraData={drag}
-        initialNumToRender={4}
-        maxToRenderPerBatch={1}
-        updateCellsBatchingPeriod={16}
-        // Under the planner it keeps only what coming back must redraw at once.
-        windowSize={isFocused ? 7 : 1}
-        ListHeaderComponent={head}
-        ListFooterComponent={foot}
-        // The trip's editor is a child of the list, and must get the first tap.
-        keyboardShouldPersistTaps="handled"
-        renderItem={({item, index}) => (
-          <TimelineEntry
-            leg={item}
-            actions={actions}
-            isLifted={drag?.leg === item}
-            dropSide={dropSide(index)}
-          />
-        )}
-      />
-      {drag && (
-        <Animated.View style={[styles.lifted, followFinger]}>
-          <Text bold tone="onBrand" numberOfLines={1}>
-            {diveName(words, drag.leg)}
-          </Text>
-        </Animated.View>
-      )}
-    </View>
+    <GestureHandlerRootView>
+      <View ref={frame} collapsable={false} style={layout.fill}>
+        <FlatList
+          {...listProps}
+          data={chain.slots}
+          extraData={drag}
+          initialNumToRender={4}
+          maxToRenderPerBatch={1}
+          updateCellsBatchingPeriod={16}
+          // A lifted dive's own row holds the gesture, and must stay mounted.
+          windowSize={drag ? 7 : 3}
+          ListHeaderComponent={head}
+          ListFooterComponent={foot}
+          // The trip's editor is a child of the list, and must get the first tap.
+          keyboardShouldPersistTaps="handled"
+          renderItem={({index}) => (
+            <TimelineEntry
+              leg={chain.legAt(index)}
+              actions={actions}
+              isLifted={drag?.from === index}
+              dropSide={dropSide(index)}
+            />
+          )}
+        />
+        {drag && <Lifted leg={chain.legAt(drag.from)} y={fingerInFrame} />}
+      </View>
+    </GestureHandlerRootView>
   );
 };
 

@@ -26,12 +26,12 @@ export interface EntryActions {
 }
 
 /** Screen readers reorder from the row's menu instead. */
-const Handle = ({leg, grip}: {leg: Leg; grip: Grip}) => {
+const Handle = memo(({index, grip}: {index: number; grip: Grip}) => {
   const styles = useStyles();
   const gesture = usePanGesture({
     disableReanimated: true,
     minDistance: 2,
-    onActivate: event => grip.lift(leg, event.absoluteY),
+    onActivate: event => grip.lift(index, event.absoluteY),
     onUpdate: event => grip.move(event.absoluteY),
     onDeactivate: event => grip.drop(event.canceled),
   });
@@ -42,7 +42,7 @@ const Handle = ({leg, grip}: {leg: Leg; grip: Grip}) => {
       </View>
     </GestureDetector>
   );
-};
+});
 
 interface Props {
   leg: Leg;
@@ -104,7 +104,7 @@ export const TimelineEntry = memo(
                   label={t('common.actionsFor', {name: diveName(words, leg)})}
                   onPress={() => actions.onMenu(leg)}
                 />
-                <Handle leg={leg} grip={actions.grip} />
+                <Handle index={leg.index} grip={actions.grip} />
               </>
             }
             onPress={() => actions.onOpen(leg)}>

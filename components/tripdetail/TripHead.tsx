@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {hasPlan} from '../../engine/results';
+import type {Leg} from '../../engine/trip/leg';
 import {tripStartMin} from '../../models/clock';
 import {ALTITUDE_FROM_M} from '../../models/trip';
 import type {OpenTrip} from '../../state/open-trip';
@@ -15,7 +16,8 @@ import {useWords} from '../generic/words';
 import {acclimatisationText} from '../plan/messages';
 import {TripSheet} from '../trips/TripSheet';
 
-export const TripHead = ({trip, site, legs}: OpenTrip) => {
+/** `legs` is undefined until the whole trip is planned. */
+export const TripHead = ({trip, site, legs}: OpenTrip & {legs?: Leg[]}) => {
   const words = useWords();
   const {t, f} = words;
   const [isEditing, setEditing] = useState(false);
@@ -24,11 +26,12 @@ export const TripHead = ({trip, site, legs}: OpenTrip) => {
   const uncounted = useUncountedTrip(
     trip.id,
     tripStartMin(trip),
-    legs.at(-1)?.startMin,
+    legs?.at(-1)?.startMin,
   );
-  const results = legs.flatMap(leg => leg.results);
+  const results = legs?.flatMap(leg => leg.results) ?? [];
   const plans = results.filter(hasPlan);
   const isPeakKnown = plans.length > 0 && plans.length === results.length;
+  const unknown = legs ? '–' : '…';
 
   return (
     <View style={layout.padded}>
@@ -38,7 +41,7 @@ export const TripHead = ({trip, site, legs}: OpenTrip) => {
         </Text>
         <IconButton icon="edit" label={t('trips.edit')} onPress={edit} />
       </View>
-      <Touchable onPress={edit}>
+      <Touchable aria-busy={!legs} onPress={edit}>
         <Figures badge>
           <Figure
             label={t('fields.elevationM')}
@@ -53,7 +56,7 @@ export const TripHead = ({trip, site, legs}: OpenTrip) => {
             value={
               isPeakKnown
                 ? f.load(Math.max(...plans.map(plan => plan.cnsPct)))
-                : '–'
+                : unknown
             }
           />
         </Figures>

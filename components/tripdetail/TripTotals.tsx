@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {
   type DiverOxygen,
@@ -66,13 +66,15 @@ const OneDiver = ({legs, oxygen}: {legs: Leg[]; oxygen: DiverOxygen[]}) => {
 };
 
 /** When the team may fly, everyone's oxygen warnings, and each diver's whole trip. */
-export const TripTotals = ({legs}: {legs: Leg[]}) => {
+export const TripTotals = ({legs}: {legs?: Leg[]}) => {
   const {t} = useWords();
-  const oxygen = useWork(useCallback(() => oxygenByDiver(legs), [legs]));
+  const oxygen = useWork(
+    useMemo(() => (legs ? () => oxygenByDiver(legs) : null), [legs]),
+  );
   return (
     <View style={layout.padded}>
       <Pending>
-        {oxygen && (
+        {legs && oxygen && (
           <>
             <OxygenWarnings oxygen={oxygen} />
             <Flying legs={legs} />

@@ -1,9 +1,12 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
+import {planGradually} from '../../engine/trip/chain';
 import type {Leg} from '../../engine/trip/leg';
 import {MOST} from '../../models/limits';
 import {moveDive} from '../../state/edits/dives';
 import {useOpenNextDive, useSetOpenDive} from '../../state/open-dive';
 import {type OpenTrip, useOpenTrip} from '../../state/open-trip';
+import {useWork} from '../../state/work';
 import {Button, IconButton} from '../generic/Button';
 import {Empty} from '../generic/Empty';
 import {Screen} from '../generic/Screen';
@@ -17,7 +20,13 @@ import {TripHead} from './TripHead';
 import {TripTotals} from './TripTotals';
 
 const TripDetail = (open: OpenTrip) => {
-  const {trip, legs} = open;
+  const {trip, chain} = open;
+  const isFocused = useIsFocused();
+  // Rows plan their own dives. Only the totals wait for the whole trip.
+  const legs = useWork(
+    useCallback(() => planGradually(chain), [chain]),
+    isFocused,
+  );
   const {t} = useWords();
   const navigation = useRoutes();
   const setOpenDive = useSetOpenDive();
@@ -25,7 +34,7 @@ const TripDetail = (open: OpenTrip) => {
   const {save, notice} = useSave();
   const [inMenu, setInMenu] = useState<Leg>();
   const [dayToRepeat, setDayToRepeat] = useState<number>();
-  const isFull = legs.length >= MOST.divesInTrip;
+  const isFull = trip.diveIds.length >= MOST.divesInTrip;
 
   const add = () =>
     openNextDive()
@@ -39,8 +48,9 @@ const TripDetail = (open: OpenTrip) => {
     [setOpenDive, navigation],
   );
   const onMove = useCallback(
-    (leg: Leg, to: number) => save(moveDive(trip.id, leg.id, to)),
-    [save, trip.id],
+    (from: number, to: number) =>
+      save(moveDive(trip.id, trip.diveIds[from], to)),
+    [save, trip],
   );
 
   return (
@@ -73,10 +83,10 @@ const TripDetail = (open: OpenTrip) => {
         />
       }>
       <Timeline
-        legs={legs}
-        head={<TripHead {...open} />}
+        chain={chain}
+        head={<TripHead {...open} legs={legs} />}
         foot={
-          legs.length ? (
+          trip.diveIds.length ? (
             <TripTotals legs={legs} />
           ) : (
             <Empty title={t('trip.empty')} text={t('trip.emptyText')} />

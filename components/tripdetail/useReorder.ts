@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import type {FlatList, FlatListProps, View} from 'react-native';
-import {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
-import type {Leg} from '../../engine/trip/leg';
+import {useSharedValue} from 'react-native-reanimated';
+import type {Slot} from '../../engine/trip/chain';
 
 /** Within this of the list's top or bottom, a held dive scrolls the list. */
 const EDGE = 48;
@@ -11,7 +11,7 @@ const TICK_MS = 16;
 /** What a row's handle reports. Finger positions are in the window. */
 export interface Grip {
   measured(index: number, height: number): void;
-  lift(leg: Leg, fingerY: number): void;
+  lift(from: number, fingerY: number): void;
   move(fingerY: number): void;
   drop(isCancelled: boolean): void;
 }
@@ -39,18 +39,15 @@ const landing = (
  */
 export const useReorder = (
   count: number,
-  onMove: (leg: Leg, to: number) => void,
+  onMove: (from: number, to: number) => void,
 ) => {
-  const list = useRef<FlatList<Leg>>(null);
+  const list = useRef<FlatList<Slot>>(null);
   const frame = useRef<View>(null);
-  const [drag, setDrag] = useState<{leg: Leg; to: number}>();
+  const [drag, setDrag] = useState<{from: number; to: number}>();
   const fingerInFrame = useSharedValue(0);
-  const followFinger = useAnimatedStyle(() => ({
-    transform: [{translateY: fingerInFrame.get()}],
-  }));
   const [live] = useState(() => ({
     heights: [] as number[],
-    leg: undefined as Leg | undefined,
+    from: null as number | null,
     /** The finger's place in the scrolled content when it lifted the row. */
     liftedAt: 0,
     fingerY: 0,
@@ -60,10 +57,10 @@ export const useReorder = (
   }));
 
   const grip = useMemo((): Grip => {
-    const target = (leg: Leg) =>
+    const target = (from: number) =>
       landing(
         live.heights,
-        leg.index,
+        from,
         live.fingerY + live.scrolled - live.liftedAt,
         count,
       );
@@ -71,24 +68,24 @@ export const useReorder = (
       measured: (index, height) => {
         live.heights[index] = height || live.heights[index];
       },
-      lift: (leg, fingerY) => {
-        Object.assign(live, {leg, fingerY, liftedAt: fingerY + live.scrolled});
+      lift: (from, fingerY) => {
+        Object.assign(live, {from, fingerY, liftedAt: fingerY + live.scrolled});
         frame.current?.measureInWindow((_x, top, _width, height) =>
           Object.assign(live, {top, bottom: top + height}),
         );
       },
       move: fingerY => {
-        const {leg} = Object.assign(live, {fingerY});
+        const {from} = Object.assign(live, {fingerY});
         fingerInFrame.set(fingerY - live.top);
-        const next = leg && {leg, to: target(leg)};
+        const next = from === null ? undefined : {from, to: target(from)};
         setDrag(current => (current?.to === next?.to ? current : next));
       },
       drop: isCancelled => {
-        const {leg} = live;
-        live.leg = undefined;
+        const {from} = live;
+        live.from = null;
         setDrag(undefined);
-        if (leg && !isCancelled && target(leg) !== leg.index) {
-          onMove(leg, target(leg));
+        if (from !== null && !isCancelled && target(from) !== from) {
+          onMove(from, target(from));
         }
       },
     };
@@ -115,14 +112,14 @@ export const useReorder = (
     return () => clearInterval(timer);
   }, [isDragging, live, grip]);
 
-  const onScroll: FlatListProps<Leg>['onScroll'] = ({nativeEvent}) => {
+  const onScroll: FlatListProps<Slot>['onScroll'] = ({nativeEvent}) => {
     live.scrolled = nativeEvent.contentOffset.y;
   };
   return {
     drag,
     grip,
     frame,
-    followFinger,
+    fingerInFrame,
     listProps: {ref: list, onScroll, scrollEventThrottle: TICK_MS},
   };
 };

@@ -3,6 +3,7 @@ import type {Work} from '../../engine/explore/work';
 import type {DiveLeg} from '../../engine/trip/leg';
 import {useOpenLeg} from '../../state/open-dive';
 import {useWork} from '../../state/work';
+import {OnScreenFirst} from '../generic/OnScreenFirst';
 import {Pending} from '../generic/Pending';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
@@ -13,10 +14,12 @@ interface Props<T> {
   children(answer: T, leg: DiveLeg): ReactNode;
 }
 
-/** Works out a question about the open dive, and shows only a current answer. */
-export const Answer = <T,>({question, children}: Props<T>) => {
+const AnswerFor = <T,>({
+  leg,
+  question,
+  children,
+}: Props<T> & {leg: DiveLeg | null}) => {
   const {t} = useWords();
-  const leg = useOpenLeg();
   const start = useMemo(
     () => (question && leg && !leg.blockedBy ? () => question(leg) : null),
     [question, leg],
@@ -30,4 +33,12 @@ export const Answer = <T,>({question, children}: Props<T>) => {
     );
   }
   return <Pending>{answer !== undefined && children(answer, leg)}</Pending>;
+};
+
+/** Works out a question about the open dive, and shows only a current answer. */
+export const Answer = <T,>(props: Props<T>) => {
+  const leg = useOpenLeg();
+  const answer = <AnswerFor leg={leg} {...props} />;
+  // With no plan the results above it go, which can bring it into view.
+  return leg ? <OnScreenFirst>{answer}</OnScreenFirst> : answer;
 };

@@ -11,7 +11,7 @@ import {Touchable} from '../generic/Touchable';
 import {useWords} from '../generic/words';
 import {concernsText, firstStopText} from '../plan/messages';
 import {PlanDetails} from '../plan/PlanDetails';
-import {PlanSummary} from '../plan/PlanSummary';
+import {PlanTotals} from '../plan/PlanTotals';
 
 interface Props {
   name: string;
@@ -72,7 +72,7 @@ export const CaseRow = ({
       </Touchable>
       {isOpen && leg && (
         <Sheet title={name} onClose={() => setOpen(false)}>
-          <PlanSummary leg={leg} member={member} />
+          {plan && <PlanTotals leg={leg} member={member} plan={plan} />}
           <PlanDetails leg={leg} member={member} />
         </Sheet>
       )}

@@ -5,7 +5,6 @@ import type {PlanSettings} from '../../models/settings';
 import {teamOf} from '../../models/team';
 import {arrivalOf, type Trip} from '../../models/trip';
 import {planDive} from '..';
-import type {Work} from '../explore/work';
 import {surfacePressureBar} from '../pressure';
 import {type DecoEngine, hasPlan} from '../results';
 import {restUntil, saturatedWithAir} from '../tissues';
@@ -82,48 +81,3 @@ export type Place = Pick<Leg, 'site' | 'previous'>;
 
 export const planAt = ({site, previous}: Place, dive: Dive): DiveLeg =>
   followWith(planDive, site, previous, dive.id, dive);
-
-/**
- * Plans a trip's dives in order. Legs of `known`, an earlier answer, are kept
- * for as long as their site, dive and predecessor are the very same objects.
- */
-export const planTrip = (
-  site: Site,
-  diveIds: string[],
-  dives: ReadonlyMap<string, Dive>,
-  known: Leg[] = [],
-): Leg[] => {
-  let previous: Leg | null = null;
-  return diveIds.map((id, index) => {
-    const dive = dives.get(id) ?? null;
-    const old = known[index];
-    previous =
-      old?.id === id &&
-      old.dive === dive &&
-      old.site === site &&
-      old.previous === previous
-        ? old
-        : followWith(planDive, site, previous, id, dive);
-    return previous;
-  });
-};
-
-/** Plans these dives one after the other from a place, pausing after each. */
-export function* planOnward(
-  {site, previous}: Place,
-  slots: Slot[],
-): Work<Leg[]> {
-  const legs: Leg[] = [];
-  for (const {id, dive} of slots) {
-    previous = followWith(planDive, site, previous, id, dive);
-    legs.push(previous);
-    yield;
-  }
-  return legs;
-}
-
-/** A place in a trip, whose dive storage may have lost. */
-export type Slot = Pick<Leg, 'id' | 'dive'>;
-
-export const slotsOf = (trip: Trip, dives: ReadonlyMap<string, Dive>): Slot[] =>
-  trip.diveIds.map(id => ({id, dive: dives.get(id) ?? null}));

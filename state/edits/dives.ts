@@ -1,10 +1,12 @@
-import {planAt, planTrip, siteOf, type Slot, slotsOf} from '../../engine/trip';
+import {planAt} from '../../engine/trip';
+import {chainOf, planAtOnce, type Slot, slotsOf} from '../../engine/trip/chain';
 import {isDiveLeg, type Leg, opensDay} from '../../engine/trip/leg';
 import {DAY_MIN, midnightOf, startingAt} from '../../models/clock';
 import {DEFAULT_INTERVAL_MIN, type Dive} from '../../models/dive';
 import {newId} from '../../models/ids';
 import {byId, upsert} from '../../models/library';
 import {RANGES} from '../../models/limits';
+import {isSame} from '../../models/same';
 import type {Trip} from '../../models/trip';
 import type {Edit} from '../library';
 
@@ -32,15 +34,16 @@ const rearranging =
     const known = byId(dives);
     const slots = slotsOf(trip, known);
     const moved = change(slots, () =>
-      planTrip(siteOf(trip, settings), trip.diveIds, known),
+      planAtOnce(chainOf(trip, known, settings)),
     );
     const diveIds = slots.map(slot => slot.id);
     const gone = trip.diveIds.filter(id => !diveIds.includes(id));
     const ordered = slots.flatMap(({dive}, order) =>
       dive && dive.order !== order ? {...dive, order} : dive ?? [],
     );
+    const next = {...trip, ...moved, diveIds};
     return {
-      trips: upsert(trips, [{...trip, ...moved, diveIds}]),
+      ...(!isSame(next, trip) && {trips: upsert(trips, [next])}),
       dives: upsert(dives, ordered).filter(dive => !gone.includes(dive.id)),
     };
   };

@@ -1,5 +1,5 @@
 import {dive, technical} from '../../dev/sample';
-import {planTrip, siteOf} from '../../engine/trip';
+import {chainOf, planAtOnce} from '../../engine/trip/chain';
 import {planOf} from '../../engine/trip/leg';
 import {roundUp} from '../../format/rounding';
 import {readNumber} from '../../format/typed-number';
@@ -79,9 +79,7 @@ const checkPlanner = async (app, page) => {
   const dives = byId(await app.stored('dives'));
   const settings = await app.stored('settings');
   const fresh = trips.flatMap(trip => {
-    const leg = planTrip(siteOf(trip, settings), trip.diveIds, dives)[
-      position - 1
-    ];
+    const leg = planAtOnce(chainOf(trip, dives, settings))[position - 1];
     const plan = leg && planOf(leg, Math.max(0, members.indexOf('true')));
     return {
       depthM: leg?.dive.maxDepthM,

@@ -1,6 +1,6 @@
 import {tableOf} from '../../engine/explore/table';
 import {hasPlan} from '../../engine/results';
-import {planTrip, siteOf} from '../../engine/trip';
+import {chainOf, planAtOnce} from '../../engine/trip/chain';
 import {diveSchema, newDive} from '../../models/dive';
 import {mixName} from '../../models/gas';
 import {profileOf} from '../../models/levels';
@@ -58,13 +58,16 @@ export const diveOf = (levels, fields) =>
 /** Plans a trip that starts at 09:00. A null is a dive that storage has lost. */
 export const legsOf = (dives, {settings, ...trip} = {}) => {
   const ids = dives.map((_, i) => `dive${i + 1}`);
-  return planTrip(
-    siteOf(
-      tripSchema.parse({...newTrip('Trip', '2027-06-12'), ...trip}),
+  return planAtOnce(
+    chainOf(
+      tripSchema.parse({
+        ...newTrip('Trip', '2027-06-12'),
+        ...trip,
+        diveIds: ids,
+      }),
+      byId(dives.flatMap((dive, i) => (dive ? {...dive, id: ids[i]} : []))),
       settingsSchema.parse({...DEFAULT_SETTINGS, ...settings}),
     ),
-    ids,
-    byId(dives.flatMap((dive, i) => (dive ? {...dive, id: ids[i]} : []))),
   );
 };
 

@@ -1,4 +1,4 @@
-import {planTrip, siteOf} from '../../../engine/trip';
+import {chainOf, planAtOnce} from '../../../engine/trip/chain';
 import {isoDateTime} from '../../../models/clock';
 import {diveSchema} from '../../../models/dive';
 import {byId} from '../../../models/library';
@@ -42,7 +42,7 @@ const after = (library, edit) => {
 
 /** The last trip's dives, each as its name, day and start time. */
 const timeline = ({trips, dives, settings}) =>
-  planTrip(siteOf(trips.at(-1), settings), trips.at(-1).diveIds, byId(dives))
+  planAtOnce(chainOf(trips.at(-1), byId(dives), settings))
     .map(({dive, startMin}) =>
       dive ? `${dive.name} ${isoDateTime(startMin).slice(8, 16)}` : 'lost',
     )

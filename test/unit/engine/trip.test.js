@@ -1,10 +1,9 @@
 import {stopTimeMin} from '../../../engine/results';
-import {planOnward, planTrip} from '../../../engine/trip';
+import {chainFrom, planAtOnce, planGradually} from '../../../engine/trip/chain';
 import {exposureTrack, oxygenByDay} from '../../../engine/trip/exposure';
 import {earliestFlight} from '../../../engine/trip/flying';
 import {residualCost} from '../../../engine/trip/residual-cost';
 import {isoDate, isoDateTime} from '../../../models/clock';
-import {byId} from '../../../models/library';
 import {
   AIR,
   diveOf,
@@ -46,24 +45,38 @@ test('the clock runs on the run times as shown', () =>
       .map(clockMin => isoDateTime(clockMin).slice(11)),
   ).toEqual(['09:00:00', '10:02:00', '11:02:00', '12:24:00']));
 
-test('an edit keeps the legs before it and plans all later ones again', () => {
-  const known = legsOf([REEF, REEF, REEF]);
-  const dives = known.map(leg => leg.dive);
-  dives[1] = {...dives[1], bottomTimeMin: 40};
-  const legs = planTrip(
-    known[0].site,
-    known.map(leg => leg.id),
-    byId(dives),
-    known,
-  );
-  expect(legs.map((leg, i) => leg === known[i])).toEqual([true, false, false]);
-  expect(legs[2].results).toEqual(legsOf(dives)[2].results);
+describe('a chain', () => {
+  const slots = legsOf([REEF, WRECK, REEF]);
+  const [first, second, third] = slots;
+  const longer = {...second, dive: {...second.dive, bottomTimeMin: 40}};
+
+  test('plans no further than it is asked to', () => {
+    const chain = chainFrom(first, slots);
+    expect(chain.legAt(1).results).toEqual(second.results);
+    expect(chain.planned).toHaveLength(2);
+  });
+
+  test.each([
+    ['an edit', first, [first, longer, third], 1],
+    ['a move', first, [second, first, third], 0],
+    ['a deletion', first, [first, third], 1],
+    ['deleting the last dive', first, [first, second], 2],
+    ['a new elevation', legsOf([REEF], {elevationM: 900})[0], slots, 0],
+  ])('after %s keeps only the legs before it', (_, place, next, kept) => {
+    const earlier = chainFrom(first, slots);
+    const known = planAtOnce(earlier);
+    const legs = planAtOnce(chainFrom(place, next, earlier));
+    expect(legs.filter(leg => known.includes(leg))).toHaveLength(kept);
+    expect(legs.at(-1).results).toEqual(
+      planAtOnce(chainFrom(place, next)).at(-1).results,
+    );
+  });
 });
 
 test('planning onward from a leg gives the plans of the whole trip', () => {
   const [, ...later] = legsOf([WRECK, REEF, null, REEF]);
   const resultsOf = legs => legs.map(leg => leg.results);
-  expect(resultsOf(finish(planOnward(later[0], later)))).toEqual(
+  expect(resultsOf(finish(planGradually(chainFrom(later[0], later))))).toEqual(
     resultsOf(later),
   );
 });

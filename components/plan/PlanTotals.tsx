@@ -1,23 +1,21 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {stopTimeMin, type Surfaced} from '../../engine/results';
-import {type DiveLeg, planOf} from '../../engine/trip/leg';
+import {type DiveLeg} from '../../engine/trip/leg';
 import {residualCost} from '../../engine/trip/residual-cost';
-import {useDivers} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {Figure, Figures, Pair} from '../generic/Figures';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {costText, firstStopText} from './messages';
-import {Notes} from './Notes';
-import {verdictOf} from './verdict';
 
 interface Props {
   leg: DiveLeg;
   member: number;
+  plan: Surfaced;
 }
 
-const Totals = ({leg, member, plan}: Props & {plan: Surfaced}) => {
+export const PlanTotals = ({leg, member, plan}: Props) => {
   const words = useWords();
   const {t, f} = words;
   const cost = useMemo(() => residualCost(leg, member), [leg, member]);
@@ -54,18 +52,5 @@ const Totals = ({leg, member, plan}: Props & {plan: Surfaced}) => {
         </Text>
       )}
     </View>
-  );
-};
-
-/** One diver's figures and verdict, with the whole team's dangers. */
-export const PlanSummary = ({leg, member}: Props) => {
-  const words = useWords();
-  const divers = useDivers();
-  const plan = planOf(leg, member);
-  return (
-    <>
-      {plan && <Totals leg={leg} member={member} plan={plan} />}
-      <Notes messages={verdictOf(words, divers, leg, member)} />
-    </>
   );
 };

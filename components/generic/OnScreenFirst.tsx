@@ -1,0 +1,44 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import {View} from 'react-native';
+import {layout} from '../../stylesheets/layout';
+
+/** Parts of a form, each with a way to be told whether it lies below the screen. */
+export type Parts = Map<View | null, (isBelow: boolean) => void>;
+
+export const FormParts = createContext<Parts | null>(null);
+
+/**
+ * While this part of a form is below the screen, it is drawn just after what is on
+ * screen, and a further edit can interrupt that. In view it never lags.
+ */
+export const OnScreenFirst = ({children}: PropsWithChildren) => {
+  const parts = useContext(FormParts);
+  const view = useRef<View>(null);
+  const [isBelow, setBelow] = useState(false);
+  useEffect(() => {
+    const {current} = view;
+    parts?.set(current, setBelow);
+    return () => {
+      parts?.delete(current);
+    };
+  }, [parts]);
+  const deferred = useDeferredValue(children);
+  const shown = isBelow ? deferred : children;
+  return (
+    <View
+      ref={view}
+      collapsable={false}
+      aria-busy={shown !== children}
+      style={layout.stack}>
+      {shown}
+    </View>
+  );
+};

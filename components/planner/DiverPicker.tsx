@@ -1,0 +1,35 @@
+import type {Kit} from '../../models/dive';
+import {kitFromProfile} from '../../models/profile-fill';
+import {useDivers, useGases} from '../../state/library';
+import {Picker} from '../generic/Picker';
+import {useWords} from '../generic/words';
+
+interface Props {
+  diverId: string;
+  leadId: string;
+  buddies: Kit[];
+  onChange(kit: Kit): void;
+}
+
+/** Fills one place in the team from the profile of a diver who is not yet in it. */
+export const DiverPicker = ({diverId, leadId, buddies, onChange}: Props) => {
+  const {t} = useWords();
+  const divers = useDivers();
+  const gases = useGases();
+  const teamIds = [leadId, ...buddies.map(buddy => buddy.diverId)];
+  return (
+    <Picker
+      label={t('dive.diver')}
+      options={divers
+        .filter(({id}) => id === diverId || !teamIds.includes(id))
+        .map(({id, name}) => ({value: id, label: name}))}
+      value={diverId}
+      placeholder={t('divers.unknown')}
+      onChange={id =>
+        divers
+          .filter(diver => diver.id === id)
+          .forEach(diver => onChange(kitFromProfile(diver, gases)))
+      }
+    />
+  );
+};

@@ -1,0 +1,21 @@
+import type {TFunction} from 'i18next';
+
+const MOST_TEXTS = 1000;
+
+type Lookup = (key: string, options?: object) => unknown;
+
+/** Each edit asks for the same texts again, and i18next is slow to find one. */
+export const remembering = (t: TFunction): TFunction => {
+  const texts = new Map<string, unknown>();
+  const lookUp: Lookup = (key, options) => {
+    const id = options ? key + JSON.stringify(options) : key;
+    if (!texts.has(id)) {
+      if (texts.size === MOST_TEXTS) {
+        texts.clear();
+      }
+      texts.set(id, (t as Lookup)(key, options));
+    }
+    return texts.get(id);
+  };
+  return lookUp as TFunction;
+};

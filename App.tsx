@@ -1,17 +1,14 @@
 import {StatusBar, StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Start} from './components/start';
 import type {Device} from './services/device';
 import {BRAND} from './stylesheets/colors';
 
 const App = ({device}: {device: Device}) => (
-  <GestureHandlerRootView style={styles.launch}>
-    <SafeAreaProvider>
-      <StatusBar barStyle="dark-content" />
-      <Start device={device} />
-    </SafeAreaProvider>
-  </GestureHandlerRootView>
+  <SafeAreaProvider style={styles.launch}>
+    <StatusBar barStyle="dark-content" />
+    <Start device={device} />
+  </SafeAreaProvider>
 );
 
 const styles = StyleSheet.create({

@@ -3,18 +3,20 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {APP_NAME} from '../assets/Logo';
 import {useTheme} from '../stylesheets/theme';
-import {BackupScreen} from './backup';
-import {DiverEditorScreen} from './divereditor';
-import {DiversScreen} from './divers';
-import {ExportScreen} from './export';
-import {LicencesScreen} from './licences';
-import {PlannerScreen} from './planner';
 import type {Routes} from './routes';
-import {SettingsScreen} from './settings';
-import {ShareScreen} from './share';
-import {TissuesScreen} from './tissues';
-import {TripDetailScreen} from './tripdetail';
+import {later} from './start/LoadsLater';
 import {TripsScreen} from './trips';
+
+const BackupScreen = later('BackupScreen');
+const DiverEditorScreen = later('DiverEditorScreen');
+const DiversScreen = later('DiversScreen');
+const ExportScreen = later('ExportScreen');
+const LicencesScreen = later('LicencesScreen');
+const PlannerScreen = later('PlannerScreen');
+const SettingsScreen = later('SettingsScreen');
+const ShareScreen = later('ShareScreen');
+const TissuesScreen = later('TissuesScreen');
+const TripDetailScreen = later('TripDetailScreen');
 
 const Stack = createNativeStackNavigator<Routes>();
 

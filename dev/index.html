@@ -9,6 +9,11 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // A new page is slow to start these, so it does that while the app downloads.
+      indexedDB.databases();
+      new Date().toLocaleString();
+    </script>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -1,5 +1,5 @@
 import {transformAsync} from '@babel/core';
-import {defineConfig, type Plugin, type Rolldown} from 'vite';
+import {defineConfig, type Plugin, type Rolldown, type UserConfig} from 'vite';
 
 // Libraries ship their own browser files; the app has none.
 const extensions = [
@@ -55,7 +55,7 @@ const worklets = babel(
   },
 );
 
-export default defineConfig(({mode}) => {
+export default defineConfig(({mode}): UserConfig => {
   const define = {__DEV__: String(mode !== 'production'), global: 'globalThis'};
   return {
     root: import.meta.dirname,
@@ -65,7 +65,7 @@ export default defineConfig(({mode}) => {
       extensions,
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     },
-    oxc: {jsx: {runtime: 'automatic' as const}},
+    oxc: {jsx: {runtime: 'automatic'}},
     // The dropdown imports type names as if they were values.
     optimizeDeps: {
       rolldownOptions: {
@@ -79,8 +79,12 @@ export default defineConfig(({mode}) => {
       outDir: '../build/web',
       emptyOutDir: true,
       chunkSizeWarningLimit: 3000,
-      // Preloading would put its own line above the banner.
-      modulePreload: false,
+      modulePreload: {
+        polyfill: false,
+        // A script's own list of preloads would go above the banner.
+        resolveDependencies: (_, files, {hostType}) =>
+          hostType === 'html' ? files : [],
+      },
       rolldownOptions: {
         shimMissingExports: true,
         // Has V8 compile while it loads, the nearest it comes to Hermes's bytecode.

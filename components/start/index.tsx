@@ -11,6 +11,7 @@ import {Presentation} from '../generic/words';
 import {UnitsChoice} from '../settings/UnitsChoice';
 import {ErrorBoundary} from './ErrorBoundary';
 import {Interruption} from './Interruption';
+import {LoadsLater} from './LoadsLater';
 
 /** The user can change the phone's language while the app is in the background. */
 const useDeviceTags = (device: Device) => {
@@ -37,13 +38,15 @@ const Opened = ({deviceTags}: {deviceTags: readonly string[]}) => {
   return (
     <Presentation settings={settings} deviceTags={deviceTags}>
       <ErrorBoundary>
-        {settings.noticeAccepted || isAcceptedForNow ? (
-          <Screens />
-        ) : (
-          <Interruption about="safety" onPress={accept}>
-            <UnitsChoice value={units} onChange={setUnits} />
-          </Interruption>
-        )}
+        <LoadsLater>
+          {settings.noticeAccepted || isAcceptedForNow ? (
+            <Screens />
+          ) : (
+            <Interruption about="safety" onPress={accept}>
+              <UnitsChoice value={units} onChange={setUnits} />
+            </Interruption>
+          )}
+        </LoadsLater>
       </ErrorBoundary>
     </Presentation>
   );

@@ -11,10 +11,12 @@ import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import type {ScreenProps} from '../routes';
+import {later} from '../start/LoadsLater';
 import {StartNotices} from './StartNotices';
-import {TripMenu} from './TripMenu';
 import {TripRow} from './TripRow';
-import {TripSheet} from './TripSheet';
+
+const TripMenu = later('TripMenu');
+const TripSheet = later('TripSheet');
 
 export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
   const {t, f} = useWords();
@@ -59,6 +61,7 @@ export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
       }>
       <FlatList
         data={trips}
+        initialNumToRender={8}
         windowSize={5}
         renderItem={({item}) => (
           <TripRow trip={item} onOpen={open} onMenu={setInMenu} />

@@ -2,6 +2,7 @@
 delete Intl.PluralRules;
 delete Intl.Locale;
 
+require('../../../translation/plural-rules');
 const {i18n} = require('../../../translation');
 const {LANGUAGES} = require('../../../translation/languages');
 const {stringsOf} = require('./strings');

@@ -1,36 +1,47 @@
-import {createStore, del, get, keys, set} from 'idb-keyval';
+import {createStore, del, get, promisifyRequest, set} from 'idb-keyval';
 import type {Files} from '../../services/device';
 import {hasFault} from './faults';
+
+/** Text is stored as a string, which IndexedDB handles far faster than a Blob. */
+type Content = string | Blob;
+
+const existing = (path: string, content: Content | undefined) => {
+  if (content === undefined) {
+    throw new Error(`No such file: ${path}`);
+  }
+  return content;
+};
 
 /** Files in IndexedDB, by path, so that they survive a reload. */
 export const browserFiles = (name: string) => {
   const store = createStore(name, 'files');
-  const contentOf = async (path: string) => {
-    const content = await get<Blob>(path, store);
-    if (content === undefined) {
-      throw new Error(`No such file: ${path}`);
-    }
-    return content;
-  };
+  const contentOf = async (path: string) =>
+    existing(path, await get(path, store));
   const files: Files = {
     documentsDir: '/documents',
     cacheDir: '/cache',
     makeDirectory: async () => {},
-    exists: async path => (await keys(store)).includes(path),
-    read: async path => (await contentOf(path)).text(),
+    exists: async path =>
+      (await store('readonly', all => promisifyRequest(all.count(path)))) > 0,
+    read: async path => {
+      const content = await contentOf(path);
+      return content instanceof Blob ? content.text() : content;
+    },
     write: async (path, text, encoding) => {
       if (hasFault('fail-writes')) {
         throw new Error('No space left on device');
       }
       const content = encoding
-        ? Uint8Array.from(atob(text), byte => byte.charCodeAt(0))
+        ? new Blob([Uint8Array.from(atob(text), byte => byte.charCodeAt(0))])
         : text;
-      await set(path, new Blob([content]), store);
+      await set(path, content, store);
     },
-    move: async (from, to) => {
-      await set(to, await contentOf(from), store);
-      await del(from, store);
-    },
+    move: (from, to) =>
+      store('readwrite', async all => {
+        all.put(existing(from, await promisifyRequest(all.get(from))), to);
+        all.delete(from);
+        await promisifyRequest(all.transaction);
+      }),
     remove: path => del(path, store),
   };
   return {files, contentOf};

@@ -19,7 +19,7 @@ export const dataFiles = (page: Page, texts: Record<string, string> = {}) =>
     const done = new Promise(resolve => (transaction.oncomplete = resolve));
     const store = transaction.objectStore('files');
     Object.entries(given).forEach(([name, text]) =>
-      store.put(new Blob([text]), FOLDER + name),
+      store.put(text, FOLDER + name),
     );
     const [paths, contents] = await Promise.all([
       answer(store.getAllKeys()),
@@ -29,7 +29,7 @@ export const dataFiles = (page: Page, texts: Record<string, string> = {}) =>
     const found: Record<string, string> = {};
     for (const [index, path] of paths.map(String).entries()) {
       if (path.startsWith(FOLDER)) {
-        found[path.slice(FOLDER.length)] = await contents[index].text();
+        found[path.slice(FOLDER.length)] = contents[index];
       }
     }
     return found;

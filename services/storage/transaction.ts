@@ -17,12 +17,13 @@ const rollBack = async (folder: Folder) => {
 };
 
 const rollForward = async (folder: Folder) => {
-  for (const collection of COLLECTIONS) {
-    if (await folder.has(stagedFileOf(collection))) {
-      // iOS does not move onto an existing file.
-      await folder.discard(fileOf(collection));
-      await folder.rename(stagedFileOf(collection), fileOf(collection));
-    }
+  const isStaged = await Promise.all(
+    COLLECTIONS.map(stagedFileOf).map(folder.has),
+  );
+  for (const collection of COLLECTIONS.filter((_, index) => isStaged[index])) {
+    // iOS does not move onto an existing file.
+    await folder.discard(fileOf(collection));
+    await folder.rename(stagedFileOf(collection), fileOf(collection));
   }
 };
 

@@ -3,8 +3,10 @@ import {mixWarnings} from './assess/mix-warnings';
 import {oxygenDose} from './assess/oxygen';
 import {suppliesOf} from './assess/supplies';
 import {
+  breakWarnings,
   exposureWarnings,
   scheduleWarnings,
+  startWarnings,
   supplyWarnings,
 } from './assess/warnings';
 import {waterOf} from './pressure';
@@ -12,7 +14,7 @@ import {type DecoEngine, isDanger} from './results';
 import {scheduleDive} from './schedule';
 
 /** Raise this with any change that can alter a result: it voids cached ones. */
-export const ENGINE_VERSION = 1;
+export const ENGINE_VERSION = 2;
 
 /** Each diver's schedule with its gas, oxygen and warnings, dangers first. */
 export const planDive: DecoEngine = (dive, settings, surfaceBar, starts) => {
@@ -38,6 +40,8 @@ export const planDive: DecoEngine = (dive, settings, surfaceBar, starts) => {
         schedule,
         exits.map(team => team[member]),
       ),
+      ...startWarnings(starts[member], kit, surfaceBar),
+      ...breakWarnings(dive, schedule),
       ...mixWarnings(schedule, {kit, settings, water}),
       ...supplies.flatMap(supplyWarnings),
       ...exposureWarnings(

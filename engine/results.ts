@@ -54,6 +54,8 @@ export type Finding =
   | {code: 'fastAscent'; rate: number; limit: number}
   | {code: 'noDirectAscent'; depthM: number}
   | {code: 'otu'; otu: number; limit: number}
+  | {code: 'startsOverLine'; gfPct: number; limitPct: number}
+  | {code: 'noBreakGas'; oxygenMin: number}
   | {code: 'zeroInterval'};
 
 export type Warning = Finding & {severity: 'danger' | 'caution'};

@@ -79,6 +79,13 @@ const explain = ({t, f}: Words, warning: Warning, depth: string): string => {
       });
     case 'noDirectAscent':
       return t('warnings.noDirectAscent.text', {depth});
+    case 'startsOverLine':
+      return t('warnings.startsOverLine.text', {
+        gf: f.load(warning.gfPct),
+        limit: f.share(warning.limitPct),
+      });
+    case 'noBreakGas':
+      return t('warnings.noBreakGas.text', {time: f.time(warning.oxygenMin)});
     case 'zeroInterval':
       return t('warnings.zeroInterval.text');
   }

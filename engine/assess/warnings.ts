@@ -1,6 +1,8 @@
-import type {Dive} from '../../models/dive';
+import type {Dive, Kit} from '../../models/dive';
 import type {DiverStart, Finding, Schedule, Supply, Warning} from '../results';
+import {OXYGEN_FROM_PCT} from '../schedule/oxygen-breaks';
 import {lastLevelIndex} from '../segments';
+import {highestGradient, tolerates} from '../tolerance';
 import {isShort} from './minimum-gas';
 import {isUnderReserve} from './supplies';
 
@@ -35,6 +37,45 @@ export const scheduleWarnings = (
           depthM: held[lastLevelIndex(held)].toM,
         }),
       ]
+    : [];
+};
+
+/** After a lower GF high for a repeat dive, or a quick way up to altitude. */
+export const startWarnings = (
+  {tissues}: DiverStart,
+  {gfHigh}: Kit,
+  surfaceBar: number,
+): Warning[] =>
+  tolerates(tissues, surfaceBar, gfHigh / 100)
+    ? []
+    : [
+        caution({
+          code: 'startsOverLine',
+          gfPct: highestGradient(tissues, surfaceBar) * 100,
+          limitPct: gfHigh,
+        }),
+      ];
+
+/** The schedule leaves a break out where no other gas is breathable. */
+export const breakWarnings = (
+  {oxygenBreaks}: Dive,
+  {segments}: Schedule,
+): Warning[] => {
+  if (!oxygenBreaks) {
+    return [];
+  }
+  let runMin = 0;
+  let oxygenMin = 0;
+  for (const {gas, kind, durationMin} of segments) {
+    if (gas.o2Pct < OXYGEN_FROM_PCT || kind === 'descent' || kind === 'break') {
+      runMin = 0;
+    } else if (kind === 'deco' || kind === 'switch') {
+      runMin += durationMin;
+      oxygenMin = Math.max(oxygenMin, runMin);
+    }
+  }
+  return oxygenMin > oxygenBreaks.onMin
+    ? [caution({code: 'noBreakGas', oxygenMin})]
     : [];
 };
 

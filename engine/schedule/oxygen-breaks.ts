@@ -2,7 +2,7 @@ import {isHypoxic} from '../gas';
 import type {Walk, Walker} from './walk';
 
 /** A fill of oxygen often analyses a little under 100 %. */
-const OXYGEN_FROM_PCT = 95;
+export const OXYGEN_FROM_PCT = 95;
 
 const leanestBreathable = (walk: Walk, diver: Walker, depthM: number) =>
   diver.kit.gases.reduce(

@@ -30,6 +30,8 @@ const WARNING_NAMES: Record<Warning['code'], string> = {
   unusedGas: 'gas never used',
   fastAscent: 'fast ascent',
   noDirectAscent: 'no direct ascent',
+  startsOverLine: 'over GF high before the dive',
+  noBreakGas: 'no gas for an oxygen break',
   zeroInterval: 'no surface interval',
 };
 

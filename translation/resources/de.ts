@@ -146,6 +146,11 @@ export const de: Translation = {
     new: 'Neue Reise',
     edit: 'Reise bearbeiten',
     duplicate: 'Reise duplizieren',
+    refill: 'Profile in Tauchgänge laden',
+    refillText:
+      'Ersetzt Gase, Flaschen, AMV und Gradientenfaktoren der angehakten Tauchgänge durch die Werte aus den Profilen ihrer Taucher. Das lässt sich nicht rückgängig machen.',
+    replace: 'Ersetzen',
+    otherMixes: '{{name}} (Gemische würden sich ändern)',
     handOver: 'An anderes Handy senden',
     delete: 'Reise löschen',
     deleteText:
@@ -224,6 +229,8 @@ export const de: Translation = {
     notes: 'Notizen',
     differs: 'Weicht vom Profil „{{name}}“ ab',
     refill: 'Profil laden',
+    saltAtAltitude: 'Salzwasser auf {{elevation}}',
+    useFresh: 'Süßwasser wählen',
     moveUp: 'Nach oben',
     moveDown: 'Nach unten',
     duplicate: 'Tauchgang duplizieren',
@@ -383,6 +390,14 @@ export const de: Translation = {
     noDirectAscent: {
       title: 'Kein direkter Aufstieg von einem früheren Level',
       text: 'Ein direkter Aufstieg am Ende des Levels auf {{depth}} würde Dekostopps erfordern.',
+    },
+    startsOverLine: {
+      title: 'Schon vor dem Tauchgang über GF High',
+      text: 'Beim Abtauchen liegen die Gewebe bei GF {{gf}} und damit über deinem GF High von {{limit}}. Warte länger an der Oberfläche.',
+    },
+    noBreakGas: {
+      title: 'Kein Gas für eine Sauerstoffpause',
+      text: 'Die Stopps bleiben {{time}} ohne Pause auf Sauerstoff. Nimm ein sauerstoffärmeres Gas mit, das dort atembar ist.',
     },
     zeroInterval: {
       title: 'Keine Oberflächenpause',

@@ -142,6 +142,11 @@ export const en = {
     new: 'New trip',
     edit: 'Edit trip',
     duplicate: 'Duplicate trip',
+    refill: 'Apply profiles to dives',
+    refillText:
+      'Replaces the gases, cylinders, SAC and gradient factors of the ticked dives with those in their divers’ profiles. This cannot be undone.',
+    replace: 'Replace',
+    otherMixes: '{{name}} (its mixes would change)',
     handOver: 'Send to another phone',
     delete: 'Delete trip',
     deleteText:
@@ -218,6 +223,8 @@ export const en = {
     notes: 'Notes',
     differs: 'Differs from the profile “{{name}}”',
     refill: 'Use profile',
+    saltAtAltitude: 'Salt water at {{elevation}}',
+    useFresh: 'Use fresh',
     moveUp: 'Move up',
     moveDown: 'Move down',
     duplicate: 'Duplicate dive',
@@ -371,6 +378,14 @@ export const en = {
     noDirectAscent: {
       title: 'No direct ascent from an earlier level',
       text: 'Going straight up at the end of the {{depth}} level would need stops.',
+    },
+    startsOverLine: {
+      title: 'Over GF high before the dive',
+      text: 'Tissues are at GF {{gf}} on entering the water, over your GF high of {{limit}}. Wait longer at the surface.',
+    },
+    noBreakGas: {
+      title: 'No gas for an oxygen break',
+      text: 'The stops stay on oxygen for {{time}} without a break. Carry a leaner gas that is breathable there.',
     },
     zeroInterval: {
       title: 'No surface interval',

@@ -144,6 +144,11 @@ export const es: Translation = {
     new: 'Nuevo viaje',
     edit: 'Editar viaje',
     duplicate: 'Duplicar viaje',
+    refill: 'Aplicar perfiles a las inmersiones',
+    refillText:
+      'Sustituye los gases, las botellas, el CAS y los factores de gradiente de las inmersiones marcadas por los de los perfiles de sus buceadores. No se puede deshacer.',
+    replace: 'Sustituir',
+    otherMixes: '{{name}} (sus mezclas cambiarían)',
     handOver: 'Enviar a otro teléfono',
     delete: 'Eliminar viaje',
     deleteText:
@@ -222,6 +227,8 @@ export const es: Translation = {
     notes: 'Notas',
     differs: 'Difiere del perfil «{{name}}»',
     refill: 'Aplicar perfil',
+    saltAtAltitude: 'Agua salada a {{elevation}}',
+    useFresh: 'Usar agua dulce',
     moveUp: 'Mover arriba',
     moveDown: 'Mover abajo',
     duplicate: 'Duplicar inmersión',
@@ -380,6 +387,14 @@ export const es: Translation = {
     noDirectAscent: {
       title: 'Sin ascenso directo desde un nivel anterior',
       text: 'Subir directamente al final del nivel de {{depth}} exigiría paradas.',
+    },
+    startsOverLine: {
+      title: 'GF alto superado antes de la inmersión',
+      text: 'Al entrar en el agua, los tejidos están a un GF de {{gf}}, por encima de tu GF alto de {{limit}}. Espera más en superficie.',
+    },
+    noBreakGas: {
+      title: 'Sin gas para una pausa del oxígeno',
+      text: 'Las paradas siguen con oxígeno durante {{time}} sin pausa. Lleva un gas menos rico que sea respirable a esa profundidad.',
     },
     zeroInterval: {
       title: 'Sin intervalo de superficie',

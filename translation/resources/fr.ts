@@ -147,6 +147,11 @@ export const fr: Translation = {
     new: 'Nouveau voyage',
     edit: 'Modifier le voyage',
     duplicate: 'Dupliquer le voyage',
+    refill: 'Réappliquer les profils aux plongées',
+    refillText:
+      'Remplace les gaz, les blocs, le SAC et les facteurs de gradient des plongées cochées par ceux des profils de leurs plongeurs. Cette action est irréversible.',
+    replace: 'Remplacer',
+    otherMixes: '{{name}} (ses mélanges changeraient)',
     handOver: 'Envoyer à un autre téléphone',
     delete: 'Supprimer le voyage',
     deleteText:
@@ -225,6 +230,8 @@ export const fr: Translation = {
     notes: 'Notes',
     differs: 'Diffère du profil « {{name}} »',
     refill: 'Réappliquer',
+    saltAtAltitude: 'Eau de mer à {{elevation}}',
+    useFresh: 'Passer en eau douce',
     moveUp: 'Déplacer vers le haut',
     moveDown: 'Déplacer vers le bas',
     duplicate: 'Dupliquer la plongée',
@@ -386,6 +393,14 @@ export const fr: Translation = {
     noDirectAscent: {
       title: 'Pas de remontée directe depuis un niveau précédent',
       text: 'Remonter directement à la fin du niveau à {{depth}} exigerait des paliers.',
+    },
+    startsOverLine: {
+      title: 'GF haut dépassé avant la plongée',
+      text: 'À la mise à l’eau, les tissus sont à un GF de {{gf}}, au-dessus de votre GF haut de {{limit}}. Attendez plus longtemps en surface.',
+    },
+    noBreakGas: {
+      title: 'Aucun gaz pour une pause d’oxygène',
+      text: 'Les paliers restent à l’oxygène pendant {{time}} sans pause. Emportez un gaz moins riche et respirable à cette profondeur.',
     },
     zeroInterval: {
       title: 'Pas d’intervalle de surface',

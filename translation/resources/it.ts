@@ -148,6 +148,11 @@ export const it: Translation = {
     new: 'Nuovo viaggio',
     edit: 'Modifica viaggio',
     duplicate: 'Duplica viaggio',
+    refill: 'Riapplica i profili alle immersioni',
+    refillText:
+      'Sostituisce gas, bombole, SAC e gradient factor delle immersioni selezionate con quelli dei profili dei loro subacquei. L’operazione non si può annullare.',
+    replace: 'Sostituisci',
+    otherMixes: '{{name}} (le miscele cambierebbero)',
     handOver: 'Invia a un altro telefono',
     delete: 'Elimina viaggio',
     deleteText:
@@ -226,6 +231,8 @@ export const it: Translation = {
     notes: 'Note',
     differs: 'Differisce dal profilo «{{name}}»',
     refill: 'Riapplica',
+    saltAtAltitude: 'Acqua salata a {{elevation}}',
+    useFresh: 'Usa acqua dolce',
     moveUp: 'Sposta su',
     moveDown: 'Sposta giù',
     duplicate: 'Duplica immersione',
@@ -384,6 +391,14 @@ export const it: Translation = {
     noDirectAscent: {
       title: 'Nessuna risalita diretta da un livello precedente',
       text: 'Risalire direttamente alla fine del livello a {{depth}} richiederebbe delle tappe.',
+    },
+    startsOverLine: {
+      title: 'GF alto superato prima dell’immersione',
+      text: 'All’ingresso in acqua i tessuti sono a un GF di {{gf}}, oltre il tuo GF alto di {{limit}}. Attendi più a lungo in superficie.',
+    },
+    noBreakGas: {
+      title: 'Nessun gas per una pausa dall’ossigeno',
+      text: 'Le tappe restano in ossigeno per {{time}} senza pausa. Porta un gas meno ricco che sia respirabile a quella profondità.',
     },
     zeroInterval: {
       title: 'Nessun intervallo di superficie',

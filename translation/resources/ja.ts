@@ -152,6 +152,11 @@ export const ja: WithoutSingulars<Translation> = {
     new: '新しいツアー',
     edit: 'ツアーを編集',
     duplicate: 'ツアーを複製',
+    refill: 'ダイブにプロフィールを再適用',
+    refillText:
+      '選択したダイブのガス、タンク、SAC、グラディエントファクターを、各ダイバーのプロフィールの値に置き換えます。元に戻すことはできません。',
+    replace: '置き換える',
+    otherMixes: '{{name}}（ガスの組成が変わります)',
     handOver: '別の端末に送る',
     delete: 'ツアーを削除',
     deleteText:
@@ -227,6 +232,8 @@ export const ja: WithoutSingulars<Translation> = {
     notes: 'メモ',
     differs: 'プロフィール「{{name}}」と異なります',
     refill: '再適用',
+    saltAtAltitude: '標高{{elevation}}で海水の設定です',
+    useFresh: '淡水にする',
     moveUp: '上へ移動',
     moveDown: '下へ移動',
     duplicate: 'ダイブを複製',
@@ -377,6 +384,14 @@ export const ja: WithoutSingulars<Translation> = {
     noDirectAscent: {
       title: '途中のレベルからは直接浮上できません',
       text: '{{depth}}のレベルの終了時にそのまま浮上する場合は、減圧停止が必要です。',
+    },
+    startsOverLine: {
+      title: '潜る前からGF Highを超えています',
+      text: 'エントリー時の組織はGF {{gf}}で、GF Highの{{limit}}を超えています。水面でもっと長く休息してください。',
+    },
+    noBreakGas: {
+      title: '酸素ブレイク用のガスがありません',
+      text: '停止中、ブレイクなしで酸素を{{time}}呼吸し続けます。その深度で呼吸できる、酸素濃度の低いガスを携行してください。',
     },
     zeroInterval: {
       title: '水面休息時間がありません',

@@ -1,3 +1,4 @@
+import {stopTimeMin} from '../../../engine/results';
 import {
   AIR,
   cylinder,
@@ -156,4 +157,43 @@ test('no surface interval is a caution on any dive but the first', () => {
     [],
     [{code: 'zeroInterval', severity: 'caution'}],
   ]);
+});
+
+test('entering the water over GF high is a caution', () => {
+  const repeat = fields =>
+    warningsOf(
+      legsOf([diveOf('40/20', {gf: [30, 90]}), diveOf('12/10', fields)])[1]
+        .results[0],
+      'startsOverLine',
+    );
+  const {surfacingGfPct} = planOf('40/20', {gf: [30, 90]});
+  expect(repeat({gf: [30, 60], surfaceIntervalMin: 0})).toEqual([
+    {
+      code: 'startsOverLine',
+      severity: 'caution',
+      gfPct: surfacingGfPct,
+      limitPct: 60,
+    },
+  ]);
+  expect(repeat({gf: [30, 90], surfaceIntervalMin: 0})).toEqual([]);
+  expect(repeat({gf: [30, 60], surfaceIntervalMin: 60})).toEqual([]);
+});
+
+test('an oxygen break that no carried gas allows is a caution', () => {
+  const oxygenBreaks = {onMin: 12, offMin: 6};
+  const plan = planOf('50/20', {...on([10, 70], OXYGEN), oxygenBreaks});
+  const onOxygen = plan.stops.filter(stop => stop.gasId === 'gas1');
+  expect(warningsOf(plan, 'noBreakGas')).toEqual([
+    {
+      code: 'noBreakGas',
+      severity: 'caution',
+      oxygenMin: stopTimeMin({stops: onOxygen}),
+    },
+  ]);
+  const withBreaks = planOf('50/30', {
+    ...on([10, 70], EAN50, OXYGEN),
+    oxygenBreaks,
+  });
+  expect(withBreaks.stops.map(stop => stop.kind)).toContain('break');
+  expect(warningsOf(withBreaks, 'noBreakGas')).toEqual([]);
 });

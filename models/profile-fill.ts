@@ -1,9 +1,10 @@
 import {type Dive, type Kit, newDive} from './dive';
 import {type DiverProfile, mixesOf, newAir} from './diver';
 import type {CarriedGas, Cylinder, GasMix, Mix} from './gas';
-import type {Library} from './library';
+import {byId, type Library} from './library';
 import {MOST} from './limits';
-import {carrying, teamOf} from './team';
+import {isSame} from './same';
+import {carrying, teamOf, withKit} from './team';
 import type {Trip} from './trip';
 
 export const carry = (
@@ -58,6 +59,37 @@ export const differsFromProfile = (
   gases: GasMix[],
 ): boolean =>
   filledFigures(kit) !== filledFigures(kitFromProfile(diver, gases));
+
+const mixesOn = (dive: Dive) =>
+  teamOf(dive).map(kit => kit.gases.map(gas => [gas.o2Pct, gas.hePct]));
+
+/** A dive as its divers' profiles would fill it in. */
+export interface Refill {
+  dive: Dive;
+  keepsMixes: boolean;
+}
+
+/** For each of a trip's dives that differs from the profiles. */
+export const refillsOf = (
+  trip: Trip,
+  {dives, divers, gases}: Library,
+): Refill[] => {
+  const known = byId(dives);
+  const refill = (dive: Dive, kit: Kit, member: number) => {
+    const diver = divers.find(each => each.id === kit.diverId);
+    return diver && differsFromProfile(kit, diver, gases)
+      ? withKit(dive, member, kitFromProfile(diver, gases))
+      : dive;
+  };
+  return trip.diveIds
+    .flatMap(id => known.get(id) ?? [])
+    .flatMap(saved => {
+      const dive = teamOf(saved).reduce(refill, saved);
+      return dive === saved
+        ? []
+        : {dive, keepsMixes: isSame(mixesOn(dive), mixesOn(saved))};
+    });
+};
 
 /** A trip's next dive, with the last one's team, water and safety stop; null with no divers. */
 export const nextDive = (trip: Trip, library: Library): Dive | null => {

@@ -9,7 +9,7 @@ import {Note} from '../generic/Note';
 import {Picker} from '../generic/Picker';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
-import {diveName} from '../plan/names';
+import {diveNames} from '../plan/names';
 
 /** Blocks deleting a diver who is on any dive until another takes those over. */
 export const DeleteDiverSheet = ({
@@ -63,10 +63,10 @@ export const DeleteDiverSheet = ({
           label={
             trips.find(trip => trip.id === tripId)?.name ?? t('trips.unknown')
           }
-          value={used
-            .filter(dive => dive.tripId === tripId)
-            .map(dive => diveName(words, {dive, index: dive.order}))
-            .join(words.f.dot)}
+          value={diveNames(
+            words,
+            used.filter(dive => dive.tripId === tripId),
+          )}
         />
       ))}
     </DeleteSheet>

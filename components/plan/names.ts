@@ -1,6 +1,7 @@
 import type {Segment} from '../../engine/segments';
 import type {Leg} from '../../engine/trip/leg';
 import {capacityL} from '../../format/units';
+import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
 import {type Cylinder, type Mix, mixName} from '../../models/gas';
 import {standardCylinder} from '../../models/standards';
@@ -44,14 +45,28 @@ export const diveName = (
   {dive, index}: Pick<Leg, 'dive' | 'index'>,
 ) => dive?.name.trim() || t('dive.numbered', {number: index + 1});
 
+export const diveNames = (words: Words, dives: Dive[]) =>
+  dives
+    .map(dive => diveName(words, {dive, index: dive.order}))
+    .join(words.f.dot);
+
 export const diverName = ({t}: Words, divers: DiverProfile[], id: string) =>
   divers.find(diver => diver.id === id)?.name ?? t('divers.unknown');
 
 export const gradientsName = (pair: {gfLow: number; gfHigh: number}) =>
   `${pair.gfLow}/${pair.gfHigh}`;
 
-/** A depth as the stop table writes it: a level as entered, a stop as tables do. */
-export const depthName = ({f}: Words, segments: Segment[], depthM: number) =>
+/** As dive tables label it, unless that would put it below the dive's bottom. */
+export const stopName = ({f}: Words, segments: Segment[], depthM: number) =>
+  segments.some(
+    ({kind, toM}) =>
+      kind === 'level' && f.shown('depth', toM) >= f.shown('stopDepth', depthM),
+  )
+    ? f.stopDepth(depthM)
+    : f.depth(depthM);
+
+/** A depth as the stop table writes it: a level as entered, or else as a stop. */
+export const depthName = (words: Words, segments: Segment[], depthM: number) =>
   segments.some(({kind, toM}) => kind === 'level' && toM === depthM)
-    ? f.depth(depthM)
-    : f.stopDepth(depthM);
+    ? words.f.depth(depthM)
+    : stopName(words, segments, depthM);

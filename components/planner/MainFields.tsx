@@ -3,8 +3,10 @@ import {deepestM} from '../../models/levels';
 import {differsFromProfile, kitFromProfile} from '../../models/profile-fill';
 import {isSame} from '../../models/same';
 import {carrying} from '../../models/team';
+import {ALTITUDE_FROM_M} from '../../models/trip';
 import {useDivers, useGases} from '../../state/library';
 import {usePlace} from '../../state/open-dive';
+import {useOpenTrip} from '../../state/open-trip';
 import {GradientFields} from '../divereditor/PersonalFields';
 import {Aside} from '../generic/Aside';
 import {LinkButton} from '../generic/Button';
@@ -23,10 +25,11 @@ export const MainFields = (editing: Editing) => {
   const {dive, kit, member, change, changeKit} = editing;
   const {gfLow, gfHigh} = kit;
   const words = useWords();
-  const {t} = words;
+  const {t, f} = words;
   const divers = useDivers();
   const gases = useGases();
   const place = usePlace();
+  const elevationM = useOpenTrip()?.trip.elevationM ?? 0;
   const diver = divers.find(each => each.id === kit.diverId);
 
   return (
@@ -70,6 +73,13 @@ export const MainFields = (editing: Editing) => {
             name: diverName(words, divers, dive.diverId),
           })}
           onPress={() => changeKit(carrying(dive.gases, dive.travelGasId))}
+        />
+      )}
+      {elevationM > ALTITUDE_FROM_M && dive.waterType === 'salt' && (
+        <Aside
+          text={t('dive.saltAtAltitude', {elevation: f.elevation(elevationM)})}
+          label={t('dive.useFresh')}
+          onPress={() => change({waterType: 'fresh'})}
         />
       )}
       {diver && differsFromProfile(kit, diver, gases) && (

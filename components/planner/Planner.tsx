@@ -50,7 +50,7 @@ export const Planner = ({original, member, isValid, open}: Props) => {
     <Screen
       right={
         <IconButton
-          icon="share"
+          icon="export"
           tone="onBrand"
           label={t('export.title')}
           disabled={!isValid}

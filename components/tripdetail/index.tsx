@@ -57,7 +57,7 @@ const TripDetail = (open: OpenTrip) => {
     <Screen
       right={
         <IconButton
-          icon="share"
+          icon="export"
           tone="onBrand"
           label={t('export.title')}
           onPress={() =>

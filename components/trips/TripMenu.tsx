@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {freeName} from '../../models/free-name';
+import {refillsOf} from '../../models/profile-fill';
 import type {Trip} from '../../models/trip';
 import {deleteTrip} from '../../state/edits/trips';
-import {useTrips} from '../../state/library';
+import {useLibrary} from '../../state/library';
 import {LinkButton} from '../generic/Button';
 import {DeleteSheet} from '../generic/DeleteSheet';
 import {Overlay} from '../generic/Overlay';
@@ -11,13 +12,17 @@ import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {useRoutes} from '../routes';
+import {RefillSheet} from './RefillSheet';
 import {TripSheet} from './TripSheet';
 
 export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
   const {t} = useWords();
   const navigation = useRoutes();
-  const [step, setStep] = useState<'edit' | 'duplicate' | 'delete'>();
-  const trips = useTrips();
+  const [step, setStep] = useState<
+    'edit' | 'duplicate' | 'refill' | 'delete'
+  >();
+  const library = useLibrary();
+  const refills = refillsOf(trip, library);
   const tripId = trip.id;
   const leaveFor = (go: () => void) => () => {
     onClose();
@@ -38,8 +43,15 @@ export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
               label={t('trips.duplicate')}
               onPress={() => setStep('duplicate')}
             />
+            {refills.length > 0 && (
+              <LinkButton
+                icon="diver"
+                label={t('trips.refill')}
+                onPress={() => setStep('refill')}
+              />
+            )}
             <LinkButton
-              icon="share"
+              icon="export"
               label={t('export.title')}
               onPress={leaveFor(() =>
                 navigation.navigate('Export', {scope: 'trip', tripId}),
@@ -59,7 +71,8 @@ export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
           </View>
         </Sheet>
       )}
-      {step === 'delete' ? (
+      {step === 'refill' && <RefillSheet refills={refills} onClose={onClose} />}
+      {step === 'delete' && (
         <DeleteSheet
           name={trip.name}
           edit={deleteTrip(tripId)}
@@ -71,19 +84,18 @@ export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
             })}
           </Text>
         </DeleteSheet>
-      ) : (
-        step && (
-          <TripSheet
-            purpose={step}
-            trip={
-              step === 'edit'
-                ? trip
-                : {...trip, name: freeName(trip.name, trips)}
-            }
-            onSaved={onClose}
-            onClose={onClose}
-          />
-        )
+      )}
+      {(step === 'edit' || step === 'duplicate') && (
+        <TripSheet
+          purpose={step}
+          trip={
+            step === 'edit'
+              ? trip
+              : {...trip, name: freeName(trip.name, library.trips)}
+          }
+          onSaved={onClose}
+          onClose={onClose}
+        />
       )}
     </Overlay>
   );

@@ -88,7 +88,7 @@ export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
             <View>
               {dives > 0 && (
                 <LinkButton
-                  icon="share"
+                  icon="export"
                   label={t('trips.exportAll')}
                   onPress={() => navigation.navigate('Export', {scope: 'all'})}
                 />

@@ -33,6 +33,12 @@ export const tour = async (
   await at('trips');
   await at('trip-menu', named(t.common.actionsFor, 'Mountain lake'));
   await at('trip-editor', t.trips.edit, starting(t.trip.startDate));
+  await at(
+    'refill',
+    close,
+    named(t.common.actionsFor, 'Red Sea liveaboard'),
+    t.trips.refill,
+  );
   await at('divers', close, t.divers.title);
   await at('delete-diver', named(t.common.deleteNamed, 'Guide'));
   await at('diver', close, /^Me GF/);

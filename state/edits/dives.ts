@@ -69,6 +69,11 @@ export const saveDive = (dive: Dive): Edit =>
     slots[index < 0 ? slots.length : index] = slotOf(dive);
   });
 
+/** For dives that keep their places. */
+export const saveDives =
+  (changed: Dive[]): Edit =>
+  ({dives}) => ({dives: upsert(dives, changed)});
+
 /** The copy joins the same day. If the night has room, the next day stays put. */
 export const duplicateDive = (dive: Dive): Edit =>
   rearrangingAt(dive.tripId, dive.id, (slots, index, plan) => {

@@ -1,4 +1,5 @@
 import {dive, startLibrary, technical} from '../../dev/sample';
+import {teamOf} from '../../models/team';
 import {expect, libraryWith, test} from './app';
 
 const THREE = [dive('A', 27, 20), dive('B', 18, 30, 60), dive('C', 9, 40, 180)];
@@ -178,4 +179,50 @@ test('a row names the level that its no-stop limit is for', async ({
   await page.goto('?sample');
   await app.tap(/^Red Sea/);
   await expect(app.row('East wall')).toContainText('14 m: No-stop limit');
+});
+
+test('a changed profile goes into a trip’s dives at once, but not those on other mixes', async ({
+  app,
+  page,
+}) => {
+  const {library, buddies, addTrip} = startLibrary();
+  addTrip({name: 'Reef', startDate: '2027-06-12'}, [
+    THREE[0],
+    {...THREE[1], buddies},
+    {...THREE[2], buddies, ...technical([21, 35])},
+  ]);
+  addTrip({name: 'Lake', startDate: '2027-08-12'}, [{...THREE[0], buddies}]);
+  await app.start(library);
+  await app.tap('Divers');
+  await app.tap(/^Buddy GF/);
+  await app.pick('Cylinder', /^10 L/);
+  await app.tap('Save');
+  await app.sees('Add diver');
+  await app.tap('Back');
+  await app.tap('Actions for Reef');
+  await app.tap('Apply profiles to dives');
+  await expect(app.control('checkbox', 'B')).toBeChecked();
+  await app.tap('Replace');
+  await app.tap('Actions for Reef');
+  await app.tap('Apply profiles to dives');
+  await expect(page.getByRole('checkbox')).toHaveText([
+    'C (its mixes would change)',
+  ]);
+  expect(
+    (await app.stored('dives')).map(each =>
+      teamOf(each)
+        .map(kit => kit.gases[0].cylinder.volumeL)
+        .join(),
+    ),
+  ).toEqual(['15', '15,10,15', '24,15,15', '15,15,15']);
+});
+
+test('salt water at altitude is pointed out, and changed in one tap', async ({
+  app,
+}) => {
+  await app.openDive([dive('A', 20, 20)], {elevationM: 2000});
+  await app.sees('Salt water at 2,000 m');
+  await app.tap('Use fresh');
+  await app.sees('Water Fresh');
+  await app.lacks('Salt water at');
 });

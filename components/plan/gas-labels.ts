@@ -1,7 +1,7 @@
 import {lastLevelIndex, type Segment, switchesOf} from '../../engine/segments';
 import type {Kit} from '../../models/dive';
 import type {Words} from '../generic/words';
-import {gasName, gasTone} from './names';
+import {gasName, gasTone, stopName} from './names';
 
 /** Each carried gas, with the depth at which this plan first switches to it. */
 export const gasLabels = (words: Words, kit: Kit, segments: Segment[]) => {
@@ -12,11 +12,13 @@ export const gasLabels = (words: Words, kit: Kit, segments: Segment[]) => {
     const at = switches.find(each => each.gas.id === gas.id);
     const parts = [
       gasName(words, gas),
-      at && (index > 0 || !isFirst) && f.stopDepth(at.fromM),
+      at && (index > 0 || !isFirst) && stopName(words, segments, at.fromM),
       index > 0 &&
         isFirst &&
         t('gas.travelTo', {
-          depth: f.stopDepth(
+          depth: stopName(
+            words,
+            segments,
             (switches[0] ?? segments[lastLevelIndex(segments)]).fromM,
           ),
         }),

@@ -14,7 +14,7 @@ import {RANGES} from '../../models/limits';
 import {teamOf} from '../../models/team';
 import type {Trip} from '../../models/trip';
 import type {Words} from '../generic/words';
-import {diverName, fractionsName} from './names';
+import {diverName, fractionsName, stopName} from './names';
 
 // Short phrases that screens, cards and shared text have in common.
 
@@ -24,10 +24,17 @@ export const limitText = ({t, f}: Words, minutes: number): string =>
     : f.timeLimit(minutes);
 
 /** The table's first stop, which on a shared schedule may be made for a buddy. */
-export const firstStopText = ({t, f}: Words, {kind, stops}: Surfaced): string =>
+export const firstStopText = (
+  words: Words,
+  {kind, stops, segments}: Surfaced,
+): string =>
   kind === 'deco'
-    ? f.stopDepth((stops.find(stop => stop.kind === 'deco') ?? stops[0]).depthM)
-    : t('plan.none');
+    ? stopName(
+        words,
+        segments,
+        (stops.find(stop => stop.kind === 'deco') ?? stops[0]).depthM,
+      )
+    : words.t('plan.none');
 
 export const costText = (
   words: Words,

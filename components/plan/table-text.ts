@@ -1,7 +1,7 @@
 import {tableOf} from '../../engine/explore/table';
 import type {Segment} from '../../engine/segments';
 import type {Words} from '../generic/words';
-import {fractionsName, gasTone} from './names';
+import {fractionsName, gasTone, stopName} from './names';
 
 /** The stop table's rows in words, for screens, cards and shared text. */
 export const tableText = (words: Words, segments: Segment[]) => {
@@ -9,7 +9,8 @@ export const tableText = (words: Words, segments: Segment[]) => {
   return tableOf(segments).map(
     ({kind, depthM, timeMin, runTimeMin, gas, isSwitch}) => {
       const isStop = kind !== 'level' && timeMin > 0;
-      const depth = kind === 'level' ? f.depth(depthM) : f.stopDepth(depthM);
+      const depth =
+        kind === 'level' ? f.depth(depthM) : stopName(words, segments, depthM);
       const isNamed =
         kind === 'safety' ||
         kind === 'break' ||

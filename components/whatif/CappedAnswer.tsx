@@ -8,7 +8,7 @@ import {Answer} from './Answer';
 interface Props<T> {
   label: string;
   solve(leg: DiveLeg, runTimeCapMin?: number): Work<T>;
-  children(answer: T): ReactNode;
+  children(answer: T, leg: DiveLeg): ReactNode;
 }
 
 /** A solver's answer, under an optional cap on the run time. */

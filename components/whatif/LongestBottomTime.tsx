@@ -1,7 +1,8 @@
 import {longestBottomTime} from '../../engine/explore/longest-bottom-time';
+import {concernsOf} from '../../engine/explore/what-if';
 import {useDivers} from '../../state/library';
 import {Button} from '../generic/Button';
-import {Note} from '../generic/Note';
+import {Flag, Note} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {diverName} from '../plan/names';
@@ -18,7 +19,7 @@ export const LongestBottomTime = ({dive, change}: Editing) => {
         {t(dive.levels.length ? 'longest.aboutLevels' : 'longest.about')}
       </Text>
       <CappedAnswer label={t('longest.cap')} solve={longestBottomTime}>
-        {({bottomTimeMin, limit, diverId}) => {
+        {({bottomTimeMin, limit, diverId}, leg) => {
           const who = dive.buddies.length
             ? ` (${diverName(words, divers, diverId)})`
             : '';
@@ -30,6 +31,9 @@ export const LongestBottomTime = ({dive, change}: Editing) => {
           ) : (
             <>
               <Text>{cause}</Text>
+              {leg.results.flatMap(concernsOf).includes('ppO2') && (
+                <Flag kind="danger" title={t('concerns.ppO2')} />
+              )}
               <Button
                 look="primary"
                 label={t('common.use', {value: f.timeLimit(bottomTimeMin)})}

@@ -255,3 +255,47 @@ test('the dive that takes a day over 850 OTU has a danger, on its card too', asy
   await app.tap('Share card');
   await app.sees(/The day’s dives add up to 9\d\d OTU, which is over 850/);
 });
+
+for (const [where, height, states] of [
+  ['on screen changes with the run time', 2400, ['new']],
+  ['below the screen follows it, marked as busy', 844, ['old, busy', 'new']],
+]) {
+  test(`a stop table ${where}`, async ({app, page}) => {
+    await page.setViewportSize({width: 390, height});
+    await app.openDive([{...dive('Wreck', 40, 15), ...AIR}]);
+    await app.tap('Increase Bottom time');
+    await app.settled();
+    const seen = await page.getByRole('table').evaluateHandle(table => {
+      const status = document.querySelector('[data-testid=status]');
+      const [oldTable, oldStatus] = [table.textContent, status.textContent];
+      const all = new Set();
+      const record = () =>
+        status.textContent !== oldStatus &&
+        all.add(
+          (table.textContent === oldTable ? 'old' : 'new') +
+            (table.closest('[aria-busy=true]') ? ', busy' : ''),
+        );
+      new MutationObserver(record).observe(document, {
+        subtree: true,
+        characterData: true,
+      });
+      return all;
+    });
+    await app.enter({'Bottom time': 20});
+    await app.runsFor(54);
+    expect((await app.table()).at(-1)).toBe('Surface – 54');
+    expect(await seen.evaluate(all => Array.from(all))).toEqual(states);
+  });
+}
+
+test('the longest bottom time says when the gas is wrong for the depth', async ({
+  app,
+}) => {
+  await app.openDive([{...dive('Wall', 36, 15), ...technical([32])}]);
+  await app.tap('Longest bottom time');
+  await app.sees('ppO₂ out of limits');
+  await app.enter({'Max depth': 30});
+  await app.settled();
+  await app.sees(/^Limited by/);
+  await app.lacks('ppO₂ out of limits');
+});

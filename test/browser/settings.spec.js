@@ -99,3 +99,21 @@ test.describe('on a German device', () => {
     await app.sees('20,5 m');
   });
 });
+
+test('in feet, no stop is labelled deeper than the dive', async ({app}) => {
+  await app.start(
+    imperial(
+      libraryWith([{...dive('Wall', 20, 30), ...technical([21], [34])}]),
+    ),
+  );
+  await app.tap(/^Reef/);
+  await app.openRow('Wall');
+  for (const [depth, stop] of [
+    [119, 118],
+    [120, 120],
+  ]) {
+    await app.enter({'Max depth': depth});
+    await app.sees(`EAN34 · ${stop} ft`);
+    expect((await app.table())[1]).toContain(`${stop} ft 1 min`);
+  }
+});

@@ -103,3 +103,23 @@ test('the sample is kept apart from the user’s data', async ({app, page}) => {
   await page.goto('');
   await app.sees('1 trip · 2 dives');
 });
+
+test('files that the browser holds as Blobs open too', async ({app, page}) => {
+  await app.start(libraryWith(TWO));
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        indexedDB.open('shotline').onsuccess = ({target}) => {
+          const transaction = target.result.transaction('files', 'readwrite');
+          transaction.oncomplete = () => resolve();
+          transaction.objectStore('files').openCursor().onsuccess = event => {
+            const cursor = event.target.result;
+            cursor?.update(new Blob([cursor.value]));
+            cursor?.continue();
+          };
+        };
+      }),
+  );
+  await page.reload();
+  await app.sees('1 trip · 2 dives');
+});

@@ -2,7 +2,7 @@ import {useCallback, useRef} from 'react';
 import {useRecoilCallback, useRecoilValue, useSetRecoilState} from 'recoil';
 import {type Place, planAt} from '../engine/trip';
 import {planOf} from '../engine/trip/leg';
-import {type Dive, diveSchema} from '../models/dive';
+import {type Dive, compiledDiveSchema} from '../models/dive';
 import {nextDive} from '../models/profile-fill';
 import {isSame} from '../models/same';
 import {teamOf} from '../models/team';
@@ -153,7 +153,7 @@ export const useEditDive = () => {
           ...draft,
           dive,
           member: isSameTeam ? draft.member : memberIn(dive, draft) ?? 0,
-          isValid: diveSchema.safeParse(dive).success,
+          isValid: compiledDiveSchema.safeParse(dive).success,
         };
         return isInBurst && next.isValid && isSameTeam ? next : settle(next);
       });

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {diveSchema} from '../../models/dive';
+import {compiledDiveSchema} from '../../models/dive';
 import {diverSchema} from '../../models/diver';
 import {gasMixSchema} from '../../models/gas';
 import type {Library} from '../../models/library';
@@ -52,8 +52,7 @@ export const SCHEMAS: {[C in Collection]: z.ZodType<Library[C]>} = {
     trips => !hasRepeats(trips.flatMap(trip => trip.diveIds)),
     'a dive is listed twice',
   ),
-  // Checking dives is most of a start, and compiled is about four times faster.
-  dives: listOf(z.compile(diveSchema)),
+  dives: listOf(compiledDiveSchema),
   divers: listOf(diverSchema),
   gases: listOf(gasMixSchema),
   settings: settingsSchema,

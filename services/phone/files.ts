@@ -8,6 +8,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import {decode, encode} from 'js-base64';
 import type {Files} from '../device';
 
 export const files: Files = {
@@ -16,8 +17,11 @@ export const files: Files = {
   // Android ignores the option: there, the manifest turns backups off.
   makeDirectory: path => mkdir(path, {NSURLIsExcludedFromBackupKey: true}),
   exists,
-  read: readFile,
-  write: writeFile,
+  // Text crosses to native code as base64. The library would convert it byte by
+  // byte in JavaScript, which takes a second for 2,000 dives without a JIT.
+  read: async path => decode(await readFile(path, 'base64')),
+  write: (path, content, encoding) =>
+    writeFile(path, encoding ? content : encode(content), 'base64'),
   move: moveFile,
   remove: unlink,
 };

@@ -20,10 +20,10 @@ test('makes a directory again without harm, and keeps it out of iCloud', async (
   expect(disk.excludedFromICloud.has(folder)).toBe(Platform.OS === 'ios');
 });
 
-test('writes and reads text as UTF-8', async () => {
-  const text = 'Île 青の洞窟 O₂ 🤿';
+test.each([0, 1, 20_000])('writes and reads %i lines as UTF-8', async lines => {
+  const text = 'Île 青の洞窟 O₂ 🤿\n'.repeat(lines);
   await files.write(first, text);
-  expect(disk.files.get(first)).toEqual(Buffer.from(text));
+  expect(disk.files.get(first).equals(Buffer.from(text))).toBe(true);
   expect(await files.read(first)).toBe(text);
 });
 

@@ -1,5 +1,6 @@
 // Node has these and Hermes does not.
 delete global.crypto;
+delete global.TextDecoder;
 delete Intl.PluralRules;
 delete Intl.Locale;
 delete Intl.ListFormat;

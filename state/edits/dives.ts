@@ -1,5 +1,10 @@
 import {planAt} from '../../engine/trip';
-import {chainOf, planAtOnce, type Slot, slotsOf} from '../../engine/trip/chain';
+import {
+  type Chain,
+  chainOf,
+  planAtOnce,
+  type Slot,
+} from '../../engine/trip/chain';
 import {isDiveLeg, type Leg, opensDay} from '../../engine/trip/leg';
 import {DAY_MIN, midnightOf, startingAt} from '../../models/clock';
 import {DEFAULT_INTERVAL_MIN, type Dive} from '../../models/dive';
@@ -24,18 +29,16 @@ const withInterval = ({id, dive}: Slot, minutes: number): Slot => ({
 const rearranging =
   (
     tripId: string,
-    change: (slots: Slot[], plan: () => Leg[]) => Partial<Trip> | void,
+    change: (slots: Slot[], chain: Chain) => Partial<Trip> | void,
   ): Edit =>
   ({trips, dives, settings}) => {
     const trip = trips.find(each => each.id === tripId);
     if (!trip) {
       throw new Error('The trip is gone');
     }
-    const known = byId(dives);
-    const slots = slotsOf(trip, known);
-    const moved = change(slots, () =>
-      planAtOnce(chainOf(trip, known, settings)),
-    );
+    const chain = chainOf(trip, byId(dives), settings);
+    const slots = [...chain.slots];
+    const moved = change(slots, chain);
     const diveIds = slots.map(slot => slot.id);
     const gone = trip.diveIds.filter(id => !diveIds.includes(id));
     const ordered = slots.flatMap(({dive}, order) =>
@@ -52,15 +55,11 @@ const rearranging =
 const rearrangingAt = (
   tripId: string,
   diveId: string,
-  change: (
-    slots: Slot[],
-    index: number,
-    plan: () => Leg[],
-  ) => Partial<Trip> | void,
+  change: (slots: Slot[], index: number, chain: Chain) => Partial<Trip> | void,
 ) =>
-  rearranging(tripId, (slots, plan) => {
+  rearranging(tripId, (slots, chain) => {
     const index = slots.findIndex(slot => slot.id === diveId);
-    return index < 0 ? undefined : change(slots, index, plan);
+    return index < 0 ? undefined : change(slots, index, chain);
   });
 
 export const saveDive = (dive: Dive): Edit =>
@@ -76,8 +75,8 @@ export const saveDives =
 
 /** The copy joins the same day. If the night has room, the next day stays put. */
 export const duplicateDive = (dive: Dive): Edit =>
-  rearrangingAt(dive.tripId, dive.id, (slots, index, plan) => {
-    const [leg, ...later] = plan().slice(index);
+  rearrangingAt(dive.tripId, dive.id, (slots, index, chain) => {
+    const leg = chain.legAt(index);
     const surfaceIntervalMin = opensDay(leg)
       ? DEFAULT_INTERVAL_MIN
       : dive.surfaceIntervalMin;
@@ -85,11 +84,11 @@ export const duplicateDive = (dive: Dive): Edit =>
       {site: leg.site, previous: leg},
       {...dive, id: newId(), surfaceIntervalMin},
     );
-    const morning = later.find(opensDay);
+    const morning = slots.find((_, i) => i > index && opensDay(chain.legAt(i)));
     const nightMin =
       (morning?.dive?.surfaceIntervalMin ?? 0) - (copy.endMin - leg.endMin);
     if (morning && nightMin >= DEFAULT_INTERVAL_MIN) {
-      slots[morning.index] = withInterval(morning, nightMin);
+      slots[slots.indexOf(morning)] = withInterval(morning, nightMin);
     }
     slots.splice(index + 1, 0, copy);
   });
@@ -106,8 +105,9 @@ export const moveDive = (tripId: string, diveId: string, to: number): Edit =>
 
 /** The next dive keeps its start time. */
 export const deleteDive = (tripId: string, diveId: string): Edit =>
-  rearrangingAt(tripId, diveId, (slots, index, plan) => {
-    const [{previous}, next] = plan().slice(index);
+  rearrangingAt(tripId, diveId, (slots, index, chain) => {
+    const {previous} = chain.legAt(index);
+    const next = slots[index + 1] ? chain.legAt(index + 1) : null;
     slots.splice(index, 1);
     if (next) {
       const minutes = previous ? next.startMin - previous.endMin : 0;
@@ -127,8 +127,8 @@ export const repeatDay = (
   midnightMin: number,
   times: number,
 ): Edit =>
-  rearranging(tripId, (slots, plan) => {
-    const legs = plan();
+  rearranging(tripId, (slots, chain) => {
+    const legs = planAtOnce(chain);
     const day = legsOfDay(legs, midnightMin);
     let last = legs[legs.length - 1];
     for (let count = 0; count < times; count++) {

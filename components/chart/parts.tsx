@@ -11,9 +11,13 @@ interface CanvasProps {
   children(width: number): ReactNode;
 }
 
+// Charts are mostly equally wide, so a new one need not wait to be measured.
+let lastWidth = 0;
+const remember = (width: number) => (lastWidth = width);
+
 /** A drawing as wide as its place. */
 export const Canvas = ({label, height, children}: CanvasProps) => {
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(lastWidth);
   return (
     <View
       accessible
@@ -21,7 +25,9 @@ export const Canvas = ({label, height, children}: CanvasProps) => {
       aria-label={label}
       style={{height}}
       // A screen under another can measure as empty.
-      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
+      onLayout={({nativeEvent}) =>
+        setWidth(remember(nativeEvent.layout.width || width))
+      }>
       {width > 0 && (
         <Svg width={width} height={height}>
           {children(width)}

@@ -19,10 +19,13 @@ export const FormParts = createContext<Parts | null>(null);
  * While this part of a form is below the screen, it is drawn just after what is on
  * screen, and a further edit can interrupt that. In view it never lags.
  */
-export const OnScreenFirst = ({children}: PropsWithChildren) => {
+export const OnScreenFirst = ({
+  startsBelow = false,
+  children,
+}: PropsWithChildren<{startsBelow?: boolean}>) => {
   const parts = useContext(FormParts);
   const view = useRef<View>(null);
-  const [isBelow, setBelow] = useState(false);
+  const [isBelow, setBelow] = useState(startsBelow);
   useEffect(() => {
     const {current} = view;
     parts?.set(current, setBelow);
@@ -30,7 +33,7 @@ export const OnScreenFirst = ({children}: PropsWithChildren) => {
       parts?.delete(current);
     };
   }, [parts]);
-  const deferred = useDeferredValue(children);
+  const deferred = useDeferredValue(children, null);
   const shown = isBelow ? deferred : children;
   return (
     <View

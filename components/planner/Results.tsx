@@ -69,7 +69,7 @@ export const Results = memo(({member}: {member: number}) => {
           </OnScreenFirst>
         </>
       )}
-      <OnScreenFirst>
+      <OnScreenFirst startsBelow>
         <PlanDetails leg={leg} member={member}>
           <History leg={leg} />
         </PlanDetails>

@@ -17,7 +17,7 @@ const msPerCall = (task: Task, leastMs: number) => {
   return elapsedMs / calls;
 };
 
-const median = (values: number[]) =>
+export const median = (values: number[]) =>
   values.sort((a, b) => a - b)[Math.floor(values.length / 2)];
 
 /**

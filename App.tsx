@@ -1,11 +1,14 @@
 import {StatusBar, StyleSheet} from 'react-native';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {Start} from './components/start';
 import type {Device} from './services/device';
 import {BRAND} from './stylesheets/colors';
 
 const App = ({device}: {device: Device}) => (
-  <SafeAreaProvider style={styles.launch}>
+  <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.launch}>
     <StatusBar barStyle="dark-content" />
     <Start device={device} />
   </SafeAreaProvider>

@@ -36,9 +36,10 @@ export type Edit = (library: Library) => Changes;
 
 /**
  * Stores an edit and only then shows it, so a screen never shows what was not
- * saved. Edits wait their turn, so each one sees those before it.
+ * saved. Edits wait their turn, so each one sees those before it. What
+ * `onShown` does, such as leaving a screen, is drawn together with the edit.
  */
-export const useCommit = (): ((edit: Edit) => Promise<void>) => {
+export const useCommit = () => {
   const {storage, inTurn} = useServices();
   const readLibrary = useReadLibrary();
   const show = useRecoilCallback(
@@ -48,11 +49,12 @@ export const useCommit = (): ((edit: Edit) => Promise<void>) => {
     [],
   );
   return useCallback(
-    edit =>
+    (edit: Edit, onShown?: () => void) =>
       inTurn(async () => {
         const changes = edit(readLibrary());
         await storage.save(changes);
         show(changes);
+        onShown?.();
       }),
     [storage, inTurn, readLibrary, show],
   );

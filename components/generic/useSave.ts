@@ -12,10 +12,7 @@ export const useSave = () => {
   const save = useCallback(
     (edit: Edit, onSaved?: () => void) =>
       run(
-        async () => {
-          await commit(edit);
-          onSaved?.();
-        },
+        () => commit(edit, onSaved),
         error => ({
           kind: 'danger',
           title: t('storage.saveFailed'),

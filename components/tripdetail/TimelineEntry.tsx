@@ -1,20 +1,19 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {Icon} from '../../assets/icons';
 import {outlineOf} from '../../engine/segments';
 import {isDiveLeg, type Leg, opensDay, planOf} from '../../engine/trip/leg';
 import {midnightOf} from '../../models/clock';
 import {layout} from '../../stylesheets/layout';
-import {GUTTER, TARGET} from '../../stylesheets/metrics';
+import {GUTTER} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Thumbnail} from '../chart/Thumbnail';
-import {IconButton, TextButton} from '../generic/Button';
+import {TextButton} from '../generic/Button';
 import {Note} from '../generic/Note';
 import {Row} from '../generic/Row';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
+import {DiveActions} from './DiveActions';
 import {DiveSummary} from './DiveSummary';
 import type {Grip} from './useReorder';
 
@@ -24,25 +23,6 @@ export interface EntryActions {
   onRepeatDay(midnightMin: number): void;
   grip: Grip;
 }
-
-/** Screen readers reorder from the row's menu instead. */
-const Handle = memo(({index, grip}: {index: number; grip: Grip}) => {
-  const styles = useStyles();
-  const gesture = usePanGesture({
-    disableReanimated: true,
-    minDistance: 2,
-    onActivate: event => grip.lift(index, event.absoluteY),
-    onUpdate: event => grip.move(event.absoluteY),
-    onDeactivate: event => grip.drop(event.canceled),
-  });
-  return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} testID="drag-handle" style={styles.handle}>
-        <Icon name="grip" tone="muted" />
-      </View>
-    </GestureDetector>
-  );
-});
 
 interface Props {
   leg: Leg;
@@ -97,15 +77,12 @@ export const TimelineEntry = memo(
               />
             }
             actions={
-              <>
-                <IconButton
-                  icon="more"
-                  tone="muted"
-                  label={t('common.actionsFor', {name: diveName(words, leg)})}
-                  onPress={() => actions.onMenu(leg)}
-                />
-                <Handle index={leg.index} grip={actions.grip} />
-              </>
+              <DiveActions
+                name={diveName(words, leg)}
+                index={leg.index}
+                grip={actions.grip}
+                onMenu={() => actions.onMenu(leg)}
+              />
             }
             onPress={() => actions.onOpen(leg)}>
             {isDiveLeg(leg) ? (
@@ -136,12 +113,6 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: GUTTER,
-  },
-  handle: {
-    width: TARGET,
-    height: TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   lifted: {opacity: 0.35},
   drop: {

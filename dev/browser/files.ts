@@ -2,8 +2,9 @@ import {createStore, del, get, promisifyRequest, set} from 'idb-keyval';
 import type {Files} from '../../services/device';
 import {hasFault} from './faults';
 
-/** Text is stored as a string, which IndexedDB handles far faster than a Blob. */
+/** IndexedDB is quicker with short text as a string, and with long text as a Blob. */
 type Content = string | Blob;
+const LONG_TEXT = 200_000;
 
 const existing = (path: string, content: Content | undefined) => {
   if (content === undefined) {
@@ -31,10 +32,11 @@ export const browserFiles = (name: string) => {
       if (hasFault('fail-writes')) {
         throw new Error('No space left on device');
       }
-      const content = encoding
-        ? new Blob([Uint8Array.from(atob(text), byte => byte.charCodeAt(0))])
+      const part = encoding
+        ? Uint8Array.from(atob(text), byte => byte.charCodeAt(0))
         : text;
-      await set(path, content, store);
+      const isBlob = encoding || text.length > LONG_TEXT;
+      await set(path, isBlob ? new Blob([part]) : text, store);
     },
     move: (from, to) =>
       store('readwrite', async all => {

@@ -29,7 +29,9 @@ export const dataFiles = (page: Page, texts: Record<string, string> = {}) =>
     const found: Record<string, string> = {};
     for (const [index, path] of paths.map(String).entries()) {
       if (path.startsWith(FOLDER)) {
-        found[path.slice(FOLDER.length)] = contents[index];
+        found[path.slice(FOLDER.length)] = await new Blob([
+          contents[index],
+        ]).text();
       }
     }
     return found;

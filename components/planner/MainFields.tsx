@@ -55,6 +55,13 @@ export const MainFields = (editing: Editing) => {
           onChange={surfaceIntervalMin => change({surfaceIntervalMin})}
         />
       )}
+      {elevationM > ALTITUDE_FROM_M && dive.waterType === 'salt' && (
+        <Aside
+          text={t('dive.saltAtAltitude', {elevation: f.elevation(elevationM)})}
+          label={t('dive.useFresh')}
+          onPress={() => change({waterType: 'fresh'})}
+        />
+      )}
       <LevelFields {...editing} />
       <GradientFields value={{gfLow, gfHigh}} onChange={changeKit} />
       {place && (
@@ -73,13 +80,6 @@ export const MainFields = (editing: Editing) => {
             name: diverName(words, divers, dive.diverId),
           })}
           onPress={() => changeKit(carrying(dive.gases, dive.travelGasId))}
-        />
-      )}
-      {elevationM > ALTITUDE_FROM_M && dive.waterType === 'salt' && (
-        <Aside
-          text={t('dive.saltAtAltitude', {elevation: f.elevation(elevationM)})}
-          label={t('dive.useFresh')}
-          onPress={() => change({waterType: 'fresh'})}
         />
       )}
       {diver && differsFromProfile(kit, diver, gases) && (

@@ -1,6 +1,6 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import type {FlatList, FlatListProps, View} from 'react-native';
-import {useSharedValue} from 'react-native-reanimated';
+import {clamp, useSharedValue} from 'react-native-reanimated';
 import type {Slot} from '../../engine/trip/chain';
 
 /** Within this of the list's top or bottom, a held dive scrolls the list. */
@@ -76,7 +76,10 @@ export const useReorder = (
       },
       move: fingerY => {
         const {from} = Object.assign(live, {fingerY});
-        fingerInFrame.set(fingerY - live.top);
+        fingerInFrame.set(
+          clamp(fingerY, live.top + EDGE / 2, live.bottom - EDGE / 2) -
+            live.top,
+        );
         const next = from === null ? undefined : {from, to: target(from)};
         setDrag(current => (current?.to === next?.to ? current : next));
       },

@@ -230,7 +230,7 @@ export const de: Translation = {
     differs: 'Weicht vom Profil „{{name}}“ ab',
     refill: 'Profil laden',
     saltAtAltitude: 'Salzwasser auf {{elevation}}',
-    useFresh: 'Süßwasser wählen',
+    useFresh: 'Zu Süßwasser',
     moveUp: 'Nach oben',
     moveDown: 'Nach unten',
     duplicate: 'Tauchgang duplizieren',

@@ -152,7 +152,7 @@ export const ja: WithoutSingulars<Translation> = {
     new: '新しいツアー',
     edit: 'ツアーを編集',
     duplicate: 'ツアーを複製',
-    refill: 'ダイブにプロフィールを再適用',
+    refill: 'プロフィールを一括再適用',
     refillText:
       '選択したダイブのガス、タンク、SAC、グラディエントファクターを、各ダイバーのプロフィールの値に置き換えます。元に戻すことはできません。',
     replace: '置き換える',

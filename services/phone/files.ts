@@ -18,7 +18,7 @@ export const files: Files = {
   makeDirectory: path => mkdir(path, {NSURLIsExcludedFromBackupKey: true}),
   exists,
   // Text crosses to native code as base64. The library would convert it byte by
-  // byte in JavaScript, which takes a second for 2,000 dives without a JIT.
+  // byte in JavaScript, which is slow without a JIT.
   read: async path => decode(await readFile(path, 'base64')),
   write: (path, content, encoding) =>
     writeFile(path, encoding ? content : encode(content), 'base64'),

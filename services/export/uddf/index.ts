@@ -1,5 +1,6 @@
 import type {Work} from '../../../engine/explore/work';
 import {isoDateTime, wallClockMin} from '../../../models/clock';
+import {version} from '../../../package.json';
 import type {Entry} from '../entries';
 import {seconds} from '../figures';
 import {newDefinitions} from './definitions';
@@ -9,15 +10,12 @@ import {element, enclose, linkTo} from './xml';
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 const FORMAT = 'xmlns="http://www.streit.cc/uddf/3.2/" version="3.2.3"';
 
-/** A test ties it to package.json, which an import would put in the release. */
-const APP_VERSION = '1.0.0';
-
 const generatorXml = () =>
   element('generator', {
     // UDDF has no flag for a plan, and Subsurface shows this as the computer.
     name: 'Shotline (planned dive)',
     type: 'logbook',
-    version: APP_VERSION,
+    version,
     datetime: isoDateTime(wallClockMin()),
   });
 

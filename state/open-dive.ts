@@ -2,7 +2,7 @@ import {useCallback, useRef} from 'react';
 import {useRecoilCallback, useRecoilValue, useSetRecoilState} from 'recoil';
 import {type Place, planAt} from '../engine/trip';
 import {planOf} from '../engine/trip/leg';
-import {type Dive, compiledDiveSchema} from '../models/dive';
+import {compiledDiveSchema, type Dive} from '../models/dive';
 import {nextDive} from '../models/profile-fill';
 import {isSame} from '../models/same';
 import {teamOf} from '../models/team';

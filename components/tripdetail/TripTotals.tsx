@@ -46,14 +46,16 @@ const OxygenWarnings = ({oxygen}: {oxygen: DiverOxygen[]}) => {
 };
 
 const OneDiver = ({legs, oxygen}: {legs: Leg[]; oxygen: DiverOxygen[]}) => {
-  const [member, setMember] = useState(0);
+  const diverIds = oxygen.map(each => each.diverId);
+  const [chosenId, setChosenId] = useState(diverIds[0]);
+  const member = Math.max(0, diverIds.indexOf(chosenId));
   const {diverId, days} = oxygen[member];
   return (
     <>
       <DiverChips
-        diverIds={oxygen.map(each => each.diverId)}
+        diverIds={diverIds}
         member={member}
-        onChange={setMember}
+        onChange={index => setChosenId(diverIds[index])}
       />
       <TripChart
         legs={plannedLegs(legs)}

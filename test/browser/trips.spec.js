@@ -226,3 +226,23 @@ test('salt water at altitude is pointed out, and changed in one tap', async ({
   await app.sees('Water Fresh');
   await app.lacks('Salt water at');
 });
+
+test('the whole trip returns to the lead when the diver shown leaves it', async ({
+  app,
+}) => {
+  const {library, buddies, addTrip} = startLibrary();
+  addTrip({name: 'Reef', startDate: '2027-06-12'}, [
+    THREE[0],
+    {...THREE[1], buddies},
+  ]);
+  await app.start(library);
+  await app.tap(/^Reef/);
+  await app.choose('Guide');
+  await app.tap('Actions for B');
+  await app.tap('Delete dive');
+  await app.tap('Delete');
+  await app.lacks('Surface interval');
+  await app.settled();
+  await app.sees('Oxygen by day');
+  await app.lacks(/^Guide$/);
+});

@@ -68,8 +68,13 @@ const appOn = page => {
           rows.slice(1).map(row => row.innerText.replace(/\s+/g, ' ').trim()),
         );
     },
-    stored: async collection =>
-      JSON.parse((await dataFiles(page))[`${collection}.json`]).data,
+    /** Once a save's marker is gone, its staged file is the data. */
+    stored: async collection => {
+      const files = await dataFiles(page);
+      const staged =
+        'saving' in files ? null : files[`${collection}.next.json`];
+      return JSON.parse(staged ?? files[`${collection}.json`]).data;
+    },
     setFaults: query =>
       page.evaluate(to => history.replaceState(null, '', `?${to}`), query),
     /** What a button hands to the share sheet. */

@@ -7,7 +7,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {layout} from '../../stylesheets/layout';
 
 /** Parts of a form, each with a way to be told whether it lies below the screen. */
@@ -17,7 +17,8 @@ export const FormParts = createContext<Parts | null>(null);
 
 /**
  * While this part of a form is below the screen, it is drawn just after what is on
- * screen, and a further edit can interrupt that. In view it never lags.
+ * screen, and a further edit can interrupt that. In view it never lags. Until it is
+ * current it is invisible, since the edit itself may pull it into view.
  */
 export const OnScreenFirst = ({
   startsBelow = false,
@@ -34,14 +35,16 @@ export const OnScreenFirst = ({
     };
   }, [parts]);
   const deferred = useDeferredValue(children, null);
-  const shown = isBelow ? deferred : children;
+  const isBehind = isBelow && deferred !== children;
   return (
     <View
       ref={view}
       collapsable={false}
-      aria-busy={shown !== children}
-      style={layout.stack}>
-      {shown}
+      aria-busy={isBehind}
+      style={[layout.stack, isBehind && styles.unseen]}>
+      {isBehind ? deferred : children}
     </View>
   );
 };
+
+const styles = StyleSheet.create({unseen: {opacity: 0}});

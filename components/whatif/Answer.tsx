@@ -38,7 +38,9 @@ const AnswerFor = <T,>({
 /** Works out a question about the open dive, and shows only a current answer. */
 export const Answer = <T,>(props: Props<T>) => {
   const leg = useOpenLeg();
-  const answer = <AnswerFor leg={leg} {...props} />;
-  // With no plan the results above it go, which can bring it into view.
-  return leg ? <OnScreenFirst>{answer}</OnScreenFirst> : answer;
+  return (
+    <OnScreenFirst>
+      <AnswerFor leg={leg} {...props} />
+    </OnScreenFirst>
+  );
 };

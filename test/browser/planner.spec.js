@@ -299,3 +299,23 @@ test('the longest bottom time says when the gas is wrong for the depth', async (
   await app.sees(/^Limited by/);
   await app.lacks('ppO₂ out of limits');
 });
+
+test('an old stop table stays unseen when an edit pulls it into view', async ({
+  app,
+  page,
+}) => {
+  await app.openDive([{...dive('Wreck', 12, 30), ...AIR}]);
+  await app.tap('Increase Bottom time');
+  await app.settled();
+  const seen = await page.getByRole('table').evaluateHandle(table => {
+    const status = document.querySelector('[data-testid=status]');
+    const all = new Set();
+    new MutationObserver(() =>
+      all.add(table.checkVisibility({opacityProperty: true})),
+    ).observe(status, {subtree: true, characterData: true});
+    return all;
+  });
+  await app.enter({'Max depth': 120});
+  await app.sees('Plan outside supported range');
+  expect(await seen.evaluate(all => Array.from(all))).toEqual([false]);
+});

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {idField} from '../models/fields';
 import type {Files} from './device';
 import {dataFolder} from './storage/folder';
 import {newQueue} from './storage/queue';
@@ -22,7 +23,7 @@ const FILE = 'results.json';
 const entriesSchema = z.array(
   z.object({
     tripId: z.string(),
-    key: z.string(),
+    key: idField,
     summary: z.object({
       outline: z.array(z.tuple([z.number(), z.number()])),
       surfacingsMin: z.array(z.number()),

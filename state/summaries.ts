@@ -1,3 +1,4 @@
+import hash from '@emotion/hash';
 import {useCallback, useMemo} from 'react';
 import {useRecoilValue} from 'recoil';
 import {ENGINE_VERSION} from '../engine';
@@ -34,12 +35,14 @@ function* summarise(
   settings: PlanSettings,
   cache: ResultCache,
 ): Work<TripSummary> {
-  const key = JSON.stringify([
-    ENGINE_VERSION,
-    planSettingsOf(settings),
-    trip,
-    slots.map(slot => slot.dive),
-  ]);
+  const key = hash(
+    JSON.stringify([
+      ENGINE_VERSION,
+      planSettingsOf(settings),
+      trip,
+      slots.map(slot => slot.dive),
+    ]),
+  );
   const cached = cache.get(trip.id, key);
   if (cached) {
     return cached;

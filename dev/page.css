@@ -60,7 +60,8 @@ body {
 }
 
 /* A phone lays out only what changed; this lets the browser do the same. */
-main {
+main,
+input {
   contain: strict;
 }
 

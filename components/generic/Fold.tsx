@@ -55,17 +55,21 @@ const Head = steady(
 
 /** A section that is one tap away. Its content is not mounted until then. */
 export const Fold = ({
+  title,
+  tone,
+  summary,
   startsOpen = false,
   locked = false,
   children,
-  ...head
 }: PropsWithChildren<Props>) => {
   const rules = useRules();
   const [isOpen, setOpen] = useState(startsOpen);
   return (
     <View style={rules.above}>
       <Head
-        {...head}
+        title={title}
+        tone={tone}
+        summary={summary}
         isOpen={isOpen}
         onPress={() => setOpen(!isOpen || locked)}
       />

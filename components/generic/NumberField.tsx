@@ -1,4 +1,4 @@
-import {TextInput, View} from 'react-native';
+import {TextInput, useWindowDimensions, View} from 'react-native';
 import {Icon} from '../../assets/icons';
 import {roundDown, roundNearest, roundUp} from '../../format/rounding';
 import {readNumber} from '../../format/typed-number';
@@ -58,6 +58,7 @@ export const NumberField = steady(
     const styles = useStyles();
     const words = useWords();
     const {t, f} = words;
+    const scale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
     const {quantity} = range;
     const {perStored, step} = unitOf(quantity, f.units);
     const toStored = (shown: number) => roundNearest(shown / perStored, 10);
@@ -96,7 +97,7 @@ export const NumberField = steady(
       <Field label={label} hint={hint} error={problem}>
         <View style={[field.box, problem ? field.invalid : null]}>
           {stepper(-1)}
-          <View style={styles.middle}>
+          <View style={[styles.middle, {height: TARGET * scale}]}>
             <Text kind="small" tone="muted" style={styles.unit} aria-hidden>
               {f.unit(quantity)}
             </Text>
@@ -109,6 +110,7 @@ export const NumberField = steady(
               style={[
                 field.input,
                 styles.input,
+                {paddingBottom: (UNIT_HEIGHT - 3) * scale},
                 text.length > 4 && styles.long,
               ]}
               value={text}
@@ -132,19 +134,20 @@ const useStyles = themedStyles((colors, fonts) => ({
     justifyContent: 'center',
     backgroundColor: colors.badge,
   },
-  // The input reaches over its unit, so that the whole middle takes the tap.
-  middle: {flex: 1, flexDirection: 'column-reverse'},
+  middle: {flex: 1, justifyContent: 'flex-end'},
   long: {fontSize: 13},
   unit: {
-    marginTop: -UNIT_HEIGHT,
     fontSize: 11,
     lineHeight: UNIT_HEIGHT,
     textAlign: 'center',
     letterSpacing: -0.2,
   },
+  // Laid over its unit, so that the whole middle takes the tap and typing
+  // cannot move anything else.
   input: {
+    position: 'absolute',
+    inset: 0,
     paddingHorizontal: 0,
-    paddingBottom: UNIT_HEIGHT - 3,
     textAlign: 'center',
     fontSize: 18,
     fontFamily: fonts.bold,

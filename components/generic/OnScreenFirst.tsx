@@ -7,8 +7,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {layout} from '../../stylesheets/layout';
+import {themedStyles} from '../../stylesheets/theme';
 
 /** Parts of a form, each with a way to be told whether it lies below the screen. */
 export type Parts = Map<View | null, (isBelow: boolean) => void>;
@@ -18,12 +19,13 @@ export const FormParts = createContext<Parts | null>(null);
 /**
  * While this part of a form is below the screen, it is drawn just after what is on
  * screen, and a further edit can interrupt that. In view it never lags. Until it is
- * current it is invisible, since the edit itself may pull it into view.
+ * current it is covered, since the edit itself may pull it into view.
  */
 export const OnScreenFirst = ({
   startsBelow = false,
   children,
 }: PropsWithChildren<{startsBelow?: boolean}>) => {
+  const styles = useStyles();
   const parts = useContext(FormParts);
   const view = useRef<View>(null);
   const [isBelow, setBelow] = useState(startsBelow);
@@ -41,10 +43,14 @@ export const OnScreenFirst = ({
       ref={view}
       collapsable={false}
       aria-busy={isBehind}
-      style={[layout.stack, isBehind && styles.unseen]}>
+      style={layout.stack}>
       {isBehind ? deferred : children}
+      {isBehind && <View style={styles.cover} />}
     </View>
   );
 };
 
-const styles = StyleSheet.create({unseen: {opacity: 0}});
+const useStyles = themedStyles(colors => ({
+  // Changing the part's opacity instead would have all of it painted again.
+  cover: {position: 'absolute', inset: 0, backgroundColor: colors.page},
+}));

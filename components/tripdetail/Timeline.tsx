@@ -13,8 +13,10 @@ import {themedStyles} from '../../stylesheets/theme';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
-import {type EntryActions, TimelineEntry} from './TimelineEntry';
+import {TimelineCell} from './TimelineCell';
+import type {EntryActions} from './TimelineEntry';
 import {useReorder} from './useReorder';
+import {FIRST_SCREENFUL, useRows} from './useRows';
 
 interface Props
   extends Pick<EntryActions, 'onOpen' | 'onMenu' | 'onRepeatDay'> {
@@ -48,8 +50,10 @@ export const Timeline = ({
   onMenu,
   onRepeatDay,
 }: Props) => {
+  const rows = useRows();
   const {drag, grip, frame, listProps, fingerInFrame} = useReorder(
     chain.slots.length,
+    rows.heightOf,
     onMove,
   );
   const actions = useMemo(
@@ -66,7 +70,8 @@ export const Timeline = ({
           {...listProps}
           data={chain.slots}
           extraData={drag}
-          initialNumToRender={4}
+          initialNumToRender={FIRST_SCREENFUL}
+          onViewableItemsChanged={rows.seen}
           maxToRenderPerBatch={1}
           updateCellsBatchingPeriod={16}
           // A lifted dive's own row holds the gesture, and must stay mounted.
@@ -76,7 +81,8 @@ export const Timeline = ({
           // The trip's editor is a child of the list, and must get the first tap.
           keyboardShouldPersistTaps="handled"
           renderItem={({index}) => (
-            <TimelineEntry
+            <TimelineCell
+              rows={rows}
               leg={chain.legAt(index)}
               actions={actions}
               isLifted={drag?.from === index}

@@ -24,9 +24,10 @@ export interface EntryActions {
   grip: Grip;
 }
 
-interface Props {
+export interface EntryProps {
   leg: Leg;
   actions: EntryActions;
+  hasText: boolean;
   isLifted: boolean;
   /** Where a dragged dive would land: -1 above this one, 1 below. */
   dropSide: number;
@@ -34,7 +35,7 @@ interface Props {
 
 /** A dive, under the interval before it and the heading of a day that it opens. */
 export const TimelineEntry = memo(
-  ({leg, actions, isLifted, dropSide}: Props) => {
+  ({leg, actions, hasText, isLifted, dropSide}: EntryProps) => {
     const styles = useStyles();
     const words = useWords();
     const {t, f} = words;
@@ -44,10 +45,7 @@ export const TimelineEntry = memo(
     const plan = planOf(leg);
 
     return (
-      <View
-        onLayout={event =>
-          actions.grip.measured(leg.index, event.nativeEvent.layout.height)
-        }>
+      <>
         {previous && dive && (
           <Text kind="small" tone="muted" style={styles.interval}>
             {`${t('dive.interval')} `}
@@ -86,7 +84,7 @@ export const TimelineEntry = memo(
             }
             onPress={() => actions.onOpen(leg)}>
             {isDiveLeg(leg) ? (
-              <DiveSummary leg={leg} />
+              hasText && <DiveSummary leg={leg} />
             ) : (
               <Note
                 kind="danger"
@@ -101,7 +99,7 @@ export const TimelineEntry = memo(
             />
           )}
         </View>
-      </View>
+      </>
     );
   },
 );

@@ -2,6 +2,7 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import type {FlatList, FlatListProps, View} from 'react-native';
 import {clamp, useSharedValue} from 'react-native-reanimated';
 import type {Slot} from '../../engine/trip/chain';
+import type {Rows} from './useRows';
 
 /** Within this of the list's top or bottom, a held dive scrolls the list. */
 const EDGE = 48;
@@ -10,7 +11,6 @@ const TICK_MS = 16;
 
 /** What a row's handle reports. Finger positions are in the window. */
 export interface Grip {
-  measured(index: number, height: number): void;
   lift(from: number, fingerY: number): void;
   move(fingerY: number): void;
   drop(isCancelled: boolean): void;
@@ -18,7 +18,7 @@ export interface Grip {
 
 /** Where a row lands after `distance`: past each neighbour that it half covers. */
 const landing = (
-  heights: number[],
+  heightOf: Rows['heightOf'],
   from: number,
   distance: number,
   count: number,
@@ -26,9 +26,13 @@ const landing = (
   const step = Math.sign(distance);
   let left = Math.abs(distance);
   let to = from;
-  while (to + step < count && left > heights[to + step] / 2) {
+  while (
+    to + step >= 0 &&
+    to + step < count &&
+    left > heightOf(to + step) / 2
+  ) {
     to += step;
-    left -= heights[to];
+    left -= heightOf(to);
   }
   return to;
 };
@@ -39,6 +43,7 @@ const landing = (
  */
 export const useReorder = (
   count: number,
+  heightOf: Rows['heightOf'],
   onMove: (from: number, to: number) => void,
 ) => {
   const list = useRef<FlatList<Slot>>(null);
@@ -46,7 +51,6 @@ export const useReorder = (
   const [drag, setDrag] = useState<{from: number; to: number}>();
   const fingerInFrame = useSharedValue(0);
   const [live] = useState(() => ({
-    heights: [] as number[],
     from: null as number | null,
     /** The finger's place in the scrolled content when it lifted the row. */
     liftedAt: 0,
@@ -59,15 +63,12 @@ export const useReorder = (
   const grip = useMemo((): Grip => {
     const target = (from: number) =>
       landing(
-        live.heights,
+        heightOf,
         from,
         live.fingerY + live.scrolled - live.liftedAt,
         count,
       );
     return {
-      measured: (index, height) => {
-        live.heights[index] = height || live.heights[index];
-      },
       lift: (from, fingerY) => {
         Object.assign(live, {from, fingerY, liftedAt: fingerY + live.scrolled});
         frame.current?.measureInWindow((_x, top, _width, height) =>
@@ -92,7 +93,7 @@ export const useReorder = (
         }
       },
     };
-  }, [live, count, onMove, fingerInFrame]);
+  }, [live, count, heightOf, onMove, fingerInFrame]);
 
   const isDragging = drag !== undefined;
   useEffect(() => {

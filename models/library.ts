@@ -17,10 +17,8 @@ export interface Library {
 export type Changes = Partial<Library>;
 
 export const byId = <T extends {id: string}>(records: T[]): Map<string, T> =>
-  new Map(records.map(record => [record.id, record]));
+  records.reduce((map, record) => map.set(record.id, record), new Map());
 
 /** Replaces the records that are there, in place, and appends the rest. */
-export const upsert = <T extends {id: string}>(
-  records: T[],
-  next: T[],
-): T[] => [...byId([...records, ...next]).values()];
+export const upsert = <T extends {id: string}>(records: T[], next: T[]): T[] =>
+  Array.from(byId(records.concat(next)).values());

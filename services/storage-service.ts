@@ -60,15 +60,14 @@ export const openStorage = async (files: Files): Promise<Storage> => {
   await folder.create();
   await settle(folder);
 
-  let library = EMPTY_LIBRARY;
-  const notices: StorageNotice[] = [];
-  for (const collection of COLLECTIONS) {
-    const {data, notice} = await loadCollection(folder, collection);
-    library = {...library, [collection]: data ?? library[collection]};
-    if (notice) {
-      notices.push(notice);
-    }
-  }
+  const loaded = await Promise.all(
+    COLLECTIONS.map(collection => loadCollection(folder, collection)),
+  );
+  const library = COLLECTIONS.reduce(
+    (all, name, index) => ({...all, [name]: loaded[index].data ?? all[name]}),
+    EMPTY_LIBRARY,
+  );
+  const notices = loaded.flatMap(({notice}) => notice ?? []);
 
   const save = savingTo(folder, notices);
   const emptied = notices

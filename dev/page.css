@@ -65,6 +65,12 @@ input {
   contain: strict;
 }
 
+/* It also keeps the layout of a screen that lies under another. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 #root {
   display: flex;
   height: 100%;

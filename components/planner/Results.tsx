@@ -7,6 +7,7 @@ import {useOpenPlan} from '../../state/open-dive';
 import {useUncountedTrip} from '../../state/summaries';
 import {ProfileChart} from '../chart/ProfileChart';
 import {MARGIN} from '../chart/scale';
+import {Kept} from '../generic/Kept';
 import {Note} from '../generic/Note';
 import {OnScreenFirst} from '../generic/OnScreenFirst';
 import {Touchable} from '../generic/Touchable';
@@ -41,40 +42,42 @@ export const Results = memo(({member}: {member: number}) => {
   const {t} = useWords();
   const navigation = useRoutes();
   const {leg, plan} = useOpenPlan(member);
-  if (!leg) {
-    return (
-      <Note
-        kind="danger"
-        title={t('plan.checkInput')}
-        text={t('plan.checkInputText')}
-      />
-    );
-  }
   return (
     <>
-      {plan && (
-        <>
-          <OnScreenFirst>
-            <Touchable
-              aria-label={t('tissues.open')}
-              onPress={() => navigation.navigate('Tissues', {member})}>
-              <ProfileChart leg={leg} plan={plan} height={170} />
-              <View style={styles.expand}>
-                <Icon name="expand" size={18} />
-              </View>
-            </Touchable>
-          </OnScreenFirst>
-          <OnScreenFirst>
-            <PlanTotals leg={leg} member={member} plan={plan} />
-          </OnScreenFirst>
-        </>
+      {!leg && (
+        <Note
+          kind="danger"
+          title={t('plan.checkInput')}
+          text={t('plan.checkInputText')}
+        />
       )}
-      <OnScreenFirst startsBelow>
-        <PlanDetails leg={leg} member={member}>
-          <History leg={leg} />
-        </PlanDetails>
-        <LaterDives leg={leg} />
-      </OnScreenFirst>
+      <Kept>
+        {leg && plan && (
+          <>
+            <OnScreenFirst>
+              <Touchable
+                aria-label={t('tissues.open')}
+                onPress={() => navigation.navigate('Tissues', {member})}>
+                <ProfileChart leg={leg} plan={plan} height={170} />
+                <View style={styles.expand}>
+                  <Icon name="expand" size={18} />
+                </View>
+              </Touchable>
+            </OnScreenFirst>
+            <OnScreenFirst>
+              <PlanTotals leg={leg} member={member} plan={plan} />
+            </OnScreenFirst>
+          </>
+        )}
+      </Kept>
+      {leg && (
+        <OnScreenFirst startsBelow>
+          <PlanDetails leg={leg} member={member}>
+            <History leg={leg} />
+          </PlanDetails>
+          <LaterDives leg={leg} />
+        </OnScreenFirst>
+      )}
     </>
   );
 });

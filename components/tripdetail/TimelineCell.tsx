@@ -18,15 +18,14 @@ export const TimelineCell = memo(({rows, ...entry}: Props) => {
   if (drawn.leg !== leg) {
     setDrawn(start);
   }
-  const isWhole = drawn.stage === WHOLE;
+  const {stage} = drawn;
+  const isWhole = stage === WHOLE;
   useEffect(
     () =>
       isWhole
         ? undefined
-        : rows.onePerFrame(
-            [WITHOUT_TEXT, WHOLE].map(stage => () => setDrawn({leg, stage})),
-          ),
-    [rows, leg, isWhole],
+        : rows.inTurn(leg.index, () => setDrawn({leg, stage: stage + 1})),
+    [rows, leg, stage, isWhole],
   );
   return (
     <View
@@ -35,9 +34,7 @@ export const TimelineCell = memo(({rows, ...entry}: Props) => {
       onLayout={event =>
         rows.measured(leg.index, event.nativeEvent.layout.height)
       }>
-      {drawn.stage >= WITHOUT_TEXT && (
-        <TimelineEntry {...entry} hasText={isWhole} />
-      )}
+      {stage >= WITHOUT_TEXT && <TimelineEntry {...entry} hasText={isWhole} />}
     </View>
   );
 });

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {ViewToken} from 'react-native';
+import type {Leg} from '../../engine/trip/leg';
 import {useRoutes} from '../routes';
 
 export const FIRST_SCREENFUL = 4;
@@ -9,31 +10,21 @@ const newRows = (isFocused: () => boolean) => {
   const heights: number[] = [];
   let first = 0;
   let last = FIRST_SCREENFUL - 1;
-  let steps: (() => void)[] = [];
-  let isRunning = false;
-  const run = () => {
-    isRunning = steps.length > 0;
-    if (isRunning) {
-      requestAnimationFrame(() => {
-        steps.shift()?.();
-        run();
-      });
-    }
+
+  const waiting = new Set<{index: number; step(): void}>();
+  const distance = (index: number) => Math.abs(index - (first + last) / 2);
+  let frame = 0;
+  const stepAtNextFrame = () => {
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(() =>
+      [...waiting]
+        .sort((a, b) => distance(a.index) - distance(b.index))[0]
+        ?.step(),
+    );
   };
+
+  // A screen under another can measure as empty, which is ignored.
   return {
-    /** Queues steps behind those of other rows. Gives a way to cancel them. */
-    onePerFrame: (more: (() => void)[]) => {
-      steps.push(...more);
-      if (!isRunning) {
-        run();
-      }
-      return () => {
-        steps = steps.filter(step => !more.includes(step));
-      };
-    },
-    heightOf: (index: number) => heights[index] ?? USUAL_HEIGHT,
-    isInView: ({index}: {index: number}) => index >= first && index <= last,
-    // A screen under another can measure as empty.
     measured: (index: number, height: number) => {
       heights[index] = height || heights[index];
     },
@@ -43,12 +34,24 @@ const newRows = (isFocused: () => boolean) => {
         last = viewableItems.at(-1)?.index ?? last;
       }
     },
+    heightOf: (index: number) => heights[index] ?? USUAL_HEIGHT,
+    isInView: ({index}: Leg) => index >= first && index <= last,
+    /** One row takes a step in each frame, the nearest first. Gives a way to withdraw. */
+    inTurn: (index: number, step: () => void) => {
+      const turn = {index, step};
+      waiting.add(turn);
+      stepAtNextFrame();
+      return () => {
+        waiting.delete(turn);
+        stepAtNextFrame();
+      };
+    },
   };
 };
 
 export type Rows = ReturnType<typeof newRows>;
 
-/** What the list has measured. It changes with scrolling, which should draw nothing. */
+/** Where a list's rows are. It is not state, since scrolling should draw nothing. */
 export const useRows = () => {
   const {isFocused} = useRoutes();
   return useState(() => newRows(isFocused))[0];

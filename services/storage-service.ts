@@ -1,13 +1,8 @@
 import type {Changes, Library} from '../models/library';
 import type {Files} from './device';
-import {
-  type Collection,
-  COLLECTIONS,
-  EMPTY_LIBRARY,
-  SCHEMAS,
-} from './storage/collections';
+import {type Collection, COLLECTIONS, SCHEMAS} from './storage/collections';
 import {dataFolder, type Folder} from './storage/folder';
-import {loadCollection, type StorageNotice} from './storage/loading';
+import {loadLibrary, type StorageNotice} from './storage/loading';
 import {newQueue} from './storage/queue';
 import {replaceTogether, settle} from './storage/transaction';
 import {wrap} from './storage/versioned';
@@ -18,8 +13,11 @@ export interface Storage {
   /** As it was on opening. */
   library: Library;
   notices: StorageNotice[];
-  /** Has taken effect in full if it resolves, and not at all if it rejects. */
-  save(changes: Changes): Promise<void>;
+  /**
+   * Has taken effect in full if it resolves, and not at all if it rejects.
+   * `onStored` runs as soon as it has, before the files are tidied.
+   */
+  save(changes: Changes, onStored?: () => void): Promise<void>;
 }
 
 export class NewerDataError extends Error {
@@ -39,7 +37,7 @@ const isLocked = (collection: Collection, notices: StorageNotice[]) =>
 
 const savingTo = (folder: Folder, notices: StorageNotice[]) => {
   const inTurn = newQueue();
-  return async (changes: Changes) => {
+  return async (changes: Changes, onStored = () => {}) => {
     const changed = COLLECTIONS.filter(collection => changes[collection]);
     if (changed.some(collection => isLocked(collection, notices))) {
       throw new NewerDataError('A newer version of the app stored this data');
@@ -49,7 +47,9 @@ const savingTo = (folder: Folder, notices: StorageNotice[]) => {
       return {collection, text: JSON.stringify(wrap(data))};
     });
     if (texts.length) {
-      await inTurn(() => replaceTogether(folder, texts));
+      await inTurn(() => replaceTogether(folder, texts, onStored));
+    } else {
+      onStored();
     }
   };
 };
@@ -59,15 +59,7 @@ export const openStorage = async (files: Files): Promise<Storage> => {
   const folder = dataFolder(files);
   await folder.create();
   await settle(folder);
-
-  const loaded = await Promise.all(
-    COLLECTIONS.map(collection => loadCollection(folder, collection)),
-  );
-  const library = COLLECTIONS.reduce(
-    (all, name, index) => ({...all, [name]: loaded[index].data ?? all[name]}),
-    EMPTY_LIBRARY,
-  );
-  const notices = loaded.flatMap(({notice}) => notice ?? []);
+  const {library, notices} = await loadLibrary(folder);
 
   const save = savingTo(folder, notices);
   const emptied = notices

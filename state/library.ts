@@ -52,9 +52,10 @@ export const useCommit = () => {
     (edit: Edit, onShown?: () => void) =>
       inTurn(async () => {
         const changes = edit(readLibrary());
-        await storage.save(changes);
-        show(changes);
-        onShown?.();
+        await storage.save(changes, () => {
+          show(changes);
+          onShown?.();
+        });
       }),
     [storage, inTurn, readLibrary, show],
   );

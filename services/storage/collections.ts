@@ -42,7 +42,10 @@ const listOf = <T extends {id: string}>(schema: z.ZodType<T>) => {
     return data;
   };
   return z
-    .array(z.transform(checkedOnce))
+    .custom<T[]>(Array.isArray)
+    .transform((list, context) =>
+      list.map(record => checkedOnce(record, context)),
+    )
     .refine(list => !hasRepeats(list.map(({id}) => id)), 'an id is used twice');
 };
 

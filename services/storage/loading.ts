@@ -1,6 +1,13 @@
 import type {Library} from '../../models/library';
-import {type Collection, fileOf, SCHEMAS} from './collections';
+import {
+  type Collection,
+  COLLECTIONS,
+  EMPTY_LIBRARY,
+  fileOf,
+  SCHEMAS,
+} from './collections';
 import type {Folder} from './folder';
+import type {Contents} from './versioned';
 
 export type StorageNotice =
   | {kind: 'unreadable'; collection: Collection; keptAs: string}
@@ -34,26 +41,22 @@ const keptNotice = (collection: Collection, number: number): StorageNotice => ({
   keptAs: keptFileOf(collection, number),
 });
 
-/** One passing read error must not cost the user a collection. */
-const readTwiceIfNeeded = async <C extends Collection>(
-  folder: Folder,
-  collection: C,
-) => {
-  const read = () => folder.read(fileOf(collection), SCHEMAS[collection]);
-  const contents = await read();
-  return contents.kind === 'damaged' ? read() : contents;
-};
+const read = <C extends Collection>(folder: Folder, collection: C) =>
+  folder.read(fileOf(collection), SCHEMAS[collection]);
 
-export const loadCollection = async <C extends Collection>(
+const loadCollection = async <C extends Collection>(
   folder: Folder,
   collection: C,
+  first: Contents<Library[C]>,
 ): Promise<Loaded<C>> => {
-  if (!(await folder.has(fileOf(collection)))) {
+  const hasFailed = first.kind === 'damaged';
+  if (hasFailed && !(await folder.has(fileOf(collection)))) {
     // A start that was cut short may have set it aside and told nobody.
     const last = await countKept(folder, collection);
     return last ? {notice: keptNotice(collection, last)} : {};
   }
-  const contents = await readTwiceIfNeeded(folder, collection);
+  // One passing read error must not cost the user a collection.
+  const contents = hasFailed ? await read(folder, collection) : first;
   switch (contents.kind) {
     case 'valid':
       return {data: contents.data};
@@ -64,4 +67,25 @@ export const loadCollection = async <C extends Collection>(
         notice: keptNotice(collection, await setAside(folder, collection)),
       };
   }
+};
+
+/** Reads all files at once, and then sees to any that failed, one at a time. */
+export const loadLibrary = async (folder: Folder) => {
+  const contents = await Promise.all(
+    COLLECTIONS.map(collection => read(folder, collection)),
+  );
+  let library = EMPTY_LIBRARY;
+  const notices: StorageNotice[] = [];
+  for (const [index, collection] of COLLECTIONS.entries()) {
+    const {data, notice} = await loadCollection(
+      folder,
+      collection,
+      contents[index],
+    );
+    library = {...library, [collection]: data ?? library[collection]};
+    if (notice) {
+      notices.push(notice);
+    }
+  }
+  return {library, notices};
 };

@@ -16,11 +16,8 @@ const rollBack = async (folder: Folder) => {
   await folder.discard(MARKER);
 };
 
-const rollForward = async (folder: Folder) => {
-  const isStaged = await Promise.all(
-    COLLECTIONS.map(stagedFileOf).map(folder.has),
-  );
-  for (const collection of COLLECTIONS.filter((_, index) => isStaged[index])) {
+const rollForward = async (folder: Folder, staged: Collection[]) => {
+  for (const collection of staged) {
     // iOS does not move onto an existing file.
     await folder.discard(fileOf(collection));
     await folder.rename(stagedFileOf(collection), fileOf(collection));
@@ -28,13 +25,19 @@ const rollForward = async (folder: Folder) => {
 };
 
 /** Undoes or finishes a save. Needs no free space, and can be repeated. */
-export const settle = async (folder: Folder): Promise<void> =>
-  (await folder.has(MARKER)) ? rollBack(folder) : rollForward(folder);
+export const settle = async (folder: Folder): Promise<void> => {
+  const [isMarked, ...isStaged] = await Promise.all(
+    [MARKER, ...COLLECTIONS.map(stagedFileOf)].map(folder.has),
+  );
+  const staged = COLLECTIONS.filter((_, index) => isStaged[index]);
+  return isMarked ? rollBack(folder) : rollForward(folder, staged);
+};
 
 /** Replaces all of these files and resolves, or none of them and rejects. */
 export const replaceTogether = async (
   folder: Folder,
   texts: {collection: Collection; text: string}[],
+  onStored: () => void,
 ): Promise<void> => {
   await settle(folder);
   try {
@@ -43,6 +46,7 @@ export const replaceTogether = async (
       await folder.write(stagedFileOf(collection), text);
     }
     await folder.discard(MARKER);
+    onStored();
   } finally {
     // The outcome is decided. The next save or start tidies what this cannot.
     await settle(folder).catch(() => {});

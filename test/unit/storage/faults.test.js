@@ -33,8 +33,8 @@ const underEveryFault = async prepare => {
   const runs = await Promise.all(
     FAULTS.map(fault => atEveryOperation(fault, prepare)),
   );
-  const endingOf = ({files, outcome, value}) =>
-    JSON.stringify([textsOn(files), outcome, value]);
+  const endingOf = ({files, outcome, value, onStored}) =>
+    JSON.stringify([textsOn(files), outcome, value, onStored?.mock.calls]);
   return [...new Map(runs.flat().map(run => [endingOf(run), run])).values()];
 };
 
@@ -55,7 +55,9 @@ describe.each(PLATFORMS)('on %s', platform => {
     const saving = async () => {
       const files = diskWith(platform, stored);
       const storage = await openStorage(files);
-      return {files, storage, job: () => storage.save(changes)};
+      const onStored = jest.fn();
+      const job = () => storage.save(changes, onStored);
+      return {files, storage, onStored, job};
     };
 
     test('is all or nothing under any fault, and says which', async () => {
@@ -64,6 +66,17 @@ describe.each(PLATFORMS)('on %s', platform => {
         expect(allowed[outcome]).toContainEqual(await restart(files));
       }
       expect(new Set(runs.map(run => run.outcome)).size).toBe(3);
+    });
+
+    test('is announced only once nothing can undo it', async () => {
+      const runs = await underEveryFault(saving);
+      const told = runs.filter(run => run.onStored.mock.calls.length);
+      for (const {files} of told) {
+        expect(await restart(files)).toEqual(after);
+      }
+      const untold = runs.filter(run => !told.includes(run));
+      expect(told.map(run => run.outcome)).not.toContain('rejected');
+      expect(untold.map(run => run.outcome)).not.toContain('resolved');
     });
 
     test('keeps its outcome through the next save', async () => {

@@ -27,7 +27,8 @@ export const useTyping = (
     onChangeText: (next: string) => {
       const result = read(next);
       const nextValue = 'value' in result ? result.value : NaN;
-      setTyped({text: next, value: nextValue});
+      const isAsWritten = 'value' in result && write(nextValue) === next;
+      setTyped(isAsWritten ? undefined : {text: next, value: nextValue});
       onChange(nextValue);
     },
     /** Shows how the entry was read. */

@@ -36,18 +36,21 @@ const rearranging =
     if (!trip) {
       throw new Error('The trip is gone');
     }
-    const chain = chainOf(trip, byId(dives), settings);
+    const all = byId(dives);
+    const chain = chainOf(trip, all, settings);
     const slots = [...chain.slots];
     const moved = change(slots, chain);
     const diveIds = slots.map(slot => slot.id);
-    const gone = trip.diveIds.filter(id => !diveIds.includes(id));
-    const ordered = slots.flatMap(({dive}, order) =>
-      dive && dive.order !== order ? {...dive, order} : dive ?? [],
+    const kept = new Set(diveIds);
+    trip.diveIds.filter(id => !kept.has(id)).forEach(id => all.delete(id));
+    slots.forEach(
+      ({id, dive}, order) =>
+        dive && all.set(id, dive.order === order ? dive : {...dive, order}),
     );
     const next = {...trip, ...moved, diveIds};
     return {
       ...(!isSame(next, trip) && {trips: upsert(trips, [next])}),
-      dives: upsert(dives, ordered).filter(dive => !gone.includes(dive.id)),
+      dives: Array.from(all.values()),
     };
   };
 

@@ -12,6 +12,9 @@
     <script>
       // A new page is slow to start these, so it does that while the app downloads.
       indexedDB.databases();
+      for (const weight of ['Regular', 'SemiBold', 'Bold']) {
+        document.fonts.load(`1em Inter-${weight}`);
+      }
       new Date().toLocaleString();
     </script>
     <script type="module" src="./main.tsx"></script>

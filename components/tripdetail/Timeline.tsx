@@ -13,8 +13,7 @@ import {themedStyles} from '../../stylesheets/theme';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
-import {TimelineCell} from './TimelineCell';
-import type {EntryActions} from './TimelineEntry';
+import {type EntryActions, TimelineEntry} from './TimelineEntry';
 import {useReorder} from './useReorder';
 import {FIRST_SCREENFUL, useRows} from './useRows';
 
@@ -75,13 +74,13 @@ export const Timeline = ({
           maxToRenderPerBatch={1}
           updateCellsBatchingPeriod={16}
           // A lifted dive's own row holds the gesture, and must stay mounted.
-          windowSize={drag ? 7 : 3}
+          windowSize={drag ? 7 : 4}
           ListHeaderComponent={head}
           ListFooterComponent={foot}
           // The trip's editor is a child of the list, and must get the first tap.
           keyboardShouldPersistTaps="handled"
           renderItem={({index}) => (
-            <TimelineCell
+            <TimelineEntry
               rows={rows}
               leg={chain.legAt(index)}
               actions={actions}

@@ -1,32 +1,48 @@
-import {memo, useEffect, useState} from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import {View} from 'react-native';
-import {type EntryProps, TimelineEntry} from './TimelineEntry';
+import type {Leg} from '../../engine/trip/leg';
 import type {Rows} from './useRows';
 
-const [EMPTY, WITHOUT_TEXT, WHOLE] = [0, 1, 2];
+const PARTS = ['frame', 'picture', 'words', 'controls'] as const;
 
-type Props = Omit<EntryProps, 'hasText'> & {rows: Rows};
+const PartsDrawn = createContext<number>(PARTS.length);
+
+export const Part = ({
+  name,
+  children,
+}: PropsWithChildren<{name: (typeof PARTS)[number]}>) =>
+  PARTS.indexOf(name) < useContext(PartsDrawn) && children;
+
+const progress = (leg: Leg, isDue: boolean, count = 0) => ({
+  leg,
+  count: isDue ? PARTS.length : count,
+});
 
 /**
- * An entry in view is drawn at once. Any other is built up over three frames,
- * from empty, so that it neither holds up a frame nor shows an older plan.
+ * The room for one dive. Away from the screen it starts empty, so that it never
+ * shows an older plan, and gains one `Part` a frame.
  */
-export const TimelineCell = memo(({rows, ...entry}: Props) => {
-  const {leg} = entry;
-  const start = {leg, stage: rows.isInView(leg) ? WHOLE : EMPTY};
-  const [drawn, setDrawn] = useState(start);
+export const TimelineCell = ({
+  leg,
+  rows,
+  children,
+}: PropsWithChildren<{leg: Leg; rows: Rows}>) => {
+  const [drawn, setDrawn] = useState(() => progress(leg, rows.isUrgent(leg)));
   if (drawn.leg !== leg) {
-    setDrawn(start);
+    setDrawn(progress(leg, rows.isInView(leg)));
   }
-  const {stage} = drawn;
-  const isWhole = stage === WHOLE;
-  useEffect(
-    () =>
-      isWhole
-        ? undefined
-        : rows.inTurn(leg.index, () => setDrawn({leg, stage: stage + 1})),
-    [rows, leg, stage, isWhole],
-  );
+  const {count} = drawn;
+  const isWhole = count === PARTS.length;
+  useEffect(() => {
+    const step = () => setDrawn(progress(leg, rows.isUrgent(leg), count + 1));
+    return isWhole ? undefined : rows.inTurn(leg.index, step);
+  }, [rows, leg, count, isWhole]);
   return (
     <View
       aria-busy={!isWhole}
@@ -34,7 +50,9 @@ export const TimelineCell = memo(({rows, ...entry}: Props) => {
       onLayout={event =>
         rows.measured(leg.index, event.nativeEvent.layout.height)
       }>
-      {stage >= WITHOUT_TEXT && <TimelineEntry {...entry} hasText={isWhole} />}
+      <PartsDrawn value={count}>
+        <Part name="frame">{children}</Part>
+      </PartsDrawn>
     </View>
   );
-});
+};

@@ -15,7 +15,9 @@ import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
 import {DiveActions} from './DiveActions';
 import {DiveSummary} from './DiveSummary';
+import {Part, TimelineCell} from './TimelineCell';
 import type {Grip} from './useReorder';
+import type {Rows} from './useRows';
 
 export interface EntryActions {
   onOpen(leg: Leg): void;
@@ -24,10 +26,10 @@ export interface EntryActions {
   grip: Grip;
 }
 
-export interface EntryProps {
+interface Props {
   leg: Leg;
   actions: EntryActions;
-  hasText: boolean;
+  rows: Rows;
   isLifted: boolean;
   /** Where a dragged dive would land: -1 above this one, 1 below. */
   dropSide: number;
@@ -35,7 +37,7 @@ export interface EntryProps {
 
 /** A dive, under the interval before it and the heading of a day that it opens. */
 export const TimelineEntry = memo(
-  ({leg, actions, hasText, isLifted, dropSide}: EntryProps) => {
+  ({leg, actions, rows, isLifted, dropSide}: Props) => {
     const styles = useStyles();
     const words = useWords();
     const {t, f} = words;
@@ -45,7 +47,7 @@ export const TimelineEntry = memo(
     const plan = planOf(leg);
 
     return (
-      <>
+      <TimelineCell leg={leg} rows={rows}>
         {previous && dive && (
           <Text kind="small" tone="muted" style={styles.interval}>
             {`${t('dive.interval')} `}
@@ -69,22 +71,28 @@ export const TimelineEntry = memo(
         <View style={isLifted && styles.lifted}>
           <Row
             picture={
-              <Thumbnail
-                outline={plan ? outlineOf(plan.segments) : []}
-                number={leg.index + 1}
-              />
+              <Part name="picture">
+                <Thumbnail
+                  outline={plan ? outlineOf(plan.segments) : []}
+                  number={leg.index + 1}
+                />
+              </Part>
             }
             actions={
-              <DiveActions
-                name={diveName(words, leg)}
-                index={leg.index}
-                grip={actions.grip}
-                onMenu={() => actions.onMenu(leg)}
-              />
+              <Part name="controls">
+                <DiveActions
+                  name={diveName(words, leg)}
+                  index={leg.index}
+                  grip={actions.grip}
+                  onMenu={() => actions.onMenu(leg)}
+                />
+              </Part>
             }
             onPress={() => actions.onOpen(leg)}>
             {isDiveLeg(leg) ? (
-              hasText && <DiveSummary leg={leg} />
+              <Part name="words">
+                <DiveSummary leg={leg} />
+              </Part>
             ) : (
               <Note
                 kind="danger"
@@ -99,7 +107,7 @@ export const TimelineEntry = memo(
             />
           )}
         </View>
-      </>
+      </TimelineCell>
     );
   },
 );

@@ -5,14 +5,17 @@ import {useRoutes} from '../routes';
 
 export const FIRST_SCREENFUL = 4;
 const USUAL_HEIGHT = 170;
+const MOST_WAITING = 2;
+const LULL_MS = 300;
 
 const newRows = (isFocused: () => boolean) => {
   const heights: number[] = [];
   let first = 0;
   let last = FIRST_SCREENFUL - 1;
+  /** From the screen, in rows. */
+  const distance = (index: number) => Math.max(0, first - index, index - last);
 
   const waiting = new Set<{index: number; step(): void}>();
-  const distance = (index: number) => Math.abs(index - (first + last) / 2);
   let frame = 0;
   const stepAtNextFrame = () => {
     cancelAnimationFrame(frame);
@@ -21,6 +24,16 @@ const newRows = (isFocused: () => boolean) => {
         .sort((a, b) => distance(a.index) - distance(b.index))[0]
         ?.step(),
     );
+  };
+
+  // Steps cost more in all, so a list that falls behind a fling gives them up.
+  let behindUntilMs = 0;
+  const isBehind = () => {
+    if (waiting.size > MOST_WAITING || Date.now() < behindUntilMs) {
+      behindUntilMs = Date.now() + LULL_MS;
+      return true;
+    }
+    return false;
   };
 
   // A screen under another can measure as empty, which is ignored.
@@ -35,7 +48,8 @@ const newRows = (isFocused: () => boolean) => {
       }
     },
     heightOf: (index: number) => heights[index] ?? USUAL_HEIGHT,
-    isInView: ({index}: Leg) => index >= first && index <= last,
+    isInView: ({index}: Leg) => distance(index) === 0,
+    isUrgent: ({index}: Leg) => isBehind() || distance(index) === 0,
     /** One row takes a step in each frame, the nearest first. Gives a way to withdraw. */
     inTurn: (index: number, step: () => void) => {
       const turn = {index, step};

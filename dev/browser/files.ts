@@ -2,9 +2,7 @@ import {createStore, del, get, promisifyRequest, set} from 'idb-keyval';
 import type {Files} from '../../services/device';
 import {hasFault} from './faults';
 
-/** IndexedDB is quicker with short text as a string, and with long text as a Blob. */
 type Content = string | Blob;
-const LONG_TEXT = 200_000;
 
 const existing = (path: string, content: Content | undefined) => {
   if (content === undefined) {
@@ -32,11 +30,10 @@ export const browserFiles = (name: string) => {
       if (hasFault('fail-writes')) {
         throw new Error('No space left on device');
       }
-      const part = encoding
-        ? Uint8Array.from(atob(text), byte => byte.charCodeAt(0))
+      const content = encoding
+        ? new Blob([Uint8Array.from(atob(text), byte => byte.charCodeAt(0))])
         : text;
-      const isBlob = encoding || text.length > LONG_TEXT;
-      await set(path, isBlob ? new Blob([part]) : text, store);
+      await set(path, content, store);
     },
     move: (from, to) =>
       store('readwrite', async all => {

@@ -65,7 +65,12 @@ input {
   contain: strict;
 }
 
-/* It also keeps the layout of a screen that lies under another. */
+/* As a flex container, a scroller has all its content laid out twice for any change. */
+[data-testid='scroller'] {
+  display: block !important;
+}
+
+/* A phone also keeps the layout of a screen that lies under another. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;

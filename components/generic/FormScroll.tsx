@@ -80,6 +80,7 @@ export const FormScroll = ({ref, ...props}: Props) => {
   return (
     <ScrollView
       ref={scroll}
+      testID="scroller"
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={event => {

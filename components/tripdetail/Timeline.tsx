@@ -49,6 +49,7 @@ export const Timeline = ({
   onMenu,
   onRepeatDay,
 }: Props) => {
+  const styles = useStyles();
   const rows = useRows();
   const {drag, grip, frame, listProps, fingerInFrame} = useReorder(
     chain.slots.length,
@@ -67,6 +68,8 @@ export const Timeline = ({
       <View ref={frame} collapsable={false} style={layout.fill}>
         <FlatList
           {...listProps}
+          testID="scroller"
+          style={styles.list}
           data={chain.slots}
           extraData={drag}
           initialNumToRender={FIRST_SCREENFUL}
@@ -96,6 +99,8 @@ export const Timeline = ({
 };
 
 const useStyles = themedStyles(colors => ({
+  // An opaque list is cheaper to scroll.
+  list: {backgroundColor: colors.page},
   lifted: {
     position: 'absolute',
     top: -24,

@@ -60,6 +60,7 @@ export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
         />
       }>
       <FlatList
+        testID="scroller"
         data={trips}
         initialNumToRender={8}
         windowSize={5}

@@ -1,13 +1,13 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout, useRules} from '../../stylesheets/layout';
-import {GAP, GUTTER} from '../../stylesheets/metrics';
+import {GAP, GUTTER, TARGET} from '../../stylesheets/metrics';
 import {Touchable} from './Touchable';
 
 interface Props {
   picture: ReactNode;
   /** Controls of their own, outside the part that `onPress` covers. */
-  actions?: ReactNode;
+  actions: ReactNode;
   onPress(): void;
 }
 
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
     paddingVertical: 10,
   },
-  actions: {minWidth: GUTTER, justifyContent: 'center'},
+  actions: {width: TARGET, justifyContent: 'center'},
 });

@@ -13,6 +13,7 @@ import {themedStyles} from '../../stylesheets/theme';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
+import {Cells, TimelineCell} from './TimelineCell';
 import {type EntryActions, TimelineEntry} from './TimelineEntry';
 import {useReorder} from './useReorder';
 import {FIRST_SCREENFUL, useRows} from './useRows';
@@ -60,38 +61,41 @@ export const Timeline = ({
     () => ({onOpen, onMenu, onRepeatDay, grip}),
     [onOpen, onMenu, onRepeatDay, grip],
   );
+  const cells = useMemo(() => ({chain, rows}), [chain, rows]);
   const dropSide = (index: number) =>
     drag?.to === index ? Math.sign(drag.to - drag.from) : 0;
 
   return (
     <GestureHandlerRootView>
       <View ref={frame} collapsable={false} style={layout.fill}>
-        <FlatList
-          {...listProps}
-          testID="scroller"
-          style={styles.list}
-          data={chain.slots}
-          extraData={drag}
-          initialNumToRender={FIRST_SCREENFUL}
-          onViewableItemsChanged={rows.seen}
-          maxToRenderPerBatch={1}
-          updateCellsBatchingPeriod={16}
-          // A lifted dive's own row holds the gesture, and must stay mounted.
-          windowSize={drag ? 7 : 4}
-          ListHeaderComponent={head}
-          ListFooterComponent={foot}
-          // The trip's editor is a child of the list, and must get the first tap.
-          keyboardShouldPersistTaps="handled"
-          renderItem={({index}) => (
-            <TimelineEntry
-              rows={rows}
-              leg={chain.legAt(index)}
-              actions={actions}
-              isLifted={drag?.from === index}
-              dropSide={dropSide(index)}
-            />
-          )}
-        />
+        <Cells value={cells}>
+          <FlatList
+            {...listProps}
+            testID="scroller"
+            style={styles.list}
+            data={chain.slots}
+            extraData={drag}
+            initialNumToRender={FIRST_SCREENFUL}
+            onViewableItemsChanged={rows.seen}
+            maxToRenderPerBatch={1}
+            updateCellsBatchingPeriod={16}
+            // A lifted dive's own row holds the gesture, and must stay mounted.
+            windowSize={drag ? 7 : 4}
+            CellRendererComponent={TimelineCell}
+            ListHeaderComponent={head}
+            ListFooterComponent={foot}
+            // The trip's editor is a child of the list, and must get the first tap.
+            keyboardShouldPersistTaps="handled"
+            renderItem={({index}) => (
+              <TimelineEntry
+                leg={chain.legAt(index)}
+                actions={actions}
+                isLifted={drag?.from === index}
+                dropSide={dropSide(index)}
+              />
+            )}
+          />
+        </Cells>
         {drag && <Lifted leg={chain.legAt(drag.from)} y={fingerInFrame} />}
       </View>
     </GestureHandlerRootView>

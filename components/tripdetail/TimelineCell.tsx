@@ -5,11 +5,12 @@ import {
   useEffect,
   useState,
 } from 'react';
-import {View} from 'react-native';
-import type {Leg} from '../../engine/trip/leg';
+import {type CellRendererProps, StyleSheet, View} from 'react-native';
+import type {Chain, Slot} from '../../engine/trip/chain';
 import type {Rows} from './useRows';
 
 const PARTS = ['frame', 'picture', 'words', 'controls'] as const;
+const READABLE = PARTS.indexOf('words') + 1;
 
 const PartsDrawn = createContext<number>(PARTS.length);
 
@@ -19,40 +20,54 @@ export const Part = ({
 }: PropsWithChildren<{name: (typeof PARTS)[number]}>) =>
   PARTS.indexOf(name) < useContext(PartsDrawn) && children;
 
-const progress = (leg: Leg, isDue: boolean, count = 0) => ({
-  leg,
-  count: isDue ? PARTS.length : count,
-});
+/** A list hands its cells nothing of ours, so they find it here. */
+export const Cells = createContext<{chain: Chain; rows: Rows} | null>(null);
+
+const leastDue = (rows: Rows) => (rows.isBehind() ? READABLE : 0);
 
 /**
  * The room for one dive. Away from the screen it starts empty, so that it never
- * shows an older plan, and gains one `Part` a frame.
+ * shows an older plan, and gains its `Part`s in turn.
  */
 export const TimelineCell = ({
-  leg,
-  rows,
+  index,
+  onLayout,
+  onFocusCapture,
   children,
-}: PropsWithChildren<{leg: Leg; rows: Rows}>) => {
-  const [drawn, setDrawn] = useState(() => progress(leg, rows.isUrgent(leg)));
+}: CellRendererProps<Slot>) => {
+  const {chain, rows} = useContext(Cells)!;
+  const leg = chain.legAt(index);
+  const afresh = (least: number) => ({
+    leg,
+    count: rows.isInView(index) ? PARTS.length : least,
+  });
+  const [drawn, setDrawn] = useState(() => afresh(leastDue(rows)));
   if (drawn.leg !== leg) {
-    setDrawn(progress(leg, rows.isInView(leg)));
+    setDrawn(afresh(0));
   }
   const {count} = drawn;
+  const isReadable = count >= READABLE;
   const isWhole = count === PARTS.length;
   useEffect(() => {
-    const step = () => setDrawn(progress(leg, rows.isUrgent(leg), count + 1));
-    return isWhole ? undefined : rows.inTurn(leg.index, step);
-  }, [rows, leg, count, isWhole]);
+    const step = () =>
+      setDrawn({leg, count: Math.max(count + 1, leastDue(rows))});
+    return isWhole ? undefined : rows.inTurn({index, isReadable, step});
+  }, [rows, leg, index, count, isReadable, isWhole]);
   return (
     <View
+      {...{onFocusCapture}}
       aria-busy={!isWhole}
-      style={!isWhole && {height: rows.heightOf(leg.index)}}
-      onLayout={event =>
-        rows.measured(leg.index, event.nativeEvent.layout.height)
-      }>
+      style={[styles.cell, !isReadable && {height: rows.heightOf(index)}]}
+      onLayout={event => {
+        rows.measured(index, event.nativeEvent.layout.height);
+        onLayout?.(event);
+      }}>
       <PartsDrawn value={count}>
         <Part name="frame">{children}</Part>
       </PartsDrawn>
     </View>
   );
 };
+
+// A clipped cell is not painted again when the list grows.
+const styles = StyleSheet.create({cell: {overflow: 'hidden'}});

@@ -4,7 +4,7 @@ import {outlineOf} from '../../engine/segments';
 import {isDiveLeg, type Leg, opensDay, planOf} from '../../engine/trip/leg';
 import {midnightOf} from '../../models/clock';
 import {layout} from '../../stylesheets/layout';
-import {GUTTER} from '../../stylesheets/metrics';
+import {GUTTER, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Thumbnail} from '../chart/Thumbnail';
 import {TextButton} from '../generic/Button';
@@ -15,9 +15,8 @@ import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
 import {DiveActions} from './DiveActions';
 import {DiveSummary} from './DiveSummary';
-import {Part, TimelineCell} from './TimelineCell';
+import {Part} from './TimelineCell';
 import type {Grip} from './useReorder';
-import type {Rows} from './useRows';
 
 export interface EntryActions {
   onOpen(leg: Leg): void;
@@ -29,7 +28,6 @@ export interface EntryActions {
 interface Props {
   leg: Leg;
   actions: EntryActions;
-  rows: Rows;
   isLifted: boolean;
   /** Where a dragged dive would land: -1 above this one, 1 below. */
   dropSide: number;
@@ -37,7 +35,7 @@ interface Props {
 
 /** A dive, under the interval before it and the heading of a day that it opens. */
 export const TimelineEntry = memo(
-  ({leg, actions, rows, isLifted, dropSide}: Props) => {
+  ({leg, actions, isLifted, dropSide}: Props) => {
     const styles = useStyles();
     const words = useWords();
     const {t, f} = words;
@@ -47,7 +45,7 @@ export const TimelineEntry = memo(
     const plan = planOf(leg);
 
     return (
-      <TimelineCell leg={leg} rows={rows}>
+      <>
         {previous && dive && (
           <Text kind="small" tone="muted" style={styles.interval}>
             {`${t('dive.interval')} `}
@@ -68,7 +66,7 @@ export const TimelineEntry = memo(
             />
           </View>
         )}
-        <View style={isLifted && styles.lifted}>
+        <View style={[styles.row, isLifted && styles.lifted]}>
           <Row
             picture={
               <Part name="picture">
@@ -107,7 +105,7 @@ export const TimelineEntry = memo(
             />
           )}
         </View>
-      </TimelineCell>
+      </>
     );
   },
 );
@@ -120,6 +118,8 @@ const useStyles = themedStyles(colors => ({
     gap: 8,
     paddingHorizontal: GUTTER,
   },
+  // Room for the two controls and the hairline, before they are drawn.
+  row: {minHeight: 2 * TARGET + 1},
   lifted: {opacity: 0.35},
   drop: {
     position: 'absolute',

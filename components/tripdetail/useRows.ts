@@ -1,12 +1,19 @@
 import {useState} from 'react';
 import type {ViewToken} from 'react-native';
-import type {Leg} from '../../engine/trip/leg';
 import {useRoutes} from '../routes';
 
 export const FIRST_SCREENFUL = 4;
 const USUAL_HEIGHT = 170;
 const MOST_WAITING = 2;
 const LULL_MS = 300;
+/** A row that can be read gives way to unreadable ones this much further off. */
+const HEAD_START = 4;
+
+interface Turn {
+  index: number;
+  isReadable: boolean;
+  step(): void;
+}
 
 const newRows = (isFocused: () => boolean) => {
   const heights: number[] = [];
@@ -15,21 +22,23 @@ const newRows = (isFocused: () => boolean) => {
   /** From the screen, in rows. */
   const distance = (index: number) => Math.max(0, first - index, index - last);
 
-  const waiting = new Set<{index: number; step(): void}>();
+  const rank = ({index, isReadable}: Turn) =>
+    distance(index) + (isReadable ? HEAD_START : 0);
+
+  const waiting = new Set<Turn>();
   let frame = 0;
   const stepAtNextFrame = () => {
     cancelAnimationFrame(frame);
     frame = requestAnimationFrame(() =>
-      [...waiting]
-        .sort((a, b) => distance(a.index) - distance(b.index))[0]
-        ?.step(),
+      [...waiting].sort((a, b) => rank(a) - rank(b))[0]?.step(),
     );
   };
 
   // Steps cost more in all, so a list that falls behind a fling gives them up.
   let behindUntilMs = 0;
   const isBehind = () => {
-    if (waiting.size > MOST_WAITING || Date.now() < behindUntilMs) {
+    const unreadable = [...waiting].filter(turn => !turn.isReadable);
+    if (unreadable.length > MOST_WAITING || Date.now() < behindUntilMs) {
       behindUntilMs = Date.now() + LULL_MS;
       return true;
     }
@@ -48,11 +57,10 @@ const newRows = (isFocused: () => boolean) => {
       }
     },
     heightOf: (index: number) => heights[index] ?? USUAL_HEIGHT,
-    isInView: ({index}: Leg) => distance(index) === 0,
-    isUrgent: ({index}: Leg) => isBehind() || distance(index) === 0,
+    isInView: (index: number) => distance(index) === 0,
+    isBehind,
     /** One row takes a step in each frame, the nearest first. Gives a way to withdraw. */
-    inTurn: (index: number, step: () => void) => {
-      const turn = {index, step};
+    inTurn: (turn: Turn) => {
       waiting.add(turn);
       stepAtNextFrame();
       return () => {

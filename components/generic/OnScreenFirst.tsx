@@ -19,7 +19,7 @@ export const FormParts = createContext<Parts | null>(null);
 /**
  * While this part of a form is below the screen, it is drawn just after what is on
  * screen, and a further edit can interrupt that. In view it never lags. Until it is
- * current it is covered, since the edit itself may pull it into view.
+ * current it is hidden, since the edit or a screen reader may pull it into view.
  */
 export const OnScreenFirst = ({
   startsBelow = false,
@@ -43,6 +43,7 @@ export const OnScreenFirst = ({
       ref={view}
       collapsable={false}
       aria-busy={isBehind}
+      aria-hidden={isBehind}
       style={layout.stack}>
       {isBehind ? deferred : children}
       {isBehind && <View style={styles.cover} />}

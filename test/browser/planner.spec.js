@@ -258,7 +258,11 @@ test('the dive that takes a day over 850 OTU has a danger, on its card too', asy
 
 for (const [where, height, states] of [
   ['on screen changes with the run time', 2400, ['new']],
-  ['below the screen follows it, marked as busy', 844, ['old, busy', 'new']],
+  [
+    'below the screen follows it, hidden until then',
+    844,
+    ['old, hidden', 'new'],
+  ],
 ]) {
   test(`a stop table ${where}`, async ({app, page}) => {
     await page.setViewportSize({width: 390, height});
@@ -273,7 +277,9 @@ for (const [where, height, states] of [
         status.textContent !== oldStatus &&
         all.add(
           (table.textContent === oldTable ? 'old' : 'new') +
-            (table.closest('[aria-busy=true]') ? ', busy' : ''),
+            (table.closest('[aria-busy=true][aria-hidden=true]')
+              ? ', hidden'
+              : ''),
         );
       new MutationObserver(record).observe(document, {
         subtree: true,

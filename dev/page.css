@@ -76,6 +76,13 @@ input {
   content-visibility: hidden;
 }
 
+/* As on a phone, text neither gives way in a row nor holds room for its longest word. */
+:where([dir='auto']) {
+  min-width: 0;
+  max-width: 100%;
+  flex-shrink: 0;
+}
+
 #root {
   display: flex;
   height: 100%;

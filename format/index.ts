@@ -5,6 +5,14 @@ import {type Quantity, type Unit, unitOf, type UnitSystem} from './units';
 
 type Rounding = (value: number, digits: number) => number;
 
+/** A space that never breaks, so that no line ends between a number and its unit. */
+export const UNIT_SPACE = '\u00a0';
+
+export const partsOf = (amount: string) => {
+  const [number, ...unit] = amount.split(UNIT_SPACE);
+  return {number, unit: unit.join(UNIT_SPACE)};
+};
+
 /**
  * Writes stored values in the user's language and units, as number, space and
  * unit. Which way is safe to round is decided here, by what the figure is.
@@ -31,7 +39,7 @@ export const createFormat = (
     return round(stored * perStored, digits);
   };
   const amount = (quantity: Quantity, stored: number, round?: Rounding) =>
-    `${number(shown(quantity, stored, round))} ${unit(quantity)}`;
+    number(shown(quantity, stored, round)) + UNIT_SPACE + unit(quantity);
   const as = (quantity: Quantity, round?: Rounding) => (stored: number) =>
     amount(quantity, stored, round);
 

@@ -1,15 +1,11 @@
 import {memo, type PropsWithChildren} from 'react';
 import {View, type ViewStyle} from 'react-native';
+import {partsOf} from '../../format';
 import type {Tone} from '../../stylesheets/colors';
 import {GAP, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Blank, Blanks} from './Blank';
 import {type Props as TextProps, Text} from './Text';
-
-const partsOf = (amount: string) => {
-  const [number, ...unit] = amount.split(' ');
-  return {number, unit: unit.join(' ')};
-};
 
 /** A blank for a number in bold, and its unit plain. */
 const WithUnit = memo(({unit, style, ...rest}: TextProps & {unit: string}) => {

@@ -1,6 +1,6 @@
 import {memo, type PropsWithChildren, useContext} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useRules} from '../../stylesheets/layout';
+import {layout, useRules} from '../../stylesheets/layout';
 import {type Props as TextProps, Text, TextScale} from './Text';
 
 type CellProps = TextProps & {
@@ -10,10 +10,10 @@ type CellProps = TextProps & {
 };
 
 /** One element a cell, because an edit redraws most of a long table. */
-export const Cell = memo(({flex, isFirst, ...text}: CellProps) => (
+export const Cell = memo(({flex, isFirst, style, ...text}: CellProps) => (
   <Text
     role="cell"
-    style={[isFirst ? styles.left : styles.right, {flex}]}
+    style={[styles.cell, !isFirst && layout.right, {flexGrow: flex}, style]}
     {...text}
   />
 ));
@@ -68,6 +68,5 @@ export const Table = ({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 5},
-  left: {fontVariant: ['tabular-nums']},
-  right: {fontVariant: ['tabular-nums'], textAlign: 'right'},
+  cell: {flexBasis: 0, minWidth: 0, fontVariant: ['tabular-nums']},
 });

@@ -13,13 +13,13 @@ const WIDTHS = [5.4, 4.2, 4.7, 4.2];
 /** All of a row but its two times, which are what an edit changes. */
 const StopRow = memo((row: Omit<RowText, 'stop' | 'runTime'>) => (
   <TableRow>
-    <Cell isFirst flex={WIDTHS[0]} bold={row.isStop}>
+    <Cell isFirst flex={WIDTHS[0]} bold={row.isStop} style={styles.depth}>
       {row.depth}
       {row.remark !== '' && (
         <Text kind="small" tone="muted">{`\n${row.remark}`}</Text>
       )}
     </Cell>
-    <Cell flex={WIDTHS[1]} bold={row.isStop}>
+    <Cell flex={WIDTHS[1]} bold={row.isStop} style={styles.stop}>
       <Blank at={0} />
     </Cell>
     <Cell flex={WIDTHS[2]}>
@@ -61,5 +61,8 @@ export const StopTable = ({segments}: {segments: Segment[]}) => {
 };
 
 const styles = StyleSheet.create({
+  // These two overlap, since no row has both a long word and a long stop.
+  depth: {flexBasis: 16, marginRight: -16},
+  stop: {flexBasis: 16, marginLeft: -16},
   switch: {flex: WIDTHS[3], alignItems: 'flex-end'},
 });

@@ -7,6 +7,7 @@ import {stopTimeMin, type Surfaced} from '../../engine/results';
 import {partIn} from '../../engine/trip/history';
 import {type DiveLeg, legsBefore} from '../../engine/trip/leg';
 import type {ResidualCost} from '../../engine/trip/residual-cost';
+import {UNIT_SPACE} from '../../format';
 import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
 import {levelsOf} from '../../models/levels';
@@ -112,4 +113,4 @@ export const stopsText = ({t, f}: Words, plan: Surfaced): string =>
 export const bottomTimeText = ({f}: Words, dive: Dive): string =>
   `${levelsOf(dive)
     .map(level => f.number(level.timeMin))
-    .join('+')} ${f.unit('minutes')}`;
+    .join('+')}${UNIT_SPACE}${f.unit('minutes')}`;

@@ -1,14 +1,13 @@
 import {View} from 'react-native';
 import type {WhatIf} from '../../engine/explore/what-if';
 import {type DiveLeg, planOf} from '../../engine/trip/leg';
+import {partsOf} from '../../format';
 import {layout, useRules} from '../../stylesheets/layout';
 import {themedStyles} from '../../stylesheets/theme';
 import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 import {concernsText, variationName} from '../plan/messages';
 import {tableText} from '../plan/table-text';
-
-const figureOf = (amount: string) => amount.split(' ')[0];
 
 const Schedule = ({leg, member}: {leg: DiveLeg | null; member: number}) => {
   const styles = useStyles();
@@ -30,10 +29,10 @@ const Schedule = ({leg, member}: {leg: DiveLeg | null; member: number}) => {
             <Text kind="small" bold style={layout.fill}>
               {index === rows.length - 1
                 ? words.f.number(0)
-                : figureOf(row.depth)}
+                : partsOf(row.depth).number}
             </Text>
             <Text kind="small" style={styles.stop}>
-              {figureOf(row.stop)}
+              {partsOf(row.stop).number}
             </Text>
             <Text kind="small" style={[layout.fill, layout.right]}>
               {row.runTime}

@@ -55,8 +55,8 @@ export const TimelineEntry = memo(
           </Text>
         )}
         {hasHeading && (
-          <View style={styles.day}>
-            <Text kind="heading" style={layout.fill}>
+          <View style={[layout.wrap, styles.day]}>
+            <Text kind="heading" style={styles.date}>
               {f.day(dayMin)}
             </Text>
             <TextButton
@@ -112,12 +112,8 @@ export const TimelineEntry = memo(
 
 const useStyles = themedStyles(colors => ({
   interval: {padding: 6, textAlign: 'center', backgroundColor: colors.badge},
-  day: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: GUTTER,
-  },
+  day: {paddingHorizontal: GUTTER},
+  date: {flexGrow: 1, flexBasis: '60%'},
   // Room for the two controls and the hairline, before they are drawn.
   row: {minHeight: 2 * TARGET + 1},
   lifted: {opacity: 0.35},

@@ -3,7 +3,7 @@ import {expect, test} from './app';
 import {missingText, pngSize} from './picture';
 
 const stopsMin = async row =>
-  Number((await row.innerText()).match(/Stops (\d+) min/)[1]);
+  Number((await row.innerText()).match(/Stops (\d+)\smin/)[1]);
 
 test('Empty start', async ({app}) => {
   await app.install();
@@ -130,7 +130,7 @@ test('Gas warning', async ({app}) => {
   await app.pick('Cylinder', /^10 L/);
   await app.tap('Save');
   await app.sees('Not enough gas: Air');
-  await app.sees(/Needs [\d,]+ L, and 1,500 L is available/);
+  await app.sees(/Needs [\d,]+\sL, and 1,500\sL is available/);
 });
 
 test('Export', async ({app}) => {
@@ -161,7 +161,7 @@ test('Share card', async ({app, page}) => {
   await app.tap('Share card');
   const card = page.getByTestId('card');
   await expect(card).toContainText(
-    /Max depth40 m.*Run time54 minAir.*18 m1 min24Air.*3 m16 min54Air/,
+    /Max depth40\sm.*Run time54\sminAir.*18\sm1\smin24Air.*3\sm16\smin54Air/,
   );
   const {name, bytes} = await app.shared('Share');
   expect(name).toMatch(/\.png$/);
@@ -194,7 +194,7 @@ test('Language', async ({app, page}) => {
     back,
     back,
     /^Reef \d/,
-    /40 m/,
+    /40\sm/,
     ja.share.open,
     back,
     ja.export.title,

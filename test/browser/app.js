@@ -26,7 +26,7 @@ const appOn = page => {
     sees: wanted => expect(text(wanted).first()).toBeVisible(),
     lacks: wanted => expect(text(wanted)).toHaveCount(0),
     runsFor: minutes =>
-      expect(status).toHaveAccessibleName(new RegExp(` ${minutes} min,`)),
+      expect(status).toHaveAccessibleName(new RegExp(` ${minutes}\\smin,`)),
 
     install: async () => {
       await page.goto('');

@@ -26,7 +26,7 @@ const watchRows = page =>
       const {textContent} = Array.from(document.querySelectorAll('main')).at(
         -1,
       );
-      textContent.replace(/(D\d+)15 m(.{5} – .{5})/g, (_, name, times) =>
+      textContent.replace(/(D\d+)15\sm(.{5} – .{5})/g, (_, name, times) =>
         all.add(`${name} ${times}`),
       );
     }).observe(document, {subtree: true, childList: true, characterData: true});

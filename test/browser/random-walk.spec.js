@@ -83,7 +83,7 @@ const checkPlanner = async (app, page) => {
     const plan = leg && planOf(leg, Math.max(0, members.indexOf('true')));
     return {
       depthM: leg?.dive.maxDepthM,
-      runTime: plan ? `${roundUp(plan.totalRunTimeMin)} min` : '–',
+      runTime: plan ? `${roundUp(plan.totalRunTimeMin)}\u00a0min` : '–',
       stops: (plan?.stops ?? []).map(
         stop => `${stop.timeMin} min ${roundUp(stop.runTimeMin)}`,
       ),

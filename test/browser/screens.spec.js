@@ -1,13 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import {tour} from '../../dev/drive/tour';
-import {dive} from '../../dev/sample';
+import {dive, technical} from '../../dev/sample';
 import {de} from '../../translation/resources/de';
 import {en} from '../../translation/resources/en';
 import {es} from '../../translation/resources/es';
 import {fr} from '../../translation/resources/fr';
 import {it as italian} from '../../translation/resources/it';
 import {ja} from '../../translation/resources/ja';
-import {expect, test} from './app';
+import {expect, libraryWith, test} from './app';
 import {missingText} from './picture';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -29,6 +29,27 @@ const misfits = () => {
       ({box}) => box.left < 0 || box.right > innerWidth,
     ),
   ].map(({name}) => name);
+};
+
+/** Words, and numbers with their unit, that run over two lines but for a soft hyphen. */
+const splitWords = () => {
+  const split = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const text = texts.currentNode;
+    for (const word of text.data.matchAll(
+      /\d+(\s(%|(m|min|h|bar|L|ft|psi)\b))?|(?<![\xad\p{L}])\p{sc=Latin}+/gu,
+    )) {
+      const range = new Range();
+      range.setStart(text, word.index);
+      range.setEnd(text, word.index + word[0].length);
+      const lines = new Set(Array.from(range.getClientRects(), ({y}) => y));
+      if (lines.size > 1) {
+        split.push(`${word[0]} in ${text.data}`);
+      }
+    }
+  }
+  return split;
 };
 
 for (const colorScheme of ['light', 'dark']) {
@@ -72,10 +93,33 @@ for (const [locale, words] of Object.entries({
     test('every screen fits 320 px, with targets of 44', async ({page}) => {
       await tour(page, words, async name => {
         expect.soft(await page.evaluate(misfits), name).toEqual([]);
+        expect.soft(await page.evaluate(splitWords), name).toEqual([]);
       });
     });
   });
 }
+
+test('figures of three digits stay whole at 320 px, on the slate too', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  const library = libraryWith([{...dive('Wall', 32, 108), ...technical([21])}]);
+  await app.start({
+    ...library,
+    settings: {...library.settings, units: 'imperial'},
+  });
+  await app.tap(/^Reef/);
+  await app.openRow('Wall');
+  await app.sees('Surface');
+  expect((await app.table()).at(-2)).toMatch(/^10 ft \d{3} min \d{3}/);
+  await app.tap('Share card');
+  for (const card of ['Plan', 'Slate']) {
+    await app.choose(card);
+    await app.settled();
+    expect(await page.evaluate(splitWords)).toEqual([]);
+  }
+});
 
 test.describe('in a desktop window', () => {
   test.use({viewport: {width: 1400, height: 900}});

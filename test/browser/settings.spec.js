@@ -14,7 +14,7 @@ test('imperial shows no metric unit, and saving in it changes no stored value', 
   const isImperial = async () => {
     await app.settled();
     const text = await page.locator('body').innerText();
-    expect(text.match(/\d (m|L|m\/min|L\/min)\b|\d\d+ bar/g)).toBeNull();
+    expect(text.match(/\d\s(m|L|m\/min|L\/min)\b|\d\d+\sbar/g)).toBeNull();
   };
   await app.start(library);
   await app.tap('Settings');

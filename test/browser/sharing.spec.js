@@ -30,7 +30,7 @@ test('the shared text says which dive it is, unsaved edits and dangers included'
     'after a surface interval of 3 h 0 min',
     'Plans are estimates.',
   ]) {
-    expect(text).toContain(line);
+    expect(text.replaceAll('\u00a0', ' ')).toContain(line);
   }
 });
 

@@ -67,10 +67,10 @@ test('a buddy’s stops are never hidden behind the lead’s no-stop dive', asyn
   await part(page, 'Buddy', 'Joins');
   await app.tap('Share card');
   await app.sees('Me: No decompression required');
-  await app.sees(/Buddy: Run time \d+ min · Stops \d+ min/);
+  await app.sees(/Buddy: Run time \d+\smin · Stops \d+\smin/);
   await app.tap('Back');
   await app.tap('Save');
-  await expect(app.row('Wall')).toContainText(/Buddy: Stops \d+ min/);
+  await expect(app.row('Wall')).toContainText(/Buddy: Stops \d+\smin/);
 });
 
 test('the fields stay with the chosen diver as others join and leave', async ({

@@ -10,9 +10,9 @@ export const de: Translation = {
     bar: 'bar',
     psi: 'psi',
     litres: 'L',
-    cuFt: 'cu ft',
+    cuFt: 'cu ft',
     litresPerMin: 'L/min',
-    cuFtPerMin: 'cu ft/min',
+    cuFtPerMin: 'cu ft/min',
     min: 'min',
     hours: 'h',
     percent: '%',
@@ -53,10 +53,10 @@ export const de: Translation = {
     aboveMin: 'Gib mehr als {{min}} und höchstens {{max}} ein.',
     tooLong: 'Verwende höchstens {{most}} Zeichen.',
     noName: 'Gib einen Namen ein.',
-    mixOver100: 'O₂ und He ergeben zusammen mehr als 100 %.',
+    mixOver100: 'O₂ und He ergeben zusammen mehr als 100 %.',
     gfOrder: 'GF Low darf nicht über GF High liegen.',
     reserveTooHigh: 'Die Reserve muss unter dem Betriebsdruck liegen.',
-    overfilled: 'Das liegt mehr als 20 % über dem Betriebsdruck.',
+    overfilled: 'Das liegt mehr als 20 % über dem Betriebsdruck.',
     startUnderReserve: 'Der Startdruck muss über der Reserve liegen.',
     shorterThanDescent: 'Allein der Abstieg dauert mindestens {{minimum}}.',
     shorterThanTravel: 'Der Weg zu diesem Level dauert mindestens {{minimum}}.',
@@ -95,7 +95,7 @@ export const de: Translation = {
   safety: {
     title: 'Bevor du planst',
     text: 'Pläne sind Schätzungen. Sie ersetzen weder eine Ausbildung noch einen Tauchcomputer.',
-    more: 'Kein Modell schließt eine Dekompressionskrankheit aus. Prüfe jeden Plan anhand einer zweiten Quelle, analysiere deine Gase und tauche in den Grenzen deiner Ausbildung.',
+    more: 'Kein Modell schließt eine Dekompressions­krankheit aus. Prüfe jeden Plan anhand einer zweiten Quelle, analysiere deine Gase und tauche in den Grenzen deiner Ausbildung.',
     action: 'Ich habe verstanden',
   },
   openFailed: {
@@ -174,7 +174,7 @@ export const de: Translation = {
     notAcclimatised: 'Aus anderer Höhe angereist',
     setArrival: 'Ankunft festlegen',
     uncounted:
-      'Die Reise „{{name}}“ enthält einen Tauchgang weniger als 48 h zuvor. Seine Gewebesättigung ist nicht eingerechnet.',
+      'Die Reise „{{name}}“ enthält einen Tauchgang weniger als 48 h zuvor. Seine Gewebesättigung ist nicht eingerechnet.',
     empty: 'Noch keine Tauchgänge',
     emptyText:
       'Füge den ersten Tauchgang hinzu, um Stopps, Laufzeit und Gasbedarf zu sehen.',
@@ -196,9 +196,9 @@ export const de: Translation = {
     title: 'Frühester Abflug',
     single: '{{hours}} nach einem einzelnen Nullzeittauchgang.',
     repetitive:
-      '{{hours}} nach Wiederholungstauchgängen oder mehrtägigem Tauchen.',
+      '{{hours}} nach Wiederholungs­tauchgängen oder mehrtägigem Tauchen.',
     stops:
-      '{{hours}} nach dem letzten dekopflichtigen Tauchgang. DAN verlangt mindestens 24 h; dies ist der vorsichtige Wert.',
+      '{{hours}} nach dem letzten dekopflichtigen Tauchgang. DAN verlangt mindestens 24 h; dies ist der vorsichtige Wert.',
     unknown: 'Unbekannt, solange ein Tauchgang keinen Plan hat.',
     source:
       'Nach den veröffentlichten Richtlinien des Divers Alert Network (DAN), nicht nach dem Gewebemodell.',
@@ -320,7 +320,7 @@ export const de: Translation = {
     outOfRange: {
       title: 'Plan außerhalb des unterstützten Bereichs',
       tooLong:
-        'Die Stopps oder der Aufstieg würden länger als 300 min dauern. Verkürze den Tauchgang oder füge ein Dekogas hinzu.',
+        'Die Stopps oder der Aufstieg würden länger als 300 min dauern. Verkürze den Tauchgang oder füge ein Dekogas hinzu.',
       noStopDepth:
         'Mit diesen Gradientenfaktoren passt keine Stopptiefe zu diesem Tauchgang.',
       overLine:
@@ -328,18 +328,18 @@ export const de: Translation = {
     },
     ppO2High: {
       title: 'Zu tief für {{gas}}',
-      text: 'Der ppO₂ beträgt auf {{depth}} Tiefe {{ppO2}} bar und liegt über dem Limit von {{limit}} bar.',
+      text: 'Der ppO₂ beträgt auf {{depth}} Tiefe {{ppO2}} bar und liegt über dem Limit von {{limit}} bar.',
     },
     hypoxic: {
       title: '{{gas}} ist unterwegs hypoxisch',
-      text: 'Auf {{depth}}, wo es laut Plan geatmet wird, beträgt der ppO₂ nur {{ppO2}} bar. Nimm für diese Tiefe ein sauerstoffreicheres Gas mit.',
+      text: 'Auf {{depth}}, wo es laut Plan geatmet wird, beträgt der ppO₂ nur {{ppO2}} bar. Nimm für diese Tiefe ein sauerstoffreicheres Gas mit.',
     },
     hypoxicAtSurface: {
       title: '{{gas}} ist an der Oberfläche hypoxisch',
       danger:
-        'Der ppO₂ beträgt dort nur {{ppO2}} bar. Markiere ein Dekogas als dein Reisegas.',
+        'Der ppO₂ beträgt dort nur {{ppO2}} bar. Markiere ein Dekogas als dein Reisegas.',
       caution:
-        'Der ppO₂ beträgt dort nur {{ppO2}} bar. Tauche wie geplant mit dem Reisegas ab.',
+        'Der ppO₂ beträgt dort nur {{ppO2}} bar. Tauche wie geplant mit dem Reisegas ab.',
     },
     gasShort: {
       title: 'Zu wenig Gas: {{gas}}',
@@ -410,7 +410,7 @@ export const de: Translation = {
     gas: 'Zu wenig Gas',
     minimumGas: 'Unter Mindestgas',
     ppO2: 'ppO₂ außerhalb der Limits',
-    cns: 'CNS über 100 %',
+    cns: 'CNS über 100 %',
   },
   chart: {
     ceiling: 'Ceiling',
@@ -420,7 +420,7 @@ export const de: Translation = {
     bars: 'Gradient je Kompartiment, das schnellste zuerst: {{values}}.',
     trip: 'Tauchgänge, Gewebesättigung und CNS im Verlauf der Reise. Die Sättigung erreicht in der Spitze {{loading}}, der CNS-Wert {{cns}}.',
     tripKey:
-      'Durchgezogen: Gewebesättigung, von entsättigt (0 %) bis zur Modellgrenze (100 %). Gestrichelt: CNS. Nächte sind schattiert.',
+      'Durchgezogen: Gewebesättigung, von entsättigt (0 %) bis zur Modellgrenze (100 %). Gestrichelt: CNS. Nächte sind schattiert.',
   },
   tissues: {
     title: 'Gewebe',
@@ -632,7 +632,7 @@ export const de: Translation = {
     restored: 'fehlende Tauchgänge werden wiederhergestellt',
     nothingNew: 'Alles aus dieser Datei ist schon vorhanden.',
     otherSettings:
-      'Der Absender plant mit ppO₂-Limits von {{bottom}} und {{deco}} bar und einem letzten Stopp auf {{lastStop}}. Deine Einstellungen weichen ab, deine Pläne daher möglicherweise auch.',
+      'Der Absender plant mit ppO₂-Limits von {{bottom}} und {{deco}} bar und einem letzten Stopp auf {{lastStop}}. Deine Einstellungen weichen ab, deine Pläne daher möglicherweise auch.',
     refused: 'Die Datei wurde nicht geöffnet',
     tooLarge:
       'Die Datei überschreitet das Limit von 20 MB. Sende die Reisen einzeln.',

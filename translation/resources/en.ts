@@ -8,9 +8,9 @@ export const en = {
     bar: 'bar',
     psi: 'psi',
     litres: 'L',
-    cuFt: 'cu ft',
+    cuFt: 'cu ft',
     litresPerMin: 'L/min',
-    cuFtPerMin: 'cu ft/min',
+    cuFtPerMin: 'cu ft/min',
     min: 'min',
     hours: 'h',
     percent: '%',
@@ -50,10 +50,10 @@ export const en = {
     aboveMin: 'Enter more than {{min}}, up to {{max}}.',
     tooLong: 'Use at most {{most}} characters.',
     noName: 'Enter a name.',
-    mixOver100: 'O₂ and He add up to more than 100 %.',
+    mixOver100: 'O₂ and He add up to more than 100 %.',
     gfOrder: 'GF low must not exceed GF high.',
     reserveTooHigh: 'The reserve must be under the working pressure.',
-    overfilled: 'This is over 20 % above the working pressure.',
+    overfilled: 'This is over 20 % above the working pressure.',
     startUnderReserve: 'The start pressure must be over the reserve.',
     shorterThanDescent: 'The descent alone needs at least {{minimum}}.',
     shorterThanTravel: 'Reaching this level needs at least {{minimum}}.',
@@ -170,7 +170,7 @@ export const en = {
     notAcclimatised: 'Arrived from another elevation',
     setArrival: 'Set arrival',
     uncounted:
-      'The trip “{{name}}” has a dive less than 48 h earlier. Its tissue loading is not counted.',
+      'The trip “{{name}}” has a dive less than 48 h earlier. Its tissue loading is not counted.',
     empty: 'No dives yet',
     emptyText: 'Add the first dive to see its stops, run time and gas.',
     addDive: 'Add dive',
@@ -192,7 +192,7 @@ export const en = {
     single: '{{hours}} after a single no-stop dive.',
     repetitive: '{{hours}} after repetitive or multi-day diving.',
     stops:
-      '{{hours}} after the last dive that needs decompression. DAN asks for at least 24 h; this is the cautious figure.',
+      '{{hours}} after the last dive that needs decompression. DAN asks for at least 24 h; this is the cautious figure.',
     unknown: 'Not known while a dive has no plan.',
     source:
       'From the published guidelines of Divers Alert Network (DAN), not from the tissue model.',
@@ -312,25 +312,25 @@ export const en = {
     outOfRange: {
       title: 'Plan outside supported range',
       tooLong:
-        'The stops or the ascent would take more than 300 min. Shorten the dive or add a deco gas.',
+        'The stops or the ascent would take more than 300 min. Shorten the dive or add a deco gas.',
       noStopDepth: 'No stop depth fits this dive at these gradient factors.',
       overLine:
         'A tissue would go over the GF line on the way up, as after a switch to far more helium.',
     },
     ppO2High: {
       title: 'Too deep for {{gas}}',
-      text: 'ppO₂ is {{ppO2}} bar at {{depth}}, over the limit of {{limit}} bar.',
+      text: 'ppO₂ is {{ppO2}} bar at {{depth}}, over the limit of {{limit}} bar.',
     },
     hypoxic: {
       title: '{{gas}} is hypoxic on the way',
-      text: 'ppO₂ is only {{ppO2}} bar at {{depth}}, where the plan breathes it. Carry a gas with more oxygen for that depth.',
+      text: 'ppO₂ is only {{ppO2}} bar at {{depth}}, where the plan breathes it. Carry a gas with more oxygen for that depth.',
     },
     hypoxicAtSurface: {
       title: '{{gas}} is hypoxic at the surface',
       danger:
-        'ppO₂ is only {{ppO2}} bar there. Mark a deco gas as your travel gas.',
+        'ppO₂ is only {{ppO2}} bar there. Mark a deco gas as your travel gas.',
       caution:
-        'ppO₂ is only {{ppO2}} bar there. Descend on the travel gas, as planned.',
+        'ppO₂ is only {{ppO2}} bar there. Descend on the travel gas, as planned.',
     },
     gasShort: {
       title: 'Not enough gas: {{gas}}',
@@ -398,7 +398,7 @@ export const en = {
     gas: 'Not enough gas',
     minimumGas: 'Under minimum gas',
     ppO2: 'ppO₂ out of limits',
-    cns: 'CNS over 100 %',
+    cns: 'CNS over 100 %',
   },
   chart: {
     ceiling: 'Ceiling',
@@ -408,7 +408,7 @@ export const en = {
     bars: 'Gradient of each compartment, fastest first: {{values}}.',
     trip: 'Dives, tissue loading and CNS through the trip. Loading peaks at {{loading}} and CNS at {{cns}}.',
     tripKey:
-      'Solid: tissue loading, from rested (0 %) to the model’s limit (100 %). Dashed: CNS. Nights are shaded.',
+      'Solid: tissue loading, from rested (0 %) to the model’s limit (100 %). Dashed: CNS. Nights are shaded.',
   },
   tissues: {
     title: 'Tissues',
@@ -612,7 +612,7 @@ export const en = {
     restored: 'missing dives will be restored',
     nothingNew: 'Everything in this file is already here.',
     otherSettings:
-      'The sender plans with ppO₂ limits of {{bottom}} and {{deco}} bar and a last stop at {{lastStop}}. Your settings differ, so your plans may too.',
+      'The sender plans with ppO₂ limits of {{bottom}} and {{deco}} bar and a last stop at {{lastStop}}. Your settings differ, so your plans may too.',
     refused: 'The file was not opened',
     tooLarge: 'The file is over the limit of 20 MB. Send one trip at a time.',
     unreadable: 'It is empty or cannot be read.',

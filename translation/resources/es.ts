@@ -10,9 +10,9 @@ export const es: Translation = {
     bar: 'bar',
     psi: 'psi',
     litres: 'L',
-    cuFt: 'cu ft',
+    cuFt: 'cu ft',
     litresPerMin: 'L/min',
-    cuFtPerMin: 'cu ft/min',
+    cuFtPerMin: 'cu ft/min',
     min: 'min',
     hours: 'h',
     percent: '%',
@@ -52,10 +52,10 @@ export const es: Translation = {
     aboveMin: 'Escribe más de {{min}}, hasta {{max}}.',
     tooLong: 'Usa {{most}} caracteres como máximo.',
     noName: 'Escribe un nombre.',
-    mixOver100: 'O₂ y He suman más del 100 %.',
+    mixOver100: 'O₂ y He suman más del 100 %.',
     gfOrder: 'El GF bajo no debe superar el GF alto.',
     reserveTooHigh: 'La reserva debe ser menor que la presión de trabajo.',
-    overfilled: 'Supera en más de un 20 % la presión de trabajo.',
+    overfilled: 'Supera en más de un 20 % la presión de trabajo.',
     startUnderReserve: 'La presión inicial debe ser mayor que la reserva.',
     shorterThanDescent: 'Solo el descenso ya requiere al menos {{minimum}}.',
     shorterThanTravel: 'Llegar a este nivel requiere al menos {{minimum}}.',
@@ -172,7 +172,7 @@ export const es: Translation = {
     notAcclimatised: 'Llegada desde otra altitud',
     setArrival: 'Indicar llegada',
     uncounted:
-      'El viaje «{{name}}» tiene una inmersión menos de 48 h antes. Su carga de tejidos no se tiene en cuenta.',
+      'El viaje «{{name}}» tiene una inmersión menos de 48 h antes. Su carga de tejidos no se tiene en cuenta.',
     empty: 'Aún no hay inmersiones',
     emptyText:
       'Añade la primera inmersión para ver sus paradas, su tiempo acumulado y su gas.',
@@ -195,7 +195,7 @@ export const es: Translation = {
     single: '{{hours}} tras una única inmersión sin paradas.',
     repetitive: '{{hours}} tras inmersiones sucesivas o varios días de buceo.',
     stops:
-      '{{hours}} tras la última inmersión con descompresión. DAN pide al menos 24 h; esta es la cifra prudente.',
+      '{{hours}} tras la última inmersión con descompresión. DAN pide al menos 24 h; esta es la cifra prudente.',
     unknown: 'No se sabe mientras haya una inmersión sin plan.',
     source:
       'Según las recomendaciones publicadas por Divers Alert Network (DAN), no según el modelo de tejidos.',
@@ -318,7 +318,7 @@ export const es: Translation = {
     outOfRange: {
       title: 'Plan fuera del rango admitido',
       tooLong:
-        'Las paradas o el ascenso durarían más de 300 min. Acorta la inmersión o añade un gas de deco.',
+        'Las paradas o el ascenso durarían más de 300 min. Acorta la inmersión o añade un gas de deco.',
       noStopDepth:
         'Ninguna profundidad de parada sirve para esta inmersión con estos factores de gradiente.',
       overLine:
@@ -326,18 +326,18 @@ export const es: Translation = {
     },
     ppO2High: {
       title: 'Demasiado profundo para {{gas}}',
-      text: 'La ppO₂ es de {{ppO2}} bar a {{depth}} y supera el límite de {{limit}} bar.',
+      text: 'La ppO₂ es de {{ppO2}} bar a {{depth}} y supera el límite de {{limit}} bar.',
     },
     hypoxic: {
       title: '{{gas}}: hipóxico durante la inmersión',
-      text: 'La ppO₂ es de solo {{ppO2}} bar a {{depth}}, donde el plan prevé respirarlo. Lleva un gas más rico en oxígeno para esa profundidad.',
+      text: 'La ppO₂ es de solo {{ppO2}} bar a {{depth}}, donde el plan prevé respirarlo. Lleva un gas más rico en oxígeno para esa profundidad.',
     },
     hypoxicAtSurface: {
       title: '{{gas}}: hipóxico en superficie',
       danger:
-        'Allí la ppO₂ es de solo {{ppO2}} bar. Marca un gas de deco como tu gas de viaje.',
+        'Allí la ppO₂ es de solo {{ppO2}} bar. Marca un gas de deco como tu gas de viaje.',
       caution:
-        'Allí la ppO₂ es de solo {{ppO2}} bar. Desciende con el gas de viaje, según el plan.',
+        'Allí la ppO₂ es de solo {{ppO2}} bar. Desciende con el gas de viaje, según el plan.',
     },
     gasShort: {
       title: 'Gas insuficiente: {{gas}}',
@@ -407,7 +407,7 @@ export const es: Translation = {
     gas: 'Gas insuficiente',
     minimumGas: 'Bajo el gas mínimo',
     ppO2: 'ppO₂ fuera de límites',
-    cns: 'SNC superior al 100 %',
+    cns: 'SNC superior al 100 %',
   },
   chart: {
     ceiling: 'Techo',
@@ -417,7 +417,7 @@ export const es: Translation = {
     bars: 'Gradiente de cada compartimento, del más rápido al más lento: {{values}}.',
     trip: 'Inmersiones, carga de tejidos y SNC durante el viaje. La carga alcanza un máximo del {{loading}} y el SNC, del {{cns}}.',
     tripKey:
-      'Línea continua: carga de tejidos, desde desaturados (0 %) hasta el límite del modelo (100 %). Discontinua: SNC. Las noches están sombreadas.',
+      'Línea continua: carga de tejidos, desde desaturados (0 %) hasta el límite del modelo (100 %). Discontinua: SNC. Las noches están sombreadas.',
   },
   tissues: {
     title: 'Tejidos',
@@ -628,7 +628,7 @@ export const es: Translation = {
     restored: 'se restaurarán las inmersiones que faltan',
     nothingNew: 'Todo lo que contiene este archivo ya está aquí.',
     otherSettings:
-      'Quien lo envía planifica con límites de ppO₂ de {{bottom}} y {{deco}} bar y una última parada a {{lastStop}}. Tus ajustes son distintos, así que tus planes también pueden serlo.',
+      'Quien lo envía planifica con límites de ppO₂ de {{bottom}} y {{deco}} bar y una última parada a {{lastStop}}. Tus ajustes son distintos, así que tus planes también pueden serlo.',
     refused: 'No se ha abierto el archivo',
     tooLarge:
       'El archivo supera el límite de 20 MB. Envía los viajes de uno en uno.',

@@ -10,9 +10,9 @@ export const fr: Translation = {
     bar: 'bar',
     psi: 'psi',
     litres: 'L',
-    cuFt: 'cu ft',
+    cuFt: 'cu ft',
     litresPerMin: 'L/min',
-    cuFtPerMin: 'cu ft/min',
+    cuFtPerMin: 'cu ft/min',
     min: 'min',
     hours: 'h',
     percent: '%',
@@ -175,7 +175,7 @@ export const fr: Translation = {
     notAcclimatised: 'Arrivée d’une autre altitude',
     setArrival: 'Définir l’arrivée',
     uncounted:
-      'Le voyage « {{name}} » comporte une plongée moins de 48 h plus tôt. La charge des tissus qui en résulte n’est pas prise en compte.',
+      'Le voyage « {{name}} » comporte une plongée moins de 48 h plus tôt. La charge des tissus qui en résulte n’est pas prise en compte.',
     empty: 'Pas encore de plongée',
     emptyText:
       'Ajoutez la première plongée pour voir ses paliers, son runtime et ses gaz.',
@@ -199,7 +199,7 @@ export const fr: Translation = {
     repetitive:
       '{{hours}} après des plongées successives ou sur plusieurs jours.',
     stops:
-      '{{hours}} après la dernière plongée avec décompression. DAN demande au moins 24 h, et cette valeur est plus prudente.',
+      '{{hours}} après la dernière plongée avec décompression. DAN demande au moins 24 h, et cette valeur est plus prudente.',
     unknown: 'Délai inconnu tant qu’une plongée n’a pas de plan.',
     source:
       'D’après les recommandations publiées par Divers Alert Network (DAN), et non d’après le modèle des tissus.',
@@ -323,7 +323,7 @@ export const fr: Translation = {
     outOfRange: {
       title: 'Plan hors du domaine pris en charge',
       tooLong:
-        'Les paliers ou la remontée dureraient plus de 300 min. Raccourcissez la plongée ou ajoutez un gaz de déco.',
+        'Les paliers ou la remontée dureraient plus de 300 min. Raccourcissez la plongée ou ajoutez un gaz de déco.',
       noStopDepth:
         'Aucune profondeur de palier ne convient à cette plongée avec ces facteurs de gradient.',
       overLine:
@@ -331,18 +331,18 @@ export const fr: Translation = {
     },
     ppO2High: {
       title: '{{gas}} : profondeur excessive',
-      text: 'La PpO₂ est de {{ppO2}} bar à {{depth}}, au-delà de la limite de {{limit}} bar.',
+      text: 'La PpO₂ est de {{ppO2}} bar à {{depth}}, au-delà de la limite de {{limit}} bar.',
     },
     hypoxic: {
       title: '{{gas}} : hypoxique en cours de plongée',
-      text: 'La PpO₂ n’est que de {{ppO2}} bar à {{depth}}, où le plan prévoit de respirer ce gaz. Emportez un gaz plus riche en oxygène pour cette profondeur.',
+      text: 'La PpO₂ n’est que de {{ppO2}} bar à {{depth}}, où le plan prévoit de respirer ce gaz. Emportez un gaz plus riche en oxygène pour cette profondeur.',
     },
     hypoxicAtSurface: {
       title: '{{gas}} : hypoxique en surface',
       danger:
-        'La PpO₂ n’y est que de {{ppO2}} bar. Désignez un gaz de déco comme gaz de transit.',
+        'La PpO₂ n’y est que de {{ppO2}} bar. Désignez un gaz de déco comme gaz de transit.',
       caution:
-        'La PpO₂ n’y est que de {{ppO2}} bar. Descendez sur le gaz de transit, comme prévu.',
+        'La PpO₂ n’y est que de {{ppO2}} bar. Descendez sur le gaz de transit, comme prévu.',
     },
     gasShort: {
       title: 'Gaz insuffisant : {{gas}}',
@@ -636,7 +636,7 @@ export const fr: Translation = {
     restored: 'les plongées manquantes seront restaurées',
     nothingNew: 'Tout le contenu de ce fichier est déjà présent.',
     otherSettings:
-      'L’expéditeur planifie avec des limites de PpO₂ de {{bottom}} et {{deco}} bar et un dernier palier à {{lastStop}}. Vos réglages diffèrent : vos plans peuvent donc différer aussi.',
+      'L’expéditeur planifie avec des limites de PpO₂ de {{bottom}} et {{deco}} bar et un dernier palier à {{lastStop}}. Vos réglages diffèrent : vos plans peuvent donc différer aussi.',
     refused: 'Le fichier n’a pas été ouvert',
     tooLarge:
       'Le fichier dépasse la limite de 20 Mo. Envoyez un voyage à la fois.',

@@ -10,9 +10,9 @@ export const it: Translation = {
     bar: 'bar',
     psi: 'psi',
     litres: 'L',
-    cuFt: 'cu ft',
+    cuFt: 'cu ft',
     litresPerMin: 'L/min',
-    cuFtPerMin: 'cu ft/min',
+    cuFtPerMin: 'cu ft/min',
     min: 'min',
     hours: 'h',
     percent: '%',
@@ -52,11 +52,11 @@ export const it: Translation = {
     aboveMin: 'Inserisci più di {{min}}, fino a {{max}}.',
     tooLong: 'Usa al massimo {{most}} caratteri.',
     noName: 'Inserisci un nome.',
-    mixOver100: 'La somma di O₂ ed He supera il 100 %.',
+    mixOver100: 'La somma di O₂ ed He supera il 100 %.',
     gfOrder: 'Il GF basso non deve superare il GF alto.',
     reserveTooHigh:
       'La riserva deve essere inferiore alla pressione di esercizio.',
-    overfilled: 'Supera di oltre il 20 % la pressione di esercizio.',
+    overfilled: 'Supera di oltre il 20 % la pressione di esercizio.',
     startUnderReserve:
       'La pressione iniziale deve essere superiore alla riserva.',
     shorterThanDescent: 'La sola discesa richiede almeno {{minimum}}.',
@@ -176,7 +176,7 @@ export const it: Translation = {
     notAcclimatised: 'Arrivo da un’altra altitudine',
     setArrival: 'Imposta l’arrivo',
     uncounted:
-      'Il viaggio «{{name}}» ha un’immersione meno di 48 h prima. Il relativo carico dei tessuti non è conteggiato.',
+      'Il viaggio «{{name}}» ha un’immersione meno di 48 h prima. Il relativo carico dei tessuti non è conteggiato.',
     empty: 'Ancora nessuna immersione',
     emptyText: 'Aggiungi la prima immersione per vederne tappe, runtime e gas.',
     addDive: 'Aggiungi immersione',
@@ -199,7 +199,7 @@ export const it: Translation = {
     single: '{{hours}} dopo una singola immersione in curva di sicurezza.',
     repetitive: '{{hours}} dopo immersioni ripetitive o su più giorni.',
     stops:
-      '{{hours}} dopo l’ultima immersione con decompressione. DAN chiede almeno 24 h; questo è il valore prudente.',
+      '{{hours}} dopo l’ultima immersione con decompressione. DAN chiede almeno 24 h; questo è il valore prudente.',
     unknown: 'Non determinabile finché un’immersione è senza piano.',
     source:
       'Dalle linee guida pubblicate da Divers Alert Network (DAN), non dal modello dei tessuti.',
@@ -323,7 +323,7 @@ export const it: Translation = {
     outOfRange: {
       title: 'Piano fuori dai limiti supportati',
       tooLong:
-        'Le tappe o la risalita durerebbero più di 300 min. Accorcia l’immersione o aggiungi una miscela deco.',
+        'Le tappe o la risalita durerebbero più di 300 min. Accorcia l’immersione o aggiungi una miscela deco.',
       noStopDepth:
         'Nessuna profondità di tappa è adatta a questa immersione con questi gradient factor.',
       overLine:
@@ -331,18 +331,18 @@ export const it: Translation = {
     },
     ppO2High: {
       title: 'Profondità eccessiva per {{gas}}',
-      text: 'La ppO₂ è di {{ppO2}} bar a {{depth}}, oltre il limite di {{limit}} bar.',
+      text: 'La ppO₂ è di {{ppO2}} bar a {{depth}}, oltre il limite di {{limit}} bar.',
     },
     hypoxic: {
       title: '{{gas}}: miscela ipossica lungo il percorso',
-      text: 'La ppO₂ è di soli {{ppO2}} bar a {{depth}}, dove il piano prevede di respirarla. Porta un gas più ricco di ossigeno per quella profondità.',
+      text: 'La ppO₂ è di soli {{ppO2}} bar a {{depth}}, dove il piano prevede di respirarla. Porta un gas più ricco di ossigeno per quella profondità.',
     },
     hypoxicAtSurface: {
       title: '{{gas}}: miscela ipossica in superficie',
       danger:
-        'Lì la ppO₂ è di soli {{ppO2}} bar. Indica una miscela deco come gas di viaggio.',
+        'Lì la ppO₂ è di soli {{ppO2}} bar. Indica una miscela deco come gas di viaggio.',
       caution:
-        'Lì la ppO₂ è di soli {{ppO2}} bar. Scendi con il gas di viaggio, come da piano.',
+        'Lì la ppO₂ è di soli {{ppO2}} bar. Scendi con il gas di viaggio, come da piano.',
     },
     gasShort: {
       title: 'Gas insufficiente: {{gas}}',
@@ -411,7 +411,7 @@ export const it: Translation = {
     gas: 'Gas insufficiente',
     minimumGas: 'Sotto il gas minimo',
     ppO2: 'ppO₂ fuori dai limiti',
-    cns: 'CNS oltre il 100 %',
+    cns: 'CNS oltre il 100 %',
   },
   chart: {
     ceiling: 'Ceiling',
@@ -421,7 +421,7 @@ export const it: Translation = {
     bars: 'Gradiente di ogni compartimento, dal più veloce al più lento: {{values}}.',
     trip: 'Immersioni, carico dei tessuti e CNS durante il viaggio. Il carico massimo è {{loading}} e il CNS massimo è {{cns}}.',
     tripKey:
-      'Linea continua: carico dei tessuti, da desaturati (0 %) al limite del modello (100 %). Tratteggiata: CNS. Le notti sono ombreggiate.',
+      'Linea continua: carico dei tessuti, da desaturati (0 %) al limite del modello (100 %). Tratteggiata: CNS. Le notti sono ombreggiate.',
   },
   tissues: {
     title: 'Tessuti',
@@ -629,7 +629,7 @@ export const it: Translation = {
     restored: 'le immersioni mancanti saranno ripristinate',
     nothingNew: 'Tutto il contenuto di questo file è già presente.',
     otherSettings:
-      'Il mittente pianifica con limiti di ppO₂ di {{bottom}} e {{deco}} bar e l’ultima tappa a {{lastStop}}. Le tue impostazioni sono diverse, quindi potrebbero esserlo anche i tuoi piani.',
+      'Il mittente pianifica con limiti di ppO₂ di {{bottom}} e {{deco}} bar e l’ultima tappa a {{lastStop}}. Le tue impostazioni sono diverse, quindi potrebbero esserlo anche i tuoi piani.',
     refused: 'Il file non è stato aperto',
     tooLarge: 'Il file supera il limite di 20 MB. Invia un viaggio alla volta.',
     unreadable: 'È vuoto o illeggibile.',

@@ -17,9 +17,9 @@ export const ja: WithoutSingulars<Translation> = {
     bar: 'bar',
     psi: 'psi',
     litres: 'L',
-    cuFt: 'cu ft',
+    cuFt: 'cu ft',
     litresPerMin: 'L/分',
-    cuFtPerMin: 'cu ft/分',
+    cuFtPerMin: 'cu ft/分',
     min: '分',
     hours: '時間',
     percent: '%',
@@ -60,10 +60,10 @@ export const ja: WithoutSingulars<Translation> = {
     aboveMin: '{{min}}より大きく{{max}}以下の値を入力してください。',
     tooLong: '{{most}}文字以内で入力してください。',
     noName: '名前を入力してください。',
-    mixOver100: 'O2とHeの合計が100 %を超えています。',
+    mixOver100: 'O2とHeの合計が100 %を超えています。',
     gfOrder: 'GF LowはGF High以下にしてください。',
     reserveTooHigh: '予備ガスは常用圧力より低くしてください。',
-    overfilled: '常用圧力を20 %より多く超えています。',
+    overfilled: '常用圧力を20 %より多く超えています。',
     startUnderReserve: '開始圧力は予備ガスより高くしてください。',
     shorterThanDescent: '潜降だけで{{minimum}}以上かかります。',
     shorterThanTravel: 'このレベルへの移動に{{minimum}}以上かかります。',
@@ -404,7 +404,7 @@ export const ja: WithoutSingulars<Translation> = {
     gas: 'ガス不足',
     minimumGas: 'ミニマムガス未満',
     ppO2: 'ppO2が許容範囲外',
-    cns: 'CNSが100 %超',
+    cns: 'CNSが100 %超',
   },
   chart: {
     ceiling: 'シーリング',
@@ -414,7 +414,7 @@ export const ja: WithoutSingulars<Translation> = {
     bars: '各コンパートメントのグラディエント（速い順）：{{values}}。',
     trip: 'ツアー全体のダイブ、組織のガス蓄積、CNSです。最大値はガス蓄積が{{loading}}、CNSが{{cns}}です。',
     tripKey:
-      '実線：組織のガス蓄積。残留なし（0 %）からモデルの限界（100 %）まで。破線：CNS。影の部分は夜間です。',
+      '実線：組織のガス蓄積。残留なし（0 %）からモデルの限界（100 %）まで。破線：CNS。影の部分は夜間です。',
   },
   tissues: {
     title: '組織',
@@ -617,7 +617,7 @@ export const ja: WithoutSingulars<Translation> = {
     restored: '欠けているダイブが復元されます',
     nothingNew: 'このファイルの内容は、すべてこの端末にあります。',
     otherSettings:
-      '送信者はppO2上限{{bottom}} barと{{deco}} bar、最終停止{{lastStop}}で計画しています。この端末の設定は異なるため、プランも異なる場合があります。',
+      '送信者はppO2上限{{bottom}} barと{{deco}} bar、最終停止{{lastStop}}で計画しています。この端末の設定は異なるため、プランも異なる場合があります。',
     refused: 'ファイルを開けませんでした',
     tooLarge:
       'ファイルが上限の20 MBを超えています。ツアーを1件ずつ送ってください。',

@@ -5,6 +5,8 @@ import {en} from '../../../translation/resources/en';
 const metric = createFormat('en-GB', 'metric', en.units);
 const imperial = createFormat('en-US', 'imperial', en.units);
 
+const unbroken = amount => amount.replaceAll(' ', '\u00a0');
+
 test.each([
   ['time', 53.01, '54 min', '54 min'],
   ['time', 47.00000000000001, '47 min', '47 min'],
@@ -21,15 +23,14 @@ test.each([
   ['depth', 30.48, '30.48 m', '100 ft'],
   ['rate', 9, '9 m/min', '30 ft/min'],
 ])('%s of %d is %s or %s', (kind, value, inMetric, inImperial) => {
-  expect([metric[kind](value), imperial[kind](value)]).toEqual([
-    inMetric,
-    inImperial,
-  ]);
+  expect([metric[kind](value), imperial[kind](value)]).toEqual(
+    [inMetric, inImperial].map(unbroken),
+  );
 });
 
 test('a cylinder’s cubic feet are gas at its working pressure', () => {
   expect(imperial.amount('capacity', capacityL(11.1, 3000 / PSI_PER_BAR))).toBe(
-    '80 cu ft',
+    unbroken('80 cu ft'),
   );
 });
 
@@ -39,5 +40,5 @@ test('numbers follow the language', () => {
     german.depth(12.5),
     german.gasUsed(2816),
     german.ppO2(1.401),
-  ]).toEqual(['12,5 m', '2.816 L', '1,41']);
+  ]).toEqual(['12,5 m', '2.816 L', '1,41'].map(unbroken));
 });

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import {type CellRendererProps, StyleSheet, View} from 'react-native';
 import type {Chain, Slot} from '../../engine/trip/chain';
+import type {Leg} from '../../engine/trip/leg';
 import type {Rows} from './useRows';
 
 const PARTS = ['frame', 'picture', 'words', 'controls'] as const;
@@ -23,7 +24,10 @@ export const Part = ({
 /** A list hands its cells nothing of ours, so they find it here. */
 export const Cells = createContext<{chain: Chain; rows: Rows} | null>(null);
 
-const leastDue = (rows: Rows) => (rows.isBehind() ? READABLE : 0);
+const progress = (leg: Leg, rows: Rows, count: number) => ({
+  leg,
+  count: rows.isUrgent(leg.index) ? Math.max(count, READABLE) : count,
+});
 
 /**
  * The room for one dive. Away from the screen it starts empty, so that it never
@@ -37,20 +41,15 @@ export const TimelineCell = ({
 }: CellRendererProps<Slot>) => {
   const {chain, rows} = useContext(Cells)!;
   const leg = chain.legAt(index);
-  const afresh = (least: number) => ({
-    leg,
-    count: rows.isInView(index) ? PARTS.length : least,
-  });
-  const [drawn, setDrawn] = useState(() => afresh(leastDue(rows)));
+  const [drawn, setDrawn] = useState(() => progress(leg, rows, 0));
   if (drawn.leg !== leg) {
-    setDrawn(afresh(0));
+    setDrawn({leg, count: rows.isInView(index) ? PARTS.length : 0});
   }
   const {count} = drawn;
   const isReadable = count >= READABLE;
   const isWhole = count === PARTS.length;
   useEffect(() => {
-    const step = () =>
-      setDrawn({leg, count: Math.max(count + 1, leastDue(rows))});
+    const step = () => setDrawn(progress(leg, rows, count + 1));
     return isWhole ? undefined : rows.inTurn({index, isReadable, step});
   }, [rows, leg, index, count, isReadable, isWhole]);
   return (

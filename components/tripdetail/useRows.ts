@@ -58,7 +58,7 @@ const newRows = (isFocused: () => boolean) => {
     },
     heightOf: (index: number) => heights[index] ?? USUAL_HEIGHT,
     isInView: (index: number) => distance(index) === 0,
-    isBehind,
+    isUrgent: (index: number) => isBehind() || distance(index) === 0,
     /** One row takes a step in each frame, the nearest first. Gives a way to withdraw. */
     inTurn: (turn: Turn) => {
       waiting.add(turn);

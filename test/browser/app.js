@@ -13,6 +13,21 @@ export const libraryWith = (dives, trip) => {
   return library;
 };
 
+/** Checks and reads in one go, since a table is absent or hidden while it lags. */
+const settledTable = () => {
+  const shown = selector =>
+    [...document.querySelectorAll(selector)].filter(each =>
+      each.checkVisibility(),
+    );
+  const rows = shown('[role=table]').at(-1)?.querySelectorAll('[role=row]');
+  return (
+    shown('[aria-busy=true]').length === 0 &&
+    [...(rows ?? [])]
+      .slice(1)
+      .map(row => row.innerText.replace(/\s+/g, ' ').trim())
+  );
+};
+
 const appOn = page => {
   const hands = handsOn(page);
   const {tap, enter} = hands;
@@ -58,16 +73,7 @@ const appOn = page => {
     },
 
     /** The stop table, a row a line. */
-    table: async () => {
-      await hands.settled();
-      return page
-        .getByRole('table')
-        .last()
-        .getByRole('row')
-        .evaluateAll(rows =>
-          rows.slice(1).map(row => row.innerText.replace(/\s+/g, ' ').trim()),
-        );
-    },
+    table: async () => (await page.waitForFunction(settledTable)).jsonValue(),
     /** Once a save's marker is gone, its staged file is the data. */
     stored: async collection => {
       const files = await dataFiles(page);

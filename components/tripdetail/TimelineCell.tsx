@@ -8,6 +8,7 @@ import {
 import {type CellRendererProps, StyleSheet, View} from 'react-native';
 import type {Chain, Slot} from '../../engine/trip/chain';
 import type {Leg} from '../../engine/trip/leg';
+import {layout} from '../../stylesheets/layout';
 import type {Rows} from './useRows';
 
 const PARTS = ['frame', 'picture', 'words', 'controls'] as const;
@@ -31,7 +32,8 @@ const progress = (leg: Leg, rows: Rows, count: number) => ({
 
 /**
  * The room for one dive. Away from the screen it starts empty, so that it never
- * shows an older plan, and gains its `Part`s in turn.
+ * shows an older plan, and gains its `Part`s in turn. They stay hidden until the
+ * words are there, which name the row's button.
  */
 export const TimelineCell = ({
   index,
@@ -62,7 +64,9 @@ export const TimelineCell = ({
         onLayout?.(event);
       }}>
       <PartsDrawn value={count}>
-        <Part name="frame">{children}</Part>
+        <Part name="frame">
+          <View style={!isReadable && layout.hidden}>{children}</View>
+        </Part>
       </PartsDrawn>
     </View>
   );

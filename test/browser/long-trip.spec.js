@@ -58,6 +58,31 @@ test('after a save, every row is drawn in its turn and none with an older plan',
   );
 });
 
+test('a row that is still being drawn offers no button without a name', async ({
+  app,
+  page,
+}) => {
+  await app.start(libraryWith(DIVES));
+  await app.sees('Reef');
+  const names = await page.evaluateHandle(() => {
+    const all = new Set();
+    new MutationObserver(() => {
+      for (const button of document.querySelectorAll('button')) {
+        if (button.checkVisibility()) {
+          all.add(button.ariaLabel ?? button.textContent);
+        }
+      }
+    }).observe(document, {subtree: true, childList: true});
+    return all;
+  });
+  await app.tap(/^Reef/);
+  await expect(app.control('button', 'Actions for D7')).toBeAttached();
+  const seen = await names.evaluate(all => Array.from(all));
+  expect(seen).toContain('Actions for D7');
+  // A row's picture holds its number, which is no name.
+  expect(seen.filter(name => /^\d*$/.test(name))).toEqual([]);
+});
+
 test('a save far down a trip returns to the same place, with no empty row', async ({
   app,
   page,

@@ -1,3 +1,4 @@
+import {UNIT_SPACE} from '../format';
 import {PSI_PER_BAR} from '../format/units';
 import type {Cylinder, GasMix, Mix} from './gas';
 
@@ -19,11 +20,11 @@ export const STANDARD_MIXES: (Mix & Pick<GasMix, 'role'>)[] = [
 ];
 
 export const STANDARD_CYLINDERS = [
-  {name: '7 L', volumeL: 7, workingPressureBar: 200},
-  {name: '10 L', volumeL: 10, workingPressureBar: 200},
-  {name: '12 L', volumeL: 12, workingPressureBar: 200},
-  {name: '15 L', volumeL: 15, workingPressureBar: 200},
-  {name: '2 × 12 L', volumeL: 24, workingPressureBar: 200},
+  {name: `7${UNIT_SPACE}L`, volumeL: 7, workingPressureBar: 200},
+  {name: `10${UNIT_SPACE}L`, volumeL: 10, workingPressureBar: 200},
+  {name: `12${UNIT_SPACE}L`, volumeL: 12, workingPressureBar: 200},
+  {name: `15${UNIT_SPACE}L`, volumeL: 15, workingPressureBar: 200},
+  {name: `2 × 12${UNIT_SPACE}L`, volumeL: 24, workingPressureBar: 200},
   {name: 'AL40', volumeL: 5.7, workingPressureBar: 3000 / PSI_PER_BAR},
   {name: 'AL80', volumeL: 11.1, workingPressureBar: 3000 / PSI_PER_BAR},
   {name: 'HP100', volumeL: 12.9, workingPressureBar: 3442 / PSI_PER_BAR},

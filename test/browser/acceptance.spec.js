@@ -108,6 +108,7 @@ test('Profile fill', async ({app}) => {
   await app.tap('Save');
   await app.tap('Save');
   await app.sees('GF 45/85');
+  await app.sees('Cylinder 15 L · 200 bar');
   await app.tap('Back');
   await app.createTrip();
   await app.tap('Add dive');

@@ -3,20 +3,21 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {APP_NAME} from '../assets/Logo';
 import {useTheme} from '../stylesheets/theme';
+import {Screen} from './generic/Screen';
 import type {Routes} from './routes';
 import {later} from './start/LoadsLater';
 import {TripsScreen} from './trips';
 
-const BackupScreen = later('BackupScreen');
-const DiverEditorScreen = later('DiverEditorScreen');
-const DiversScreen = later('DiversScreen');
-const ExportScreen = later('ExportScreen');
-const LicencesScreen = later('LicencesScreen');
-const PlannerScreen = later('PlannerScreen');
-const SettingsScreen = later('SettingsScreen');
-const ShareScreen = later('ShareScreen');
-const TissuesScreen = later('TissuesScreen');
-const TripDetailScreen = later('TripDetailScreen');
+const BackupScreen = later('BackupScreen', Screen);
+const DiverEditorScreen = later('DiverEditorScreen', Screen);
+const DiversScreen = later('DiversScreen', Screen);
+const ExportScreen = later('ExportScreen', Screen);
+const LicencesScreen = later('LicencesScreen', Screen);
+const PlannerScreen = later('PlannerScreen', Screen);
+const SettingsScreen = later('SettingsScreen', Screen);
+const ShareScreen = later('ShareScreen', Screen);
+const TissuesScreen = later('TissuesScreen', Screen);
+const TripDetailScreen = later('TripDetailScreen', Screen);
 
 const Stack = createNativeStackNavigator<Routes>();
 

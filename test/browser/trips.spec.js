@@ -81,6 +81,19 @@ test('a trip is renamed, re-dated, duplicated and deleted', async ({
   expect(await order(app)).toEqual(['A 0', 'B 60', 'C 180']);
 });
 
+test('a screen that is opened before its code has loaded has a way back', async ({
+  app,
+  context,
+}) => {
+  const held = new Promise(resolve => context.route('**/later-*.js', resolve));
+  await app.start(libraryWith(THREE));
+  await app.tap('Divers');
+  await expect(app.control('button', 'Back')).toBeVisible();
+  await app.lacks('Add diver');
+  await (await held).continue();
+  await app.sees('Add diver');
+});
+
 for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
   test.describe(timezoneId, () => {
     test.use({timezoneId});

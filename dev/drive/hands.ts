@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
@@ -10,14 +10,25 @@ export const handsOn = (page: Page) => {
   // A number field's name ends in its unit.
   const field = (label: string) =>
     control('textbox', new RegExp(`^${label}(,|$)`));
-  const tap = (name: Name) => control('button', name).click();
-  const choose = (name: Name) => control('radio', name).click();
+  /** Waits until nothing on screen is still being worked out. */
+  const settled = () =>
+    page.locator('[aria-busy=true]:visible').first().waitFor({state: 'hidden'});
+  // A script is so quick that a result can still arrive and move what it aims at.
+  const press = async (target: Locator) => {
+    await target.waitFor();
+    await settled();
+    await target.click();
+  };
+  const tap = (name: Name) => press(control('button', name));
+  const choose = (name: Name) => press(control('radio', name));
   return {
     control,
     field,
+    settled,
+    press,
     tap,
     choose,
-    tick: (name: Name) => control('checkbox', name).click(),
+    tick: (name: Name) => press(control('checkbox', name)),
     pick: async (label: string, option: Name) => {
       await tap(new RegExp(`^${label},`));
       await choose(option);
@@ -27,11 +38,5 @@ export const handsOn = (page: Page) => {
         await field(label).fill(String(value));
       }
     },
-    /** Waits until nothing on screen is still being worked out. */
-    settled: () =>
-      page
-        .locator('[aria-busy=true]:visible')
-        .first()
-        .waitFor({state: 'hidden'}),
   };
 };

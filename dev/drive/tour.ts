@@ -11,7 +11,7 @@ export const tour = async (
   t: Translation,
   look: (name: string) => Promise<unknown>,
 ) => {
-  const {tap, choose, settled} = handsOn(page);
+  const {press, tap, choose, settled} = handsOn(page);
   const {back, close} = t.common;
   const named = (text: string, name: string) => text.replace('{{name}}', name);
   const at = async (name: string, ...taps: (string | RegExp)[]) => {
@@ -48,7 +48,7 @@ export const tour = async (
   await at('backup', back, t.backup.title);
   await at('altitude-trip', back, back, /^Mountain lake \d/);
   await at('trip', back, /^Red Sea liveaboard \d/);
-  await page.getByText(t.trip.repeat, {exact: true}).first().click();
+  await press(page.getByText(t.trip.repeat, {exact: true}).first());
   await at('repeat');
   await at('dive-menu', close, named(t.common.actionsFor, 'East wall'));
   await at('planner', close, /^North plateau \d/);

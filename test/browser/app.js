@@ -57,7 +57,7 @@ const appOn = page => {
       await app.openRow(dives.at(-1).name);
     },
     row: name => hands.control('button', new RegExp(`^${name} \\d`)),
-    openRow: name => app.row(name).click(),
+    openRow: name => hands.press(app.row(name)),
     createTrip: async (name = 'Reef') => {
       await tap('Create trip');
       await enter({Name: name});

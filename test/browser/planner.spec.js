@@ -107,6 +107,26 @@ test('leaving a new dive offers to keep a draft or to discard it', async ({
   ]);
 });
 
+test('a save while results are pending stores the last edit', async ({app}) => {
+  await app.openDive([{...dive('A', 40, 15), ...AIR}]);
+  await app.settled();
+  await app.field('Bottom time').focus();
+  const wasPending = await app
+    .control('button', 'Save')
+    .evaluate(async save => {
+      for (const minutes of ['30', '20']) {
+        document.execCommand('selectAll');
+        document.execCommand('insertText', false, minutes);
+        await Promise.resolve();
+      }
+      save.click();
+      return Boolean(document.querySelector('[aria-busy=true]'));
+    });
+  expect(wasPending).toBe(true);
+  await expect(app.row('A')).toContainText('Run 54 min');
+  expect(await app.stored('dives')).toMatchObject([{bottomTimeMin: 20}]);
+});
+
 test('a dive that differs from its profile is refilled in one tap', async ({
   app,
 }) => {

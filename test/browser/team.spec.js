@@ -1,11 +1,8 @@
 import {dive, technical} from '../../dev/sample';
 import {expect, test} from './app';
 
-const part = (page, diver, name) =>
-  page
-    .getByRole('radiogroup', {name: diver, exact: true})
-    .getByRole('radio', {name})
-    .click();
+const part = (app, diver, name) =>
+  app.press(app.control('radiogroup', diver).getByRole('radio', {name}));
 
 test('one schedule waits for the most cautious, and is not called suitable with a danger', async ({
   app,
@@ -14,7 +11,7 @@ test('one schedule waits for the most cautious, and is not called suitable with 
   await app.openDive([dive('Wall', 30, 22)]);
   await app.runsFor(26);
   await app.tap('Team');
-  await part(page, 'Buddy', 'Joins');
+  await part(app, 'Buddy', 'Joins');
   await app.sees('Sets the stops Buddy');
   await app.tap('Use one schedule');
   await app.sees('suits everyone');
@@ -38,7 +35,6 @@ test('one schedule waits for the most cautious, and is not called suitable with 
 
 test('an unlisted diver carries the earlier dive unless marked as sitting out', async ({
   app,
-  page,
 }) => {
   await app.openDive([
     {...dive('First', 30, 40), ...technical([21])},
@@ -51,7 +47,7 @@ test('an unlisted diver carries the earlier dive unless marked as sitting out', 
   await app.tap('Save');
   await app.sees('Dive 1 of 2');
   await app.tap('Team');
-  await part(page, 'Buddy', 'Sits out');
+  await part(app, 'Buddy', 'Sits out');
   await app.tap('Next dive');
   await app.tap('Save');
   await app.sees('Buddy: sat out 1 earlier dive.');
@@ -60,11 +56,10 @@ test('an unlisted diver carries the earlier dive unless marked as sitting out', 
 
 test('a buddy’s stops are never hidden behind the lead’s no-stop dive', async ({
   app,
-  page,
 }) => {
   await app.openDive([dive('Wall', 30, 22)]);
   await app.tap('Team');
-  await part(page, 'Buddy', 'Joins');
+  await part(app, 'Buddy', 'Joins');
   await app.tap('Share card');
   await app.sees('Me: No decompression required');
   await app.sees(/Buddy: Run time \d+\smin · Stops \d+\smin/);
@@ -75,18 +70,17 @@ test('a buddy’s stops are never hidden behind the lead’s no-stop dive', asyn
 
 test('the fields stay with the chosen diver as others join and leave', async ({
   app,
-  page,
 }) => {
   await app.openDive([{...dive('Wall', 45, 20), ...technical([21, 35], [50])}]);
   await app.tap('Team');
-  await part(page, 'Buddy', 'Joins');
-  await part(page, 'Guide', 'Joins');
+  await part(app, 'Buddy', 'Joins');
+  await part(app, 'Guide', 'Joins');
   await app.choose('Guide');
   await app.tap('Same gases as “Me”');
-  await part(page, 'Buddy', 'Sits out');
+  await part(app, 'Buddy', 'Sits out');
   await expect(app.field('GF high')).toHaveValue('85');
   await app.sees('EAN50 · 21 m');
-  await part(page, 'Guide', 'Sits out');
-  await part(page, 'Buddy', 'Joins');
+  await part(app, 'Guide', 'Sits out');
+  await part(app, 'Buddy', 'Joins');
   await expect(app.field('GF high')).toHaveValue('80');
 });

@@ -44,7 +44,10 @@ export const FormScroll = ({ref, ...props}: Props) => {
       ?.getNativeScrollRef()
       ?.measureInWindow((_x, y, _width, height) =>
         parts.forEach((setBelow, view) =>
-          view?.measureInWindow((_left, top) => setBelow(top > y + height)),
+          // A hidden part measures as empty, and will return to where it was.
+          view?.measureInWindow(
+            (_left, top, width) => width && setBelow(top > y + height),
+          ),
         ),
       );
 

@@ -1,27 +1,23 @@
-import {type PropsWithChildren, useState} from 'react';
-import {View} from 'react-native';
-import {Kept} from './Kept';
+import type {PropsWithChildren} from 'react';
+import {Room} from './Room';
 import {Text} from './Text';
 import {useWords} from './words';
 
-/**
- * Shows an answer, or while there is none says that it is being worked out. It
- * keeps the last answer's room, so that nothing moves under the user's finger.
- */
-export const Pending = ({children}: PropsWithChildren) => {
+/** Shows an answer, or else that it is being worked out, or what hinders that. */
+export const Pending = ({
+  hindrance,
+  children,
+}: PropsWithChildren<{hindrance?: string}>) => {
   const {t} = useWords();
-  const [height, setHeight] = useState(0);
   return (
-    <View
-      aria-busy={!children}
-      style={!children && {minHeight: height}}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-      <Kept>{children}</Kept>
-      {!children && (
+    <Room
+      isBusy={!children && !hindrance}
+      instead={
         <Text kind="small" tone="muted">
-          {t('common.pending')}
+          {hindrance ?? t('common.pending')}
         </Text>
-      )}
-    </View>
+      }>
+      {children}
+    </Room>
   );
 };

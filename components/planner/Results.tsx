@@ -10,6 +10,7 @@ import {MARGIN} from '../chart/scale';
 import {Kept} from '../generic/Kept';
 import {Note} from '../generic/Note';
 import {OnScreenFirst} from '../generic/OnScreenFirst';
+import {Room} from '../generic/Room';
 import {Touchable} from '../generic/Touchable';
 import {useWords} from '../generic/words';
 import {assumptionsOf} from '../plan/messages';
@@ -44,40 +45,48 @@ export const Results = memo(({member}: {member: number}) => {
   const {leg, plan} = useOpenPlan(member);
   return (
     <>
-      {!leg && (
-        <Note
-          kind="danger"
-          title={t('plan.checkInput')}
-          text={t('plan.checkInputText')}
-        />
-      )}
-      <Kept>
-        {leg && plan && (
-          <>
-            <OnScreenFirst>
-              <Touchable
-                aria-label={t('tissues.open')}
-                onPress={() => navigation.navigate('Tissues', {member})}>
-                <ProfileChart leg={leg} plan={plan} height={170} />
-                <View style={styles.expand}>
-                  <Icon name="expand" size={18} />
-                </View>
-              </Touchable>
-            </OnScreenFirst>
-            <OnScreenFirst>
-              <PlanTotals leg={leg} member={member} plan={plan} />
-            </OnScreenFirst>
-          </>
+      <Room
+        instead={
+          <Note
+            kind="danger"
+            title={t('plan.checkInput')}
+            text={t('plan.checkInputText')}
+          />
+        }>
+        {leg && (
+          <Kept>
+            {plan && (
+              <>
+                <OnScreenFirst>
+                  <Touchable
+                    aria-label={t('tissues.open')}
+                    onPress={() => navigation.navigate('Tissues', {member})}>
+                    <ProfileChart leg={leg} plan={plan} height={170} />
+                    <View style={styles.expand}>
+                      <Icon name="expand" size={18} />
+                    </View>
+                  </Touchable>
+                </OnScreenFirst>
+                <OnScreenFirst>
+                  <PlanTotals leg={leg} member={member} plan={plan} />
+                </OnScreenFirst>
+              </>
+            )}
+          </Kept>
         )}
-      </Kept>
-      {leg && (
-        <OnScreenFirst startsBelow>
-          <PlanDetails leg={leg} member={member}>
-            <History leg={leg} />
-          </PlanDetails>
-          <LaterDives leg={leg} />
-        </OnScreenFirst>
-      )}
+      </Room>
+      <OnScreenFirst startsBelow>
+        <Room>
+          {leg && (
+            <>
+              <PlanDetails leg={leg} member={member}>
+                <History leg={leg} />
+              </PlanDetails>
+              <LaterDives leg={leg} />
+            </>
+          )}
+        </Room>
+      </OnScreenFirst>
     </>
   );
 });

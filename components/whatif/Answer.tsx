@@ -5,7 +5,6 @@ import {useOpenLeg} from '../../state/open-dive';
 import {useWork} from '../../state/work';
 import {OnScreenFirst} from '../generic/OnScreenFirst';
 import {Pending} from '../generic/Pending';
-import {Text} from '../generic/Text';
 import {useWords} from '../generic/words';
 
 interface Props<T> {
@@ -25,14 +24,12 @@ const AnswerFor = <T,>({
     [question, leg],
   );
   const answer = useWork(start);
-  if (!leg || !start) {
-    return (
-      <Text tone="muted">
-        {t(leg?.blockedBy ? 'plan.noPlan' : 'plan.checkInput')}
-      </Text>
-    );
-  }
-  return <Pending>{answer !== undefined && children(answer, leg)}</Pending>;
+  const hindrance = t(leg?.blockedBy ? 'plan.noPlan' : 'plan.checkInput');
+  return (
+    <Pending hindrance={start ? undefined : hindrance}>
+      {leg && answer !== undefined && children(answer, leg)}
+    </Pending>
+  );
 };
 
 /** Works out a question about the open dive, and shows only a current answer. */

@@ -262,6 +262,29 @@ test('the status leads to a wrong field, however far down', async ({app}) => {
   await expect(app.field('Longer by')).toBeInViewport();
 });
 
+test('a field under the results stays in place while it is retyped', async ({
+  app,
+  page,
+}) => {
+  await app.openDive([{...dive('Wall', 45, 20), ...technical([21, 35], [50])}]);
+  // Unlike Chromium, a phone does not scroll to make up for changes above.
+  await page.addStyleTag({content: '* {overflow-anchor: none}'});
+  await app.tap('What if');
+  await app.settled();
+  const field = app.field('Longer by');
+  await field.evaluate(input => input.scrollIntoView());
+  const place = await field.boundingBox();
+  for (const [typed, shown] of [
+    ['', 'Enter a number.'],
+    ['8', 'EAN50 lost'],
+  ]) {
+    await field.fill(typed);
+    await app.sees(shown);
+    await app.settled();
+    expect(await field.boundingBox()).toEqual(place);
+  }
+});
+
 test('the dive that takes a day over 850 OTU has a danger, on its card too', async ({
   app,
 }) => {

@@ -2,7 +2,7 @@ import type {Ref} from 'react';
 import {View} from 'react-native';
 import {teamOf} from '../../models/team';
 import {useShowMember} from '../../state/open-dive';
-import {layout} from '../../stylesheets/layout';
+import {layout, useRules} from '../../stylesheets/layout';
 import {Terms} from '../generic/Terms';
 import {DiverChips} from '../plan/DiverChips';
 import {TeamSection} from '../team';
@@ -14,6 +14,7 @@ import {Results} from './Results';
 
 /** The open dive's inputs, and under them all that follows from those. */
 export const DiveForm = ({resultsRef}: {resultsRef: Ref<View>}) => {
+  const rules = useRules();
   const editing = useEditing();
   const showMember = useShowMember();
   if (!editing) {
@@ -29,13 +30,15 @@ export const DiveForm = ({resultsRef}: {resultsRef: Ref<View>}) => {
         onChange={showMember}
       />
       <MainFields {...editing} />
-      <MoreOptions {...editing} />
+      <View style={rules.below}>
+        <MoreOptions {...editing} />
+        <TeamSection {...editing} />
+      </View>
       <View style={layout.stack} ref={resultsRef} collapsable={false}>
         <Results member={member} />
       </View>
       <View>
         <Explore {...editing} />
-        <TeamSection {...editing} />
         <Terms />
       </View>
     </>

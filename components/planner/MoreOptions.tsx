@@ -3,7 +3,6 @@ import {roundDepthM} from '../../format/units';
 import {diveSchema} from '../../models/dive';
 import {MOST, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
-import {useRules} from '../../stylesheets/layout';
 import {SacFields} from '../divereditor/PersonalFields';
 import {Choice} from '../generic/Choice';
 import {Fold} from '../generic/Fold';
@@ -80,16 +79,13 @@ const Options = (editing: Editing) => {
 
 /** Folded, it names every option that changes the plan, so that none acts unseen. */
 export const MoreOptions = (editing: Editing) => {
-  const rules = useRules();
   const words = useWords();
   return (
-    <View style={rules.below}>
-      <Fold
-        title={words.t('options.title')}
-        summary={optionPairs(words, editing.dive, editing.kit)}
-        locked={!editing.isValid}>
-        <Options {...editing} />
-      </Fold>
-    </View>
+    <Fold
+      title={words.t('options.title')}
+      summary={optionPairs(words, editing.dive, editing.kit)}
+      locked={!editing.isValid}>
+      <Options {...editing} />
+    </Fold>
   );
 };

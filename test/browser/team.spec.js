@@ -68,6 +68,21 @@ test('a buddy’s stops are never hidden behind the lead’s no-stop dive', asyn
   await expect(app.row('Wall')).toContainText(/Buddy: Stops \d+\smin/);
 });
 
+test('a buddy’s warnings do not push the roster away', async ({app, page}) => {
+  await app.openDive([{...dive('Wall', 45, 20), ...technical([21, 35], [50])}]);
+  await app.tap('Team');
+  await part(app, 'Buddy', 'Joins');
+  const gapPx = async () =>
+    (await app.control('radiogroup', 'Guide').boundingBox()).y -
+    (await page.getByRole('heading', {level: 1}).boundingBox()).y;
+  await app.settled();
+  const before = await gapPx();
+  await part(app, 'Guide', 'Joins');
+  await app.sees(/Guide.*: Not enough gas/);
+  await app.settled();
+  expect(await gapPx()).toBe(before);
+});
+
 test('the fields stay with the chosen diver as others join and leave', async ({
   app,
 }) => {

@@ -5,7 +5,7 @@ import {dataFolder, type Folder} from './storage/folder';
 import {loadLibrary, type StorageNotice} from './storage/loading';
 import {newQueue} from './storage/queue';
 import {replaceTogether, settle} from './storage/transaction';
-import {wrap} from './storage/versioned';
+import {wrappedText} from './storage/versioned';
 
 export type {StorageNotice};
 
@@ -44,7 +44,7 @@ const savingTo = (folder: Folder, notices: StorageNotice[]) => {
     }
     const texts = changed.map(collection => {
       const data = SCHEMAS[collection].parse(changes[collection]);
-      return {collection, text: JSON.stringify(wrap(data))};
+      return {collection, text: wrappedText(data)};
     });
     if (texts.length) {
       await inTurn(() => replaceTogether(folder, texts, onStored));

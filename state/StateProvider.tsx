@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {RecoilRoot} from 'recoil';
 import {applyChanges} from './atoms';
 import {CacheFlush} from './cache-flush';
+import {SavePreparation} from './save-preparation';
 import {type Services, ServicesContext} from './services';
 
 export const StateProvider = ({
@@ -12,6 +13,7 @@ export const StateProvider = ({
     <RecoilRoot
       initializeState={({set}) => applyChanges(set, services.storage.library)}>
       <CacheFlush />
+      <SavePreparation />
       {children}
     </RecoilRoot>
   </ServicesContext>

@@ -18,6 +18,7 @@ import {totalBottomMin} from '../models/levels';
 import {type PlanSettings, planSettingsOf} from '../models/settings';
 import type {Trip} from '../models/trip';
 import type {ResultCache, TripSummary} from '../services/cache-service';
+import {recordText} from '../services/storage/record-text';
 import {divesByIdState, tripsState} from './atoms';
 import {useSettings} from './library';
 import {useServices} from './services';
@@ -36,12 +37,10 @@ function* summarise(
   cache: ResultCache,
 ): Work<TripSummary> {
   const key = hash(
-    JSON.stringify([
-      ENGINE_VERSION,
-      planSettingsOf(settings),
-      trip,
-      slots.map(slot => slot.dive),
-    ]),
+    [
+      JSON.stringify([ENGINE_VERSION, planSettingsOf(settings), trip]),
+      ...slots.map(({dive}) => dive && recordText(dive)),
+    ].join(),
   );
   const cached = cache.get(trip.id, key);
   if (cached) {

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {recordText} from './record-text';
 
 /** Of stored files and backups. Raise it whenever a record's schema changes. */
 export const FORMAT_VERSION = 1;
@@ -11,6 +12,14 @@ export type Contents<T> =
 const envelopeSchema = z.looseObject({version: z.int().positive()});
 
 export const wrap = (data: unknown) => ({version: FORMAT_VERSION, data});
+
+/** The JSON of `wrap(data)`, for a record or a list of them. */
+export const wrappedText = (data: object | object[]) => {
+  const text = Array.isArray(data)
+    ? `[${data.map(recordText).join()}]`
+    : recordText(data);
+  return `{"version":${FORMAT_VERSION},"data":${text}}`;
+};
 
 /** The version is judged first: a newer file may have any shape. */
 export const unwrap = <T>(json: unknown, schema: z.ZodType<T>): Contents<T> => {

@@ -76,6 +76,16 @@ input {
   content-visibility: hidden;
 }
 
+/* What a phone keeps unseen is out of reach of a browser's Tab key and search too. */
+[data-testid='room'] {
+  contain: content;
+  contain-intrinsic-size: auto 0;
+  overflow-clip-margin: 16px;
+}
+[data-testid='room'][aria-hidden='true'][style='opacity: 0;'] {
+  content-visibility: hidden;
+}
+
 /* As on a phone, text neither gives way in a row nor holds room for its longest word. */
 :where([dir='auto']) {
   min-width: 0;

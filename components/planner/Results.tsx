@@ -7,7 +7,6 @@ import {useOpenPlan} from '../../state/open-dive';
 import {useUncountedTrip} from '../../state/summaries';
 import {ProfileChart} from '../chart/ProfileChart';
 import {MARGIN} from '../chart/scale';
-import {Kept} from '../generic/Kept';
 import {Note} from '../generic/Note';
 import {OnScreenFirst} from '../generic/OnScreenFirst';
 import {Room} from '../generic/Room';
@@ -54,7 +53,7 @@ export const Results = memo(({member}: {member: number}) => {
           />
         }>
         {leg && (
-          <Kept>
+          <>
             {plan && (
               <>
                 <OnScreenFirst>
@@ -72,7 +71,7 @@ export const Results = memo(({member}: {member: number}) => {
                 </OnScreenFirst>
               </>
             )}
-          </Kept>
+          </>
         )}
       </Room>
       <OnScreenFirst startsBelow>

@@ -43,6 +43,19 @@ test('a dive is planned, saved, found after a restart, shared and exported', asy
   expect(screen.getByText('Export failed')).toBeOnTheScreen();
 });
 
+test('an invalid input leaves no result to see or hear', async () => {
+  await firstDive();
+  await enter({'Bottom time': 2});
+  for (const result of ['First stop 18 m', 'Surface']) {
+    expect(screen.queryByText(result)).toBeNull();
+    expect(
+      screen.getByText(result, {includeHiddenElements: true}),
+    ).not.toBeVisible();
+  }
+  await enter({'Bottom time': 20});
+  expect(screen.getByText('Surface')).toBeVisible();
+});
+
 test.each([
   ['ja-JP', ja, ja.trips.count_other, ja.dive.count_other],
   ['fr-CA', fr, fr.trips.count_one, fr.dive.count_one],

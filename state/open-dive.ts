@@ -52,6 +52,10 @@ const openLegState = derived('openLeg', get => {
   return place && dive && planAt(place, dive);
 });
 
+const isValidState = derived(
+  'isValid',
+  get => get(draftState)?.isValid ?? false,
+);
 const isEditedState = derived('isEdited', get => {
   const draft = get(draftState);
   return draft !== null && !isSame(draft.dive, draft.original);
@@ -68,6 +72,7 @@ export const useReadDive = () =>
   );
 
 export const usePlace = () => useRecoilValue(placeState);
+export const useIsDiveValid = () => useRecoilValue(isValidState);
 export const useIsDiveEdited = () => useRecoilValue(isEditedState);
 
 /** The open dive's plan, unsaved edits included; null while an input is invalid. */

@@ -1,10 +1,11 @@
-import {useRef, useState} from 'react';
+import {type ReactNode, useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {Dive} from '../../models/dive';
 import {saveDive} from '../../state/edits/dives';
 import {
   type Draft,
   useIsDiveEdited,
+  useIsDiveValid,
   useReadDive,
   useSetOpenDive,
 } from '../../state/open-dive';
@@ -20,12 +21,15 @@ import {DiveForm} from './DiveForm';
 import {DiveStepper} from './DiveStepper';
 import {Status} from './Status';
 
-interface Props extends Pick<Draft, 'original' | 'member' | 'isValid'> {
+interface Props extends Pick<Draft, 'original' | 'member'> {
   open: OpenTrip;
 }
 
+const WithValidity = ({children}: {children(isValid: boolean): ReactNode}) =>
+  children(useIsDiveValid());
+
 /** The frame around the form. It does not follow the inputs, so an edit skips it. */
-export const Planner = ({original, member, isValid, open}: Props) => {
+export const Planner = ({original, member, open}: Props) => {
   const isDiveEdited = useIsDiveEdited();
   const {t} = useWords();
   const navigation = useRoutes();
@@ -49,18 +53,22 @@ export const Planner = ({original, member, isValid, open}: Props) => {
   return (
     <Screen
       right={
-        <IconButton
-          icon="export"
-          tone="onBrand"
-          label={t('export.title')}
-          disabled={!isValid}
-          onPress={() =>
-            navigation.navigate('Export', {
-              scope: 'dive',
-              tripId: original.tripId,
-            })
-          }
-        />
+        <WithValidity>
+          {isValid => (
+            <IconButton
+              icon="export"
+              tone="onBrand"
+              label={t('export.title')}
+              disabled={!isValid}
+              onPress={() =>
+                navigation.navigate('Export', {
+                  scope: 'dive',
+                  tripId: original.tripId,
+                })
+              }
+            />
+          )}
+        </WithValidity>
       }
       notice={notice}
       footer={
@@ -69,12 +77,16 @@ export const Planner = ({original, member, isValid, open}: Props) => {
             member={member}
             onPress={() => form.current?.showErrorOr(results.current)}
           />
-          <Button
-            look="primary"
-            label={t('common.save')}
-            disabled={!isValid}
-            onPress={saveAs('planned')}
-          />
+          <WithValidity>
+            {isValid => (
+              <Button
+                look="primary"
+                label={t('common.save')}
+                disabled={!isValid}
+                onPress={saveAs('planned')}
+              />
+            )}
+          </WithValidity>
         </>
       }>
       <FormScroll ref={form}>
@@ -85,17 +97,21 @@ export const Planner = ({original, member, isValid, open}: Props) => {
         />
         <DiveForm resultsRef={results} />
       </FormScroll>
-      <LeaveSheet
-        guard={guard}
-        title={isNew ? t('leave.newDive') : undefined}
-        canSave={isValid}
-        notice={notice}
-        onSave={saveAs('planned')}
-        onDiscard={() => setOpenDive(original, true)}>
-        {original.status === 'draft' && (
-          <Button label={t('leave.keepDraft')} onPress={saveAs('draft')} />
+      <WithValidity>
+        {isValid => (
+          <LeaveSheet
+            guard={guard}
+            title={isNew ? t('leave.newDive') : undefined}
+            canSave={isValid}
+            notice={notice}
+            onSave={saveAs('planned')}
+            onDiscard={() => setOpenDive(original, true)}>
+            {original.status === 'draft' && (
+              <Button label={t('leave.keepDraft')} onPress={saveAs('draft')} />
+            )}
+          </LeaveSheet>
         )}
-      </LeaveSheet>
+      </WithValidity>
     </Screen>
   );
 };

@@ -9,14 +9,13 @@ export const PlannerScreen = () => {
   if (!draft || !open) {
     return <Screen />;
   }
-  const {original, member, isValid} = draft;
+  const {original, member} = draft;
   // The key gives each dive that is stepped to fields of its own.
   return (
     <Planner
       key={original.id}
       original={original}
       member={member}
-      isValid={isValid}
       open={open}
     />
   );

@@ -11,7 +11,7 @@ import {type Settings, waterTypeField} from './settings';
 const allDifferent = (ids: string[]) => new Set(ids).size === ids.length;
 
 /** All that one diver brings to one dive: a copy, never a link to the profile. */
-const kitSchema = z
+export const kitSchema = z
   .object({
     diverId: idField,
     ...personalFields,

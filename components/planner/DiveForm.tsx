@@ -1,5 +1,6 @@
 import type {Ref} from 'react';
 import {View} from 'react-native';
+import {kitSchema} from '../../models/dive';
 import {teamOf} from '../../models/team';
 import {useShowMember} from '../../state/open-dive';
 import {layout, useRules} from '../../stylesheets/layout';
@@ -20,13 +21,15 @@ export const DiveForm = ({resultsRef}: {resultsRef: Ref<View>}) => {
   if (!editing) {
     return null;
   }
-  const {dive, member, isValid} = editing;
+  const {dive, kit, member, isValid} = editing;
+  // Showing another diver would hide the field that is wrong.
+  const hasKitError = !isValid && !kitSchema.safeParse(kit).success;
   return (
     <>
       <DiverChips
-        diverIds={teamOf(dive).map(kit => kit.diverId)}
+        diverIds={teamOf(dive).map(each => each.diverId)}
         member={member}
-        disabled={!isValid}
+        disabled={hasKitError}
         onChange={showMember}
       />
       <MainFields {...editing} />

@@ -99,3 +99,17 @@ test('the fields stay with the chosen diver as others join and leave', async ({
   await part(app, 'Buddy', 'Joins');
   await expect(app.field('GF high')).toHaveValue('80');
 });
+
+test('another diver can be shown unless that would hide a wrong field', async ({
+  app,
+}) => {
+  await app.openDive([dive('Wall', 30, 22)]);
+  await app.tap('Team');
+  await part(app, 'Buddy', 'Joins');
+  await app.enter({'Bottom time': ''});
+  await app.choose('Buddy');
+  await expect(app.field('GF high')).toHaveValue('70');
+  await app.sees('Enter a number.');
+  await app.enter({'Bottom time': 22, 'GF low': 75});
+  await expect(app.control('radio', 'Me')).toBeDisabled();
+});

@@ -1,10 +1,11 @@
-import {View} from 'react-native';
+import {type StyleProp, type TextStyle, View} from 'react-native';
 import type {Tone} from '../../stylesheets/colors';
 import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles, useTheme} from '../../stylesheets/theme';
 import {steady} from './steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {UNSEEN} from './unseen';
 
 interface Props {
   label: string;
@@ -30,13 +31,28 @@ interface ChipProps extends Props {
   chosen?: boolean;
   disabled?: boolean;
   spoken?: string;
+  /** A longer label, whose size the chip keeps. */
+  roomFor?: string;
 }
 
 export const Chip = steady(
   'onPress',
-  ({label, tone = 'label', chosen, spoken, ...rest}: ChipProps) => {
+  ({
+    label,
+    tone = 'label',
+    chosen,
+    spoken,
+    roomFor = label,
+    ...rest
+  }: ChipProps) => {
     const {colors} = useTheme();
     const styles = useStyles();
+    const isShort = label !== roomFor;
+    const text = (words: string, style: StyleProp<TextStyle>) => (
+      <Text kind="small" bold tone={chosen ? 'onBrand' : tone} style={style}>
+        {words}
+      </Text>
+    );
     return (
       <Touchable
         role={chosen === undefined ? 'button' : 'radio'}
@@ -49,9 +65,8 @@ export const Chip = steady(
           chosen && styles.chosen,
         ]}
         {...rest}>
-        <Text kind="small" bold tone={chosen ? 'onBrand' : tone}>
-          {label}
-        </Text>
+        {text(roomFor, isShort && UNSEEN)}
+        {isShort && text(label, styles.over)}
       </Touchable>
     );
   },
@@ -71,5 +86,6 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     paddingHorizontal: 10,
   },
+  over: {position: 'absolute'},
   chosen: {backgroundColor: colors.brand},
 }));

@@ -1,19 +1,22 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import type {Water} from '../../engine/pressure';
+import {planOf} from '../../engine/trip/leg';
 import type {Kit} from '../../models/dive';
 import type {CarriedGas} from '../../models/gas';
 import {MOST} from '../../models/limits';
 import {carry, nextDecoMix} from '../../models/profile-fill';
 import {useDivers} from '../../state/library';
-import {useOpenPlan} from '../../state/open-dive';
+import {useOpenLeg} from '../../state/open-dive';
 import {layout} from '../../stylesheets/layout';
 import {DiveGasSheet} from '../gas/DiveGasSheet';
 import {Chip} from '../generic/Chip';
 import {Field} from '../generic/Field';
 import {steady} from '../generic/steady';
+import {useLast} from '../generic/unseen';
 import {useWords} from '../generic/words';
 import {gasLabels} from '../plan/gas-labels';
+import {gasName} from '../plan/names';
 
 interface Props {
   kit: Kit;
@@ -25,12 +28,15 @@ interface Props {
 
 interface ChipsProps {
   gases: ReturnType<typeof gasLabels>;
+  /** Otherwise the labels are the last plan's, and serve only to size the chips. */
+  isCurrent: boolean;
   /** With no gas, the user wants to add one. */
   onPress(gas?: CarriedGas): void;
 }
 
-const Chips = steady('onPress', ({gases, onPress}: ChipsProps) => {
-  const {t} = useWords();
+const Chips = steady('onPress', ({gases, isCurrent, onPress}: ChipsProps) => {
+  const words = useWords();
+  const {t} = words;
   const isFull = gases.length > MOST.decoGases;
   return (
     <Field
@@ -39,15 +45,19 @@ const Chips = steady('onPress', ({gases, onPress}: ChipsProps) => {
         isFull ? t('errors.tooManyGases', {most: MOST.decoGases}) : undefined
       }>
       <View style={layout.wrap}>
-        {gases.map(({gas, label, tone}, index) => (
-          <Chip
-            key={gas.id}
-            label={label}
-            spoken={`${t(index ? 'gas.decoGas' : 'gas.bottomGas')}, ${label}`}
-            tone={tone}
-            onPress={() => onPress(gas)}
-          />
-        ))}
+        {gases.map(({gas, label, tone}, index) => {
+          const shown = isCurrent ? label : gasName(words, gas);
+          return (
+            <Chip
+              key={gas.id}
+              label={shown}
+              roomFor={label}
+              spoken={`${t(index ? 'gas.decoGas' : 'gas.bottomGas')}, ${shown}`}
+              tone={tone}
+              onPress={() => onPress(gas)}
+            />
+          );
+        })}
         <Chip
           label={gases.length > 1 ? '+' : `+ ${t('gas.add')}`}
           spoken={t('gas.add')}
@@ -64,7 +74,9 @@ export const GasChips = ({member, onChange, ...context}: Props) => {
   const divers = useDivers();
   const {kit} = context;
   const words = useWords();
-  const {plan} = useOpenPlan(member);
+  const leg = useOpenLeg();
+  const lastLeg = useLast(leg);
+  const plan = lastLeg && planOf(lastLeg, member);
   const {cylinder} =
     divers.find(diver => diver.id === kit.diverId) ?? kit.gases[0];
   const [open, setOpen] = useState<CarriedGas>();
@@ -72,6 +84,7 @@ export const GasChips = ({member, onChange, ...context}: Props) => {
     <>
       <Chips
         gases={gasLabels(words, kit, plan?.segments ?? [])}
+        isCurrent={leg !== null}
         onPress={gas => setOpen(gas ?? carry(nextDecoMix(kit.gases), cylinder))}
       />
       {open && (

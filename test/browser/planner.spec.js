@@ -11,7 +11,7 @@ test('an invalid input takes the plan away and blocks saving and sharing', async
     ['Max depth', '12abc', 'This is not a number.', 40],
     ['Max depth', '', 'Enter a number.', 40],
     ['Max depth', 151, 'Enter 1 to 150 m.', 40],
-    ['Bottom time', 2, 'The descent alone needs at least 3 min.', 20],
+    ['Bottom time', 2, 'Descent takes 3 min.', 20],
     ['GF low', 80, 'GF low must not exceed GF high.', 30],
     [
       'Dive name',
@@ -283,6 +283,28 @@ test('a field under the results stays in place while it is retyped', async ({
     await app.settled();
     expect(await field.boundingBox()).toEqual(place);
   }
+});
+
+test('the first digit of a bottom time hides the switch depths and moves nothing', async ({
+  app,
+  page,
+}) => {
+  await app.openDive([
+    {...dive('Wall', 60, 20), ...technical([18, 45], [35, 25], [50], [100])},
+  ]);
+  const chip = app.control('button', /^Deco gas, EAN50/);
+  const places = () =>
+    Promise.all(
+      [chip, app.control('button', 'What if')].map(each => each.boundingBox()),
+    );
+  await app.settled();
+  const before = await places();
+  await app.enter({'Bottom time': 2});
+  await app.sees('Descent takes 4 min.');
+  await expect(chip).toHaveAccessibleName('Deco gas, EAN50');
+  await expect(chip.getByText('21 m')).toHaveCSS('opacity', '0');
+  await expect(page.getByLabel(/^Dive profile/)).toBeHidden();
+  expect(await places()).toEqual(before);
 });
 
 test('the dive that takes a day over 850 OTU has a danger, on its card too', async ({

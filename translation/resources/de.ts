@@ -58,7 +58,7 @@ export const de: Translation = {
     reserveTooHigh: 'Die Reserve muss unter dem Betriebsdruck liegen.',
     overfilled: 'Das liegt mehr als 20 % über dem Betriebsdruck.',
     startUnderReserve: 'Der Startdruck muss über der Reserve liegen.',
-    shorterThanDescent: 'Allein der Abstieg dauert mindestens {{minimum}}.',
+    shorterThanDescent: 'Abstieg dauert {{minimum}}.',
     shorterThanTravel: 'Der Weg zu diesem Level dauert mindestens {{minimum}}.',
     decoRateFaster: 'Das darf nicht schneller als das Aufstiegstempo sein.',
     beforePrevious: 'Der vorherige Tauchgang endet später: {{time}}.',

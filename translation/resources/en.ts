@@ -55,7 +55,7 @@ export const en = {
     reserveTooHigh: 'The reserve must be under the working pressure.',
     overfilled: 'This is over 20 % above the working pressure.',
     startUnderReserve: 'The start pressure must be over the reserve.',
-    shorterThanDescent: 'The descent alone needs at least {{minimum}}.',
+    shorterThanDescent: 'Descent takes {{minimum}}.',
     shorterThanTravel: 'Reaching this level needs at least {{minimum}}.',
     decoRateFaster: 'This must not be faster than the ascent rate.',
     beforePrevious: 'The previous dive ends later: {{time}}.',

@@ -57,7 +57,7 @@ export const es: Translation = {
     reserveTooHigh: 'La reserva debe ser menor que la presión de trabajo.',
     overfilled: 'Supera en más de un 20 % la presión de trabajo.',
     startUnderReserve: 'La presión inicial debe ser mayor que la reserva.',
-    shorterThanDescent: 'Solo el descenso ya requiere al menos {{minimum}}.',
+    shorterThanDescent: 'El descenso dura {{minimum}}.',
     shorterThanTravel: 'Llegar a este nivel requiere al menos {{minimum}}.',
     decoRateFaster: 'No debe superar la velocidad de ascenso.',
     beforePrevious: 'La inmersión anterior termina más tarde: {{time}}.',

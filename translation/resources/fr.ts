@@ -58,7 +58,7 @@ export const fr: Translation = {
     overfilled: 'C’est plus de 20 % au-dessus de la pression de service.',
     startUnderReserve:
       'La pression de départ doit être supérieure à la réserve.',
-    shorterThanDescent: 'La descente seule demande au moins {{minimum}}.',
+    shorterThanDescent: 'La descente dure {{minimum}}.',
     shorterThanTravel: 'Atteindre ce niveau demande au moins {{minimum}}.',
     decoRateFaster:
       'Cette vitesse ne doit pas dépasser la vitesse de remontée.',

@@ -59,7 +59,7 @@ export const it: Translation = {
     overfilled: 'Supera di oltre il 20 % la pressione di esercizio.',
     startUnderReserve:
       'La pressione iniziale deve essere superiore alla riserva.',
-    shorterThanDescent: 'La sola discesa richiede almeno {{minimum}}.',
+    shorterThanDescent: 'La discesa dura {{minimum}}.',
     shorterThanTravel:
       'Raggiungere questo livello richiede almeno {{minimum}}.',
     decoRateFaster: 'Non deve superare la velocità di risalita.',

@@ -65,7 +65,7 @@ export const ja: WithoutSingulars<Translation> = {
     reserveTooHigh: '予備ガスは常用圧力より低くしてください。',
     overfilled: '常用圧力を20 %より多く超えています。',
     startUnderReserve: '開始圧力は予備ガスより高くしてください。',
-    shorterThanDescent: '潜降だけで{{minimum}}以上かかります。',
+    shorterThanDescent: '潜降に{{minimum}}かかります。',
     shorterThanTravel: 'このレベルへの移動に{{minimum}}以上かかります。',
     decoRateFaster: '浮上速度以下にしてください。',
     beforePrevious: '前のダイブの終了はこれより後です（{{time}}）。',

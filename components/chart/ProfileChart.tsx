@@ -47,8 +47,8 @@ const Axes = ({
           {f.number(time)}
         </Label>
       ))}
-      {depths.map(depth => (
-        <Label key={depth} x={left - 5} y={y(depth / perStored)} anchor="end">
+      {depths.map((depth, index) => (
+        <Label key={index} x={left - 5} y={y(depth / perStored)} anchor="end">
           {f.number(depth)}
         </Label>
       ))}

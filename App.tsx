@@ -1,4 +1,5 @@
 import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -10,7 +11,9 @@ import {BRAND} from './stylesheets/colors';
 const App = ({device}: {device: Device}) => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.launch}>
     <StatusBar barStyle="dark-content" />
-    <Start device={device} />
+    <GestureHandlerRootView>
+      <Start device={device} />
+    </GestureHandlerRootView>
   </SafeAreaProvider>
 );
 

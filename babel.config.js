@@ -9,6 +9,4 @@ module.exports = {
     '@babel/plugin-transform-class-static-block',
     'react-native-worklets/plugin',
   ],
-  // Metro handles import() itself, and Jest does not.
-  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

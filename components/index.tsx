@@ -3,21 +3,18 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {APP_NAME} from '../assets/Logo';
 import {useTheme} from '../stylesheets/theme';
-import {Screen} from './generic/Screen';
+import {BackupScreen} from './backup';
+import {DiverEditorScreen} from './divereditor';
+import {DiversScreen} from './divers';
+import {ExportScreen} from './export';
+import {LicencesScreen} from './licences';
+import {PlannerScreen} from './planner';
 import type {Routes} from './routes';
-import {later} from './start/LoadsLater';
+import {SettingsScreen} from './settings';
+import {ShareScreen} from './share';
+import {TissuesScreen} from './tissues';
+import {TripDetailScreen} from './tripdetail';
 import {TripsScreen} from './trips';
-
-const BackupScreen = later('BackupScreen', Screen);
-const DiverEditorScreen = later('DiverEditorScreen', Screen);
-const DiversScreen = later('DiversScreen', Screen);
-const ExportScreen = later('ExportScreen', Screen);
-const LicencesScreen = later('LicencesScreen', Screen);
-const PlannerScreen = later('PlannerScreen', Screen);
-const SettingsScreen = later('SettingsScreen', Screen);
-const ShareScreen = later('ShareScreen', Screen);
-const TissuesScreen = later('TissuesScreen', Screen);
-const TripDetailScreen = later('TripDetailScreen', Screen);
 
 const Stack = createNativeStackNavigator<Routes>();
 

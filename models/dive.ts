@@ -4,7 +4,7 @@ import {personalFields} from './diver';
 import {idField, numberIn, obeying, optionalName, textUpTo} from './fields';
 import {carriedGasSchema} from './gas';
 import {newId} from './ids';
-import {MOST, RANGES} from './limits';
+import {LIMITS, RANGES} from './limits';
 import {gradientProblems, profileProblems} from './rules';
 import {type Settings, waterTypeField} from './settings';
 
@@ -17,7 +17,7 @@ export const kitSchema = z
     ...personalFields,
     gases: z.array(carriedGasSchema),
     bottomGasId: idField,
-    decoGasIds: z.array(idField).max(MOST.decoGases),
+    decoGasIds: z.array(idField).max(LIMITS.decoGases),
     /** The deco gas that is also breathed down to where the bottom gas is safe. */
     travelGasId: idField.nullable(),
   })
@@ -39,7 +39,7 @@ export const diveSchema = kitSchema
     tripId: idField,
     order: z.int().nonnegative(),
     name: optionalName,
-    notes: textUpTo(MOST.notesLength),
+    notes: textUpTo(LIMITS.notesLength),
     status: z.enum(['draft', 'planned']),
     surfaceIntervalMin: numberIn(RANGES.intervalMin),
     maxDepthM: numberIn(RANGES.depthM),
@@ -51,7 +51,7 @@ export const diveSchema = kitSchema
           timeMin: numberIn(RANGES.bottomTimeMin),
         }),
       )
-      .max(MOST.levels - 1),
+      .max(LIMITS.levels - 1),
     waterType: waterTypeField,
     descentRate: numberIn(RANGES.rate),
     ascentRate: numberIn(RANGES.rate),
@@ -75,7 +75,7 @@ export const diveSchema = kitSchema
     turnRule: z.enum(['thirds', 'halves']),
     whatIfMin: numberIn(RANGES.extraMin),
     whatIfDepthM: numberIn(RANGES.extraDepthM),
-    buddies: z.array(kitSchema).max(MOST.buddies),
+    buddies: z.array(kitSchema).max(LIMITS.buddies),
     sharedSchedule: z.boolean(),
     satOutIds: z.array(idField),
   })

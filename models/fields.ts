@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {fitsLength, isInRange, MOST, type Range} from './limits';
+import {fitsLength, isInRange, LIMITS, type Range} from './limits';
 import type {Problem} from './rules';
 
 export const idField = z.string().regex(/^[\w-]{1,64}$/);
@@ -10,7 +10,7 @@ export const numberIn = (range: Range) =>
 export const textUpTo = (most: number) =>
   z.string().refine(text => fitsLength(text, most), 'too long');
 
-export const optionalName = textUpTo(MOST.nameLength);
+export const optionalName = textUpTo(LIMITS.nameLength);
 export const requiredName = optionalName.regex(/\S/);
 
 /** Lets a schema enforce the same cross-field rules that a form shows. */

@@ -1,4 +1,4 @@
-import {MOST} from './limits';
+import {LIMITS} from './limits';
 
 /** The name itself, or the first free one of "name (2)", "name (3)" and so on. */
 export const freeName = (name: string, others: {name: string}[]): string => {
@@ -6,7 +6,7 @@ export const freeName = (name: string, others: {name: string}[]): string => {
   let free = name;
   for (let number = 2; taken.has(free); number += 1) {
     const suffix = ` (${number})`;
-    const kept = [...name].slice(0, MOST.nameLength - suffix.length);
+    const kept = [...name].slice(0, LIMITS.nameLength - suffix.length);
     free = kept.join('') + suffix;
   }
   return free;

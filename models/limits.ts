@@ -39,7 +39,7 @@ export const RANGES = {
   repeats: {quantity: 'count', min: 1, max: 30, whole: 'stored'},
 } as const satisfies Record<string, Range>;
 
-export const MOST = {
+export const LIMITS = {
   nameLength: 80,
   notesLength: 2000,
   decoGases: 8,

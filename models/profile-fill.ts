@@ -1,9 +1,9 @@
+import {dequal} from 'dequal';
 import {type Dive, type Kit, newDive} from './dive';
 import {type DiverProfile, mixesOf, newAir} from './diver';
 import type {CarriedGas, Cylinder, GasMix, Mix} from './gas';
 import {byId, type Library} from './library';
-import {MOST} from './limits';
-import {isSame} from './same';
+import {LIMITS} from './limits';
 import {carrying, teamOf, withKit} from './team';
 import type {Trip} from './trip';
 
@@ -26,7 +26,7 @@ export const kitFromProfile = (diver: DiverProfile, gases: GasMix[]): Kit => {
   const bottom = mixes.find(mix => mix.role === 'bottom') ?? newAir();
   const deco = mixes
     .filter(mix => mix.role === 'deco')
-    .slice(0, MOST.decoGases)
+    .slice(0, LIMITS.decoGases)
     .map(mix => carry(mix, mix.cylinder ?? diver.cylinder));
   return {
     diverId: diver.id,
@@ -87,7 +87,7 @@ export const refillsOf = (
       const dive = teamOf(saved).reduce(refill, saved);
       return dive === saved
         ? []
-        : {dive, keepsMixes: isSame(mixesOn(dive), mixesOn(saved))};
+        : {dive, keepsMixes: dequal(mixesOn(dive), mixesOn(saved))};
     });
 };
 

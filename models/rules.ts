@@ -35,14 +35,14 @@ export const cylinderProblems = (cylinder: {
   );
 
 /** Generous fills are common. More than this is a slip that would invent gas. */
-const MOST_FILL = 1.2;
+const MAX_FILL = 1.2;
 
 export const fillProblems = (gas: {
   startPressureBar: number | null;
   cylinder: {workingPressureBar: number; reserveBar: number};
 }) => [
   ...when(
-    (gas.startPressureBar ?? 0) > MOST_FILL * gas.cylinder.workingPressureBar,
+    (gas.startPressureBar ?? 0) > MAX_FILL * gas.cylinder.workingPressureBar,
     'overfilled',
     'startPressureBar',
   ),

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idField, numberIn, requiredName} from './fields';
 import {newId} from './ids';
-import {MOST, RANGES} from './limits';
+import {LIMITS, RANGES} from './limits';
 
 export const tripSchema = z.object({
   id: idField,
@@ -17,7 +17,7 @@ export const tripSchema = z.object({
       hours: numberIn(RANGES.arrivalHours),
     })
     .nullable(),
-  diveIds: z.array(idField).max(MOST.divesInTrip),
+  diveIds: z.array(idField).max(LIMITS.divesInTrip),
 });
 
 export type Trip = z.infer<typeof tripSchema>;

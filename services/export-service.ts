@@ -26,9 +26,10 @@ const titleOf = (trips: Entry[][]) => {
   if (trips.length !== 1) {
     return 'Shotline planned dives';
   }
-  const [[{trip, leg}, second]] = trips;
-  const diveName = leg.dive.name.trim() || `${trip.name} dive ${leg.index + 1}`;
-  return `${isoDate(leg.startMin)} ${second ? trip.name : diveName}`;
+  const [[{trip, tripDive}, second]] = trips;
+  const diveName =
+    tripDive.dive.name.trim() || `${trip.name} dive ${tripDive.index + 1}`;
+  return `${isoDate(tripDive.startMin)} ${second ? trip.name : diveName}`;
 };
 
 /** Writes the lead diver's plans, and pauses after each dive that it writes. */

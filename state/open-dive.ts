@@ -1,10 +1,10 @@
+import {dequal} from 'dequal';
 import {useCallback, useRef} from 'react';
 import {useRecoilCallback, useRecoilValue, useSetRecoilState} from 'recoil';
 import {type Place, planAt} from '../engine/trip';
-import {planOf} from '../engine/trip/leg';
+import {planOf} from '../engine/trip/trip-dive';
 import {compiledDiveSchema, type Dive} from '../models/dive';
 import {nextDive} from '../models/profile-fill';
-import {isSame} from '../models/same';
 import {teamOf} from '../models/team';
 import {placeIn} from '../models/trip';
 import {derived, libraryState, stored} from './atoms';
@@ -34,11 +34,11 @@ const openIdState = derived('openDiveId', get => get(draftState)?.dive.id);
 
 // Each apart, so that saving the dive does not have it planned again.
 const siteState = derived('site', get => get(openTripState)?.site ?? null);
-const previousState = derived('previousLeg', get => {
+const previousState = derived('previousDive', get => {
   const open = get(openTripState);
   const id = get(openIdState);
   const index = open && id ? placeIn(open.trip, id) : 0;
-  return open && index > 0 ? open.chain.legAt(index - 1) : null;
+  return open && index > 0 ? open.chain.diveAt(index - 1) : null;
 });
 
 const placeState = derived<Place | null>('place', get => {
@@ -46,7 +46,7 @@ const placeState = derived<Place | null>('place', get => {
   return site && {site, previous: get(previousState)};
 });
 
-const openLegState = derived('openLeg', get => {
+const plannedDiveState = derived('plannedDive', get => {
   const place = get(placeState);
   const dive = get(settledState);
   return place && dive && planAt(place, dive);
@@ -58,7 +58,7 @@ const isValidState = derived(
 );
 const isEditedState = derived('isEdited', get => {
   const draft = get(draftState);
-  return draft !== null && !isSame(draft.dive, draft.original);
+  return draft !== null && !dequal(draft.dive, draft.original);
 });
 
 export const useDraft = () => useRecoilValue(draftState);
@@ -76,12 +76,12 @@ export const useIsDiveValid = () => useRecoilValue(isValidState);
 export const useIsDiveEdited = () => useRecoilValue(isEditedState);
 
 /** The open dive's plan, unsaved edits included; null while an input is invalid. */
-export const useOpenLeg = () => useRecoilValue(openLegState);
+export const usePlannedDive = () => useRecoilValue(plannedDiveState);
 
 /** The same, with one diver's plan if they have one. */
 export const useOpenPlan = (member: number) => {
-  const leg = useOpenLeg();
-  return {leg, plan: leg && planOf(leg, member)};
+  const tripDive = usePlannedDive();
+  return {tripDive, plan: tripDive && planOf(tripDive, member)};
 };
 
 /** Follows the shown diver into `dive`; null if they are not on it. */

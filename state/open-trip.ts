@@ -1,8 +1,8 @@
+import {dequal} from 'dequal';
 import {useRecoilValue, useSetRecoilState} from 'recoil';
 import {siteOf} from '../engine/trip';
 import {type Chain, chainFrom, slotsOf} from '../engine/trip/chain';
-import type {Site} from '../engine/trip/leg';
-import {isSame} from '../models/same';
+import type {Site} from '../engine/trip/trip-dive';
 import {planSettingsOf} from '../models/settings';
 import type {Trip} from '../models/trip';
 import {
@@ -21,7 +21,7 @@ export interface OpenTrip {
 
 const openTripIdState = stored<string | null>('openTripId', null);
 
-/** The last answer, whose legs are reused up to the first dive that changed. */
+/** The last answer, whose dives are reused up to the first dive that changed. */
 let known: OpenTrip | undefined;
 
 export const openTripState = derived<OpenTrip | null>('openTrip', get => {
@@ -31,7 +31,7 @@ export const openTripState = derived<OpenTrip | null>('openTrip', get => {
     return null;
   }
   const fresh = siteOf(trip, planSettingsOf(get(settingsState)));
-  const site = known && isSame(known.site, fresh) ? known.site : fresh;
+  const site = known && dequal(known.site, fresh) ? known.site : fresh;
   const slots = slotsOf(trip, get(divesByIdState));
   const chain = chainFrom({site, previous: null}, slots, known?.chain);
   known = {trip, site, chain};

@@ -11,7 +11,7 @@ import {
   type Slot,
   slotsOf,
 } from '../engine/trip/chain';
-import {planOf} from '../engine/trip/leg';
+import {planOf} from '../engine/trip/trip-dive';
 import {DAY_MIN, tripStartMin} from '../models/clock';
 import type {Dive} from '../models/dive';
 import {totalBottomMin} from '../models/levels';
@@ -46,13 +46,13 @@ function* summarise(
   if (cached) {
     return cached;
   }
-  const legs = yield* planGradually(
+  const tripDives = yield* planGradually(
     chainFrom({site: siteOf(trip, settings), previous: null}, slots),
   );
-  const first = legs.length ? planOf(legs[0]) : null;
+  const first = tripDives.length ? planOf(tripDives[0]) : null;
   const summary = {
     outline: first ? outlineOf(first.segments) : [],
-    surfacingsMin: legs.map(leg => leg.endMin),
+    surfacingsMin: tripDives.map(tripDive => tripDive.endMin),
   };
   cache.put(trip.id, key, summary);
   return summary;

@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 
-const MOST_TEXTS = 1000;
+const MAX_TEXTS = 1000;
 
 type Lookup = (key: string, options?: object) => unknown;
 
@@ -10,7 +10,7 @@ export const remembering = (t: TFunction): TFunction => {
   const lookUp: Lookup = (key, options) => {
     const id = options ? key + JSON.stringify(options) : key;
     if (!texts.has(id)) {
-      if (texts.size === MOST_TEXTS) {
+      if (texts.size === MAX_TEXTS) {
         texts.clear();
       }
       texts.set(id, (t as Lookup)(key, options));

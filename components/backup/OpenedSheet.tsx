@@ -1,14 +1,14 @@
+import {dequal} from 'dequal';
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {isSame} from '../../models/same';
 import {planSettingsOf} from '../../models/settings';
 import {type Backup, mergeBackup} from '../../services/backup-service';
 import {useLibrary} from '../../state/library';
 import {EditorSheet} from '../generic/EditorSheet';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
-import {useWords} from '../generic/words';
 
 interface Props {
   backup: Backup;
@@ -17,7 +17,7 @@ interface Props {
 }
 
 const Line = ({name, details}: {name: string; details: string[]}) => {
-  const {f} = useWords();
+  const {f} = useLocale();
   return (
     <View accessible>
       <Text bold>{name}</Text>
@@ -30,7 +30,7 @@ const Line = ({name, details}: {name: string; details: string[]}) => {
 
 /** Shows what a file holds, and what adding it would do, before anything changes. */
 export const OpenedSheet = ({backup, onAdded, onClose}: Props) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const library = useLibrary();
   const {save, notice} = useSave();
   const {changes, trips, divers} = useMemo(
@@ -51,7 +51,7 @@ export const OpenedSheet = ({backup, onAdded, onClose}: Props) => {
       }
       onClose={onClose}>
       {!addsAnything && <Note kind="info" text={t('backup.nothingNew')} />}
-      {!isSame(theirs, planSettingsOf(library.settings)) && (
+      {!dequal(theirs, planSettingsOf(library.settings)) && (
         <Note
           kind="caution"
           text={t('backup.otherSettings', {

@@ -13,12 +13,12 @@ import {useLibrary, useTrips} from '../../state/library';
 import {useServices} from '../../state/services';
 import {Button} from '../generic/Button';
 import {FormScroll} from '../generic/FormScroll';
+import {useLocale} from '../generic/locale';
 import type {Message} from '../generic/Note';
 import {Picker} from '../generic/Picker';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useAction} from '../generic/useAction';
-import {useWords} from '../generic/words';
 import type {ScreenProps} from '../routes';
 import {OpenedSheet} from './OpenedSheet';
 
@@ -26,7 +26,7 @@ import {OpenedSheet} from './OpenedSheet';
 const EVERYTHING = '*';
 
 export const BackupScreen = ({route, navigation}: ScreenProps<'Backup'>) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const {device} = useServices();
   const library = useLibrary();
   const trips = useTrips();

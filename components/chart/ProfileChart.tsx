@@ -3,11 +3,11 @@ import {Circle, Path} from 'react-native-svg';
 import {ceilingLine} from '../../engine/explore/moments';
 import type {Surfaced} from '../../engine/results';
 import {outlineOf, type Segment, switchesOf} from '../../engine/segments';
-import {type DiveLeg, waterAt} from '../../engine/trip/leg';
+import {type PlannedDive, waterAt} from '../../engine/trip/trip-dive';
 import {unitOf} from '../../format/units';
 import {deepestM} from '../../models/levels';
 import {useTheme} from '../../stylesheets/theme';
-import {useWords} from '../generic/words';
+import {useLocale} from '../generic/locale';
 import {fractionsName, gasTone} from '../plan/names';
 import {Canvas, Label, Line, Water} from './parts';
 import {type Point, type Scale, scaleOf, ticks} from './scale';
@@ -24,7 +24,7 @@ const Axes = ({
   timeMin: number;
   depthM: number;
 }) => {
-  const {f} = useWords();
+  const {f} = useLocale();
   const {x, y, left, right, top, bottom} = scale;
   const {perStored} = unitOf('depth', f.units);
   const times = ticks(timeMin * 0.98, 6);
@@ -57,7 +57,7 @@ const Axes = ({
 };
 
 const Ceiling = ({scale, points}: {scale: Scale; points: Point[]}) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const {colors} = useTheme();
   const [peakMin, peakM] = points.reduce((a, b) => (b[1] > a[1] ? b : a));
   // Where there is no ceiling, the line would only blur the surface.
@@ -84,7 +84,7 @@ const Ceiling = ({scale, points}: {scale: Scale; points: Point[]}) => {
 
 /** A dot at each switch. A gas is named once, and only where its name has room. */
 const Switches = ({scale, segments}: {scale: Scale; segments: Segment[]}) => {
-  const words = useWords();
+  const locale = useLocale();
   const {colors} = useTheme();
   const named: {id: string; x: number; y: number}[] = [];
   return switchesOf(segments).map(({gas, startMin, fromM}, index) => {
@@ -113,7 +113,7 @@ const Switches = ({scale, segments}: {scale: Scale; segments: Segment[]}) => {
             y={y + 10}
             anchor="start"
             tone={gasTone(gas)}>
-            {fractionsName(words, gas)}
+            {fractionsName(locale, gas)}
           </Label>
         )}
       </Fragment>
@@ -122,18 +122,18 @@ const Switches = ({scale, segments}: {scale: Scale; segments: Segment[]}) => {
 };
 
 interface Props {
-  leg: DiveLeg;
+  tripDive: PlannedDive;
   plan: Surfaced;
   height: number;
 }
 
-export const ProfileChart = memo(({leg, plan, height}: Props) => {
-  const {t, f} = useWords();
+export const ProfileChart = memo(({tripDive, plan, height}: Props) => {
+  const {t, f} = useLocale();
   const {segments, totalRunTimeMin: timeMin} = plan;
-  const depthM = deepestM(leg.dive);
+  const depthM = deepestM(tripDive.dive);
   const ceiling = useMemo(
-    () => ceilingLine(segments, waterAt(leg)),
-    [segments, leg],
+    () => ceilingLine(segments, waterAt(tripDive)),
+    [segments, tripDive],
   );
   const label = t('chart.profile', {
     depth: f.depth(depthM),

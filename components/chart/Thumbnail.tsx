@@ -1,7 +1,7 @@
+import {dequal} from 'dequal';
 import {memo} from 'react';
 import {useWindowDimensions} from 'react-native';
 import Svg, {Text} from 'react-native-svg';
-import {isSame} from '../../models/same';
 import {svgFont, useTheme} from '../../stylesheets/theme';
 import {Line, Water} from './parts';
 import {type Point, scaleOf} from './scale';
@@ -51,4 +51,4 @@ export const Thumbnail = memo(({outline, number}: Props) => {
       )}
     </Svg>
   );
-}, isSame);
+}, dequal);

@@ -6,8 +6,8 @@ import {nextDecoMix} from '../../models/profile-fill';
 import {layout} from '../../stylesheets/layout';
 import {ProfileGasSheet} from '../gas/ProfileGasSheet';
 import {Chip} from '../generic/Chip';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {gasName, gasTone} from '../plan/names';
 
 interface Props {
@@ -17,8 +17,8 @@ interface Props {
 }
 
 export const MixList = ({mixes, cylinder, onChange}: Props) => {
-  const words = useWords();
-  const {t} = words;
+  const locale = useLocale();
+  const {t} = locale;
   const [open, setOpen] = useState<GasMix>();
   const finish = (next: GasMix[]) => {
     setOpen(undefined);
@@ -31,7 +31,7 @@ export const MixList = ({mixes, cylinder, onChange}: Props) => {
         {mixes.map(mix => (
           <Chip
             key={mix.id}
-            label={`${gasName(words, mix)}${words.f.dot}${t(
+            label={`${gasName(locale, mix)}${locale.f.dot}${t(
               `gas.${mix.role}`,
             )}`}
             tone={gasTone(mix)}

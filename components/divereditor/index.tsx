@@ -6,13 +6,13 @@ import {CylinderFields} from '../gas/CylinderFields';
 import {Button} from '../generic/Button';
 import {FormScroll} from '../generic/FormScroll';
 import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
+import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {Terms} from '../generic/Terms';
 import {Text} from '../generic/Text';
 import {TextField} from '../generic/TextField';
 import {useForm} from '../generic/useForm';
 import {useSave} from '../generic/useSave';
-import {useWords} from '../generic/words';
 import type {ScreenProps} from '../routes';
 import {MixList} from './MixList';
 import {GradientFields, SacFields} from './PersonalFields';
@@ -21,7 +21,7 @@ export const DiverEditorScreen = ({
   route,
   navigation,
 }: ScreenProps<'DiverEditor'>) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const {diverId, thenAddDive} = route.params;
   const divers = useDivers();
   const gases = useGases();

@@ -5,10 +5,10 @@ import {deleteDiver} from '../../state/edits/divers';
 import {useLibrary} from '../../state/library';
 import {DeleteSheet} from '../generic/DeleteSheet';
 import {Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Picker} from '../generic/Picker';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {diveNames} from '../plan/names';
 
 /** Blocks deleting a diver who is on any dive until another takes those over. */
@@ -19,8 +19,8 @@ export const DeleteDiverSheet = ({
   diver: DiverProfile;
   onClose(): void;
 }) => {
-  const words = useWords();
-  const {t} = words;
+  const locale = useLocale();
+  const {t} = locale;
   const {dives, trips, divers} = useLibrary();
   const [heirId, setHeirId] = useState<string>();
   const used = dives
@@ -64,7 +64,7 @@ export const DeleteDiverSheet = ({
             trips.find(trip => trip.id === tripId)?.name ?? t('trips.unknown')
           }
           value={diveNames(
-            words,
+            locale,
             used.filter(dive => dive.tripId === tripId),
           )}
         />

@@ -7,17 +7,17 @@ import {layout} from '../../stylesheets/layout';
 import {Button, IconButton} from '../generic/Button';
 import {Empty} from '../generic/Empty';
 import {Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Row} from '../generic/Row';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {cylinderName, fractionsName, gradientsName} from '../plan/names';
 import type {ScreenProps} from '../routes';
 import {DeleteDiverSheet} from './DeleteDiverSheet';
 
 export const DiversScreen = ({navigation}: ScreenProps<'Divers'>) => {
-  const words = useWords();
-  const {t} = words;
+  const locale = useLocale();
+  const {t} = locale;
   const divers = useDivers();
   const gases = useGases();
   const [doomed, setDoomed] = useState<DiverProfile>();
@@ -61,14 +61,14 @@ export const DiversScreen = ({navigation}: ScreenProps<'Divers'>) => {
               <Pair label={t('plan.gf')} value={gradientsName(diver)} />
               <Pair
                 label={t('cylinder.title')}
-                value={cylinderName(words, diver.cylinder)}
+                value={cylinderName(locale, diver.cylinder)}
               />
             </View>
             <Pair
               label={t('dive.gases')}
               value={mixesOf(diver, gases)
-                .map(mix => fractionsName(words, mix))
-                .join(words.f.dot)}
+                .map(mix => fractionsName(locale, mix))
+                .join(locale.f.dot)}
             />
           </Row>
         )}

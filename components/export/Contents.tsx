@@ -1,22 +1,22 @@
 import {memo} from 'react';
 import {type ExportTrip, isExportable} from '../../services/export-service';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
-import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
 
 /** How many dives the file will hold, and by name those that it cannot. */
 export const Contents = memo(
   ({trips, count}: {trips: ExportTrip[]; count: number}) => {
-    const words = useWords();
-    const {t} = words;
-    const leftOut = trips.flatMap(({trip, legs}) => {
-      const names = legs
-        .filter(leg => !isExportable(leg))
-        .map(leg => diveName(words, leg));
+    const locale = useLocale();
+    const {t} = locale;
+    const leftOut = trips.flatMap(({trip, tripDives}) => {
+      const names = tripDives
+        .filter(tripDive => !isExportable(tripDive))
+        .map(tripDive => diveName(locale, tripDive));
       return names.length
         ? t('common.labelled', {
             label: trip.name,
-            value: names.join(words.f.dot),
+            value: names.join(locale.f.dot),
           })
         : [];
     });

@@ -11,17 +11,17 @@ import {
 } from '../../services/export-service';
 import {shareFile} from '../../services/share-service';
 import {useLibrary, useTrips} from '../../state/library';
-import {useOpenLeg} from '../../state/open-dive';
+import {usePlannedDive} from '../../state/open-dive';
 import {useServices} from '../../state/services';
 import {runWork, useWork} from '../../state/work';
 import {Button} from '../generic/Button';
 import {Choice} from '../generic/Choice';
 import {FormScroll} from '../generic/FormScroll';
+import {useLocale} from '../generic/locale';
 import {Pending} from '../generic/Pending';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useAction} from '../generic/useAction';
-import {useWords} from '../generic/words';
 import type {ScreenProps} from '../routes';
 import {Contents} from './Contents';
 
@@ -29,11 +29,11 @@ const FORMATS: ExportFormat[] = ['uddf', 'csv'];
 const SCOPES = ['dive', 'trip', 'all'] as const;
 
 export const ExportScreen = ({route: {params}}: ScreenProps<'Export'>) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const {device} = useServices();
   const library = useLibrary();
   const allTrips = useTrips();
-  const openLeg = useOpenLeg();
+  const plannedDive = usePlannedDive();
   const {run, notice, isBusy} = useAction();
   const [format, setFormat] = useState(FORMATS[0]);
   const [scope, setScope] = useState(params.scope);
@@ -46,20 +46,20 @@ export const ExportScreen = ({route: {params}}: ScreenProps<'Export'>) => {
         const planned = [];
         for (const trip of allTrips) {
           if (scope === 'all' || trip.id === params.tripId) {
-            const legs =
-              scope === 'dive' && openLeg
-                ? [openLeg]
+            const tripDives =
+              scope === 'dive' && plannedDive
+                ? [plannedDive]
                 : yield* planGradually(chainOf(trip, dives, library.settings));
-            planned.push({trip, legs});
+            planned.push({trip, tripDives});
           }
         }
         return planned;
       },
-      [library, allTrips, openLeg, scope, params.tripId],
+      [library, allTrips, plannedDive, scope, params.tripId],
     ),
   );
   const count =
-    trips?.flatMap(({legs}) => legs.filter(isExportable)).length ?? 0;
+    trips?.flatMap(({tripDives}) => tripDives.filter(isExportable)).length ?? 0;
 
   const write = async () => {
     setWritten(0);

@@ -5,10 +5,10 @@ import {isInRange, RANGES} from '../../models/limits';
 import {cylinderProblems} from '../../models/rules';
 import {STANDARD_CYLINDERS, standardCylinder} from '../../models/standards';
 import {Fields} from '../generic/Field';
+import {useLocale} from '../generic/locale';
 import {NumberField} from '../generic/NumberField';
 import {Picker} from '../generic/Picker';
 import {errorsOf} from '../generic/problems';
-import {useWords} from '../generic/words';
 import {cylinderName} from '../plan/names';
 
 interface Props {
@@ -23,7 +23,7 @@ interface Props {
  * that pressure is typed, so the order of entry cannot change the cylinder.
  */
 const SizeFields = ({value, onChange}: Props) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const {volumeL, workingPressureBar: bar} = value;
   const [typed, setTyped] = useState<{
     litres: number;
@@ -86,8 +86,8 @@ const SizeFields = ({value, onChange}: Props) => {
 };
 
 export const CylinderFields = ({value, onChange, children}: Props) => {
-  const words = useWords();
-  const {t} = words;
+  const locale = useLocale();
+  const {t} = locale;
   const pick = (name: string) =>
     STANDARD_CYLINDERS.filter(each => each.name === name).forEach(
       ({volumeL, workingPressureBar}) =>
@@ -99,7 +99,7 @@ export const CylinderFields = ({value, onChange, children}: Props) => {
         label={t('cylinder.title')}
         options={STANDARD_CYLINDERS.map(each => ({
           value: each.name,
-          label: cylinderName(words, each),
+          label: cylinderName(locale, each),
         }))}
         value={standardCylinder(value)?.name}
         placeholder={t('cylinder.other')}
@@ -111,7 +111,7 @@ export const CylinderFields = ({value, onChange, children}: Props) => {
           label={t('cylinder.reserve')}
           range={RANGES.reserveBar}
           value={value.reserveBar}
-          error={errorsOf(words, cylinderProblems(value))('reserveBar')}
+          error={errorsOf(locale, cylinderProblems(value))('reserveBar')}
           onChange={reserveBar => onChange({...value, reserveBar})}
         />
         {children}

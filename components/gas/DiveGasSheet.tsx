@@ -15,12 +15,12 @@ import {useDivers, useGases, useSettings} from '../../state/library';
 import {LinkButton} from '../generic/Button';
 import {Check} from '../generic/Choice';
 import {EditorSheet} from '../generic/EditorSheet';
+import {useLocale} from '../generic/locale';
 import {NumberField} from '../generic/NumberField';
 import {Picker} from '../generic/Picker';
 import {errorsOf} from '../generic/problems';
 import {TextField} from '../generic/TextField';
 import {useForm} from '../generic/useForm';
-import {useWords} from '../generic/words';
 import {fractionsName, gasName} from '../plan/names';
 import {CylinderFields} from './CylinderFields';
 import {MixFields} from './MixFields';
@@ -45,8 +45,8 @@ export const DiveGasSheet = ({
   onClose,
 }: Props) => {
   const divers = useDivers();
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const isBottom = gas.id === kit.bottomGasId;
   const isCarriedDeco = kit.decoGasIds.includes(gas.id);
   const {value, change, isEdited} = useForm<
@@ -99,10 +99,11 @@ export const DiveGasSheet = ({
           label={t('gas.diversMixes')}
           options={mixes.map(mix => ({
             value: mix.id,
-            label: gasName(words, mix),
+            label: gasName(locale, mix),
           }))}
           value={
-            mixes.find(mix => gasName(words, mix) === gasName(words, value))?.id
+            mixes.find(mix => gasName(locale, mix) === gasName(locale, value))
+              ?.id
           }
           placeholder={t('common.choose')}
           onChange={pick}
@@ -113,7 +114,7 @@ export const DiveGasSheet = ({
           icon="check"
           label={t('gas.best', {
             depth: f.depth(depthM),
-            mix: fractionsName(words, best),
+            mix: fractionsName(locale, best),
           })}
           onPress={() => change({...best, name: ''})}
         />
@@ -124,7 +125,7 @@ export const DiveGasSheet = ({
         roleHint={
           isBottom || isDeco
             ? undefined
-            : t('gas.replaces', {gas: gasName(words, kit.gases[0])})
+            : t('gas.replaces', {gas: gasName(locale, kit.gases[0])})
         }
         water={water}
         onChange={change}
@@ -151,7 +152,7 @@ export const DiveGasSheet = ({
           label={t('cylinder.startPressure')}
           range={RANGES.pressureBar}
           value={value.startPressureBar ?? value.cylinder.workingPressureBar}
-          error={errorsOf(words, fillProblems(value))('startPressureBar')}
+          error={errorsOf(locale, fillProblems(value))('startPressureBar')}
           onChange={startPressureBar => change({startPressureBar})}
         />
       </CylinderFields>

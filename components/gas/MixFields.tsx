@@ -12,11 +12,11 @@ import {Chip} from '../generic/Chip';
 import {Choice} from '../generic/Choice';
 import {Field, Fields} from '../generic/Field';
 import {Figure, Figures} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {NumberField} from '../generic/NumberField';
 import {NumberFields} from '../generic/NumberFields';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {fractionsName} from '../plan/names';
 
 type Blend = Pick<GasMix, 'o2Pct' | 'hePct' | 'role'>;
@@ -39,8 +39,8 @@ export const MixFields = ({
   onChange,
   onStandard,
 }: Props) => {
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const settings = useSettings();
   // Only previews the MOD: plans use the limits in Settings.
   const [previewBar, setPreviewBar] = useState<number>();
@@ -69,7 +69,7 @@ export const MixFields = ({
         {STANDARD_MIXES.map(standard => (
           <Chip
             key={`${standard.o2Pct}/${standard.hePct}`}
-            label={fractionsName(words, standard)}
+            label={fractionsName(locale, standard)}
             chosen={
               standard.o2Pct === mix.o2Pct && standard.hePct === mix.hePct
             }

@@ -3,9 +3,9 @@ import {type Cylinder, type GasMix, gasMixSchema} from '../../models/gas';
 import {LinkButton} from '../generic/Button';
 import {Check} from '../generic/Choice';
 import {EditorSheet} from '../generic/EditorSheet';
+import {useLocale} from '../generic/locale';
 import {TextField} from '../generic/TextField';
 import {useForm} from '../generic/useForm';
-import {useWords} from '../generic/words';
 import {CylinderFields} from './CylinderFields';
 import {MixFields} from './MixFields';
 
@@ -31,7 +31,7 @@ export const ProfileGasSheet = ({
   onRemove,
   onClose,
 }: Props) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const {
     value: {isFirst, ...value},
     change,

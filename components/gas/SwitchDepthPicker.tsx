@@ -4,8 +4,8 @@ import {STOP_STEP_M} from '../../engine/schedule/walk';
 import type {CarriedGas} from '../../models/gas';
 import {RANGES} from '../../models/limits';
 import {useSettings} from '../../state/library';
+import {useLocale} from '../generic/locale';
 import {Picker} from '../generic/Picker';
-import {useWords} from '../generic/words';
 
 const DEEPEST = 'deepest';
 
@@ -18,7 +18,7 @@ interface Props {
 /** Offers only the stop depths at which the gas is allowed. */
 export const SwitchDepthPicker = ({gas, water, onChange}: Props) => {
   const {ppO2Deco} = useSettings();
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const allowedM = deepestDecoM(gas, ppO2Deco, water.surfaceBar);
   const count = Math.floor(Math.min(allowedM, RANGES.depthM.max) / STOP_STEP_M);
   const depths = Array.from(

@@ -48,9 +48,9 @@ export const Chip = steady(
     const {colors} = useTheme();
     const styles = useStyles();
     const isShort = label !== roomFor;
-    const text = (words: string, style: StyleProp<TextStyle>) => (
+    const text = (locale: string, style: StyleProp<TextStyle>) => (
       <Text kind="small" bold tone={chosen ? 'onBrand' : tone} style={style}>
-        {words}
+        {locale}
       </Text>
     );
     return (

@@ -7,9 +7,9 @@ import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {IconButton} from './Button';
 import {Field, type FieldProps, useFieldStyles} from './Field';
+import {useLocale} from './locale';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {useWords} from './words';
 
 interface Props {
   /** A midnight on the site's clock. */
@@ -22,7 +22,7 @@ const daysFrom = (firstMin: number, count: number) =>
 
 const Calendar = ({value, onChange}: Props) => {
   const styles = useStyles();
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const [monthMin, setMonthMin] = useState(monthStart(value));
   const firstMin = weekStart(monthMin);
   const days = daysFrom(
@@ -111,7 +111,7 @@ export const DateField = ({
   value,
   onChange,
 }: Props & {label: string}) => {
-  const {f} = useWords();
+  const {f} = useLocale();
   const [isOpen, setOpen] = useState(false);
   return (
     <View>

@@ -1,9 +1,9 @@
 import type {PropsWithChildren} from 'react';
 import type {Edit} from '../../state/library';
 import {Button} from './Button';
+import {useLocale} from './locale';
 import {Sheet} from './Sheet';
 import {useSave} from './useSave';
-import {useWords} from './words';
 
 interface Props {
   name: string;
@@ -23,7 +23,7 @@ export const DeleteSheet = ({
   onClose,
   children,
 }: PropsWithChildren<Props>) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const {save, notice} = useSave();
   return (
     <Sheet

@@ -1,7 +1,7 @@
 import {type PropsWithChildren, useState} from 'react';
 import {Button} from './Button';
+import {useLocale} from './locale';
 import {Sheet, type SheetProps} from './Sheet';
-import {useWords} from './words';
 
 interface Props extends Omit<SheetProps, 'footer'> {
   isEdited: boolean;
@@ -20,7 +20,7 @@ export const EditorSheet = ({
   notice,
   ...sheet
 }: PropsWithChildren<Props>) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const [isAsking, setAsking] = useState(false);
   const close = () => (isEdited ? setAsking(true) : onClose());
   return (

@@ -6,8 +6,8 @@ import {GUTTER} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Buttons, TextButton} from './Button';
 import {useKeyboard} from './keyboard';
+import {useLocale} from './locale';
 import {type Message, Note} from './Note';
-import {useWords} from './words';
 
 /**
  * What stays in view at the bottom: the last action's outcome, the actions, and
@@ -19,7 +19,7 @@ export const Footer = ({
 }: PropsWithChildren<{notice?: Message}>) => {
   const styles = useStyles();
   const rules = useRules();
-  const {t} = useWords();
+  const {t} = useLocale();
   const {bottom} = useSafeAreaInsets();
   const {isTyping, isCramped} = useKeyboard();
   return (

@@ -1,11 +1,11 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {type ReactNode, useRef, useState} from 'react';
 import {Button} from './Button';
+import {useLocale} from './locale';
 import type {Message} from './Note';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {useLatest} from './useLatest';
-import {useWords} from './words';
 
 /** Holds back leaving a screen, by button, gesture or Back, while it has edits. */
 export const useLeaveGuard = (isEdited: boolean) => {
@@ -56,7 +56,7 @@ export const LeaveSheet = ({
   onDiscard,
   children,
 }: Props) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const discard = () => {
     onDiscard?.();
     guard.leave();

@@ -7,11 +7,11 @@ import {isInRange, type Range} from '../../models/limits';
 import {TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Field, type FieldProps, useFieldStyles} from './Field';
+import {type Locale, useLocale} from './locale';
 import {steady} from './steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useTyping} from './useTyping';
-import {useWords, type Words} from './words';
 
 interface Props extends FieldProps {
   /** In stored units, and only ever changed by the user's own edit. */
@@ -20,7 +20,7 @@ interface Props extends FieldProps {
   range: Range;
 }
 
-const rangeError = ({t, f}: Words, {quantity, min, max, aboveMin}: Range) =>
+const rangeError = ({t, f}: Locale, {quantity, min, max, aboveMin}: Range) =>
   t(aboveMin ? 'errors.aboveMin' : 'errors.range', {
     min: f.number(f.shown(quantity, min, roundUp)),
     max: f.amount(quantity, max, roundDown),
@@ -36,7 +36,7 @@ const Stepper = steady(
   'onPress',
   ({label, direction, onPress}: StepperProps) => {
     const styles = useStyles();
-    const {t} = useWords();
+    const {t} = useLocale();
     return (
       <Touchable
         aria-label={t(direction > 0 ? 'common.increase' : 'common.decrease', {
@@ -56,8 +56,8 @@ export const NumberField = steady(
   ({label, hint, error, value, onChange, range}: Props) => {
     const field = useFieldStyles();
     const styles = useStyles();
-    const words = useWords();
-    const {t, f} = words;
+    const locale = useLocale();
+    const {t, f} = locale;
     const scale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
     const {quantity} = range;
     const {perStored, step} = unitOf(quantity, f.units);
@@ -73,7 +73,7 @@ export const NumberField = steady(
     });
     const outOfRange = isInRange(value, range)
       ? error
-      : rangeError(words, range);
+      : rangeError(locale, range);
     const problem = typingError ? t(`errors.${typingError}`) : outOfRange;
 
     const stepper = (direction: 1 | -1) => {

@@ -2,9 +2,9 @@ import type {Range} from '../../models/limits';
 import type {Problem} from '../../models/rules';
 import type {Translation} from '../../translation/resources/en';
 import {Fields} from './Field';
+import {useLocale} from './locale';
 import {NumberField} from './NumberField';
 import {errorsOf} from './problems';
-import {useWords} from './words';
 
 export type FieldName = keyof Translation['fields'];
 
@@ -23,9 +23,9 @@ export const NumberFields = <Key extends FieldName>({
   onChange,
   problems = [],
 }: Props<Key>) => {
-  const words = useWords();
-  const labelOf = (name: FieldName) => words.t(`fields.${name}`);
-  const errorOf = errorsOf(words, problems);
+  const locale = useLocale();
+  const labelOf = (name: FieldName) => locale.t(`fields.${name}`);
+  const errorOf = errorsOf(locale, problems);
   return (
     <Fields>
       {(Object.keys(ranges) as Key[]).map(key => (

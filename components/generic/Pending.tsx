@@ -1,14 +1,14 @@
 import type {PropsWithChildren} from 'react';
+import {useLocale} from './locale';
 import {Room} from './Room';
 import {Text} from './Text';
-import {useWords} from './words';
 
 /** Shows an answer, or else that it is being worked out, or what hinders that. */
 export const Pending = ({
   hindrance,
   children,
 }: PropsWithChildren<{hindrance?: string}>) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   return (
     <Room
       isBusy={!children && !hindrance}

@@ -9,8 +9,8 @@ import {themedStyles} from '../../stylesheets/theme';
 import {IconButton} from './Button';
 import {Footer} from './Footer';
 import {KeyboardFrame, useKeyboard} from './keyboard';
+import {useLocale} from './locale';
 import type {Message} from './Note';
-import {useWords} from './words';
 
 interface Props {
   /** A back button unless given. */
@@ -21,7 +21,7 @@ interface Props {
 }
 
 const BackButton = () => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const navigation = useNavigation();
   return (
     <IconButton

@@ -14,10 +14,10 @@ import {IconButton} from './Button';
 import {Footer} from './Footer';
 import {FormScroll} from './FormScroll';
 import {useKeyboard} from './keyboard';
+import {useLocale} from './locale';
 import type {Message} from './Note';
 import {Overlay} from './Overlay';
 import {Text} from './Text';
-import {useWords} from './words';
 
 const RISE = 60;
 const DISMISS_AFTER = 80;
@@ -40,7 +40,7 @@ export const Sheet = ({
   children,
 }: PropsWithChildren<SheetProps>) => {
   const styles = useStyles();
-  const {t} = useWords();
+  const {t} = useLocale();
   const insets = useSafeAreaInsets();
   const {isCramped} = useKeyboard();
   const drop = useSharedValue(RISE);

@@ -1,9 +1,9 @@
 import {Pair} from './Figures';
 import {Fold} from './Fold';
-import {useWords} from './words';
+import {useLocale} from './locale';
 
 const Definitions = () => {
-  const {t} = useWords();
+  const {t} = useLocale();
   return Object.values(t('terms.list', {returnObjects: true})).map(
     ({term, text}) => <Pair key={term} label={term} value={text} />,
   );
@@ -11,7 +11,7 @@ const Definitions = () => {
 
 /** What the abbreviations on a screen stand for. */
 export const Terms = () => {
-  const {t} = useWords();
+  const {t} = useLocale();
   return (
     <Fold title={t('terms.title')}>
       <Definitions />

@@ -1,9 +1,9 @@
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
-import {fitsLength, MOST} from '../../models/limits';
+import {fitsLength, LIMITS} from '../../models/limits';
 import {useTheme} from '../../stylesheets/theme';
 import {Field, type FieldProps, useFieldStyles} from './Field';
+import {useLocale} from './locale';
 import {steady} from './steady';
-import {useWords} from './words';
 
 interface Props
   extends FieldProps,
@@ -16,10 +16,17 @@ interface Props
 /** Text that is too long is refused with a message, never cut. */
 export const TextField = steady(
   'onChange',
-  ({label, hint, error, onChange, most = MOST.nameLength, ...input}: Props) => {
+  ({
+    label,
+    hint,
+    error,
+    onChange,
+    most = LIMITS.nameLength,
+    ...input
+  }: Props) => {
     const {colors} = useTheme();
     const styles = useFieldStyles();
-    const {t, f} = useWords();
+    const {t, f} = useLocale();
     const problem = fitsLength(input.value, most)
       ? error
       : t('errors.tooLong', {most: f.number(most)});

@@ -3,9 +3,9 @@ import {readTime, type TimeKind, writeTime} from '../../format/typed-time';
 import {isInRange, RANGES} from '../../models/limits';
 import {themedStyles} from '../../stylesheets/theme';
 import {Field, useFieldStyles} from './Field';
+import {useLocale} from './locale';
 import {steady} from './steady';
 import {useTyping} from './useTyping';
-import {useWords} from './words';
 
 interface Props {
   label: string;
@@ -21,7 +21,7 @@ export const TimeField = steady(
   ({label, error, kind, value, onChange}: Props) => {
     const styles = useStyles();
     const field = useFieldStyles();
-    const {t, f} = useWords();
+    const {t, f} = useLocale();
     const range = kind === 'clock' ? RANGES.timeOfDayMin : RANGES.intervalMin;
     const {text, typingError, ...typing} = useTyping(value, onChange, {
       read: typed => readTime(typed, kind),

@@ -1,9 +1,9 @@
 import type {Problem} from '../../models/rules';
-import type {Words} from './words';
+import type {Locale} from './locale';
 
 /** Gives each field the words for the rule that it breaks, if any. */
 export const errorsOf =
-  ({t, f}: Words, problems: Problem[]) =>
+  ({t, f}: Locale, problems: Problem[]) =>
   (field: string) => {
     const problem = problems.find(each => each.field === field);
     return (

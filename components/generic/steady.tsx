@@ -1,5 +1,5 @@
+import {dequal} from 'dequal';
 import {type FunctionComponent, memo, useCallback} from 'react';
-import {isSame} from '../../models/same';
 import {useLatest} from './useLatest';
 
 /**
@@ -14,7 +14,7 @@ export const steady = <
   handler: Handler,
   Component: FunctionComponent<P>,
 ) => {
-  const Memoised: FunctionComponent<P> = memo(Component, isSame);
+  const Memoised: FunctionComponent<P> = memo(Component, dequal);
   return function Steady(props: P) {
     const latest = useLatest(props[handler]);
     const stable = useCallback(

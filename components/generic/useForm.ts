@@ -1,5 +1,5 @@
+import {dequal} from 'dequal';
 import {useCallback, useState} from 'react';
-import {isSame} from '../../models/same';
 
 /** An editor's working copy of a record. */
 export const useForm = <T extends object>(initial: T | (() => T)) => {
@@ -9,5 +9,5 @@ export const useForm = <T extends object>(initial: T | (() => T)) => {
     (patch: Partial<T>) => setValue(current => ({...current, ...patch})),
     [],
   );
-  return {value, change, isEdited: !isSame(value, original)};
+  return {value, change, isEdited: !dequal(value, original)};
 };

@@ -1,12 +1,12 @@
 import {useCallback} from 'react';
 import {NewerDataError} from '../../services/storage-service';
 import {type Edit, useCommit} from '../../state/library';
+import {useLocale} from './locale';
 import {useAction} from './useAction';
-import {useWords} from './words';
 
 /** `onSaved` runs only once the edit is stored; otherwise `notice` says why not. */
 export const useSave = () => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const commit = useCommit();
   const {run, notice} = useAction();
   const save = useCallback(

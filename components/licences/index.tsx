@@ -2,12 +2,12 @@ import {View} from 'react-native';
 import licences from '../../assets/licences.json';
 import {Fold} from '../generic/Fold';
 import {FormScroll} from '../generic/FormScroll';
+import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 
 export const LicencesScreen = () => {
-  const {t} = useWords();
+  const {t} = useLocale();
   return (
     <Screen>
       <FormScroll>

@@ -2,8 +2,7 @@ import {View} from 'react-native';
 import {useDivers} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {Chip} from '../generic/Chip';
-import {steady} from '../generic/steady';
-import {useWords} from '../generic/words';
+import {useLocale} from '../generic/locale';
 import {diverName} from './names';
 
 interface Props {
@@ -14,28 +13,25 @@ interface Props {
 }
 
 /** Chooses whose figures are shown. A single diver needs no choice. */
-export const DiverChips = steady(
-  'onChange',
-  ({diverIds, member, disabled, onChange}: Props) => {
-    const words = useWords();
-    const divers = useDivers();
-    return (
-      diverIds.length > 1 && (
-        <View
-          role="radiogroup"
-          aria-label={words.t('team.shown')}
-          style={layout.wrap}>
-          {diverIds.map((id, index) => (
-            <Chip
-              key={id}
-              label={diverName(words, divers, id)}
-              chosen={index === member}
-              disabled={disabled && index !== member}
-              onPress={() => onChange(index)}
-            />
-          ))}
-        </View>
-      )
-    );
-  },
-);
+export const DiverChips = ({diverIds, member, disabled, onChange}: Props) => {
+  const locale = useLocale();
+  const divers = useDivers();
+  return (
+    diverIds.length > 1 && (
+      <View
+        role="radiogroup"
+        aria-label={locale.t('team.shown')}
+        style={layout.wrap}>
+        {diverIds.map((id, index) => (
+          <Chip
+            key={id}
+            label={diverName(locale, divers, id)}
+            chosen={index === member}
+            disabled={disabled && index !== member}
+            onPress={() => onChange(index)}
+          />
+        ))}
+      </View>
+    )
+  );
+};

@@ -1,19 +1,21 @@
 import type {PropsWithChildren} from 'react';
-import {type DiveLeg, planOf} from '../../engine/trip/leg';
+import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
 import {useDivers} from '../../state/library';
 import {Fold} from '../generic/Fold';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {Notes} from './Notes';
 import {StopTable} from './StopTable';
 import {SupplyRow} from './SupplyRow';
 import {groupWarnings, warningsOf} from './team-warnings';
 import {verdictOf} from './verdict';
 
-const Cautions = ({leg}: {leg: DiveLeg}) => {
-  const words = useWords();
+const Cautions = ({tripDive}: {tripDive: PlannedDive}) => {
+  const locale = useLocale();
   const divers = useDivers();
-  return <Notes messages={warningsOf(words, divers, leg.results, 'caution')} />;
+  return (
+    <Notes messages={warningsOf(locale, divers, tripDive.results, 'caution')} />
+  );
 };
 
 /**
@@ -21,18 +23,18 @@ const Cautions = ({leg}: {leg: DiveLeg}) => {
  * and the whole team's cautions.
  */
 export const PlanDetails = ({
-  leg,
+  tripDive,
   member,
   children,
-}: PropsWithChildren<{leg: DiveLeg; member: number}>) => {
-  const words = useWords();
-  const {t} = words;
+}: PropsWithChildren<{tripDive: PlannedDive; member: number}>) => {
+  const locale = useLocale();
+  const {t} = locale;
   const divers = useDivers();
-  const plan = planOf(leg, member);
-  const count = groupWarnings(leg.results, 'caution').length;
+  const plan = planOf(tripDive, member);
+  const count = groupWarnings(tripDive.results, 'caution').length;
   return (
     <>
-      <Notes messages={verdictOf(words, divers, leg, member)} />
+      <Notes messages={verdictOf(locale, divers, tripDive, member)} />
       {children}
       {plan && (
         <>
@@ -49,7 +51,7 @@ export const PlanDetails = ({
       )}
       {count > 0 && (
         <Fold tone="caution" title={t('plan.cautions', {count})}>
-          <Cautions leg={leg} />
+          <Cautions tripDive={tripDive} />
         </Fold>
       )}
     </>

@@ -1,24 +1,27 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {stopTimeMin, type Surfaced} from '../../engine/results';
-import {type DiveLeg} from '../../engine/trip/leg';
 import {residualCost} from '../../engine/trip/residual-cost';
+import {type PlannedDive} from '../../engine/trip/trip-dive';
 import {layout} from '../../stylesheets/layout';
 import {Figure, Figures, Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {costText, firstStopText} from './messages';
 
 interface Props {
-  leg: DiveLeg;
+  tripDive: PlannedDive;
   member: number;
   plan: Surfaced;
 }
 
-export const PlanTotals = ({leg, member, plan}: Props) => {
-  const words = useWords();
-  const {t, f} = words;
-  const cost = useMemo(() => residualCost(leg, member), [leg, member]);
+export const PlanTotals = ({tripDive, member, plan}: Props) => {
+  const locale = useLocale();
+  const {t, f} = locale;
+  const cost = useMemo(
+    () => residualCost(tripDive, member),
+    [tripDive, member],
+  );
   return (
     <View style={layout.tightStack}>
       <Figures>
@@ -35,7 +38,7 @@ export const PlanTotals = ({leg, member, plan}: Props) => {
           <>
             <Pair
               label={t('plan.firstStop')}
-              value={firstStopText(words, plan)}
+              value={firstStopText(locale, plan)}
             />
             <Pair label={t('plan.stops')} value={f.time(stopTimeMin(plan))} />
           </>
@@ -48,7 +51,7 @@ export const PlanTotals = ({leg, member, plan}: Props) => {
       </View>
       {cost && (
         <Text kind="small" tone="caution">
-          {costText(words, leg.dive, cost)}
+          {costText(locale, tripDive.dive, cost)}
         </Text>
       )}
     </View>

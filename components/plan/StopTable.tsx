@@ -1,17 +1,15 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Segment} from '../../engine/segments';
-import {Blank, Blanks} from '../generic/Blank';
 import {Tag} from '../generic/Chip';
+import {useLocale} from '../generic/locale';
 import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {type RowText, tableText} from './table-text';
 
 const WIDTHS = [5.4, 4.2, 4.7, 4.2];
 
-/** All of a row but its two times, which are what an edit changes. */
-const StopRow = memo((row: Omit<RowText, 'stop' | 'runTime'>) => (
+const StopRow = memo((row: RowText) => (
   <TableRow>
     <Cell isFirst flex={WIDTHS[0]} bold={row.isStop} style={styles.depth}>
       {row.depth}
@@ -20,11 +18,9 @@ const StopRow = memo((row: Omit<RowText, 'stop' | 'runTime'>) => (
       )}
     </Cell>
     <Cell flex={WIDTHS[1]} bold={row.isStop} style={styles.stop}>
-      <Blank at={0} />
+      {row.stop}
     </Cell>
-    <Cell flex={WIDTHS[2]}>
-      <Blank at={1} />
-    </Cell>
+    <Cell flex={WIDTHS[2]}>{row.runTime}</Cell>
     {row.isSwitch ? (
       <View role="cell" style={styles.switch}>
         <Tag label={row.gas} tone={row.tone} />
@@ -36,8 +32,8 @@ const StopRow = memo((row: Omit<RowText, 'stop' | 'runTime'>) => (
 ));
 
 export const StopTable = ({segments}: {segments: Segment[]}) => {
-  const words = useWords();
-  const {t} = words;
+  const locale = useLocale();
+  const {t} = locale;
   return (
     <Table
       label={t('table.title')}
@@ -48,14 +44,10 @@ export const StopTable = ({segments}: {segments: Segment[]}) => {
         t('table.gas'),
       ]}
       widths={WIDTHS}>
-      {tableText(words, segments).map(
-        ({stop, runTime, ...row}, index, rows) => (
-          // Stops count from the surface: an edit adds or drops the deepest.
-          <Blanks key={index && rows.length - index} value={[stop, runTime]}>
-            <StopRow {...row} />
-          </Blanks>
-        ),
-      )}
+      {tableText(locale, segments).map((row, index, rows) => (
+        // Stops count from the surface: an edit adds or drops the deepest.
+        <StopRow key={index && rows.length - index} {...row} />
+      ))}
     </Table>
   );
 };

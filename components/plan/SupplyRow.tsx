@@ -5,16 +5,16 @@ import type {Supply} from '../../engine/results';
 import type {Segment} from '../../engine/segments';
 import {layout} from '../../stylesheets/layout';
 import {Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Meter} from '../generic/Meter';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {cylinderName, depthName, gasName, gasTone} from './names';
 
 /** One cylinder: its use against what is available, and its gauge pressures. */
 export const SupplyRow = memo(
   ({supply, segments}: {supply: Supply; segments: Segment[]}) => {
-    const words = useWords();
-    const {t, f} = words;
+    const locale = useLocale();
+    const {t, f} = locale;
     const {gas, usedL, availableL, startBar, endBar, minimum, turnBar} = supply;
     const tone = gasTone(gas);
     return (
@@ -22,9 +22,9 @@ export const SupplyRow = memo(
         <CylinderPicture tone={tone} volumeL={gas.cylinder.volumeL} />
         <View style={[layout.fill, layout.tightStack]}>
           <Text bold>
-            {gasName(words, gas)}
+            {gasName(locale, gas)}
             <Text kind="small" tone="muted">
-              {`  ${cylinderName(words, gas.cylinder)}`}
+              {`  ${cylinderName(locale, gas.cylinder)}`}
             </Text>
           </Text>
           <Meter
@@ -53,7 +53,7 @@ export const SupplyRow = memo(
               />
               <Pair
                 label={t('supply.leaving', {
-                  depth: depthName(words, segments, minimum.depthM),
+                  depth: depthName(locale, segments, minimum.depthM),
                 })}
                 value={f.pressureLeft(minimum.plannedBar)}
               />

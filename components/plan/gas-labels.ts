@@ -1,23 +1,23 @@
 import {lastLevelIndex, type Segment, switchesOf} from '../../engine/segments';
 import type {Kit} from '../../models/dive';
-import type {Words} from '../generic/words';
+import type {Locale} from '../generic/locale';
 import {gasName, gasTone, stopName} from './names';
 
 /** Each carried gas, with the depth at which this plan first switches to it. */
-export const gasLabels = (words: Words, kit: Kit, segments: Segment[]) => {
-  const {t, f} = words;
+export const gasLabels = (locale: Locale, kit: Kit, segments: Segment[]) => {
+  const {t, f} = locale;
   const switches = switchesOf(segments);
   return kit.gases.map((gas, index) => {
     const isFirst = segments[0]?.gas.id === gas.id;
     const at = switches.find(each => each.gas.id === gas.id);
     const parts = [
-      gasName(words, gas),
-      at && (index > 0 || !isFirst) && stopName(words, segments, at.fromM),
+      gasName(locale, gas),
+      at && (index > 0 || !isFirst) && stopName(locale, segments, at.fromM),
       index > 0 &&
         isFirst &&
         t('gas.travelTo', {
           depth: stopName(
-            words,
+            locale,
             segments,
             (switches[0] ?? segments[lastLevelIndex(segments)]).fromM,
           ),

@@ -1,9 +1,9 @@
 import type {Dive, Kit} from '../../models/dive';
 import type {LabelledText} from '../generic/Figures';
-import type {Words} from '../generic/words';
+import type {Locale} from '../generic/locale';
 
 /** Rates, SAC and water, and each further option that is switched on. */
-export const optionPairs = ({t, f}: Words, dive: Dive, kit: Kit) => {
+export const optionPairs = ({t, f}: Locale, dive: Dive, kit: Kit) => {
   const {decoAscentRate, switchMin, oxygenBreaks: breaks, safetyStop} = dive;
   const pairs: LabelledText[] = [
     [t('options.rates'), f.pair('rate', dive.descentRate, dive.ascentRate)],

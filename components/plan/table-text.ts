@@ -1,16 +1,16 @@
 import {tableOf} from '../../engine/explore/table';
 import type {Segment} from '../../engine/segments';
-import type {Words} from '../generic/words';
+import type {Locale} from '../generic/locale';
 import {fractionsName, gasTone, stopName} from './names';
 
 /** The stop table's rows in words, for screens, cards and shared text. */
-export const tableText = (words: Words, segments: Segment[]) => {
-  const {t, f} = words;
+export const tableText = (locale: Locale, segments: Segment[]) => {
+  const {t, f} = locale;
   return tableOf(segments).map(
     ({kind, depthM, timeMin, runTimeMin, gas, isSwitch}) => {
       const isStop = kind !== 'level' && timeMin > 0;
       const depth =
-        kind === 'level' ? f.depth(depthM) : stopName(words, segments, depthM);
+        kind === 'level' ? f.depth(depthM) : stopName(locale, segments, depthM);
       const isNamed =
         kind === 'safety' ||
         kind === 'break' ||
@@ -20,7 +20,7 @@ export const tableText = (words: Words, segments: Segment[]) => {
         depth: kind === 'surface' ? t('table.surface') : depth,
         stop: isStop ? f.time(timeMin) : '–',
         runTime: f.runTime(runTimeMin),
-        gas: kind === 'surface' ? '' : fractionsName(words, gas),
+        gas: kind === 'surface' ? '' : fractionsName(locale, gas),
         remark: isNamed ? t(`table.${kind}`) : '',
         tone: gasTone(gas),
         isStop,

@@ -1,8 +1,8 @@
 import {type PlanResult, type Warning} from '../../engine/results';
-import {type Leg} from '../../engine/trip/leg';
+import {type TripDive} from '../../engine/trip/trip-dive';
 import type {DiverProfile} from '../../models/diver';
+import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
-import type {Words} from '../generic/words';
 import {diveName, diverName} from './names';
 import {wordWarning} from './warning-text';
 
@@ -24,7 +24,7 @@ export const groupWarnings = (
 
 /** The same in words. In a team, each names whom it concerns. */
 export const warningsOf = (
-  words: Words,
+  locale: Locale,
   divers: DiverProfile[],
   results: PlanResult[],
   severity: Warning['severity'],
@@ -33,35 +33,35 @@ export const warningsOf = (
     // The whole team dives the same levels.
     const [lead] = results;
     const message = wordWarning(
-      words,
+      locale,
       warning,
       lead.kind === 'blocked' ? [] : lead.segments,
     );
     const label = [...ids]
-      .map(id => diverName(words, divers, id))
-      .join(words.f.dot);
+      .map(id => diverName(locale, divers, id))
+      .join(locale.f.dot);
     return results.length > 1
       ? {
           ...message,
-          title: words.t('common.labelled', {label, value: message.title}),
+          title: locale.t('common.labelled', {label, value: message.title}),
         }
       : message;
   });
 
-/** A leg's dangers, or that an earlier dive leaves it with no plan. */
+/** A dive's dangers, or that an earlier dive leaves it with no plan. */
 export const dangersOf = (
-  words: Words,
+  locale: Locale,
   divers: DiverProfile[],
-  leg: Leg,
+  tripDive: TripDive,
 ): Required<Message>[] =>
-  leg.blockedBy
+  tripDive.blockedBy
     ? [
         {
           kind: 'danger',
-          title: words.t('plan.blocked', {
-            name: diveName(words, leg.blockedBy),
+          title: locale.t('plan.blocked', {
+            name: diveName(locale, tripDive.blockedBy),
           }),
-          text: words.t('plan.blockedText'),
+          text: locale.t('plan.blockedText'),
         },
       ]
-    : warningsOf(words, divers, leg.results, 'danger');
+    : warningsOf(locale, divers, tripDive.results, 'danger');

@@ -1,11 +1,11 @@
 import {MAX_DENSITY, MAX_END_M} from '../../engine/gas';
 import type {Warning} from '../../engine/results';
 import type {Segment} from '../../engine/segments';
+import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
-import type {Words} from '../generic/words';
 import {depthName, gasName} from './names';
 
-const explain = ({t, f}: Words, warning: Warning, depth: string): string => {
+const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
   switch (warning.code) {
     case 'outOfRange':
       return t(`warnings.outOfRange.${warning.reason}`);
@@ -92,17 +92,17 @@ const explain = ({t, f}: Words, warning: Warning, depth: string): string => {
 };
 
 export const wordWarning = (
-  words: Words,
+  locale: Locale,
   warning: Warning,
   segments: Segment[],
 ): Required<Message> => ({
   kind: warning.severity,
-  title: words.t(`warnings.${warning.code}.title`, {
-    gas: 'gas' in warning ? gasName(words, warning.gas) : '',
+  title: locale.t(`warnings.${warning.code}.title`, {
+    gas: 'gas' in warning ? gasName(locale, warning.gas) : '',
   }),
   text: explain(
-    words,
+    locale,
     warning,
-    'depthM' in warning ? depthName(words, segments, warning.depthM) : '',
+    'depthM' in warning ? depthName(locale, segments, warning.depthM) : '',
   ),
 });

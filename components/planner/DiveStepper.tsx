@@ -4,8 +4,8 @@ import {placeIn} from '../../models/trip';
 import type {OpenTrip} from '../../state/open-trip';
 import {layout} from '../../stylesheets/layout';
 import {IconButton} from '../generic/Button';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 
 interface Props {
   open: OpenTrip;
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export const DiveStepper = ({open, diveId, onStep}: Props) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const {slots} = open.chain;
   const index = placeIn(open.trip, diveId);
   const total = Math.max(slots.length, index + 1);

@@ -1,8 +1,8 @@
 import type {Kit} from '../../models/dive';
 import {kitFromProfile} from '../../models/profile-fill';
 import {useDivers, useGases} from '../../state/library';
+import {useLocale} from '../generic/locale';
 import {Picker} from '../generic/Picker';
-import {useWords} from '../generic/words';
 
 interface Props {
   diverId: string;
@@ -13,7 +13,7 @@ interface Props {
 
 /** Fills one place in the team from the profile of a diver who is not yet in it. */
 export const DiverPicker = ({diverId, leadId, buddies, onChange}: Props) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const divers = useDivers();
   const gases = useGases();
   const teamIds = [leadId, ...buddies.map(buddy => buddy.diverId)];

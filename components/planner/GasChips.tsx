@@ -1,22 +1,19 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import type {Water} from '../../engine/pressure';
-import {planOf} from '../../engine/trip/leg';
+import {planOf} from '../../engine/trip/trip-dive';
 import type {Kit} from '../../models/dive';
 import type {CarriedGas} from '../../models/gas';
-import {MOST} from '../../models/limits';
+import {LIMITS} from '../../models/limits';
 import {carry, nextDecoMix} from '../../models/profile-fill';
 import {useDivers} from '../../state/library';
-import {useOpenLeg} from '../../state/open-dive';
+import {usePlannedDive} from '../../state/open-dive';
 import {layout} from '../../stylesheets/layout';
 import {DiveGasSheet} from '../gas/DiveGasSheet';
 import {Chip} from '../generic/Chip';
 import {Field} from '../generic/Field';
-import {steady} from '../generic/steady';
-import {useLast} from '../generic/unseen';
-import {useWords} from '../generic/words';
+import {useLocale} from '../generic/locale';
 import {gasLabels} from '../plan/gas-labels';
-import {gasName} from '../plan/names';
 
 interface Props {
   kit: Kit;
@@ -28,36 +25,29 @@ interface Props {
 
 interface ChipsProps {
   gases: ReturnType<typeof gasLabels>;
-  /** Otherwise the labels are the last plan's, and serve only to size the chips. */
-  isCurrent: boolean;
   /** With no gas, the user wants to add one. */
   onPress(gas?: CarriedGas): void;
 }
 
-const Chips = steady('onPress', ({gases, isCurrent, onPress}: ChipsProps) => {
-  const words = useWords();
-  const {t} = words;
-  const isFull = gases.length > MOST.decoGases;
+const Chips = ({gases, onPress}: ChipsProps) => {
+  const {t} = useLocale();
+  const isFull = gases.length > LIMITS.decoGases;
   return (
     <Field
       label={t('dive.gases')}
       hint={
-        isFull ? t('errors.tooManyGases', {most: MOST.decoGases}) : undefined
+        isFull ? t('errors.tooManyGases', {most: LIMITS.decoGases}) : undefined
       }>
       <View style={layout.wrap}>
-        {gases.map(({gas, label, tone}, index) => {
-          const shown = isCurrent ? label : gasName(words, gas);
-          return (
-            <Chip
-              key={gas.id}
-              label={shown}
-              roomFor={label}
-              spoken={`${t(index ? 'gas.decoGas' : 'gas.bottomGas')}, ${shown}`}
-              tone={tone}
-              onPress={() => onPress(gas)}
-            />
-          );
-        })}
+        {gases.map(({gas, label, tone}, index) => (
+          <Chip
+            key={gas.id}
+            label={label}
+            spoken={`${t(index ? 'gas.decoGas' : 'gas.bottomGas')}, ${label}`}
+            tone={tone}
+            onPress={() => onPress(gas)}
+          />
+        ))}
         <Chip
           label={gases.length > 1 ? '+' : `+ ${t('gas.add')}`}
           spoken={t('gas.add')}
@@ -68,23 +58,21 @@ const Chips = steady('onPress', ({gases, isCurrent, onPress}: ChipsProps) => {
       </View>
     </Field>
   );
-});
+};
 
 export const GasChips = ({member, onChange, ...context}: Props) => {
   const divers = useDivers();
   const {kit} = context;
-  const words = useWords();
-  const leg = useOpenLeg();
-  const lastLeg = useLast(leg);
-  const plan = lastLeg && planOf(lastLeg, member);
+  const locale = useLocale();
+  const tripDive = usePlannedDive();
+  const plan = tripDive && planOf(tripDive, member);
   const {cylinder} =
     divers.find(diver => diver.id === kit.diverId) ?? kit.gases[0];
   const [open, setOpen] = useState<CarriedGas>();
   return (
     <>
       <Chips
-        gases={gasLabels(words, kit, plan?.segments ?? [])}
-        isCurrent={leg !== null}
+        gases={gasLabels(locale, kit, plan?.segments ?? [])}
         onPress={gas => setOpen(gas ?? carry(nextDecoMix(kit.gases), cylinder))}
       />
       {open && (

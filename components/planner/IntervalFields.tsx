@@ -1,17 +1,17 @@
 import {useState} from 'react';
-import {type Leg, planOf} from '../../engine/trip/leg';
+import {planOf, type TripDive} from '../../engine/trip/trip-dive';
 import {midnightOf} from '../../models/clock';
 import {isInRange, RANGES} from '../../models/limits';
 import {DateField, OpenerField} from '../generic/DateField';
 import {EditorSheet} from '../generic/EditorSheet';
 import {Fields} from '../generic/Field';
 import {Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {TimeField} from '../generic/TimeField';
 import {useForm} from '../generic/useForm';
-import {useWords} from '../generic/words';
 
 interface Props {
-  previous: Leg;
+  previous: TripDive;
   value: number;
   onChange(intervalMin: number): void;
 }
@@ -22,7 +22,7 @@ const StartSheet = ({
   onChange,
   onClose,
 }: Props & {onClose(): void}) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const startMin = endMin + (isInRange(value, RANGES.intervalMin) ? value : 0);
   const form = useForm({
     dayMin: midnightOf(startMin),
@@ -69,7 +69,7 @@ const StartSheet = ({
 /** The surface interval, and the start time as a second way to enter it. */
 export const IntervalFields = (props: Props) => {
   const {previous, value, onChange} = props;
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const [isOpen, setOpen] = useState(false);
   const startMin = previous.endMin + value;
   const isValid = isInRange(value, RANGES.intervalMin);

@@ -2,33 +2,34 @@ import {useMemo} from 'react';
 import {View} from 'react-native';
 import {isDanger} from '../../engine/results';
 import {chainFrom, planGradually} from '../../engine/trip/chain';
-import {type Leg, planOf} from '../../engine/trip/leg';
+import {planOf, type TripDive} from '../../engine/trip/trip-dive';
 import {useOpenTrip} from '../../state/open-trip';
 import {useWork} from '../../state/work';
 import {Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
 import {Pending} from '../generic/Pending';
-import {useWords} from '../generic/words';
 
-const isTroubled = (leg: Leg) =>
-  !planOf(leg) || leg.results.some(result => result.warnings.some(isDanger));
+const isTroubled = (tripDive: TripDive) =>
+  !planOf(tripDive) ||
+  tripDive.results.some(result => result.warnings.some(isDanger));
 
 /** What the edit in hand does to the rest of the trip. */
-export const LaterDives = ({leg}: {leg: Leg}) => {
+export const LaterDives = ({tripDive}: {tripDive: TripDive}) => {
   const saved = useOpenTrip()?.chain;
-  const next = leg.index + 1;
+  const next = tripDive.index + 1;
   const start = useMemo(
     () =>
       saved?.slots[next]
         ? () =>
             planGradually(
               chainFrom(
-                {site: leg.site, previous: leg},
+                {site: tripDive.site, previous: tripDive},
                 saved.slots.slice(next),
               ),
             )
         : null,
-    [leg, saved, next],
+    [tripDive, saved, next],
   );
   const later = useWork(start);
   return (
@@ -36,7 +37,7 @@ export const LaterDives = ({leg}: {leg: Leg}) => {
     start && (
       <Pending>
         {later && (
-          <Outlook later={later} savedStartMin={saved.legAt(next).startMin} />
+          <Outlook later={later} savedStartMin={saved.diveAt(next).startMin} />
         )}
       </Pending>
     )
@@ -47,10 +48,10 @@ const Outlook = ({
   later,
   savedStartMin,
 }: {
-  later: Leg[];
+  later: TripDive[];
   savedStartMin: number;
 }) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const next = planOf(later[0]);
   const count = later.filter(isTroubled).length;
   return (

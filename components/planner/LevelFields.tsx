@@ -1,20 +1,20 @@
 import {View} from 'react-native';
 import {roundDepthM} from '../../format/units';
 import type {Level} from '../../models/levels';
-import {MOST, RANGES} from '../../models/limits';
+import {LIMITS, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
 import {layout} from '../../stylesheets/layout';
 import {Aside} from '../generic/Aside';
 import {LinkButton} from '../generic/Button';
 import {Fields} from '../generic/Field';
+import {useLocale} from '../generic/locale';
 import {NumberField} from '../generic/NumberField';
 import {errorsOf} from '../generic/problems';
-import {useWords} from '../generic/words';
 import type {Editing} from './editing';
 
 /** A new level starts at about half the last one's depth, on a round figure. */
 export const AddLevel = ({dive, change}: Editing) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const stepM = roundDepthM(f.units, 3, 10);
   const lastM = dive.levels.at(-1)?.depthM ?? dive.maxDepthM;
   const level = {
@@ -25,7 +25,7 @@ export const AddLevel = ({dive, change}: Editing) => {
     <LinkButton
       icon="plus"
       label={t('dive.addLevel')}
-      disabled={dive.levels.length + 1 >= MOST.levels}
+      disabled={dive.levels.length + 1 >= LIMITS.levels}
       onPress={() => change({levels: [...dive.levels, level]})}
     />
   );
@@ -34,9 +34,9 @@ export const AddLevel = ({dive, change}: Editing) => {
 export const LevelFields = (editing: Editing) => {
   const {dive, change} = editing;
   const {levels} = dive;
-  const words = useWords();
-  const {t} = words;
-  const errorOf = errorsOf(words, profileProblems(dive));
+  const locale = useLocale();
+  const {t} = locale;
+  const errorOf = errorsOf(locale, profileProblems(dive));
   const changeLevel = (index: number, patch: Partial<Level>) =>
     change({
       levels: levels.map((level, i) =>

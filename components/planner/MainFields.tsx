@@ -1,7 +1,7 @@
+import {dequal} from 'dequal';
 import {waterOf} from '../../engine/pressure';
 import {deepestM} from '../../models/levels';
 import {differsFromProfile, kitFromProfile} from '../../models/profile-fill';
-import {isSame} from '../../models/same';
 import {carrying} from '../../models/team';
 import {ALTITUDE_FROM_M} from '../../models/trip';
 import {useDivers, useGases} from '../../state/library';
@@ -11,8 +11,8 @@ import {GradientFields} from '../divereditor/PersonalFields';
 import {Aside} from '../generic/Aside';
 import {LinkButton} from '../generic/Button';
 import {Fields} from '../generic/Field';
+import {useLocale} from '../generic/locale';
 import {TextField} from '../generic/TextField';
-import {useWords} from '../generic/words';
 import {diverName} from '../plan/names';
 import {DiverPicker} from './DiverPicker';
 import type {Editing} from './editing';
@@ -24,8 +24,8 @@ import {LevelFields} from './LevelFields';
 export const MainFields = (editing: Editing) => {
   const {dive, kit, member, change, changeKit} = editing;
   const {gfLow, gfHigh} = kit;
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const divers = useDivers();
   const gases = useGases();
   const place = usePlace();
@@ -73,11 +73,11 @@ export const MainFields = (editing: Editing) => {
           onChange={changeKit}
         />
       )}
-      {!isSame(kit.gases, dive.gases) && (
+      {!dequal(kit.gases, dive.gases) && (
         <LinkButton
           icon="copy"
           label={t('team.sameGases', {
-            name: diverName(words, divers, dive.diverId),
+            name: diverName(locale, divers, dive.diverId),
           })}
           onPress={() => changeKit(carrying(dive.gases, dive.travelGasId))}
         />

@@ -1,15 +1,15 @@
 import {View} from 'react-native';
 import {roundDepthM} from '../../format/units';
 import {diveSchema} from '../../models/dive';
-import {MOST, RANGES} from '../../models/limits';
+import {LIMITS, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
 import {SacFields} from '../divereditor/PersonalFields';
 import {Choice} from '../generic/Choice';
 import {Fold} from '../generic/Fold';
+import {useLocale} from '../generic/locale';
 import {NumberFields} from '../generic/NumberFields';
 import {OptionalNumbers} from '../generic/OptionalNumbers';
 import {TextField} from '../generic/TextField';
-import {useWords} from '../generic/words';
 import {optionPairs} from '../plan/option-pairs';
 import {RateFields, WaterChoice} from '../settings/DefaultFields';
 import type {Editing} from './editing';
@@ -17,7 +17,7 @@ import {AddLevel} from './LevelFields';
 
 const Options = (editing: Editing) => {
   const {dive, kit, change, changeKit} = editing;
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const {decoAscentRate} = dive;
   return (
     <>
@@ -69,7 +69,7 @@ const Options = (editing: Editing) => {
       <TextField
         multiline
         label={t('dive.notes')}
-        most={MOST.notesLength}
+        most={LIMITS.notesLength}
         value={dive.notes}
         onChange={notes => change({notes})}
       />
@@ -79,11 +79,11 @@ const Options = (editing: Editing) => {
 
 /** Folded, it names every option that changes the plan, so that none acts unseen. */
 export const MoreOptions = (editing: Editing) => {
-  const words = useWords();
+  const locale = useLocale();
   return (
     <Fold
-      title={words.t('options.title')}
-      summary={optionPairs(words, editing.dive, editing.kit)}
+      title={locale.t('options.title')}
+      summary={optionPairs(locale, editing.dive, editing.kit)}
       locked={!editing.isValid}>
       <Options {...editing} />
     </Fold>

@@ -13,9 +13,9 @@ import type {OpenTrip} from '../../state/open-trip';
 import {Button, IconButton} from '../generic/Button';
 import {type Form, FormScroll} from '../generic/FormScroll';
 import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
+import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {useSave} from '../generic/useSave';
-import {useWords} from '../generic/words';
 import {useRoutes} from '../routes';
 import {DiveForm} from './DiveForm';
 import {DiveStepper} from './DiveStepper';
@@ -31,7 +31,7 @@ const WithValidity = ({children}: {children(isValid: boolean): ReactNode}) =>
 /** The frame around the form. It does not follow the inputs, so an edit skips it. */
 export const Planner = ({original, member, open}: Props) => {
   const isDiveEdited = useIsDiveEdited();
-  const {t} = useWords();
+  const {t} = useLocale();
   const navigation = useRoutes();
   const readDive = useReadDive();
   const setOpenDive = useSetOpenDive();

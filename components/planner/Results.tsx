@@ -1,28 +1,26 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
-import type {DiveLeg} from '../../engine/trip/leg';
+import type {PlannedDive} from '../../engine/trip/trip-dive';
 import {useDivers} from '../../state/library';
 import {useOpenPlan} from '../../state/open-dive';
 import {useUncountedTrip} from '../../state/summaries';
 import {ProfileChart} from '../chart/ProfileChart';
 import {MARGIN} from '../chart/scale';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
-import {OnScreenFirst} from '../generic/OnScreenFirst';
-import {Room} from '../generic/Room';
 import {Touchable} from '../generic/Touchable';
-import {useWords} from '../generic/words';
 import {assumptionsOf} from '../plan/messages';
 import {PlanDetails} from '../plan/PlanDetails';
 import {PlanTotals} from '../plan/PlanTotals';
 import {useRoutes} from '../routes';
 import {LaterDives} from './LaterDives';
 
-const History = ({leg}: {leg: DiveLeg}) => {
+const History = ({tripDive}: {tripDive: PlannedDive}) => {
   const divers = useDivers();
-  const words = useWords();
-  const assumptions = assumptionsOf(words, divers, leg);
-  const uncounted = useUncountedTrip(leg.dive.tripId, leg.startMin);
+  const locale = useLocale();
+  const assumptions = assumptionsOf(locale, divers, tripDive);
+  const uncounted = useUncountedTrip(tripDive.dive.tripId, tripDive.startMin);
   return (
     <>
       {assumptions.length > 0 && (
@@ -31,7 +29,7 @@ const History = ({leg}: {leg: DiveLeg}) => {
       {uncounted && (
         <Note
           kind="caution"
-          text={words.t('trip.uncounted', {name: uncounted.name})}
+          text={locale.t('trip.uncounted', {name: uncounted.name})}
         />
       )}
     </>
@@ -39,53 +37,37 @@ const History = ({leg}: {leg: DiveLeg}) => {
 };
 
 export const Results = memo(({member}: {member: number}) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const navigation = useRoutes();
-  const {leg, plan} = useOpenPlan(member);
+  const {tripDive, plan} = useOpenPlan(member);
+  if (!tripDive) {
+    return (
+      <Note
+        kind="danger"
+        title={t('plan.checkInput')}
+        text={t('plan.checkInputText')}
+      />
+    );
+  }
   return (
     <>
-      <Room
-        instead={
-          <Note
-            kind="danger"
-            title={t('plan.checkInput')}
-            text={t('plan.checkInputText')}
-          />
-        }>
-        {leg && (
-          <>
-            {plan && (
-              <>
-                <OnScreenFirst>
-                  <Touchable
-                    aria-label={t('tissues.open')}
-                    onPress={() => navigation.navigate('Tissues', {member})}>
-                    <ProfileChart leg={leg} plan={plan} height={170} />
-                    <View style={styles.expand}>
-                      <Icon name="expand" size={18} />
-                    </View>
-                  </Touchable>
-                </OnScreenFirst>
-                <OnScreenFirst>
-                  <PlanTotals leg={leg} member={member} plan={plan} />
-                </OnScreenFirst>
-              </>
-            )}
-          </>
-        )}
-      </Room>
-      <OnScreenFirst startsBelow>
-        <Room>
-          {leg && (
-            <>
-              <PlanDetails leg={leg} member={member}>
-                <History leg={leg} />
-              </PlanDetails>
-              <LaterDives leg={leg} />
-            </>
-          )}
-        </Room>
-      </OnScreenFirst>
+      {plan && (
+        <>
+          <Touchable
+            aria-label={t('tissues.open')}
+            onPress={() => navigation.navigate('Tissues', {member})}>
+            <ProfileChart tripDive={tripDive} plan={plan} height={170} />
+            <View style={styles.expand}>
+              <Icon name="expand" size={18} />
+            </View>
+          </Touchable>
+          <PlanTotals tripDive={tripDive} member={member} plan={plan} />
+        </>
+      )}
+      <PlanDetails tripDive={tripDive} member={member}>
+        <History tripDive={tripDive} />
+      </PlanDetails>
+      <LaterDives tripDive={tripDive} />
     </>
   );
 });

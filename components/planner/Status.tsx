@@ -1,26 +1,29 @@
 import {StyleSheet} from 'react-native';
-import type {Leg} from '../../engine/trip/leg';
+import type {TripDive} from '../../engine/trip/trip-dive';
 import {useOpenPlan} from '../../state/open-dive';
 import {useUncountedTrip} from '../../state/summaries';
 import {Button} from '../generic/Button';
 import {Amount} from '../generic/Figures';
+import {type Locale, useLocale} from '../generic/locale';
 import {Flag, type Message} from '../generic/Note';
 import {Touchable} from '../generic/Touchable';
-import {useWords, type Words} from '../generic/words';
 import {groupWarnings} from '../plan/team-warnings';
 import {useRoutes} from '../routes';
 
 const countOf = (
-  {t}: Words,
-  leg: Leg | null,
+  {t}: Locale,
+  tripDive: TripDive | null,
   hasUncountedTrip: boolean,
 ): Message => {
-  if (!leg || leg.blockedBy) {
-    return {kind: 'danger', title: t(leg ? 'plan.noPlan' : 'plan.checkInput')};
+  if (!tripDive || tripDive.blockedBy) {
+    return {
+      kind: 'danger',
+      title: t(tripDive ? 'plan.noPlan' : 'plan.checkInput'),
+    };
   }
   for (const kind of ['danger', 'caution'] as const) {
     const count =
-      groupWarnings(leg.results, kind).length +
+      groupWarnings(tripDive.results, kind).length +
       Number(kind === 'caution' && hasUncountedTrip);
     if (count) {
       return {kind, title: t(`plan.${kind}s`, {count})};
@@ -37,16 +40,16 @@ export const Status = ({
   member: number;
   onPress(): void;
 }) => {
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const navigation = useRoutes();
-  const {leg, plan} = useOpenPlan(member);
+  const {tripDive, plan} = useOpenPlan(member);
   const runTime = plan ? f.time(plan.totalRunTimeMin) : '–';
   const uncounted = useUncountedTrip(
-    leg?.dive.tripId ?? '',
-    leg?.startMin ?? 0,
+    tripDive?.dive.tripId ?? '',
+    tripDive?.startMin ?? 0,
   );
-  const verdict = countOf(words, leg, Boolean(uncounted));
+  const verdict = countOf(locale, tripDive, Boolean(uncounted));
   return (
     <>
       <Touchable

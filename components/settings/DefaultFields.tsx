@@ -1,8 +1,8 @@
 import {RANGES} from '../../models/limits';
 import {type Settings, waterTypeField} from '../../models/settings';
 import {Choice} from '../generic/Choice';
+import {useLocale} from '../generic/locale';
 import {NumberFields} from '../generic/NumberFields';
-import {useWords} from '../generic/words';
 
 interface Props<Key extends keyof Settings> {
   value: Pick<Settings, Key>;
@@ -19,7 +19,7 @@ export const RateFields = (props: Props<'descentRate' | 'ascentRate'>) => (
 );
 
 export const WaterChoice = ({value, onChange}: Props<'waterType'>) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   return (
     <Choice
       label={t('options.water')}

@@ -1,12 +1,12 @@
 import {UNIT_SYSTEMS, type UnitSystem} from '../../format/units';
 import {Choice} from '../generic/Choice';
-import {useWords} from '../generic/words';
+import {useLocale} from '../generic/locale';
 
 export const UnitsChoice = (props: {
   value: UnitSystem;
   onChange(units: UnitSystem): void;
 }) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   return (
     <Choice
       label={t('settings.units')}

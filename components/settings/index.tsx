@@ -1,7 +1,7 @@
+import {dequal} from 'dequal';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {RANGES} from '../../models/limits';
-import {isSame} from '../../models/same';
 import {type Settings, settingsSchema} from '../../models/settings';
 import {version} from '../../package.json';
 import {changeSettings} from '../../state/edits/settings';
@@ -15,19 +15,19 @@ import {Field} from '../generic/Field';
 import {Pair} from '../generic/Figures';
 import {FormScroll} from '../generic/FormScroll';
 import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {NumberFields} from '../generic/NumberFields';
 import {Screen} from '../generic/Screen';
 import {Terms} from '../generic/Terms';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
-import {useWords} from '../generic/words';
 import type {ScreenProps} from '../routes';
 import {RateFields, WaterChoice} from './DefaultFields';
 import {UnitsChoice} from './UnitsChoice';
 
 export const SettingsScreen = ({navigation}: ScreenProps<'Settings'>) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const settings = useSettings();
   const {save, notice} = useSave();
   const choose = (change: Partial<Settings>) => save(changeSettings(change));
@@ -37,7 +37,7 @@ export const SettingsScreen = ({navigation}: ScreenProps<'Settings'>) => {
   const [typed, setTyped] = useState<Partial<Settings>>({});
   const type = (change: Partial<Settings>) => setTyped({...typed, ...change});
   const shown = {...settings, ...typed};
-  const isEdited = !isSame(shown, settings);
+  const isEdited = !dequal(shown, settings);
   const canSave = settingsSchema.safeParse(shown).success;
   const guard = useLeaveGuard(isEdited);
 

@@ -6,9 +6,9 @@ import {GAP, GUTTER} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Tag} from '../generic/Chip';
 import {Figure, Figures, Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {Notes} from '../plan/Notes';
 import type {Facts} from './facts';
 
@@ -26,7 +26,7 @@ export const Card = ({
   children,
 }: PropsWithChildren<Props>) => {
   const styles = useStyles();
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   return (
     <View
       ref={ref}

@@ -15,12 +15,12 @@ import {ThemeContext, themeOf} from '../../stylesheets/theme';
 import {ProfileChart} from '../chart/ProfileChart';
 import {Button} from '../generic/Button';
 import {Choice} from '../generic/Choice';
+import {useLocale} from '../generic/locale';
 import type {Message} from '../generic/Note';
 import {Pending} from '../generic/Pending';
 import {Screen} from '../generic/Screen';
 import {TextScale} from '../generic/Text';
 import {useAction} from '../generic/useAction';
-import {useWords} from '../generic/words';
 import {StopTable} from '../plan/StopTable';
 import {Card} from './Card';
 import {factsOf, type Subject} from './facts';
@@ -37,26 +37,26 @@ export const Preview = ({
   subject: Subject;
   first: (typeof CARDS)[number];
 }) => {
-  const {leg, member, plan} = subject;
-  const words = useWords();
-  const {t} = words;
+  const {tripDive, member, plan} = subject;
+  const locale = useLocale();
+  const {t} = locale;
   const {device} = useServices();
   const {run, notice, isBusy} = useAction();
   const [card, setCard] = useState(first);
   const isSlate = card === 'slate';
   const cases = useWork(
     useMemo(
-      () => (isSlate ? () => whatIfs(leg, member) : null),
-      [isSlate, leg, member],
+      () => (isSlate ? () => whatIfs(tripDive, member) : null),
+      [isSlate, tripDive, member],
     ),
   );
-  const facts = factsOf(words, subject);
+  const facts = factsOf(locale, subject);
   const view = useRef<View>(null);
   const [size, setSize] = useState({width: 1, height: 1});
 
   const picture = async (): Promise<OutgoingFile> => ({
     name: fileName(
-      `${isoDate(leg.startMin)} ${facts.name} ${t(`share.${card}`)}`,
+      `${isoDate(tripDive.startMin)} ${facts.name} ${t(`share.${card}`)}`,
       'png',
     ),
     mimeType: 'image/png',
@@ -93,7 +93,7 @@ export const Preview = ({
           <Button
             label={t('share.asText')}
             {...doing(() =>
-              device.shareSheet.shareText(plainText(words, subject, cases)),
+              device.shareSheet.shareText(plainText(locale, subject, cases)),
             )}
           />
           <Button
@@ -113,16 +113,18 @@ export const Preview = ({
           />
         </View>
         <ThemeContext
-          value={themeOf(isSlate ? 'slate' : 'light', words.language)}>
+          value={themeOf(isSlate ? 'slate' : 'light', locale.language)}>
           <TextScale value={1}>
             <Card ref={view} facts={facts} onSize={setSize}>
               {isSlate ? (
                 <Pending>
-                  {cases && <Slate leg={leg} member={member} cases={cases} />}
+                  {cases && (
+                    <Slate tripDive={tripDive} member={member} cases={cases} />
+                  )}
                 </Pending>
               ) : (
                 <>
-                  <ProfileChart leg={leg} plan={plan} height={160} />
+                  <ProfileChart tripDive={tripDive} plan={plan} height={160} />
                   <StopTable segments={plan.segments} />
                 </>
               )}

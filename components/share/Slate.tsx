@@ -1,21 +1,27 @@
 import {View} from 'react-native';
 import type {WhatIf} from '../../engine/explore/what-if';
-import {type DiveLeg, planOf} from '../../engine/trip/leg';
+import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
 import {partsOf} from '../../format';
 import {layout, useRules} from '../../stylesheets/layout';
 import {themedStyles} from '../../stylesheets/theme';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {concernsText, variationName} from '../plan/messages';
 import {tableText} from '../plan/table-text';
 
-const Schedule = ({leg, member}: {leg: DiveLeg | null; member: number}) => {
+const Schedule = ({
+  tripDive,
+  member,
+}: {
+  tripDive: PlannedDive | null;
+  member: number;
+}) => {
   const styles = useStyles();
   const rules = useRules();
-  const words = useWords();
-  const plan = leg && planOf(leg, member);
-  const concerns = concernsText(words, leg, member);
-  const rows = plan ? tableText(words, plan.segments) : [];
+  const locale = useLocale();
+  const plan = tripDive && planOf(tripDive, member);
+  const concerns = concernsText(locale, tripDive, member);
+  const rows = plan ? tableText(locale, plan.segments) : [];
   return (
     <View style={styles.column}>
       {rows.map((row, index) => (
@@ -28,7 +34,7 @@ const Schedule = ({leg, member}: {leg: DiveLeg | null; member: number}) => {
           <View style={styles.figures}>
             <Text kind="small" bold style={layout.fill}>
               {index === rows.length - 1
-                ? words.f.number(0)
+                ? locale.f.number(0)
                 : partsOf(row.depth).number}
             </Text>
             <Text kind="small" style={styles.stop}>
@@ -48,21 +54,21 @@ const Schedule = ({leg, member}: {leg: DiveLeg | null; member: number}) => {
 };
 
 interface Props {
-  leg: DiveLeg;
+  tripDive: PlannedDive;
   member: number;
   cases: WhatIf[];
 }
 
 /** The plan and its what-ifs side by side, each as depth, stop and run time. */
-export const Slate = ({leg, member, cases}: Props) => {
+export const Slate = ({tripDive, member, cases}: Props) => {
   const styles = useStyles();
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const columns = [
-    {name: t('share.plan'), leg},
+    {name: t('share.plan'), tripDive},
     ...cases.map(each => ({
-      name: variationName(words, leg.dive, each.variation),
-      leg: each.leg,
+      name: variationName(locale, tripDive.dive, each.variation),
+      tripDive: each.tripDive,
     })),
   ];
   return (
@@ -74,7 +80,7 @@ export const Slate = ({leg, member, cases}: Props) => {
             <Text kind="small" bold style={styles.name}>
               {column.name}
             </Text>
-            <Schedule leg={column.leg} member={member} />
+            <Schedule tripDive={column.tripDive} member={member} />
           </View>
         ))}
       </View>

@@ -1,11 +1,11 @@
 import type {Surfaced} from '../../engine/results';
-import {type DiveLeg, planOf} from '../../engine/trip/leg';
+import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
 import type {DiverProfile} from '../../models/diver';
 import {deepestM} from '../../models/levels';
 import {teamOf} from '../../models/team';
 import {ALTITUDE_FROM_M, type Trip} from '../../models/trip';
 import type {LabelledText} from '../generic/Figures';
-import type {Words} from '../generic/words';
+import type {Locale} from '../generic/locale';
 import {gasLabels} from '../plan/gas-labels';
 import {
   acclimatisationText,
@@ -19,7 +19,7 @@ import {verdictOf} from '../plan/verdict';
 
 export interface Subject {
   trip: Trip;
-  leg: DiveLeg;
+  tripDive: PlannedDive;
   member: number;
   plan: Surfaced;
   divers: DiverProfile[];
@@ -27,22 +27,22 @@ export interface Subject {
   uncounted: Trip | null;
 }
 
-const diverLines = (words: Words, {leg, divers}: Subject) =>
-  teamOf(leg.dive).map((kit, member): LabelledText => {
-    const {t, f} = words;
-    const plan = planOf(leg, member);
+const diverLines = (locale: Locale, {tripDive, divers}: Subject) =>
+  teamOf(tripDive.dive).map((kit, member): LabelledText => {
+    const {t, f} = locale;
+    const plan = planOf(tripDive, member);
     const gauges = (plan?.supplies ?? []).flatMap(
       ({gas, turnBar, minimum, startBar}) =>
         minimum
           ? t(turnBar === null ? 'card.minimum' : 'card.gauges', {
-              gas: fractionsName(words, gas),
+              gas: fractionsName(locale, gas),
               start: f.pressure(startBar),
               turn: f.pressureNeeded(turnBar ?? 0),
               minimum: f.pressureNeeded(minimum.neededBar),
             })
           : [],
     );
-    const gases = gasLabels(words, kit, plan?.segments ?? []).map(
+    const gases = gasLabels(locale, kit, plan?.segments ?? []).map(
       ({label}) => label,
     );
     const figures = [
@@ -54,53 +54,53 @@ const diverLines = (words: Words, {leg, divers}: Subject) =>
         : t('plan.noPlan'),
     ];
     return [
-      diverName(words, divers, kit.diverId),
+      diverName(locale, divers, kit.diverId),
       [
         figures.join(f.dot),
-        ...(leg.dive.buddies.length ? [gases.join(' | ')] : []),
+        ...(tripDive.dive.buddies.length ? [gases.join(' | ')] : []),
         ...gauges,
       ].join('\n'),
     ];
   });
 
 /** Everything that a card or the shared text says, so that all three agree. */
-export const factsOf = (words: Words, subject: Subject) => {
-  const {t, f} = words;
-  const {trip, leg, member, plan, divers, uncounted} = subject;
-  const {dive} = leg;
+export const factsOf = (locale: Locale, subject: Subject) => {
+  const {t, f} = locale;
+  const {trip, tripDive, member, plan, divers, uncounted} = subject;
+  const {dive} = tripDive;
   const kit = teamOf(dive)[member];
-  const name = diverName(words, divers, kit.diverId);
-  const {intervalMin} = leg.starts[member];
+  const name = diverName(locale, divers, kit.diverId);
+  const {intervalMin} = tripDive.starts[member];
   return {
-    name: diveName(words, leg),
-    date: f.date(leg.startMin),
-    subtitle: [trip.name, f.clock(leg.startMin), name].join(f.dot),
+    name: diveName(locale, tripDive),
+    date: f.date(tripDive.startMin),
+    subtitle: [trip.name, f.clock(tripDive.startMin), name].join(f.dot),
     figures: [
       [t('dive.maxDepth'), f.depth(deepestM(dive))],
-      [t('dive.bottomTime'), bottomTimeText(words, dive)],
+      [t('dive.bottomTime'), bottomTimeText(locale, dive)],
       [t('plan.runTime'), f.time(plan.totalRunTimeMin)],
     ] satisfies LabelledText[],
-    gases: gasLabels(words, kit, plan.segments),
-    messages: verdictOf(words, divers, leg, member),
-    cautions: warningsOf(words, divers, leg.results, 'caution').map(
+    gases: gasLabels(locale, kit, plan.segments),
+    messages: verdictOf(locale, divers, tripDive, member),
+    cautions: warningsOf(locale, divers, tripDive.results, 'caution').map(
       ({title}) => title,
     ),
-    divers: diverLines(words, subject),
+    divers: diverLines(locale, subject),
     conditions: [
-      ...optionPairs(words, dive, kit),
+      ...optionPairs(locale, dive, kit),
       [t('fields.elevationM'), f.elevation(trip.elevationM)],
     ] satisfies LabelledText[],
     remarks: [
       intervalMin === null
         ? t('card.firstDive')
         : t('card.repetitive', {
-            number: leg.index + 1,
+            number: tripDive.index + 1,
             interval: f.duration(intervalMin),
           }),
-      ...assumptionsOf(words, divers, leg),
+      ...assumptionsOf(locale, divers, tripDive),
       ...(uncounted ? [t('trip.uncounted', {name: uncounted.name})] : []),
       ...(trip.elevationM > ALTITUDE_FROM_M
-        ? [acclimatisationText(words, trip)]
+        ? [acclimatisationText(locale, trip)]
         : []),
       t('card.model'),
     ],

@@ -9,13 +9,13 @@ import {Preview} from './Preview';
 export const ShareScreen = ({route: {params}}: ScreenProps<'Share'>) => {
   const openTrip = useOpenTrip();
   const {member} = params;
-  const {leg, plan} = useOpenPlan(member);
+  const {tripDive, plan} = useOpenPlan(member);
   const trip = openTrip?.trip;
   const divers = useDivers();
-  const uncounted = useUncountedTrip(trip?.id ?? '', leg?.startMin ?? 0);
-  return trip && leg && plan && uncounted !== undefined ? (
+  const uncounted = useUncountedTrip(trip?.id ?? '', tripDive?.startMin ?? 0);
+  return trip && tripDive && plan && uncounted !== undefined ? (
     <Preview
-      subject={{trip, leg, member, plan, divers, uncounted}}
+      subject={{trip, tripDive, member, plan, divers, uncounted}}
       first={params.card}
     />
   ) : (

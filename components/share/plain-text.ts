@@ -1,39 +1,39 @@
 import type {WhatIf} from '../../engine/explore/what-if';
 import type {Segment} from '../../engine/segments';
-import {planOf} from '../../engine/trip/leg';
+import {planOf} from '../../engine/trip/trip-dive';
 import type {LabelledText} from '../generic/Figures';
-import type {Words} from '../generic/words';
+import type {Locale} from '../generic/locale';
 import {concernsText, variationName} from '../plan/messages';
 import {tableText} from '../plan/table-text';
 import {factsOf, type Subject} from './facts';
 
 /** Chat apps use proportional fonts, so each row labels its own figures. */
-const tableLines = (words: Words, segments: Segment[]) =>
-  tableText(words, segments).map(row =>
+const tableLines = (locale: Locale, segments: Segment[]) =>
+  tableText(locale, segments).map(row =>
     [
       row.depth,
       row.isStop && row.stop,
       row.gas,
       row.remark,
-      `${words.t('plan.runTime')} ${row.runTime}`,
+      `${locale.t('plan.runTime')} ${row.runTime}`,
     ]
       .filter(Boolean)
-      .join(words.f.dot),
+      .join(locale.f.dot),
   );
 
 /** The card as text, with the slate's cases if they are given. */
 export const plainText = (
-  words: Words,
+  locale: Locale,
   subject: Subject,
   cases: WhatIf[] = [],
 ): string => {
-  const {t} = words;
-  const {leg, member, plan} = subject;
-  const facts = factsOf(words, subject);
+  const {t} = locale;
+  const {tripDive, member, plan} = subject;
+  const facts = factsOf(locale, subject);
   const line = ([label, value]: LabelledText) =>
     t('common.labelled', {label, value});
   return [
-    [facts.name, `${facts.date}${words.f.dot}${facts.subtitle}`],
+    [facts.name, `${facts.date}${locale.f.dot}${facts.subtitle}`],
     [
       ...facts.figures.map(line),
       line([t('dive.gases'), facts.gases.map(({label}) => label).join(' | ')]),
@@ -41,17 +41,17 @@ export const plainText = (
     ...facts.messages.map(({kind, title, text}) =>
       [kind === 'danger' ? `▲ ${title}` : title, text].filter(Boolean),
     ),
-    tableLines(words, plan.segments),
+    tableLines(locale, plan.segments),
     ...cases.map(each => {
-      const varied = each.leg && planOf(each.leg, member);
-      const concerns = concernsText(words, each.leg, member);
+      const varied = each.tripDive && planOf(each.tripDive, member);
+      const concerns = concernsText(locale, each.tripDive, member);
       return [
         line([
           t('whatIf.title'),
-          variationName(words, leg.dive, each.variation),
+          variationName(locale, tripDive.dive, each.variation),
         ]),
         ...(concerns ? [`▲ ${concerns}`] : []),
-        ...(varied ? tableLines(words, varied.segments) : []),
+        ...(varied ? tableLines(locale, varied.segments) : []),
       ];
     }),
     facts.cautions,

@@ -3,9 +3,9 @@ import {layout} from '../../stylesheets/layout';
 import {Button} from '../generic/Button';
 import {Empty} from '../generic/Empty';
 import {FormScroll} from '../generic/FormScroll';
+import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 
 interface Props {
   about: 'safety' | 'openFailed' | 'crash';
@@ -18,7 +18,7 @@ export const Interruption = ({
   onPress,
   children,
 }: PropsWithChildren<Props>) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   return (
     <Screen
       left={null}

@@ -7,11 +7,10 @@ import {useCommit, useSettings} from '../../state/library';
 import {useOpening} from '../../state/services';
 import {StateProvider} from '../../state/StateProvider';
 import {Screens} from '..';
-import {Presentation} from '../generic/words';
+import {Presentation} from '../generic/locale';
 import {UnitsChoice} from '../settings/UnitsChoice';
 import {ErrorBoundary} from './ErrorBoundary';
 import {Interruption} from './Interruption';
-import {LoadsLater} from './LoadsLater';
 
 /** The user can change the phone's language while the app is in the background. */
 const useDeviceTags = (device: Device) => {
@@ -38,15 +37,13 @@ const Opened = ({deviceTags}: {deviceTags: readonly string[]}) => {
   return (
     <Presentation settings={settings} deviceTags={deviceTags}>
       <ErrorBoundary>
-        <LoadsLater>
-          {settings.noticeAccepted || isAcceptedForNow ? (
-            <Screens />
-          ) : (
-            <Interruption about="safety" onPress={accept}>
-              <UnitsChoice value={units} onChange={setUnits} />
-            </Interruption>
-          )}
-        </LoadsLater>
+        {settings.noticeAccepted || isAcceptedForNow ? (
+          <Screens />
+        ) : (
+          <Interruption about="safety" onPress={accept}>
+            <UnitsChoice value={units} onChange={setUnits} />
+          </Interruption>
+        )}
       </ErrorBoundary>
     </Presentation>
   );

@@ -1,36 +1,42 @@
 import {View} from 'react-native';
 import type {TeamComparison} from '../../engine/explore/team-limits';
-import {type DiveLeg, planOf} from '../../engine/trip/leg';
+import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
 import {teamOf} from '../../models/team';
 import {useDivers} from '../../state/library';
 import {Button} from '../generic/Button';
 import {Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {diverName, gradientsName} from '../plan/names';
 import {warningsOf} from '../plan/team-warnings';
 import {CaseRow} from '../whatif/CaseRow';
 
 interface Props extends TeamComparison {
-  leg: DiveLeg;
+  tripDive: PlannedDive;
   onChange(isShared: boolean): void;
 }
 
 /** Each diver's own plan, who sets each limit, and the one schedule for all. */
-export const Comparison = ({leg, alone, together, limits, onChange}: Props) => {
-  const words = useWords();
-  const {t, f} = words;
+export const Comparison = ({
+  tripDive,
+  alone,
+  together,
+  limits,
+  onChange,
+}: Props) => {
+  const locale = useLocale();
+  const {t, f} = locale;
   const divers = useDivers();
-  const nameOf = (id: string) => diverName(words, divers, id);
-  const isShared = leg.dive.sharedSchedule;
+  const nameOf = (id: string) => diverName(locale, divers, id);
+  const isShared = tripDive.dive.sharedSchedule;
   const apart = {
-    ...leg,
-    dive: {...leg.dive, sharedSchedule: false},
+    ...tripDive,
+    dive: {...tripDive.dive, sharedSchedule: false},
     results: alone,
   };
-  const joint = planOf({...leg, results: together});
-  const dangers = warningsOf(words, divers, together, 'danger');
+  const joint = planOf({...tripDive, results: together});
+  const dangers = warningsOf(locale, divers, together, 'danger');
 
   return (
     <>
@@ -38,11 +44,11 @@ export const Comparison = ({leg, alone, together, limits, onChange}: Props) => {
         <Text bold tone="label">
           {t('team.ownPlans')}
         </Text>
-        {teamOf(leg.dive).map((kit, member) => (
+        {teamOf(tripDive.dive).map((kit, member) => (
           <CaseRow
             key={kit.diverId}
             name={`${nameOf(kit.diverId)}${f.dot}${gradientsName(kit)}`}
-            leg={apart}
+            tripDive={apart}
             member={member}
             baseMin={planOf(apart)?.totalRunTimeMin}>
             <Pair

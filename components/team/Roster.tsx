@@ -2,16 +2,15 @@ import {View} from 'react-native';
 import {partIn} from '../../engine/trip/history';
 import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
-import {MOST} from '../../models/limits';
+import {LIMITS} from '../../models/limits';
 import {kitFromProfile} from '../../models/profile-fill';
 import {withBuddy} from '../../models/team';
 import {useDivers, useGases} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {LinkButton} from '../generic/Button';
 import {Choice} from '../generic/Choice';
-import {steady} from '../generic/steady';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import type {Editing} from '../planner/editing';
 import {useRoutes} from '../routes';
 
@@ -26,30 +25,27 @@ interface PartProps {
   onChange(part: Part): void;
 }
 
-const PartChoice = steady(
-  'onChange',
-  ({name, part, isFull, onChange}: PartProps) => {
-    const {t} = useWords();
-    const parts = isFull && part !== 'listed' ? PARTS.slice(1) : PARTS;
-    return (
-      <Choice
-        label={name}
-        options={parts.map(value => ({value, label: t(`team.${value}`)}))}
-        value={part}
-        onChange={onChange}
-      />
-    );
-  },
-);
+const PartChoice = ({name, part, isFull, onChange}: PartProps) => {
+  const {t} = useLocale();
+  const parts = isFull && part !== 'listed' ? PARTS.slice(1) : PARTS;
+  return (
+    <Choice
+      label={name}
+      options={parts.map(value => ({value, label: t(`team.${value}`)}))}
+      value={part}
+      onChange={onChange}
+    />
+  );
+};
 
 /** What part each other diver has in this dive. */
 export const Roster = ({dive, edit}: Editing) => {
   const divers = useDivers();
-  const {t} = useWords();
+  const {t} = useLocale();
   const navigation = useRoutes();
   const gases = useGases();
   const others = divers.filter(diver => diver.id !== dive.diverId);
-  const isFull = dive.buddies.length >= MOST.buddies;
+  const isFull = dive.buddies.length >= LIMITS.buddies;
 
   const withPart = (current: Dive, diver: DiverProfile, part: Part) => {
     if (part === partIn(current, diver.id)) {
@@ -77,7 +73,9 @@ export const Roster = ({dive, edit}: Editing) => {
         />
       ))}
       <Text kind="small" tone="muted">
-        {t(others.length ? 'team.about' : 'team.nobody', {most: MOST.buddies})}
+        {t(others.length ? 'team.about' : 'team.nobody', {
+          most: LIMITS.buddies,
+        })}
       </Text>
       <LinkButton
         icon="plus"

@@ -1,6 +1,6 @@
 import {compareTeam} from '../../engine/explore/team-limits';
 import {Fold} from '../generic/Fold';
-import {useWords} from '../generic/words';
+import {useLocale} from '../generic/locale';
 import type {Editing} from '../planner/editing';
 import {Answer} from '../whatif/Answer';
 import {Comparison} from './Comparison';
@@ -8,7 +8,7 @@ import {Roster} from './Roster';
 
 export const TeamSection = (editing: Editing) => {
   const {dive, change} = editing;
-  const {t} = useWords();
+  const {t} = useLocale();
   const hasBuddies = dive.buddies.length > 0;
   const mode = dive.sharedSchedule ? 'team.shared' : 'team.separate';
   return (
@@ -16,10 +16,10 @@ export const TeamSection = (editing: Editing) => {
       <Roster {...editing} />
       {hasBuddies && (
         <Answer question={compareTeam}>
-          {(comparison, leg) => (
+          {(comparison, tripDive) => (
             <Comparison
               {...comparison}
-              leg={leg}
+              tripDive={tripDive}
               onChange={sharedSchedule => change({sharedSchedule})}
             />
           )}

@@ -5,7 +5,7 @@ import type {Moment} from '../../engine/explore/moments';
 import {useTheme} from '../../stylesheets/theme';
 import {Canvas, Label, Line} from '../chart/parts';
 import {scaleOf} from '../chart/scale';
-import {useWords} from '../generic/words';
+import {useLocale} from '../generic/locale';
 
 const HEIGHT = 170;
 const TOP_PCT = 110;
@@ -25,7 +25,7 @@ const scaleFor = (width: number) => {
 };
 
 const Axes = memo(({width}: {width: number}) => {
-  const {f} = useWords();
+  const {f} = useLocale();
   const {x, y, left, bottom, across} = scaleFor(width);
   return (
     <>
@@ -45,7 +45,7 @@ const Axes = memo(({width}: {width: number}) => {
 });
 
 export const CompartmentBars = ({moment}: {moment: Moment}) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const {colors} = useTheme();
   const {gfPcts, allowedGfPct} = moment;
   return (

@@ -1,16 +1,16 @@
 import {StyleSheet} from 'react-native';
 import type {Moment} from '../../engine/explore/moments';
 import {Figure, Figures} from '../generic/Figures';
-import {useWords} from '../generic/words';
+import {useLocale} from '../generic/locale';
 import {fractionsName} from '../plan/names';
 
 export const ReadOut = ({moment}: {moment: Moment}) => {
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const figures = [
     [t('table.depth'), f.depthFelt(moment.depthM)],
     [t('chart.ceiling'), f.ceiling(moment.ceilingM)],
-    [t('table.gas'), fractionsName(words, moment.gas)],
+    [t('table.gas'), fractionsName(locale, moment.gas)],
     [t('tissues.ppO2'), f.ppO2(moment.ppO2)],
     [t('tissues.gfNow'), f.load(Math.max(...moment.gfPcts))],
     [t('tissues.gfAllowed'), f.load(moment.allowedGfPct)],

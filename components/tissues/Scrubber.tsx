@@ -8,15 +8,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import {momentAt} from '../../engine/explore/moments';
 import type {Surfaced} from '../../engine/results';
-import {type DiveLeg, waterAt} from '../../engine/trip/leg';
+import {type PlannedDive, waterAt} from '../../engine/trip/trip-dive';
 import {layout} from '../../stylesheets/layout';
 import {themedStyles} from '../../stylesheets/theme';
 import {ProfileChart} from '../chart/ProfileChart';
 import {MARGIN} from '../chart/scale';
 import {IconButton} from '../generic/Button';
 import {Amount} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {CompartmentBars} from './CompartmentBars';
 import {HeatMap} from './HeatMap';
 import {ReadOut} from './ReadOut';
@@ -24,10 +24,16 @@ import {ReadOut} from './ReadOut';
 const GLIDE = {duration: 80};
 
 /** The profile over its heat map, read minute by minute by dragging or stepping. */
-export const Scrubber = ({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
+export const Scrubber = ({
+  tripDive,
+  plan,
+}: {
+  tripDive: PlannedDive;
+  plan: Surfaced;
+}) => {
   const screen = useWindowDimensions();
   const styles = useStyles();
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const totalMin = plan.totalRunTimeMin;
   const [timeMin, setTimeMin] = useState(totalMin);
   const plotWidth = useSharedValue(1);
@@ -53,14 +59,14 @@ export const Scrubber = ({leg, plan}: {leg: DiveLeg; plan: Surfaced}) => {
     onUpdate: follow,
   });
 
-  const moment = momentAt(plan.segments, waterAt(leg), timeMin);
+  const moment = momentAt(plan.segments, waterAt(tripDive), timeMin);
   const height = Math.max(130, screen.height * 0.24);
   return (
     <>
       <GestureDetector gesture={drag} touchAction="pan-y">
         <View collapsable={false}>
-          <ProfileChart leg={leg} plan={plan} height={height} />
-          <HeatMap leg={leg} plan={plan} />
+          <ProfileChart tripDive={tripDive} plan={plan} height={height} />
+          <HeatMap tripDive={tripDive} plan={plan} />
           <View
             style={styles.plot}
             onLayout={({nativeEvent}) =>

@@ -1,36 +1,33 @@
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useOpenPlan} from '../../state/open-dive';
 import {Figure, Figures} from '../generic/Figures';
 import {FormScroll} from '../generic/FormScroll';
+import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import type {ScreenProps} from '../routes';
 import {Scrubber} from './Scrubber';
 
 export const TissuesScreen = ({route}: ScreenProps<'Tissues'>) => {
-  const {t, f} = useWords();
-  const {leg, plan} = useOpenPlan(route.params.member);
+  const {t, f} = useLocale();
+  const {tripDive, plan} = useOpenPlan(route.params.member);
   return (
     <Screen>
-      {leg && plan && (
-        <GestureHandlerRootView>
-          <FormScroll>
-            <Text kind="heading" aria-level={1}>
-              {t('tissues.title')}
-            </Text>
-            <Scrubber leg={leg} plan={plan} />
-            <Text kind="heading">{t('tissues.atSurfacing')}</Text>
-            <Figures>
-              <Figure
-                label={t('plan.surfacingGf')}
-                value={f.load(plan.surfacingGfPct)}
-              />
-              <Figure label={t('plan.cns')} value={f.load(plan.cnsPct)} />
-              <Figure label={t('plan.otu')} value={f.otu(plan.otu)} />
-            </Figures>
-          </FormScroll>
-        </GestureHandlerRootView>
+      {tripDive && plan && (
+        <FormScroll>
+          <Text kind="heading" aria-level={1}>
+            {t('tissues.title')}
+          </Text>
+          <Scrubber tripDive={tripDive} plan={plan} />
+          <Text kind="heading">{t('tissues.atSurfacing')}</Text>
+          <Figures>
+            <Figure
+              label={t('plan.surfacingGf')}
+              value={f.load(plan.surfacingGfPct)}
+            />
+            <Figure label={t('plan.cns')} value={f.load(plan.cnsPct)} />
+            <Figure label={t('plan.otu')} value={f.otu(plan.otu)} />
+          </Figures>
+        </FormScroll>
       )}
     </Screen>
   );

@@ -4,8 +4,8 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {Icon} from '../../assets/icons';
 import {TARGET} from '../../stylesheets/metrics';
 import {IconButton} from '../generic/Button';
+import {useLocale} from '../generic/locale';
 import {steady} from '../generic/steady';
-import {useWords} from '../generic/words';
 import type {Grip} from './useReorder';
 
 interface HandleProps {
@@ -40,7 +40,7 @@ interface Props extends HandleProps {
 export const DiveActions = steady(
   'onMenu',
   ({name, onMenu, ...handle}: Props) => {
-    const {t} = useWords();
+    const {t} = useLocale();
     return (
       <>
         <IconButton

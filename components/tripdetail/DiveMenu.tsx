@@ -1,33 +1,33 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import type {Leg} from '../../engine/trip/leg';
-import {MOST} from '../../models/limits';
+import type {TripDive} from '../../engine/trip/trip-dive';
+import {LIMITS} from '../../models/limits';
 import type {Trip} from '../../models/trip';
 import {deleteDive, duplicateDive, moveDive} from '../../state/edits/dives';
 import {LinkButton} from '../generic/Button';
 import {DeleteSheet} from '../generic/DeleteSheet';
+import {useLocale} from '../generic/locale';
 import {Overlay} from '../generic/Overlay';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
-import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
 
 export const DiveMenu = ({
   trip,
-  leg,
+  tripDive,
   onClose,
 }: {
   trip: Trip;
-  leg: Leg;
+  tripDive: TripDive;
   onClose(): void;
 }) => {
-  const words = useWords();
-  const {t} = words;
+  const locale = useLocale();
+  const {t} = locale;
   const {save, notice} = useSave();
   const [isDeleting, setDeleting] = useState(false);
-  const {id, index, dive} = leg;
-  const name = diveName(words, leg);
+  const {id, index, dive} = tripDive;
+  const name = diveName(locale, tripDive);
   const count = trip.diveIds.length;
   const move = (by: number) => save(moveDive(trip.id, id, index + by), onClose);
   return (
@@ -52,7 +52,7 @@ export const DiveMenu = ({
                 <LinkButton
                   icon="copy"
                   label={t('dive.duplicate')}
-                  disabled={count >= MOST.divesInTrip}
+                  disabled={count >= LIMITS.divesInTrip}
                   onPress={() => save(duplicateDive(dive), onClose)}
                 />
               </>

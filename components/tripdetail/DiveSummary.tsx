@@ -1,31 +1,31 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {hasPlan, stopTimeMin} from '../../engine/results';
-import type {DiveLeg} from '../../engine/trip/leg';
 import {residualCost} from '../../engine/trip/residual-cost';
+import type {PlannedDive} from '../../engine/trip/trip-dive';
 import {deepestM} from '../../models/levels';
 import {useDivers} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {Tag} from '../generic/Chip';
 import {Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {bottomTimeText, costText, stopsText} from '../plan/messages';
 import {diveName, diverName} from '../plan/names';
 import {dangersOf} from '../plan/team-warnings';
 
 /** The text of a dive's row: the lead diver's figures, any buddy's longer stops, and all dangers. */
-export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
+export const DiveSummary = ({tripDive}: {tripDive: PlannedDive}) => {
   const divers = useDivers();
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const {
     dive,
     results: [plan],
-  } = leg;
-  const cost = useMemo(() => residualCost(leg), [leg]);
-  const slower = leg.results
+  } = tripDive;
+  const cost = useMemo(() => residualCost(tripDive), [tripDive]);
+  const slower = tripDive.results
     .filter(hasPlan)
     .filter(
       each =>
@@ -36,16 +36,16 @@ export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
     <>
       <View style={[layout.row, layout.top]}>
         <Text bold numberOfLines={2} style={layout.fill}>
-          {diveName(words, leg)}
+          {diveName(locale, tripDive)}
         </Text>
         <Text bold>{f.depth(deepestM(dive))}</Text>
       </View>
       <View style={[layout.pairs, layout.spread]}>
         <Text kind="small">
-          {leg.blockedBy ? '' : f.clock(leg.startMin)}
-          {hasPlan(plan) ? ` – ${f.clock(leg.endMin)}` : ''}
+          {tripDive.blockedBy ? '' : f.clock(tripDive.startMin)}
+          {hasPlan(plan) ? ` – ${f.clock(tripDive.endMin)}` : ''}
         </Text>
-        <Text kind="small">{bottomTimeText(words, dive)}</Text>
+        <Text kind="small">{bottomTimeText(locale, dive)}</Text>
       </View>
       <View style={layout.pairs}>
         {dive.status === 'draft' && (
@@ -79,17 +79,17 @@ export const DiveSummary = ({leg}: {leg: DiveLeg}) => {
           key={buddy.diverId}
           kind="caution"
           title={t('common.labelled', {
-            label: diverName(words, divers, buddy.diverId),
-            value: stopsText(words, buddy),
+            label: diverName(locale, divers, buddy.diverId),
+            value: stopsText(locale, buddy),
           })}
         />
       ))}
       {cost && (
         <Text kind="small" tone="muted">
-          {costText(words, leg.dive, cost)}
+          {costText(locale, tripDive.dive, cost)}
         </Text>
       )}
-      {dangersOf(words, divers, leg).map(({title}, index) => (
+      {dangersOf(locale, divers, tripDive).map(({title}, index) => (
         <Flag key={index} kind="danger" title={title} />
       ))}
     </>

@@ -1,13 +1,13 @@
 import {View} from 'react-native';
 import {earliestFlight} from '../../engine/trip/flying';
-import type {Leg} from '../../engine/trip/leg';
+import type {TripDive} from '../../engine/trip/trip-dive';
 import {layout} from '../../stylesheets/layout';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 
-export const Flying = ({legs}: {legs: Leg[]}) => {
-  const {t, f} = useWords();
-  const flight = earliestFlight(legs);
+export const Flying = ({tripDives}: {tripDives: TripDive[]}) => {
+  const {t, f} = useLocale();
+  const flight = earliestFlight(tripDives);
   return (
     <View style={layout.tightStack}>
       <Text kind="heading">{t('flying.title')}</Text>

@@ -1,12 +1,12 @@
 import type {OxygenDay} from '../../engine/trip/exposure';
+import {useLocale} from '../generic/locale';
 import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 
 const WIDTHS = [5, 4, 2];
 
 export const OxygenDays = ({days}: {days: OxygenDay[]}) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   return (
     <>
       <Text kind="heading">{t('trip.oxygen')}</Text>

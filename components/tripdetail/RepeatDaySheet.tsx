@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {planAtOnce} from '../../engine/trip/chain';
-import {isInRange, MOST, RANGES} from '../../models/limits';
-import {legsOfDay, repeatDay} from '../../state/edits/dives';
+import {isInRange, LIMITS, RANGES} from '../../models/limits';
+import {divesOfDay, repeatDay} from '../../state/edits/dives';
 import type {OpenTrip} from '../../state/open-trip';
 import {EditorSheet} from '../generic/EditorSheet';
+import {useLocale} from '../generic/locale';
 import {NumberField} from '../generic/NumberField';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
-import {useWords} from '../generic/words';
 
 interface Props extends OpenTrip {
   midnightMin: number;
@@ -15,12 +15,12 @@ interface Props extends OpenTrip {
 }
 
 export const RepeatDaySheet = ({trip, chain, midnightMin, onClose}: Props) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const {save, notice} = useSave();
   const [times, setTimes] = useState(1);
-  const legs = planAtOnce(chain);
-  const added = times * legsOfDay(legs, midnightMin).length;
-  const fits = legs.length + added <= MOST.divesInTrip;
+  const tripDives = planAtOnce(chain);
+  const added = times * divesOfDay(tripDives, midnightMin).length;
+  const fits = tripDives.length + added <= LIMITS.divesInTrip;
   return (
     <EditorSheet
       title={t('trip.repeatNamed', {day: f.day(midnightMin)})}
@@ -35,7 +35,9 @@ export const RepeatDaySheet = ({trip, chain, midnightMin, onClose}: Props) => {
         label={t('trip.daysToAdd')}
         hint={t('dive.count', {count: added || 0})}
         error={
-          fits ? undefined : t('errors.tooManyDives', {most: MOST.divesInTrip})
+          fits
+            ? undefined
+            : t('errors.tooManyDives', {most: LIMITS.divesInTrip})
         }
         range={RANGES.repeats}
         value={times}

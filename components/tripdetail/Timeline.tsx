@@ -1,17 +1,16 @@
 import {type ReactElement, useMemo} from 'react';
 import {FlatList, View} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import type {Chain} from '../../engine/trip/chain';
-import type {Leg} from '../../engine/trip/leg';
+import type {TripDive} from '../../engine/trip/trip-dive';
 import {layout} from '../../stylesheets/layout';
 import {GAP, GUTTER, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
 import {Cells, TimelineCell} from './TimelineCell';
 import {type EntryActions, TimelineEntry} from './TimelineEntry';
@@ -27,14 +26,20 @@ interface Props
 }
 
 /** The name of the dive being dragged, under the finger. */
-const Lifted = ({leg, y}: {leg: Leg; y: SharedValue<number>}) => {
+const Lifted = ({
+  tripDive,
+  y,
+}: {
+  tripDive: TripDive;
+  y: SharedValue<number>;
+}) => {
   const styles = useStyles();
-  const words = useWords();
+  const locale = useLocale();
   const follow = useAnimatedStyle(() => ({transform: [{translateY: y.get()}]}));
   return (
     <Animated.View style={[styles.lifted, follow]}>
       <Text bold tone="onBrand" numberOfLines={1}>
-        {diveName(words, leg)}
+        {diveName(locale, tripDive)}
       </Text>
     </Animated.View>
   );
@@ -66,39 +71,37 @@ export const Timeline = ({
     drag?.to === index ? Math.sign(drag.to - drag.from) : 0;
 
   return (
-    <GestureHandlerRootView>
-      <View ref={frame} collapsable={false} style={layout.fill}>
-        <Cells value={cells}>
-          <FlatList
-            {...listProps}
-            testID="scroller"
-            style={styles.list}
-            data={chain.slots}
-            extraData={drag}
-            initialNumToRender={FIRST_SCREENFUL}
-            onViewableItemsChanged={rows.seen}
-            maxToRenderPerBatch={1}
-            updateCellsBatchingPeriod={16}
-            // A lifted dive's own row holds the gesture, and must stay mounted.
-            windowSize={drag ? 7 : 4}
-            CellRendererComponent={TimelineCell}
-            ListHeaderComponent={head}
-            ListFooterComponent={foot}
-            // The trip's editor is a child of the list, and must get the first tap.
-            keyboardShouldPersistTaps="handled"
-            renderItem={({index}) => (
-              <TimelineEntry
-                leg={chain.legAt(index)}
-                actions={actions}
-                isLifted={drag?.from === index}
-                dropSide={dropSide(index)}
-              />
-            )}
-          />
-        </Cells>
-        {drag && <Lifted leg={chain.legAt(drag.from)} y={fingerInFrame} />}
-      </View>
-    </GestureHandlerRootView>
+    <View ref={frame} collapsable={false} style={layout.fill}>
+      <Cells value={cells}>
+        <FlatList
+          {...listProps}
+          testID="scroller"
+          style={styles.list}
+          data={chain.slots}
+          extraData={drag}
+          initialNumToRender={FIRST_SCREENFUL}
+          onViewableItemsChanged={rows.seen}
+          maxToRenderPerBatch={1}
+          updateCellsBatchingPeriod={16}
+          // A lifted dive's own row holds the gesture, and must stay mounted.
+          windowSize={drag ? 7 : 4}
+          CellRendererComponent={TimelineCell}
+          ListHeaderComponent={head}
+          ListFooterComponent={foot}
+          // The trip's editor is a child of the list, and must get the first tap.
+          keyboardShouldPersistTaps="handled"
+          renderItem={({index}) => (
+            <TimelineEntry
+              tripDive={chain.diveAt(index)}
+              actions={actions}
+              isLifted={drag?.from === index}
+              dropSide={dropSide(index)}
+            />
+          )}
+        />
+      </Cells>
+      {drag && <Lifted tripDive={chain.diveAt(drag.from)} y={fingerInFrame} />}
+    </View>
   );
 };
 

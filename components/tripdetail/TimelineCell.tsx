@@ -7,12 +7,12 @@ import {
 } from 'react';
 import {type CellRendererProps, StyleSheet, View} from 'react-native';
 import type {Chain, Slot} from '../../engine/trip/chain';
-import type {Leg} from '../../engine/trip/leg';
+import type {TripDive} from '../../engine/trip/trip-dive';
 import {layout} from '../../stylesheets/layout';
 import type {Rows} from './useRows';
 
-const PARTS = ['frame', 'picture', 'words', 'controls'] as const;
-const READABLE = PARTS.indexOf('words') + 1;
+const PARTS = ['frame', 'picture', 'locale', 'controls'] as const;
+const READABLE = PARTS.indexOf('locale') + 1;
 
 const PartsDrawn = createContext<number>(PARTS.length);
 
@@ -25,9 +25,9 @@ export const Part = ({
 /** A list hands its cells nothing of ours, so they find it here. */
 export const Cells = createContext<{chain: Chain; rows: Rows} | null>(null);
 
-const progress = (leg: Leg, rows: Rows, count: number) => ({
-  leg,
-  count: rows.isUrgent(leg.index) ? Math.max(count, READABLE) : count,
+const progress = (tripDive: TripDive, rows: Rows, count: number) => ({
+  tripDive,
+  count: rows.isUrgent(tripDive.index) ? Math.max(count, READABLE) : count,
 });
 
 /**
@@ -42,18 +42,18 @@ export const TimelineCell = ({
   children,
 }: CellRendererProps<Slot>) => {
   const {chain, rows} = useContext(Cells)!;
-  const leg = chain.legAt(index);
-  const [drawn, setDrawn] = useState(() => progress(leg, rows, 0));
-  if (drawn.leg !== leg) {
-    setDrawn({leg, count: rows.isInView(index) ? PARTS.length : 0});
+  const tripDive = chain.diveAt(index);
+  const [drawn, setDrawn] = useState(() => progress(tripDive, rows, 0));
+  if (drawn.tripDive !== tripDive) {
+    setDrawn({tripDive, count: rows.isInView(index) ? PARTS.length : 0});
   }
   const {count} = drawn;
   const isReadable = count >= READABLE;
   const isWhole = count === PARTS.length;
   useEffect(() => {
-    const step = () => setDrawn(progress(leg, rows, count + 1));
+    const step = () => setDrawn(progress(tripDive, rows, count + 1));
     return isWhole ? undefined : rows.inTurn({index, isReadable, step});
-  }, [rows, leg, index, count, isReadable, isWhole]);
+  }, [rows, tripDive, index, count, isReadable, isWhole]);
   return (
     <View
       {...{onFocusCapture}}

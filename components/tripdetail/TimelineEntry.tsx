@@ -1,17 +1,22 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {outlineOf} from '../../engine/segments';
-import {isDiveLeg, type Leg, opensDay, planOf} from '../../engine/trip/leg';
+import {
+  hasDive,
+  opensDay,
+  planOf,
+  type TripDive,
+} from '../../engine/trip/trip-dive';
 import {midnightOf} from '../../models/clock';
 import {layout} from '../../stylesheets/layout';
 import {GUTTER, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Thumbnail} from '../chart/Thumbnail';
 import {TextButton} from '../generic/Button';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Row} from '../generic/Row';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
 import {DiveActions} from './DiveActions';
 import {DiveSummary} from './DiveSummary';
@@ -19,14 +24,14 @@ import {Part} from './TimelineCell';
 import type {Grip} from './useReorder';
 
 export interface EntryActions {
-  onOpen(leg: Leg): void;
-  onMenu(leg: Leg): void;
+  onOpen(tripDive: TripDive): void;
+  onMenu(tripDive: TripDive): void;
   onRepeatDay(midnightMin: number): void;
   grip: Grip;
 }
 
 interface Props {
-  leg: Leg;
+  tripDive: TripDive;
   actions: EntryActions;
   isLifted: boolean;
   /** Where a dragged dive would land: -1 above this one, 1 below. */
@@ -35,14 +40,14 @@ interface Props {
 
 /** A dive, under the interval before it and the heading of a day that it opens. */
 export const TimelineEntry = memo(
-  ({leg, actions, isLifted, dropSide}: Props) => {
+  ({tripDive, actions, isLifted, dropSide}: Props) => {
     const styles = useStyles();
-    const words = useWords();
-    const {t, f} = words;
-    const {dive, previous} = leg;
-    const dayMin = midnightOf(leg.startMin);
-    const hasHeading = !leg.blockedBy && dive && opensDay(leg);
-    const plan = planOf(leg);
+    const locale = useLocale();
+    const {t, f} = locale;
+    const {dive, previous} = tripDive;
+    const dayMin = midnightOf(tripDive.startMin);
+    const hasHeading = !tripDive.blockedBy && dive && opensDay(tripDive);
+    const plan = planOf(tripDive);
 
     return (
       <>
@@ -72,24 +77,24 @@ export const TimelineEntry = memo(
               <Part name="picture">
                 <Thumbnail
                   outline={plan ? outlineOf(plan.segments) : []}
-                  number={leg.index + 1}
+                  number={tripDive.index + 1}
                 />
               </Part>
             }
             actions={
               <Part name="controls">
                 <DiveActions
-                  name={diveName(words, leg)}
-                  index={leg.index}
+                  name={diveName(locale, tripDive)}
+                  index={tripDive.index}
                   grip={actions.grip}
-                  onMenu={() => actions.onMenu(leg)}
+                  onMenu={() => actions.onMenu(tripDive)}
                 />
               </Part>
             }
-            onPress={() => actions.onOpen(leg)}>
-            {isDiveLeg(leg) ? (
-              <Part name="words">
-                <DiveSummary leg={leg} />
+            onPress={() => actions.onOpen(tripDive)}>
+            {hasDive(tripDive) ? (
+              <Part name="locale">
+                <DiveSummary tripDive={tripDive} />
               </Part>
             ) : (
               <Note

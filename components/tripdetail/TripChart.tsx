@@ -3,13 +3,13 @@ import {Path} from 'react-native-svg';
 import {outlineOf} from '../../engine/segments';
 import type {ExposurePoint} from '../../engine/trip/exposure';
 import {planFollowed} from '../../engine/trip/history';
-import type {Leg} from '../../engine/trip/leg';
+import type {TripDive} from '../../engine/trip/trip-dive';
 import {DAY_MIN, midnightOf} from '../../models/clock';
 import {useTheme} from '../../stylesheets/theme';
 import {Canvas, Label, Line, Water} from '../chart/parts';
 import {MARGIN, type Point, scaleOf} from '../chart/scale';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 
 const HEIGHT = 220;
 const DIVES_HEIGHT = 64;
@@ -18,14 +18,14 @@ const HALF_NIGHT_MIN = 360;
 const DATE_WIDTH = 52;
 
 interface Props {
-  legs: Leg[];
+  tripDives: TripDive[];
   diverId: string;
   track: ExposurePoint[];
 }
 
 /** The dives along the top, and under them tissue loading and CNS. */
-export const TripChart = ({legs, diverId, track}: Props) => {
-  const {t, f} = useWords();
+export const TripChart = ({tripDives, diverId, track}: Props) => {
+  const {t, f} = useLocale();
   const {colors} = useTheme();
   const fromMin = track[0].clockMin - 30;
   const spanMin = track[track.length - 1].clockMin - fromMin;
@@ -37,9 +37,12 @@ export const TripChart = ({legs, diverId, track}: Props) => {
     track.map(
       (point): Point => [point.clockMin - fromMin, topPct - point[key]],
     );
-  const profile = legs.flatMap(leg =>
-    outlineOf(planFollowed(leg, diverId)?.segments ?? []).map(
-      ([timeMin, depthM]): Point => [leg.startMin + timeMin - fromMin, depthM],
+  const profile = tripDives.flatMap(tripDive =>
+    outlineOf(planFollowed(tripDive, diverId)?.segments ?? []).map(
+      ([timeMin, depthM]): Point => [
+        tripDive.startMin + timeMin - fromMin,
+        depthM,
+      ],
     ),
   );
   const deepestM = profile.reduce(

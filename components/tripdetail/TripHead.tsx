@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {hasPlan} from '../../engine/results';
-import type {Leg} from '../../engine/trip/leg';
+import type {TripDive} from '../../engine/trip/trip-dive';
 import {tripStartMin} from '../../models/clock';
 import {ALTITUDE_FROM_M} from '../../models/trip';
 import type {OpenTrip} from '../../state/open-trip';
@@ -9,29 +9,33 @@ import {useUncountedTrip} from '../../state/summaries';
 import {layout} from '../../stylesheets/layout';
 import {IconButton, LinkButton} from '../generic/Button';
 import {Figure, Figures} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
-import {useWords} from '../generic/words';
 import {acclimatisationText} from '../plan/messages';
 import {TripSheet} from '../trips/TripSheet';
 
-/** `legs` is undefined until the whole trip is planned. */
-export const TripHead = ({trip, site, legs}: OpenTrip & {legs?: Leg[]}) => {
-  const words = useWords();
-  const {t, f} = words;
+/** `tripDives` is undefined until the whole trip is planned. */
+export const TripHead = ({
+  trip,
+  site,
+  tripDives,
+}: OpenTrip & {tripDives?: TripDive[]}) => {
+  const locale = useLocale();
+  const {t, f} = locale;
   const [isEditing, setEditing] = useState(false);
   const edit = () => setEditing(true);
   const close = () => setEditing(false);
   const uncounted = useUncountedTrip(
     trip.id,
     tripStartMin(trip),
-    legs?.at(-1)?.startMin,
+    tripDives?.at(-1)?.startMin,
   );
-  const results = legs?.flatMap(leg => leg.results) ?? [];
+  const results = tripDives?.flatMap(tripDive => tripDive.results) ?? [];
   const plans = results.filter(hasPlan);
   const isPeakKnown = plans.length > 0 && plans.length === results.length;
-  const unknown = legs ? '–' : '…';
+  const unknown = tripDives ? '–' : '…';
 
   return (
     <View style={layout.padded}>
@@ -41,7 +45,7 @@ export const TripHead = ({trip, site, legs}: OpenTrip & {legs?: Leg[]}) => {
         </Text>
         <IconButton icon="edit" label={t('trips.edit')} onPress={edit} />
       </View>
-      <Touchable aria-busy={!legs} onPress={edit}>
+      <Touchable aria-busy={!tripDives} onPress={edit}>
         <Figures badge>
           <Figure
             label={t('fields.elevationM')}
@@ -62,7 +66,7 @@ export const TripHead = ({trip, site, legs}: OpenTrip & {legs?: Leg[]}) => {
         </Figures>
       </Touchable>
       {trip.elevationM > ALTITUDE_FROM_M && (
-        <Note kind="info" text={acclimatisationText(words, trip)}>
+        <Note kind="info" text={acclimatisationText(locale, trip)}>
           <LinkButton icon="edit" label={t('trip.setArrival')} onPress={edit} />
         </Note>
       )}

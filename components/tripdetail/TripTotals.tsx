@@ -2,18 +2,18 @@ import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {
   type DiverOxygen,
+  divesWithPlans,
   exposureTrack,
   oxygenByDiver,
-  plannedLegs,
 } from '../../engine/trip/exposure';
-import type {Leg} from '../../engine/trip/leg';
+import type {TripDive} from '../../engine/trip/trip-dive';
 import {useDivers} from '../../state/library';
 import {useWork} from '../../state/work';
 import {layout} from '../../stylesheets/layout';
 import {Fold} from '../generic/Fold';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Pending} from '../generic/Pending';
-import {useWords} from '../generic/words';
 import {DiverChips} from '../plan/DiverChips';
 import {diverName} from '../plan/names';
 import {Notes} from '../plan/Notes';
@@ -25,15 +25,15 @@ import {TripChart} from './TripChart';
 const OPEN_UP_TO_DIVES = 40;
 
 const OxygenWarnings = ({oxygen}: {oxygen: DiverOxygen[]}) => {
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const divers = useDivers();
   const messages = oxygen.flatMap(({diverId, days}) =>
     days.map(
       ({midnightMin, otu, over}) =>
         over && {
           kind: over.severity,
-          title: diverName(words, divers, diverId),
+          title: diverName(locale, divers, diverId),
           text: t('trip.otuOver', {
             day: f.shortDay(midnightMin),
             otu: f.otu(otu),
@@ -45,7 +45,13 @@ const OxygenWarnings = ({oxygen}: {oxygen: DiverOxygen[]}) => {
   return <Notes messages={messages} />;
 };
 
-const OneDiver = ({legs, oxygen}: {legs: Leg[]; oxygen: DiverOxygen[]}) => {
+const OneDiver = ({
+  tripDives,
+  oxygen,
+}: {
+  tripDives: TripDive[];
+  oxygen: DiverOxygen[];
+}) => {
   const diverIds = oxygen.map(each => each.diverId);
   const [chosenId, setChosenId] = useState(diverIds[0]);
   const member = Math.max(0, diverIds.indexOf(chosenId));
@@ -58,9 +64,9 @@ const OneDiver = ({legs, oxygen}: {legs: Leg[]; oxygen: DiverOxygen[]}) => {
         onChange={index => setChosenId(diverIds[index])}
       />
       <TripChart
-        legs={plannedLegs(legs)}
+        tripDives={divesWithPlans(tripDives)}
         diverId={diverId}
-        track={exposureTrack(legs, diverId)}
+        track={exposureTrack(tripDives, diverId)}
       />
       <OxygenDays days={days} />
     </>
@@ -68,25 +74,30 @@ const OneDiver = ({legs, oxygen}: {legs: Leg[]; oxygen: DiverOxygen[]}) => {
 };
 
 /** When the team may fly, everyone's oxygen warnings, and each diver's whole trip. */
-export const TripTotals = ({legs}: {legs?: Leg[]}) => {
-  const {t} = useWords();
+export const TripTotals = ({tripDives}: {tripDives?: TripDive[]}) => {
+  const {t} = useLocale();
   const oxygen = useWork(
-    useMemo(() => (legs ? () => oxygenByDiver(legs) : null), [legs]),
+    useMemo(
+      () => (tripDives ? () => oxygenByDiver(tripDives) : null),
+      [tripDives],
+    ),
   );
   return (
     <View style={layout.padded}>
       <Pending>
-        {legs && oxygen && (
+        {tripDives && oxygen && (
           <>
             <OxygenWarnings oxygen={oxygen} />
-            <Flying legs={legs} />
+            <Flying tripDives={tripDives} />
             <Fold
               title={t('trip.whole')}
-              startsOpen={legs.length <= OPEN_UP_TO_DIVES}>
-              {plannedLegs(legs).length < legs.length && (
+              startsOpen={tripDives.length <= OPEN_UP_TO_DIVES}>
+              {divesWithPlans(tripDives).length < tripDives.length && (
                 <Note kind="caution" text={t('trip.partial')} />
               )}
-              {oxygen.length > 0 && <OneDiver legs={legs} oxygen={oxygen} />}
+              {oxygen.length > 0 && (
+                <OneDiver tripDives={tripDives} oxygen={oxygen} />
+              )}
             </Fold>
           </>
         )}

@@ -1,17 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {planGradually} from '../../engine/trip/chain';
-import type {Leg} from '../../engine/trip/leg';
-import {MOST} from '../../models/limits';
+import type {TripDive} from '../../engine/trip/trip-dive';
+import {LIMITS} from '../../models/limits';
 import {moveDive} from '../../state/edits/dives';
 import {useOpenNextDive, useSetOpenDive} from '../../state/open-dive';
 import {type OpenTrip, useOpenTrip} from '../../state/open-trip';
 import {useWork} from '../../state/work';
 import {Button, IconButton} from '../generic/Button';
 import {Empty} from '../generic/Empty';
+import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {useSave} from '../generic/useSave';
-import {useWords} from '../generic/words';
 import {useRoutes} from '../routes';
 import {DiveMenu} from './DiveMenu';
 import {RepeatDaySheet} from './RepeatDaySheet';
@@ -23,27 +23,29 @@ const TripDetail = (open: OpenTrip) => {
   const {trip, chain} = open;
   const isFocused = useIsFocused();
   // Rows plan their own dives. Only the totals wait for the whole trip.
-  const legs = useWork(
+  const tripDives = useWork(
     useCallback(() => planGradually(chain), [chain]),
     isFocused,
   );
-  const {t} = useWords();
+  const {t} = useLocale();
   const navigation = useRoutes();
   const setOpenDive = useSetOpenDive();
   const openNextDive = useOpenNextDive();
   const {save, notice} = useSave();
-  const [inMenu, setInMenu] = useState<Leg>();
+  const [inMenu, setInMenu] = useState<TripDive>();
   const [dayToRepeat, setDayToRepeat] = useState<number>();
-  const isFull = trip.diveIds.length >= MOST.divesInTrip;
+  const isFull = trip.diveIds.length >= LIMITS.divesInTrip;
 
   const add = () =>
     openNextDive()
       ? navigation.navigate('Planner')
       : navigation.navigate('DiverEditor', {thenAddDive: true});
   const onOpen = useCallback(
-    (leg: Leg) => {
-      setOpenDive(leg.dive);
-      return leg.dive ? navigation.navigate('Planner') : setInMenu(leg);
+    (tripDive: TripDive) => {
+      setOpenDive(tripDive.dive);
+      return tripDive.dive
+        ? navigation.navigate('Planner')
+        : setInMenu(tripDive);
     },
     [setOpenDive, navigation],
   );
@@ -70,7 +72,7 @@ const TripDetail = (open: OpenTrip) => {
         (isFull
           ? {
               kind: 'info',
-              text: t('errors.tooManyDives', {most: MOST.divesInTrip}),
+              text: t('errors.tooManyDives', {most: LIMITS.divesInTrip}),
             }
           : undefined)
       }
@@ -84,10 +86,10 @@ const TripDetail = (open: OpenTrip) => {
       }>
       <Timeline
         chain={chain}
-        head={<TripHead {...open} legs={legs} />}
+        head={<TripHead {...open} tripDives={tripDives} />}
         foot={
           trip.diveIds.length ? (
-            <TripTotals legs={legs} />
+            <TripTotals tripDives={tripDives} />
           ) : (
             <Empty title={t('trip.empty')} text={t('trip.emptyText')} />
           )
@@ -100,7 +102,7 @@ const TripDetail = (open: OpenTrip) => {
       {inMenu && (
         <DiveMenu
           trip={trip}
-          leg={inMenu}
+          tripDive={inMenu}
           onClose={() => setInMenu(undefined)}
         />
       )}

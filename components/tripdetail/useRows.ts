@@ -4,7 +4,7 @@ import {useRoutes} from '../routes';
 
 export const FIRST_SCREENFUL = 4;
 const USUAL_HEIGHT = 170;
-const MOST_WAITING = 2;
+const MAX_WAITING = 2;
 const LULL_MS = 300;
 /** A row that can be read gives way to unreadable ones this much further off. */
 const HEAD_START = 4;
@@ -38,7 +38,7 @@ const newRows = (isFocused: () => boolean) => {
   let behindUntilMs = 0;
   const isBehind = () => {
     const unreadable = [...waiting].filter(turn => !turn.isReadable);
-    if (unreadable.length > MOST_WAITING || Date.now() < behindUntilMs) {
+    if (unreadable.length > MAX_WAITING || Date.now() < behindUntilMs) {
       behindUntilMs = Date.now() + LULL_MS;
       return true;
     }

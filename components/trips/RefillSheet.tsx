@@ -3,10 +3,10 @@ import type {Refill} from '../../models/profile-fill';
 import {saveDives} from '../../state/edits/dives';
 import {Check} from '../generic/Choice';
 import {EditorSheet} from '../generic/EditorSheet';
+import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
 import {useForm} from '../generic/useForm';
 import {useSave} from '../generic/useSave';
-import {useWords} from '../generic/words';
 import {diveName} from '../plan/names';
 
 interface Props {
@@ -16,8 +16,8 @@ interface Props {
 
 /** "Use profile" for many dives at once. */
 export const RefillSheet = ({refills, onClose}: Props) => {
-  const words = useWords();
-  const {t} = words;
+  const locale = useLocale();
+  const {t} = locale;
   const {save, notice} = useSave();
   const {value: ticks, change} = useForm(
     Object.fromEntries(refills.map(each => [each.dive.id, each.keepsMixes])),
@@ -35,7 +35,7 @@ export const RefillSheet = ({refills, onClose}: Props) => {
       <Text>{t('trips.refillText')}</Text>
       <View>
         {refills.map(({dive, keepsMixes}) => {
-          const name = diveName(words, {dive, index: dive.order});
+          const name = diveName(locale, {dive, index: dive.order});
           return (
             <Check
               key={dive.id}

@@ -4,14 +4,14 @@ import {useDraft, useIsDiveEdited} from '../../state/open-dive';
 import {useSetOpenTrip} from '../../state/open-trip';
 import {useServices} from '../../state/services';
 import {LinkButton} from '../generic/Button';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
-import {useWords} from '../generic/words';
 import {useRoutes} from '../routes';
 
 /** Only a crash leaves the planner without settling its edits. */
 const UnfinishedDive = () => {
   const isDiveEdited = useIsDiveEdited();
-  const {t} = useWords();
+  const {t} = useLocale();
   const navigation = useRoutes();
   const setOpenTrip = useSetOpenTrip();
   const draft = useDraft();
@@ -36,7 +36,7 @@ const UnfinishedDive = () => {
 export const StartNotices = () => {
   const {storage} = useServices();
   const isFocused = useIsFocused();
-  const {t} = useWords();
+  const {t} = useLocale();
   const [notices, setNotices] = useState(storage.notices);
   return (
     <>

@@ -7,16 +7,16 @@ import {deleteTrip} from '../../state/edits/trips';
 import {useLibrary} from '../../state/library';
 import {LinkButton} from '../generic/Button';
 import {DeleteSheet} from '../generic/DeleteSheet';
+import {useLocale} from '../generic/locale';
 import {Overlay} from '../generic/Overlay';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {useRoutes} from '../routes';
 import {RefillSheet} from './RefillSheet';
 import {TripSheet} from './TripSheet';
 
 export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
-  const {t} = useWords();
+  const {t} = useLocale();
   const navigation = useRoutes();
   const [step, setStep] = useState<
     'edit' | 'duplicate' | 'refill' | 'delete'

@@ -8,9 +8,9 @@ import {layout} from '../../stylesheets/layout';
 import {Thumbnail} from '../chart/Thumbnail';
 import {IconButton} from '../generic/Button';
 import {Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Row} from '../generic/Row';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 
 interface Props {
   trip: Trip;
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export const TripRow = memo(({trip, onOpen, onMenu}: Props) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const isFocused = useIsFocused();
   const summary = useTripSummary(trip, isFocused);
   const startMin = tripStartMin(trip);

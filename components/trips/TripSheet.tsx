@@ -11,13 +11,13 @@ import {saveTrip, saveTripCopy} from '../../state/edits/trips';
 import {DateField} from '../generic/DateField';
 import {EditorSheet} from '../generic/EditorSheet';
 import {Fields} from '../generic/Field';
+import {useLocale} from '../generic/locale';
 import {NumberField} from '../generic/NumberField';
 import {OptionalNumbers} from '../generic/OptionalNumbers';
 import {TextField} from '../generic/TextField';
 import {TimeField} from '../generic/TimeField';
 import {useForm} from '../generic/useForm';
 import {useSave} from '../generic/useSave';
-import {useWords} from '../generic/words';
 
 interface Props {
   purpose: 'new' | 'edit' | 'duplicate';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export const TripSheet = ({purpose, trip, onSaved, onClose}: Props) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const {value, change, isEdited} = useForm(trip);
   const {save, notice} = useSave();
   const isHigh = value.elevationM > ALTITUDE_FROM_M;

@@ -7,19 +7,17 @@ import {useSetOpenTrip} from '../../state/open-trip';
 import {layout} from '../../stylesheets/layout';
 import {Button, IconButton, LinkButton} from '../generic/Button';
 import {Empty} from '../generic/Empty';
+import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import type {ScreenProps} from '../routes';
-import {later} from '../start/LoadsLater';
 import {StartNotices} from './StartNotices';
+import {TripMenu} from './TripMenu';
 import {TripRow} from './TripRow';
-
-const TripMenu = later('TripMenu');
-const TripSheet = later('TripSheet');
+import {TripSheet} from './TripSheet';
 
 export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   const trips = useTrips();
   const setOpenTrip = useSetOpenTrip();
   const [created, setCreated] = useState<Trip>();

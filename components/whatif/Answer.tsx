@@ -1,43 +1,46 @@
 import {type ReactNode, useMemo} from 'react';
 import type {Work} from '../../engine/explore/work';
-import type {DiveLeg} from '../../engine/trip/leg';
-import {useOpenLeg} from '../../state/open-dive';
+import type {PlannedDive} from '../../engine/trip/trip-dive';
+import {usePlannedDive} from '../../state/open-dive';
 import {useWork} from '../../state/work';
+import {useLocale} from '../generic/locale';
 import {OnScreenFirst} from '../generic/OnScreenFirst';
 import {Pending} from '../generic/Pending';
-import {useWords} from '../generic/words';
 
 interface Props<T> {
   /** Memoised. Null while the question's own input is invalid. */
-  question: ((leg: DiveLeg) => Work<T>) | null;
-  children(answer: T, leg: DiveLeg): ReactNode;
+  question: ((tripDive: PlannedDive) => Work<T>) | null;
+  children(answer: T, tripDive: PlannedDive): ReactNode;
 }
 
 const AnswerFor = <T,>({
-  leg,
+  tripDive,
   question,
   children,
-}: Props<T> & {leg: DiveLeg | null}) => {
-  const {t} = useWords();
+}: Props<T> & {tripDive: PlannedDive | null}) => {
+  const {t} = useLocale();
   const start = useMemo(
-    () => (question && leg && !leg.blockedBy ? () => question(leg) : null),
-    [question, leg],
+    () =>
+      question && tripDive && !tripDive.blockedBy
+        ? () => question(tripDive)
+        : null,
+    [question, tripDive],
   );
   const answer = useWork(start);
-  const hindrance = t(leg?.blockedBy ? 'plan.noPlan' : 'plan.checkInput');
+  const hindrance = t(tripDive?.blockedBy ? 'plan.noPlan' : 'plan.checkInput');
   return (
     <Pending hindrance={start ? undefined : hindrance}>
-      {leg && answer !== undefined && children(answer, leg)}
+      {tripDive && answer !== undefined && children(answer, tripDive)}
     </Pending>
   );
 };
 
 /** Works out a question about the open dive, and shows only a current answer. */
 export const Answer = <T,>(props: Props<T>) => {
-  const leg = useOpenLeg();
+  const tripDive = usePlannedDive();
   return (
     <OnScreenFirst>
-      <AnswerFor leg={leg} {...props} />
+      <AnswerFor tripDive={tripDive} {...props} />
     </OnScreenFirst>
   );
 };

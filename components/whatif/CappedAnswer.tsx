@@ -1,21 +1,21 @@
 import {type ReactNode, useCallback, useState} from 'react';
 import type {Work} from '../../engine/explore/work';
-import type {DiveLeg} from '../../engine/trip/leg';
+import type {PlannedDive} from '../../engine/trip/trip-dive';
 import {isInRange, RANGES} from '../../models/limits';
 import {OptionalNumbers} from '../generic/OptionalNumbers';
 import {Answer} from './Answer';
 
 interface Props<T> {
   label: string;
-  solve(leg: DiveLeg, runTimeCapMin?: number): Work<T>;
-  children(answer: T, leg: DiveLeg): ReactNode;
+  solve(tripDive: PlannedDive, runTimeCapMin?: number): Work<T>;
+  children(answer: T, tripDive: PlannedDive): ReactNode;
 }
 
 /** A solver's answer, under an optional cap on the run time. */
 export const CappedAnswer = <T,>({label, solve, children}: Props<T>) => {
   const [cap, setCap] = useState<{runTimeCapMin: number} | null>(null);
   const question = useCallback(
-    (leg: DiveLeg) => solve(leg, cap?.runTimeCapMin),
+    (tripDive: PlannedDive) => solve(tripDive, cap?.runTimeCapMin),
     [solve, cap],
   );
   const isValid = !cap || isInRange(cap.runTimeCapMin, RANGES.runTimeCapMin);

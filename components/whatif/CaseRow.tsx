@@ -1,14 +1,14 @@
 import {type PropsWithChildren, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
-import {type DiveLeg, planOf} from '../../engine/trip/leg';
+import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
 import {layout, useRules} from '../../stylesheets/layout';
 import {Amount, Pair} from '../generic/Figures';
+import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
-import {useWords} from '../generic/words';
 import {concernsText, firstStopText} from '../plan/messages';
 import {PlanDetails} from '../plan/PlanDetails';
 import {PlanTotals} from '../plan/PlanTotals';
@@ -16,7 +16,7 @@ import {PlanTotals} from '../plan/PlanTotals';
 interface Props {
   name: string;
   /** Null for a case beyond the planner's limits. */
-  leg: DiveLeg | null;
+  tripDive: PlannedDive | null;
   member: number;
   /** The run time that the change is measured from. */
   baseMin?: number;
@@ -25,22 +25,22 @@ interface Props {
 /** An alternative plan in a few lines. A tap opens its full table. */
 export const CaseRow = ({
   name,
-  leg,
+  tripDive,
   member,
   baseMin,
   children,
 }: PropsWithChildren<Props>) => {
   const rules = useRules();
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const [isOpen, setOpen] = useState(false);
-  const plan = leg && planOf(leg, member);
-  const concerns = concernsText(words, leg, member);
+  const plan = tripDive && planOf(tripDive, member);
+  const concerns = concernsText(locale, tripDive, member);
   return (
     <>
       <Touchable
         style={[layout.row, styles.row, rules.below]}
-        disabled={!leg}
+        disabled={!tripDive}
         onPress={() => setOpen(true)}>
         <View style={layout.fill}>
           <Text bold>{name}</Text>
@@ -48,7 +48,7 @@ export const CaseRow = ({
             <View style={layout.pairs}>
               <Pair
                 label={t('plan.firstStop')}
-                value={firstStopText(words, plan)}
+                value={firstStopText(locale, plan)}
               />
               {children}
             </View>
@@ -70,10 +70,12 @@ export const CaseRow = ({
         )}
         <Icon name="forward" tone="muted" size={16} />
       </Touchable>
-      {isOpen && leg && (
+      {isOpen && tripDive && (
         <Sheet title={name} onClose={() => setOpen(false)}>
-          {plan && <PlanTotals leg={leg} member={member} plan={plan} />}
-          <PlanDetails leg={leg} member={member} />
+          {plan && (
+            <PlanTotals tripDive={tripDive} member={member} plan={plan} />
+          )}
+          <PlanDetails tripDive={tripDive} member={member} />
         </Sheet>
       )}
     </>

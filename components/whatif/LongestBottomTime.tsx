@@ -2,16 +2,16 @@ import {longestBottomTime} from '../../engine/explore/longest-bottom-time';
 import {concernsOf} from '../../engine/explore/what-if';
 import {useDivers} from '../../state/library';
 import {Button} from '../generic/Button';
+import {useLocale} from '../generic/locale';
 import {Flag, Note} from '../generic/Note';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import {diverName} from '../plan/names';
 import type {Editing} from '../planner/editing';
 import {CappedAnswer} from './CappedAnswer';
 
 export const LongestBottomTime = ({dive, change}: Editing) => {
-  const words = useWords();
-  const {t, f} = words;
+  const locale = useLocale();
+  const {t, f} = locale;
   const divers = useDivers();
   return (
     <>
@@ -19,9 +19,9 @@ export const LongestBottomTime = ({dive, change}: Editing) => {
         {t(dive.levels.length ? 'longest.aboutLevels' : 'longest.about')}
       </Text>
       <CappedAnswer label={t('longest.cap')} solve={longestBottomTime}>
-        {({bottomTimeMin, limit, diverId}, leg) => {
+        {({bottomTimeMin, limit, diverId}, tripDive) => {
           const who = dive.buddies.length
-            ? ` (${diverName(words, divers, diverId)})`
+            ? ` (${diverName(locale, divers, diverId)})`
             : '';
           const cause = t('longest.limitedBy', {
             limit: t(`longest.${limit}`) + who,
@@ -31,7 +31,7 @@ export const LongestBottomTime = ({dive, change}: Editing) => {
           ) : (
             <>
               <Text>{cause}</Text>
-              {leg.results.flatMap(concernsOf).includes('ppO2') && (
+              {tripDive.results.flatMap(concernsOf).includes('ppO2') && (
                 <Flag kind="danger" title={t('concerns.ppO2')} />
               )}
               <Button

@@ -1,13 +1,13 @@
 import {shortestInterval} from '../../engine/explore/shortest-interval';
 import {Button} from '../generic/Button';
+import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
-import {useWords} from '../generic/words';
 import type {Editing} from '../planner/editing';
 import {CappedAnswer} from './CappedAnswer';
 
 export const ShortestInterval = ({change}: Editing) => {
-  const {t, f} = useWords();
+  const {t, f} = useLocale();
   return (
     <>
       <Text kind="small" tone="muted">

@@ -1,11 +1,11 @@
 import {useCallback} from 'react';
 import {View} from 'react-native';
 import {whatIfs} from '../../engine/explore/what-if';
-import {type DiveLeg, planOf} from '../../engine/trip/leg';
+import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
 import {RANGES} from '../../models/limits';
 import {Button} from '../generic/Button';
+import {useLocale} from '../generic/locale';
 import {NumberFields} from '../generic/NumberFields';
-import {useWords} from '../generic/words';
 import {variationName} from '../plan/messages';
 import type {Editing} from '../planner/editing';
 import {useRoutes} from '../routes';
@@ -13,10 +13,10 @@ import {Answer} from './Answer';
 import {CaseRow} from './CaseRow';
 
 export const WhatIfs = ({dive, member, change}: Editing) => {
-  const words = useWords();
+  const locale = useLocale();
   const navigation = useRoutes();
   const question = useCallback(
-    (leg: DiveLeg) => whatIfs(leg, member),
+    (tripDive: PlannedDive) => whatIfs(tripDive, member),
     [member],
   );
   return (
@@ -27,22 +27,22 @@ export const WhatIfs = ({dive, member, change}: Editing) => {
         onChange={change}
       />
       <Answer question={question}>
-        {(cases, leg) => (
+        {(cases, tripDive) => (
           <>
             <View>
               {cases.map((each, index) => (
                 <CaseRow
                   key={index}
-                  name={variationName(words, leg.dive, each.variation)}
-                  leg={each.leg}
+                  name={variationName(locale, tripDive.dive, each.variation)}
+                  tripDive={each.tripDive}
                   member={member}
-                  baseMin={planOf(leg, member)?.totalRunTimeMin}
+                  baseMin={planOf(tripDive, member)?.totalRunTimeMin}
                 />
               ))}
             </View>
             <Button
-              label={words.t('whatIf.openSlate')}
-              disabled={!planOf(leg, member)}
+              label={locale.t('whatIf.openSlate')}
+              disabled={!planOf(tripDive, member)}
               onPress={() =>
                 navigation.navigate('Share', {member, card: 'slate'})
               }

@@ -1,6 +1,6 @@
 import {usePlace} from '../../state/open-dive';
 import {Fold} from '../generic/Fold';
-import {useWords} from '../generic/words';
+import {useLocale} from '../generic/locale';
 import type {Editing} from '../planner/editing';
 import {LongestBottomTime} from './LongestBottomTime';
 import {ShortestInterval} from './ShortestInterval';
@@ -9,7 +9,7 @@ import {WhatIfs} from './WhatIfs';
 /** The planner's questions about other dives than the one entered. */
 export const Explore = (editing: Editing) => {
   const place = usePlace();
-  const {t} = useWords();
+  const {t} = useLocale();
   return (
     <>
       <Fold title={t('whatIf.title')} locked={!editing.isValid}>

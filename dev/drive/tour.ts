@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {Translation} from '../../translation/resources/en';
-import {handsOn} from './hands';
+import {userOn} from './user';
 
 const starting = (text: string) =>
   new RegExp(`^${text.replace(/[.*+?()[\]]/g, '\\$&')}`);
@@ -11,7 +11,7 @@ export const tour = async (
   t: Translation,
   look: (name: string) => Promise<unknown>,
 ) => {
-  const {press, tap, choose, settled} = handsOn(page);
+  const {press, tap, choose, settled} = userOn(page);
   const {back, close} = t.common;
   const named = (text: string, name: string) => text.replace('{{name}}', name);
   const at = async (name: string, ...taps: (string | RegExp)[]) => {

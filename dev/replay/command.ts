@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {scheduleDive} from '../../engine/schedule';
 import {exportText, planned} from './export';
 import {readTrips, type ReplayTrip} from './read-trips';
-import {legsOf, replay} from './replay';
+import {replay, tripDivesOf} from './replay';
 import {medianTimes, threeFigures} from './timing';
 
 const USAGE =
@@ -12,7 +12,7 @@ const USAGE =
 const ROUNDS = 31;
 
 const timeOf = (each: ReplayTrip) => {
-  const [ms] = medianTimes([() => legsOf(each, scheduleDive)], ROUNDS);
+  const [ms] = medianTimes([() => tripDivesOf(each, scheduleDive)], ROUNDS);
   return {id: each.trip.name, medianMs: threeFigures(ms)};
 };
 

@@ -5,11 +5,11 @@ import {
   type ExportTrip,
 } from '../../services/export-service';
 import {REPLAY_TEAM, type ReplayTrip} from './read-trips';
-import {legsOf} from './replay';
+import {tripDivesOf} from './replay';
 
 export const planned = (each: ReplayTrip): ExportTrip => ({
   trip: each.trip,
-  legs: legsOf(each, planDive),
+  tripDives: tripDivesOf(each, planDive),
 });
 
 /** The app's export, without its pauses. */

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {roundUp} from '../../format/rounding';
-import {isInRange, MOST, type Range, RANGES} from '../../models/limits';
+import {isInRange, LIMITS, type Range, RANGES} from '../../models/limits';
 import {
   gradientProblems,
   mixProblems,
@@ -38,7 +38,7 @@ const member = z.object({
       'GF low is above GF high',
     ),
   bottomGas: gas,
-  decoGases: z.array(gas).max(MOST.decoGases).default([]),
+  decoGases: z.array(gas).max(LIMITS.decoGases).default([]),
   sacBottom: within(RANGES.sac).optional(),
   sacDeco: within(RANGES.sac).optional(),
 });
@@ -59,9 +59,9 @@ const dive = member
     ppO2Deco: within(RANGES.ppO2).default(DEFAULT_SETTINGS.ppO2Deco),
     levels: z
       .array(level)
-      .max(MOST.levels - 1)
+      .max(LIMITS.levels - 1)
       .default([]),
-    team: z.array(member).max(MOST.buddies).default([]),
+    team: z.array(member).max(LIMITS.buddies).default([]),
   })
   .superRefine((each, context) =>
     profileProblems({

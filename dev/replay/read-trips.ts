@@ -1,6 +1,6 @@
 import {type Dive, type Kit, newDive} from '../../models/dive';
 import {newDiver} from '../../models/diver';
-import {MOST} from '../../models/limits';
+import {LIMITS} from '../../models/limits';
 import {carry} from '../../models/profile-fill';
 import {DEFAULT_SETTINGS, type Settings} from '../../models/settings';
 import {carrying} from '../../models/team';
@@ -15,7 +15,7 @@ export interface ReplayTrip {
 
 /** Buddies are told apart by their place in a dive's team. */
 export const REPLAY_TEAM = Array.from(
-  {length: MOST.buddies + 1},
+  {length: LIMITS.buddies + 1},
   (_, place) => ({
     ...newDiver(place ? `Buddy ${place}` : 'Me', []),
     id: `diver${place}`,

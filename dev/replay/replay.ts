@@ -1,16 +1,16 @@
 import {planDive} from '../../engine';
 import {type DecoEngine, hasPlan, type PlanResult} from '../../engine/results';
 import {followWith, siteOf} from '../../engine/trip';
-import type {AnyResult, Leg} from '../../engine/trip/leg';
+import type {AnyResult, TripDive} from '../../engine/trip/trip-dive';
 import {DEFAULT_SETTINGS} from '../../models/settings';
 import type {ReplayTrip} from './read-trips';
 
-export const legsOf = <R extends AnyResult>(
+export const tripDivesOf = <R extends AnyResult>(
   {trip, dives}: ReplayTrip,
   engine: DecoEngine<R>,
-): Leg<R>[] => {
+): TripDive<R>[] => {
   const site = siteOf(trip, DEFAULT_SETTINGS);
-  let previous: Leg<R> | null = null;
+  let previous: TripDive<R> | null = null;
   return dives.map(({dive, settings}) => {
     previous = followWith(engine, {...site, settings}, previous, dive.id, dive);
     return previous;
@@ -37,7 +37,7 @@ const rowOf = (result: PlanResult) =>
 
 /** One object a dive, as the replay script prints them. */
 export const replay = (trip: ReplayTrip) =>
-  legsOf(trip, planDive).map(({results: [lead, ...buddies]}) => ({
+  tripDivesOf(trip, planDive).map(({results: [lead, ...buddies]}) => ({
     ...rowOf(lead),
     ...(buddies.length ? {team: buddies.map(rowOf)} : {}),
   }));

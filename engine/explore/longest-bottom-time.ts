@@ -2,7 +2,7 @@ import {RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
 import {hasPlan, type PlanResult} from '../results';
 import {planAt} from '../trip';
-import type {DiveLeg} from '../trip/leg';
+import type {PlannedDive} from '../trip/trip-dive';
 import {type Concern, concernsOf} from './what-if';
 import type {Work} from './work';
 
@@ -26,17 +26,17 @@ const limitOf = (result: PlanResult, capMin: number) =>
  * first failure, because a longer bottom time can give a shorter run time.
  */
 export function* longestBottomTime(
-  leg: DiveLeg,
+  tripDive: PlannedDive,
   runTimeCapMin = Infinity,
 ): Work<LongestBottomTime> {
   const {min, max} = RANGES.bottomTimeMin;
   let bottomTimeMin = null;
   for (let minutes: number = min; minutes <= max; minutes++) {
-    const dive = {...leg.dive, bottomTimeMin: minutes};
+    const dive = {...tripDive.dive, bottomTimeMin: minutes};
     if (profileProblems(dive).length) {
       continue;
     }
-    for (const result of planAt(leg, dive).results) {
+    for (const result of planAt(tripDive, dive).results) {
       const limit = limitOf(result, runTimeCapMin);
       if (limit) {
         return {bottomTimeMin, limit, diverId: result.diverId};
@@ -45,5 +45,5 @@ export function* longestBottomTime(
     bottomTimeMin = minutes;
     yield;
   }
-  return {bottomTimeMin, limit: 'range', diverId: leg.dive.diverId};
+  return {bottomTimeMin, limit: 'range', diverId: tripDive.dive.diverId};
 }

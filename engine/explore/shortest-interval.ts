@@ -2,7 +2,7 @@ import {RANGES} from '../../models/limits';
 import {hasPlan} from '../results';
 import {scheduleDive} from '../schedule';
 import {followWith} from '../trip';
-import type {AnyResult, DiveLeg} from '../trip/leg';
+import type {AnyResult, PlannedDive} from '../trip/trip-dive';
 import {isWithin} from './longest-bottom-time';
 import type {Work} from './work';
 
@@ -23,7 +23,7 @@ interface Trial {
  * the longest. Wherever two looks differ in any stop, it looks between them.
  */
 export function* shortestInterval(
-  {site, previous, dive}: DiveLeg,
+  {site, previous, dive}: PlannedDive,
   runTimeCapMin?: number,
 ): Work<number | null> {
   const attempt = (intervalMin: number): Trial => {

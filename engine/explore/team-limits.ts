@@ -1,6 +1,6 @@
 import {hasPlan, type PlanResult, type Supply} from '../results';
 import {planAt} from '../trip';
-import type {Blocked, DiveLeg} from '../trip/leg';
+import type {Blocked, PlannedDive} from '../trip/trip-dive';
 import type {Work} from './work';
 
 export interface TeamComparison {
@@ -44,9 +44,12 @@ const stopsScore = (result: Assessed) => {
     : 1 / result.noStopLimitMin;
 };
 
-export function* compareTeam(leg: DiveLeg): Work<TeamComparison> {
-  const {dive, results} = leg;
-  const other = planAt(leg, {...dive, sharedSchedule: !dive.sharedSchedule});
+export function* compareTeam(tripDive: PlannedDive): Work<TeamComparison> {
+  const {dive, results} = tripDive;
+  const other = planAt(tripDive, {
+    ...dive,
+    sharedSchedule: !dive.sharedSchedule,
+  });
   yield;
   const alone = dive.sharedSchedule ? other.results : results;
   return {

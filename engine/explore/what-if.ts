@@ -5,7 +5,7 @@ import {isInRange, RANGES} from '../../models/limits';
 import {teamOf, withKit, withoutGas} from '../../models/team';
 import {isDanger, type PlanResult, type Warning} from '../results';
 import {planAt} from '../trip';
-import type {DiveLeg} from '../trip/leg';
+import type {PlannedDive} from '../trip/trip-dive';
 import type {Work} from './work';
 
 export type Variation =
@@ -15,7 +15,7 @@ export type Variation =
 export interface WhatIf {
   variation: Variation;
   /** Null when the case is deeper or longer than a dive may be. */
-  leg: DiveLeg | null;
+  tripDive: PlannedDive | null;
 }
 
 /** Deepens every level at the greatest depth, and lengthens the first of them. */
@@ -35,8 +35,11 @@ const stretched = (dive: Dive, extraMin: number, extraM: number) => {
 };
 
 /** Longer, deeper, both, and each of one diver's deco gases lost. */
-export function* whatIfs(leg: DiveLeg, member: number): Work<WhatIf[]> {
-  const {dive} = leg;
+export function* whatIfs(
+  tripDive: PlannedDive,
+  member: number,
+): Work<WhatIf[]> {
+  const {dive} = tripDive;
   const kit = teamOf(dive)[member];
   const dives: [Variation, Dive | null][] = [
     [{kind: 'longer'}, stretched(dive, dive.whatIfMin, 0)],
@@ -49,7 +52,7 @@ export function* whatIfs(leg: DiveLeg, member: number): Work<WhatIf[]> {
   }
   const cases: WhatIf[] = [];
   for (const [variation, varied] of dives) {
-    cases.push({variation, leg: varied && planAt(leg, varied)});
+    cases.push({variation, tripDive: varied && planAt(tripDive, varied)});
     yield;
   }
   return cases;

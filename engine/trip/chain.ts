@@ -4,10 +4,10 @@ import type {Trip} from '../../models/trip';
 import {planDive} from '..';
 import type {Work} from '../explore/work';
 import {followWith, type Place, siteOf} from '.';
-import type {Leg} from './leg';
+import type {TripDive} from './trip-dive';
 
 /** A place in a trip, whose dive storage may have lost. */
-export type Slot = Pick<Leg, 'id' | 'dive'>;
+export type Slot = Pick<TripDive, 'id' | 'dive'>;
 
 export const slotsOf = (trip: Trip, dives: ReadonlyMap<string, Dive>): Slot[] =>
   trip.diveIds.map(id => ({id, dive: dives.get(id) ?? null}));
@@ -16,12 +16,12 @@ export const slotsOf = (trip: Trip, dives: ReadonlyMap<string, Dive>): Slot[] =>
 export interface Chain {
   slots: Slot[];
   /** As far as it has been planned. */
-  planned: readonly Leg[];
-  legAt(index: number): Leg;
+  planned: readonly TripDive[];
+  diveAt(index: number): TripDive;
 }
 
 /**
- * Chains dives from a place. Legs of an `earlier` chain are kept for as long as
+ * Chains dives from a place. Plans of an `earlier` chain are kept for as long as
  * their site, dive and predecessor are the very same objects.
  */
 export const chainFrom = (
@@ -29,28 +29,28 @@ export const chainFrom = (
   slots: Slot[],
   earlier?: Chain,
 ): Chain => {
-  const planned: Leg[] = [];
+  const planned: TripDive[] = [];
   const last = () => planned.at(-1) ?? previous;
-  for (const leg of earlier?.planned ?? []) {
+  for (const tripDive of earlier?.planned ?? []) {
     const slot: Slot | undefined = slots[planned.length];
     if (
-      leg.id !== slot?.id ||
-      leg.dive !== slot.dive ||
-      leg.site !== site ||
-      leg.previous !== last()
+      tripDive.id !== slot?.id ||
+      tripDive.dive !== slot.dive ||
+      tripDive.site !== site ||
+      tripDive.previous !== last()
     ) {
       break;
     }
-    planned.push(leg);
+    planned.push(tripDive);
   }
-  const legAt = (index: number) => {
+  const diveAt = (index: number) => {
     while (planned.length <= index) {
       const {id, dive} = slots[planned.length];
       planned.push(followWith(planDive, site, last(), id, dive));
     }
     return planned[index];
   };
-  return {slots, planned, legAt};
+  return {slots, planned, diveAt};
 };
 
 export const chainOf = (
@@ -63,13 +63,13 @@ export const chainOf = (
     slotsOf(trip, dives),
   );
 
-export const planAtOnce = ({slots, legAt}: Chain): Leg[] =>
-  slots.map((_, index) => legAt(index));
+export const planAtOnce = ({slots, diveAt}: Chain): TripDive[] =>
+  slots.map((_, index) => diveAt(index));
 
 /** Pauses after each dive. */
-export function* planGradually(chain: Chain): Work<Leg[]> {
+export function* planGradually(chain: Chain): Work<TripDive[]> {
   while (chain.planned.length < chain.slots.length) {
-    chain.legAt(chain.planned.length);
+    chain.diveAt(chain.planned.length);
     yield;
   }
   return planAtOnce(chain);

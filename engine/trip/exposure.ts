@@ -5,14 +5,16 @@ import {hasPlan} from '../results';
 import {saturatedWithAir} from '../tissues';
 import {gradients} from '../tolerance';
 import {planFollowed, startOf} from './history';
-import type {Leg} from './leg';
+import type {TripDive} from './trip-dive';
 
 /** When a surface interval is sampled, in minutes. Most changes early. */
 const REST_SAMPLES = [0, 10, 30, 60, 120, 240, 480];
 
-/** The legs up to the first that has no plan: after it nothing is known. */
-export const plannedLegs = (legs: Leg[]): Leg[] =>
-  legs.filter(leg => leg.dive && leg.results.every(hasPlan));
+/** The dives up to the first that has no plan: after it nothing is known. */
+export const divesWithPlans = (tripDives: TripDive[]): TripDive[] =>
+  tripDives.filter(
+    tripDive => tripDive.dive && tripDive.results.every(hasPlan),
+  );
 
 export interface ExposurePoint {
   clockMin: number;
@@ -25,12 +27,20 @@ export interface ExposurePoint {
 }
 
 /** A diver's tissue loading and CNS on entering, on surfacing and in between. */
-export const exposureTrack = (legs: Leg[], diverId: string): ExposurePoint[] =>
-  plannedLegs(legs).flatMap((leg, index, planned) => {
-    const {surfaceBar} = leg.site;
+export const exposureTrack = (
+  tripDives: TripDive[],
+  diverId: string,
+): ExposurePoint[] =>
+  divesWithPlans(tripDives).flatMap((tripDive, index, planned) => {
+    const {surfaceBar} = tripDive.site;
     const rested = gradients(saturatedWithAir(surfaceBar, 0), surfaceBar);
-    const at = (after: Leg | null, clockMin: number) => {
-      const {tissues, cnsPct} = startOf(leg.site, after, diverId, clockMin);
+    const at = (after: TripDive | null, clockMin: number) => {
+      const {tissues, cnsPct} = startOf(
+        tripDive.site,
+        after,
+        diverId,
+        clockMin,
+      );
       const shares = gradients(tissues, surfaceBar).map(
         (gradient, i) => (gradient - rested[i]) / (1 - rested[i]),
       );
@@ -38,13 +48,14 @@ export const exposureTrack = (legs: Leg[], diverId: string): ExposurePoint[] =>
     };
     const nextMin = planned[index + 1]?.startMin ?? Infinity;
     // On their own schedule, a buddy does not surface when the lead does.
-    const ownMin = planFollowed(leg, diverId)?.tissuesAtSurface.timestampMin;
-    const surfacedMin = Math.min(ownMin ?? leg.endMin, nextMin);
+    const ownMin = planFollowed(tripDive, diverId)?.tissuesAtSurface
+      .timestampMin;
+    const surfacedMin = Math.min(ownMin ?? tripDive.endMin, nextMin);
     return [
-      at(leg.previous, leg.startMin),
+      at(tripDive.previous, tripDive.startMin),
       ...REST_SAMPLES.map(minutes => surfacedMin + minutes)
         .filter(clockMin => clockMin <= nextMin)
-        .map(clockMin => at(leg, clockMin)),
+        .map(clockMin => at(tripDive, clockMin)),
     ];
   });
 
@@ -56,18 +67,21 @@ export interface OxygenDay {
 }
 
 /** A dive counts on the day that it starts. */
-export const oxygenByDay = (legs: Leg[], diverId: string): OxygenDay[] => {
+export const oxygenByDay = (
+  tripDives: TripDive[],
+  diverId: string,
+): OxygenDay[] => {
   const days = new Map<number, OxygenDay>();
-  for (const leg of plannedLegs(legs)) {
-    const plan = planFollowed(leg, diverId);
+  for (const tripDive of divesWithPlans(tripDives)) {
+    const plan = planFollowed(tripDive, diverId);
     if (!plan) {
       continue;
     }
-    const midnightMin = midnightOf(leg.startMin);
+    const midnightMin = midnightOf(tripDive.startMin);
     const day = days.get(midnightMin);
     const surfacedMin = plan.tissuesAtSurface.timestampMin;
-    const {cnsPct} = startOf(leg.site, leg, diverId, surfacedMin);
-    const {otu} = startOf(leg.site, leg, diverId, leg.startMin);
+    const {cnsPct} = startOf(tripDive.site, tripDive, diverId, surfacedMin);
+    const {otu} = startOf(tripDive.site, tripDive, diverId, tripDive.startMin);
     const over = otuLimitPassed(otu);
     const peakCnsPct = Math.max(day?.peakCnsPct ?? 0, cnsPct);
     days.set(midnightMin, {midnightMin, peakCnsPct, otu, over});
@@ -81,11 +95,13 @@ export interface DiverOxygen {
 }
 
 /** The same for everyone who is listed on a dive with a plan. */
-export function* oxygenByDiver(legs: Leg[]): Work<DiverOxygen[]> {
-  const results = plannedLegs(legs).flatMap(leg => leg.results);
+export function* oxygenByDiver(tripDives: TripDive[]): Work<DiverOxygen[]> {
+  const results = divesWithPlans(tripDives).flatMap(
+    tripDive => tripDive.results,
+  );
   const all = [];
   for (const diverId of new Set(results.map(result => result.diverId))) {
-    all.push({diverId, days: oxygenByDay(legs, diverId)});
+    all.push({diverId, days: oxygenByDay(tripDives, diverId)});
     yield;
   }
   return all;

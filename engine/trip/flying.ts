@@ -1,6 +1,6 @@
 import {hasPlan, type PlanResult} from '../results';
-import {plannedLegs} from './exposure';
-import type {Leg} from './leg';
+import {divesWithPlans} from './exposure';
+import type {TripDive} from './trip-dive';
 
 /** Published guidelines, not the tissue model: see docs/model.md. */
 const WAIT_HOURS = {single: 12, repetitive: 18, stops: 48};
@@ -16,13 +16,16 @@ const decompresses = ({kind, warnings}: PlanResult) =>
   kind === 'deco' || warnings.some(({code}) => code === 'noDirectAscent');
 
 /** When everyone on the trip may fly; null while any dive has no plan. */
-export const earliestFlight = (legs: Leg[]): Flight | null => {
-  if (legs.length === 0 || plannedLegs(legs).length < legs.length) {
+export const earliestFlight = (tripDives: TripDive[]): Flight | null => {
+  if (
+    tripDives.length === 0 ||
+    divesWithPlans(tripDives).length < tripDives.length
+  ) {
     return null;
   }
-  const withoutStops = legs.length > 1 ? 'repetitive' : 'single';
-  return legs
-    .flatMap(leg => leg.results.filter(hasPlan))
+  const withoutStops = tripDives.length > 1 ? 'repetitive' : 'single';
+  return tripDives
+    .flatMap(tripDive => tripDive.results.filter(hasPlan))
     .map((plan): Flight => {
       const reason = decompresses(plan) ? 'stops' : withoutStops;
       const hours = WAIT_HOURS[reason];

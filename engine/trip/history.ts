@@ -6,7 +6,7 @@ import {waterOf} from '../pressure';
 import {type DiverStart, hasPlan} from '../results';
 import {breathe} from '../segments';
 import {type Loading, restUntil} from '../tissues';
-import type {Aftermath, AnyResult, Leg, Site} from './leg';
+import type {Aftermath, AnyResult, Site, TripDive} from './trip-dive';
 
 /** Someone unlisted is assumed to have dived as the lead did, never to be clean. */
 export const partIn = (dive: Dive, diverId: string) => {
@@ -17,9 +17,9 @@ export const partIn = (dive: Dive, diverId: string) => {
   return isListed ? 'listed' : 'assumed';
 };
 
-/** The plan that a diver followed on this leg, or null if they stayed dry. */
+/** The plan that a diver followed on this dive, or null if they stayed dry. */
 export const planFollowed = <R extends AnyResult>(
-  {dive, results}: Leg<R>,
+  {dive, results}: TripDive<R>,
   diverId: string,
 ) => {
   if (!dive || partIn(dive, diverId) === 'satOut') {
@@ -33,25 +33,25 @@ export const planFollowed = <R extends AnyResult>(
 const otuOnDay = (last: Aftermath | null, clockMin: number) =>
   last?.midnightMin === midnightOf(clockMin) ? last.otu : 0;
 
-const workOutAftermath = (leg: Leg<AnyResult>, diverId: string) => {
-  const {dive, site, previous} = leg;
-  const plan = planFollowed(leg, diverId);
+const workOutAftermath = (tripDive: TripDive<AnyResult>, diverId: string) => {
+  const {dive, site, previous} = tripDive;
+  const plan = planFollowed(tripDive, diverId);
   if (!dive || !plan) {
     return aftermathOf(previous, diverId);
   }
   // A bare schedule has no oxygen figures, and whoever asked for one needs none.
   const {cnsPct, otu} = 'otu' in plan ? plan : {cnsPct: 0, otu: 0};
   const day = {
-    otu: otuOnDay(aftermathOf(previous, diverId), leg.startMin) + otu,
-    midnightMin: midnightOf(leg.startMin),
+    otu: otuOnDay(aftermathOf(previous, diverId), tripDive.startMin) + otu,
+    midnightMin: midnightOf(tripDive.startMin),
   };
   if (partIn(dive, diverId) === 'listed') {
     return {tissues: plan.tissuesAtSurface, cnsPct, ...day};
   }
   if (aftermathOf(previous, diverId) === aftermathOf(previous, dive.diverId)) {
-    return aftermathOf(leg, dive.diverId);
+    return aftermathOf(tripDive, dive.diverId);
   }
-  const start = startOf(site, previous, diverId, leg.startMin);
+  const start = startOf(site, previous, diverId, tripDive.startMin);
   const water = waterOf(site.surfaceBar, dive.waterType);
   const loading = plan.segments.reduce<Loading>(
     (before, {gas, fromM, toM, durationMin}) =>
@@ -65,21 +65,21 @@ const workOutAftermath = (leg: Leg<AnyResult>, diverId: string) => {
   };
 };
 
-/** How a diver last left the water, up to this leg; null if they never went in. */
+/** How a diver last left the water, up to this dive; null if they never went in. */
 const aftermathOf = (
-  leg: Leg<AnyResult> | null,
+  tripDive: TripDive<AnyResult> | null,
   diverId: string,
 ): Aftermath | null => {
-  if (leg && !leg.aftermaths.has(diverId)) {
-    leg.aftermaths.set(diverId, workOutAftermath(leg, diverId));
+  if (tripDive && !tripDive.aftermaths.has(diverId)) {
+    tripDive.aftermaths.set(diverId, workOutAftermath(tripDive, diverId));
   }
-  return leg?.aftermaths.get(diverId) ?? null;
+  return tripDive?.aftermaths.get(diverId) ?? null;
 };
 
 /** A diver's state at `clockMin`, after the dives up to `previous`. */
 export const startOf = (
   site: Site,
-  previous: Leg<AnyResult> | null,
+  previous: TripDive<AnyResult> | null,
   diverId: string,
   clockMin: number,
 ): DiverStart => {

@@ -9,7 +9,13 @@ import {surfacePressureBar} from '../pressure';
 import {type DecoEngine, hasPlan} from '../results';
 import {restUntil, saturatedWithAir} from '../tissues';
 import {startOf} from './history';
-import type {AnyResult, Blocked, DiveLeg, Leg, Site} from './leg';
+import type {
+  AnyResult,
+  Blocked,
+  PlannedDive,
+  Site,
+  TripDive,
+} from './trip-dive';
 
 export const siteOf = (trip: Trip, settings: PlanSettings): Site => {
   const surfaceBar = surfacePressureBar(trip.elevationM);
@@ -22,23 +28,24 @@ export const siteOf = (trip: Trip, settings: PlanSettings): Site => {
   return {settings, surfaceBar, rested: restUntil(home, surfaceBar, startMin)};
 };
 
-const blockerAfter = <R extends AnyResult>(leg: Leg<R> | null) =>
-  leg &&
-  (leg.blockedBy ?? (leg.dive && leg.results.every(hasPlan) ? null : leg));
+const blockerAfter = <R extends AnyResult>(tripDive: TripDive<R> | null) =>
+  tripDive &&
+  (tripDive.blockedBy ??
+    (tripDive.dive && tripDive.results.every(hasPlan) ? null : tripDive));
 
 /** Puts a dive, or the gap that a lost one leaves, after `previous`. */
 export const followWith = <R extends AnyResult, D extends Dive | null>(
   engine: DecoEngine<R>,
   site: Site,
-  previous: Leg<R> | null,
+  previous: TripDive<R> | null,
   id: string,
   dive: D,
-): Leg<R> & {dive: D} => {
+): TripDive<R> & {dive: D} => {
   const blockedBy = blockerAfter(previous);
   const startMin = previous
     ? previous.endMin + (dive?.surfaceIntervalMin ?? 0)
     : site.rested.timestampMin;
-  const leg: Leg<R> & {dive: D} = {
+  const tripDive: TripDive<R> & {dive: D} = {
     id,
     dive,
     index: previous ? previous.index + 1 : 0,
@@ -52,10 +59,10 @@ export const followWith = <R extends AnyResult, D extends Dive | null>(
     aftermaths: new Map(),
   };
   if (!dive) {
-    return leg;
+    return tripDive;
   }
   if (blockedBy) {
-    leg.results = teamOf(dive).map(
+    tripDive.results = teamOf(dive).map(
       ({diverId}): Blocked => ({
         kind: 'blocked',
         diveId: id,
@@ -65,19 +72,24 @@ export const followWith = <R extends AnyResult, D extends Dive | null>(
       }),
     );
   } else {
-    leg.starts = teamOf(dive).map(kit =>
+    tripDive.starts = teamOf(dive).map(kit =>
       startOf(site, previous, kit.diverId, startMin),
     );
-    leg.results = engine(dive, site.settings, site.surfaceBar, leg.starts);
+    tripDive.results = engine(
+      dive,
+      site.settings,
+      site.surfaceBar,
+      tripDive.starts,
+    );
   }
-  const lead: AnyResult = leg.results[0];
+  const lead: AnyResult = tripDive.results[0];
   const minutes = hasPlan(lead) ? lead.totalRunTimeMin : totalBottomMin(dive);
-  leg.endMin = surfacingMin(startMin, minutes);
-  return leg;
+  tripDive.endMin = surfacingMin(startMin, minutes);
+  return tripDive;
 };
 
-/** Where a dive goes: at a site, after a leg or first. */
-export type Place = Pick<Leg, 'site' | 'previous'>;
+/** Where a dive goes: at a site, after a dive or first. */
+export type Place = Pick<TripDive, 'site' | 'previous'>;
 
-export const planAt = ({site, previous}: Place, dive: Dive): DiveLeg =>
+export const planAt = ({site, previous}: Place, dive: Dive): PlannedDive =>
   followWith(planDive, site, previous, dive.id, dive);

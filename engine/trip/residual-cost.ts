@@ -2,21 +2,24 @@ import {teamOf} from '../../models/team';
 import {hasPlan} from '../results';
 import {scheduleDive} from '../schedule';
 import {startOf} from './history';
-import type {DiveLeg} from './leg';
+import type {PlannedDive} from './trip-dive';
 
 export type ResidualCost =
   | {kind: 'longer'; extraMin: number}
   | {kind: 'shorterLimit'; limitMin: number; restedLimitMin: number};
 
 /** What the earlier dives cost, against the same dive on rested tissues. */
-export const residualCost = (leg: DiveLeg, member = 0): ResidualCost | null => {
-  const {dive, site} = leg;
-  const actual = leg.results[member];
-  if (!leg.previous || !hasPlan(actual)) {
+export const residualCost = (
+  tripDive: PlannedDive,
+  member = 0,
+): ResidualCost | null => {
+  const {dive, site} = tripDive;
+  const actual = tripDive.results[member];
+  if (!tripDive.previous || !hasPlan(actual)) {
     return null;
   }
   const starts = teamOf(dive).map(kit =>
-    startOf(site, null, kit.diverId, leg.startMin),
+    startOf(site, null, kit.diverId, tripDive.startMin),
   );
   const rested = scheduleDive(dive, site.settings, site.surfaceBar, starts)[
     member

@@ -1,5 +1,5 @@
+import {dequal} from 'dequal';
 import type {Dive} from '../../models/dive';
-import {isSame} from '../../models/same';
 import type {Trip} from '../../models/trip';
 import {originOf} from './copies';
 
@@ -18,10 +18,10 @@ const withOriginIds = (trip: Trip): Trip => ({
 /** A copy is renamed on arrival, so its name is no difference. */
 const isSameTrip = (a: Trip, b: Trip) =>
   (a.id !== b.id || a.name === b.name) &&
-  isSame(withOriginIds(a), withOriginIds({...b, name: a.name}));
+  dequal(withOriginIds(a), withOriginIds({...b, name: a.name}));
 
 const isSameDive = (a: Dive, b: Dive) =>
-  isSame(a, {...b, id: a.id, tripId: a.tripId});
+  dequal(a, {...b, id: a.id, tripId: a.tripId});
 
 /** True if they differ only by being a copy, or in dives that either has lost. */
 export const agree = (a: FullTrip, b: FullTrip): boolean =>

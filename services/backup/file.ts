@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {Library} from '../../models/library';
-import {MOST} from '../../models/limits';
+import {LIMITS} from '../../models/limits';
 import type {PickedFile} from '../device';
 import {SCHEMAS} from '../storage/collections';
 import {parseJson, unwrap, wrap} from '../storage/versioned';
@@ -27,7 +27,7 @@ const labelSchema = z.object({format: z.literal(FORMAT)});
 const backupSchema = z.object(SCHEMAS);
 
 const refuseOversize = (sizeBytes: number) => {
-  if (sizeBytes > MOST.backupBytes) {
+  if (sizeBytes > LIMITS.backupBytes) {
     throw new BackupRefused('tooLarge');
   }
 };

@@ -1,7 +1,7 @@
+import {dequal} from 'dequal';
 import type {Dive} from '../../models/dive';
 import {freeName} from '../../models/free-name';
 import {byId, type Library} from '../../models/library';
-import {isSame} from '../../models/same';
 import type {Trip} from '../../models/trip';
 import {agree, type FullTrip} from './compare';
 import {copyIdOf, originOf} from './copies';
@@ -54,7 +54,7 @@ const asCopy = ({trip}: FullTrip, trips: Trip[]): Trip => ({
  */
 const asNew = (sent: FullTrip, listed: Set<string>, dives: DivesById): Trip => {
   const fits = (here: Dive | undefined, dive = here) =>
-    !here || isSame(here, {...dive, tripId: sent.trip.id});
+    !here || dequal(here, {...dive, tripId: sent.trip.id});
   const diveIds = sent.trip.diveIds.map((id, index) =>
     !listed.has(id) && fits(dives.get(id), sent.dives[index])
       ? id

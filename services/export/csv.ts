@@ -35,12 +35,12 @@ const duration = (total: number) =>
   `${Math.floor(total / 3600)}:${sixtieths(total / 60)}:${sixtieths(total)}`;
 
 const rowOf = (entry: Entry) => {
-  const {trip, leg, plan, team} = entry;
-  const {dive} = leg;
+  const {trip, tripDive, plan, team} = entry;
+  const {dive} = tripDive;
   const [cylinder] = cylindersOf(plan);
   return [
     entry.number,
-    ...isoDateTime(leg.startMin).split('T'),
+    ...isoDateTime(tripDive.startMin).split('T'),
     duration(seconds(plan.totalRunTimeMin)),
     asGiven(deepestM(dive)),
     asGiven(totalBottomMin(dive)),
@@ -54,9 +54,9 @@ const rowOf = (entry: Entry) => {
     cylinder.gas.hePct,
     textCell(trip.name),
     textCell(team[0].name),
-    leg.starts[0].intervalMin ?? '',
+    tripDive.starts[0].intervalMin ?? '',
     asGiven(trip.elevationM),
-    asGiven(leg.site.surfaceBar),
+    asGiven(tripDive.site.surfaceBar),
     dive.waterType,
     dive.gfLow,
     dive.gfHigh,

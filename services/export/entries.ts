@@ -1,5 +1,9 @@
 import {hasPlan, type Surfaced} from '../../engine/results';
-import {type DiveLeg, isDiveLeg, type Leg} from '../../engine/trip/leg';
+import {
+  hasDive,
+  type PlannedDive,
+  type TripDive,
+} from '../../engine/trip/trip-dive';
 import type {DiverProfile} from '../../models/diver';
 import {byId} from '../../models/library';
 import {teamOf} from '../../models/team';
@@ -8,8 +12,8 @@ import {nameOr} from './text';
 
 export interface ExportTrip {
   trip: Trip;
-  /** One leg for one dive. Those that are not exportable are skipped. */
-  legs: Leg[];
+  /** One dive for one dive. Those that are not exportable are skipped. */
+  tripDives: TripDive[];
 }
 
 export type Person = Pick<DiverProfile, 'id' | 'name'>;
@@ -19,18 +23,19 @@ export interface Entry {
   /** Counts from 1 through the whole file. */
   number: number;
   trip: Trip;
-  leg: DiveLeg;
+  tripDive: PlannedDive;
   plan: Surfaced;
   /** The lead first. */
   team: Person[];
 }
 
-const leadPlanOf = (leg: Leg) =>
-  isDiveLeg(leg) && hasPlan(leg.results[0])
-    ? {leg, plan: leg.results[0]}
+const leadPlanOf = (tripDive: TripDive) =>
+  hasDive(tripDive) && hasPlan(tripDive.results[0])
+    ? {tripDive, plan: tripDive.results[0]}
     : null;
 
-export const isExportable = (leg: Leg): boolean => leadPlanOf(leg) !== null;
+export const isExportable = (tripDive: TripDive): boolean =>
+  leadPlanOf(tripDive) !== null;
 
 /** Leaves out the trips that have nothing to export. */
 export const entriesByTrip = (
@@ -46,14 +51,14 @@ export const entriesByTrip = (
   return trips
     .map(each => {
       const trip = {...each.trip, name: nameOr(each.trip.name, 'Unnamed trip')};
-      return each.legs
-        .flatMap(leg => leadPlanOf(leg) ?? [])
-        .map(({leg, plan}) => ({
+      return each.tripDives
+        .flatMap(tripDive => leadPlanOf(tripDive) ?? [])
+        .map(({tripDive, plan}) => ({
           number: ++count,
           trip,
-          leg,
+          tripDive,
           plan,
-          team: teamOf(leg.dive).map(kit => personOf(kit.diverId)),
+          team: teamOf(tripDive.dive).map(kit => personOf(kit.diverId)),
         }));
     })
     .filter(entries => entries.length > 0);

@@ -1,7 +1,7 @@
 import {writable} from './text';
 
 /** Phones allow 255. The rest is for the extension and a receiver's " (2)". */
-const MOST_STEM_BYTES = 220;
+const MAX_STEM_BYTES = 220;
 
 /** ASCII punctuation, any space, and the marks that reverse text's direction. */
 const SEPARATORS =
@@ -14,7 +14,7 @@ const storedBytes = (character: string) =>
 const shortened = (text: string) => {
   let bytes = 0;
   return Array.from(text)
-    .filter(character => (bytes += storedBytes(character)) <= MOST_STEM_BYTES)
+    .filter(character => (bytes += storedBytes(character)) <= MAX_STEM_BYTES)
     .join('');
 };
 

@@ -44,7 +44,7 @@ const labelled = (label: string, text: string) => text && `${label}: ${text}`;
 const dangers = ({plan}: Entry) =>
   listed(plan.warnings.filter(isDanger).map(warningText));
 
-const conditions = ({trip, leg: {dive, site}}: Entry) =>
+const conditions = ({trip, tripDive: {dive, site}}: Entry) =>
   `ZHL-16C GF ${dive.gfLow}/${dive.gfHigh}, ${dive.waterType} water, ` +
   `${metres(trip.elevationM)}, ${asGiven(site.surfaceBar)} bar.`;
 
@@ -56,21 +56,21 @@ const arrival = ({trip}: Entry) => {
     : '';
 };
 
-const interval = ({leg}: Entry) => {
-  const {intervalMin} = leg.starts[0];
+const interval = ({tripDive}: Entry) => {
+  const {intervalMin} = tripDive.starts[0];
   return intervalMin === null
     ? ''
-    : `Dive ${leg.index + 1} of the trip, ` +
+    : `Dive ${tripDive.index + 1} of the trip, ` +
         `after ${minutes(intervalMin)} at the surface.`;
 };
 
-const buddies = ({leg, team}: Entry) =>
+const buddies = ({tripDive, team}: Entry) =>
   labelled(
-    leg.dive.sharedSchedule ? 'Shared team schedule with' : 'Buddies',
+    tripDive.dive.sharedSchedule ? 'Shared team schedule with' : 'Buddies',
     listed(team.slice(1).map(person => person.name)),
   );
 
-const levels = ({leg: {dive}}: Entry) =>
+const levels = ({tripDive: {dive}}: Entry) =>
   listed(
     (dive.levels.length ? levelsOf(dive) : []).map(
       level => `${metres(level.depthM)} ${minutes(level.timeMin)}`,
@@ -79,12 +79,12 @@ const levels = ({leg: {dive}}: Entry) =>
 
 /** Says what the formats have no field for, or Subsurface does not read. */
 export const notesOf = (entry: Entry): string => {
-  const {trip, leg, plan, team} = entry;
+  const {trip, tripDive, plan, team} = entry;
   return [
     'PLANNED DIVE - not dived.',
-    leg.dive.status === 'draft' ? 'DRAFT - not a finished plan.' : '',
+    tripDive.dive.status === 'draft' ? 'DRAFT - not a finished plan.' : '',
     labelled('DANGER', dangers(entry)),
-    labelled('Name', nameOr(leg.dive.name, '')),
+    labelled('Name', nameOr(tripDive.dive.name, '')),
     `Trip: ${trip.name}. Diver: ${team[0].name}.`,
     conditions(entry),
     labelled('Arrival', arrival(entry)),
@@ -93,7 +93,7 @@ export const notesOf = (entry: Entry): string => {
     labelled('Levels', levels(entry)),
     labelled('Gases', gasesText(entry)),
     labelled('Stops', stopsText(plan)),
-    writable(leg.dive.notes).trim(),
+    writable(tripDive.dive.notes).trim(),
   ]
     .filter(Boolean)
     .join('\n');

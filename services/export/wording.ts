@@ -24,10 +24,11 @@ export const gasName = (mix: Mix): string =>
   `${mix.hePct > 0 ? 'Tx ' : ''}${mixName(mix, MIX_WORDS)}`;
 
 /** The gases in the order breathed. Oxygen breaks are left to the stops. */
-export const gasesText = ({leg, plan}: Entry): string => {
+export const gasesText = ({tripDive, plan}: Entry): string => {
   const [first] = plan.segments;
   const lasting = switchesOf(plan.segments).filter(s => s.kind !== 'break');
-  const remark = first.gas.id === leg.dive.travelGasId ? ' (travel gas)' : '';
+  const remark =
+    first.gas.id === tripDive.dive.travelGasId ? ' (travel gas)' : '';
   return listed([
     gasName(first.gas) + remark,
     ...switchesOf([first, ...lasting]).map(

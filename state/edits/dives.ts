@@ -1,3 +1,4 @@
+import {dequal} from 'dequal';
 import {planAt} from '../../engine/trip';
 import {
   type Chain,
@@ -5,13 +6,12 @@ import {
   planAtOnce,
   type Slot,
 } from '../../engine/trip/chain';
-import {isDiveLeg, type Leg, opensDay} from '../../engine/trip/leg';
+import {hasDive, opensDay, type TripDive} from '../../engine/trip/trip-dive';
 import {DAY_MIN, midnightOf, startingAt} from '../../models/clock';
 import {DEFAULT_INTERVAL_MIN, type Dive} from '../../models/dive';
 import {newId} from '../../models/ids';
 import {byId, upsert} from '../../models/library';
 import {RANGES} from '../../models/limits';
-import {isSame} from '../../models/same';
 import type {Trip} from '../../models/trip';
 import type {Edit} from '../library';
 
@@ -49,7 +49,7 @@ const rearranging =
     );
     const next = {...trip, ...moved, diveIds};
     return {
-      ...(!isSame(next, trip) && {trips: upsert(trips, [next])}),
+      ...(!dequal(next, trip) && {trips: upsert(trips, [next])}),
       dives: Array.from(all.values()),
     };
   };
@@ -79,17 +79,20 @@ export const saveDives =
 /** The copy joins the same day. If the night has room, the next day stays put. */
 export const duplicateDive = (dive: Dive): Edit =>
   rearrangingAt(dive.tripId, dive.id, (slots, index, chain) => {
-    const leg = chain.legAt(index);
-    const surfaceIntervalMin = opensDay(leg)
+    const tripDive = chain.diveAt(index);
+    const surfaceIntervalMin = opensDay(tripDive)
       ? DEFAULT_INTERVAL_MIN
       : dive.surfaceIntervalMin;
     const copy = planAt(
-      {site: leg.site, previous: leg},
+      {site: tripDive.site, previous: tripDive},
       {...dive, id: newId(), surfaceIntervalMin},
     );
-    const morning = slots.find((_, i) => i > index && opensDay(chain.legAt(i)));
+    const morning = slots.find(
+      (_, i) => i > index && opensDay(chain.diveAt(i)),
+    );
     const nightMin =
-      (morning?.dive?.surfaceIntervalMin ?? 0) - (copy.endMin - leg.endMin);
+      (morning?.dive?.surfaceIntervalMin ?? 0) -
+      (copy.endMin - tripDive.endMin);
     if (morning && nightMin >= DEFAULT_INTERVAL_MIN) {
       slots[slots.indexOf(morning)] = withInterval(morning, nightMin);
     }
@@ -109,8 +112,8 @@ export const moveDive = (tripId: string, diveId: string, to: number): Edit =>
 /** The next dive keeps its start time. */
 export const deleteDive = (tripId: string, diveId: string): Edit =>
   rearrangingAt(tripId, diveId, (slots, index, chain) => {
-    const {previous} = chain.legAt(index);
-    const next = slots[index + 1] ? chain.legAt(index + 1) : null;
+    const {previous} = chain.diveAt(index);
+    const next = slots[index + 1] ? chain.diveAt(index + 1) : null;
     slots.splice(index, 1);
     if (next) {
       const minutes = previous ? next.startMin - previous.endMin : 0;
@@ -119,10 +122,10 @@ export const deleteDive = (tripId: string, diveId: string): Edit =>
     return next && !previous ? startingAt(next.startMin) : undefined;
   });
 
-export const legsOfDay = (legs: Leg[], midnightMin: number) =>
-  legs
-    .filter(isDiveLeg)
-    .filter(leg => midnightOf(leg.startMin) === midnightMin);
+export const divesOfDay = (tripDives: TripDive[], midnightMin: number) =>
+  tripDives
+    .filter(hasDive)
+    .filter(tripDive => midnightOf(tripDive.startMin) === midnightMin);
 
 /** Adds days to the end of the trip, with this day's start time and intervals. */
 export const repeatDay = (
@@ -131,19 +134,21 @@ export const repeatDay = (
   times: number,
 ): Edit =>
   rearranging(tripId, (slots, chain) => {
-    const legs = planAtOnce(chain);
-    const day = legsOfDay(legs, midnightMin);
-    let last = legs[legs.length - 1];
+    const tripDives = planAtOnce(chain);
+    const day = divesOfDay(tripDives, midnightMin);
+    let last = tripDives[tripDives.length - 1];
     for (let count = 0; count < times; count++) {
       let startMin = midnightOf(last.startMin) + day[0].startMin - midnightMin;
       do {
         startMin += DAY_MIN;
       } while (startMin < last.endMin);
-      for (const leg of day) {
+      for (const tripDive of day) {
         const surfaceIntervalMin =
-          leg === day[0] ? startMin - last.endMin : leg.dive.surfaceIntervalMin;
-        const copy = {...leg.dive, id: newId(), surfaceIntervalMin};
-        last = planAt({site: leg.site, previous: last}, copy);
+          tripDive === day[0]
+            ? startMin - last.endMin
+            : tripDive.dive.surfaceIntervalMin;
+        const copy = {...tripDive.dive, id: newId(), surfaceIntervalMin};
+        last = planAt({site: tripDive.site, previous: last}, copy);
         slots.push(slotOf(copy));
       }
     }

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {expect, test as base} from '@playwright/test';
-import {handsOn} from '../../dev/drive/hands';
 import {dataFiles, storeLibrary} from '../../dev/drive/store';
+import {userOn} from '../../dev/drive/user';
 import {startLibrary} from '../../dev/sample';
 
 export {expect};
@@ -29,13 +29,13 @@ const settledTable = () => {
 };
 
 const appOn = page => {
-  const hands = handsOn(page);
-  const {tap, enter} = hands;
+  const user = userOn(page);
+  const {tap, enter} = user;
   const text = wanted => page.getByText(wanted).filter({visible: true});
   const status = page.getByTestId('status');
 
   const app = {
-    ...hands,
+    ...user,
     text,
     status,
     sees: wanted => expect(text(wanted).first()).toBeVisible(),
@@ -56,8 +56,8 @@ const appOn = page => {
       await tap(/^Reef/);
       await app.openRow(dives.at(-1).name);
     },
-    row: name => hands.control('button', new RegExp(`^${name} \\d`)),
-    openRow: name => hands.press(app.row(name)),
+    row: name => user.control('button', new RegExp(`^${name} \\d`)),
+    openRow: name => user.press(app.row(name)),
     createTrip: async (name = 'Reef') => {
       await tap('Create trip');
       await enter({Name: name});

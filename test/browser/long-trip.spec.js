@@ -14,7 +14,10 @@ const storedTimes = async app => {
   const [trip] = await app.stored('trips');
   const dives = byId(await app.stored('dives'));
   return planAtOnce(chainOf(trip, dives, await app.stored('settings'))).map(
-    leg => `${leg.dive.name} ${clock(leg.startMin)} – ${clock(leg.endMin)}`,
+    tripDive =>
+      `${tripDive.dive.name} ${clock(tripDive.startMin)} – ${clock(
+        tripDive.endMin,
+      )}`,
   );
 };
 

@@ -1,6 +1,6 @@
 import {dive, technical} from '../../dev/sample';
 import {chainOf, planAtOnce} from '../../engine/trip/chain';
-import {planOf} from '../../engine/trip/leg';
+import {planOf} from '../../engine/trip/trip-dive';
 import {roundUp} from '../../format/rounding';
 import {readNumber} from '../../format/typed-number';
 import {byId} from '../../models/library';
@@ -79,10 +79,11 @@ const checkPlanner = async (app, page) => {
   const dives = byId(await app.stored('dives'));
   const settings = await app.stored('settings');
   const fresh = trips.flatMap(trip => {
-    const leg = planAtOnce(chainOf(trip, dives, settings))[position - 1];
-    const plan = leg && planOf(leg, Math.max(0, members.indexOf('true')));
+    const tripDive = planAtOnce(chainOf(trip, dives, settings))[position - 1];
+    const plan =
+      tripDive && planOf(tripDive, Math.max(0, members.indexOf('true')));
     return {
-      depthM: leg?.dive.maxDepthM,
+      depthM: tripDive?.dive.maxDepthM,
       runTime: plan ? `${roundUp(plan.totalRunTimeMin)}\u00a0min` : '–',
       stops: (plan?.stops ?? []).map(
         stop => `${stop.timeMin} min ${roundUp(stop.runTimeMin)}`,

@@ -5,8 +5,8 @@ import {whatIfs} from '../../engine/explore/what-if';
 import {endMin} from '../../engine/segments';
 import {exposureTrack, oxygenByDay} from '../../engine/trip/exposure';
 import {earliestFlight} from '../../engine/trip/flying';
-import {waterAt} from '../../engine/trip/leg';
 import {residualCost} from '../../engine/trip/residual-cost';
+import {waterAt} from '../../engine/trip/trip-dive';
 import {finish} from './planning';
 
 const {isFinite} = Number;
@@ -22,17 +22,17 @@ const chartOf = ({segments}, water) =>
   };
 
 /** All that the screens ask of the engine for a trip, the solvers aside. */
-export const everythingShown = (legs, diverIds) => ({
-  flight: earliestFlight(legs),
-  tracks: diverIds.map(id => exposureTrack(legs, id)),
-  days: diverIds.map(id => oxygenByDay(legs, id)),
-  dives: legs.map(leg => ({
-    results: leg.results,
-    clock: [leg.startMin, leg.endMin],
-    charts: leg.results.map(plan => chartOf(plan, waterAt(leg))),
-    cost: residualCost(leg),
-    team: finish(compareTeam(leg)),
-    whatIfs: finish(whatIfs(leg, 0)).map(each => each.leg?.results),
+export const everythingShown = (tripDives, diverIds) => ({
+  flight: earliestFlight(tripDives),
+  tracks: diverIds.map(id => exposureTrack(tripDives, id)),
+  days: diverIds.map(id => oxygenByDay(tripDives, id)),
+  dives: tripDives.map(tripDive => ({
+    results: tripDive.results,
+    clock: [tripDive.startMin, tripDive.endMin],
+    charts: tripDive.results.map(plan => chartOf(plan, waterAt(tripDive))),
+    cost: residualCost(tripDive),
+    team: finish(compareTeam(tripDive)),
+    whatIfs: finish(whatIfs(tripDive, 0)).map(each => each.tripDive?.results),
   })),
 });
 

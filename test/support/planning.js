@@ -56,7 +56,7 @@ export const diveOf = (levels, fields) =>
   });
 
 /** Plans a trip that starts at 09:00. A null is a dive that storage has lost. */
-export const legsOf = (dives, {settings, ...trip} = {}) => {
+export const tripDivesOf = (dives, {settings, ...trip} = {}) => {
   const ids = dives.map((_, i) => `dive${i + 1}`);
   return planAtOnce(
     chainOf(
@@ -71,10 +71,10 @@ export const legsOf = (dives, {settings, ...trip} = {}) => {
   );
 };
 
-export const legOf = (levels, fields, site) =>
-  legsOf([diveOf(levels, fields)], site)[0];
+export const tripDiveOf = (levels, fields, site) =>
+  tripDivesOf([diveOf(levels, fields)], site)[0];
 
-export const planOf = (...inputs) => legOf(...inputs).results[0];
+export const planOf = (...inputs) => tripDiveOf(...inputs).results[0];
 
 export const finish = work => {
   let step = work.next();

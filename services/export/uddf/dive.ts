@@ -25,18 +25,23 @@ export const diveIdOf = (entry: Entry): string => `dive_${entry.number}`;
 
 /** The schema fixes the order of these keys. */
 export const diveXml = (entry: Entry, tripId: string, define: Definitions) => {
-  const {trip, leg, plan, team} = entry;
+  const {trip, tripDive, plan, team} = entry;
   return element('dive', {
     '@_id': diveIdOf(entry),
     informationbeforedive: {
-      link: [define.site(trip, leg.dive.waterType), ...define.people(team)],
+      link: [
+        define.site(trip, tripDive.dive.waterType),
+        ...define.people(team),
+      ],
       divenumber: entry.number,
-      datetime: isoDateTime(leg.startMin),
-      surfaceintervalbeforedive: surfaceInterval(leg.starts[0].intervalMin),
+      datetime: isoDateTime(tripDive.startMin),
+      surfaceintervalbeforedive: surfaceInterval(
+        tripDive.starts[0].intervalMin,
+      ),
       altitude: asGiven(trip.elevationM),
       apparatus: 'open-scuba',
       tripmembership: linkTo(tripId),
-      surfacepressure: pascals(leg.site.surfaceBar),
+      surfacepressure: pascals(tripDive.site.surfaceBar),
     },
     tankdata: cylindersOf(plan).map(({gas, volumeL, startBar, endBar}) => ({
       link: define.mix(gas),
@@ -46,7 +51,7 @@ export const diveXml = (entry: Entry, tripId: string, define: Definitions) => {
     })),
     samples: {waypoint: waypointsOf(plan, define)},
     informationafterdive: {
-      greatestdepth: asGiven(deepestM(leg.dive)),
+      greatestdepth: asGiven(deepestM(tripDive.dive)),
       // Subsurface reads only the first paragraph.
       notes: {para: notesOf(entry)},
       diveduration: seconds(plan.totalRunTimeMin),

@@ -20,8 +20,8 @@ const generatorXml = () =>
   });
 
 const tripXml = (id: string, entries: Entry[]) => {
-  const [{trip, leg: first}] = entries;
-  const {leg: last, plan} = entries[entries.length - 1];
+  const [{trip, tripDive: first}] = entries;
+  const {tripDive: last, plan} = entries[entries.length - 1];
   const endMin = last.startMin + seconds(plan.totalRunTimeMin) / 60;
   return element('trip', {
     '@_id': id,

@@ -7,7 +7,11 @@ const hasSurfaced = ({kind}) => kind === 'deco' || kind === 'noStop';
 const shownMin = plan => ceil(plan.totalRunTimeMin - 1e-7);
 
 /** Carries every diver's tissues through a trip, and audits each schedule. */
-export const auditTrip = (legs, {elevationM, arrival, settings}, diverIds) => {
+export const auditTrip = (
+  tripDives,
+  {elevationM, arrival, settings},
+  diverIds,
+) => {
   const surfaceBar = airPressure(elevationM);
   const home = saturated(airPressure(arrival?.fromElevationM ?? elevationM));
   const arrived = rest(home, surfaceBar, (arrival?.hours ?? 0) * 60);
@@ -22,7 +26,7 @@ export const auditTrip = (legs, {elevationM, arrival, settings}, diverIds) => {
   const surface = (id, body, plan) =>
     states.set(id, {body, outMin: clockMin + shownMin(plan)});
 
-  for (const {dive, results, index} of legs) {
+  for (const {dive, results, index} of tripDives) {
     if (!results.every(hasSurfaced)) {
       break;
     }

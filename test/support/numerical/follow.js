@@ -1,7 +1,7 @@
 import {expose, gradientPct} from './body';
 
 const {ceil, max, min} = Math;
-const MOST_SAMPLES = 12;
+const MAX_SAMPLES = 12;
 const NO_FIRST_STOP = {firstStopM: null};
 
 /** One diver who is taken along a schedule, and keeps a GF line of their own. */
@@ -46,7 +46,7 @@ export const follower = (start, {gfLow, gfHigh}, barAt) => {
 
     /** A first stop found later binds the ascent to it, but not the level before. */
     move: ({gas, fromM, toM}, minutes, isAscending) => {
-      const steps = min(MOST_SAMPLES, max(2, ceil(minutes)));
+      const steps = min(MAX_SAMPLES, max(2, ceil(minutes)));
       const depthAt = step => fromM + ((toM - fromM) * step) / steps;
       for (let step = 1; step <= steps; step++) {
         const depthM = depthAt(step);

@@ -1,4 +1,4 @@
-import {MOST} from '../../../models/limits';
+import {LIMITS} from '../../../models/limits';
 import {
   BackupRefused,
   backupText,
@@ -101,19 +101,19 @@ test('a file that cannot be read is unreadable', async () => {
 
 test('a file over the limit is refused unread', async () => {
   const read = jest.fn(async () => text);
-  const sizeBytes = MOST.backupBytes;
+  const sizeBytes = LIMITS.backupBytes;
   expect(await reasonFor({sizeBytes: sizeBytes + 1, read})).toBe('tooLarge');
   expect(read).not.toHaveBeenCalled();
   expect(await readBackup({sizeBytes, read})).toEqual(library);
 });
 
 test('a backup is not made if its bytes are over the limit', () => {
-  const notes = '海'.repeat(MOST.notesLength);
+  const notes = '海'.repeat(LIMITS.notesLength);
   const withDives = length => ({
     ...EMPTY,
     dives: Array.from({length}, (_, n) => aDive(`d${n}`, 'reef', 0, {notes})),
   });
   const {sizeBytes} = picked(backupText(withDives(2900)));
-  expect(sizeBytes).toBeLessThan(MOST.backupBytes);
+  expect(sizeBytes).toBeLessThan(LIMITS.backupBytes);
   expect(() => backupText(withDives(3100))).toThrow('tooLarge');
 });

@@ -1,14 +1,22 @@
 import {longestBottomTime} from '../../../engine/explore/longest-bottom-time';
 import {shortestInterval} from '../../../engine/explore/shortest-interval';
 import {everythingShown, nonFiniteIn} from '../../support/everything-shown';
-import {cylinder, diveOf, finish, legsOf, OXYGEN} from '../../support/planning';
+import {
+  cylinder,
+  diveOf,
+  finish,
+  OXYGEN,
+  tripDivesOf,
+} from '../../support/planning';
 import {EXTREME, randomTrip} from '../../support/random-trips';
 
 test('random trips at the bounds of the schemas give finite figures', () => {
   for (let seed = 1; seed <= 60; seed++) {
     const shape = {dives: 3, levels: seed % 5 ? 2 : 10, divers: 3};
     const {site, dives, diverIds} = randomTrip(seed, EXTREME, shape);
-    const found = nonFiniteIn(everythingShown(legsOf(dives, site), diverIds));
+    const found = nonFiniteIn(
+      everythingShown(tripDivesOf(dives, site), diverIds),
+    );
     expect({seed, found}).toEqual({seed, found: null});
   }
 });
@@ -39,10 +47,10 @@ test.each([
 ])('%s, twice at 5,000 m, gives finite figures', (_, levels, fields) => {
   const dive = diveOf(levels, {...fields, surfaceIntervalMin: 0});
   const arrival = {fromElevationM: 0, hours: 0};
-  const legs = legsOf([dive, dive], {elevationM: 5000, arrival});
-  const solved = legs.map(leg => [
-    finish(longestBottomTime(leg)),
-    finish(shortestInterval(leg, 200)),
+  const tripDives = tripDivesOf([dive, dive], {elevationM: 5000, arrival});
+  const solved = tripDives.map(tripDive => [
+    finish(longestBottomTime(tripDive)),
+    finish(shortestInterval(tripDive, 200)),
   ]);
-  expect(nonFiniteIn([everythingShown(legs, ['me']), solved])).toBeNull();
+  expect(nonFiniteIn([everythingShown(tripDives, ['me']), solved])).toBeNull();
 });

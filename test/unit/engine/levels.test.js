@@ -2,10 +2,10 @@ import {
   AIR,
   diveOf,
   EAN50,
-  legsOf,
   lineOf,
   OXYGEN,
   planOf,
+  tripDivesOf,
   warningsOf,
 } from '../../support/planning';
 
@@ -59,6 +59,9 @@ test('a trimix diver who sinks a metre during deco waits for GF low again', () =
 test('a level at which helium pushes a tissue past GF high has no plan', () => {
   const gf = [40, 40];
   const heliox = {gf, gases: [[21, 79], OXYGEN], surfaceIntervalMin: 0};
-  const legs = legsOf([diveOf('18/100', {gf}), diveOf('1/100 6/5', heliox)]);
-  expect(lineOf(legs[1].results[0])).toBe('outOfRange overLine');
+  const tripDives = tripDivesOf([
+    diveOf('18/100', {gf}),
+    diveOf('1/100 6/5', heliox),
+  ]);
+  expect(lineOf(tripDives[1].results[0])).toBe('outOfRange overLine');
 });

@@ -1,5 +1,5 @@
 import {auditTrip} from '../../support/numerical/audit-trip';
-import {diveOf, legsOf} from '../../support/planning';
+import {diveOf, tripDivesOf} from '../../support/planning';
 import {EXTREME, ORDINARY, randomTrip} from '../../support/random-trips';
 
 const TEAMS = {dives: 4, levels: 2, divers: 4};
@@ -12,11 +12,15 @@ const sweep = (count, style, shape) => {
   const tally = {deco: 0, noStop: 0, noStopDepth: 0, overLine: 0};
   for (let seed = 1; seed <= count * SCALE; seed++) {
     const {site, dives, diverIds} = randomTrip(seed, style, shape);
-    const legs = legsOf(dives, site);
+    const tripDives = tripDivesOf(dives, site);
     faults.push(
-      ...auditTrip(legs, site, diverIds).map(fault => `seed ${seed}, ${fault}`),
+      ...auditTrip(tripDives, site, diverIds).map(
+        fault => `seed ${seed}, ${fault}`,
+      ),
     );
-    for (const {kind, reason = kind} of legs.flatMap(leg => leg.results)) {
+    for (const {kind, reason = kind} of tripDives.flatMap(
+      tripDive => tripDive.results,
+    )) {
       tally[reason] = (tally[reason] ?? 0) + 1;
     }
   }
@@ -61,9 +65,9 @@ test.each([
 ])(
   'the check objects to %s at GF 30/70 for %j: %s',
   (levels, change, fault) => {
-    const [leg] = legsOf([diveOf(levels)]);
-    const mismatched = {...leg, dive: {...leg.dive, ...change}};
-    const site = {elevationM: 0, settings: leg.site.settings};
+    const [tripDive] = tripDivesOf([diveOf(levels)]);
+    const mismatched = {...tripDive, dive: {...tripDive.dive, ...change}};
+    const site = {elevationM: 0, settings: tripDive.site.settings};
     expect(auditTrip([mismatched], site, ['me']).join()).toContain(fault);
   },
 );

@@ -5,18 +5,18 @@ import {
 } from '../../../engine/explore/moments';
 import {tableOf} from '../../../engine/explore/table';
 import {endMin, outlineOf, switchesOf} from '../../../engine/segments';
-import {waterAt} from '../../../engine/trip/leg';
+import {waterAt} from '../../../engine/trip/trip-dive';
 import {expose, gradientPct, saturated} from '../../support/numerical/body';
 import {
   AIR,
   EAN50,
-  legOf,
   nameOf,
   OXYGEN,
   planOf,
+  tripDiveOf,
 } from '../../support/planning';
 
-const wreck = legOf('45/25', {gases: [AIR, EAN50]});
+const wreck = tripDiveOf('45/25', {gases: [AIR, EAN50]});
 const [plan] = wreck.results;
 const water = waterAt(wreck);
 

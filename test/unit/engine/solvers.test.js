@@ -10,13 +10,13 @@ import {
   EAN50,
   finish,
   kitOf,
-  legOf,
-  legsOf,
   OXYGEN,
+  tripDiveOf,
+  tripDivesOf,
 } from '../../support/planning';
 
-const plansWith = (leg, change) =>
-  planAt(leg, {...leg.dive, ...change}).results;
+const plansWith = (tripDive, change) =>
+  planAt(tripDive, {...tripDive.dive, ...change}).results;
 
 describe('the longest bottom time', () => {
   const ample = mix => ({
@@ -25,8 +25,8 @@ describe('the longest bottom time', () => {
     sacDeco: 1,
   });
 
-  const fits = (leg, bottomTimeMin, capMin = Infinity) =>
-    plansWith(leg, {bottomTimeMin}).every(
+  const fits = (tripDive, bottomTimeMin, capMin = Infinity) =>
+    plansWith(tripDive, {bottomTimeMin}).every(
       plan =>
         !plan.warnings.some(isDanger) &&
         roundUp(plan.totalRunTimeMin) <= capMin,
@@ -49,12 +49,12 @@ describe('the longest bottom time', () => {
   ])(
     'ends where %s first fails for %s on %s',
     (limit, diverId, levels, fields, capMin) => {
-      const leg = legOf(levels, fields);
+      const tripDive = tripDiveOf(levels, fields);
       let bottomTimeMin = 2;
-      while (fits(leg, bottomTimeMin + 1, capMin)) {
+      while (fits(tripDive, bottomTimeMin + 1, capMin)) {
         bottomTimeMin++;
       }
-      expect(finish(longestBottomTime(leg, capMin))).toEqual({
+      expect(finish(longestBottomTime(tripDive, capMin))).toEqual({
         bottomTimeMin,
         limit,
         diverId,
@@ -63,26 +63,26 @@ describe('the longest bottom time', () => {
   );
 
   test('stops at the first failure, though a longer time fits again', () => {
-    const leg = legOf('26/20', ample([21, 35]));
-    expect([62, 63, 64].map(minutes => fits(leg, minutes, 159))).toEqual([
+    const tripDive = tripDiveOf('26/20', ample([21, 35]));
+    expect([62, 63, 64].map(minutes => fits(tripDive, minutes, 159))).toEqual([
       true,
       false,
       true,
     ]);
-    expect(finish(longestBottomTime(leg, 159)).bottomTimeMin).toBe(62);
+    expect(finish(longestBottomTime(tripDive, 159)).bottomTimeMin).toBe(62);
   });
 
   test('is none where even the descent takes too much', () => {
-    const leg = legOf('40/20', {gases: [[...AIR, cylinder(1)]]});
-    expect(finish(longestBottomTime(leg))).toMatchObject({
+    const tripDive = tripDiveOf('40/20', {gases: [[...AIR, cylinder(1)]]});
+    expect(finish(longestBottomTime(tripDive))).toMatchObject({
       bottomTimeMin: null,
       limit: 'gas',
     });
   });
 
   test('is none for a blocked dive', () => {
-    const [, leg] = legsOf([null, diveOf('40/20')]);
-    expect(finish(longestBottomTime(leg))).toMatchObject({
+    const [, tripDive] = tripDivesOf([null, diveOf('40/20')]);
+    expect(finish(longestBottomTime(tripDive))).toMatchObject({
       bottomTimeMin: null,
       limit: 'range',
     });
@@ -92,10 +92,11 @@ describe('the longest bottom time', () => {
 describe('the shortest surface interval', () => {
   const ON_AIR = diveOf('30/30');
   const ON_OXYGEN = diveOf('45/30', {gases: [[21, 35], EAN50, OXYGEN]});
-  const legAfter = (first, ...inputs) => legsOf([first, diveOf(...inputs)])[1];
+  const diveAfter = (first, ...inputs) =>
+    tripDivesOf([first, diveOf(...inputs)])[1];
 
-  const passes = (leg, surfaceIntervalMin, capMin) =>
-    plansWith(leg, {surfaceIntervalMin}).every(plan =>
+  const passes = (tripDive, surfaceIntervalMin, capMin) =>
+    plansWith(tripDive, {surfaceIntervalMin}).every(plan =>
       capMin ? roundUp(plan.totalRunTimeMin) <= capMin : plan.kind === 'noStop',
     );
 
@@ -115,38 +116,36 @@ describe('the shortest surface interval', () => {
   ])(
     'for %s agrees with trying every minute',
     (_, first, levels, fields, capMin) => {
-      const leg = legAfter(first, levels, fields);
+      const tripDive = diveAfter(first, levels, fields);
       let intervalMin = 400;
-      while (intervalMin > 0 && passes(leg, intervalMin - 1, capMin)) {
+      while (intervalMin > 0 && passes(tripDive, intervalMin - 1, capMin)) {
         intervalMin--;
       }
-      expect(finish(shortestInterval(leg, capMin))).toBe(intervalMin);
+      expect(finish(shortestInterval(tripDive, capMin))).toBe(intervalMin);
     },
   );
 
   test('passes over a short interval that a longer one undoes', () => {
-    const leg = legAfter(ON_OXYGEN, '27/26');
-    expect([75, 90, 100].map(minutes => passes(leg, minutes, 41))).toEqual([
-      true,
-      false,
-      true,
-    ]);
-    expect(finish(shortestInterval(leg, 41))).toBe(100);
+    const tripDive = diveAfter(ON_OXYGEN, '27/26');
+    expect([75, 90, 100].map(minutes => passes(tripDive, minutes, 41))).toEqual(
+      [true, false, true],
+    );
+    expect(finish(shortestInterval(tripDive, 41))).toBe(100);
   });
 
   test('is none where only tissues washed out by oxygen make the dive no-stop', () => {
-    const leg = legAfter(ON_OXYGEN, '45/6');
-    expect([20, 60].map(minutes => passes(leg, minutes))).toEqual([
+    const tripDive = diveAfter(ON_OXYGEN, '45/6');
+    expect([20, 60].map(minutes => passes(tripDive, minutes))).toEqual([
       true,
       false,
     ]);
-    expect(finish(shortestInterval(leg))).toBeNull();
+    expect(finish(shortestInterval(tripDive))).toBeNull();
   });
 
   test.each([
     ['needs stops on rested tissues', ON_AIR, '40/20'],
     ['is blocked', null, '10/10'],
   ])('is none for a dive that %s', (_, first, levels) =>
-    expect(finish(shortestInterval(legAfter(first, levels)))).toBeNull(),
+    expect(finish(shortestInterval(diveAfter(first, levels)))).toBeNull(),
   );
 });

@@ -7,11 +7,11 @@ import {
   EAN50,
   finish,
   kitOf,
-  legOf,
-  legsOf,
   lineOf,
   OXYGEN,
   planOf,
+  tripDiveOf,
+  tripDivesOf,
   warningsOf,
 } from '../../support/planning';
 
@@ -24,7 +24,7 @@ describe('one schedule', () => {
   test('stops wherever anyone must stop or switch', () => {
     const lead = {gf: [85, 85], gases: [AIR, EAN50]};
     expect(
-      legOf('40/20', {...lead, ...withBuddy()}).results.map(lineOf),
+      tripDiveOf('40/20', {...lead, ...withBuddy()}).results.map(lineOf),
     ).toEqual([
       '[40:17.8] EAN50 21:1 switch 15:1 12:2 9:4 6:6 3:16 = 54.4',
       '[40:17.8] 21:1 switch 15:1 12:2 9:4 6:6 3:16 = 54.4',
@@ -32,13 +32,13 @@ describe('one schedule', () => {
   });
 
   test('starts each GF line where that diver is first held', () => {
-    const {results} = legOf('40/20', withBuddy({gf: [50, 60]}));
+    const {results} = tripDiveOf('40/20', withBuddy({gf: [50, 60]}));
     expect(results.map(plan => plan.firstStopM)).toEqual([18, 12]);
   });
 
   test('is no-stop only if it is for all', () => {
     const kinds = shared =>
-      legOf('18/40', {gf: [90, 90], ...withBuddy({}, shared)}).results.map(
+      tripDiveOf('18/40', {gf: [90, 90], ...withBuddy({}, shared)}).results.map(
         plan => plan.kind,
       );
     expect(kinds(false)).toEqual(['noStop', 'deco']);
@@ -53,8 +53,8 @@ describe('one schedule', () => {
   test('can overdose the diver who waits on oxygen, and says so', () => {
     const gases = [[21, 35], EAN50, OXYGEN];
     const fields = {gases, ...withBuddy({gases: [[21, 35]]})};
-    const leg = legOf('45/25', fields, {settings: {lastStopM: 6}});
-    const {alone, together} = finish(compareTeam(leg));
+    const tripDive = tripDiveOf('45/25', fields, {settings: {lastStopM: 6}});
+    const {alone, together} = finish(compareTeam(tripDive));
     expect([alone, together].map(([lead]) => Math.round(lead.cnsPct))).toEqual([
       55, 302,
     ]);
@@ -67,13 +67,13 @@ describe('one schedule', () => {
 
 test('on their own schedules, each diver gets their solo plan', () => {
   const buddy = {gf: [50, 80], gases: [[21, 35], EAN50]};
-  expect(legOf('40/20', withBuddy(buddy, false)).results.map(lineOf)).toEqual(
-    [planOf('40/20'), planOf('40/20', buddy)].map(lineOf),
-  );
+  expect(
+    tripDiveOf('40/20', withBuddy(buddy, false)).results.map(lineOf),
+  ).toEqual([planOf('40/20'), planOf('40/20', buddy)].map(lineOf));
 });
 
 describe('who sets the limit', () => {
-  const limitsOf = leg => finish(compareTeam(leg)).limits;
+  const limitsOf = tripDive => finish(compareTeam(tripDive)).limits;
   const buddies = [
     kitOf('heavy', {gf: [85, 85], sacBottom: 35}),
     kitOf('rich', {gases: [[32, 0]]}),
@@ -82,7 +82,9 @@ describe('who sets the limit', () => {
   test.each(['30/8', '30/25'])(
     'is named for stops, gas and oxygen on %s',
     levels =>
-      expect(limitsOf(legOf(levels, {buddies, sharedSchedule: true}))).toEqual({
+      expect(
+        limitsOf(tripDiveOf(levels, {buddies, sharedSchedule: true})),
+      ).toEqual({
         stops: ['me'],
         gas: ['heavy'],
         oxygen: ['rich'],
@@ -90,7 +92,7 @@ describe('who sets the limit', () => {
   );
 
   test('is everyone on a tie', () =>
-    expect(limitsOf(legOf('30/25', withBuddy())).stops).toEqual([
+    expect(limitsOf(tripDiveOf('30/25', withBuddy())).stops).toEqual([
       'me',
       'buddy',
     ]));
@@ -98,16 +100,18 @@ describe('who sets the limit', () => {
   test('for gas is the diver whose 300 bar fill ends under the reserve', () => {
     const lead = {gases: [[...AIR, cylinder(11.5)]]};
     const buddy = {gases: [[...AIR, cylinder(7, 300)]]};
-    const leg = legOf('10/39', {...lead, ...withBuddy(buddy)});
-    expect(leg.results.map(plan => plan.warnings)).toMatchObject([
+    const tripDive = tripDiveOf('10/39', {...lead, ...withBuddy(buddy)});
+    expect(tripDive.results.map(plan => plan.warnings)).toMatchObject([
       [],
       [{code: 'underReserve'}],
     ]);
-    expect(limitsOf(leg).gas).toEqual(['buddy']);
+    expect(limitsOf(tripDive).gas).toEqual(['buddy']);
   });
 
   test('is nobody on a blocked dive', () =>
-    expect(limitsOf(legsOf([null, diveOf('30/25', {buddies})])[1])).toEqual({
+    expect(
+      limitsOf(tripDivesOf([null, diveOf('30/25', {buddies})])[1]),
+    ).toEqual({
       stops: [],
       gas: [],
       oxygen: [],
@@ -119,8 +123,8 @@ describe('a buddy who joins the second dive', () => {
     surfaceIntervalMin: 60,
     ...withBuddy({}, false),
   });
-  const runTimes = legs =>
-    legs.at(-1).results.map(plan => Math.ceil(plan.totalRunTimeMin));
+  const runTimes = tripDives =>
+    tripDives.at(-1).results.map(plan => Math.ceil(plan.totalRunTimeMin));
 
   test.each([
     ['assumed', {}, [82, 82]],
@@ -128,15 +132,15 @@ describe('a buddy who joins the second dive', () => {
   ])('and is %s on the first', (part, fields, minutes) => {
     const first = diveOf('30/30', fields);
     expect(partIn(first, 'buddy')).toBe(part);
-    expect(runTimes(legsOf([first, second]))).toEqual(minutes);
+    expect(runTimes(tripDivesOf([first, second]))).toEqual(minutes);
   });
 
   test('brings their own tissues and CNS from a dive that lists them', () => {
     const nitrox = {gases: [[32, 0]]};
     const first = diveOf('18/30', withBuddy(nitrox));
     expect(partIn(first, 'buddy')).toBe('listed');
-    expect(legsOf([first, second])[1].starts[1]).toEqual(
-      legsOf([diveOf('18/30', nitrox), second])[1].starts[0],
+    expect(tripDivesOf([first, second])[1].starts[1]).toEqual(
+      tripDivesOf([diveOf('18/30', nitrox), second])[1].starts[0],
     );
   });
 
@@ -145,7 +149,10 @@ describe('a buddy who joins the second dive', () => {
       gases: [AIR, EAN50],
       ...withBuddy({}, false),
     });
-    const {results} = legsOf([first, {...second, surfaceIntervalMin: 20}])[1];
+    const {results} = tripDivesOf([
+      first,
+      {...second, surfaceIntervalMin: 20},
+    ])[1];
     expect(
       results.map(plan => warningsOf(plan, 'zeroInterval').length),
     ).toEqual([0, 1]);

@@ -10,10 +10,10 @@ import {
   EAN50,
   finish,
   kitOf,
-  legsOf,
   lineOf,
   OXYGEN,
   planOf,
+  tripDivesOf,
 } from '../../support/planning';
 
 const after = (surfaceIntervalMin, levels, fields) =>
@@ -32,27 +32,27 @@ test.each([
   ],
 ])('every dive after one %s is blocked, and names it', (_, dive) =>
   expect(
-    legsOf([REEF, dive, REEF, REEF])
+    tripDivesOf([REEF, dive, REEF, REEF])
       .slice(2)
-      .map(leg => lineOf(leg.results[0])),
+      .map(tripDive => lineOf(tripDive.results[0])),
   ).toEqual(['blocked dive2', 'blocked dive2']),
 );
 
 test('the clock runs on the run times as shown', () =>
   expect(
-    legsOf([WRECK, WRECK])
-      .flatMap(leg => [leg.startMin, leg.endMin])
+    tripDivesOf([WRECK, WRECK])
+      .flatMap(tripDive => [tripDive.startMin, tripDive.endMin])
       .map(clockMin => isoDateTime(clockMin).slice(11)),
   ).toEqual(['09:00:00', '10:02:00', '11:02:00', '12:24:00']));
 
 describe('a chain', () => {
-  const slots = legsOf([REEF, WRECK, REEF]);
+  const slots = tripDivesOf([REEF, WRECK, REEF]);
   const [first, second, third] = slots;
   const longer = {...second, dive: {...second.dive, bottomTimeMin: 40}};
 
   test('plans no further than it is asked to', () => {
     const chain = chainFrom(first, slots);
-    expect(chain.legAt(1).results).toEqual(second.results);
+    expect(chain.diveAt(1).results).toEqual(second.results);
     expect(chain.planned).toHaveLength(2);
   });
 
@@ -61,21 +61,23 @@ describe('a chain', () => {
     ['a move', first, [second, first, third], 0],
     ['a deletion', first, [first, third], 1],
     ['deleting the last dive', first, [first, second], 2],
-    ['a new elevation', legsOf([REEF], {elevationM: 900})[0], slots, 0],
-  ])('after %s keeps only the legs before it', (_, place, next, kept) => {
+    ['a new elevation', tripDivesOf([REEF], {elevationM: 900})[0], slots, 0],
+  ])('after %s keeps only the plans before it', (_, place, next, kept) => {
     const earlier = chainFrom(first, slots);
     const known = planAtOnce(earlier);
-    const legs = planAtOnce(chainFrom(place, next, earlier));
-    expect(legs.filter(leg => known.includes(leg))).toHaveLength(kept);
-    expect(legs.at(-1).results).toEqual(
+    const tripDives = planAtOnce(chainFrom(place, next, earlier));
+    expect(tripDives.filter(tripDive => known.includes(tripDive))).toHaveLength(
+      kept,
+    );
+    expect(tripDives.at(-1).results).toEqual(
       planAtOnce(chainFrom(place, next)).at(-1).results,
     );
   });
 });
 
-test('planning onward from a leg gives the plans of the whole trip', () => {
-  const [, ...later] = legsOf([WRECK, REEF, null, REEF]);
-  const resultsOf = legs => legs.map(leg => leg.results);
+test('planning onward from a dive gives the plans of the whole trip', () => {
+  const [, ...later] = tripDivesOf([WRECK, REEF, null, REEF]);
+  const resultsOf = tripDives => tripDives.map(tripDive => tripDive.results);
   expect(resultsOf(finish(planGradually(chainFrom(later[0], later))))).toEqual(
     resultsOf(later),
   );
@@ -106,7 +108,7 @@ test.each([
   ['a dive a week later', [WRECK, after(10080, '30/30')], null],
   ['a blocked dive', [TOO_LONG, REEF], null],
 ])('what residual loading costs %s', (_, dives, cost) =>
-  expect(residualCost(legsOf(dives).at(-1))).toEqual(cost),
+  expect(residualCost(tripDivesOf(dives).at(-1))).toEqual(cost),
 );
 
 describe('the earliest flight', () => {
@@ -140,13 +142,13 @@ describe('the earliest flight', () => {
       'stops 48 2027-06-14T09:46:00',
     ],
   ])('after %s', (_, dives, text) => {
-    const {reason, hours, clockMin} = earliestFlight(legsOf(dives));
+    const {reason, hours, clockMin} = earliestFlight(tripDivesOf(dives));
     expect(`${reason} ${hours} ${isoDateTime(clockMin)}`).toBe(text);
   });
 
   test.each([[[]], [[REEF, TOO_LONG]], [[REEF, null]]])(
     'is unknown without a plan for every dive (%#)',
-    dives => expect(earliestFlight(legsOf(dives))).toBeNull(),
+    dives => expect(earliestFlight(tripDivesOf(dives))).toBeNull(),
   );
 });
 
@@ -156,7 +158,7 @@ describe('oxygen by day', () => {
     after(intervalMin, `3/${timeMin}`, {gases: [OXYGEN], ...fields});
 
   test('adds up OTU, with a caution over 300 and a danger over 850', () => {
-    const legs = legsOf([
+    const tripDives = tripDivesOf([
       onOxygen(0, 190),
       onOxygen(1200, 110),
       onOxygen(90, 100),
@@ -164,7 +166,7 @@ describe('oxygen by day', () => {
       onOxygen(90, 290),
     ]);
     expect(
-      oxygenByDay(legs, 'me').map(day => [
+      oxygenByDay(tripDives, 'me').map(day => [
         isoDate(day.midnightMin),
         Math.round(day.otu),
         day.over,
@@ -177,52 +179,61 @@ describe('oxygen by day', () => {
   });
 
   test('peaks with the CNS carried over, which halves in 90 min', () => {
-    const legs = legsOf([onOxygen(0, 60), onOxygen(90, 60), onOxygen(300, 5)]);
-    const [day] = oxygenByDay(legs, 'me');
-    expect(day.peakCnsPct).toBeCloseTo(1.5 * legs[0].results[0].cnsPct);
+    const tripDives = tripDivesOf([
+      onOxygen(0, 60),
+      onOxygen(90, 60),
+      onOxygen(300, 5),
+    ]);
+    const [day] = oxygenByDay(tripDives, 'me');
+    expect(day.peakCnsPct).toBeCloseTo(1.5 * tripDives[0].results[0].cnsPct);
   });
 
   test('counts for someone unlisted, and not for someone who sat out', () => {
-    const legs = legsOf([onOxygen(0, 60, {satOutIds: ['dry']})]);
-    expect(oxygenByDay(legs, 'unlisted')).toEqual(oxygenByDay(legs, 'me'));
-    expect(oxygenByDay(legs, 'dry')).toEqual([]);
+    const tripDives = tripDivesOf([onOxygen(0, 60, {satOutIds: ['dry']})]);
+    expect(oxygenByDay(tripDives, 'unlisted')).toEqual(
+      oxygenByDay(tripDives, 'me'),
+    );
+    expect(oxygenByDay(tripDives, 'dry')).toEqual([]);
   });
 });
 
 describe('the track of a trip', () => {
   test('runs forward in time, up to the first dive with no plan', () => {
-    const legs = legsOf([WRECK, REEF, TOO_LONG, REEF]);
-    const track = exposureTrack(legs, 'me');
+    const tripDives = tripDivesOf([WRECK, REEF, TOO_LONG, REEF]);
+    const track = exposureTrack(tripDives, 'me');
     const clock = track.map(point => point.clockMin);
     expect(track[0]).toEqual({
-      clockMin: legs[0].startMin,
+      clockMin: tripDives[0].startMin,
       loadingPct: 0,
       cnsPct: 0,
     });
     expect(clock).toEqual([...clock].sort((a, b) => a - b));
-    expect(track).toEqual(exposureTrack(legs.slice(0, 2), 'me'));
+    expect(track).toEqual(exposureTrack(tripDives.slice(0, 2), 'me'));
   });
 
   test('peaks where a buddy surfaces, even long before the lead', () => {
     const buddies = [kitOf('buddy', {gases: [AIR, EAN50]})];
-    const legs = legsOf([diveOf('45/25', {buddies})]);
-    const {surfacingGfPct, cnsPct} = legs[0].results[1];
-    expect(exposureTrack(legs, 'buddy')[1]).toEqual({
-      clockMin: legs[0].startMin + 61,
+    const tripDives = tripDivesOf([diveOf('45/25', {buddies})]);
+    const {surfacingGfPct, cnsPct} = tripDives[0].results[1];
+    expect(exposureTrack(tripDives, 'buddy')[1]).toEqual({
+      clockMin: tripDives[0].startMin + 61,
       loadingPct: expect.any(Number),
       cnsPct,
     });
-    const {loadingPct} = exposureTrack(legs, 'buddy')[1];
+    const {loadingPct} = exposureTrack(tripDives, 'buddy')[1];
     expect(loadingPct).toBeGreaterThan(surfacingGfPct);
     expect(loadingPct).toBeLessThan(100);
   });
 
   test('still shows loading after a night’s rest', () => {
-    const legs = legsOf([WRECK, diveOf('18/30', {surfaceIntervalMin: 720})]);
-    const morning = exposureTrack(legs, 'me').find(
-      point => point.clockMin === legs[1].startMin,
+    const tripDives = tripDivesOf([
+      WRECK,
+      diveOf('18/30', {surfaceIntervalMin: 720}),
+    ]);
+    const morning = exposureTrack(tripDives, 'me').find(
+      point => point.clockMin === tripDives[1].startMin,
     );
-    const {pN2, pHe} = legs[1].starts[0].tissues;
+    const {pN2, pHe} = tripDives[1].starts[0].tissues;
     const rested = (1.01325 - 0.0627) * 0.79;
     const slowest =
       (pN2[15] + pHe[15] - rested) / (0.2327 + 1.01325 / 0.9653 - rested);

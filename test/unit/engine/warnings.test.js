@@ -4,10 +4,10 @@ import {
   cylinder,
   diveOf,
   EAN50,
-  legsOf,
   nameOf,
   OXYGEN,
   planOf,
+  tripDivesOf,
   warningsOf,
 } from '../../support/planning';
 
@@ -153,16 +153,15 @@ test('a dive outside the range keeps the warnings of its bottom phase', () =>
 
 test('no surface interval is a caution on any dive but the first', () => {
   const dive = diveOf('10/10', {surfaceIntervalMin: 0});
-  expect(legsOf([dive, dive]).map(leg => leg.results[0].warnings)).toEqual([
-    [],
-    [{code: 'zeroInterval', severity: 'caution'}],
-  ]);
+  expect(
+    tripDivesOf([dive, dive]).map(tripDive => tripDive.results[0].warnings),
+  ).toEqual([[], [{code: 'zeroInterval', severity: 'caution'}]]);
 });
 
 test('entering the water over GF high is a caution', () => {
   const repeat = fields =>
     warningsOf(
-      legsOf([diveOf('40/20', {gf: [30, 90]}), diveOf('12/10', fields)])[1]
+      tripDivesOf([diveOf('40/20', {gf: [30, 90]}), diveOf('12/10', fields)])[1]
         .results[0],
       'startsOverLine',
     );

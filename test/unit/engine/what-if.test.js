@@ -7,22 +7,22 @@ import {
   EAN50,
   finish,
   kitOf,
-  legOf,
-  legsOf,
   lineOf,
   OXYGEN,
   planOf,
+  tripDiveOf,
+  tripDivesOf,
 } from '../../support/planning';
 
-const casesOf = (leg, member = 0) => finish(whatIfs(leg, member));
-const concerns = leg =>
-  casesOf(leg).map(each => concernsOf(each.leg.results[0]));
+const casesOf = (tripDive, member = 0) => finish(whatIfs(tripDive, member));
+const concerns = tripDive =>
+  casesOf(tripDive).map(each => concernsOf(each.tripDive.results[0]));
 
 const profiles = (...inputs) =>
-  casesOf(legOf(...inputs)).map(
-    ({leg}) =>
-      leg &&
-      levelsOf(leg.dive)
+  casesOf(tripDiveOf(...inputs)).map(
+    ({tripDive}) =>
+      tripDive &&
+      levelsOf(tripDive.dive)
         .map(l => `${l.depthM}/${l.timeMin}`)
         .join(' '),
   );
@@ -30,9 +30,9 @@ const profiles = (...inputs) =>
 test('the cases are longer, deeper, both, and each deco gas lost', () => {
   const gases = [AIR, EAN50, OXYGEN];
   expect(
-    casesOf(legOf('40/20', {gases})).map(({variation, leg}) => [
+    casesOf(tripDiveOf('40/20', {gases})).map(({variation, tripDive}) => [
       variation.kind,
-      lineOf(leg.results[0]),
+      lineOf(tripDive.results[0]),
     ]),
   ).toEqual([
     ['longer', lineOf(planOf('40/25', {gases}))],
@@ -59,31 +59,33 @@ test.each([
 
 test('a case starts from the loading that the dive itself starts from', () => {
   const first = diveOf('30/30');
-  const [longer] = casesOf(legsOf([first, diveOf('30/20')])[1]);
-  expect(longer.leg.results).toEqual(
-    legsOf([first, diveOf('30/25')])[1].results,
+  const [longer] = casesOf(tripDivesOf([first, diveOf('30/20')])[1]);
+  expect(longer.tripDive.results).toEqual(
+    tripDivesOf([first, diveOf('30/25')])[1].results,
   );
 });
 
 test('a gas that a buddy loses holds up the shared schedule', () => {
   const gases = [AIR, EAN50];
-  const leg = legOf('40/20', {
+  const tripDive = tripDiveOf('40/20', {
     gases,
     buddies: [kitOf('buddy', {gases})],
     sharedSchedule: true,
   });
-  expect(lineOf(casesOf(leg, 1)[3].leg.results[0])).toBe(
+  expect(lineOf(casesOf(tripDive, 1)[3].tripDive.results[0])).toBe(
     '[40:17.8] EAN50 21:1 switch 15:1 12:2 9:4 6:6 3:16 = 54.4',
   );
 });
 
 test('each case says whether gas and ppO2 still hold', () => {
-  const leg = legOf('32/10', {gases: [[32, 0, cylinder(12, 200, 100)]]});
-  expect(concerns(leg)).toEqual([['gas'], ['ppO2'], ['ppO2', 'gas']]);
+  const tripDive = tripDiveOf('32/10', {
+    gases: [[32, 0, cylinder(12, 200, 100)]],
+  });
+  expect(concerns(tripDive)).toEqual([['gas'], ['ppO2'], ['ppO2', 'gas']]);
 });
 
 test('no case of a blocked dive holds', () =>
-  expect(concerns(legsOf([null, diveOf('10/10')])[1])).toEqual([
+  expect(concerns(tripDivesOf([null, diveOf('10/10')])[1])).toEqual([
     ['range'],
     ['range'],
     ['range'],

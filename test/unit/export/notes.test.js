@@ -70,8 +70,8 @@ test('a lead whose profile is gone is still exported', () => {
 });
 
 test('a dive exported alone still says that it follows another', () => {
-  const {trip, legs} = tripOf([diveOf('18/25'), diveOf('15/20')]);
-  expect(linesOf([{trip, legs: [legs[1]]}])).toContain(
+  const {trip, tripDives} = tripOf([diveOf('18/25'), diveOf('15/20')]);
+  expect(linesOf([{trip, tripDives: [tripDives[1]]}])).toContain(
     'Dive 2 of the trip, after 120 min at the surface.',
   );
 });

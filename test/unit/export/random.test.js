@@ -3,14 +3,19 @@ import {readCsv, readUddf} from './read-back';
 import {fileOf, randomTrips} from './samples';
 
 const trips = randomTrips();
-const legs = trips.flatMap(trip => trip.legs).filter(isExportable);
+const tripDives = trips.flatMap(trip => trip.tripDives).filter(isExportable);
 const file = fileOf('uddf', trips);
 const uddf = readUddf(file);
 const rows = readCsv(fileOf('csv', trips));
 
 const forEachDive = check =>
-  legs.forEach((leg, i) =>
-    check({leg, plan: leg.results[0], dive: uddf.dives[i], row: rows[i]}),
+  tripDives.forEach((tripDive, i) =>
+    check({
+      tripDive,
+      plan: tripDive.results[0],
+      dive: uddf.dives[i],
+      row: rows[i],
+    }),
   );
 
 /** `more` is at least `less`, and above it by under one. */
@@ -25,9 +30,9 @@ const valuesOf = attribute =>
   [...file.text.matchAll(` ${attribute}="(.*?)"`)].map(match => match[1]);
 
 test('both files hold every dive that has a plan', () => {
-  expect(legs.length).toBeGreaterThan(200);
-  expect(uddf.dives).toHaveLength(legs.length);
-  expect(rows).toHaveLength(legs.length);
+  expect(tripDives.length).toBeGreaterThan(200);
+  expect(uddf.dives).toHaveLength(tripDives.length);
+  expect(rows).toHaveLength(tripDives.length);
 });
 
 test('ids are valid and unique, no ref dangles and no definition is unused', () => {
@@ -44,9 +49,9 @@ test('only the elements that must be are empty', () => {
 });
 
 test('dives start when planned, and their times are rounded up', () => {
-  forEachDive(({leg, plan, dive, row}) => {
+  forEachDive(({tripDive, plan, dive, row}) => {
     const [h, m, s] = row['Duration (h:mm:ss)'].split(':').map(Number);
-    expect(Date.parse(`${dive.datetime}Z`)).toBe(leg.startMin * 60_000);
+    expect(Date.parse(`${dive.datetime}Z`)).toBe(tripDive.startMin * 60_000);
     expect(`${row.Date}T${row.Time}`).toBe(dive.datetime);
     expect(h * 3600 + m * 60 + s).toBe(dive.diveduration);
     expectWithinOne(plan.totalRunTimeMin * 60, dive.diveduration);

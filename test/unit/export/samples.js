@@ -8,8 +8,8 @@ import {
   EAN50,
   finish,
   kitOf,
-  legsOf,
   OXYGEN,
+  tripDivesOf,
 } from '../../support/planning';
 import {EXTREME, ORDINARY, randomTrip} from '../../support/random-trips';
 
@@ -20,7 +20,7 @@ export const DIVERS = [diverOf('me', 'Me'), diverOf('-9', 'Buddy')];
 
 export const tripOf = (dives, {settings, ...fields} = {}) => {
   const trip = {...newTrip('Reef', '2027-06-12'), ...fields};
-  return {trip, legs: legsOf(dives, {...trip, settings})};
+  return {trip, tripDives: tripDivesOf(dives, {...trip, settings})};
 };
 
 export const fileOf = (format, trips, divers = DIVERS) =>

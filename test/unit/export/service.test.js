@@ -7,8 +7,8 @@ const partly = tripOf([wreck(), outOfRange(), wreck()]);
 const lost = tripOf([null, wreck()], {name: 'Lost'});
 
 test('a dive out of range, lost or blocked is not exportable', () => {
-  expect(partly.legs.map(isExportable)).toEqual([true, false, false]);
-  expect(lost.legs.map(isExportable)).toEqual([false, false]);
+  expect(partly.tripDives.map(isExportable)).toEqual([true, false, false]);
+  expect(lost.tripDives.map(isExportable)).toEqual([false, false]);
 });
 
 describe.each([

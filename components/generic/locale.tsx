@@ -15,22 +15,22 @@ import {type Language, resolveLocale} from '../../translation/languages';
 import {remembering} from '../../translation/remembering';
 
 /** Strings (`t`) and quantities (`f`) in the user's language and units. */
-export interface Words {
+export interface Locale {
   t: TFunction;
   f: Format;
   language: Language;
   /** Looked up once, since every row of a table names a gas. */
-  gasWords: {air: string; oxygen: string};
+  gasNames: {air: string; oxygen: string};
 }
 
-const WordsContext = createContext<Words | null>(null);
+const LocaleContext = createContext<Locale | null>(null);
 
-export const useWords = (): Words => {
-  const words = useContext(WordsContext);
-  if (!words) {
+export const useLocale = (): Locale => {
+  const locale = useContext(LocaleContext);
+  if (!locale) {
     throw new Error('Presentation is missing');
   }
-  return words;
+  return locale;
 };
 
 interface Props {
@@ -47,19 +47,19 @@ export const Presentation = ({
   const colorScheme = useColorScheme();
   const {language, tag} = resolveLocale(settings.language, deviceTags);
   const {t} = useTranslation(undefined, {i18n, lng: language});
-  const words = useMemo(
+  const locale = useMemo(
     () => ({
       t: remembering(t),
       language,
-      gasWords: {air: t('gas.air'), oxygen: t('gas.oxygen')},
+      gasNames: {air: t('gas.air'), oxygen: t('gas.oxygen')},
       f: createFormat(tag, settings.units, t('units', {returnObjects: true})),
     }),
     [t, language, tag, settings.units],
   );
   const palette = colorScheme === 'dark' ? 'dark' : 'light';
   return (
-    <WordsContext value={words}>
+    <LocaleContext value={locale}>
       <ThemeContext value={themeOf(palette, language)}>{children}</ThemeContext>
-    </WordsContext>
+    </LocaleContext>
   );
 };

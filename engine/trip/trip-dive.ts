@@ -28,48 +28,51 @@ export interface Aftermath {
 }
 
 /** One place in a trip: a dive with its plans, linked to the place before. */
-export interface Leg<R extends AnyResult = PlanResult> {
+export interface TripDive<R extends AnyResult = PlanResult> {
   id: string;
   /** Null for a dive that the trip lists and storage has lost. */
   dive: Dive | null;
   index: number;
   site: Site;
-  previous: Leg<R> | null;
+  previous: TripDive<R> | null;
   /** The earlier dive that has no plan, and so leaves this one without. */
-  blockedBy: Leg<R> | null;
+  blockedBy: TripDive<R> | null;
   /** On the site's clock. After a dive with no plan, only the earliest possible. */
   startMin: number;
   endMin: number;
   starts: DiverStart[];
   results: (R | Blocked)[];
-  /** Remembers `aftermathOf`, which is asked for any diver at any later leg. */
+  /** Remembers `aftermathOf`, which is asked for any diver at any later dive. */
   aftermaths: Map<string, Aftermath | null>;
 }
 
 export type Blocked = Extract<PlanResult, {kind: 'blocked'}>;
 export type AnyResult = Schedule | PlanResult;
 
-/** A leg whose dive is there. */
-export type DiveLeg<R extends AnyResult = PlanResult> = Leg<R> & {dive: Dive};
-
-export const isDiveLeg = (leg: Leg): leg is DiveLeg => leg.dive !== null;
-
-export const legsBefore = (leg: Leg): Leg[] => {
-  const legs = [];
-  for (let each = leg.previous; each; each = each.previous) {
-    legs.push(each);
-  }
-  return legs.reverse();
+/** A place whose dive is there. */
+export type PlannedDive<R extends AnyResult = PlanResult> = TripDive<R> & {
+  dive: Dive;
 };
 
-export const waterAt = ({site, dive}: DiveLeg): Water =>
+export const hasDive = (tripDive: TripDive): tripDive is PlannedDive =>
+  tripDive.dive !== null;
+
+export const divesBefore = (tripDive: TripDive): TripDive[] => {
+  const tripDives = [];
+  for (let each = tripDive.previous; each; each = each.previous) {
+    tripDives.push(each);
+  }
+  return tripDives.reverse();
+};
+
+export const waterAt = ({site, dive}: PlannedDive): Water =>
   waterOf(site.surfaceBar, dive.waterType);
 
 /** One diver's plan, the lead's by default; null if they have none. */
-export const planOf = (leg: Leg, member = 0) => {
-  const result = leg.results[member];
+export const planOf = (tripDive: TripDive, member = 0) => {
+  const result = tripDive.results[member];
   return result && hasPlan(result) ? result : null;
 };
 
-export const opensDay = ({previous, startMin}: Leg): boolean =>
+export const opensDay = ({previous, startMin}: TripDive): boolean =>
   !previous || previous.startMin < midnightOf(startMin);

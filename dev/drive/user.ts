@@ -4,7 +4,7 @@ type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
 /** Uses the app as a person does: by what controls are called, topmost first. */
-export const handsOn = (page: Page) => {
+export const userOn = (page: Page) => {
   const control = (role: Role, name: Name) =>
     page.getByRole(role, {name, exact: true}).last();
   // A number field's name ends in its unit.

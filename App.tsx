@@ -4,6 +4,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {TapGuard} from './components/generic/TapGuard';
 import {Start} from './components/start';
 import type {Device} from './services/device';
 import {BRAND} from './stylesheets/colors';
@@ -12,7 +13,9 @@ const App = ({device}: {device: Device}) => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.launch}>
     <StatusBar barStyle="dark-content" />
     <GestureHandlerRootView>
-      <Start device={device} />
+      <TapGuard>
+        <Start device={device} />
+      </TapGuard>
     </GestureHandlerRootView>
   </SafeAreaProvider>
 );

@@ -59,35 +59,8 @@ body {
   }
 }
 
-/* A phone lays out only what changed; this lets the browser do the same. */
-main,
-input {
-  contain: strict;
-}
-
-/* As a flex container, a scroller has all its content laid out twice for any change. */
-[data-testid='scroller'] {
-  display: block !important;
-}
-
-/* A phone also keeps the layout of a screen that lies under another. */
-[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  content-visibility: hidden;
-}
-
-/* What a phone keeps unseen is out of reach of a browser's Tab key and search too. */
-[data-testid='room'] {
-  contain: content;
-  contain-intrinsic-size: auto 0;
-  overflow-clip-margin: 16px;
-}
-[data-testid='room'][aria-hidden='true'][style='opacity: 0;'] {
-  content-visibility: hidden;
-}
-
 /* As on a phone, text neither gives way in a row nor holds room for its longest word. */
-:where([dir='auto']) {
+:where([dir='auto']:not(input)) {
   min-width: 0;
   max-width: 100%;
   flex-shrink: 0;
@@ -102,7 +75,9 @@ input {
   scrollbar-width: none;
   font-synthesis: none;
 }
+
+/* A phone draws no ring; the field's own border shows the focus. */
 input,
 textarea {
-  outline-offset: -2px;
+  outline: none;
 }

@@ -1,8 +1,8 @@
 import {startTransition, useEffect, useState} from 'react';
 import type {Work} from '../engine/explore/work';
 
-/** Short enough that a tap or a frame never waits long for its turn. */
-const SLICE_MS = 16;
+/** Leaves part of each frame for taps and drawing. */
+const SLICE_MS = 12;
 
 interface Watcher<T> {
   onDone(value: T): void;
@@ -16,17 +16,21 @@ export const runWork = <T>(work: Work<T>, watcher: Watcher<T>) => {
   let steps = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const slice = () => {
+    // Android fires timers only on frames. Set after a slice that ran over
+    // one, this would wait for the frame after it.
+    timer = setTimeout(slice, 0);
     try {
       for (const until = Date.now() + SLICE_MS; Date.now() < until; steps++) {
         const step = work.next();
         if (step.done) {
+          clearTimeout(timer);
           watcher.onDone(step.value);
           return;
         }
       }
       watcher.onProgress?.(steps);
-      timer = setTimeout(slice, 0);
     } catch (error) {
+      clearTimeout(timer);
       watcher.onError(error);
     }
   };

@@ -22,6 +22,13 @@ const light = {
   profileTop: '#ebf6fb',
   profileBottom: '#88cee8',
   onProfile: '#06293a',
+  // The empty part of a gauge that is filled with the tone of the same name.
+  labelTrack: '#b5d3e2',
+  goodTrack: '#b6d7c3',
+  oxygenTrack: '#d7c2ef',
+  dangerTrack: '#f0c4c3',
+  nitrogen: '#1a94d1',
+  helium: '#7a35c9',
 };
 
 export type Colors = typeof light;
@@ -46,6 +53,12 @@ const dark: Colors = {
   profileTop: '#10232d',
   profileBottom: '#1a6486',
   onProfile: '#ffffff',
+  labelTrack: '#193e4f',
+  goodTrack: '#1e4630',
+  oxygenTrack: '#413553',
+  dangerTrack: '#532b28',
+  nitrogen: BRAND,
+  helium: '#c39bff',
 };
 
 const INK = '#000000';
@@ -68,6 +81,37 @@ const slate: Colors = {
 };
 
 export const PALETTES = {light, dark, slate};
+
+const lightHeat = {
+  onGassing: ['#e6f4fb', '#c2e5f6', '#93d2f0', '#5bb9e6', '#2497cf', '#0a6e9f'],
+  offGassing: [
+    '#fdf3dc',
+    '#fde2a7',
+    '#fcc765',
+    '#f9a331',
+    '#ee7718',
+    '#d84a16',
+    '#a81d18',
+  ],
+};
+
+/** The heat map's shades, each from near balance to the strongest. */
+export const HEAT_SHADES = {
+  light: lightHeat,
+  slate: lightHeat,
+  dark: {
+    onGassing: ['#10222b', '#163a4d', '#1d5875', '#26789f', '#3299ca', BRAND],
+    offGassing: [
+      '#241c0e',
+      '#4d370f',
+      '#7d520d',
+      '#b06f0b',
+      '#e58a10',
+      '#ff6f1f',
+      '#ff4430',
+    ],
+  },
+};
 
 /** A compartment's gradient in percent, from taking on gas to past its M-value. */
 export const HEAT = [

@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
-import {type Colors, PALETTES} from './colors';
+import {type Colors, HEAT_SHADES, PALETTES} from './colors';
 
 // A family is named after its file, which is also its PostScript name: Android
 // finds fonts by the first and iOS by the second.
@@ -27,6 +27,7 @@ export const svgFont = (fontFamily: string) => ({
 
 export interface Theme {
   colors: Colors;
+  heat: typeof HEAT_SHADES.light;
   fonts: typeof FONTS.latin;
 }
 
@@ -41,6 +42,7 @@ export const themeOf = (
   const key = [palette, script].join();
   const theme = themes.get(key) ?? {
     colors: PALETTES[palette],
+    heat: HEAT_SHADES[palette],
     fonts: FONTS[script],
   };
   themes.set(key, theme);

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {layout} from '../../stylesheets/layout';
 import {TextButton} from './Button';
-import {steady} from './steady';
+import {ArrivalShield} from './TapGuard';
 import {Text} from './Text';
 
 interface Props {
@@ -12,11 +12,14 @@ interface Props {
 }
 
 /** A line of small print under some fields, with a word to tap. */
-export const Aside = steady('onPress', ({text, ...action}: Props) => (
+export const Aside = ({text, label, spoken, onPress}: Props) => (
   <View style={[layout.row, layout.snug]}>
     <Text kind="small" tone="muted" style={layout.fill}>
       {text}
     </Text>
-    <TextButton {...action} />
+    <View>
+      <TextButton label={label} spoken={spoken} onPress={onPress} />
+      <ArrivalShield />
+    </View>
   </View>
-));
+);

@@ -5,7 +5,6 @@ import type {Tone} from '../../stylesheets/colors';
 import {layout} from '../../stylesheets/layout';
 import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
-import {steady} from './steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -21,27 +20,26 @@ const TONES = {
   danger: 'danger',
 } as const;
 
-export const Button = steady(
-  'onPress',
-  ({
-    label,
-    look = 'secondary',
-    onPress,
-    disabled,
-  }: Action & {look?: keyof typeof TONES}) => {
-    const styles = useStyles();
-    return (
-      <Touchable
-        style={[styles.button, look === 'primary' && styles.primary]}
-        onPress={() => onPress()}
-        disabled={disabled}>
-        <Text bold tone={TONES[look]} style={layout.centred}>
-          {label}
-        </Text>
-      </Touchable>
-    );
-  },
-);
+export const Button = ({
+  label,
+  look = 'secondary',
+  onPress,
+  disabled,
+}: Action & {look?: keyof typeof TONES}) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      // With another label it is another control, which a double tap must not reach.
+      key={label}
+      style={[styles.button, look === 'primary' && styles.primary]}
+      onPress={onPress}
+      disabled={disabled}>
+      <Text bold tone={TONES[look]} style={layout.centred}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
 
 /** Buttons side by side, which stack when their labels do not fit. */
 export const Buttons = ({children}: PropsWithChildren) => {
@@ -51,21 +49,24 @@ export const Buttons = ({children}: PropsWithChildren) => {
 
 type IconAction = Action & {icon: IconName; tone?: Tone};
 
-export const IconButton = steady(
-  'onPress',
-  ({label, icon, tone, onPress, disabled}: IconAction) => {
-    const styles = useStyles();
-    return (
-      <Touchable
-        aria-label={label}
-        style={styles.icon}
-        onPress={() => onPress()}
-        disabled={disabled}>
-        <Icon name={icon} tone={tone} />
-      </Touchable>
-    );
-  },
-);
+export const IconButton = ({
+  label,
+  icon,
+  tone,
+  onPress,
+  disabled,
+}: IconAction) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      style={styles.icon}
+      onPress={onPress}
+      disabled={disabled}>
+      <Icon name={icon} tone={tone} />
+    </Touchable>
+  );
+};
 
 /** A lesser action, or one line of a menu. */
 export const LinkButton = ({
@@ -77,10 +78,7 @@ export const LinkButton = ({
 }: IconAction) => {
   const styles = useStyles();
   return (
-    <Touchable
-      style={styles.link}
-      onPress={() => onPress()}
-      disabled={disabled}>
+    <Touchable style={styles.link} onPress={onPress} disabled={disabled}>
       <Icon name={icon} tone={tone} size={20} />
       <Text bold tone={tone} style={layout.shrink}>
         {label}
@@ -90,22 +88,25 @@ export const LinkButton = ({
 };
 
 /** A word to tap at the end of a line. */
-export const TextButton = steady(
-  'onPress',
-  ({label, spoken, onPress}: Action & {spoken?: string}) => {
-    const styles = useStyles();
-    return (
-      <Touchable
-        aria-label={spoken}
-        style={styles.word}
-        onPress={() => onPress()}>
-        <Text kind="small" bold tone="label">
-          {label}
-        </Text>
-      </Touchable>
-    );
-  },
-);
+export const TextButton = ({
+  label,
+  spoken,
+  onPress,
+  disabled,
+}: Action & {spoken?: string}) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={spoken}
+      style={styles.word}
+      disabled={disabled}
+      onPress={onPress}>
+      <Text kind="small" bold tone="label">
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
 
 const useStyles = themedStyles(colors => ({
   button: {

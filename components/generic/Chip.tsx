@@ -1,11 +1,11 @@
-import {type StyleProp, type TextStyle, View} from 'react-native';
+import {View} from 'react-native';
+import {Icon, type IconName} from '../../assets/icons';
 import type {Tone} from '../../stylesheets/colors';
+import {layout} from '../../stylesheets/layout';
 import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles, useTheme} from '../../stylesheets/theme';
-import {steady} from './steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {UNSEEN} from './unseen';
 
 interface Props {
   label: string;
@@ -18,7 +18,7 @@ export const Tag = ({label, tone = 'label'}: Props) => {
   const {colors} = useTheme();
   return (
     <View style={[styles.tag, {borderColor: colors[tone]}]}>
-      <Text kind="small" bold tone={tone}>
+      <Text kind="caption" bold tone={tone}>
         {label}
       </Text>
     </View>
@@ -27,65 +27,69 @@ export const Tag = ({label, tone = 'label'}: Props) => {
 
 interface ChipProps extends Props {
   onPress(): void;
+  /** Follows the label. With an empty label, `spoken` must name the chip. */
+  icon?: IconName;
   /** Given, the chip is one of a set to choose from. */
   chosen?: boolean;
+  /** The name of that set, for screen readers. */
+  group?: string;
   disabled?: boolean;
   spoken?: string;
-  /** A longer label, whose size the chip keeps. */
-  roomFor?: string;
 }
 
-export const Chip = steady(
-  'onPress',
-  ({
-    label,
-    tone = 'label',
-    chosen,
-    spoken,
-    roomFor = label,
-    ...rest
-  }: ChipProps) => {
-    const {colors} = useTheme();
-    const styles = useStyles();
-    const isShort = label !== roomFor;
-    const text = (locale: string, style: StyleProp<TextStyle>) => (
-      <Text kind="small" bold tone={chosen ? 'onBrand' : tone} style={style}>
-        {locale}
-      </Text>
-    );
-    return (
-      <Touchable
-        role={chosen === undefined ? 'button' : 'radio'}
-        aria-checked={chosen}
-        aria-label={spoken}
-        style={[
-          styles.tag,
-          styles.chip,
-          {borderColor: colors[tone]},
-          chosen && styles.chosen,
-        ]}
-        {...rest}>
-        {text(roomFor, isShort && UNSEEN)}
-        {isShort && text(label, styles.over)}
-      </Touchable>
-    );
-  },
-);
+export const Chip = ({
+  label,
+  tone = 'label',
+  icon,
+  chosen,
+  group,
+  spoken,
+  disabled,
+  onPress,
+}: ChipProps) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const ink = chosen ? 'onBrand' : tone;
+  return (
+    <Touchable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-checked={chosen}
+      aria-label={spoken}
+      accessibilityHint={group}
+      style={[
+        styles.tag,
+        styles.chip,
+        {borderColor: colors[tone]},
+        chosen && styles.chosen,
+      ]}
+      disabled={disabled}
+      onPress={onPress}>
+      {label !== '' && (
+        <Text kind="small" bold tone={ink} style={layout.shrink}>
+          {label}
+        </Text>
+      )}
+      {icon && <Icon name={icon} tone={ink} size={16} />}
+    </Touchable>
+  );
+};
 
 const useStyles = themedStyles(colors => ({
   tag: {
     maxWidth: '100%',
-    paddingHorizontal: 6,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
     borderWidth: 1,
     borderRadius: RADIUS,
   },
   chip: {
+    flexDirection: 'row',
+    gap: 4,
     minWidth: TARGET,
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 10,
   },
-  over: {position: 'absolute'},
   chosen: {backgroundColor: colors.brand},
 }));

@@ -28,7 +28,7 @@ export const Choice = <T extends string | number>({
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   return (
-    <Field {...field}>
+    <Field isGroup {...field}>
       <View
         role="radiogroup"
         aria-label={field.label}
@@ -40,6 +40,8 @@ export const Choice = <T extends string | number>({
               key={option.value}
               role="radio"
               aria-checked={isChosen}
+              // VoiceOver does not read the group's label.
+              accessibilityHint={field.label}
               style={[styles.option, isChosen && styles.chosen]}
               onPress={() => onChange(option.value)}>
               <Text

@@ -10,6 +10,7 @@ import {Field, type FieldProps, useFieldStyles} from './Field';
 import {useLocale} from './locale';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useAnnounceChange} from './useAnnounce';
 
 interface Props {
   /** A midnight on the site's clock. */
@@ -24,6 +25,7 @@ const Calendar = ({value, onChange}: Props) => {
   const styles = useStyles();
   const {t, f} = useLocale();
   const [monthMin, setMonthMin] = useState(monthStart(value));
+  useAnnounceChange(f.month(monthMin));
   const firstMin = weekStart(monthMin);
   const days = daysFrom(
     firstMin,
@@ -37,7 +39,7 @@ const Calendar = ({value, onChange}: Props) => {
           label={t('common.previousMonth')}
           onPress={() => setMonthMin(monthStart(monthMin, -1))}
         />
-        <Text bold aria-live="polite" style={[layout.fill, layout.centred]}>
+        <Text bold style={[layout.fill, layout.centred]}>
           {f.month(monthMin)}
         </Text>
         <IconButton

@@ -14,7 +14,7 @@ interface Props {
   onClose(): void;
 }
 
-/** Asks before deleting. Its children say what will happen. */
+/** Asks before deleting, which can then be undone. Its children say what will happen. */
 export const DeleteSheet = ({
   name,
   label,
@@ -37,7 +37,9 @@ export const DeleteSheet = ({
             look="danger"
             label={label ?? t('common.delete')}
             disabled={!edit}
-            onPress={() => edit && save(edit, onDeleted)}
+            onPress={() =>
+              edit && save(edit, onDeleted, t('common.deleted', {name}))
+            }
           />
         </>
       }>

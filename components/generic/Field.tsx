@@ -1,14 +1,14 @@
 import {
   Children,
-  createContext,
   type PropsWithChildren,
   useContext,
   useEffect,
   useRef,
 } from 'react';
-import {useWindowDimensions, View} from 'react-native';
-import {GAP, RADIUS, TARGET} from '../../stylesheets/metrics';
+import {type ScaledSize, useWindowDimensions, View} from 'react-native';
+import {GAP, GUTTER, RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {FormContext} from './form-context';
 import {Text} from './Text';
 import {useAnnounce} from './useAnnounce';
 
@@ -18,32 +18,30 @@ export interface FieldProps {
   error?: string;
 }
 
-/** Where a form's fields make it known that they have an error. */
-export const WrongFields = createContext<Set<View | null> | null>(null);
+interface Props extends FieldProps {
+  /** Its controls are named otherwise, so screen readers need the label too. */
+  isGroup?: boolean;
+}
 
 /** A label above a control, and its error or hint below. */
 export const Field = ({
   label,
   hint,
   error,
+  isGroup,
   children,
-}: PropsWithChildren<FieldProps>) => {
+}: PropsWithChildren<Props>) => {
   const styles = useFieldStyles();
-  const wrongFields = useContext(WrongFields);
+  const reportError = useContext(FormContext)?.reportError;
   useAnnounce(error);
   const view = useRef<View>(null);
-  useEffect(() => {
-    const {current} = view;
-    if (error) {
-      wrongFields?.add(current);
-    }
-    return () => {
-      wrongFields?.delete(current);
-    };
-  }, [error, wrongFields]);
+  useEffect(
+    () => (error && view.current ? reportError?.(view.current) : undefined),
+    [error, reportError],
+  );
   return (
     <View ref={view} collapsable={false} style={styles.field}>
-      <Text kind="small" tone="label" aria-hidden>
+      <Text kind="caption" tone="label" aria-hidden={!isGroup}>
         {label}
       </Text>
       {children}
@@ -63,6 +61,10 @@ export const Field = ({
 };
 
 const NARROWEST_FIELD = 136;
+const COLUMN_GAP = 8;
+
+export const fitsTwoFields = ({width, fontScale}: ScaledSize) =>
+  2 * (NARROWEST_FIELD * fontScale + GUTTER) + COLUMN_GAP <= width;
 
 /** Two fields side by side, which stack when the text is large. */
 export const Fields = ({children}: PropsWithChildren) => {
@@ -79,9 +81,14 @@ export const Fields = ({children}: PropsWithChildren) => {
   );
 };
 
-export const useFieldStyles = themedStyles((colors, fonts) => ({
-  field: {gap: 2},
-  fields: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: GAP},
+export const useFieldStyles = themedStyles(colors => ({
+  field: {gap: 1},
+  fields: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: COLUMN_GAP,
+    rowGap: 8,
+  },
   column: {flexGrow: 1, flexShrink: 1},
   box: {
     flexDirection: 'row',
@@ -93,13 +100,4 @@ export const useFieldStyles = themedStyles((colors, fonts) => ({
     overflow: 'hidden',
   },
   inset: {paddingHorizontal: GAP},
-  invalid: {borderColor: colors.danger},
-  input: {
-    width: '100%',
-    minHeight: TARGET,
-    paddingVertical: 0,
-    fontSize: 16,
-    fontFamily: fonts.regular,
-    color: colors.text,
-  },
 }));

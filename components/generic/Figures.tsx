@@ -4,34 +4,35 @@ import {partsOf} from '../../format';
 import type {Tone} from '../../stylesheets/colors';
 import {GAP, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
-import {Blank, Blanks} from './Blank';
 import {type Props as TextProps, Text} from './Text';
 
-/** A blank for a number in bold, and its unit plain. */
-const WithUnit = memo(({unit, style, ...rest}: TextProps & {unit: string}) => {
+/** Sets a formatted quantity: its number in bold, and its unit plain. */
+export const Amount = ({
+  children,
+  kind,
+  tone,
+  style,
+  ...rest
+}: TextProps & {children: string}) => {
   const styles = useStyles();
-  const isFigure = rest.kind === 'figure';
+  const {number, unit} = partsOf(children);
+  const isFigure = kind === 'figure';
   return (
-    <Text bold={!isFigure} style={[styles.tabular, style]} {...rest}>
-      <Blank />
+    <Text
+      kind={kind}
+      tone={tone}
+      bold={!isFigure}
+      style={[styles.tabular, style]}
+      {...rest}>
+      {number}
       {unit !== '' && (
         <Text
-          kind={isFigure ? 'small' : rest.kind}
-          tone={isFigure ? 'muted' : rest.tone}>
+          kind={isFigure ? 'caption' : kind}
+          tone={isFigure ? 'muted' : tone}>
           {` ${unit}`}
         </Text>
       )}
     </Text>
-  );
-});
-
-/** Sets a formatted quantity. */
-export const Amount = ({children, ...rest}: TextProps & {children: string}) => {
-  const {number, unit} = partsOf(children);
-  return (
-    <Blanks value={[number]}>
-      <WithUnit unit={unit} {...rest} />
-    </Blanks>
   );
 };
 
@@ -47,16 +48,15 @@ interface Labelled {
 export const Figure = memo(
   ({label, value, tone, style}: Labelled & {style?: ViewStyle}) => {
     const styles = useStyles();
-    const {number, unit} = partsOf(value);
     return (
-      <Blanks value={[number]}>
-        <View accessible style={[styles.figure, style]}>
-          <Text kind="small" tone="label">
-            {label}
-          </Text>
-          <WithUnit kind="figure" tone={tone} unit={unit} />
-        </View>
-      </Blanks>
+      <View accessible style={[styles.figure, style]}>
+        <Text kind="caption" tone="label">
+          {label}
+        </Text>
+        <Amount kind="figure" tone={tone}>
+          {value}
+        </Amount>
+      </View>
     );
   },
 );
@@ -65,14 +65,12 @@ export const Figure = memo(
 export const Pair = memo(({label, value, tone}: Labelled) => {
   const styles = useStyles();
   return (
-    <Blanks value={[` ${value}`]}>
-      <Text kind="small" tone={tone} style={styles.figure}>
-        <Text kind="small" tone="label">
-          {label}
-        </Text>
-        <Blank />
+    <Text kind="small" tone={tone} style={styles.figure}>
+      <Text kind="small" tone="label">
+        {label}
       </Text>
-    </Blanks>
+      {` ${value}`}
+    </Text>
   );
 });
 

@@ -5,7 +5,6 @@ import type {Tone} from '../../stylesheets/colors';
 import {layout, useRules} from '../../stylesheets/layout';
 import {GAP} from '../../stylesheets/metrics';
 import {type LabelledText, Pair} from './Figures';
-import {steady} from './steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -35,22 +34,19 @@ type HeadProps = Pick<Props, 'title' | 'tone' | 'summary'> & {
   onPress(): void;
 };
 
-const Head = steady(
-  'onPress',
-  ({title, tone = 'label', summary, isOpen, onPress}: HeadProps) => (
-    <Touchable
-      aria-expanded={isOpen}
-      style={[layout.row, styles.head]}
-      onPress={onPress}>
-      <View style={layout.fill}>
-        <Text bold tone={tone}>
-          {title}
-        </Text>
-        {!isOpen && summary !== undefined && <Summary>{summary}</Summary>}
-      </View>
-      <Icon name={isOpen ? 'up' : 'down'} tone={tone} size={18} />
-    </Touchable>
-  ),
+const Head = ({title, tone = 'label', summary, isOpen, onPress}: HeadProps) => (
+  <Touchable
+    aria-expanded={isOpen}
+    style={[layout.row, styles.head]}
+    onPress={onPress}>
+    <View style={layout.fill}>
+      <Text bold tone={tone}>
+        {title}
+      </Text>
+      {!isOpen && summary !== undefined && <Summary>{summary}</Summary>}
+    </View>
+    <Icon name={isOpen ? 'up' : 'down'} tone={tone} size={18} />
+  </Touchable>
 );
 
 /** A section that is one tap away. Its content is not mounted until then. */

@@ -45,7 +45,7 @@ export const Footer = ({
 
 const useStyles = themedStyles(colors => ({
   oneLine: {flexDirection: 'row'},
-  actions: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10},
+  actions: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8},
   done: {
     justifyContent: 'center',
     paddingHorizontal: GUTTER,

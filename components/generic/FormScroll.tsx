@@ -1,106 +1,105 @@
-import {
-  type Ref,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import {type ReactNode, type Ref, useImperativeHandle, useRef} from 'react';
 import {
   Keyboard,
   ScrollView,
   type ScrollViewProps,
-  TextInput,
+  type StyleProp,
+  useWindowDimensions,
   View,
+  type ViewStyle,
 } from 'react-native';
 import {layout} from '../../stylesheets/layout';
-import {WrongFields} from './Field';
-import {useKeyboard} from './keyboard';
-import {FormParts, type Parts} from './OnScreenFirst';
+import {GUTTER} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {fitsTwoFields} from './Field';
+import {FormContext} from './form-context';
+import {useFormScroll} from './useFormScroll';
 
-/** Leaves room under a field for its error. */
-const CLEARANCE = 48;
+/** In a lower window, a pinned block and the keyboard would leave nothing to see. */
+const PINS_FROM_HEIGHT = 600;
+const PINNED_INDICES = [1];
 
 export interface Form {
   /** Scrolls to a field that has an error, or else to this view. */
   showErrorOr(view: View | null): void;
 }
 
-type Props = ScrollViewProps & {ref?: Ref<Form>};
+interface Props extends Pick<ScrollViewProps, 'children' | 'tabIndex'> {
+  ref?: Ref<Form>;
+  /** Stands over `pinned`, and scrolls away. */
+  header?: ReactNode;
+  /** Stays in view while the children scroll, where the screen has room. */
+  pinned?: ReactNode;
+  /** For the view around the children, which has a gutter and gaps. */
+  bodyStyle?: StyleProp<ViewStyle>;
+}
 
-/** Scrolls a form, and brings the field in use back into view when it shrinks. */
-export const FormScroll = ({ref, ...props}: Props) => {
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const offset = useRef(0);
+/** Scrolls a form, and keeps the field in use in view. */
+export const FormScroll = ({
+  ref,
+  header,
+  pinned,
+  bodyStyle,
+  tabIndex,
+  children,
+}: Props) => {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const hasPinned = Boolean(pinned);
+  // Pinning mounts the block anew, so nothing that typing changes may decide it.
+  const isPinned =
+    hasPinned && window.height >= PINS_FROM_HEIGHT && fitsTwoFields(window);
+  const {scrollRef, showFocused, showAtTop, ...events} =
+    useFormScroll(isPinned);
 
-  const [visibleHeight, setVisibleHeight] = useState(0);
-  const {isTyping} = useKeyboard();
-
-  const [wrongFields] = useState(() => new Set<View | null>());
-  const [parts] = useState<Parts>(() => new Map());
-
-  const locateParts = () =>
-    scroll.current
-      ?.getNativeScrollRef()
-      ?.measureInWindow((_x, y, _width, height) =>
-        parts.forEach((setBelow, view) =>
-          // A hidden part measures as empty, and will return to where it was.
-          view?.measureInWindow(
-            (_left, top, width) => width && setBelow(top > y + height),
-          ),
-        ),
-      );
-
+  const invalidFields = useRef(new Set<View>());
+  const reportError = (field: View) => {
+    invalidFields.current.add(field);
+    return () => {
+      invalidFields.current.delete(field);
+    };
+  };
   useImperativeHandle(ref, () => ({
     showErrorOr: view => {
-      const [target = view] = wrongFields;
+      const [invalid] = invalidFields.current;
       Keyboard.dismiss();
-      if (content.current) {
-        target?.measureLayout(content.current, (_left, y) =>
-          scroll.current?.scrollTo({y}),
-        );
-      }
+      showAtTop(invalid ?? view);
     },
   }));
 
-  // iOS shrinks the frame before it reports the keyboard, and Android after.
-  useEffect(() => {
-    if (isTyping && content.current) {
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        content.current,
-        (_left, top, _width, height) => {
-          const y = top + height + CLEARANCE - visibleHeight;
-          if (y > offset.current) {
-            scroll.current?.scrollTo({y: Math.min(y, top)});
-          }
-        },
-        // The field belongs to another form, such as a sheet's.
-        () => {},
-      );
-    }
-  }, [isTyping, visibleHeight, scroll]);
-
   return (
-    <ScrollView
-      ref={scroll}
-      testID="scroller"
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
-      onScroll={event => {
-        offset.current = event.nativeEvent.contentOffset.y;
-        locateParts();
-      }}
-      onLayout={({nativeEvent}) => {
-        setVisibleHeight(nativeEvent.layout.height);
-        locateParts();
-      }}
-      onContentSizeChange={locateParts}
-      {...props}>
-      <View ref={content} collapsable={false} style={layout.padded}>
-        <WrongFields value={wrongFields}>
-          <FormParts value={parts}>{props.children}</FormParts>
-        </WrongFields>
-      </View>
-    </ScrollView>
+    <FormContext value={{reportError, reportFocus: showFocused}}>
+      <ScrollView
+        ref={scrollRef}
+        testID="scroller"
+        tabIndex={tabIndex}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={isPinned ? PINNED_INDICES : undefined}
+        scrollEventThrottle={100}
+        onScroll={events.onScroll}
+        onLayout={events.onLayout}>
+        <View style={styles.header}>{header}</View>
+        <View onLayout={events.onPinnedLayout}>
+          {hasPinned && <View style={styles.pinned}>{pinned}</View>}
+        </View>
+        <View
+          style={[layout.padded, hasPinned && styles.underPinned, bodyStyle]}
+          onLayout={events.onBodyLayout}>
+          {children}
+        </View>
+      </ScrollView>
+    </FormContext>
   );
 };
+
+const useStyles = themedStyles(colors => ({
+  header: {paddingHorizontal: GUTTER},
+  pinned: {
+    gap: 4,
+    paddingHorizontal: GUTTER,
+    paddingTop: 4,
+    paddingBottom: 8,
+    backgroundColor: colors.page,
+  },
+  underPinned: {paddingTop: 0},
+}));

@@ -4,6 +4,7 @@ import {Icon} from '../../assets/icons';
 import {layout} from '../../stylesheets/layout';
 import {RADIUS} from '../../stylesheets/metrics';
 import {themedStyles, useTheme} from '../../stylesheets/theme';
+import {ArrivalShield} from './TapGuard';
 import {Text} from './Text';
 import {useAnnounce} from './useAnnounce';
 
@@ -45,7 +46,12 @@ export const Note = memo(({kind, title, text, announce, children}: Props) => {
           </Text>
         )}
         {text !== undefined && <Text kind="small">{text}</Text>}
-        {children}
+        {children && (
+          <View>
+            {children}
+            <ArrivalShield />
+          </View>
+        )}
       </View>
     </View>
   );

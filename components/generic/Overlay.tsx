@@ -3,13 +3,14 @@ import {
   type PropsWithChildren,
   type RefObject,
   useContext,
-  useEffect,
+  useImperativeHandle,
   useRef,
 } from 'react';
 import {Modal} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {themedStyles} from '../../stylesheets/theme';
 import {KeyboardFrame} from './keyboard';
+import {TapShield} from './TapGuard';
 
 type Props = PropsWithChildren<{label: string; onBack?(): void}>;
 
@@ -22,11 +23,9 @@ const BackContext = createContext<RefObject<Props['onBack']> | null>(null);
 export const Overlay = ({label, onBack, children}: Props) => {
   const styles = useStyles();
   const outer = useContext(BackContext);
-  const own = useRef(onBack);
-  const back = outer ?? own;
-  useEffect(() => {
-    back.current = onBack ?? back.current;
-  });
+  const ownRef = useRef(onBack);
+  const backRef = outer ?? ownRef;
+  useImperativeHandle(onBack ? backRef : null, () => onBack, [onBack]);
   return outer ? (
     children
   ) : (
@@ -36,10 +35,12 @@ export const Overlay = ({label, onBack, children}: Props) => {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      onRequestClose={() => back.current?.()}>
-      <BackContext value={back}>
+      onRequestClose={() => backRef.current?.()}>
+      <BackContext value={backRef}>
+        {/* On Android a modal lies outside the app's gesture root. */}
         <GestureHandlerRootView style={styles.scrim}>
           <KeyboardFrame>{children}</KeyboardFrame>
+          <TapShield />
         </GestureHandlerRootView>
       </BackContext>
     </Modal>

@@ -8,7 +8,7 @@ import {GAP, GUTTER, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles, useTheme} from '../../stylesheets/theme';
 import type {Option} from './Choice';
 import {Field, type FieldProps, useFieldStyles} from './Field';
-import {steady} from './steady';
+import {TapShield, useAreTapsPaused, usePauseTaps} from './TapGuard';
 import {Text} from './Text';
 
 interface Props extends FieldProps {
@@ -46,76 +46,96 @@ const Item = ({label, isChosen}: {label: string; isChosen?: boolean}) => {
 
 const renderArrow = () => <Arrow />;
 const renderItem = ({label}: Option<string>, isChosen?: boolean) => (
-  <Item label={label} isChosen={isChosen} />
+  <>
+    <Item label={label} isChosen={isChosen} />
+    <TapShield />
+  </>
 );
 
 /**
  * One of many options. The list opens in the middle of the screen: anchored to
  * its field, it sits a status bar too low on edge-to-edge Android.
  */
-export const Picker = steady(
-  'onChange',
-  ({options, value, placeholder = '', onChange, ...field}: Props) => {
-    const fieldStyles = useFieldStyles();
-    const styles = useStyles();
-    const {colors} = useTheme();
-    const {top, bottom} = useSafeAreaInsets();
-    const dropdown = useRef<IDropdownRef>(null);
-    // The dropdown writes an index into each item that it is given.
-    const data = useMemo(() => options.map(option => ({...option})), [options]);
-    const shown =
-      options.find(option => option.value === value)?.label ?? placeholder;
-    return (
-      <Field {...field}>
-        <View style={fieldStyles.box}>
-          <Dropdown
-            ref={dropdown}
-            mode="modal"
-            data={data}
-            labelField="label"
-            valueField="value"
-            value={value}
-            placeholder={shown}
-            // Confirming leaves it to `value` to say what is chosen.
-            confirmSelectItem
-            onConfirmSelectItem={(option: Option<string>) => {
-              dropdown.current?.close();
-              if (option.value !== value) {
-                onChange(option.value);
-              }
-            }}
-            onChange={Keyboard.dismiss}
-            onFocus={Keyboard.dismiss}
-            autoScroll={false}
-            inverted={false}
-            style={layout.fill}
-            selectedTextStyle={styles.text}
-            placeholderStyle={styles.text}
-            selectedTextProps={{
-              role: 'button',
-              'aria-label': `${field.label}, ${shown}`,
-              numberOfLines: 1,
-              maxFontSizeMultiplier: 2,
-            }}
-            containerStyle={[
-              styles.list,
-              {marginTop: top, marginBottom: bottom + GUTTER},
-            ]}
-            flatListProps={{
-              role: 'radiogroup',
-              accessibilityLabel: field.label,
-              initialNumToRender: 20,
-            }}
-            backgroundColor={colors.scrim}
-            activeColor={colors.badge}
-            renderRightIcon={renderArrow}
-            renderItem={renderItem}
-          />
-        </View>
-      </Field>
-    );
-  },
-);
+export const Picker = ({
+  options,
+  value,
+  placeholder = '',
+  onChange,
+  ...field
+}: Props) => {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {top, bottom} = useSafeAreaInsets();
+  const dropdown = useRef<IDropdownRef>(null);
+  const pauseTaps = usePauseTaps();
+  const areTapsPaused = useAreTapsPaused();
+  const wasOpen = useRef(false);
+  // The dropdown also reports closing when it is removed unopened.
+  const onToggle = (isOpen: boolean) => {
+    if (isOpen !== wasOpen.current) {
+      wasOpen.current = isOpen;
+      Keyboard.dismiss();
+      pauseTaps();
+    }
+  };
+  // The dropdown writes an index into each item that it is given.
+  const data = useMemo(() => options.map(option => ({...option})), [options]);
+  const shown =
+    options.find(option => option.value === value)?.label ?? placeholder;
+  return (
+    <Field {...field}>
+      <View style={fieldStyles.box}>
+        <Dropdown
+          ref={dropdown}
+          mode="modal"
+          data={data}
+          labelField="label"
+          valueField="value"
+          value={value}
+          placeholder={shown}
+          // Confirming leaves it to `value` to say what is chosen.
+          confirmSelectItem
+          onConfirmSelectItem={(option: Option<string>) => {
+            dropdown.current?.close();
+            if (option.value !== value) {
+              onChange(option.value);
+            }
+          }}
+          onChange={Keyboard.dismiss}
+          onFocus={() => onToggle(true)}
+          onBlur={() => onToggle(false)}
+          // No shield can be put over its backdrop.
+          disable={areTapsPaused}
+          autoScroll={false}
+          inverted={false}
+          style={layout.fill}
+          selectedTextStyle={styles.text}
+          placeholderStyle={styles.text}
+          selectedTextProps={{
+            role: 'button',
+            'aria-label': `${field.label}, ${shown}`,
+            numberOfLines: 1,
+            maxFontSizeMultiplier: 2,
+          }}
+          containerStyle={[
+            styles.list,
+            {marginTop: top, marginBottom: bottom + GUTTER},
+          ]}
+          flatListProps={{
+            role: 'radiogroup',
+            accessibilityLabel: field.label,
+            initialNumToRender: 20,
+          }}
+          backgroundColor={colors.scrim}
+          activeColor={colors.badge}
+          renderRightIcon={renderArrow}
+          renderItem={renderItem}
+        />
+      </View>
+    </Field>
+  );
+};
 
 const useStyles = themedStyles((colors, fonts) => ({
   text: {

@@ -11,6 +11,8 @@ import {Footer} from './Footer';
 import {KeyboardFrame, useKeyboard} from './keyboard';
 import {useLocale} from './locale';
 import type {Message} from './Note';
+import {useTapGuard} from './TapGuard';
+import {UndoBar, type UndoBarProps} from './UndoBar';
 
 interface Props {
   /** A back button unless given. */
@@ -18,6 +20,8 @@ interface Props {
   right?: ReactNode;
   footer?: ReactNode;
   notice?: Message;
+  /** The screen's own change to undo, or null for none. Left out, the library's. */
+  undo?: UndoBarProps | null;
 }
 
 const BackButton = () => {
@@ -39,11 +43,13 @@ export const Screen = ({
   right,
   footer,
   notice,
+  undo,
   children,
 }: PropsWithChildren<Props>) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {isCramped} = useKeyboard();
+  const {isTyping, isCramped} = useKeyboard();
+  useTapGuard();
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
   return (
     <KeyboardFrame>
@@ -64,6 +70,7 @@ export const Screen = ({
       <View role="main" style={[styles.page, sides]}>
         <View style={styles.content}>
           <View style={styles.page}>{children}</View>
+          {undo && !isTyping && <UndoBar {...undo} />}
           <Footer notice={notice}>{footer}</Footer>
         </View>
       </View>
@@ -78,7 +85,12 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'space-between',
     backgroundColor: colors.brand,
   },
-  corner: {width: TARGET, height: TARGET, margin: 5},
+  corner: {
+    width: TARGET,
+    height: TARGET,
+    marginHorizontal: 5,
+    marginVertical: 2,
+  },
   page: {flex: 1, backgroundColor: colors.page},
   content: {flex: 1, width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center'},
 }));

@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {scheduleOnRN} from 'react-native-worklets';
 import {layout} from '../../stylesheets/layout';
 import {GUTTER, MAX_WIDTH} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
@@ -17,6 +18,7 @@ import {useKeyboard} from './keyboard';
 import {useLocale} from './locale';
 import type {Message} from './Note';
 import {Overlay} from './Overlay';
+import {useTapGuard} from './TapGuard';
 import {Text} from './Text';
 
 const RISE = 60;
@@ -43,19 +45,23 @@ export const Sheet = ({
   const {t} = useLocale();
   const insets = useSafeAreaInsets();
   const {isCramped} = useKeyboard();
+  useTapGuard(title);
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
   const slide = useAnimatedStyle(() => ({
     transform: [{translateY: drop.get()}],
   }));
   const drag = usePanGesture({
-    disableReanimated: true,
     activeOffsetY: 8,
-    onUpdate: event => drop.set(Math.max(0, event.translationY)),
+    onUpdate: event => {
+      'worklet';
+      drop.set(Math.max(0, event.translationY));
+    },
     onDeactivate: event => {
+      'worklet';
       drop.set(withTiming(0, SETTLE));
       if (event.translationY > DISMISS_AFTER) {
-        onClose();
+        scheduleOnRN(onClose);
       }
     },
   });
@@ -77,7 +83,9 @@ export const Sheet = ({
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />
-        <Animated.View style={[styles.sheet, slide]}>
+        <Animated.View
+          style={[styles.sheet, slide]}
+          onAccessibilityEscape={onClose}>
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={isCramped && layout.hidden}>
               <View style={styles.grabber} />
@@ -94,7 +102,7 @@ export const Sheet = ({
               </View>
             </View>
           </GestureDetector>
-          <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
+          <FormScroll tabIndex={0} bodyStyle={styles.body}>
             {children}
           </FormScroll>
           <Footer notice={notice}>{footer}</Footer>
@@ -123,5 +131,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.hairline,
   },
   head: {paddingLeft: GUTTER, paddingRight: 4},
-  content: {marginTop: -12},
+  body: {paddingTop: 4},
 }));

@@ -18,10 +18,17 @@ export const Cell = memo(({flex, isFirst, style, ...text}: CellProps) => (
   />
 ));
 
-export const TableRow = ({children}: PropsWithChildren) => {
+export const TableRow = ({
+  hint,
+  children,
+}: PropsWithChildren<{hint?: string}>) => {
   const rules = useRules();
   return (
-    <View role="row" accessible style={[styles.row, rules.below]}>
+    <View
+      role="row"
+      accessible
+      accessibilityHint={hint}
+      style={[styles.row, rules.below]}>
       {children}
     </View>
   );
@@ -47,12 +54,13 @@ export const Table = ({
   return (
     <TextScale value={Math.min(most, Math.max(1, width / NARROWEST))}>
       <View role="table" aria-label={label}>
-        <TableRow>
+        {/* VoiceOver does not read the table's own label. */}
+        <TableRow hint={label}>
           {heads.map((head, column) => (
             <Cell
               key={column}
               role="columnheader"
-              kind="small"
+              kind="caption"
               tone="label"
               flex={widths[column]}
               isFirst={column === 0}>
@@ -67,6 +75,6 @@ export const Table = ({
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 5},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 2},
   cell: {flexBasis: 0, minWidth: 0, fontVariant: ['tabular-nums']},
 });

@@ -3,11 +3,13 @@ import {Text as NativeText, type TextProps, type TextStyle} from 'react-native';
 import type {Tone} from '../../stylesheets/colors';
 import {themedStyles} from '../../stylesheets/theme';
 
+export const MAX_TEXT_SCALE = 2;
+
 /** How far the phone's text size may enlarge the text inside. */
-export const TextScale = createContext(2);
+export const TextScale = createContext(MAX_TEXT_SCALE);
 
 export interface Props extends TextProps {
-  kind?: 'title' | 'heading' | 'figure' | 'body' | 'small';
+  kind?: 'title' | 'heading' | 'figure' | 'body' | 'small' | 'caption';
   tone?: Tone;
   bold?: boolean;
 }
@@ -48,9 +50,10 @@ const useStyles = themedStyles((_, fonts) => {
   return {
     title: sized(26, 34, fonts.bold),
     heading: sized(18, 26, fonts.bold),
-    figure: {...sized(22, 28, fonts.bold), fontVariant: ['tabular-nums']},
+    figure: {...sized(21, 26, fonts.bold), fontVariant: ['tabular-nums']},
     body: sized(16, 22, fonts.regular),
     small: sized(14, 20, fonts.regular),
+    caption: sized(13, 17, fonts.regular),
     bold: {fontFamily: fonts.medium},
   };
 });

@@ -1,3 +1,4 @@
+import {useLayoutEffect, useRef} from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -5,22 +6,48 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import {usePauseTaps} from './TapGuard';
 
-type Props = Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>};
+/** A control that goes this soon after a tap went because of it. */
+const EFFECT_MS = 1000;
 
-/** Anything that can be tapped: a button by default, which shows the press. */
-export const Touchable = ({style, disabled, ...rest}: Props) => (
-  <Pressable
-    role="button"
-    disabled={disabled}
-    style={({pressed}) => [
-      style,
-      pressed && styles.pressed,
-      disabled && styles.disabled,
-    ]}
-    {...rest}
-  />
-);
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress?(): void;
+}
+
+/**
+ * Anything that can be tapped: a button by default, which shows the press. If
+ * a tap removes it, a second tap does not reach what takes its place.
+ */
+export const Touchable = ({style, disabled, onPress, ...rest}: Props) => {
+  const pauseTaps = usePauseTaps();
+  const pressedAt = useRef(-Infinity);
+  useLayoutEffect(
+    () => () => {
+      if (Date.now() - pressedAt.current < EFFECT_MS) {
+        pauseTaps();
+      }
+    },
+    [pauseTaps],
+  );
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      onPress={() => {
+        pressedAt.current = Date.now();
+        onPress?.();
+      }}
+      {...rest}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   pressed: {opacity: 0.6},

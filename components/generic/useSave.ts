@@ -1,29 +1,38 @@
-import {useCallback} from 'react';
 import {NewerDataError} from '../../services/storage-service';
-import {type Edit, useCommit} from '../../state/library';
-import {useLocale} from './locale';
+import {type Edit, useCommit, useLibrary} from '../../state/library';
+import {type Locale, useLocale} from './locale';
+import type {Message} from './Note';
 import {useAction} from './useAction';
 
-/** `onSaved` runs only once the edit is stored; otherwise `notice` says why not. */
+const failureOf = ({t}: Locale, error: unknown): Message => ({
+  kind: 'danger',
+  title: t('storage.saveFailed'),
+  text: t(
+    error instanceof NewerDataError
+      ? 'storage.newer'
+      : 'storage.saveFailedText',
+  ),
+});
+
+type Save = (
+  edit: Edit,
+  onSaved?: () => void,
+  undoLabel?: string,
+) => Promise<void>;
+
+/**
+ * `onSaved` runs only once the edit is stored; otherwise `notice` says why not,
+ * until a save from anywhere has worked. With an `undoLabel`, which says what
+ * was done, the edit can be undone.
+ */
 export const useSave = () => {
-  const {t} = useLocale();
-  const commit = useCommit();
-  const {run, notice} = useAction();
-  const save = useCallback(
-    (edit: Edit, onSaved?: () => void) =>
-      run(
-        () => commit(edit, onSaved),
-        error => ({
-          kind: 'danger',
-          title: t('storage.saveFailed'),
-          text: t(
-            error instanceof NewerDataError
-              ? 'storage.newer'
-              : 'storage.saveFailedText',
-          ),
-        }),
-      ),
-    [run, commit, t],
-  );
+  const locale = useLocale();
+  const commit: Save = useCommit();
+  const {run, notice} = useAction(useLibrary());
+  const save: Save = (edit, onSaved, undoLabel) =>
+    run(
+      () => commit(edit, onSaved, undoLabel),
+      error => failureOf(locale, error),
+    );
   return {save, notice};
 };

@@ -10,9 +10,15 @@ export const userOn = (page: Page) => {
   // A number field's name ends in its unit.
   const field = (label: string) =>
     control('textbox', new RegExp(`^${label}(,|$)`));
-  /** Waits until nothing on screen is still being worked out. */
+  /** Waits until nothing is still being worked out, and taps are taken again. */
   const settled = () =>
-    page.locator('[aria-busy=true]:visible').first().waitFor({state: 'hidden'});
+    page.waitForFunction(() =>
+      [
+        ...document.querySelectorAll(
+          '[aria-busy=true], [data-testid=tap-shield]',
+        ),
+      ].every(each => !each.checkVisibility()),
+    );
   // A script is so quick that a result can still arrive and move what it aims at.
   const press = async (target: Locator) => {
     await target.waitFor();

@@ -139,6 +139,9 @@ const en = {
     atTime: 'At {{time}}',
     labelled: '{{label}}: {{value}}',
     pending: 'Calculating…',
+    undo: 'Undo',
+    keepChange: 'Keep the change',
+    deleted: 'Deleted “{{name}}”',
   },
   leave: {
     title: 'Save your changes?',
@@ -316,6 +319,9 @@ const fr: typeof en = {
     atTime: 'À {{time}}',
     labelled: '{{label}}\u00a0: {{value}}',
     pending: 'Calcul en cours…',
+    undo: 'Annuler',
+    keepChange: 'Garder la modification',
+    deleted: 'Suppression de «\u00a0{{name}}\u00a0»',
   },
   leave: {
     title: 'Enregistrer vos modifications\u00a0?',
@@ -492,6 +498,9 @@ const de: typeof en = {
     atTime: 'Um {{time}}',
     labelled: '{{label}}: {{value}}',
     pending: 'Wird berechnet…',
+    undo: 'Rückgängig',
+    keepChange: 'Änderung behalten',
+    deleted: '„{{name}}“ gelöscht',
   },
   leave: {
     title: 'Änderungen sichern?',
@@ -667,6 +676,9 @@ const es: typeof en = {
     atTime: 'Hora: {{time}}',
     labelled: '{{label}}: {{value}}',
     pending: 'Calculando…',
+    undo: 'Deshacer',
+    keepChange: 'Mantener el cambio',
+    deleted: 'Se eliminó «{{name}}»',
   },
   leave: {
     title: '¿Guardar los cambios?',
@@ -844,6 +856,9 @@ const it: typeof en = {
     atTime: 'Ore {{time}}',
     labelled: '{{label}}: {{value}}',
     pending: 'Calcolo in corso…',
+    undo: 'Annulla',
+    keepChange: 'Mantieni la modifica',
+    deleted: 'Hai eliminato «{{name}}»',
   },
   leave: {
     title: 'Salvare le modifiche?',
@@ -1020,6 +1035,9 @@ const ja: WithoutSingulars<typeof en> = {
     atTime: '時刻 {{time}}',
     labelled: '{{label}}：{{value}}',
     pending: '計算中…',
+    undo: '元に戻す',
+    keepChange: '変更をそのままにする',
+    deleted: '「{{name}}」を削除しました',
   },
   leave: {
     title: '変更を保存しますか？',

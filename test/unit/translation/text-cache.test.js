@@ -1,9 +1,9 @@
 import {i18n} from '../../../translation';
-import {remembering} from '../../../translation/remembering';
+import {withTextCache} from '../../../translation/text-cache';
 
 test('a text is looked up once for each set of values', () => {
   const lookUp = jest.fn(i18n.getFixedT('en'));
-  const t = remembering(lookUp);
+  const t = withTextCache(lookUp);
   expect([1, 2, 1].map(count => t('dive.count', {count}))).toEqual([
     '1 dive',
     '2 dives',
@@ -14,7 +14,7 @@ test('a text is looked up once for each set of values', () => {
 
 test('texts do not pile up without end', () => {
   const lookUp = jest.fn();
-  const t = remembering(lookUp);
+  const t = withTextCache(lookUp);
   for (let number = 0; number <= 1000; number++) {
     t('dive.numbered', {number});
   }

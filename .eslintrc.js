@@ -32,7 +32,11 @@ const deviceLibraries = {
   ],
   message: 'Device services are handed to App.',
 };
-const everywhere = [tooling, phone, recoil, deviceLibraries];
+const engineParts = {
+  group: ['**/engine/*'],
+  message: 'The engine has one entry: import from its folder.',
+};
+const everywhere = [tooling, phone, recoil, deviceLibraries, engineParts];
 
 const ban = (files, patterns) => ({
   files,
@@ -65,9 +69,16 @@ module.exports = {
     {files: ['test/**'], env: {jest: true}},
     ban(['./index.js'], [tooling, recoil, deviceLibraries]),
     ban(['./App.tsx', 'components/**'], everywhere),
-    ban(['state/**'], [tooling, phone, deviceLibraries, above('state')]),
+    ban(
+      ['state/**'],
+      [tooling, phone, deviceLibraries, engineParts, above('state')],
+    ),
     ban(['services/**'], [...everywhere, above('services')]),
-    ban(['services/phone/**'], [tooling, recoil, above('services')]),
+    ban(
+      ['services/phone/**'],
+      [tooling, recoil, engineParts, above('services')],
+    ),
+    ban(['dev/**'], [engineParts]),
     ban(['engine/**'], [...everywhere, react, above('engine'), oneWay(LEAVES)]),
     ban(['models/**'], [...everywhere, react, above('models')]),
     ban(

@@ -3,18 +3,23 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {DiveIds} from '../state/open-dive';
 
-/** Screens with no parameters show the open trip or the open dive. */
+/** One diver's view of a dive. `member` is their place in the team. */
+type DiverView = DiveIds & {member: number};
+
 export type Routes = {
   Trips: undefined;
-  TripDetail: undefined;
-  Planner: undefined;
-  Tissues: {member: number};
-  Share: {member: number; card: 'plan' | 'slate'};
-  Export: {scope: 'dive' | 'trip' | 'all'; tripId?: string};
+  TripDetail: {tripId: string};
+  Planner: DiveIds;
+  Tissues: DiverView;
+  Share: DiverView & {card: 'plan' | 'slate'};
+  Export:
+    | (DiverView & {scope: 'dive'})
+    | {scope: 'trip' | 'all'; tripId?: string};
   Divers: undefined;
   /** `thenAddDive` goes on to the dive that was waiting for a first diver. */
-  DiverEditor: {diverId?: string; thenAddDive?: boolean};
+  DiverEditor: {diverId?: string; thenAddDive?: DiveIds};
   Settings: undefined;
   Licences: undefined;
   Backup: {tripId?: string};

@@ -1,68 +1,39 @@
-import {teamOf} from '../models/team';
-import {mixWarnings} from './assess/mix-warnings';
-import {oxygenDose} from './assess/oxygen';
-import {suppliesOf} from './assess/supplies';
-import {
-  breakWarnings,
-  exposureWarnings,
-  scheduleWarnings,
-  startWarnings,
-  supplyWarnings,
-} from './assess/warnings';
-import {waterOf} from './pressure';
-import {type DecoEngine, isDanger} from './results';
-import {scheduleDive} from './schedule';
+// The engine's one entry. ESLint keeps the other layers from reaching past it.
 
-/** Raise this with any change that can alter a result: it voids cached ones. */
-export const ENGINE_VERSION = 2;
-
-/** Each diver's schedule with its gas, oxygen and warnings, dangers first. */
-export const planDive: DecoEngine = (dive, settings, surfaceBar, starts) => {
-  const water = waterOf(surfaceBar, dive.waterType);
-  const schedules = scheduleDive(dive, settings, surfaceBar, starts);
-  const earlyExits = dive.levels.map((_, count) =>
-    scheduleDive(
-      {...dive, levels: dive.levels.slice(0, count)},
-      settings,
-      surfaceBar,
-      starts,
-    ),
-  );
-  const exits = [...earlyExits, schedules];
-
-  return teamOf(dive).map((kit, member) => {
-    const schedule = schedules[member];
-    const supplies = suppliesOf(member, exits, dive, water);
-    const dose = oxygenDose(schedule.segments, water);
-    const cnsPct = starts[member].cnsPct + dose.cnsPct;
-    const warnings = [
-      ...scheduleWarnings(
-        schedule,
-        exits.map(team => team[member]),
-      ),
-      ...startWarnings(starts[member], kit, surfaceBar),
-      ...breakWarnings(dive, schedule),
-      ...mixWarnings(schedule, {kit, settings, water}),
-      ...supplies.flatMap(supplyWarnings),
-      ...exposureWarnings(
-        dive,
-        starts[member],
-        cnsPct,
-        starts[member].otu + dose.otu,
-      ),
-    ];
-    return {
-      ...schedule,
-      ...dose,
-      cnsPct,
-      diveId: dive.id,
-      diverId: kit.diverId,
-      supplies,
-      gasUseL: Object.fromEntries(supplies.map(s => [s.gas.id, s.usedL])),
-      warnings: [
-        ...warnings.filter(isDanger),
-        ...warnings.filter(warning => !isDanger(warning)),
-      ],
-    };
-  });
-};
+export {type Breathing, breathedMix, breathedPpO2} from './breathing';
+export {
+  bestMix,
+  deepestDecoM,
+  density,
+  isHypoxic,
+  MAX_DENSITY,
+  MAX_END_M,
+  modM,
+  n2Pct,
+  narcoticDepthM,
+} from './breathing/mix';
+export {COMPARTMENTS} from './coefficients';
+export * from './explore';
+export {ENGINE_VERSION, planDive} from './plan-dive';
+export {
+  pressureAt,
+  SEA_LEVEL_BAR,
+  surfacePressureBar,
+  type Water,
+  waterOf,
+} from './pressure';
+export * from './results';
+export {scheduleDive} from './schedule';
+export {
+  endMin,
+  isStop,
+  lastLevelIndex,
+  outlineOf,
+  type Segment,
+  type StopKind,
+  switchesOf,
+} from './segments';
+export {namedStopM, stopDepthM, stopDepthsFrom, withStopsIn} from './stop-grid';
+export {tableOf, type TableRow} from './table';
+export * from './trip';
+export type {Work} from './work';

@@ -1,6 +1,5 @@
 import type {Dive} from '../models/dive';
 import type {CarriedGas} from '../models/gas';
-import type {PlanSettings} from '../models/settings';
 import type {Segment, StopKind} from './segments';
 import type {TissueState} from './tissues';
 
@@ -44,7 +43,7 @@ export type Finding =
   | ({code: 'minimumGas'; neededBar: number; plannedBar: number} & AtDepth)
   | {code: 'cns'; cnsPct: number; limitPct: number}
   | ({code: 'density'; density: number; limit: number} & AtDepth)
-  | ({code: 'narcosis'; endM: number} & AtDepth)
+  | ({code: 'narcosis'; narcoticDepthM: number} & AtDepth)
   | ({code: 'counterDiffusion'; n2RisePct: number; heFallPct: number} & AtDepth)
   | {
       code: 'unusedGas';
@@ -87,9 +86,20 @@ export type PlanResult = {
   diveId: string;
   diverId: string;
   warnings: Warning[];
-} & ((Schedule & Assessment) | {kind: 'blocked'; blockedById: string});
+} & (
+  | (Schedule & Assessment)
+  | {kind: 'blocked'; blockedById: string}
+  /** A stored dive that is outside the forms' limits. */
+  | {kind: 'invalid'}
+);
 
 export type Surfaced<R = PlanResult> = Extract<R, {kind: 'deco' | 'noStop'}>;
+
+/** With or without a way up, its bottom phase has gas and oxygen figures. */
+export type Assessed = Extract<PlanResult, Assessment>;
+
+export const isAssessed = (result: PlanResult): result is Assessed =>
+  'segments' in result;
 
 export const hasPlan = <R extends {kind: PlanResult['kind']}>(
   result: R,
@@ -113,7 +123,6 @@ export interface DiverStart {
 /** Starts and results are one for each diver, the lead first. */
 export type DecoEngine<R = PlanResult> = (
   dive: Dive,
-  settings: PlanSettings,
   surfaceBar: number,
   starts: DiverStart[],
 ) => R[];

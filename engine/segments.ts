@@ -1,5 +1,5 @@
-import type {CarriedGas, Mix} from '../models/gas';
-import {inspired} from './gas';
+import type {CarriedGas} from '../models/gas';
+import {type Breathing, inspired} from './breathing';
 import type {GfLine} from './gf-line';
 import {pressureAt, type Water} from './pressure';
 import {load, type Loading} from './tissues';
@@ -9,13 +9,12 @@ export type StopKind = 'deco' | 'switch' | 'break' | 'safety';
 export type SegmentKind = 'descent' | 'level' | 'ascent' | StopKind;
 
 /** A straight piece of one diver's dive. All else is derived from these. */
-export interface Segment {
+export interface Segment extends Breathing<CarriedGas> {
   kind: SegmentKind;
   fromM: number;
   toM: number;
   startMin: number;
   durationMin: number;
-  gas: CarriedGas;
   /** For a level, the line of the ascent that leaves it. */
   line: GfLine;
   before: Loading;
@@ -42,23 +41,26 @@ export const lastLevelIndex = (segments: Segment[]): number => {
 
 export const breathe = (
   loading: Loading,
-  mix: Mix,
+  breathing: Breathing,
   water: Water,
   fromM: number,
   toM: number,
   minutes: number,
 ): Loading => {
-  const from = inspired(mix, pressureAt(water, fromM));
-  const to = toM === fromM ? from : inspired(mix, pressureAt(water, toM));
+  const from = inspired(breathing, pressureAt(water, fromM));
+  const to = toM === fromM ? from : inspired(breathing, pressureAt(water, toM));
   return load(loading, from, to, minutes);
 };
 
 /** The depth and the loading after `share` (0 to 1) of a segment. */
 export const partWay = (segment: Segment, water: Water, share: number) => {
-  const {before, gas, fromM, toM, durationMin} = segment;
+  const {before, fromM, toM, durationMin} = segment;
   const depthM = fromM + (toM - fromM) * share;
   const minutes = durationMin * share;
-  return {depthM, loading: breathe(before, gas, water, fromM, depthM, minutes)};
+  return {
+    depthM,
+    loading: breathe(before, segment, water, fromM, depthM, minutes),
+  };
 };
 
 /** The segments that begin on another gas than the one before. */

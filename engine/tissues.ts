@@ -1,6 +1,6 @@
 import {AIR} from '../models/standards';
+import {type Inspired, inspired, openCircuit} from './breathing';
 import {COMPARTMENTS, HE_RATE, N2_RATE} from './coefficients';
-import {type Inspired, inspired} from './gas';
 
 /** Inert gas in each compartment, in bar. Never changed once made. */
 export interface Loading {
@@ -16,6 +16,8 @@ export interface TissueState extends Loading {
 /** Shared, so that dives without helium skip half of the arithmetic. */
 const EMPTY: readonly number[] = new Array(COMPARTMENTS).fill(0);
 
+const SURFACE_AIR = openCircuit(AIR);
+
 /** Schreiner's equation, which at constant depth is Haldane's. */
 const loadGas = (
   pressures: readonly number[],
@@ -24,7 +26,7 @@ const loadGas = (
   toBar: number,
   minutes: number,
 ) => {
-  if (minutes === 0 || (pressures === EMPTY && fromBar === 0)) {
+  if (minutes === 0 || (pressures === EMPTY && fromBar === 0 && toBar === 0)) {
     return pressures;
   }
   const {exp} = Math;
@@ -54,7 +56,7 @@ export const saturatedWithAir = (
   surfaceBar: number,
   timestampMin: number,
 ): TissueState => ({
-  pN2: EMPTY.map(() => inspired(AIR, surfaceBar).n2Bar),
+  pN2: EMPTY.map(() => inspired(SURFACE_AIR, surfaceBar).n2Bar),
   pHe: EMPTY,
   timestampMin,
 });
@@ -65,7 +67,7 @@ export const restUntil = (
   surfaceBar: number,
   untilMin: number,
 ): TissueState => {
-  const air = inspired(AIR, surfaceBar);
+  const air = inspired(SURFACE_AIR, surfaceBar);
   const minutes = Math.max(0, untilMin - state.timestampMin);
   const {pN2, pHe} = load(state, air, air, minutes);
   return {pN2, pHe, timestampMin: untilMin};

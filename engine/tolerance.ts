@@ -1,3 +1,4 @@
+import type {Inspired} from './breathing';
 import {
   COMPARTMENTS,
   HE_A,
@@ -7,7 +8,6 @@ import {
   N2_B,
   N2_RATE,
 } from './coefficients';
-import type {Inspired} from './gas';
 import type {Loading} from './tissues';
 
 // Gradient factors in this file are fractions: 0.7, not 70.

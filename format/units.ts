@@ -52,6 +52,7 @@ const UNITS = {
   },
   capacity: inBoth(unit('cuFt', CUBIC_FEET_PER_LITRE, 0, 5)),
   waterVolume: inBoth(unit('litres', 1, 1, 1)),
+  oxygenRate: inBoth(unit('litresPerMin', 1, 1, 0.1)),
   minutes: inBoth(unit('min', 1, 0, 1)),
   hours: inBoth(unit('hours', 1, 0, 1)),
   percent: inBoth(unit('percent', 1, 0, 1)),

@@ -7,7 +7,7 @@ import type {Trip} from './trip';
 export const DAY_MIN = 1440;
 const MINUTE_MS = 60_000;
 
-type Start = Pick<Trip, 'startDate' | 'startTimeMin'>;
+type Start = Pick<Trip, 'startDate' | 'dayStartMin'>;
 
 export const midnightOfDate = (isoDate: string): number =>
   Date.parse(`${isoDate}T00:00:00Z`) / MINUTE_MS;
@@ -23,12 +23,7 @@ export const isoDate = (clockMin: number): string =>
   isoDateTime(clockMin).slice(0, 10);
 
 export const tripStartMin = (trip: Start): number =>
-  midnightOfDate(trip.startDate) + trip.startTimeMin;
-
-export const startingAt = (clockMin: number): Start => ({
-  startDate: isoDate(clockMin),
-  startTimeMin: clockMin - midnightOf(clockMin),
-});
+  midnightOfDate(trip.startDate) + trip.dayStartMin;
 
 /** Uses the run time as shown, so that a day's times add up on screen. */
 export const surfacingMin = (startMin: number, runTimeMin: number): number =>

@@ -1,130 +1,113 @@
 import {z} from 'zod';
 import {roundDepthM} from '../format/units';
-import {personalFields} from './diver';
-import {idField, numberIn, obeying, optionalName, textUpTo} from './fields';
-import {carriedGasSchema} from './gas';
+import {
+  defaultOptions,
+  type DiveOptions,
+  diveOptionsSchema,
+} from './dive-options';
+import {divedEntrySchema} from './dived';
+import {
+  allDifferent,
+  clockField,
+  idField,
+  listUpTo,
+  numberIn,
+  obeying,
+  optionalName,
+  textUpTo,
+} from './fields';
 import {newId} from './ids';
+import {type Kit, kitSchema} from './kit';
+import {levelSchema, newLevel} from './levels';
 import {LIMITS, RANGES} from './limits';
-import {gradientProblems, profileProblems} from './rules';
-import {type Settings, waterTypeField} from './settings';
+import {profileProblems} from './rules';
+import type {Settings} from './settings';
 
-const allDifferent = (ids: string[]) => new Set(ids).size === ids.length;
+/** A day's first dive keeps its time. The others may follow the dive before. */
+const startSchema = z.discriminatedUnion('kind', [
+  z.object({kind: z.literal('clock'), clockMin: clockField}),
+  z.object({
+    kind: z.literal('interval'),
+    intervalMin: numberIn(RANGES.intervalMin),
+  }),
+]);
 
-/** All that one diver brings to one dive: a copy, never a link to the profile. */
-export const kitSchema = z
+/** What is known of someone who is not on the team. */
+const offTeamSchema = z.object({
+  diverId: idField,
+  /** `assumed` follows the lead's profile and gases, as anyone with no entry does. */
+  part: z.enum(['assumed', 'ownGases', 'satOut']),
+  /** What they breathe for `ownGases`, and get back on joining the team. */
+  kit: kitSchema.nullable(),
+});
+
+export const diveSchema = z
   .object({
-    diverId: idField,
-    ...personalFields,
-    gases: z.array(carriedGasSchema),
-    bottomGasId: idField,
-    decoGasIds: z.array(idField).max(LIMITS.decoGases),
-    /** The deco gas that is also breathed down to where the bottom gas is safe. */
-    travelGasId: idField.nullable(),
-  })
-  .superRefine(obeying(gradientProblems))
-  .refine(kit => {
-    const ids = [kit.bottomGasId, ...kit.decoGasIds];
-    return (
-      allDifferent(ids) &&
-      ids.length === kit.gases.length &&
-      ids.every((id, index) => id === kit.gases[index].id) &&
-      (kit.travelGasId === null || kit.decoGasIds.includes(kit.travelGasId))
-    );
-  }, 'gases must be the bottom gas and then the deco gases');
-
-/** A dive is its lead diver's kit, plus the profile that the team shares. */
-export const diveSchema = kitSchema
-  .safeExtend({
     id: idField,
+    /** Finds a dive its trip again if the file of trips is lost. */
     tripId: idField,
-    order: z.int().nonnegative(),
     name: optionalName,
     notes: textUpTo(LIMITS.notesLength),
     status: z.enum(['draft', 'planned']),
-    surfaceIntervalMin: numberIn(RANGES.intervalMin),
-    maxDepthM: numberIn(RANGES.depthM),
-    bottomTimeMin: numberIn(RANGES.bottomTimeMin),
-    levels: z
-      .array(
-        z.object({
-          depthM: numberIn(RANGES.depthM),
-          timeMin: numberIn(RANGES.bottomTimeMin),
-        }),
-      )
-      .max(LIMITS.levels - 1),
-    waterType: waterTypeField,
-    descentRate: numberIn(RANGES.rate),
-    ascentRate: numberIn(RANGES.rate),
-    /** From the first stop on; null keeps the ascent rate. */
-    decoAscentRate: numberIn(RANGES.rate).nullable(),
-    switchMin: numberIn(RANGES.switchMin),
-    oxygenBreaks: z
-      .object({
-        onMin: numberIn(RANGES.oxygenOnMin),
-        offMin: numberIn(RANGES.oxygenOffMin),
-      })
-      .nullable(),
-    safetyStop: z
-      .object({
-        depthM: numberIn(RANGES.safetyStopM),
-        timeMin: numberIn(RANGES.safetyStopMin),
-      })
-      .nullable(),
-    /** Multiplies bottom SAC for minimum gas. */
-    stressFactor: numberIn(RANGES.stressFactor),
-    turnRule: z.enum(['thirds', 'halves']),
-    whatIfMin: numberIn(RANGES.extraMin),
-    whatIfDepthM: numberIn(RANGES.extraDepthM),
-    buddies: z.array(kitSchema).max(LIMITS.buddies),
-    sharedSchedule: z.boolean(),
-    satOutIds: z.array(idField),
+    start: startSchema,
+    levels: listUpTo(levelSchema, LIMITS.levels).min(1),
+    /** The lead diver, then the buddies. Results come in the same order. */
+    team: listUpTo(kitSchema, 1 + LIMITS.buddies).min(1),
+    offTeam: z.array(offTeamSchema),
+    options: diveOptionsSchema,
+    /** Empty while the dive is only planned. */
+    dived: z.array(divedEntrySchema),
   })
   .superRefine(obeying(profileProblems))
   .refine(
     dive =>
-      allDifferent([
-        dive.diverId,
-        ...dive.buddies.map(buddy => buddy.diverId),
-        ...dive.satOutIds,
-      ]),
+      allDifferent([...dive.team, ...dive.offTeam].map(each => each.diverId)),
     'a diver is listed twice',
   );
 
 /** About four times as fast, for every edit and for all dives at a start. */
 export const compiledDiveSchema = z.compile(diveSchema);
 
-export type Kit = z.infer<typeof kitSchema>;
 export type Dive = z.infer<typeof diveSchema>;
+export type DiveStart = Dive['start'];
+export type OffTeam = z.infer<typeof offTeamSchema>;
+
+/** Within the forms' limits, as the engine needs it to be. */
+export const isValidDive = (dive: Dive): boolean =>
+  compiledDiveSchema.safeParse(dive).success;
 
 export const DEFAULT_INTERVAL_MIN = 120;
 
+export const atClock = (clockMin: number): DiveStart => ({
+  kind: 'clock',
+  clockMin,
+});
+
+export const afterInterval = (
+  intervalMin = DEFAULT_INTERVAL_MIN,
+): DiveStart => ({kind: 'interval', intervalMin});
+
+export const withOptions = (
+  dive: Dive,
+  change: Partial<DiveOptions>,
+): Dive => ({
+  ...dive,
+  options: {...dive.options, ...change},
+});
+
 export const newDive = (
-  place: Pick<Dive, 'tripId' | 'order'>,
-  kit: Kit,
+  place: Pick<Dive, 'tripId' | 'start'>,
+  team: Kit[],
   settings: Settings,
 ): Dive => ({
-  ...kit,
   id: newId(),
   ...place,
   name: '',
   notes: '',
   status: 'draft',
-  surfaceIntervalMin: place.order ? DEFAULT_INTERVAL_MIN : 0,
-  maxDepthM: roundDepthM(settings.units, 18, 60),
-  bottomTimeMin: 25,
-  levels: [],
-  waterType: settings.waterType,
-  descentRate: settings.descentRate,
-  ascentRate: settings.ascentRate,
-  decoAscentRate: null,
-  switchMin: 1,
-  oxygenBreaks: null,
-  safetyStop: null,
-  stressFactor: 1.5,
-  turnRule: 'thirds',
-  whatIfMin: 5,
-  whatIfDepthM: 3,
-  buddies: [],
-  sharedSchedule: false,
-  satOutIds: [],
+  levels: [newLevel(roundDepthM(settings.units, 18, 60), 25)],
+  team,
+  offTeam: [],
+  options: defaultOptions(settings),
+  dived: [],
 });

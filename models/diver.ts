@@ -3,15 +3,20 @@ import {idField, numberIn, obeying, requiredName} from './fields';
 import {cylinderSchema, type GasMix} from './gas';
 import {newId} from './ids';
 import {RANGES} from './limits';
+import {rebreatherSchema} from './rebreather';
 import {gradientProblems} from './rules';
 import {AIR} from './standards';
 
-/** The numbers that a profile holds and a dive copies. */
+/** What a profile holds and a dive copies. */
 export const personalFields = {
   sacBottom: numberIn(RANGES.sac),
   sacDeco: numberIn(RANGES.sac),
   gfLow: numberIn(RANGES.gf),
   gfHigh: numberIn(RANGES.gf),
+  /** Null for 30 m, or 100 ft on a dive in feet. */
+  maxEndM: numberIn(RANGES.maxEndM).nullable(),
+  /** Null on open circuit. */
+  rebreather: rebreatherSchema.nullable(),
 };
 
 export const diverSchema = z
@@ -32,7 +37,9 @@ export const newAir = (): GasMix => ({
   name: '',
   ...AIR,
   role: 'bottom',
-  cylinder: null,
+  switchDepthM: null,
+  isTravel: false,
+  cylinders: [],
 });
 
 export const newDiver = (name: string, mixes: GasMix[]): DiverProfile => ({
@@ -42,7 +49,14 @@ export const newDiver = (name: string, mixes: GasMix[]): DiverProfile => ({
   sacDeco: 15,
   gfLow: 30,
   gfHigh: 70,
-  cylinder: {volumeL: 12, workingPressureBar: 200, reserveBar: 50},
+  maxEndM: null,
+  rebreather: null,
+  cylinder: {
+    volumeL: 12,
+    rig: 'single',
+    workingPressureBar: 200,
+    reserveBar: 50,
+  },
   gasIds: mixes.map(mix => mix.id),
   createdAt: new Date().toISOString(),
 });

@@ -1,49 +1,82 @@
 import {z} from 'zod';
-import {idField, numberIn, obeying, optionalName} from './fields';
-import {RANGES} from './limits';
+import {idField, listUpTo, numberIn, obeying, optionalName} from './fields';
+import {LIMITS, RANGES} from './limits';
 import {cylinderProblems, fillProblems, mixProblems} from './rules';
 
+export const RIGS = ['single', 'twin', 'sidemount'] as const;
+
+/** One gauge's worth: a single cylinder, or a pair that is breathed evenly. */
 export const cylinderSchema = z
   .object({
+    /** Of one cylinder, also in a pair. */
     volumeL: numberIn(RANGES.volumeL),
+    rig: z.enum(RIGS),
     workingPressureBar: numberIn(RANGES.pressureBar),
+    /** For a bottom stage, its drop pressure. */
     reserveBar: numberIn(RANGES.reserveBar),
   })
   .superRefine(obeying(cylinderProblems));
 
-const mixFields = {
+export const carriedCylinderSchema = cylinderSchema
+  .safeExtend({
+    /** Null for a cylinder at its working pressure. */
+    startPressureBar: numberIn(RANGES.pressureBar).nullable(),
+  })
+  .superRefine(obeying(fillProblems));
+
+const gasFields = {
   id: idField,
   /** Empty for a mix that goes by its fractions, such as EAN50. */
   name: optionalName,
   o2Pct: numberIn(RANGES.o2Pct),
   hePct: numberIn(RANGES.hePct),
+  /** Null to switch as deep as the ppO2 limit allows. */
+  switchDepthM: numberIn(RANGES.depthM).nullable(),
+  /** Also breathed on the way down, until the bottom gas is safe. */
+  isTravel: z.boolean(),
 };
 
-/** A mix in a diver's profile. With no cylinder it takes one like the diver's. */
+/** A mix in a diver's profile. */
 export const gasMixSchema = z
   .object({
-    ...mixFields,
+    ...gasFields,
     role: z.enum(['bottom', 'deco']),
-    cylinder: cylinderSchema.nullable(),
+    /** A bottom mix goes in the diver's own cylinder, and lists only its stages. */
+    cylinders: listUpTo(cylinderSchema, LIMITS.cylindersOfMix),
   })
   .superRefine(obeying(mixProblems));
 
-/** A dive's own copy of a mix, in its cylinder. */
+/** A dive's own copy of a mix, with every cylinder that holds it. */
 export const carriedGasSchema = z
   .object({
-    ...mixFields,
-    cylinder: cylinderSchema,
-    /** Null for a full cylinder. */
-    startPressureBar: numberIn(RANGES.pressureBar).nullable(),
-    /** Null to switch as deep as the ppO2 limit allows. */
-    switchDepthM: numberIn(RANGES.depthM).nullable(),
+    ...gasFields,
+    /** Breathed in this order, except that the bottom gas's first is the back gas, and goes last. */
+    cylinders: listUpTo(carriedCylinderSchema, LIMITS.cylindersOfMix).min(1),
   })
-  .superRefine(obeying(gas => [...mixProblems(gas), ...fillProblems(gas)]));
+  .superRefine(obeying(mixProblems));
 
 export type Cylinder = z.infer<typeof cylinderSchema>;
+export type CarriedCylinder = z.infer<typeof carriedCylinderSchema>;
 export type GasMix = z.infer<typeof gasMixSchema>;
 export type CarriedGas = z.infer<typeof carriedGasSchema>;
 export type Mix = Pick<GasMix, 'o2Pct' | 'hePct'>;
+
+export const isSameMix = (a: Mix, b: Mix): boolean =>
+  a.o2Pct === b.o2Pct && a.hePct === b.hePct;
+
+export const totalVolumeL = ({
+  volumeL,
+  rig,
+}: Pick<Cylinder, 'volumeL' | 'rig'>): number =>
+  rig === 'single' ? volumeL : 2 * volumeL;
+
+export const startBarOf = (cylinder: CarriedCylinder): number =>
+  cylinder.startPressureBar ?? cylinder.workingPressureBar;
+
+export const filled = (cylinder: Cylinder): CarriedCylinder => ({
+  ...cylinder,
+  startPressureBar: null,
+});
 
 /** What divers call a mix. Only air and oxygen differ between languages. */
 export const mixName = (

@@ -1,6 +1,7 @@
 import type {Dive} from './dive';
 import type {DiverProfile} from './diver';
 import type {GasMix} from './gas';
+import type {QuickPlan} from './quick-plan';
 import type {Settings} from './settings';
 import type {Trip} from './trip';
 
@@ -11,6 +12,7 @@ export interface Library {
   divers: DiverProfile[];
   gases: GasMix[];
   settings: Settings;
+  quickPlan: QuickPlan;
 }
 
 /** The collections that one save replaces, all of them or none. */

@@ -36,6 +36,12 @@ export const RANGES = {
   extraMin: {quantity: 'minutes', min: 1, max: 30, whole: 'stored'},
   extraDepthM: {quantity: 'stopDepth', min: 1, max: 15},
   runTimeCapMin: {quantity: 'minutes', min: 1, max: 999, whole: 'stored'},
+  problemMin: {quantity: 'minutes', min: 1, max: 10, whole: 'stored'},
+  maxEndM: {quantity: 'depth', min: 10, max: 61},
+  setpoint: {quantity: 'ppO2', min: 0.4, max: 1.6},
+  oxygenRate: {quantity: 'oxygenRate', min: 0.5, max: 4},
+  loopVolumeL: {quantity: 'waterVolume', min: 3, max: 15},
+  scrubberMin: {quantity: 'minutes', min: 30, max: 720, whole: 'stored'},
   repeats: {quantity: 'count', min: 1, max: 30, whole: 'stored'},
 } as const satisfies Record<string, Range>;
 
@@ -43,6 +49,7 @@ export const LIMITS = {
   nameLength: 80,
   notesLength: 2000,
   decoGases: 8,
+  cylindersOfMix: 9,
   levels: 10,
   buddies: 5,
   divesInTrip: 200,

@@ -1,23 +1,38 @@
 import {dequal} from 'dequal';
-import {type Dive, type Kit, newDive} from './dive';
+import {tripStartMin} from './clock';
+import {afterInterval, atClock, type Dive, newDive, withOptions} from './dive';
 import {type DiverProfile, mixesOf, newAir} from './diver';
-import type {CarriedGas, Cylinder, GasMix, Mix} from './gas';
+import {
+  type CarriedGas,
+  type Cylinder,
+  filled,
+  type GasMix,
+  type Mix,
+} from './gas';
+import type {Kit} from './kit';
 import {byId, type Library} from './library';
 import {LIMITS} from './limits';
-import {carrying, teamOf, withKit} from './team';
+import {withKit} from './team';
 import type {Trip} from './trip';
 
 export const carry = (
-  {id, name, o2Pct, hePct}: Omit<GasMix, 'role' | 'cylinder'>,
-  cylinder: Cylinder,
+  {
+    id,
+    name,
+    o2Pct,
+    hePct,
+    switchDepthM,
+    isTravel,
+  }: Omit<GasMix, 'role' | 'cylinders'>,
+  cylinders: Cylinder[],
 ): CarriedGas => ({
   id,
   name,
   o2Pct,
   hePct,
-  cylinder,
-  startPressureBar: null,
-  switchDepthM: null,
+  switchDepthM,
+  isTravel,
+  cylinders: cylinders.map(filled),
 });
 
 /** What choosing a diver fills in: their first bottom mix and their deco mixes. */
@@ -27,14 +42,18 @@ export const kitFromProfile = (diver: DiverProfile, gases: GasMix[]): Kit => {
   const deco = mixes
     .filter(mix => mix.role === 'deco')
     .slice(0, LIMITS.decoGases)
-    .map(mix => carry(mix, mix.cylinder ?? diver.cylinder));
+    .map(mix =>
+      carry(mix, mix.cylinders.length ? mix.cylinders : [diver.cylinder]),
+    );
   return {
     diverId: diver.id,
     sacBottom: diver.sacBottom,
     sacDeco: diver.sacDeco,
     gfLow: diver.gfLow,
     gfHigh: diver.gfHigh,
-    ...carrying([carry(bottom, diver.cylinder), ...deco], null),
+    maxEndM: diver.maxEndM,
+    rebreather: diver.rebreather,
+    gases: [carry(bottom, [diver.cylinder, ...bottom.cylinders]), ...deco],
   };
 };
 
@@ -44,7 +63,7 @@ const filledFigures = (kit: Kit) =>
     kit.sacDeco,
     kit.gfLow,
     kit.gfHigh,
-    ...kit.gases.flatMap(({o2Pct, hePct, cylinder}) => [
+    ...kit.gases.flatMap(({o2Pct, hePct, cylinders: [cylinder]}) => [
       o2Pct,
       hePct,
       cylinder.volumeL,
@@ -61,11 +80,12 @@ export const differsFromProfile = (
   filledFigures(kit) !== filledFigures(kitFromProfile(diver, gases));
 
 const mixesOn = (dive: Dive) =>
-  teamOf(dive).map(kit => kit.gases.map(gas => [gas.o2Pct, gas.hePct]));
+  dive.team.map(kit => kit.gases.map(gas => [gas.o2Pct, gas.hePct]));
 
 /** A dive as its divers' profiles would fill it in. */
 export interface Refill {
   dive: Dive;
+  index: number;
   keepsMixes: boolean;
 }
 
@@ -84,10 +104,14 @@ export const refillsOf = (
   return trip.diveIds
     .flatMap(id => known.get(id) ?? [])
     .flatMap(saved => {
-      const dive = teamOf(saved).reduce(refill, saved);
+      const dive = saved.team.reduce(refill, saved);
       return dive === saved
         ? []
-        : {dive, keepsMixes: dequal(mixesOn(dive), mixesOn(saved))};
+        : {
+            dive,
+            index: trip.diveIds.indexOf(dive.id),
+            keepsMixes: dequal(mixesOn(dive), mixesOn(saved)),
+          };
     });
 };
 
@@ -95,21 +119,21 @@ export const refillsOf = (
 export const nextDive = (trip: Trip, library: Library): Dive | null => {
   const {dives, divers, gases, settings} = library;
   const last = dives.find(dive => dive.id === trip.diveIds.at(-1));
-  const team = (last ? teamOf(last) : []).flatMap(
+  const team = (last?.team ?? []).flatMap(
     kit => divers.find(diver => diver.id === kit.diverId) ?? [],
   );
-  const [lead, ...buddies] = (team.length ? team : divers.slice(0, 1)).map(
-    diver => kitFromProfile(diver, gases),
+  const kits = (team.length ? team : divers.slice(0, 1)).map(diver =>
+    kitFromProfile(diver, gases),
   );
-  const place = {tripId: trip.id, order: trip.diveIds.length};
-  return lead
-    ? {
-        ...newDive(place, lead, settings),
-        buddies,
-        safetyStop: last?.safetyStop ?? null,
-        sharedSchedule: last?.sharedSchedule ?? false,
-        waterType: last?.waterType ?? settings.waterType,
-      }
+  const start = trip.diveIds.length
+    ? afterInterval()
+    : atClock(tripStartMin(trip));
+  return kits.length
+    ? withOptions(newDive({tripId: trip.id, start}, kits, settings), {
+        safetyStop: last?.options.safetyStop ?? null,
+        sharedSchedule: last?.options.sharedSchedule ?? false,
+        waterType: last?.options.waterType ?? settings.waterType,
+      })
     : null;
 };
 

@@ -1,5 +1,3 @@
-import {levelsOf, type Profile} from './levels';
-
 /** A broken rule between fields, and the field that should say so. */
 export interface Problem {
   field: string;
@@ -11,7 +9,8 @@ export interface Problem {
     | 'overfilled'
     | 'shorterThanDescent'
     | 'shorterThanTravel'
-    | 'decoRateFaster';
+    | 'decoRateFaster'
+    | 'setpointOrder';
   minimumMin?: number;
 }
 
@@ -23,6 +22,12 @@ export const mixProblems = (mix: {o2Pct: number; hePct: number}) =>
 
 export const gradientProblems = (pair: {gfLow: number; gfHigh: number}) =>
   when(pair.gfLow > pair.gfHigh, 'gfOrder', 'gfLow');
+
+export const setpointProblems = (pair: {
+  lowSetpoint: number;
+  highSetpoint: number;
+}) =>
+  when(pair.lowSetpoint > pair.highSetpoint, 'setpointOrder', 'lowSetpoint');
 
 export const cylinderProblems = (cylinder: {
   workingPressureBar: number;
@@ -37,42 +42,46 @@ export const cylinderProblems = (cylinder: {
 /** Generous fills are common. More than this is a slip that would invent gas. */
 const MAX_FILL = 1.2;
 
-export const fillProblems = (gas: {
+export const fillProblems = (cylinder: {
   startPressureBar: number | null;
-  cylinder: {workingPressureBar: number; reserveBar: number};
+  workingPressureBar: number;
+  reserveBar: number;
 }) => [
   ...when(
-    (gas.startPressureBar ?? 0) > MAX_FILL * gas.cylinder.workingPressureBar,
+    (cylinder.startPressureBar ?? 0) > MAX_FILL * cylinder.workingPressureBar,
     'overfilled',
     'startPressureBar',
   ),
   ...when(
-    (gas.startPressureBar ?? Infinity) <= gas.cylinder.reserveBar,
+    (cylinder.startPressureBar ?? Infinity) <= cylinder.reserveBar,
     'startUnderReserve',
     'startPressureBar',
   ),
 ];
 
-export const profileProblems = (
-  dive: Profile & {
+export const profileProblems = ({
+  levels,
+  options,
+}: {
+  levels: {depthM: number; timeMin: number}[];
+  options: {
     descentRate: number;
     ascentRate: number;
     decoAscentRate: number | null;
-  },
-): Problem[] => [
-  ...levelsOf(dive).flatMap((level, index, levels): Problem[] => {
+  };
+}): Problem[] => [
+  ...levels.flatMap((level, index): Problem[] => {
     const dropM = level.depthM - (index ? levels[index - 1].depthM : 0);
-    const rate = dropM > 0 ? dive.descentRate : dive.ascentRate;
+    const rate = dropM > 0 ? options.descentRate : options.ascentRate;
     const minimumMin = Math.abs(dropM) / rate;
     if (!(rate > 0 && level.timeMin < minimumMin - 1e-9)) {
       return [];
     }
-    return index
-      ? [{field: `levels.${index - 1}`, code: 'shorterThanTravel', minimumMin}]
-      : [{field: 'bottomTimeMin', code: 'shorterThanDescent', minimumMin}];
+    const code = index ? 'shorterThanTravel' : 'shorterThanDescent';
+    return [{field: `levels.${index}`, code, minimumMin}];
   }),
   ...when(
-    (dive.decoAscentRate ?? -Infinity) > dive.ascentRate,
+    (options.decoAscentRate ?? -Infinity) > options.ascentRate,
     'decoRateFaster',
     'decoAscentRate',
   ),

@@ -21,18 +21,6 @@ export const settingsSchema = z.object({
 export type WaterType = z.infer<typeof waterTypeField>;
 export type Settings = z.infer<typeof settingsSchema>;
 
-/** The settings that apply to every dive, saved ones too. */
-export type PlanSettings = Pick<
-  Settings,
-  'ppO2Bottom' | 'ppO2Deco' | 'lastStopM'
->;
-
-export const planSettingsOf = ({
-  ppO2Bottom,
-  ppO2Deco,
-  lastStopM,
-}: PlanSettings): PlanSettings => ({ppO2Bottom, ppO2Deco, lastStopM});
-
 export const DEFAULT_SETTINGS: Settings = {
   language: 'device',
   units: 'metric',

@@ -32,7 +32,9 @@ export const STANDARD_CYLINDERS = [
 ];
 
 /** Matches what shows on screen, so 11.1 L at 207 bar is an AL80 too. */
-export const standardCylinder = (size: Omit<Cylinder, 'reserveBar'>) =>
+export const standardCylinder = (
+  size: Pick<Cylinder, 'volumeL' | 'workingPressureBar'>,
+) =>
   STANDARD_CYLINDERS.find(
     ({volumeL, workingPressureBar}) =>
       Math.abs(volumeL - size.volumeL) < 0.05 &&

@@ -1,62 +1,41 @@
-import type {Dive, Kit} from './dive';
-import type {CarriedGas, GasMix} from './gas';
-import {upsert} from './library';
+import type {Dive, OffTeam} from './dive';
+import type {Kit} from './kit';
 
-/** The lead diver, then the buddies. Results come in the same order. */
-export const teamOf = (dive: Dive): Kit[] => [dive, ...dive.buddies];
+/** A diver's place in the team, or -1. */
+export const memberOf = (dive: Dive, diverId: string): number =>
+  dive.team.findIndex(kit => kit.diverId === diverId);
 
 export const isOnTeam = (dive: Dive, diverId: string): boolean =>
-  teamOf(dive).some(kit => kit.diverId === diverId);
+  memberOf(dive, diverId) >= 0;
 
-/** Whoever is on the team did not sit the dive out. */
-const withTeam = (dive: Dive, [lead, ...buddies]: Kit[]): Dive => {
-  const next = {...dive, ...lead, buddies};
-  return {...next, satOutIds: dive.satOutIds.filter(id => !isOnTeam(next, id))};
-};
+export type Part = 'listed' | OffTeam['part'];
+
+/** Someone unlisted is assumed to have dived as the lead did, never to be clean. */
+export const partIn = (dive: Dive, diverId: string): Part =>
+  isOnTeam(dive, diverId)
+    ? 'listed'
+    : dive.offTeam.find(each => each.diverId === diverId)?.part ?? 'assumed';
+
+export const withTeam = (dive: Dive, team: Kit[]): Dive => ({
+  ...dive,
+  team,
+  offTeam: dive.offTeam.filter(({diverId}) =>
+    team.every(kit => kit.diverId !== diverId),
+  ),
+});
 
 export const withKit = (dive: Dive, member: number, change: Partial<Kit>) =>
   withTeam(
     dive,
-    teamOf(dive).map((kit, i) => (i === member ? {...kit, ...change} : kit)),
+    dive.team.map((kit, i) => (i === member ? {...kit, ...change} : kit)),
   );
 
 export const withBuddy = (dive: Dive, kit: Kit): Dive =>
-  withTeam(dive, [...teamOf(dive), kit]);
+  withTeam(dive, [...dive.team, kit]);
 
 /** Without the lead, the first buddy leads. */
 export const withoutMember = (dive: Dive, member: number): Dive =>
   withTeam(
     dive,
-    teamOf(dive).filter((_, index) => index !== member),
+    dive.team.filter((_, index) => index !== member),
   );
-
-/** A kit's gas fields for these gases, of which the first is the bottom gas. */
-export const carrying = (gases: CarriedGas[], travelGasId: string | null) => {
-  const [bottomGasId, ...decoGasIds] = gases.map(gas => gas.id);
-  return {
-    gases,
-    bottomGasId,
-    decoGasIds,
-    travelGasId: decoGasIds.find(id => id === travelGasId) ?? null,
-  };
-};
-
-export const withoutGas = (kit: Kit, gasId: string) =>
-  carrying(
-    kit.gases.filter(gas => gas.id !== gasId),
-    kit.travelGasId,
-  );
-
-/** Adds or changes a gas. As bottom gas it takes the place of the one there. */
-export const withGas = (
-  kit: Kit,
-  gas: CarriedGas,
-  role: GasMix['role'],
-  isTravel: boolean,
-) => {
-  const others = kit.gases.slice(1).filter(each => each.id !== gas.id);
-  const otherTravelId = kit.travelGasId === gas.id ? null : kit.travelGasId;
-  return role === 'bottom'
-    ? carrying([{...gas, switchDepthM: null}, ...others], otherTravelId)
-    : carrying(upsert(kit.gases, [gas]), isTravel ? gas.id : otherTravelId);
-};

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idField, numberIn, requiredName} from './fields';
+import {clockField, idField, listUpTo, numberIn, requiredName} from './fields';
 import {newId} from './ids';
 import {LIMITS, RANGES} from './limits';
 
@@ -8,16 +8,17 @@ export const tripSchema = z.object({
   name: requiredName,
   elevationM: numberIn(RANGES.elevationM),
   startDate: z.iso.date(),
-  /** When the first dive starts, in minutes after the site's midnight. */
-  startTimeMin: numberIn(RANGES.timeOfDayMin),
+  /** The time that a day's first dive is given when it is added, in minutes after midnight. */
+  dayStartMin: numberIn(RANGES.timeOfDayMin),
   /** Null for divers who are acclimatised. */
   arrival: z
-    .object({
-      fromElevationM: numberIn(RANGES.elevationM),
-      hours: numberIn(RANGES.arrivalHours),
-    })
+    .object({fromElevationM: numberIn(RANGES.elevationM), clockMin: clockField})
     .nullable(),
-  diveIds: z.array(idField).max(LIMITS.divesInTrip),
+  diveIds: listUpTo(idField, LIMITS.divesInTrip),
+  /** Trips that the user says are dived instead of this one. Either side may list the other. */
+  alternativeIds: z.array(idField),
+  /** When it or one of its dives last changed; null if that is not known. */
+  changedAt: z.iso.datetime().nullable(),
 });
 
 export type Trip = z.infer<typeof tripSchema>;
@@ -38,7 +39,9 @@ export const newTrip = (name: string, startDate: string): Trip => ({
   name,
   elevationM: 0,
   startDate,
-  startTimeMin: 9 * 60,
+  dayStartMin: 9 * 60,
   arrival: null,
   diveIds: [],
+  alternativeIds: [],
+  changedAt: null,
 });

@@ -1,4 +1,4 @@
-import type {Work} from '../engine/explore/work';
+import type {Work} from '../engine';
 import {isoDate} from '../models/clock';
 import type {DiverProfile} from '../models/diver';
 import {writeCsv} from './export/csv';

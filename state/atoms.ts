@@ -1,4 +1,11 @@
-import {atom, type GetRecoilValue, type RecoilState, selector} from 'recoil';
+import {
+  atom,
+  type GetRecoilValue,
+  type RecoilState,
+  selector,
+  selectorFamily,
+  type SerializableParam,
+} from 'recoil';
 import {byId, type Changes, type Library} from '../models/library';
 
 // Recoil freezes values in development, and the engine memoises inside its own.
@@ -15,11 +22,27 @@ export const derived = <T>(key: string, compute: (get: GetRecoilValue) => T) =>
     dangerouslyAllowMutability: true,
   });
 
+/** The same, with one value for each parameter. */
+export const derivedFamily = <P extends SerializableParam, T>(
+  key: string,
+  compute: (parameter: P, get: GetRecoilValue) => T,
+) =>
+  selectorFamily<T, P>({
+    key,
+    get:
+      parameter =>
+      ({get}) =>
+        compute(parameter, get),
+    cachePolicy_UNSTABLE: {eviction: 'most-recent'},
+    dangerouslyAllowMutability: true,
+  });
+
 export const tripsState = stored<Library['trips']>('trips');
-const divesState = stored<Library['dives']>('dives');
+export const divesState = stored<Library['dives']>('dives');
 export const diversState = stored<Library['divers']>('divers');
 export const gasesState = stored<Library['gases']>('gases');
 export const settingsState = stored<Library['settings']>('settings');
+export const quickPlanState = stored<Library['quickPlan']>('quickPlan');
 
 export const libraryState = derived<Library>('library', get => ({
   trips: get(tripsState),
@@ -27,6 +50,7 @@ export const libraryState = derived<Library>('library', get => ({
   divers: get(diversState),
   gases: get(gasesState),
   settings: get(settingsState),
+  quickPlan: get(quickPlanState),
 }));
 
 export const divesByIdState = derived('divesById', get =>
@@ -37,10 +61,11 @@ export const applyChanges = (
   set: <T>(state: RecoilState<T>, value: T) => void,
   changes: Changes,
 ): void => {
-  const {trips, dives, divers, gases, settings} = changes;
+  const {trips, dives, divers, gases, settings, quickPlan} = changes;
   trips && set(tripsState, trips);
   dives && set(divesState, dives);
   divers && set(diversState, divers);
   gases && set(gasesState, gases);
   settings && set(settingsState, settings);
+  quickPlan && set(quickPlanState, quickPlan);
 };

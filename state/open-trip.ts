@@ -1,17 +1,7 @@
-import {dequal} from 'dequal';
-import {useRecoilValue, useSetRecoilState} from 'recoil';
-import {siteOf} from '../engine/trip';
-import {type Chain, chainFrom, slotsOf} from '../engine/trip/chain';
-import type {Site} from '../engine/trip/trip-dive';
-import {planSettingsOf} from '../models/settings';
+import {useRecoilValue} from 'recoil';
+import {type Chain, chainOf, type Site, siteOf} from '../engine';
 import type {Trip} from '../models/trip';
-import {
-  derived,
-  divesByIdState,
-  settingsState,
-  stored,
-  tripsState,
-} from './atoms';
+import {derivedFamily, divesState, tripsState} from './atoms';
 
 export interface OpenTrip {
   trip: Trip;
@@ -19,24 +9,20 @@ export interface OpenTrip {
   chain: Chain;
 }
 
-const openTripIdState = stored<string | null>('openTripId', null);
+export const openTripState = derivedFamily(
+  'openTrip',
+  (tripId: string, get): OpenTrip | null => {
+    const trips = get(tripsState);
+    const trip = trips.find(each => each.id === tripId);
+    return trip
+      ? {
+          trip,
+          site: siteOf(trip),
+          chain: chainOf(trip, {trips, dives: get(divesState)}),
+        }
+      : null;
+  },
+);
 
-/** The last answer, whose dives are reused up to the first dive that changed. */
-let known: OpenTrip | undefined;
-
-export const openTripState = derived<OpenTrip | null>('openTrip', get => {
-  const id = get(openTripIdState);
-  const trip = get(tripsState).find(each => each.id === id);
-  if (!trip) {
-    return null;
-  }
-  const fresh = siteOf(trip, planSettingsOf(get(settingsState)));
-  const site = known && dequal(known.site, fresh) ? known.site : fresh;
-  const slots = slotsOf(trip, get(divesByIdState));
-  const chain = chainFrom({site, previous: null}, slots, known?.chain);
-  known = {trip, site, chain};
-  return known;
-});
-
-export const useOpenTrip = () => useRecoilValue(openTripState);
-export const useSetOpenTrip = () => useSetRecoilState(openTripIdState);
+export const useOpenTrip = (tripId: string) =>
+  useRecoilValue(openTripState(tripId));

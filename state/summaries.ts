@@ -1,26 +1,25 @@
 import hash from '@emotion/hash';
 import {useCallback, useMemo} from 'react';
 import {useRecoilValue} from 'recoil';
-import {ENGINE_VERSION} from '../engine';
-import type {Work} from '../engine/explore/work';
-import {outlineOf} from '../engine/segments';
-import {siteOf} from '../engine/trip';
 import {
   chainFrom,
+  ENGINE_VERSION,
+  outlineOf,
   planGradually,
+  planOf,
+  siteOf,
   type Slot,
   slotsOf,
-} from '../engine/trip/chain';
-import {planOf} from '../engine/trip/trip-dive';
+  startMinOf,
+  type Work,
+} from '../engine';
 import {DAY_MIN, tripStartMin} from '../models/clock';
 import type {Dive} from '../models/dive';
 import {totalBottomMin} from '../models/levels';
-import {type PlanSettings, planSettingsOf} from '../models/settings';
 import type {Trip} from '../models/trip';
 import type {ResultCache, TripSummary} from '../services/cache-service';
 import {recordText} from '../services/storage/record-text';
 import {divesByIdState, tripsState} from './atoms';
-import {useSettings} from './library';
 import {useServices} from './services';
 import {useWork} from './work';
 
@@ -33,12 +32,11 @@ const LONGEST_ASCENT_MIN = 600;
 function* summarise(
   trip: Trip,
   slots: Slot[],
-  settings: PlanSettings,
   cache: ResultCache,
 ): Work<TripSummary> {
   const key = hash(
     [
-      JSON.stringify([ENGINE_VERSION, planSettingsOf(settings), trip]),
+      JSON.stringify([ENGINE_VERSION, trip]),
       ...slots.map(({dive}) => dive && recordText(dive)),
     ].join(),
   );
@@ -47,7 +45,7 @@ function* summarise(
     return cached;
   }
   const tripDives = yield* planGradually(
-    chainFrom({site: siteOf(trip, settings), previous: null}, slots),
+    chainFrom({site: siteOf(trip), previous: null}, slots),
   );
   const first = tripDives.length ? planOf(tripDives[0]) : null;
   const summary = {
@@ -74,14 +72,10 @@ const steadySlotsOf = (trip: Trip, dives: Dives) => {
 /** A trip's first profile and its dates, from the result cache where it can be. */
 export const useTripSummary = (trip: Trip, isWanted: boolean) => {
   const {cache} = useServices();
-  const settings = useSettings();
   const dives = useRecoilValue(divesByIdState);
   const slots = useMemo(() => steadySlotsOf(trip, dives), [trip, dives]);
   return useWork(
-    useCallback(
-      () => summarise(trip, slots, settings, cache),
-      [trip, slots, settings, cache],
-    ),
+    useCallback(() => summarise(trip, slots, cache), [trip, slots, cache]),
     isWanted,
   );
 };
@@ -91,8 +85,7 @@ const latestEndMin = (trip: Trip, dives: Dives) =>
     .flatMap(id => dives.get(id) ?? [])
     .reduce(
       (clockMin, dive) =>
-        clockMin +
-        dive.surfaceIntervalMin +
+        startMinOf(dive.start, clockMin) +
         totalBottomMin(dive) +
         LONGEST_ASCENT_MIN,
       tripStartMin(trip),
@@ -105,7 +98,6 @@ export const useUncountedTrip = (
   toMin = fromMin,
 ) => {
   const {cache} = useServices();
-  const settings = useSettings();
   const trips = useRecoilValue(tripsState);
   const dives = useRecoilValue(divesByIdState);
   const search = useCallback(
@@ -120,7 +112,7 @@ export const useUncountedTrip = (
           const {surfacingsMin} = yield* summarise(
             trip,
             slotsOf(trip, dives),
-            settings,
+
             cache,
           );
           if (surfacingsMin.some(min => min >= sinceMin && min <= toMin)) {
@@ -130,7 +122,7 @@ export const useUncountedTrip = (
       }
       return null;
     },
-    [cache, settings, trips, dives, tripId, fromMin, toMin],
+    [cache, trips, dives, tripId, fromMin, toMin],
   );
   return useWork(search);
 };

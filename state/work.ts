@@ -1,5 +1,5 @@
 import {startTransition, useEffect, useState} from 'react';
-import type {Work} from '../engine/explore/work';
+import type {Work} from '../engine';
 
 /** Leaves part of each frame for taps and drawing. */
 const SLICE_MS = 12;

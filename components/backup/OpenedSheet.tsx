@@ -1,7 +1,5 @@
-import {dequal} from 'dequal';
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {planSettingsOf} from '../../models/settings';
 import {type Backup, mergeBackup} from '../../services/backup-service';
 import {useLibrary} from '../../state/library';
 import {EditorSheet} from '../generic/EditorSheet';
@@ -30,7 +28,7 @@ const Line = ({name, details}: {name: string; details: string[]}) => {
 
 /** Shows what a file holds, and what adding it would do, before anything changes. */
 export const OpenedSheet = ({backup, onAdded, onClose}: Props) => {
-  const {t, f} = useLocale();
+  const {t} = useLocale();
   const library = useLibrary();
   const {save, notice} = useSave();
   const {changes, trips, divers} = useMemo(
@@ -38,7 +36,6 @@ export const OpenedSheet = ({backup, onAdded, onClose}: Props) => {
     [library, backup],
   );
   const addsAnything = Object.keys(changes).length > 0;
-  const theirs = planSettingsOf(backup.settings);
   return (
     <EditorSheet
       title={t('backup.holds')}
@@ -51,16 +48,6 @@ export const OpenedSheet = ({backup, onAdded, onClose}: Props) => {
       }
       onClose={onClose}>
       {!addsAnything && <Note kind="info" text={t('backup.nothingNew')} />}
-      {!dequal(theirs, planSettingsOf(library.settings)) && (
-        <Note
-          kind="caution"
-          text={t('backup.otherSettings', {
-            bottom: f.plain(theirs.ppO2Bottom),
-            deco: f.plain(theirs.ppO2Deco),
-            lastStop: f.stopDepth(theirs.lastStopM),
-          })}
-        />
-      )}
       {trips.length > 0 && <Text kind="heading">{t('trips.title')}</Text>}
       {trips.map(({name, diveCount, outcome, restoredCount}, index) => (
         <Line

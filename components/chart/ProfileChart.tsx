@@ -1,14 +1,19 @@
 import {Fragment, memo, useMemo} from 'react';
 import {Circle, Path} from 'react-native-svg';
-import {ceilingLine} from '../../engine/explore/moments';
-import type {Surfaced} from '../../engine/results';
-import {outlineOf, type Segment, switchesOf} from '../../engine/segments';
-import {type PlannedDive, waterAt} from '../../engine/trip/trip-dive';
+import {
+  ceilingLine,
+  outlineOf,
+  type PlannedDive,
+  type Segment,
+  type Surfaced,
+  switchesOf,
+  waterAt,
+} from '../../engine';
 import {unitOf} from '../../format/units';
 import {deepestM} from '../../models/levels';
 import {useTheme} from '../../stylesheets/theme';
 import {useLocale} from '../generic/locale';
-import {fractionsName, gasTone} from '../plan/names';
+import {fractionsName, gasTone} from '../plan/gas-names';
 import {Canvas, Label, Line, Water} from './parts';
 import {type Point, type Scale, scaleOf, ticks} from './scale';
 

@@ -8,7 +8,7 @@ import {ProfileGasSheet} from '../gas/ProfileGasSheet';
 import {Chip} from '../generic/Chip';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {gasName, gasTone} from '../plan/names';
+import {gasName, gasTone} from '../plan/gas-names';
 
 interface Props {
   mixes: GasMix[];

@@ -1,7 +1,6 @@
 import {diverSchema, mixesOf, newAir, newDiver} from '../../models/diver';
 import {saveDiver} from '../../state/edits/divers';
 import {useDivers, useGases} from '../../state/library';
-import {useOpenNextDive} from '../../state/open-dive';
 import {CylinderFields} from '../gas/CylinderFields';
 import {Button} from '../generic/Button';
 import {FormScroll} from '../generic/FormScroll';
@@ -36,13 +35,12 @@ export const DiverEditorScreen = ({
   const {mixes, ...diver} = value;
   const guard = useLeaveGuard(isEdited);
   const {save, notice} = useSave();
-  const openNextDive = useOpenNextDive();
 
   const hasBottomGas = mixes.some(mix => mix.role === 'bottom');
   const canSave = hasBottomGas && diverSchema.safeParse(diver).success;
   const onward = () =>
-    thenAddDive && openNextDive()
-      ? navigation.replace('Planner')
+    thenAddDive
+      ? navigation.replace('Planner', thenAddDive)
       : navigation.goBack();
   const onSave = () => save(saveDiver(diver, mixes), () => guard.leave(onward));
 

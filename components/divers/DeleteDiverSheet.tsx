@@ -23,9 +23,7 @@ export const DeleteDiverSheet = ({
   const {t} = locale;
   const {dives, trips, divers} = useLibrary();
   const [heirId, setHeirId] = useState<string>();
-  const used = dives
-    .filter(dive => isOnTeam(dive, diver.id))
-    .sort((a, b) => a.order - b.order);
+  const used = dives.filter(dive => isOnTeam(dive, diver.id));
   const heirs = divers.filter(each => each.id !== diver.id);
   const isInUse = used.length > 0;
 
@@ -66,6 +64,7 @@ export const DeleteDiverSheet = ({
           value={diveNames(
             locale,
             used.filter(dive => dive.tripId === tripId),
+            trips,
           )}
         />
       ))}

@@ -11,7 +11,8 @@ import {useLocale} from '../generic/locale';
 import {Row} from '../generic/Row';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
-import {cylinderName, fractionsName, gradientsName} from '../plan/names';
+import {cylinderName, fractionsName} from '../plan/gas-names';
+import {gradientsName} from '../plan/names';
 import type {ScreenProps} from '../routes';
 import {DeleteDiverSheet} from './DeleteDiverSheet';
 

@@ -1,7 +1,10 @@
 import {useCallback, useState} from 'react';
-import type {Work} from '../../engine/explore/work';
-import {chainOf, planGradually} from '../../engine/trip/chain';
-import {byId} from '../../models/library';
+import {
+  chainOf,
+  planGradually,
+  type PlannedDive,
+  type Work,
+} from '../../engine';
 import {
   type ExportFile,
   exportFile,
@@ -11,7 +14,7 @@ import {
 } from '../../services/export-service';
 import {shareFile} from '../../services/share-service';
 import {useLibrary, useTrips} from '../../state/library';
-import {usePlannedDive} from '../../state/open-dive';
+import {OpenDive, usePlannedDive} from '../../state/open-dive';
 import {useServices} from '../../state/services';
 import {runWork, useWork} from '../../state/work';
 import {Button} from '../generic/Button';
@@ -22,18 +25,23 @@ import {Pending} from '../generic/Pending';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useAction} from '../generic/useAction';
-import type {ScreenProps} from '../routes';
+import type {Routes, ScreenProps} from '../routes';
 import {Contents} from './Contents';
 
 const FORMATS: ExportFormat[] = ['uddf', 'csv'];
 const SCOPES = ['dive', 'trip', 'all'] as const;
 
-export const ExportScreen = ({route: {params}}: ScreenProps<'Export'>) => {
+const Export = ({
+  params,
+  plannedDive,
+}: {
+  params: Routes['Export'];
+  plannedDive?: PlannedDive | null;
+}) => {
   const {t, f} = useLocale();
   const {device} = useServices();
   const library = useLibrary();
   const allTrips = useTrips();
-  const plannedDive = usePlannedDive();
   const {run, notice, isBusy} = useAction();
   const [format, setFormat] = useState(FORMATS[0]);
   const [scope, setScope] = useState(params.scope);
@@ -42,14 +50,13 @@ export const ExportScreen = ({route: {params}}: ScreenProps<'Export'>) => {
   const trips = useWork(
     useCallback(
       function* (): Work<ExportTrip[]> {
-        const dives = byId(library.dives);
         const planned = [];
         for (const trip of allTrips) {
           if (scope === 'all' || trip.id === params.tripId) {
             const tripDives =
               scope === 'dive' && plannedDive
                 ? [plannedDive]
-                : yield* planGradually(chainOf(trip, dives, library.settings));
+                : yield* planGradually(chainOf(trip, library));
             planned.push({trip, tripDives});
           }
         }
@@ -126,3 +133,16 @@ export const ExportScreen = ({route: {params}}: ScreenProps<'Export'>) => {
     </Screen>
   );
 };
+
+const DiveExport = ({params}: {params: Routes['Export']}) => (
+  <Export params={params} plannedDive={usePlannedDive()} />
+);
+
+export const ExportScreen = ({route: {params}}: ScreenProps<'Export'>) =>
+  params.scope === 'dive' ? (
+    <OpenDive value={params}>
+      <DiveExport params={params} />
+    </OpenDive>
+  ) : (
+    <Export params={params} />
+  );

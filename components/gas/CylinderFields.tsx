@@ -9,7 +9,7 @@ import {useLocale} from '../generic/locale';
 import {NumberField} from '../generic/NumberField';
 import {Picker} from '../generic/Picker';
 import {errorsOf} from '../generic/problems';
-import {cylinderName} from '../plan/names';
+import {cylinderName} from '../plan/gas-names';
 
 interface Props {
   value: Cylinder;

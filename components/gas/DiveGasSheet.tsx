@@ -1,17 +1,17 @@
-import {bestMix} from '../../engine/gas';
-import type {Water} from '../../engine/pressure';
-import type {Kit} from '../../models/dive';
+import {bestMix, type Water} from '../../engine';
+import type {DiveOptions} from '../../models/dive-options';
 import {mixesOf} from '../../models/diver';
 import {
   type CarriedGas,
   carriedGasSchema,
   type Cylinder,
   type GasMix,
+  startBarOf,
 } from '../../models/gas';
+import {type Kit, withGas, withoutGas} from '../../models/kit';
 import {isInRange, RANGES} from '../../models/limits';
 import {fillProblems} from '../../models/rules';
-import {withGas, withoutGas} from '../../models/team';
-import {useDivers, useGases, useSettings} from '../../state/library';
+import {useDivers, useGases} from '../../state/library';
 import {LinkButton} from '../generic/Button';
 import {Check} from '../generic/Choice';
 import {EditorSheet} from '../generic/EditorSheet';
@@ -21,7 +21,7 @@ import {Picker} from '../generic/Picker';
 import {errorsOf} from '../generic/problems';
 import {TextField} from '../generic/TextField';
 import {useForm} from '../generic/useForm';
-import {fractionsName, gasName} from '../plan/names';
+import {fractionsName, gasName} from '../plan/gas-names';
 import {CylinderFields} from './CylinderFields';
 import {MixFields} from './MixFields';
 import {SwitchDepthPicker} from './SwitchDepthPicker';
@@ -29,6 +29,7 @@ import {SwitchDepthPicker} from './SwitchDepthPicker';
 interface Props {
   gas: CarriedGas;
   kit: Kit;
+  options: DiveOptions;
   water: Water;
   depthM: number;
   onSave(change: Partial<Kit>): void;
@@ -39,6 +40,7 @@ interface Props {
 export const DiveGasSheet = ({
   gas,
   kit,
+  options,
   water,
   depthM,
   onSave,
@@ -47,21 +49,28 @@ export const DiveGasSheet = ({
   const divers = useDivers();
   const locale = useLocale();
   const {t, f} = locale;
-  const isBottom = gas.id === kit.bottomGasId;
-  const isCarriedDeco = kit.decoGasIds.includes(gas.id);
+  const isBottom = gas.id === kit.gases[0].id;
+  const isCarriedDeco = !isBottom && kit.gases.some(each => each.id === gas.id);
   const {value, change, isEdited} = useForm<
-    CarriedGas & {role: GasMix['role']; isTravel: boolean}
+    CarriedGas & {role: GasMix['role']}
   >({
     ...gas,
     role: isBottom ? 'bottom' : 'deco',
-    isTravel: gas.id === kit.travelGasId,
   });
   const isDeco = value.role === 'deco';
+  const [carried] = value.cylinders;
   // A start pressure belongs to the cylinder that it was read from.
-  const inCylinder = (cylinder: Cylinder) =>
-    cylinder.workingPressureBar === value.cylinder.workingPressureBar
-      ? {cylinder}
-      : {cylinder, startPressureBar: null};
+  const inCylinder = (cylinder: Cylinder) => ({
+    cylinders: [
+      {
+        ...cylinder,
+        startPressureBar:
+          cylinder.workingPressureBar === carried.workingPressureBar
+            ? carried.startPressureBar
+            : null,
+      },
+    ],
+  });
   const checked = carriedGasSchema.safeParse(value);
 
   const diver = divers.find(each => each.id === kit.diverId);
@@ -70,19 +79,18 @@ export const DiveGasSheet = ({
   const pick = (id: string) =>
     mixes
       .filter(mix => mix.id === id)
-      .forEach(({name, o2Pct, hePct, cylinder}) =>
+      .forEach(({name, o2Pct, hePct, cylinders: [cylinder]}) =>
         change({
           name,
           o2Pct,
           hePct,
-          ...inCylinder((isDeco && cylinder) || value.cylinder),
+          ...inCylinder((isDeco && cylinder) || carried),
         }),
       );
-  const {ppO2Bottom} = useSettings();
   const best =
     !isDeco &&
     isInRange(depthM, RANGES.depthM) &&
-    bestMix(water, depthM, ppO2Bottom);
+    bestMix(water, depthM, options.ppO2Bottom);
 
   return (
     <EditorSheet
@@ -90,8 +98,7 @@ export const DiveGasSheet = ({
       isEdited={isEdited}
       canSave={checked.success}
       onSave={() =>
-        checked.success &&
-        onSave(withGas(kit, checked.data, value.role, value.isTravel))
+        checked.success && onSave(withGas(kit, checked.data, value.role))
       }
       onClose={onClose}>
       {mixes.length > 1 && (
@@ -135,6 +142,7 @@ export const DiveGasSheet = ({
         <>
           <SwitchDepthPicker
             gas={value}
+            options={options}
             water={water}
             onChange={switchDepthM => change({switchDepthM})}
           />
@@ -146,14 +154,16 @@ export const DiveGasSheet = ({
         </>
       )}
       <CylinderFields
-        value={value.cylinder}
+        value={carried}
         onChange={cylinder => change(inCylinder(cylinder))}>
         <NumberField
           label={t('cylinder.startPressure')}
           range={RANGES.pressureBar}
-          value={value.startPressureBar ?? value.cylinder.workingPressureBar}
-          error={errorsOf(locale, fillProblems(value))('startPressureBar')}
-          onChange={startPressureBar => change({startPressureBar})}
+          value={startBarOf(carried)}
+          error={errorsOf(locale, fillProblems(carried))('startPressureBar')}
+          onChange={startPressureBar =>
+            change({cylinders: [{...carried, startPressureBar}]})
+          }
         />
       </CylinderFields>
       <TextField

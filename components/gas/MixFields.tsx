@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {endM, isHypoxic, modM, n2Pct} from '../../engine/gas';
-import type {Water} from '../../engine/pressure';
+import {isHypoxic, modM, n2Pct, narcoticDepthM, type Water} from '../../engine';
 import type {GasMix} from '../../models/gas';
 import {isInRange, RANGES} from '../../models/limits';
 import {mixProblems} from '../../models/rules';
@@ -17,7 +16,7 @@ import {Note} from '../generic/Note';
 import {NumberField} from '../generic/NumberField';
 import {NumberFields} from '../generic/NumberFields';
 import {Text} from '../generic/Text';
-import {fractionsName} from '../plan/names';
+import {fractionsName} from '../plan/gas-names';
 
 type Blend = Pick<GasMix, 'o2Pct' | 'hePct' | 'role'>;
 
@@ -57,7 +56,7 @@ export const MixFields = ({
   const deepestM = Math.max(0, modM(mix, limitBar, water.surfaceBar));
   // Without helium the two are one depth, and must not round apart.
   const end = mix.hePct
-    ? f.depthFelt(endM(mix, water, deepestM))
+    ? f.depthFelt(narcoticDepthM(mix, water, deepestM))
     : f.depthLimit(deepestM);
 
   return (

@@ -1,4 +1,4 @@
-import {SEA_LEVEL_BAR, waterOf} from '../../engine/pressure';
+import {SEA_LEVEL_BAR, waterOf} from '../../engine';
 import {type Cylinder, type GasMix, gasMixSchema} from '../../models/gas';
 import {LinkButton} from '../generic/Button';
 import {Check} from '../generic/Choice';
@@ -38,7 +38,7 @@ export const ProfileGasSheet = ({
     isEdited,
   } = useForm({...mix, isFirst: isDefault || !onRemove});
   const isDeco = value.role === 'deco';
-  const result = {...value, cylinder: isDeco ? value.cylinder : null};
+  const result = {...value, cylinders: isDeco ? value.cylinders : []};
   return (
     <EditorSheet
       title={t(onRemove ? 'gas.edit' : 'gas.add')}
@@ -63,14 +63,14 @@ export const ProfileGasSheet = ({
       {isDeco && (
         <Check
           label={t('gas.ownCylinder')}
-          value={value.cylinder !== null}
-          onChange={isOwn => change({cylinder: isOwn ? diverCylinder : null})}
+          value={value.cylinders.length > 0}
+          onChange={isOwn => change({cylinders: isOwn ? [diverCylinder] : []})}
         />
       )}
-      {result.cylinder && (
+      {result.cylinders[0] && (
         <CylinderFields
-          value={result.cylinder}
-          onChange={cylinder => change({cylinder})}
+          value={result.cylinders[0]}
+          onChange={cylinder => change({cylinders: [cylinder]})}
         />
       )}
       <TextField

@@ -1,9 +1,7 @@
-import {deepestDecoM} from '../../engine/gas';
-import type {Water} from '../../engine/pressure';
-import {STOP_STEP_M} from '../../engine/schedule/walk';
+import {deepestDecoM, stopDepthsFrom, type Water} from '../../engine';
+import type {DiveOptions} from '../../models/dive-options';
 import type {CarriedGas} from '../../models/gas';
 import {RANGES} from '../../models/limits';
-import {useSettings} from '../../state/library';
 import {useLocale} from '../generic/locale';
 import {Picker} from '../generic/Picker';
 
@@ -11,19 +9,18 @@ const DEEPEST = 'deepest';
 
 interface Props {
   gas: CarriedGas;
+  options: DiveOptions;
   water: Water;
   onChange(switchDepthM: number | null): void;
 }
 
 /** Offers only the stop depths at which the gas is allowed. */
-export const SwitchDepthPicker = ({gas, water, onChange}: Props) => {
-  const {ppO2Deco} = useSettings();
+export const SwitchDepthPicker = ({gas, options, water, onChange}: Props) => {
   const {t, f} = useLocale();
-  const allowedM = deepestDecoM(gas, ppO2Deco, water.surfaceBar);
-  const count = Math.floor(Math.min(allowedM, RANGES.depthM.max) / STOP_STEP_M);
-  const depths = Array.from(
-    {length: count},
-    (_, i) => (count - i) * STOP_STEP_M,
+  const allowedM = deepestDecoM(gas, options, water.surfaceBar);
+  const depths = stopDepthsFrom(
+    options.units,
+    Math.min(allowedM, RANGES.depthM.max),
   );
   return (
     <Picker

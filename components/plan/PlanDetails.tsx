@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
+import {type PlannedDive, planOf} from '../../engine';
 import {useDivers} from '../../state/library';
 import {Fold} from '../generic/Fold';
 import {useLocale} from '../generic/locale';

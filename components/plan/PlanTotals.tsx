@@ -1,13 +1,17 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {stopTimeMin, type Surfaced} from '../../engine/results';
-import {residualCost} from '../../engine/trip/residual-cost';
-import {type PlannedDive} from '../../engine/trip/trip-dive';
+import {
+  type PlannedDive,
+  residualCost,
+  stopTimeMin,
+  type Surfaced,
+} from '../../engine';
 import {layout} from '../../stylesheets/layout';
 import {Figure, Figures, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {costText, firstStopText} from './messages';
+import {costText} from './history-text';
+import {firstStopText} from './plan-text';
 
 interface Props {
   tripDive: PlannedDive;

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {Segment} from '../../engine/segments';
+import type {Segment} from '../../engine';
 import {Tag} from '../generic/Chip';
 import {useLocale} from '../generic/locale';
 import {Cell, Table, TableRow} from '../generic/Table';

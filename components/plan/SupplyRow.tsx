@@ -1,14 +1,14 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {CylinderPicture} from '../../assets/CylinderPicture';
-import type {Supply} from '../../engine/results';
-import type {Segment} from '../../engine/segments';
+import type {Segment, Supply} from '../../engine';
 import {layout} from '../../stylesheets/layout';
 import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Meter} from '../generic/Meter';
 import {Text} from '../generic/Text';
-import {cylinderName, depthName, gasName, gasTone} from './names';
+import {cylinderName, gasName, gasTone} from './gas-names';
+import {depthName} from './names';
 
 /** One cylinder: its use against what is available, and its gauge pressures. */
 export const SupplyRow = memo(
@@ -19,12 +19,12 @@ export const SupplyRow = memo(
     const tone = gasTone(gas);
     return (
       <View style={layout.row} accessible>
-        <CylinderPicture tone={tone} volumeL={gas.cylinder.volumeL} />
+        <CylinderPicture tone={tone} volumeL={gas.cylinders[0].volumeL} />
         <View style={[layout.fill, layout.tightStack]}>
           <Text bold>
             {gasName(locale, gas)}
             <Text kind="small" tone="muted">
-              {`  ${cylinderName(locale, gas.cylinder)}`}
+              {`  ${cylinderName(locale, gas.cylinders[0])}`}
             </Text>
           </Text>
           <Meter

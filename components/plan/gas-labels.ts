@@ -1,7 +1,8 @@
-import {lastLevelIndex, type Segment, switchesOf} from '../../engine/segments';
-import type {Kit} from '../../models/dive';
+import {lastLevelIndex, type Segment, switchesOf} from '../../engine';
+import type {Kit} from '../../models/kit';
 import type {Locale} from '../generic/locale';
-import {gasName, gasTone, stopName} from './names';
+import {gasName, gasTone} from './gas-names';
+import {stopName} from './names';
 
 /** Each carried gas, with the depth at which this plan first switches to it. */
 export const gasLabels = (locale: Locale, kit: Kit, segments: Segment[]) => {

@@ -1,53 +1,22 @@
-import type {Segment} from '../../engine/segments';
-import type {TripDive} from '../../engine/trip/trip-dive';
-import {capacityL} from '../../format/units';
+import type {Segment, TripDive} from '../../engine';
 import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
-import {type Cylinder, type Mix, mixName} from '../../models/gas';
-import {standardCylinder} from '../../models/standards';
-import type {Tone} from '../../stylesheets/colors';
+import type {Trip} from '../../models/trip';
 import type {Locale} from '../generic/locale';
-
-export const fractionsName = ({f, gasNames}: Locale, mix: Mix): string =>
-  mixName(mix, gasNames, f.plain);
-
-/** A name of the user's never hides what is in the cylinder. */
-export const gasName = (locale: Locale, gas: Mix & {name: string}): string => {
-  const fractions = fractionsName(locale, gas);
-  const name = gas.name.trim();
-  return name && name !== fractions ? `${name} (${fractions})` : fractions;
-};
-
-export const gasTone = ({o2Pct}: Mix): Tone => {
-  if (o2Pct >= 80) {
-    return 'oxygen';
-  }
-  return o2Pct > 40 ? 'good' : 'label';
-};
-
-const cylinderSize = ({f}: Locale, size: Omit<Cylinder, 'reserveBar'>) =>
-  f.units === 'metric'
-    ? f.amount('waterVolume', size.volumeL)
-    : f.amount('capacity', capacityL(size.volumeL, size.workingPressureBar));
-
-export const cylinderName = (
-  locale: Locale,
-  size: Omit<Cylinder, 'reserveBar'>,
-) => {
-  const measure = cylinderSize(locale, size);
-  const name = standardCylinder(size)?.name ?? measure;
-  const pressure = locale.f.pressure(size.workingPressureBar);
-  return [...new Set([name, measure, pressure])].join(locale.f.dot);
-};
 
 export const diveName = (
   {t}: Locale,
   {dive, index}: Pick<TripDive, 'dive' | 'index'>,
 ) => dive?.name.trim() || t('dive.numbered', {number: index + 1});
 
-export const diveNames = (locale: Locale, dives: Dive[]) =>
+export const diveNames = (locale: Locale, dives: Dive[], trips: Trip[]) =>
   dives
-    .map(dive => diveName(locale, {dive, index: dive.order}))
+    .map(dive =>
+      diveName(locale, {
+        dive,
+        index: Math.max(0, ...trips.map(trip => trip.diveIds.indexOf(dive.id))),
+      }),
+    )
     .join(locale.f.dot);
 
 export const diverName = ({t}: Locale, divers: DiverProfile[], id: string) =>

@@ -1,14 +1,23 @@
-import type {Dive, Kit} from '../../models/dive';
+import type {Dive} from '../../models/dive';
+import type {Kit} from '../../models/kit';
 import type {LabelledText} from '../generic/Figures';
 import type {Locale} from '../generic/locale';
 
 /** Rates, SAC and water, and each further option that is switched on. */
 export const optionPairs = ({t, f}: Locale, dive: Dive, kit: Kit) => {
-  const {decoAscentRate, switchMin, oxygenBreaks: breaks, safetyStop} = dive;
+  const {
+    decoAscentRate,
+    switchMin,
+    oxygenBreaks: breaks,
+    safetyStop,
+  } = dive.options;
   const pairs: LabelledText[] = [
-    [t('options.rates'), f.pair('rate', dive.descentRate, dive.ascentRate)],
+    [
+      t('options.rates'),
+      f.pair('rate', dive.options.descentRate, dive.options.ascentRate),
+    ],
     [t('options.sac'), f.pair('sac', kit.sacBottom, kit.sacDeco)],
-    [t('options.water'), t(`options.${dive.waterType}`)],
+    [t('options.water'), t(`options.${dive.options.waterType}`)],
   ];
   if (decoAscentRate !== null) {
     pairs.push([t('fields.decoAscentRate'), f.rate(decoAscentRate)]);

@@ -1,7 +1,7 @@
-import {tableOf} from '../../engine/explore/table';
-import type {Segment} from '../../engine/segments';
+import {type Segment, tableOf} from '../../engine';
 import type {Locale} from '../generic/locale';
-import {fractionsName, gasTone, stopName} from './names';
+import {fractionsName, gasTone} from './gas-names';
+import {stopName} from './names';
 
 /** The stop table's rows in words, for screens, cards and shared text. */
 export const tableText = (locale: Locale, segments: Segment[]) => {

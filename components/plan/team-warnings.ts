@@ -1,5 +1,9 @@
-import {type PlanResult, type Warning} from '../../engine/results';
-import {type TripDive} from '../../engine/trip/trip-dive';
+import {
+  isAssessed,
+  type PlanResult,
+  type TripDive,
+  type Warning,
+} from '../../engine';
 import type {DiverProfile} from '../../models/diver';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
@@ -35,7 +39,7 @@ export const warningsOf = (
     const message = wordWarning(
       locale,
       warning,
-      lead.kind === 'blocked' ? [] : lead.segments,
+      isAssessed(lead) ? lead.segments : [],
     );
     const label = [...ids]
       .map(id => diverName(locale, divers, id))

@@ -1,10 +1,9 @@
-import {type Surfaced} from '../../engine/results';
-import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
+import {type PlannedDive, planOf, type Surfaced} from '../../engine';
 import type {DiverProfile} from '../../models/diver';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
-import {limitText, stopsText} from './messages';
 import {diverName} from './names';
+import {limitText, stopsText} from './plan-text';
 import {dangersOf} from './team-warnings';
 import {wordWarning} from './warning-text';
 
@@ -19,9 +18,12 @@ const noStopMessage = (
   }
   const {t} = locale;
   const limit = limitText(locale, plan.noStopLimitMin);
-  const text = t(dive.levels.length ? 'plan.lastLevelLimit' : 'plan.limit', {
-    limit,
-  });
+  const text = t(
+    dive.levels.length > 1 ? 'plan.lastLevelLimit' : 'plan.limit',
+    {
+      limit,
+    },
+  );
   // This caution qualifies the verdict itself, so it never folds away.
   const proviso = plan.warnings.find(({code}) => code === 'noDirectAscent');
   const isForAll = results.every(result => result.kind === 'noStop');
@@ -46,10 +48,10 @@ const whoseMessage = (
   const {t, f} = locale;
   const {dive, results} = tripDive;
   const name = diverName(locale, divers, results[member].diverId);
-  if (dive.buddies.length === 0) {
+  if (dive.team.length === 1) {
     return null;
   }
-  if (dive.sharedSchedule) {
+  if (dive.options.sharedSchedule) {
     return {kind: 'info', text: t('card.sharedSchedule', {name})};
   }
   const others = results.flatMap(({diverId}, index) => {

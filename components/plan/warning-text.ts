@@ -1,9 +1,8 @@
-import {MAX_DENSITY, MAX_END_M} from '../../engine/gas';
-import type {Warning} from '../../engine/results';
-import type {Segment} from '../../engine/segments';
+import {MAX_DENSITY, MAX_END_M, type Segment, type Warning} from '../../engine';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
-import {depthName, gasName} from './names';
+import {gasName} from './gas-names';
+import {depthName} from './names';
 
 const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
   switch (warning.code) {
@@ -29,7 +28,7 @@ const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
     case 'underReserve':
       return t('warnings.underReserve.text', {
         end: f.pressureLeft(warning.endBar),
-        reserve: f.pressure(warning.gas.cylinder.reserveBar),
+        reserve: f.pressure(warning.gas.cylinders[0].reserveBar),
       });
     case 'minimumGas':
       return t('warnings.minimumGas.text', {
@@ -61,7 +60,7 @@ const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
     case 'narcosis':
       return t('warnings.narcosis.text', {
         depth,
-        end: f.depthFelt(warning.endM),
+        end: f.depthFelt(warning.narcoticDepthM),
         limit: f.depthLimit(MAX_END_M),
       });
     case 'counterDiffusion':

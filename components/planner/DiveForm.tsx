@@ -1,8 +1,7 @@
 import type {Ref} from 'react';
 import {View} from 'react-native';
-import {kitSchema} from '../../models/dive';
-import {teamOf} from '../../models/team';
-import {useShowMember} from '../../state/open-dive';
+import {kitSchema} from '../../models/kit';
+import {useShowDiver} from '../../state/open-dive';
 import {layout, useRules} from '../../stylesheets/layout';
 import {Terms} from '../generic/Terms';
 import {DiverChips} from '../plan/DiverChips';
@@ -17,7 +16,7 @@ import {Results} from './Results';
 export const DiveForm = ({resultsRef}: {resultsRef: Ref<View>}) => {
   const rules = useRules();
   const editing = useEditing();
-  const showMember = useShowMember();
+  const showDiver = useShowDiver();
   if (!editing) {
     return null;
   }
@@ -27,10 +26,10 @@ export const DiveForm = ({resultsRef}: {resultsRef: Ref<View>}) => {
   return (
     <>
       <DiverChips
-        diverIds={teamOf(dive).map(each => each.diverId)}
+        diverIds={dive.team.map(each => each.diverId)}
         member={member}
         disabled={hasKitError}
-        onChange={showMember}
+        onChange={place => showDiver(dive.team[place].diverId)}
       />
       <MainFields {...editing} />
       <View style={rules.below}>

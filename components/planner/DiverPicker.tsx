@@ -1,4 +1,4 @@
-import type {Kit} from '../../models/dive';
+import type {Kit} from '../../models/kit';
 import {kitFromProfile} from '../../models/profile-fill';
 import {useDivers, useGases} from '../../state/library';
 import {useLocale} from '../generic/locale';
@@ -6,17 +6,16 @@ import {Picker} from '../generic/Picker';
 
 interface Props {
   diverId: string;
-  leadId: string;
-  buddies: Kit[];
+  team: Kit[];
   onChange(kit: Kit): void;
 }
 
 /** Fills one place in the team from the profile of a diver who is not yet in it. */
-export const DiverPicker = ({diverId, leadId, buddies, onChange}: Props) => {
+export const DiverPicker = ({diverId, team, onChange}: Props) => {
   const {t} = useLocale();
   const divers = useDivers();
   const gases = useGases();
-  const teamIds = [leadId, ...buddies.map(buddy => buddy.diverId)];
+  const teamIds = team.map(kit => kit.diverId);
   return (
     <Picker
       label={t('dive.diver')}

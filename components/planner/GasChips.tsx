@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import type {Water} from '../../engine/pressure';
-import {planOf} from '../../engine/trip/trip-dive';
-import type {Kit} from '../../models/dive';
+import {planOf, type Water} from '../../engine';
+import type {DiveOptions} from '../../models/dive-options';
 import type {CarriedGas} from '../../models/gas';
+import type {Kit} from '../../models/kit';
 import {LIMITS} from '../../models/limits';
 import {carry, nextDecoMix} from '../../models/profile-fill';
 import {useDivers} from '../../state/library';
@@ -18,6 +18,7 @@ import {gasLabels} from '../plan/gas-labels';
 interface Props {
   kit: Kit;
   member: number;
+  options: DiveOptions;
   water: Water;
   depthM: number;
   onChange(change: Partial<Kit>): void;
@@ -66,14 +67,17 @@ export const GasChips = ({member, onChange, ...context}: Props) => {
   const locale = useLocale();
   const tripDive = usePlannedDive();
   const plan = tripDive && planOf(tripDive, member);
-  const {cylinder} =
-    divers.find(diver => diver.id === kit.diverId) ?? kit.gases[0];
+  const cylinder =
+    divers.find(diver => diver.id === kit.diverId)?.cylinder ??
+    kit.gases[0].cylinders[0];
   const [open, setOpen] = useState<CarriedGas>();
   return (
     <>
       <Chips
         gases={gasLabels(locale, kit, plan?.segments ?? [])}
-        onPress={gas => setOpen(gas ?? carry(nextDecoMix(kit.gases), cylinder))}
+        onPress={gas =>
+          setOpen(gas ?? carry(nextDecoMix(kit.gases), [cylinder]))
+        }
       />
       {open && (
         <DiveGasSheet

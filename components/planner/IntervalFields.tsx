@@ -1,6 +1,7 @@
 import {useState} from 'react';
-import {planOf, type TripDive} from '../../engine/trip/trip-dive';
+import {planOf, startMinOf, type TripDive} from '../../engine';
 import {midnightOf} from '../../models/clock';
+import {afterInterval, atClock, type DiveStart} from '../../models/dive';
 import {isInRange, RANGES} from '../../models/limits';
 import {DateField, OpenerField} from '../generic/DateField';
 import {EditorSheet} from '../generic/EditorSheet';
@@ -67,8 +68,23 @@ const StartSheet = ({
 };
 
 /** The surface interval, and the start time as a second way to enter it. */
-export const IntervalFields = (props: Props) => {
-  const {previous, value, onChange} = props;
+export const IntervalFields = ({
+  previous,
+  start,
+  onChange: onStart,
+}: {
+  previous: TripDive;
+  start: DiveStart;
+  onChange(start: DiveStart): void;
+}) => {
+  const value = startMinOf(start, previous.endMin) - previous.endMin;
+  const onChange = (minutes: number) =>
+    onStart(
+      start.kind === 'clock'
+        ? atClock(previous.endMin + minutes)
+        : afterInterval(minutes),
+    );
+  const props = {previous, value, onChange};
   const {t, f} = useLocale();
   const [isOpen, setOpen] = useState(false);
   const startMin = previous.endMin + value;

@@ -1,9 +1,13 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {isDanger} from '../../engine/results';
-import {chainFrom, planGradually} from '../../engine/trip/chain';
-import {planOf, type TripDive} from '../../engine/trip/trip-dive';
-import {useOpenTrip} from '../../state/open-trip';
+import {
+  chainFrom,
+  isDanger,
+  planGradually,
+  planOf,
+  type TripDive,
+} from '../../engine';
+import {useDiveTrip} from '../../state/open-dive';
 import {useWork} from '../../state/work';
 import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
@@ -16,7 +20,7 @@ const isTroubled = (tripDive: TripDive) =>
 
 /** What the edit in hand does to the rest of the trip. */
 export const LaterDives = ({tripDive}: {tripDive: TripDive}) => {
-  const saved = useOpenTrip()?.chain;
+  const saved = useDiveTrip()?.chain;
   const next = tripDive.index + 1;
   const start = useMemo(
     () =>

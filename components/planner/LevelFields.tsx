@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {roundDepthM} from '../../format/units';
-import type {Level} from '../../models/levels';
+import {type Level, newLevel} from '../../models/levels';
 import {LIMITS, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
 import {layout} from '../../stylesheets/layout';
@@ -16,16 +16,13 @@ import type {Editing} from './editing';
 export const AddLevel = ({dive, change}: Editing) => {
   const {t, f} = useLocale();
   const stepM = roundDepthM(f.units, 3, 10);
-  const lastM = dive.levels.at(-1)?.depthM ?? dive.maxDepthM;
-  const level = {
-    depthM: (Math.round(lastM / 2 / stepM) || 1) * stepM,
-    timeMin: 10,
-  };
+  const lastM = dive.levels[dive.levels.length - 1].depthM;
+  const level = newLevel((Math.round(lastM / 2 / stepM) || 1) * stepM, 10);
   return (
     <LinkButton
       icon="plus"
       label={t('dive.addLevel')}
-      disabled={dive.levels.length + 1 >= LIMITS.levels}
+      disabled={dive.levels.length >= LIMITS.levels}
       onPress={() => change({levels: [...dive.levels, level]})}
     />
   );
@@ -49,55 +46,58 @@ export const LevelFields = (editing: Editing) => {
       <Fields>
         <NumberField
           label={
-            levels.length
+            levels.length > 1
               ? t('dive.levelDepth', {number: 1})
               : t('dive.maxDepth')
           }
           range={RANGES.depthM}
-          value={dive.maxDepthM}
-          onChange={maxDepthM => change({maxDepthM})}
+          value={levels[0].depthM}
+          onChange={depthM => changeLevel(0, {depthM})}
         />
         <NumberField
           label={
-            levels.length
+            levels.length > 1
               ? t('dive.levelTime', {number: 1})
               : t('dive.bottomTime')
           }
           hint={t('dive.includesDescent')}
           range={RANGES.bottomTimeMin}
-          value={dive.bottomTimeMin}
-          error={errorOf('bottomTimeMin')}
-          onChange={bottomTimeMin => change({bottomTimeMin})}
+          value={levels[0].timeMin}
+          error={errorOf('levels.0')}
+          onChange={timeMin => changeLevel(0, {timeMin})}
         />
       </Fields>
-      {levels.map((level, index) => (
-        <View key={index} style={layout.stack}>
-          <Fields>
-            <NumberField
-              label={t('dive.levelDepth', {number: index + 2})}
-              range={RANGES.depthM}
-              value={level.depthM}
-              onChange={depthM => changeLevel(index, {depthM})}
-            />
-            <NumberField
-              label={t('dive.levelTime', {number: index + 2})}
-              range={RANGES.bottomTimeMin}
-              value={level.timeMin}
-              error={errorOf(`levels.${index}`)}
-              onChange={timeMin => changeLevel(index, {timeMin})}
-            />
-          </Fields>
-          <Aside
-            text={t('dive.includesTravel')}
-            label={t('common.remove')}
-            spoken={t('dive.removeLevel', {number: index + 2})}
-            onPress={() =>
-              change({levels: levels.filter((_, i) => i !== index)})
-            }
-          />
-        </View>
-      ))}
-      {levels.length > 0 && <AddLevel {...editing} />}
+      {levels.map(
+        (level, index) =>
+          index > 0 && (
+            <View key={index} style={layout.stack}>
+              <Fields>
+                <NumberField
+                  label={t('dive.levelDepth', {number: index + 1})}
+                  range={RANGES.depthM}
+                  value={level.depthM}
+                  onChange={depthM => changeLevel(index, {depthM})}
+                />
+                <NumberField
+                  label={t('dive.levelTime', {number: index + 1})}
+                  range={RANGES.bottomTimeMin}
+                  value={level.timeMin}
+                  error={errorOf(`levels.${index}`)}
+                  onChange={timeMin => changeLevel(index, {timeMin})}
+                />
+              </Fields>
+              <Aside
+                text={t('dive.includesTravel')}
+                label={t('common.remove')}
+                spoken={t('dive.removeLevel', {number: index + 1})}
+                onPress={() =>
+                  change({levels: levels.filter((_, i) => i !== index)})
+                }
+              />
+            </View>
+          ),
+      )}
+      {levels.length > 1 && <AddLevel {...editing} />}
     </>
   );
 };

@@ -1,12 +1,10 @@
 import {dequal} from 'dequal';
-import {waterOf} from '../../engine/pressure';
+import {waterOf} from '../../engine';
 import {deepestM} from '../../models/levels';
 import {differsFromProfile, kitFromProfile} from '../../models/profile-fill';
-import {carrying} from '../../models/team';
 import {ALTITUDE_FROM_M} from '../../models/trip';
 import {useDivers, useGases} from '../../state/library';
-import {usePlace} from '../../state/open-dive';
-import {useOpenTrip} from '../../state/open-trip';
+import {useDiveTrip, usePlace} from '../../state/open-dive';
 import {GradientFields} from '../divereditor/PersonalFields';
 import {Aside} from '../generic/Aside';
 import {LinkButton} from '../generic/Button';
@@ -29,7 +27,7 @@ export const MainFields = (editing: Editing) => {
   const divers = useDivers();
   const gases = useGases();
   const place = usePlace();
-  const elevationM = useOpenTrip()?.trip.elevationM ?? 0;
+  const elevationM = useDiveTrip()?.trip.elevationM ?? 0;
   const diver = divers.find(each => each.id === kit.diverId);
 
   return (
@@ -37,29 +35,30 @@ export const MainFields = (editing: Editing) => {
       <Fields>
         <TextField
           label={t('dive.name')}
-          placeholder={t('dive.numbered', {number: dive.order + 1})}
+          placeholder={t('dive.numbered', {
+            number: (place?.previous?.index ?? -1) + 2,
+          })}
           value={dive.name}
           onChange={name => change({name})}
         />
         <DiverPicker
           diverId={kit.diverId}
-          leadId={dive.diverId}
-          buddies={dive.buddies}
+          team={dive.team}
           onChange={changeKit}
         />
       </Fields>
       {place?.previous && (
         <IntervalFields
           previous={place.previous}
-          value={dive.surfaceIntervalMin}
-          onChange={surfaceIntervalMin => change({surfaceIntervalMin})}
+          start={dive.start}
+          onChange={start => change({start})}
         />
       )}
-      {elevationM > ALTITUDE_FROM_M && dive.waterType === 'salt' && (
+      {elevationM > ALTITUDE_FROM_M && dive.options.waterType === 'salt' && (
         <Aside
           text={t('dive.saltAtAltitude', {elevation: f.elevation(elevationM)})}
           label={t('dive.useFresh')}
-          onPress={() => change({waterType: 'fresh'})}
+          onPress={() => editing.changeOptions({waterType: 'fresh'})}
         />
       )}
       <LevelFields {...editing} />
@@ -68,18 +67,19 @@ export const MainFields = (editing: Editing) => {
         <GasChips
           kit={kit}
           member={member}
-          water={waterOf(place.site.surfaceBar, dive.waterType)}
+          options={dive.options}
+          water={waterOf(place.site.surfaceBar, dive.options.waterType)}
           depthM={deepestM(dive)}
           onChange={changeKit}
         />
       )}
-      {!dequal(kit.gases, dive.gases) && (
+      {!dequal(kit.gases, dive.team[0].gases) && (
         <LinkButton
           icon="copy"
           label={t('team.sameGases', {
-            name: diverName(locale, divers, dive.diverId),
+            name: diverName(locale, divers, dive.team[0].diverId),
           })}
-          onPress={() => changeKit(carrying(dive.gases, dive.travelGasId))}
+          onPress={() => changeKit({gases: dive.team[0].gases})}
         />
       )}
       {diver && differsFromProfile(kit, diver, gases) && (

@@ -1,6 +1,5 @@
 import {View} from 'react-native';
 import {roundDepthM} from '../../format/units';
-import {diveSchema} from '../../models/dive';
 import {LIMITS, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
 import {SacFields} from '../divereditor/PersonalFields';
@@ -16,30 +15,30 @@ import type {Editing} from './editing';
 import {AddLevel} from './LevelFields';
 
 const Options = (editing: Editing) => {
-  const {dive, kit, change, changeKit} = editing;
+  const {dive, kit, changeOptions: change, changeKit} = editing;
   const {t, f} = useLocale();
-  const {decoAscentRate} = dive;
+  const {decoAscentRate} = dive.options;
   return (
     <>
       {dive.levels.length === 0 && <AddLevel {...editing} />}
-      <RateFields value={dive} onChange={change} />
+      <RateFields value={dive.options} onChange={change} />
       <SacFields value={kit} onChange={changeKit} />
-      <WaterChoice value={dive} onChange={change} />
+      <WaterChoice value={dive.options} onChange={change} />
       <NumberFields
         ranges={{
           switchMin: RANGES.switchMin,
           stressFactor: RANGES.stressFactor,
         }}
-        value={dive}
+        value={dive.options}
         onChange={change}
       />
       <Choice
         label={t('options.turnRule')}
-        options={diveSchema.shape.turnRule.options.map(value => ({
+        options={(['thirds', 'halves'] as const).map(value => ({
           value,
           label: t(`options.${value}`),
         }))}
-        value={dive.turnRule}
+        value={dive.options.turnRule}
         onChange={turnRule => change({turnRule})}
       />
       <View>
@@ -55,14 +54,14 @@ const Options = (editing: Editing) => {
           label={t('options.oxygenBreaks')}
           ranges={{onMin: RANGES.oxygenOnMin, offMin: RANGES.oxygenOffMin}}
           initial={{onMin: 12, offMin: 6}}
-          value={dive.oxygenBreaks}
+          value={dive.options.oxygenBreaks}
           onChange={oxygenBreaks => change({oxygenBreaks})}
         />
         <OptionalNumbers
           label={t('options.safetyStop')}
           ranges={{depthM: RANGES.safetyStopM, timeMin: RANGES.safetyStopMin}}
           initial={{depthM: roundDepthM(f.units, 5, 15), timeMin: 3}}
-          value={dive.safetyStop}
+          value={dive.options.safetyStop}
           onChange={safetyStop => change({safetyStop})}
         />
       </View>
@@ -71,7 +70,7 @@ const Options = (editing: Editing) => {
         label={t('dive.notes')}
         most={LIMITS.notesLength}
         value={dive.notes}
-        onChange={notes => change({notes})}
+        onChange={notes => editing.change({notes})}
       />
     </>
   );

@@ -1,14 +1,8 @@
-import {type ReactNode, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {Dive} from '../../models/dive';
 import {saveDive} from '../../state/edits/dives';
-import {
-  type Draft,
-  useIsDiveEdited,
-  useIsDiveValid,
-  useReadDive,
-  useSetOpenDive,
-} from '../../state/open-dive';
+import {type Draft, useDropEdits} from '../../state/open-dive';
 import type {OpenTrip} from '../../state/open-trip';
 import {Button, IconButton} from '../generic/Button';
 import {type Form, FormScroll} from '../generic/FormScroll';
@@ -21,31 +15,27 @@ import {DiveForm} from './DiveForm';
 import {DiveStepper} from './DiveStepper';
 import {Status} from './Status';
 
-interface Props extends Pick<Draft, 'original' | 'member'> {
+interface Props {
+  draft: Draft;
   open: OpenTrip;
 }
 
-const WithValidity = ({children}: {children(isValid: boolean): ReactNode}) =>
-  children(useIsDiveValid());
-
-/** The frame around the form. It does not follow the inputs, so an edit skips it. */
-export const Planner = ({original, member, open}: Props) => {
-  const isDiveEdited = useIsDiveEdited();
+/** The frame around the form. */
+export const Planner = ({draft, open}: Props) => {
+  const {original, dive, member, isValid} = draft;
   const {t} = useLocale();
   const navigation = useRoutes();
-  const readDive = useReadDive();
-  const setOpenDive = useSetOpenDive();
+  const dropEdits = useDropEdits();
   const {save, notice} = useSave();
   const [isNew] = useState(!open.trip.diveIds.includes(original.id));
-  const guard = useLeaveGuard(isDiveEdited || isNew);
+  const guard = useLeaveGuard(dive !== original || isNew);
   const form = useRef<Form>(null);
   const results = useRef<View>(null);
 
   const saveAs = (status: Dive['status']) => () => {
-    const dive = readDive() ?? original;
     const saved = status === dive.status ? dive : {...dive, status};
     save(saveDive(saved), () => {
-      setOpenDive(saved, true);
+      dropEdits();
       guard.leave();
     });
   };
@@ -53,22 +43,20 @@ export const Planner = ({original, member, open}: Props) => {
   return (
     <Screen
       right={
-        <WithValidity>
-          {isValid => (
-            <IconButton
-              icon="export"
-              tone="onBrand"
-              label={t('export.title')}
-              disabled={!isValid}
-              onPress={() =>
-                navigation.navigate('Export', {
-                  scope: 'dive',
-                  tripId: original.tripId,
-                })
-              }
-            />
-          )}
-        </WithValidity>
+        <IconButton
+          icon="export"
+          tone="onBrand"
+          label={t('export.title')}
+          disabled={!isValid}
+          onPress={() =>
+            navigation.navigate('Export', {
+              scope: 'dive',
+              tripId: original.tripId,
+              diveId: original.id,
+              member,
+            })
+          }
+        />
       }
       notice={notice}
       footer={
@@ -77,41 +65,37 @@ export const Planner = ({original, member, open}: Props) => {
             member={member}
             onPress={() => form.current?.showErrorOr(results.current)}
           />
-          <WithValidity>
-            {isValid => (
-              <Button
-                look="primary"
-                label={t('common.save')}
-                disabled={!isValid}
-                onPress={saveAs('planned')}
-              />
-            )}
-          </WithValidity>
+
+          <Button
+            look="primary"
+            label={t('common.save')}
+            disabled={!isValid}
+            onPress={saveAs('planned')}
+          />
         </>
       }>
       <FormScroll ref={form}>
         <DiveStepper
           open={open}
           diveId={original.id}
-          onStep={next => guard.guard(() => setOpenDive(next, true))}
+          onStep={next =>
+            guard.guard(() => navigation.setParams({diveId: next.id}))
+          }
         />
         <DiveForm resultsRef={results} />
       </FormScroll>
-      <WithValidity>
-        {isValid => (
-          <LeaveSheet
-            guard={guard}
-            title={isNew ? t('leave.newDive') : undefined}
-            canSave={isValid}
-            notice={notice}
-            onSave={saveAs('planned')}
-            onDiscard={() => setOpenDive(original, true)}>
-            {original.status === 'draft' && (
-              <Button label={t('leave.keepDraft')} onPress={saveAs('draft')} />
-            )}
-          </LeaveSheet>
+
+      <LeaveSheet
+        guard={guard}
+        title={isNew ? t('leave.newDive') : undefined}
+        canSave={isValid}
+        notice={notice}
+        onSave={saveAs('planned')}
+        onDiscard={dropEdits}>
+        {original.status === 'draft' && (
+          <Button label={t('leave.keepDraft')} onPress={saveAs('draft')} />
         )}
-      </WithValidity>
+      </LeaveSheet>
     </Screen>
   );
 };

@@ -1,16 +1,16 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
-import type {PlannedDive} from '../../engine/trip/trip-dive';
+import type {PlannedDive} from '../../engine';
 import {useDivers} from '../../state/library';
-import {useOpenPlan} from '../../state/open-dive';
+import {useDiveIds, useOpenPlan} from '../../state/open-dive';
 import {useUncountedTrip} from '../../state/summaries';
 import {ProfileChart} from '../chart/ProfileChart';
 import {MARGIN} from '../chart/scale';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Touchable} from '../generic/Touchable';
-import {assumptionsOf} from '../plan/messages';
+import {assumptionsOf} from '../plan/history-text';
 import {PlanDetails} from '../plan/PlanDetails';
 import {PlanTotals} from '../plan/PlanTotals';
 import {useRoutes} from '../routes';
@@ -39,6 +39,7 @@ const History = ({tripDive}: {tripDive: PlannedDive}) => {
 export const Results = memo(({member}: {member: number}) => {
   const {t} = useLocale();
   const navigation = useRoutes();
+  const ids = useDiveIds();
   const {tripDive, plan} = useOpenPlan(member);
   if (!tripDive) {
     return (
@@ -55,7 +56,7 @@ export const Results = memo(({member}: {member: number}) => {
         <>
           <Touchable
             aria-label={t('tissues.open')}
-            onPress={() => navigation.navigate('Tissues', {member})}>
+            onPress={() => navigation.navigate('Tissues', {...ids, member})}>
             <ProfileChart tripDive={tripDive} plan={plan} height={170} />
             <View style={styles.expand}>
               <Icon name="expand" size={18} />

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import type {TripDive} from '../../engine/trip/trip-dive';
-import {useOpenPlan} from '../../state/open-dive';
+import type {TripDive} from '../../engine';
+import {useDiveIds, useOpenPlan} from '../../state/open-dive';
 import {useUncountedTrip} from '../../state/summaries';
 import {Button} from '../generic/Button';
 import {Amount} from '../generic/Figures';
@@ -43,6 +43,7 @@ export const Status = ({
   const locale = useLocale();
   const {t, f} = locale;
   const navigation = useRoutes();
+  const ids = useDiveIds();
   const {tripDive, plan} = useOpenPlan(member);
   const runTime = plan ? f.time(plan.totalRunTimeMin) : '–';
   const uncounted = useUncountedTrip(
@@ -64,7 +65,9 @@ export const Status = ({
       <Button
         label={t('share.open')}
         disabled={!plan}
-        onPress={() => navigation.navigate('Share', {member, card: 'plan'})}
+        onPress={() =>
+          navigation.navigate('Share', {...ids, member, card: 'plan'})
+        }
       />
     </>
   );

@@ -1,6 +1,8 @@
 import {useCallback} from 'react';
-import type {Dive, Kit} from '../../models/dive';
-import {teamOf, withKit} from '../../models/team';
+import {type Dive, withOptions} from '../../models/dive';
+import type {DiveOptions} from '../../models/dive-options';
+import type {Kit} from '../../models/kit';
+import {withKit} from '../../models/team';
 import {useDraft, useEditDive} from '../../state/open-dive';
 
 /** What the planner's inputs get: the dive, and the diver whose kit is shown. */
@@ -11,6 +13,7 @@ export interface Editing {
   kit: Kit;
   edit(how: (dive: Dive) => Dive): void;
   change(change: Partial<Dive>): void;
+  changeOptions(change: Partial<DiveOptions>): void;
   changeKit(change: Partial<Kit>): void;
 }
 
@@ -22,6 +25,10 @@ export const useEditing = (): Editing | null => {
     (patch: Partial<Dive>) => edit(dive => ({...dive, ...patch})),
     [edit],
   );
+  const changeOptions = useCallback(
+    (patch: Partial<DiveOptions>) => edit(dive => withOptions(dive, patch)),
+    [edit],
+  );
   const changeKit = useCallback(
     (patch: Partial<Kit>) => edit(dive => withKit(dive, member, patch)),
     [edit, member],
@@ -30,6 +37,6 @@ export const useEditing = (): Editing | null => {
     return null;
   }
   const {dive, isValid} = draft;
-  const kit = teamOf(dive)[member];
-  return {dive, isValid, member, kit, edit, change, changeKit};
+  const kit = dive.team[member];
+  return {dive, isValid, member, kit, edit, change, changeOptions, changeKit};
 };

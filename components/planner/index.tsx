@@ -1,22 +1,31 @@
-import {useDraft} from '../../state/open-dive';
-import {useOpenTrip} from '../../state/open-trip';
+import {useEffect} from 'react';
+import {
+  OpenDive,
+  useDiveTrip,
+  useDraft,
+  useShowDiver,
+} from '../../state/open-dive';
 import {Screen} from '../generic/Screen';
+import type {ScreenProps} from '../routes';
 import {Planner} from './Planner';
 
-export const PlannerScreen = () => {
+const OpenPlanner = () => {
   const draft = useDraft();
-  const open = useOpenTrip();
-  if (!draft || !open) {
-    return <Screen />;
-  }
-  const {original, member} = draft;
+  const open = useDiveTrip();
   // The key gives each dive that is stepped to fields of its own.
+  return draft && open ? (
+    <Planner key={draft.original.id} draft={draft} open={open} />
+  ) : (
+    <Screen />
+  );
+};
+
+export const PlannerScreen = ({route}: ScreenProps<'Planner'>) => {
+  const showDiver = useShowDiver();
+  useEffect(() => () => showDiver(''), [showDiver]);
   return (
-    <Planner
-      key={original.id}
-      original={original}
-      member={member}
-      open={open}
-    />
+    <OpenDive value={route.params}>
+      <OpenPlanner />
+    </OpenDive>
   );
 };

@@ -1,6 +1,6 @@
 import {useMemo, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import {whatIfs} from '../../engine/explore/what-if';
+import {whatIfs} from '../../engine';
 import {isoDate} from '../../models/clock';
 import {fileName} from '../../services/export/file-name';
 import {

@@ -1,13 +1,12 @@
 import {View} from 'react-native';
-import type {WhatIf} from '../../engine/explore/what-if';
-import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
+import {type PlannedDive, planOf, type WhatIf} from '../../engine';
 import {partsOf} from '../../format';
 import {layout, useRules} from '../../stylesheets/layout';
 import {themedStyles} from '../../stylesheets/theme';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {concernsText, variationName} from '../plan/messages';
 import {tableText} from '../plan/table-text';
+import {concernsText, variationName} from '../plan/what-if-text';
 
 const Schedule = ({
   tripDive,

@@ -1,19 +1,15 @@
-import type {Surfaced} from '../../engine/results';
-import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
+import {type PlannedDive, planOf, type Surfaced} from '../../engine';
 import type {DiverProfile} from '../../models/diver';
 import {deepestM} from '../../models/levels';
-import {teamOf} from '../../models/team';
 import {ALTITUDE_FROM_M, type Trip} from '../../models/trip';
 import type {LabelledText} from '../generic/Figures';
 import type {Locale} from '../generic/locale';
 import {gasLabels} from '../plan/gas-labels';
-import {
-  acclimatisationText,
-  assumptionsOf,
-  bottomTimeText,
-} from '../plan/messages';
-import {diveName, diverName, fractionsName, gradientsName} from '../plan/names';
+import {fractionsName} from '../plan/gas-names';
+import {acclimatisationText, assumptionsOf} from '../plan/history-text';
+import {diveName, diverName, gradientsName} from '../plan/names';
 import {optionPairs} from '../plan/option-pairs';
+import {bottomTimeText} from '../plan/plan-text';
 import {warningsOf} from '../plan/team-warnings';
 import {verdictOf} from '../plan/verdict';
 
@@ -28,7 +24,7 @@ export interface Subject {
 }
 
 const diverLines = (locale: Locale, {tripDive, divers}: Subject) =>
-  teamOf(tripDive.dive).map((kit, member): LabelledText => {
+  tripDive.dive.team.map((kit, member): LabelledText => {
     const {t, f} = locale;
     const plan = planOf(tripDive, member);
     const gauges = (plan?.supplies ?? []).flatMap(
@@ -57,7 +53,7 @@ const diverLines = (locale: Locale, {tripDive, divers}: Subject) =>
       diverName(locale, divers, kit.diverId),
       [
         figures.join(f.dot),
-        ...(tripDive.dive.buddies.length ? [gases.join(' | ')] : []),
+        ...(tripDive.dive.team.length > 1 ? [gases.join(' | ')] : []),
         ...gauges,
       ].join('\n'),
     ];
@@ -68,7 +64,7 @@ export const factsOf = (locale: Locale, subject: Subject) => {
   const {t, f} = locale;
   const {trip, tripDive, member, plan, divers, uncounted} = subject;
   const {dive} = tripDive;
-  const kit = teamOf(dive)[member];
+  const kit = dive.team[member];
   const name = diverName(locale, divers, kit.diverId);
   const {intervalMin} = tripDive.starts[member];
   return {

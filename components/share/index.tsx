@@ -1,13 +1,12 @@
 import {useDivers} from '../../state/library';
-import {useOpenPlan} from '../../state/open-dive';
-import {useOpenTrip} from '../../state/open-trip';
+import {OpenDive, useDiveTrip, useOpenPlan} from '../../state/open-dive';
 import {useUncountedTrip} from '../../state/summaries';
 import {Screen} from '../generic/Screen';
-import type {ScreenProps} from '../routes';
+import type {Routes, ScreenProps} from '../routes';
 import {Preview} from './Preview';
 
-export const ShareScreen = ({route: {params}}: ScreenProps<'Share'>) => {
-  const openTrip = useOpenTrip();
+const Share = (params: Routes['Share']) => {
+  const openTrip = useDiveTrip();
   const {member} = params;
   const {tripDive, plan} = useOpenPlan(member);
   const trip = openTrip?.trip;
@@ -22,3 +21,9 @@ export const ShareScreen = ({route: {params}}: ScreenProps<'Share'>) => {
     <Screen />
   );
 };
+
+export const ShareScreen = ({route: {params}}: ScreenProps<'Share'>) => (
+  <OpenDive value={params}>
+    <Share {...params} />
+  </OpenDive>
+);

@@ -1,10 +1,8 @@
-import type {WhatIf} from '../../engine/explore/what-if';
-import type {Segment} from '../../engine/segments';
-import {planOf} from '../../engine/trip/trip-dive';
+import {planOf, type Segment, type WhatIf} from '../../engine';
 import type {LabelledText} from '../generic/Figures';
 import type {Locale} from '../generic/locale';
-import {concernsText, variationName} from '../plan/messages';
 import {tableText} from '../plan/table-text';
+import {concernsText, variationName} from '../plan/what-if-text';
 import {factsOf, type Subject} from './facts';
 
 /** Chat apps use proportional fonts, so each row labels its own figures. */

@@ -7,7 +7,7 @@ import {useCommit, useSettings} from '../../state/library';
 import {useOpening} from '../../state/services';
 import {StateProvider} from '../../state/StateProvider';
 import {Screens} from '..';
-import {Presentation} from '../generic/locale';
+import {Presentation} from '../generic/Presentation';
 import {UnitsChoice} from '../settings/UnitsChoice';
 import {ErrorBoundary} from './ErrorBoundary';
 import {Interruption} from './Interruption';

@@ -1,7 +1,5 @@
 import {View} from 'react-native';
-import type {TeamComparison} from '../../engine/explore/team-limits';
-import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
-import {teamOf} from '../../models/team';
+import {type PlannedDive, planOf, type TeamComparison} from '../../engine';
 import {useDivers} from '../../state/library';
 import {Button} from '../generic/Button';
 import {Pair} from '../generic/Figures';
@@ -29,7 +27,7 @@ export const Comparison = ({
   const {t, f} = locale;
   const divers = useDivers();
   const nameOf = (id: string) => diverName(locale, divers, id);
-  const isShared = tripDive.dive.sharedSchedule;
+  const isShared = tripDive.dive.options.sharedSchedule;
   const apart = {
     ...tripDive,
     dive: {...tripDive.dive, sharedSchedule: false},
@@ -44,7 +42,7 @@ export const Comparison = ({
         <Text bold tone="label">
           {t('team.ownPlans')}
         </Text>
-        {teamOf(tripDive.dive).map((kit, member) => (
+        {tripDive.dive.team.map((kit, member) => (
           <CaseRow
             key={kit.diverId}
             name={`${nameOf(kit.diverId)}${f.dot}${gradientsName(kit)}`}

@@ -1,10 +1,9 @@
 import {View} from 'react-native';
-import {partIn} from '../../engine/trip/history';
 import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
 import {LIMITS} from '../../models/limits';
 import {kitFromProfile} from '../../models/profile-fill';
-import {withBuddy} from '../../models/team';
+import {type Part, partIn, withBuddy} from '../../models/team';
 import {useDivers, useGases} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {LinkButton} from '../generic/Button';
@@ -14,9 +13,7 @@ import {Text} from '../generic/Text';
 import type {Editing} from '../planner/editing';
 import {useRoutes} from '../routes';
 
-type Part = ReturnType<typeof partIn>;
-
-const PARTS: Part[] = ['listed', 'assumed', 'satOut'];
+const PARTS = ['listed', 'assumed', 'satOut'] as const;
 
 interface PartProps {
   name: string;
@@ -44,20 +41,24 @@ export const Roster = ({dive, edit}: Editing) => {
   const {t} = useLocale();
   const navigation = useRoutes();
   const gases = useGases();
-  const others = divers.filter(diver => diver.id !== dive.diverId);
-  const isFull = dive.buddies.length >= LIMITS.buddies;
+  const others = divers.filter(diver => diver.id !== dive.team[0].diverId);
+  const isFull = dive.team.length > LIMITS.buddies;
 
   const withPart = (current: Dive, diver: DiverProfile, part: Part) => {
     if (part === partIn(current, diver.id)) {
       return current;
     }
-    const satOutIds = current.satOutIds.filter(id => id !== diver.id);
+    const diverId = diver.id;
+    const isOther = (each: {diverId: string}) => each.diverId !== diverId;
     return part === 'listed'
       ? withBuddy(current, kitFromProfile(diver, gases))
       : {
           ...current,
-          buddies: current.buddies.filter(kit => kit.diverId !== diver.id),
-          satOutIds: part === 'satOut' ? [...satOutIds, diver.id] : satOutIds,
+          team: current.team.filter(isOther),
+          offTeam: [
+            ...current.offTeam.filter(isOther),
+            {diverId, part, kit: null},
+          ],
         };
   };
 

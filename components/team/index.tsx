@@ -1,4 +1,4 @@
-import {compareTeam} from '../../engine/explore/team-limits';
+import {compareTeam} from '../../engine';
 import {Fold} from '../generic/Fold';
 import {useLocale} from '../generic/locale';
 import type {Editing} from '../planner/editing';
@@ -7,10 +7,10 @@ import {Comparison} from './Comparison';
 import {Roster} from './Roster';
 
 export const TeamSection = (editing: Editing) => {
-  const {dive, change} = editing;
+  const {dive, changeOptions} = editing;
   const {t} = useLocale();
-  const hasBuddies = dive.buddies.length > 0;
-  const mode = dive.sharedSchedule ? 'team.shared' : 'team.separate';
+  const hasBuddies = dive.team.length > 1;
+  const mode = dive.options.sharedSchedule ? 'team.shared' : 'team.separate';
   return (
     <Fold title={t('team.title')} summary={hasBuddies ? t(mode) : undefined}>
       <Roster {...editing} />
@@ -20,7 +20,7 @@ export const TeamSection = (editing: Editing) => {
             <Comparison
               {...comparison}
               tripDive={tripDive}
-              onChange={sharedSchedule => change({sharedSchedule})}
+              onChange={sharedSchedule => changeOptions({sharedSchedule})}
             />
           )}
         </Answer>

@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {Path} from 'react-native-svg';
-import {COMPARTMENTS} from '../../engine/coefficients';
-import type {Moment} from '../../engine/explore/moments';
+import {COMPARTMENTS, type Moment} from '../../engine';
 import {useTheme} from '../../stylesheets/theme';
 import {Canvas, Label, Line} from '../chart/parts';
 import {scaleOf} from '../chart/scale';

@@ -1,9 +1,13 @@
 import {memo, useMemo} from 'react';
 import {Path} from 'react-native-svg';
-import {COMPARTMENTS} from '../../engine/coefficients';
-import {HEAT_COLUMNS, heatColumns} from '../../engine/explore/moments';
-import type {Surfaced} from '../../engine/results';
-import {type PlannedDive, waterAt} from '../../engine/trip/trip-dive';
+import {
+  COMPARTMENTS,
+  HEAT_COLUMNS,
+  heatColumns,
+  type PlannedDive,
+  type Surfaced,
+  waterAt,
+} from '../../engine';
 import {HEAT} from '../../stylesheets/colors';
 import {Canvas, Label} from '../chart/parts';
 import {MARGIN, scaleOf} from '../chart/scale';

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import type {Moment} from '../../engine/explore/moments';
+import type {Moment} from '../../engine';
 import {Figure, Figures} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
-import {fractionsName} from '../plan/names';
+import {fractionsName} from '../plan/gas-names';
 
 export const ReadOut = ({moment}: {moment: Moment}) => {
   const locale = useLocale();

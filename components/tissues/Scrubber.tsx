@@ -6,9 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {momentAt} from '../../engine/explore/moments';
-import type {Surfaced} from '../../engine/results';
-import {type PlannedDive, waterAt} from '../../engine/trip/trip-dive';
+import {momentAt, type PlannedDive, type Surfaced, waterAt} from '../../engine';
 import {layout} from '../../stylesheets/layout';
 import {themedStyles} from '../../stylesheets/theme';
 import {ProfileChart} from '../chart/ProfileChart';

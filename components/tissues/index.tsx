@@ -1,4 +1,4 @@
-import {useOpenPlan} from '../../state/open-dive';
+import {OpenDive, useOpenPlan} from '../../state/open-dive';
 import {Figure, Figures} from '../generic/Figures';
 import {FormScroll} from '../generic/FormScroll';
 import {useLocale} from '../generic/locale';
@@ -7,9 +7,9 @@ import {Text} from '../generic/Text';
 import type {ScreenProps} from '../routes';
 import {Scrubber} from './Scrubber';
 
-export const TissuesScreen = ({route}: ScreenProps<'Tissues'>) => {
+const Tissues = ({member}: {member: number}) => {
   const {t, f} = useLocale();
-  const {tripDive, plan} = useOpenPlan(route.params.member);
+  const {tripDive, plan} = useOpenPlan(member);
   return (
     <Screen>
       {tripDive && plan && (
@@ -32,3 +32,9 @@ export const TissuesScreen = ({route}: ScreenProps<'Tissues'>) => {
     </Screen>
   );
 };
+
+export const TissuesScreen = ({route: {params}}: ScreenProps<'Tissues'>) => (
+  <OpenDive value={params}>
+    <Tissues member={params.member} />
+  </OpenDive>
+);

@@ -5,7 +5,6 @@ import {Icon} from '../../assets/icons';
 import {TARGET} from '../../stylesheets/metrics';
 import {IconButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
-import {steady} from '../generic/steady';
 import type {Grip} from './useReorder';
 
 interface HandleProps {
@@ -37,23 +36,20 @@ interface Props extends HandleProps {
 }
 
 /** The end of a dive's row: its menu, over the handle that drags it. */
-export const DiveActions = steady(
-  'onMenu',
-  ({name, onMenu, ...handle}: Props) => {
-    const {t} = useLocale();
-    return (
-      <>
-        <IconButton
-          icon="more"
-          tone="muted"
-          label={t('common.actionsFor', {name})}
-          onPress={onMenu}
-        />
-        <Handle {...handle} />
-      </>
-    );
-  },
-);
+export const DiveActions = ({name, onMenu, ...handle}: Props) => {
+  const {t} = useLocale();
+  return (
+    <>
+      <IconButton
+        icon="more"
+        tone="muted"
+        label={t('common.actionsFor', {name})}
+        onPress={onMenu}
+      />
+      <Handle {...handle} />
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   handle: {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import type {TripDive} from '../../engine/trip/trip-dive';
+import type {TripDive} from '../../engine';
 import {LIMITS} from '../../models/limits';
 import type {Trip} from '../../models/trip';
 import {deleteDive, duplicateDive, moveDive} from '../../state/edits/dives';

@@ -1,8 +1,11 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {hasPlan, stopTimeMin} from '../../engine/results';
-import {residualCost} from '../../engine/trip/residual-cost';
-import type {PlannedDive} from '../../engine/trip/trip-dive';
+import {
+  hasPlan,
+  type PlannedDive,
+  residualCost,
+  stopTimeMin,
+} from '../../engine';
 import {deepestM} from '../../models/levels';
 import {useDivers} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
@@ -11,8 +14,9 @@ import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
-import {bottomTimeText, costText, stopsText} from '../plan/messages';
+import {costText} from '../plan/history-text';
 import {diveName, diverName} from '../plan/names';
+import {bottomTimeText, stopsText} from '../plan/plan-text';
 import {dangersOf} from '../plan/team-warnings';
 
 /** The text of a dive's row: the lead diver's figures, any buddy's longer stops, and all dangers. */
@@ -67,11 +71,8 @@ export const DiveSummary = ({tripDive}: {tripDive: PlannedDive}) => {
             />
           </>
         )}
-        {dive.buddies.length > 0 && (
-          <Pair
-            label={t('team.title')}
-            value={f.number(dive.buddies.length + 1)}
-          />
+        {dive.team.length > 1 && (
+          <Pair label={t('team.title')} value={f.number(dive.team.length)} />
         )}
       </View>
       {slower.map(buddy => (

@@ -1,6 +1,5 @@
 import {View} from 'react-native';
-import {earliestFlight} from '../../engine/trip/flying';
-import type {TripDive} from '../../engine/trip/trip-dive';
+import {earliestFlight, type TripDive} from '../../engine';
 import {layout} from '../../stylesheets/layout';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';

@@ -1,4 +1,4 @@
-import type {OxygenDay} from '../../engine/trip/exposure';
+import type {OxygenDay} from '../../engine';
 import {useLocale} from '../generic/locale';
 import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';

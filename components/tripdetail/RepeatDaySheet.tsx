@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {planAtOnce} from '../../engine/trip/chain';
+import {planAtOnce} from '../../engine';
 import {isInRange, LIMITS, RANGES} from '../../models/limits';
 import {divesOfDay, repeatDay} from '../../state/edits/dives';
 import type {OpenTrip} from '../../state/open-trip';

@@ -4,8 +4,7 @@ import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import type {Chain} from '../../engine/trip/chain';
-import type {TripDive} from '../../engine/trip/trip-dive';
+import type {Chain, TripDive} from '../../engine';
 import {layout} from '../../stylesheets/layout';
 import {GAP, GUTTER, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';

@@ -6,8 +6,7 @@ import {
   useState,
 } from 'react';
 import {type CellRendererProps, StyleSheet, View} from 'react-native';
-import type {Chain, Slot} from '../../engine/trip/chain';
-import type {TripDive} from '../../engine/trip/trip-dive';
+import type {Chain, Slot, TripDive} from '../../engine';
 import {layout} from '../../stylesheets/layout';
 import type {Rows} from './useRows';
 

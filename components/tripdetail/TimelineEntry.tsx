@@ -1,12 +1,12 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {outlineOf} from '../../engine/segments';
 import {
   hasDive,
   opensDay,
+  outlineOf,
   planOf,
   type TripDive,
-} from '../../engine/trip/trip-dive';
+} from '../../engine';
 import {midnightOf} from '../../models/clock';
 import {layout} from '../../stylesheets/layout';
 import {GUTTER, TARGET} from '../../stylesheets/metrics';
@@ -55,7 +55,7 @@ export const TimelineEntry = memo(
           <Text kind="small" tone="muted" style={styles.interval}>
             {`${t('dive.interval')} `}
             <Text kind="small" bold>
-              {f.interval(dive.surfaceIntervalMin)}
+              {f.interval(Math.max(0, tripDive.startMin - previous.endMin))}
             </Text>
           </Text>
         )}

@@ -1,9 +1,11 @@
 import {View} from 'react-native';
 import {Path} from 'react-native-svg';
-import {outlineOf} from '../../engine/segments';
-import type {ExposurePoint} from '../../engine/trip/exposure';
-import {planFollowed} from '../../engine/trip/history';
-import type {TripDive} from '../../engine/trip/trip-dive';
+import {
+  type ExposurePoint,
+  outlineOf,
+  planFollowed,
+  type TripDive,
+} from '../../engine';
 import {DAY_MIN, midnightOf} from '../../models/clock';
 import {useTheme} from '../../stylesheets/theme';
 import {Canvas, Label, Line, Water} from '../chart/parts';

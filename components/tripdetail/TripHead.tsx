@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {hasPlan} from '../../engine/results';
-import type {TripDive} from '../../engine/trip/trip-dive';
+import {hasPlan, type TripDive} from '../../engine';
 import {tripStartMin} from '../../models/clock';
 import {ALTITUDE_FROM_M} from '../../models/trip';
 import type {OpenTrip} from '../../state/open-trip';
@@ -13,7 +12,7 @@ import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
-import {acclimatisationText} from '../plan/messages';
+import {acclimatisationText} from '../plan/history-text';
 import {TripSheet} from '../trips/TripSheet';
 
 /** `tripDives` is undefined until the whole trip is planned. */
@@ -45,7 +44,7 @@ export const TripHead = ({
         </Text>
         <IconButton icon="edit" label={t('trips.edit')} onPress={edit} />
       </View>
-      <Touchable aria-busy={!tripDives} onPress={edit}>
+      <Touchable onPress={edit}>
         <Figures badge>
           <Figure
             label={t('fields.elevationM')}

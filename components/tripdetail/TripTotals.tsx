@@ -5,8 +5,8 @@ import {
   divesWithPlans,
   exposureTrack,
   oxygenByDiver,
-} from '../../engine/trip/exposure';
-import type {TripDive} from '../../engine/trip/trip-dive';
+  type TripDive,
+} from '../../engine';
 import {useDivers} from '../../state/library';
 import {useWork} from '../../state/work';
 import {layout} from '../../stylesheets/layout';

@@ -1,10 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {planGradually} from '../../engine/trip/chain';
-import type {TripDive} from '../../engine/trip/trip-dive';
+import {planGradually, type TripDive} from '../../engine';
+import {newId} from '../../models/ids';
 import {LIMITS} from '../../models/limits';
 import {moveDive} from '../../state/edits/dives';
-import {useOpenNextDive, useSetOpenDive} from '../../state/open-dive';
+import {useDivers} from '../../state/library';
 import {type OpenTrip, useOpenTrip} from '../../state/open-trip';
 import {useWork} from '../../state/work';
 import {Button, IconButton} from '../generic/Button';
@@ -12,7 +12,7 @@ import {Empty} from '../generic/Empty';
 import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {useSave} from '../generic/useSave';
-import {useRoutes} from '../routes';
+import {type ScreenProps, useRoutes} from '../routes';
 import {DiveMenu} from './DiveMenu';
 import {RepeatDaySheet} from './RepeatDaySheet';
 import {Timeline} from './Timeline';
@@ -29,25 +29,24 @@ const TripDetail = (open: OpenTrip) => {
   );
   const {t} = useLocale();
   const navigation = useRoutes();
-  const setOpenDive = useSetOpenDive();
-  const openNextDive = useOpenNextDive();
+  const hasDivers = useDivers().length > 0;
   const {save, notice} = useSave();
   const [inMenu, setInMenu] = useState<TripDive>();
   const [dayToRepeat, setDayToRepeat] = useState<number>();
   const isFull = trip.diveIds.length >= LIMITS.divesInTrip;
 
-  const add = () =>
-    openNextDive()
-      ? navigation.navigate('Planner')
-      : navigation.navigate('DiverEditor', {thenAddDive: true});
+  const add = () => {
+    const ids = {tripId: trip.id, diveId: newId()};
+    return hasDivers
+      ? navigation.navigate('Planner', ids)
+      : navigation.navigate('DiverEditor', {thenAddDive: ids});
+  };
   const onOpen = useCallback(
-    (tripDive: TripDive) => {
-      setOpenDive(tripDive.dive);
-      return tripDive.dive
-        ? navigation.navigate('Planner')
-        : setInMenu(tripDive);
-    },
-    [setOpenDive, navigation],
+    (tripDive: TripDive) =>
+      tripDive.dive
+        ? navigation.navigate('Planner', {tripId: trip.id, diveId: tripDive.id})
+        : setInMenu(tripDive),
+    [trip.id, navigation],
   );
   const onMove = useCallback(
     (from: number, to: number) =>
@@ -117,7 +116,7 @@ const TripDetail = (open: OpenTrip) => {
   );
 };
 
-export const TripDetailScreen = () => {
-  const open = useOpenTrip();
+export const TripDetailScreen = ({route}: ScreenProps<'TripDetail'>) => {
+  const open = useOpenTrip(route.params.tripId);
   return open ? <TripDetail {...open} /> : <Screen />;
 };

@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import type {FlatList, FlatListProps, View} from 'react-native';
 import {clamp, useSharedValue} from 'react-native-reanimated';
-import type {Slot} from '../../engine/trip/chain';
+import type {Slot} from '../../engine';
 import type {Rows} from './useRows';
 
 /** Within this of the list's top or bottom, a held dive scrolls the list. */

@@ -34,8 +34,8 @@ export const RefillSheet = ({refills, onClose}: Props) => {
       onClose={onClose}>
       <Text>{t('trips.refillText')}</Text>
       <View>
-        {refills.map(({dive, keepsMixes}) => {
-          const name = diveName(locale, {dive, index: dive.order});
+        {refills.map(({dive, index, keepsMixes}) => {
+          const name = diveName(locale, {dive, index});
           return (
             <Check
               key={dive.id}

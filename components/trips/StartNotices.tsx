@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {useDraft, useIsDiveEdited} from '../../state/open-dive';
-import {useSetOpenTrip} from '../../state/open-trip';
+import {useUnsavedDive} from '../../state/open-dive';
 import {useServices} from '../../state/services';
 import {LinkButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
@@ -10,22 +9,21 @@ import {useRoutes} from '../routes';
 
 /** Only a crash leaves the planner without settling its edits. */
 const UnfinishedDive = () => {
-  const isDiveEdited = useIsDiveEdited();
+  const dive = useUnsavedDive();
   const {t} = useLocale();
   const navigation = useRoutes();
-  const setOpenTrip = useSetOpenTrip();
-  const draft = useDraft();
-  const resume = () => {
-    setOpenTrip(draft?.dive.tripId ?? null);
-    navigation.navigate('Planner');
-  };
   return (
-    isDiveEdited && (
+    dive && (
       <Note kind="info" text={t('trips.unfinished')}>
         <LinkButton
           icon="edit"
           label={t('leave.keepEditing')}
-          onPress={resume}
+          onPress={() =>
+            navigation.navigate('Planner', {
+              tripId: dive.tripId,
+              diveId: dive.id,
+            })
+          }
         />
       </Note>
     )

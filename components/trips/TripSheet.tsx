@@ -1,12 +1,7 @@
-import {surfacePressureBar} from '../../engine/pressure';
-import {isoDate, midnightOfDate} from '../../models/clock';
+import {surfacePressureBar} from '../../engine';
+import {isoDate, midnightOfDate, tripStartMin} from '../../models/clock';
 import {isInRange, RANGES} from '../../models/limits';
-import {
-  ALTITUDE_FROM_M,
-  arrivalOf,
-  type Trip,
-  tripSchema,
-} from '../../models/trip';
+import {ALTITUDE_FROM_M, type Trip, tripSchema} from '../../models/trip';
 import {saveTrip, saveTripCopy} from '../../state/edits/trips';
 import {DateField} from '../generic/DateField';
 import {EditorSheet} from '../generic/EditorSheet';
@@ -28,13 +23,25 @@ interface Props {
 
 export const TripSheet = ({purpose, trip, onSaved, onClose}: Props) => {
   const {t, f} = useLocale();
-  const {value, change, isEdited} = useForm(trip);
+  const {value, change, isEdited} = useForm({
+    ...trip,
+    arrival: trip.arrival && {
+      fromElevationM: trip.arrival.fromElevationM,
+      hours: (tripStartMin(trip) - trip.arrival.clockMin) / 60,
+    },
+  });
   const {save, notice} = useSave();
   const isHigh = value.elevationM > ALTITUDE_FROM_M;
   const result = {
     ...value,
     name: value.name.trim(),
-    arrival: arrivalOf(value),
+    arrival:
+      isHigh && value.arrival
+        ? {
+            fromElevationM: value.arrival.fromElevationM,
+            clockMin: tripStartMin(value) - value.arrival.hours * 60,
+          }
+        : null,
   };
   return (
     <EditorSheet
@@ -66,8 +73,8 @@ export const TripSheet = ({purpose, trip, onSaved, onClose}: Props) => {
         <TimeField
           kind="clock"
           label={t('trip.startTime')}
-          value={value.startTimeMin}
-          onChange={startTimeMin => change({startTimeMin})}
+          value={value.dayStartMin}
+          onChange={dayStartMin => change({dayStartMin})}
         />
         <NumberField
           label={t('fields.elevationM')}

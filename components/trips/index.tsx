@@ -3,7 +3,6 @@ import {FlatList, View} from 'react-native';
 import {isoDate, wallClockMin} from '../../models/clock';
 import {newTrip, type Trip} from '../../models/trip';
 import {useTrips} from '../../state/library';
-import {useSetOpenTrip} from '../../state/open-trip';
 import {layout} from '../../stylesheets/layout';
 import {Button, IconButton, LinkButton} from '../generic/Button';
 import {Empty} from '../generic/Empty';
@@ -19,16 +18,14 @@ import {TripSheet} from './TripSheet';
 export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
   const {t, f} = useLocale();
   const trips = useTrips();
-  const setOpenTrip = useSetOpenTrip();
   const [created, setCreated] = useState<Trip>();
   const [inMenu, setInMenu] = useState<Trip>();
   const open = useCallback(
     (trip: Trip) => {
       setCreated(undefined);
-      setOpenTrip(trip.id);
-      navigation.navigate('TripDetail');
+      navigation.navigate('TripDetail', {tripId: trip.id});
     },
-    [setOpenTrip, navigation],
+    [navigation],
   );
   const dives = trips.reduce((sum, trip) => sum + trip.diveIds.length, 0);
 

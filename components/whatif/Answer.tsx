@@ -1,10 +1,8 @@
 import {type ReactNode, useMemo} from 'react';
-import type {Work} from '../../engine/explore/work';
-import type {PlannedDive} from '../../engine/trip/trip-dive';
+import type {PlannedDive, Work} from '../../engine';
 import {usePlannedDive} from '../../state/open-dive';
 import {useWork} from '../../state/work';
 import {useLocale} from '../generic/locale';
-import {OnScreenFirst} from '../generic/OnScreenFirst';
 import {Pending} from '../generic/Pending';
 
 interface Props<T> {
@@ -38,9 +36,5 @@ const AnswerFor = <T,>({
 /** Works out a question about the open dive, and shows only a current answer. */
 export const Answer = <T,>(props: Props<T>) => {
   const tripDive = usePlannedDive();
-  return (
-    <OnScreenFirst>
-      <AnswerFor tripDive={tripDive} {...props} />
-    </OnScreenFirst>
-  );
+  return <AnswerFor tripDive={tripDive} {...props} />;
 };

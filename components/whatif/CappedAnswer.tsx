@@ -1,6 +1,5 @@
 import {type ReactNode, useCallback, useState} from 'react';
-import type {Work} from '../../engine/explore/work';
-import type {PlannedDive} from '../../engine/trip/trip-dive';
+import type {PlannedDive, Work} from '../../engine';
 import {isInRange, RANGES} from '../../models/limits';
 import {OptionalNumbers} from '../generic/OptionalNumbers';
 import {Answer} from './Answer';

@@ -1,7 +1,7 @@
 import {type PropsWithChildren, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
-import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
+import {type PlannedDive, planOf} from '../../engine';
 import {layout, useRules} from '../../stylesheets/layout';
 import {Amount, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
@@ -9,9 +9,10 @@ import {Flag} from '../generic/Note';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
-import {concernsText, firstStopText} from '../plan/messages';
+import {firstStopText} from '../plan/plan-text';
 import {PlanDetails} from '../plan/PlanDetails';
 import {PlanTotals} from '../plan/PlanTotals';
+import {concernsText} from '../plan/what-if-text';
 
 interface Props {
   name: string;

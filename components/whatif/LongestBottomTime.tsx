@@ -1,5 +1,5 @@
-import {longestBottomTime} from '../../engine/explore/longest-bottom-time';
-import {concernsOf} from '../../engine/explore/what-if';
+import {concernsOf, longestBottomTime} from '../../engine';
+import {withLevel} from '../../models/levels';
 import {useDivers} from '../../state/library';
 import {Button} from '../generic/Button';
 import {useLocale} from '../generic/locale';
@@ -16,13 +16,14 @@ export const LongestBottomTime = ({dive, change}: Editing) => {
   return (
     <>
       <Text kind="small" tone="muted">
-        {t(dive.levels.length ? 'longest.aboutLevels' : 'longest.about')}
+        {t(dive.levels.length > 1 ? 'longest.aboutLevels' : 'longest.about')}
       </Text>
       <CappedAnswer label={t('longest.cap')} solve={longestBottomTime}>
         {({bottomTimeMin, limit, diverId}, tripDive) => {
-          const who = dive.buddies.length
-            ? ` (${diverName(locale, divers, diverId)})`
-            : '';
+          const who =
+            dive.team.length > 1
+              ? ` (${diverName(locale, divers, diverId)})`
+              : '';
           const cause = t('longest.limitedBy', {
             limit: t(`longest.${limit}`) + who,
           });
@@ -37,7 +38,9 @@ export const LongestBottomTime = ({dive, change}: Editing) => {
               <Button
                 look="primary"
                 label={t('common.use', {value: f.timeLimit(bottomTimeMin)})}
-                onPress={() => change({bottomTimeMin})}
+                onPress={() =>
+                  change(withLevel(dive, 0, {timeMin: bottomTimeMin}))
+                }
               />
             </>
           );

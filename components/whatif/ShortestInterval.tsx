@@ -1,4 +1,5 @@
-import {shortestInterval} from '../../engine/explore/shortest-interval';
+import {shortestInterval} from '../../engine';
+import {afterInterval} from '../../models/dive';
 import {Button} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
@@ -25,7 +26,7 @@ export const ShortestInterval = ({change}: Editing) => {
             <Button
               look="primary"
               label={t('common.use', {value: f.interval(surfaceIntervalMin)})}
-              onPress={() => change({surfaceIntervalMin})}
+              onPress={() => change({start: afterInterval(surfaceIntervalMin)})}
             />
           )
         }

@@ -1,20 +1,21 @@
 import {useCallback} from 'react';
 import {View} from 'react-native';
-import {whatIfs} from '../../engine/explore/what-if';
-import {type PlannedDive, planOf} from '../../engine/trip/trip-dive';
+import {type PlannedDive, planOf, whatIfs} from '../../engine';
 import {RANGES} from '../../models/limits';
+import {useDiveIds} from '../../state/open-dive';
 import {Button} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {NumberFields} from '../generic/NumberFields';
-import {variationName} from '../plan/messages';
+import {variationName} from '../plan/what-if-text';
 import type {Editing} from '../planner/editing';
 import {useRoutes} from '../routes';
 import {Answer} from './Answer';
 import {CaseRow} from './CaseRow';
 
-export const WhatIfs = ({dive, member, change}: Editing) => {
+export const WhatIfs = ({dive, member, changeOptions}: Editing) => {
   const locale = useLocale();
   const navigation = useRoutes();
+  const ids = useDiveIds();
   const question = useCallback(
     (tripDive: PlannedDive) => whatIfs(tripDive, member),
     [member],
@@ -23,8 +24,8 @@ export const WhatIfs = ({dive, member, change}: Editing) => {
     <>
       <NumberFields
         ranges={{whatIfMin: RANGES.extraMin, whatIfDepthM: RANGES.extraDepthM}}
-        value={dive}
-        onChange={change}
+        value={dive.options}
+        onChange={changeOptions}
       />
       <Answer question={question}>
         {(cases, tripDive) => (
@@ -44,7 +45,7 @@ export const WhatIfs = ({dive, member, change}: Editing) => {
               label={locale.t('whatIf.openSlate')}
               disabled={!planOf(tripDive, member)}
               onPress={() =>
-                navigation.navigate('Share', {member, card: 'slate'})
+                navigation.navigate('Share', {...ids, member, card: 'slate'})
               }
             />
           </>

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
-import {scheduleDive} from '../../engine/schedule';
+import {scheduleDive} from '../../engine';
 import {exportText, planned} from './export';
 import {readTrips, type ReplayTrip} from './read-trips';
 import {replay, tripDivesOf} from './replay';

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {roundUp} from '../../format/rounding';
+import {type Level, newLevel} from '../../models/levels';
 import {isInRange, LIMITS, type Range, RANGES} from '../../models/limits';
 import {
   gradientProblems,
@@ -43,9 +44,16 @@ const member = z.object({
   sacDeco: within(RANGES.sac).optional(),
 });
 
-const level = z
-  .tuple([depthM, timeMin])
-  .transform(pair => ({depthM: pair[0], timeMin: pair[1]}));
+const level = z.tuple([depthM, timeMin]).transform(pair => newLevel(...pair));
+
+export const levelsOf = (input: {
+  depthM: number;
+  bottomTimeMin: number;
+  levels: Level[];
+}) => [newLevel(input.depthM, input.bottomTimeMin), ...input.levels];
+
+const levelPath = (index: number) =>
+  index ? ['levels', index - 1] : ['bottomTimeMin'];
 
 const dive = member
   .extend({
@@ -65,14 +73,13 @@ const dive = member
   })
   .superRefine((each, context) =>
     profileProblems({
-      ...each,
-      maxDepthM: each.depthM,
-      decoAscentRate: null,
+      levels: levelsOf(each),
+      options: {...each, decoAscentRate: null},
     }).forEach(({field, minimumMin = 0}) =>
       context.addIssue({
         code: 'custom',
         message: `Reaching this depth takes ${roundUp(minimumMin, 2)} min`,
-        path: field.split('.').map((key, i) => (i ? Number(key) : key)),
+        path: levelPath(Number(field.split('.')[1])),
       }),
     ),
   );

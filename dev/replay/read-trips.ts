@@ -1,16 +1,23 @@
-import {type Dive, type Kit, newDive} from '../../models/dive';
+import {tripStartMin} from '../../models/clock';
+import {
+  afterInterval,
+  atClock,
+  type Dive,
+  newDive,
+  withOptions,
+} from '../../models/dive';
 import {newDiver} from '../../models/diver';
+import type {Kit} from '../../models/kit';
 import {LIMITS} from '../../models/limits';
-import {carry} from '../../models/profile-fill';
-import {DEFAULT_SETTINGS, type Settings} from '../../models/settings';
-import {carrying} from '../../models/team';
+import {carry, kitFromProfile} from '../../models/profile-fill';
+import {DEFAULT_SETTINGS} from '../../models/settings';
 import {newTrip, type Trip} from '../../models/trip';
-import {fileSchema, type MemberInput} from './file-schema';
+import {fileSchema, levelsOf, type MemberInput} from './file-schema';
 
-/** A replay file's trip as the app's records. Each dive has its own ppO2 limit. */
+/** A replay file's trip as the app's records. */
 export interface ReplayTrip {
   trip: Trip;
-  dives: {dive: Dive; settings: Settings}[];
+  dives: Dive[];
 }
 
 /** Buddies are told apart by their place in a dive's team. */
@@ -22,57 +29,66 @@ export const REPLAY_TEAM = Array.from(
   }),
 );
 
-/** The lead of every replayed dive. */
-export const [REPLAY_DIVER] = REPLAY_TEAM;
-
-const kitOf = (input: MemberInput, place: number): Kit => ({
-  diverId: REPLAY_TEAM[place].id,
-  gfLow: input.gf[0],
-  gfHigh: input.gf[1],
-  sacBottom: input.sacBottom ?? REPLAY_DIVER.sacBottom,
-  sacDeco: input.sacDeco ?? REPLAY_DIVER.sacDeco,
-  ...carrying(
-    [input.bottomGas, ...input.decoGases].map(([o2Pct, hePct, depthM], i) => ({
-      ...carry({id: String(i), name: '', o2Pct, hePct}, REPLAY_DIVER.cylinder),
-      switchDepthM: depthM ?? null,
-    })),
-    null,
-  ),
-});
+const kitOf = (input: MemberInput, place: number): Kit => {
+  const diver = REPLAY_TEAM[place];
+  return {
+    ...kitFromProfile(diver, []),
+    gfLow: input.gf[0],
+    gfHigh: input.gf[1],
+    sacBottom: input.sacBottom ?? diver.sacBottom,
+    sacDeco: input.sacDeco ?? diver.sacDeco,
+    gases: [input.bottomGas, ...input.decoGases].map(
+      ([o2Pct, hePct, switchDepthM = null], i) =>
+        carry(
+          {
+            id: String(i),
+            name: '',
+            o2Pct,
+            hePct,
+            switchDepthM,
+            isTravel: false,
+          },
+          [diver.cylinder],
+        ),
+    ),
+  };
+};
 
 /** Throws a ZodError that names each bad value. */
 export const readTrips = (json: unknown): ReplayTrip[] =>
   fileSchema.parse(json).map((input, tripIndex) => {
-    const tripId = `trip${tripIndex}`;
-    const dives = input.dives.map((each, order) => {
-      const settings = {
-        ...DEFAULT_SETTINGS,
-        lastStopM: input.lastStopM,
-        waterType: input.water,
-        ppO2Deco: each.ppO2Deco,
-        descentRate: each.descentRate,
-        ascentRate: each.ascentRate,
-      };
-      const dive: Dive = {
-        ...newDive({tripId, order}, kitOf(each, 0), settings),
-        id: `${tripId}-${order}`,
+    const trip = {...newTrip(input.id, '2027-01-01'), id: `trip${tripIndex}`};
+    const startMin = tripStartMin(trip);
+    const dives = input.dives.map((each, index): Dive => {
+      const start = index
+        ? afterInterval(each.surfaceIntervalMin)
+        : atClock(startMin);
+      const team = [each, ...each.team].map(kitOf);
+      return {
+        ...withOptions(
+          newDive({tripId: trip.id, start}, team, DEFAULT_SETTINGS),
+          {
+            lastStopM: input.lastStopM,
+            waterType: input.water,
+            ppO2Deco: each.ppO2Deco,
+            descentRate: each.descentRate,
+            ascentRate: each.ascentRate,
+            switchMin: each.switchMin,
+            sharedSchedule: true,
+          },
+        ),
+        id: `${trip.id}-${index}`,
         status: 'planned',
-        surfaceIntervalMin: each.surfaceIntervalMin,
-        maxDepthM: each.depthM,
-        bottomTimeMin: each.bottomTimeMin,
-        levels: each.levels,
-        switchMin: each.switchMin,
-        buddies: each.team.map((buddy, index) => kitOf(buddy, index + 1)),
-        sharedSchedule: true,
+        levels: levelsOf(each),
       };
-      return {dive, settings};
     });
-    const trip = {
-      ...newTrip(input.id, '2027-01-01'),
-      id: tripId,
-      elevationM: input.elevationM,
-      arrival: input.arrival,
-      diveIds: dives.map(each => each.dive.id),
+    const arrival = input.arrival && {
+      fromElevationM: input.arrival.fromElevationM,
+      clockMin: startMin - input.arrival.hours * 60,
     };
-    return {trip, dives};
+    const diveIds = dives.map(dive => dive.id);
+    return {
+      trip: {...trip, elevationM: input.elevationM, arrival, diveIds},
+      dives,
+    };
   });

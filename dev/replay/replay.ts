@@ -1,18 +1,23 @@
-import {planDive} from '../../engine';
-import {type DecoEngine, hasPlan, type PlanResult} from '../../engine/results';
-import {followWith, siteOf} from '../../engine/trip';
-import type {AnyResult, TripDive} from '../../engine/trip/trip-dive';
-import {DEFAULT_SETTINGS} from '../../models/settings';
+import {
+  type AnyResult,
+  type DecoEngine,
+  followWith,
+  hasPlan,
+  planDive,
+  type PlanResult,
+  siteOf,
+  type TripDive,
+} from '../../engine';
 import type {ReplayTrip} from './read-trips';
 
 export const tripDivesOf = <R extends AnyResult>(
   {trip, dives}: ReplayTrip,
   engine: DecoEngine<R>,
 ): TripDive<R>[] => {
-  const site = siteOf(trip, DEFAULT_SETTINGS);
+  const site = siteOf(trip);
   let previous: TripDive<R> | null = null;
-  return dives.map(({dive, settings}) => {
-    previous = followWith(engine, {...site, settings}, previous, dive.id, dive);
+  return dives.map(dive => {
+    previous = followWith(engine, site, previous, dive.id, dive);
     return previous;
   });
 };

@@ -1,10 +1,9 @@
 import type {Dive} from '../../models/dive';
 import type {CarriedGas} from '../../models/gas';
-import {teamOf} from '../../models/team';
+import {litresUsed, surfaceMinutes} from '../breathing/gas-use';
 import type {Water} from '../pressure';
 import {hasPlan, type Schedule, type Supply} from '../results';
 import {lastLevelIndex, type Segment} from '../segments';
-import {litresUsed, surfaceMinutes} from './gas-use';
 import {barAfter, gaugeBar} from './real-gas';
 
 /** A deco gas breathed deeper than this has a minimum of its own. */
@@ -67,8 +66,9 @@ export const minimumGas = (
   dive: Dive,
   water: Water,
 ): Minimum | null => {
-  const team = teamOf(dive);
-  const sac = dive.stressFactor * Math.max(...team.map(kit => kit.sacBottom));
+  const team = dive.team;
+  const sac =
+    dive.options.stressFactor * Math.max(...team.map(kit => kit.sacBottom));
   const planned = exits[exits.length - 1];
   const minimums = exits.flatMap(exit => {
     const own = stretchOn(gas, exit[member], planned[member], water);

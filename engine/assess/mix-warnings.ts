@@ -1,17 +1,17 @@
-import type {Kit} from '../../models/dive';
+import type {DiveOptions} from '../../models/dive-options';
 import type {CarriedGas} from '../../models/gas';
-import type {PlanSettings} from '../../models/settings';
+import type {Kit} from '../../models/kit';
 import {
   deepestDecoM,
   density,
-  endM,
   isHypoxic,
   MAX_DENSITY,
   MAX_END_M,
   n2Pct,
+  narcoticDepthM,
   ppO2,
   RECOMMENDED_DENSITY,
-} from '../gas';
+} from '../breathing/mix';
 import type {Water} from '../pressure';
 import type {Schedule, Warning} from '../results';
 import type {Segment} from '../segments';
@@ -21,23 +21,23 @@ const NOISE = 1e-9;
 
 interface Context {
   kit: Kit;
-  settings: PlanSettings;
+  options: DiveOptions;
   water: Water;
 }
 
 const atDeepest = (
   gas: CarriedGas,
   depthM: number,
-  {kit, settings, water}: Context,
+  {kit, options, water}: Context,
 ) => {
   const found: Warning[] = [];
   const bar = ppO2(gas, water, depthM);
   const isBottom = gas === kit.gases[0];
-  const limitBar = isBottom ? settings.ppO2Bottom : settings.ppO2Deco;
+  const limitBar = isBottom ? options.ppO2Bottom : options.ppO2Deco;
   if (
     isBottom
       ? bar > limitBar + NOISE
-      : depthM > deepestDecoM(gas, limitBar, water.surfaceBar)
+      : depthM > deepestDecoM(gas, options, water.surfaceBar)
   ) {
     found.push(danger({code: 'ppO2High', gas, depthM, ppO2: bar, limitBar}));
   }
@@ -46,9 +46,11 @@ const atDeepest = (
     const limit = grams > MAX_DENSITY ? MAX_DENSITY : RECOMMENDED_DENSITY;
     found.push(caution({code: 'density', gas, depthM, density: grams, limit}));
   }
-  const narcoticM = endM(gas, water, depthM);
+  const narcoticM = narcoticDepthM(gas, water, depthM);
   if (narcoticM > MAX_END_M + NOISE) {
-    found.push(caution({code: 'narcosis', gas, depthM, endM: narcoticM}));
+    found.push(
+      caution({code: 'narcosis', gas, depthM, narcoticDepthM: narcoticM}),
+    );
   }
   return found;
 };

@@ -1,4 +1,4 @@
-import {ppO2} from '../gas';
+import {breathedPpO2} from '../breathing';
 import type {Water} from '../pressure';
 import type {Segment} from '../segments';
 
@@ -25,9 +25,10 @@ export const oxygenDose = (segments: Segment[], water: Water) => {
   let cnsPct = 0;
   let otu = 0;
   let maxPpO2 = 0;
-  for (const {gas, fromM, toM, durationMin} of segments) {
-    const fromBar = ppO2(gas, water, fromM);
-    const toBar = ppO2(gas, water, toM);
+  for (const segment of segments) {
+    const {fromM, toM, durationMin} = segment;
+    const fromBar = breathedPpO2(segment, water, fromM);
+    const toBar = breathedPpO2(segment, water, toM);
     const slices = Math.ceil(Math.abs(toBar - fromBar) / SLICE_BAR) || 1;
     const minutes = durationMin / slices;
     for (let slice = 0.5; slice < slices; slice++) {

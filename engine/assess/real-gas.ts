@@ -1,6 +1,7 @@
 import type {CarriedGas, Mix} from '../../models/gas';
+import {totalVolumeL} from '../../models/gas';
 import {RANGES} from '../../models/limits';
-import {n2Pct} from '../gas';
+import {n2Pct} from '../breathing/mix';
 
 // Compressibility at 200 and at 300 bar. Nitrogen's follows from air's.
 const OXYGEN = [0.957, 0.998];
@@ -20,11 +21,12 @@ export const compressibility = (mix: Mix, pressureBar: number): number => {
 };
 
 export const litresAt = (gas: CarriedGas, pressureBar: number): number =>
-  (gas.cylinder.volumeL * pressureBar) / compressibility(gas, pressureBar);
+  (totalVolumeL(gas.cylinders[0]) * pressureBar) /
+  compressibility(gas, pressureBar);
 
 /** What the gauge reads with this much gas in the cylinder; never under 0. */
 export const gaugeBar = (gas: CarriedGas, litres: number): number => {
-  const idealBar = Math.max(0, litres) / gas.cylinder.volumeL;
+  const idealBar = Math.max(0, litres) / totalVolumeL(gas.cylinders[0]);
   let bar = idealBar;
   for (let previous = 0; Math.abs(bar - previous) > 1e-9; ) {
     previous = bar;
@@ -34,7 +36,7 @@ export const gaugeBar = (gas: CarriedGas, litres: number): number => {
 };
 
 export const startBarOf = (gas: CarriedGas): number =>
-  gas.startPressureBar ?? gas.cylinder.workingPressureBar;
+  gas.cylinders[0].startPressureBar ?? gas.cylinders[0].workingPressureBar;
 
 export const barAfter = (gas: CarriedGas, usedL: number): number =>
   gaugeBar(gas, litresAt(gas, startBarOf(gas)) - usedL);

@@ -1,23 +1,27 @@
 import type {Dive} from '../../models/dive';
 import type {CarriedGas} from '../../models/gas';
-import {teamOf} from '../../models/team';
+import {totalVolumeL} from '../../models/gas';
+import {litresUsed} from '../breathing/gas-use';
 import type {Water} from '../pressure';
 import type {Supply} from '../results';
-import {litresUsed} from './gas-use';
 import {type Exits, minimumGas} from './minimum-gas';
 import {barAfter, litresAt, startBarOf} from './real-gas';
 
 /** In litres, because the gauge stops at 0 and so would pass a reserve of 0. */
 export const isUnderReserve = ({gas, startBar, usedL}: Supply) =>
-  litresAt(gas, startBar) - usedL < litresAt(gas, gas.cylinder.reserveBar);
+  litresAt(gas, startBar) - usedL < litresAt(gas, gas.cylinders[0].reserveBar);
 
 /**
  * Halves spend half of the gas above the reserve or the minimum, whichever is
  * higher. Thirds spend a third of the fill, and never more than halves would.
  */
-const turnBar = (gas: CarriedGas, rule: Dive['turnRule'], neededBar = 0) => {
+const turnBar = (
+  gas: CarriedGas,
+  rule: Dive['options']['turnRule'],
+  neededBar = 0,
+) => {
   const startBar = startBarOf(gas);
-  const keptBar = Math.max(gas.cylinder.reserveBar, neededBar);
+  const keptBar = Math.max(gas.cylinders[0].reserveBar, neededBar);
   const halfBar = Math.max(0, startBar - keptBar) / 2;
   return (
     startBar - Math.min(halfBar, rule === 'thirds' ? startBar / 3 : halfBar)
@@ -30,7 +34,7 @@ export const suppliesOf = (
   dive: Dive,
   water: Water,
 ): Supply[] => {
-  const kit = teamOf(dive)[member];
+  const kit = dive.team[member];
   const {segments} = exits[exits.length - 1][member];
   return kit.gases.map((gas, index) => {
     const usedL = litresUsed(segments, gas, kit, water);
@@ -39,11 +43,15 @@ export const suppliesOf = (
     return {
       gas,
       usedL,
-      availableL: gas.cylinder.volumeL * (startBar - gas.cylinder.reserveBar),
+      availableL:
+        totalVolumeL(gas.cylinders[0]) *
+        (startBar - gas.cylinders[0].reserveBar),
       startBar,
       endBar: barAfter(gas, usedL),
       minimum,
-      turnBar: index ? null : turnBar(gas, dive.turnRule, minimum?.neededBar),
+      turnBar: index
+        ? null
+        : turnBar(gas, dive.options.turnRule, minimum?.neededBar),
     };
   });
 };

@@ -1,4 +1,5 @@
-import type {Dive, Kit} from '../../models/dive';
+import type {Dive} from '../../models/dive';
+import type {Kit} from '../../models/kit';
 import type {DiverStart, Finding, Schedule, Supply, Warning} from '../results';
 import {OXYGEN_FROM_PCT} from '../schedule/oxygen-breaks';
 import {lastLevelIndex} from '../segments';
@@ -58,7 +59,7 @@ export const startWarnings = (
 
 /** The schedule leaves a break out where no other gas is breathable. */
 export const breakWarnings = (
-  {oxygenBreaks}: Dive,
+  {oxygenBreaks}: Dive['options'],
   {segments}: Schedule,
 ): Warning[] => {
   if (!oxygenBreaks) {
@@ -120,9 +121,13 @@ export const exposureWarnings = (
   if (start.intervalMin === 0) {
     found.push(caution({code: 'zeroInterval'}));
   }
-  if (dive.ascentRate > FAST_ASCENT) {
+  if (dive.options.ascentRate > FAST_ASCENT) {
     found.push(
-      caution({code: 'fastAscent', rate: dive.ascentRate, limit: FAST_ASCENT}),
+      caution({
+        code: 'fastAscent',
+        rate: dive.options.ascentRate,
+        limit: FAST_ASCENT,
+      }),
     );
   }
   return found;

@@ -1,10 +1,11 @@
+import {withLevel} from '../../models/levels';
 import {RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
 import {hasPlan, type PlanResult} from '../results';
-import {planAt} from '../trip';
+import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
+import type {Work} from '../work';
 import {type Concern, concernsOf} from './what-if';
-import type {Work} from './work';
 
 export interface LongestBottomTime {
   /** Null when even the shortest dive to this depth fails. */
@@ -32,7 +33,7 @@ export function* longestBottomTime(
   const {min, max} = RANGES.bottomTimeMin;
   let bottomTimeMin = null;
   for (let minutes: number = min; minutes <= max; minutes++) {
-    const dive = {...tripDive.dive, bottomTimeMin: minutes};
+    const dive = withLevel(tripDive.dive, 0, {timeMin: minutes});
     if (profileProblems(dive).length) {
       continue;
     }
@@ -45,5 +46,9 @@ export function* longestBottomTime(
     bottomTimeMin = minutes;
     yield;
   }
-  return {bottomTimeMin, limit: 'range', diverId: tripDive.dive.diverId};
+  return {
+    bottomTimeMin,
+    limit: 'range',
+    diverId: tripDive.dive.team[0].diverId,
+  };
 }

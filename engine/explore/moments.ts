@@ -1,5 +1,5 @@
 import type {CarriedGas} from '../../models/gas';
-import {ppO2} from '../gas';
+import {breathedPpO2} from '../breathing';
 import {ceilingM, gfAt} from '../gf-line';
 import {pressureAt, type Water} from '../pressure';
 import {endMin, partWay, type Segment} from '../segments';
@@ -42,7 +42,7 @@ export const momentAt = (
     timeMin,
     depthM,
     gas: segment.gas,
-    ppO2: ppO2(segment.gas, water, depthM),
+    ppO2: breathedPpO2(segment, water, depthM),
     ceilingM: ceilingM(loading, segment.line, water, depthM),
     allowedGfPct: gfAt(segment.line, depthM) * 100,
     gfPcts,

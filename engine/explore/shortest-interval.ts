@@ -1,10 +1,11 @@
+import {afterInterval} from '../../models/dive';
 import {RANGES} from '../../models/limits';
 import {hasPlan} from '../results';
 import {scheduleDive} from '../schedule';
-import {followWith} from '../trip';
+import {followWith} from '../trip/place';
 import type {AnyResult, PlannedDive} from '../trip/trip-dive';
+import type {Work} from '../work';
 import {isWithin} from './longest-bottom-time';
-import type {Work} from './work';
 
 /** Each look is this share of the one before, going down from the longest. */
 const STRIDE = 0.94;
@@ -32,7 +33,7 @@ export function* shortestInterval(
       site,
       previous,
       dive.id,
-      {...dive, surfaceIntervalMin: intervalMin},
+      {...dive, start: afterInterval(intervalMin)},
     );
     const passes = results.every(result =>
       runTimeCapMin === undefined

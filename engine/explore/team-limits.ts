@@ -1,7 +1,14 @@
-import {hasPlan, type PlanResult, type Supply} from '../results';
-import {planAt} from '../trip';
-import type {Blocked, PlannedDive} from '../trip/trip-dive';
-import type {Work} from './work';
+import {withOptions} from '../../models/dive';
+import {
+  type Assessed,
+  hasPlan,
+  isAssessed,
+  type PlanResult,
+  type Supply,
+} from '../results';
+import {planAt} from '../trip/place';
+import type {PlannedDive} from '../trip/trip-dive';
+import type {Work} from '../work';
 
 export interface TeamComparison {
   /** Each diver's plan if they dived alone. */
@@ -12,22 +19,18 @@ export interface TeamComparison {
   limits: Record<'stops' | 'gas' | 'oxygen', string[]>;
 }
 
-type Assessed = Exclude<PlanResult, Blocked>;
-
 /** Above 1 where the cylinder has a warning. */
 const strain = ({gas, usedL, availableL, startBar, endBar, minimum}: Supply) =>
   Math.max(
     usedL / availableL,
-    (startBar - endBar) / (startBar - gas.cylinder.reserveBar),
+    (startBar - endBar) / (startBar - gas.cylinders[0].reserveBar),
     minimum
       ? (startBar - minimum.plannedBar + minimum.neededBar) / startBar
       : 0,
   );
 
 const highest = (results: PlanResult[], score: (of: Assessed) => number) => {
-  const scores = results.map(each =>
-    each.kind === 'blocked' ? 0 : score(each),
-  );
+  const scores = results.map(each => (isAssessed(each) ? score(each) : 0));
   const top = Math.max(...scores);
   return results
     .filter((_, index) => top > 0 && scores[index] === top)
@@ -46,15 +49,15 @@ const stopsScore = (result: Assessed) => {
 
 export function* compareTeam(tripDive: PlannedDive): Work<TeamComparison> {
   const {dive, results} = tripDive;
-  const other = planAt(tripDive, {
-    ...dive,
-    sharedSchedule: !dive.sharedSchedule,
-  });
+  const other = planAt(
+    tripDive,
+    withOptions(dive, {sharedSchedule: !dive.options.sharedSchedule}),
+  );
   yield;
-  const alone = dive.sharedSchedule ? other.results : results;
+  const alone = dive.options.sharedSchedule ? other.results : results;
   return {
     alone,
-    together: dive.sharedSchedule ? results : other.results,
+    together: dive.options.sharedSchedule ? results : other.results,
     limits: {
       stops: highest(alone, stopsScore),
       gas: highest(results, each => Math.max(...each.supplies.map(strain))),

@@ -1,12 +1,13 @@
 import type {Dive} from '../../models/dive';
 import type {CarriedGas} from '../../models/gas';
-import {deepestM, levelsOf, profileOf} from '../../models/levels';
+import {withoutGas} from '../../models/kit';
+import {deepestM} from '../../models/levels';
 import {isInRange, RANGES} from '../../models/limits';
-import {teamOf, withKit, withoutGas} from '../../models/team';
+import {withKit} from '../../models/team';
 import {isDanger, type PlanResult, type Warning} from '../results';
-import {planAt} from '../trip';
+import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
-import type {Work} from './work';
+import type {Work} from '../work';
 
 export type Variation =
   | {kind: 'longer' | 'deeper' | 'both'}
@@ -22,15 +23,15 @@ export interface WhatIf {
 const stretched = (dive: Dive, extraMin: number, extraM: number) => {
   const bottomM = deepestM(dive);
   const depthM = bottomM + extraM;
-  const levels = levelsOf(dive).map(level =>
+  const levels = dive.levels.map(level =>
     level.depthM === bottomM ? {...level, depthM} : level,
   );
   const index = levels.findIndex(level => level.depthM === depthM);
   const timeMin = levels[index].timeMin + extraMin;
-  levels[index] = {depthM, timeMin};
+  levels[index] = {...levels[index], timeMin};
   return isInRange(depthM, RANGES.depthM) &&
     isInRange(timeMin, RANGES.bottomTimeMin)
-    ? {...dive, ...profileOf(levels)}
+    ? {...dive, levels}
     : null;
 };
 
@@ -40,11 +41,14 @@ export function* whatIfs(
   member: number,
 ): Work<WhatIf[]> {
   const {dive} = tripDive;
-  const kit = teamOf(dive)[member];
+  const kit = dive.team[member];
   const dives: [Variation, Dive | null][] = [
-    [{kind: 'longer'}, stretched(dive, dive.whatIfMin, 0)],
-    [{kind: 'deeper'}, stretched(dive, 0, dive.whatIfDepthM)],
-    [{kind: 'both'}, stretched(dive, dive.whatIfMin, dive.whatIfDepthM)],
+    [{kind: 'longer'}, stretched(dive, dive.options.whatIfMin, 0)],
+    [{kind: 'deeper'}, stretched(dive, 0, dive.options.whatIfDepthM)],
+    [
+      {kind: 'both'},
+      stretched(dive, dive.options.whatIfMin, dive.options.whatIfDepthM),
+    ],
   ];
   for (const gas of kit.gases.slice(1)) {
     const without = withKit(dive, member, withoutGas(kit, gas.id));
@@ -75,5 +79,7 @@ export type Concern = 'range' | 'gas' | 'minimumGas' | 'ppO2' | 'cns' | 'otu';
 /** What a plan's dangers are about. A blocked dive has none, yet is not sound. */
 export const concernsOf = ({kind, warnings}: PlanResult): Concern[] => {
   const found = warnings.filter(isDanger).flatMap(w => CONCERNS[w.code] ?? []);
-  return kind === 'blocked' ? ['range'] : [...new Set(found)];
+  return kind === 'blocked' || kind === 'invalid'
+    ? ['range']
+    : [...new Set(found)];
 };

@@ -1,32 +1,34 @@
-import {isHypoxic} from '../gas';
+import {descentGas} from '../breathing/gas-choice';
+import {stepsTo, stopDepthM} from '../stop-grid';
 import {endBreak} from './oxygen-breaks';
-import {advance, freshLine, STOP_STEP_M, type Walk} from './walk';
+import {advance, freshLine, type Simulation} from './simulation';
 
 /**
- * Goes down on the bottom gas, or on the travel gas as far as the first
- * multiple of 3 m at which the bottom gas is breathable. Any first stop is void.
+ * Goes down on the bottom gas, or on the travel gas as far as the first stop
+ * depth at which the bottom gas is breathable. Any first stop is void.
  */
-export const descendTo = (walk: Walk, targetM: number): void => {
-  for (const diver of walk.team) {
+export const descendTo = (sim: Simulation, targetM: number): void => {
+  const {units, descentRate} = sim.options;
+  sim.isPastFirstStop = false;
+  for (const diver of sim.team) {
     diver.line = freshLine(diver.kit);
     endBreak(diver);
   }
   for (;;) {
-    let travelling = false;
-    for (const diver of walk.team) {
-      const {gases, travelGasId} = diver.kit;
-      const travelGas =
-        isHypoxic(gases[0], walk.water, walk.depthM) &&
-        gases.find(gas => gas.id === travelGasId);
-      diver.gas = travelGas || gases[0];
-      travelling ||= Boolean(travelGas);
+    let isTravelling = false;
+    for (const diver of sim.team) {
+      diver.gas = descentGas(diver.kit.gases, sim);
+      isTravelling ||= diver.gas !== diver.kit.gases[0];
     }
-    if (walk.depthM === targetM) {
+    if (sim.depthM === targetM) {
       return;
     }
-    const stopBelowM =
-      (Math.floor(walk.depthM / STOP_STEP_M) + 1) * STOP_STEP_M;
-    const toM = travelling ? Math.min(stopBelowM, targetM) : targetM;
-    advance(walk, 'descent', toM, (toM - walk.depthM) / walk.dive.descentRate);
+    const toM = isTravelling
+      ? Math.min(
+          targetM,
+          stopDepthM(units, Math.floor(stepsTo(units, sim.depthM)) + 1),
+        )
+      : targetM;
+    advance(sim, 'descent', toM, (toM - sim.depthM) / descentRate);
   }
 };

@@ -1,10 +1,11 @@
 import {surfacingMin} from '../../models/clock';
-import type {Kit} from '../../models/dive';
-import {levelsOf} from '../../models/levels';
-import {teamOf} from '../../models/team';
+import type {Kit} from '../../models/kit';
+import type {Level} from '../../models/levels';
+import {openCircuit} from '../breathing';
 import {waterOf} from '../pressure';
 import type {DecoEngine, DiverStart, Schedule} from '../results';
 import {endMin, isStop, lastLevelIndex} from '../segments';
+import {snapToGrid} from '../stop-grid';
 import {highestGradient} from '../tolerance';
 import {descendTo} from './descent';
 import {staysUnderLine} from './line-check';
@@ -15,20 +16,21 @@ import {
   passesNoStop,
 } from './no-stop';
 import {endBreak} from './oxygen-breaks';
-import {ascendByStops} from './staged-ascent';
 import {
   advance,
+  type DiverState,
   freshLine,
-  isPastFirstStop,
-  type Walk,
-  type Walker,
-} from './walk';
+  newDiverState,
+  newSimulation,
+  type Simulation,
+} from './simulation';
+import {ascendByStops} from './staged-ascent';
 
-const mayGoUpFreely = (walk: Walk) =>
-  !isPastFirstStop(walk) && passesNoStop(walk);
+const mayGoUpFreely = (sim: Simulation) =>
+  !sim.isPastFirstStop && passesNoStop(sim);
 
-const arriveAtLevel = (diver: Walker) => {
-  if (diver.breakGas) {
+const arriveAtLevel = (diver: DiverState) => {
+  if (diver.pausedGas) {
     endBreak(diver);
   }
   if (diver.line.firstStopM === null) {
@@ -37,48 +39,47 @@ const arriveAtLevel = (diver: Walker) => {
 };
 
 /** Dives every level and surfaces. Gives the no-stop limit, if there is one. */
-const walkDive = (walk: Walk): number | null => {
-  const levels = levelsOf(walk.dive);
-  let maxDepthM = 0;
+const simulateDive = (sim: Simulation, levels: Level[]): number | null => {
   for (let index = 0; index < levels.length; index++) {
-    const {depthM, timeMin} = levels[index];
-    const {timeMin: leftMin, travelUpMin} = walk;
+    const {timeMin} = levels[index];
+    const depthM = snapToGrid(sim.options.units, levels[index].depthM);
+    const {timeMin: leftMin, travelUpMin} = sim;
     let travelMin = 0;
-    if (depthM > walk.depthM) {
-      descendTo(walk, depthM);
-      travelMin = walk.timeMin - leftMin;
-    } else if (depthM < walk.depthM) {
-      if (mayGoUpFreely(walk)) {
-        ascendFreely(walk, depthM);
+    if (depthM > sim.depthM) {
+      descendTo(sim, depthM);
+      travelMin = sim.timeMin - leftMin;
+    } else if (depthM < sim.depthM) {
+      if (mayGoUpFreely(sim)) {
+        ascendFreely(sim, depthM);
       } else {
-        ascendByStops(walk, depthM, maxDepthM, index > 1);
+        ascendByStops(sim, depthM, index > 1);
       }
-      walk.team.forEach(arriveAtLevel);
-      travelMin = walk.travelUpMin - travelUpMin;
+      sim.team.forEach(arriveAtLevel);
+      travelMin = sim.travelUpMin - travelUpMin;
     }
-    if (walk.failure) {
+    if (sim.failure) {
       return null;
     }
-    advance(walk, 'level', depthM, Math.max(0, timeMin - travelMin));
-    maxDepthM = Math.max(maxDepthM, depthM);
+    advance(sim, 'level', depthM, Math.max(0, timeMin - travelMin));
+    sim.maxDepthM = Math.max(sim.maxDepthM, depthM);
   }
 
-  if (!mayGoUpFreely(walk)) {
-    ascendByStops(walk, 0, maxDepthM, levels.length > 1);
+  if (!mayGoUpFreely(sim)) {
+    ascendByStops(sim, 0, levels.length > 1);
     return null;
   }
   let limitMin = null;
-  if (walk.stopsMin === 0) {
-    limitMin = noStopLimitMin(walk, levels[levels.length - 1].timeMin);
-    makeSafetyStop(walk);
+  if (sim.stopsMin === 0) {
+    limitMin = noStopLimitMin(sim, levels[levels.length - 1].timeMin);
+    makeSafetyStop(sim);
   }
-  ascendFreely(walk, 0);
+  ascendFreely(sim, 0);
   return limitMin;
 };
 
 const scheduleOf = (
-  walk: Walk,
-  {segments, loading}: Walker,
+  sim: Simulation,
+  {segments, loading}: DiverState,
   start: DiverStart,
   limitMin: number | null,
 ): Schedule => {
@@ -92,7 +93,7 @@ const scheduleOf = (
   }));
   // A dive that fails the no-stop test must never end with an empty table.
   const isStopless = limitMin === null && stops.length === 0;
-  const reason = walk.failure ?? (isStopless ? 'noStopDepth' : null);
+  const reason = sim.failure ?? (isStopless ? 'noStopDepth' : null);
   if (reason) {
     return {
       kind: 'outOfRange',
@@ -103,13 +104,13 @@ const scheduleOf = (
   const surfacing = {
     segments,
     stops,
-    totalRunTimeMin: walk.timeMin,
-    ascentTimeMin: walk.timeMin - endMin(segments[bottom]),
-    surfacingGfPct: highestGradient(loading, walk.water.surfaceBar) * 100,
+    totalRunTimeMin: sim.timeMin,
+    ascentTimeMin: sim.timeMin - endMin(segments[bottom]),
+    surfacingGfPct: highestGradient(loading, sim.water.surfaceBar) * 100,
     tissuesAtSurface: {
       pN2: loading.pN2,
       pHe: loading.pHe,
-      timestampMin: surfacingMin(start.tissues.timestampMin, walk.timeMin),
+      timestampMin: surfacingMin(start.tissues.timestampMin, sim.timeMin),
     },
   };
   if (limitMin !== null) {
@@ -126,39 +127,26 @@ const scheduleOf = (
 /** Tissues, stops, run time and no-stop limit. A solo dive is a team of one. */
 export const scheduleDive: DecoEngine<Schedule> = (
   dive,
-  settings,
   surfaceBar,
   starts,
 ) => {
   const together = (kits: Kit[], own: DiverStart[]) => {
-    const walk: Walk = {
-      dive,
-      settings,
-      water: waterOf(surfaceBar, dive.waterType),
-      team: kits.map((kit, index) => ({
-        kit,
-        loading: own[index].tissues,
-        gas: kit.gases[0],
-        breakGas: null,
-        oxygenMin: 0,
-        line: freshLine(kit),
-        segments: [],
-      })),
-      depthM: 0,
-      timeMin: 0,
-      stopsMin: 0,
-      travelUpMin: 0,
-      failure: null,
-    };
-    const limitMin = walkDive(walk);
-    const isSound = (diver: Walker) =>
-      staysUnderLine(diver.segments, walk.water);
-    walk.failure ??= walk.team.every(isSound) ? null : 'overLine';
-    return walk.team.map((diver, index) =>
-      scheduleOf(walk, diver, own[index], limitMin),
+    const sim = newSimulation(
+      dive.options,
+      waterOf(surfaceBar, dive.options.waterType),
+      kits.map((kit, index) =>
+        newDiverState(kit, own[index].tissues, openCircuit(kit.gases[0])),
+      ),
+    );
+    const limitMin = simulateDive(sim, dive.levels);
+    const isSound = (diver: DiverState) =>
+      staysUnderLine(diver.segments, sim.water);
+    sim.failure ??= sim.team.every(isSound) ? null : 'overLine';
+    return sim.team.map((diver, index) =>
+      scheduleOf(sim, diver, own[index], limitMin),
     );
   };
-  return dive.sharedSchedule
-    ? together(teamOf(dive), starts)
-    : teamOf(dive).map((kit, index) => together([kit], [starts[index]])[0]);
+  return dive.options.sharedSchedule
+    ? together(dive.team, starts)
+    : dive.team.map((kit, index) => together([kit], [starts[index]])[0]);
 };

@@ -1,5 +1,5 @@
+import {inspired} from '../breathing';
 import {COMPARTMENTS, HE_RATE} from '../coefficients';
-import {inspired} from '../gas';
 import {type GfLine, isUnderLine} from '../gf-line';
 import {pressureAt, type Water} from '../pressure';
 import {partWay, type Segment} from '../segments';
@@ -8,11 +8,11 @@ const SAMPLES = 48;
 
 /** Could a compartment above ambient pressure move further above it here? */
 const mayLoadFurther = (segment: Segment, water: Water) => {
-  const {gas, before, after, fromM, toM, durationMin} = segment;
+  const {before, after, fromM, toM, durationMin} = segment;
   const fromBar = pressureAt(water, fromM);
   const toBar = pressureAt(water, toM);
   const lowestBar = toM > fromM ? fromBar : toBar;
-  const {n2Bar, heBar} = inspired(gas, fromBar);
+  const {n2Bar, heBar} = inspired(segment, fromBar);
   if (n2Bar + heBar > lowestBar) {
     return true;
   }

@@ -1,36 +1,30 @@
-import {inspired} from '../gas';
+import {inspired} from '../breathing';
 import {gfAt} from '../gf-line';
 import {pressureAt} from '../pressure';
+import {namedStopM, stepsTo, stopDepthM} from '../stop-grid';
 import {minutesUntilTolerated, tolerates} from '../tolerance';
-import {switchTeam} from './gas-choice';
 import {carryBreaksTo, countOxygen, takeBreaks} from './oxygen-breaks';
 import {
   advance,
-  isPastFirstStop,
-  isStopDepth,
+  type DiverState,
   MAX_DECO_MIN,
-  stopAbove,
+  type Simulation,
+  switchGases,
   travelUp,
-  type Walk,
-  type Walker,
-} from './walk';
+} from './simulation';
 
 /** Until a diver has a first stop, GF low guards every depth but the surface. */
-const gfFor = ({line}: Walker, depthM: number) =>
+const gfFor = ({line}: DiverState, depthM: number) =>
   line.firstStopM === null && depthM > 0
     ? line.gfLow / 100
     : gfAt(line, depthM);
 
-const mayBeAt = (walk: Walk, diver: Walker, depthM: number) =>
-  tolerates(
-    diver.loading,
-    pressureAt(walk.water, depthM),
-    gfFor(diver, depthM),
-  );
+const mayBeAt = (sim: Simulation, diver: DiverState, depthM: number) =>
+  tolerates(diver.loading, pressureAt(sim.water, depthM), gfFor(diver, depthM));
 
 /** The first whole minute, from `leastMin` on, at which everyone may go up. */
 const minutesUntilAllMay = (
-  {team, water, depthM}: Walk,
+  {team, water, depthM}: Simulation,
   nextM: number,
   leastMin: number,
   mostMin: number,
@@ -40,7 +34,7 @@ const minutesUntilAllMay = (
     const diver = team[i];
     const ownMin = minutesUntilTolerated(
       diver.loading,
-      inspired(diver.breakGas ?? diver.gas, pressureAt(water, depthM)),
+      inspired(diver, pressureAt(water, depthM)),
       pressureAt(water, nextM),
       gfFor(diver, nextM),
       minutes,
@@ -53,24 +47,26 @@ const minutesUntilAllMay = (
 };
 
 /** Holds at least `leastMin` and until everyone may go up, a row for each gas. */
-const hold = (walk: Walk, nextM: number, leastMin: number, isRow: boolean) => {
-  for (let heldMin = 0; !walk.failure; ) {
-    const spanMin = Math.min(
-      takeBreaks(walk),
-      MAX_DECO_MIN + 1 - walk.stopsMin,
-    );
+const hold = (
+  sim: Simulation,
+  nextM: number,
+  leastMin: number,
+  isRow: boolean,
+) => {
+  for (let heldMin = 0; !sim.failure; ) {
+    const spanMin = Math.min(takeBreaks(sim), MAX_DECO_MIN + 1 - sim.stopsMin);
     const owedMin = Math.max(0, leastMin - heldMin);
-    const neededMin = minutesUntilAllMay(walk, nextM, owedMin, spanMin);
+    const neededMin = minutesUntilAllMay(sim, nextM, owedMin, spanMin);
     const minutes = Math.min(neededMin, spanMin);
     if (minutes > 0 || isRow) {
-      const isDeco = neededMin > owedMin || isPastFirstStop(walk);
-      advance(walk, isDeco ? 'deco' : 'switch', walk.depthM, minutes);
-      countOxygen(walk, minutes);
+      const isDeco = neededMin > owedMin || sim.isPastFirstStop;
+      advance(sim, isDeco ? 'deco' : 'switch', sim.depthM, minutes);
+      countOxygen(sim, minutes);
     }
     heldMin += minutes;
-    walk.stopsMin += minutes;
-    if (walk.stopsMin > MAX_DECO_MIN) {
-      walk.failure = 'tooLong';
+    sim.stopsMin += minutes;
+    if (sim.stopsMin > MAX_DECO_MIN) {
+      sim.failure = 'tooLong';
     } else if (neededMin <= spanMin) {
       return;
     }
@@ -78,53 +74,62 @@ const hold = (walk: Walk, nextM: number, leastMin: number, isRow: boolean) => {
 };
 
 /** Starts the line of each diver whom GF low first holds here; says if any. */
-const fixFirstStops = (walk: Walk, nextM: number, isAtLevel: boolean) => {
+const fixFirstStops = (sim: Simulation, nextM: number, isAtLevel: boolean) => {
   let fixed = false;
-  for (let i = 0; i < walk.team.length; i++) {
-    const diver = walk.team[i];
-    if (diver.line.firstStopM !== null || mayBeAt(walk, diver, nextM)) {
+  for (let i = 0; i < sim.team.length; i++) {
+    const diver = sim.team[i];
+    if (diver.line.firstStopM !== null || mayBeAt(sim, diver, nextM)) {
       continue;
     }
-    if (mayBeAt(walk, diver, walk.depthM)) {
-      diver.line.firstStopM = walk.depthM;
-      fixed = true;
+    if (mayBeAt(sim, diver, sim.depthM)) {
+      diver.line.firstStopM = sim.depthM;
+      sim.isPastFirstStop = fixed = true;
     } else if (!isAtLevel) {
-      walk.failure = 'noStopDepth';
+      sim.failure = 'noStopDepth';
     }
   }
   return fixed;
 };
 
 /**
- * Ascends through every multiple of 3 m, switching and holding. From a later
+ * Ascends through every stop depth, switching and holding. From a later
  * level (`isAtLevel`) the team also waits where it is until it may go up; the
  * first level is left at once unless it is itself a stop depth.
  */
 export const ascendByStops = (
-  walk: Walk,
+  sim: Simulation,
   targetM: number,
-  maxDepthM: number,
   isAtLevel: boolean,
 ): void => {
-  for (; walk.depthM > targetM && !walk.failure; isAtLevel = false) {
-    const {depthM} = walk;
-    const isOnGrid = isStopDepth(depthM);
+  const {units} = sim.options;
+  const lastStopM = namedStopM(units, sim.options.lastStopM);
+  for (; sim.depthM > targetM && !sim.failure; isAtLevel = false) {
+    const {depthM} = sim;
+    const steps = stepsTo(units, depthM);
+    const isOnGrid = Number.isInteger(steps);
     const mayHold = isOnGrid || isAtLevel;
-    const isLast = mayHold && depthM <= walk.settings.lastStopM;
-    const nextM = Math.max(targetM, isLast ? 0 : stopAbove(depthM));
-    if (!mayHold && stopAbove(depthM) === 0) {
-      walk.failure = 'noStopDepth';
+    const isLast = mayHold && depthM <= lastStopM;
+    const nextM = Math.max(
+      targetM,
+      isLast ? 0 : stopDepthM(units, Math.ceil(steps) - 1),
+    );
+    if (!mayHold && steps < 1) {
+      sim.failure = 'noStopDepth';
       return;
     }
-    const switched = switchTeam(walk, nextM, isOnGrid && depthM < maxDepthM);
-    const isFirst = isOnGrid && fixFirstStops(walk, nextM, isAtLevel);
-    const isDue = isFirst || (!isAtLevel && isPastFirstStop(walk));
+    const switched = switchGases(
+      sim,
+      nextM,
+      isOnGrid && depthM < sim.maxDepthM,
+    );
+    const isFirst = isOnGrid && fixFirstStops(sim, nextM, isAtLevel);
+    const isDue = isFirst || (!isAtLevel && sim.isPastFirstStop);
     // A level between two stop depths has no stop below it to guard it.
     if (switched || isDue || isAtLevel || (!isOnGrid && nextM === targetM)) {
-      const switchMin = switched ? walk.dive.switchMin : 0;
-      hold(walk, nextM, Math.max(switchMin, isDue ? 1 : 0), switched);
+      const switchMin = switched ? sim.options.switchMin : 0;
+      hold(sim, nextM, Math.max(switchMin, isDue ? 1 : 0), switched);
     }
-    carryBreaksTo(walk, nextM);
-    travelUp(walk, nextM);
+    carryBreaksTo(sim, nextM);
+    travelUp(sim, nextM);
   }
 };

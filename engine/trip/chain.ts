@@ -1,9 +1,10 @@
-import type {Dive} from '../../models/dive';
-import type {PlanSettings} from '../../models/settings';
+import {type Dive, isValidDive} from '../../models/dive';
+import {byId, type Library} from '../../models/library';
 import type {Trip} from '../../models/trip';
-import {planDive} from '..';
-import type {Work} from '../explore/work';
-import {followWith, type Place, siteOf} from '.';
+import {planDive} from '../plan-dive';
+import type {DecoEngine} from '../results';
+import type {Work} from '../work';
+import {followWith, type Place, siteOf} from './place';
 import type {TripDive} from './trip-dive';
 
 /** A place in a trip, whose dive storage may have lost. */
@@ -20,33 +21,25 @@ export interface Chain {
   diveAt(index: number): TripDive;
 }
 
-/**
- * Chains dives from a place. Plans of an `earlier` chain are kept for as long as
- * their site, dive and predecessor are the very same objects.
- */
-export const chainFrom = (
-  {site, previous}: Place,
-  slots: Slot[],
-  earlier?: Chain,
-): Chain => {
+/** Storage checks only a dive's shape, so it may be outside the limits. */
+const planStored: DecoEngine = (dive, surfaceBar, starts) =>
+  isValidDive(dive)
+    ? planDive(dive, surfaceBar, starts)
+    : dive.team.map(({diverId}) => ({
+        kind: 'invalid',
+        diveId: dive.id,
+        diverId,
+        warnings: [],
+      }));
+
+export const chainFrom = ({site, previous}: Place, slots: Slot[]): Chain => {
   const planned: TripDive[] = [];
-  const last = () => planned.at(-1) ?? previous;
-  for (const tripDive of earlier?.planned ?? []) {
-    const slot: Slot | undefined = slots[planned.length];
-    if (
-      tripDive.id !== slot?.id ||
-      tripDive.dive !== slot.dive ||
-      tripDive.site !== site ||
-      tripDive.previous !== last()
-    ) {
-      break;
-    }
-    planned.push(tripDive);
-  }
   const diveAt = (index: number) => {
     while (planned.length <= index) {
       const {id, dive} = slots[planned.length];
-      planned.push(followWith(planDive, site, last(), id, dive));
+      planned.push(
+        followWith(planStored, site, planned.at(-1) ?? previous, id, dive),
+      );
     }
     return planned[index];
   };
@@ -55,13 +48,9 @@ export const chainFrom = (
 
 export const chainOf = (
   trip: Trip,
-  dives: ReadonlyMap<string, Dive>,
-  settings: PlanSettings,
+  {dives}: Pick<Library, 'trips' | 'dives'>,
 ): Chain =>
-  chainFrom(
-    {site: siteOf(trip, settings), previous: null},
-    slotsOf(trip, dives),
-  );
+  chainFrom({site: siteOf(trip), previous: null}, slotsOf(trip, byId(dives)));
 
 export const planAtOnce = ({slots, diveAt}: Chain): TripDive[] =>
   slots.map((_, index) => diveAt(index));

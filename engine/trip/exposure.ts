@@ -1,9 +1,9 @@
 import {midnightOf} from '../../models/clock';
 import {otuLimitPassed} from '../assess/warnings';
-import type {Work} from '../explore/work';
 import {hasPlan} from '../results';
 import {saturatedWithAir} from '../tissues';
 import {gradients} from '../tolerance';
+import type {Work} from '../work';
 import {planFollowed, startOf} from './history';
 import type {TripDive} from './trip-dive';
 

@@ -1,21 +1,11 @@
 import {midnightOf} from '../../models/clock';
-import type {Dive} from '../../models/dive';
-import {teamOf} from '../../models/team';
+import {memberOf, partIn} from '../../models/team';
 import {cnsAfterRest, oxygenDose} from '../assess/oxygen';
 import {waterOf} from '../pressure';
 import {type DiverStart, hasPlan} from '../results';
 import {breathe} from '../segments';
 import {type Loading, restUntil} from '../tissues';
 import type {Aftermath, AnyResult, Site, TripDive} from './trip-dive';
-
-/** Someone unlisted is assumed to have dived as the lead did, never to be clean. */
-export const partIn = (dive: Dive, diverId: string) => {
-  if (dive.satOutIds.includes(diverId)) {
-    return 'satOut';
-  }
-  const isListed = teamOf(dive).some(kit => kit.diverId === diverId);
-  return isListed ? 'listed' : 'assumed';
-};
 
 /** The plan that a diver followed on this dive, or null if they stayed dry. */
 export const planFollowed = <R extends AnyResult>(
@@ -25,7 +15,7 @@ export const planFollowed = <R extends AnyResult>(
   if (!dive || partIn(dive, diverId) === 'satOut') {
     return null;
   }
-  const member = teamOf(dive).findIndex(kit => kit.diverId === diverId);
+  const member = memberOf(dive, diverId);
   const result = results[Math.max(0, member)];
   return hasPlan(result) ? result : null;
 };
@@ -48,14 +38,17 @@ const workOutAftermath = (tripDive: TripDive<AnyResult>, diverId: string) => {
   if (partIn(dive, diverId) === 'listed') {
     return {tissues: plan.tissuesAtSurface, cnsPct, ...day};
   }
-  if (aftermathOf(previous, diverId) === aftermathOf(previous, dive.diverId)) {
-    return aftermathOf(tripDive, dive.diverId);
+  if (
+    aftermathOf(previous, diverId) ===
+    aftermathOf(previous, dive.team[0].diverId)
+  ) {
+    return aftermathOf(tripDive, dive.team[0].diverId);
   }
   const start = startOf(site, previous, diverId, tripDive.startMin);
-  const water = waterOf(site.surfaceBar, dive.waterType);
+  const water = waterOf(site.surfaceBar, dive.options.waterType);
   const loading = plan.segments.reduce<Loading>(
-    (before, {gas, fromM, toM, durationMin}) =>
-      breathe(before, gas, water, fromM, toM, durationMin),
+    (before, each) =>
+      breathe(before, each, water, each.fromM, each.toM, each.durationMin),
     start.tissues,
   );
   return {

@@ -1,95 +1,33 @@
-import {surfacingMin, tripStartMin} from '../../models/clock';
-import type {Dive} from '../../models/dive';
-import {totalBottomMin} from '../../models/levels';
-import type {PlanSettings} from '../../models/settings';
-import {teamOf} from '../../models/team';
-import {arrivalOf, type Trip} from '../../models/trip';
-import {planDive} from '..';
-import {surfacePressureBar} from '../pressure';
-import {type DecoEngine, hasPlan} from '../results';
-import {restUntil, saturatedWithAir} from '../tissues';
-import {startOf} from './history';
-import type {
-  AnyResult,
-  Blocked,
-  PlannedDive,
-  Site,
-  TripDive,
+export {
+  type Chain,
+  chainFrom,
+  chainOf,
+  planAtOnce,
+  planGradually,
+  type Slot,
+  slotsOf,
+} from './chain';
+export {
+  type DiverOxygen,
+  divesWithPlans,
+  type ExposurePoint,
+  exposureTrack,
+  oxygenByDay,
+  oxygenByDiver,
+  type OxygenDay,
+} from './exposure';
+export {earliestFlight} from './flying';
+export {planFollowed} from './history';
+export {followWith, type Place, planAt, siteOf, startMinOf} from './place';
+export {type ResidualCost, residualCost} from './residual-cost';
+export {
+  type AnyResult,
+  divesBefore,
+  hasDive,
+  opensDay,
+  type PlannedDive,
+  planOf,
+  type Site,
+  type TripDive,
+  waterAt,
 } from './trip-dive';
-
-export const siteOf = (trip: Trip, settings: PlanSettings): Site => {
-  const surfaceBar = surfacePressureBar(trip.elevationM);
-  const startMin = tripStartMin(trip);
-  const arrival = arrivalOf(trip);
-  const home = saturatedWithAir(
-    arrival ? surfacePressureBar(arrival.fromElevationM) : surfaceBar,
-    startMin - (arrival?.hours ?? 0) * 60,
-  );
-  return {settings, surfaceBar, rested: restUntil(home, surfaceBar, startMin)};
-};
-
-const blockerAfter = <R extends AnyResult>(tripDive: TripDive<R> | null) =>
-  tripDive &&
-  (tripDive.blockedBy ??
-    (tripDive.dive && tripDive.results.every(hasPlan) ? null : tripDive));
-
-/** Puts a dive, or the gap that a lost one leaves, after `previous`. */
-export const followWith = <R extends AnyResult, D extends Dive | null>(
-  engine: DecoEngine<R>,
-  site: Site,
-  previous: TripDive<R> | null,
-  id: string,
-  dive: D,
-): TripDive<R> & {dive: D} => {
-  const blockedBy = blockerAfter(previous);
-  const startMin = previous
-    ? previous.endMin + (dive?.surfaceIntervalMin ?? 0)
-    : site.rested.timestampMin;
-  const tripDive: TripDive<R> & {dive: D} = {
-    id,
-    dive,
-    index: previous ? previous.index + 1 : 0,
-    site,
-    previous,
-    blockedBy,
-    startMin,
-    endMin: startMin,
-    starts: [],
-    results: [],
-    aftermaths: new Map(),
-  };
-  if (!dive) {
-    return tripDive;
-  }
-  if (blockedBy) {
-    tripDive.results = teamOf(dive).map(
-      ({diverId}): Blocked => ({
-        kind: 'blocked',
-        diveId: id,
-        diverId,
-        blockedById: blockedBy.id,
-        warnings: [],
-      }),
-    );
-  } else {
-    tripDive.starts = teamOf(dive).map(kit =>
-      startOf(site, previous, kit.diverId, startMin),
-    );
-    tripDive.results = engine(
-      dive,
-      site.settings,
-      site.surfaceBar,
-      tripDive.starts,
-    );
-  }
-  const lead: AnyResult = tripDive.results[0];
-  const minutes = hasPlan(lead) ? lead.totalRunTimeMin : totalBottomMin(dive);
-  tripDive.endMin = surfacingMin(startMin, minutes);
-  return tripDive;
-};
-
-/** Where a dive goes: at a site, after a dive or first. */
-export type Place = Pick<TripDive, 'site' | 'previous'>;
-
-export const planAt = ({site, previous}: Place, dive: Dive): PlannedDive =>
-  followWith(planDive, site, previous, dive.id, dive);

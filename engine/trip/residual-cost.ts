@@ -1,4 +1,3 @@
-import {teamOf} from '../../models/team';
 import {hasPlan} from '../results';
 import {scheduleDive} from '../schedule';
 import {startOf} from './history';
@@ -18,12 +17,10 @@ export const residualCost = (
   if (!tripDive.previous || !hasPlan(actual)) {
     return null;
   }
-  const starts = teamOf(dive).map(kit =>
+  const starts = dive.team.map(kit =>
     startOf(site, null, kit.diverId, tripDive.startMin),
   );
-  const rested = scheduleDive(dive, site.settings, site.surfaceBar, starts)[
-    member
-  ];
+  const rested = scheduleDive(dive, site.surfaceBar, starts)[member];
   if (actual.kind === 'noStop' && rested.kind === 'noStop') {
     const limitMin = actual.noStopLimitMin;
     const restedLimitMin = rested.noStopLimitMin;

@@ -1,6 +1,5 @@
 import {midnightOf} from '../../models/clock';
 import type {Dive} from '../../models/dive';
-import type {PlanSettings} from '../../models/settings';
 import {type Water, waterOf} from '../pressure';
 import {
   type DiverStart,
@@ -12,9 +11,8 @@ import type {TissueState} from '../tissues';
 
 /** What all the dives of a trip share. */
 export interface Site {
-  settings: PlanSettings;
   surfaceBar: number;
-  /** A diver who has not dived yet, at the start of the first dive. */
+  /** A diver who has not dived yet, on arriving. */
   rested: TissueState;
 }
 
@@ -66,7 +64,7 @@ export const divesBefore = (tripDive: TripDive): TripDive[] => {
 };
 
 export const waterAt = ({site, dive}: PlannedDive): Water =>
-  waterOf(site.surfaceBar, dive.waterType);
+  waterOf(site.surfaceBar, dive.options.waterType);
 
 /** One diver's plan, the lead's by default; null if they have none. */
 export const planOf = (tripDive: TripDive, member = 0) => {

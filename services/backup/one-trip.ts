@@ -1,5 +1,5 @@
 import type {Library} from '../../models/library';
-import {teamOf} from '../../models/team';
+import {NO_QUICK_PLAN} from '../../models/quick-plan';
 
 const withIds = <T extends {id: string}>(records: T[], ids: string[]) => {
   const wanted = new Set(ids);
@@ -12,11 +12,18 @@ export const oneTrip = (library: Library, tripId: string): Library => {
   const diveIds = trips.flatMap(trip => trip.diveIds);
   const dives = withIds(library.dives, diveIds);
   const diverIds = dives.flatMap(dive => [
-    ...teamOf(dive).map(kit => kit.diverId),
-    ...dive.satOutIds,
+    ...dive.team.map(kit => kit.diverId),
+    ...dive.offTeam.map(each => each.diverId),
   ]);
   const divers = withIds(library.divers, diverIds);
   const gasIds = divers.flatMap(diver => diver.gasIds);
   const gases = withIds(library.gases, gasIds);
-  return {trips, dives, divers, gases, settings: library.settings};
+  return {
+    trips,
+    dives,
+    divers,
+    gases,
+    settings: library.settings,
+    quickPlan: NO_QUICK_PLAN,
+  };
 };

@@ -1,4 +1,4 @@
-import type {Work} from '../../engine/explore/work';
+import type {Work} from '../../engine';
 import {roundUp} from '../../format/rounding';
 import {isoDateTime} from '../../models/clock';
 import {deepestM, totalBottomMin} from '../../models/levels';
@@ -57,9 +57,9 @@ const rowOf = (entry: Entry) => {
     tripDive.starts[0].intervalMin ?? '',
     asGiven(trip.elevationM),
     asGiven(tripDive.site.surfaceBar),
-    dive.waterType,
-    dive.gfLow,
-    dive.gfHigh,
+    dive.options.waterType,
+    dive.team[0].gfLow,
+    dive.team[0].gfHigh,
     dive.status === 'draft' ? textCell('planned, draft') : 'planned',
     textCell(notesOf(entry)),
   ].join(',');

@@ -1,12 +1,12 @@
-import {hasPlan, type Surfaced} from '../../engine/results';
 import {
   hasDive,
+  hasPlan,
   type PlannedDive,
+  type Surfaced,
   type TripDive,
-} from '../../engine/trip/trip-dive';
+} from '../../engine';
 import type {DiverProfile} from '../../models/diver';
 import {byId} from '../../models/library';
-import {teamOf} from '../../models/team';
 import type {Trip} from '../../models/trip';
 import {nameOr} from './text';
 
@@ -58,7 +58,7 @@ export const entriesByTrip = (
           trip,
           tripDive,
           plan,
-          team: teamOf(tripDive.dive).map(kit => personOf(kit.diverId)),
+          team: tripDive.dive.team.map(kit => personOf(kit.diverId)),
         }));
     })
     .filter(entries => entries.length > 0);

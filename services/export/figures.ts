@@ -1,5 +1,6 @@
-import type {Surfaced} from '../../engine/results';
+import type {Surfaced} from '../../engine';
 import {roundDown, roundNearest, roundUp} from '../../format/rounding';
+import {totalVolumeL} from '../../models/gas';
 
 /** An input as it was given: three decimals hold 60 ft, which is 18.288 m. */
 export const asGiven = (value: number): number => roundNearest(value, 3);
@@ -12,7 +13,7 @@ export const cylindersOf = (plan: Surfaced) =>
     .filter(supply => supply.usedL > 0)
     .map(({gas, startBar, endBar}) => ({
       gas,
-      volumeL: asGiven(gas.cylinder.volumeL),
+      volumeL: asGiven(totalVolumeL(gas.cylinders[0])),
       // Two decimals, so that 3000 psi is 3000 psi again after an import.
       startBar: roundDown(startBar, 2),
       endBar: roundDown(endBar),

@@ -1,5 +1,5 @@
-import {isDanger, type Warning} from '../../engine/results';
-import {levelsOf} from '../../models/levels';
+import {isDanger, type Warning} from '../../engine';
+import {tripStartMin} from '../../models/clock';
 import {arrivalOf} from '../../models/trip';
 import type {Entry} from './entries';
 import {asGiven} from './figures';
@@ -45,14 +45,16 @@ const dangers = ({plan}: Entry) =>
   listed(plan.warnings.filter(isDanger).map(warningText));
 
 const conditions = ({trip, tripDive: {dive, site}}: Entry) =>
-  `ZHL-16C GF ${dive.gfLow}/${dive.gfHigh}, ${dive.waterType} water, ` +
+  `ZHL-16C GF ${dive.team[0].gfLow}/${dive.team[0].gfHigh}, ${dive.options.waterType} water, ` +
   `${metres(trip.elevationM)}, ${asGiven(site.surfaceBar)} bar.`;
 
 const arrival = ({trip}: Entry) => {
   const from = arrivalOf(trip);
   return from
     ? `from ${metres(from.fromElevationM)}, ` +
-        `${asGiven(from.hours)} h before the trip's first dive.`
+        `${asGiven(
+          (tripStartMin(trip) - from.clockMin) / 60,
+        )} h before the trip's first dive.`
     : '';
 };
 
@@ -66,13 +68,15 @@ const interval = ({tripDive}: Entry) => {
 
 const buddies = ({tripDive, team}: Entry) =>
   labelled(
-    tripDive.dive.sharedSchedule ? 'Shared team schedule with' : 'Buddies',
+    tripDive.dive.options.sharedSchedule
+      ? 'Shared team schedule with'
+      : 'Buddies',
     listed(team.slice(1).map(person => person.name)),
   );
 
 const levels = ({tripDive: {dive}}: Entry) =>
   listed(
-    (dive.levels.length ? levelsOf(dive) : []).map(
+    (dive.levels.length > 1 ? dive.levels : []).map(
       level => `${metres(level.depthM)} ${minutes(level.timeMin)}`,
     ),
   );

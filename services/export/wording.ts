@@ -1,5 +1,4 @@
-import type {Surfaced} from '../../engine/results';
-import {isStop, type StopKind, switchesOf} from '../../engine/segments';
+import {isStop, type StopKind, type Surfaced, switchesOf} from '../../engine';
 import {type Mix, mixName} from '../../models/gas';
 import type {Entry} from './entries';
 import {asGiven} from './figures';
@@ -24,11 +23,10 @@ export const gasName = (mix: Mix): string =>
   `${mix.hePct > 0 ? 'Tx ' : ''}${mixName(mix, MIX_WORDS)}`;
 
 /** The gases in the order breathed. Oxygen breaks are left to the stops. */
-export const gasesText = ({tripDive, plan}: Entry): string => {
+export const gasesText = ({plan}: Entry): string => {
   const [first] = plan.segments;
   const lasting = switchesOf(plan.segments).filter(s => s.kind !== 'break');
-  const remark =
-    first.gas.id === tripDive.dive.travelGasId ? ' (travel gas)' : '';
+  const remark = first.gas.isTravel ? ' (travel gas)' : '';
   return listed([
     gasName(first.gas) + remark,
     ...switchesOf([first, ...lasting]).map(

@@ -3,6 +3,7 @@ import {compiledDiveSchema} from '../../models/dive';
 import {diverSchema} from '../../models/diver';
 import {gasMixSchema} from '../../models/gas';
 import type {Library} from '../../models/library';
+import {NO_QUICK_PLAN, quickPlanSchema} from '../../models/quick-plan';
 import {DEFAULT_SETTINGS, settingsSchema} from '../../models/settings';
 import {tripSchema} from '../../models/trip';
 
@@ -14,6 +15,7 @@ export const EMPTY_LIBRARY: Library = {
   divers: [],
   gases: [],
   settings: DEFAULT_SETTINGS,
+  quickPlan: NO_QUICK_PLAN,
 };
 
 export const COLLECTIONS = Object.keys(EMPTY_LIBRARY) as Collection[];
@@ -59,4 +61,5 @@ export const SCHEMAS: {[C in Collection]: z.ZodType<Library[C]>} = {
   divers: listOf(diverSchema),
   gases: listOf(gasMixSchema),
   settings: settingsSchema,
+  quickPlan: quickPlanSchema,
 };

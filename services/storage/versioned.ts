@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {recordText} from './record-text';
 
 /** Of stored files and backups. Raise it whenever a record's schema changes. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export type Contents<T> =
   | {kind: 'valid'; data: T}

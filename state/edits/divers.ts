@@ -2,7 +2,7 @@ import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
 import type {GasMix} from '../../models/gas';
 import {type Library, upsert} from '../../models/library';
-import {isOnTeam, teamOf, withKit, withoutMember} from '../../models/team';
+import {isOnTeam, withKit, withoutMember} from '../../models/team';
 import type {Edit} from '../library';
 
 /** The mixes that remain once this diver's own are taken out. */
@@ -23,7 +23,7 @@ export const saveDiver =
 
 /** The dive keeps its gases and GFs, unless the heir already has their own on it. */
 const handedOver = (dive: Dive, diverId: string, heirId: string) => {
-  const member = teamOf(dive).findIndex(kit => kit.diverId === diverId);
+  const member = dive.team.findIndex(kit => kit.diverId === diverId);
   return isOnTeam(dive, heirId)
     ? withoutMember(dive, member)
     : withKit(dive, member, {diverId: heirId});
@@ -36,10 +36,10 @@ export const deleteDiver =
     divers: library.divers.filter(diver => diver.id !== diverId),
     gases: othersGases(library, diverId),
     dives: library.dives.map(dive => {
-      if (dive.satOutIds.includes(diverId)) {
+      if (dive.offTeam.some(each => each.diverId === diverId)) {
         return {
           ...dive,
-          satOutIds: dive.satOutIds.filter(id => id !== diverId),
+          offTeam: dive.offTeam.filter(each => each.diverId !== diverId),
         };
       }
       if (!isOnTeam(dive, diverId)) {

@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {expect, test as base} from '@playwright/test';
 import {dataFiles, storeLibrary} from '../../dev/drive/store';
 import {userOn} from '../../dev/drive/user';
-import {startLibrary} from '../../dev/sample';
+import {startLibrary} from '../../dev/library-builder';
 
 export {expect};
 

@@ -1,5 +1,5 @@
 import {dataFiles} from '../../dev/drive/store';
-import {dive} from '../../dev/sample';
+import {dive} from '../../dev/library-builder';
 import {chainOf, planAtOnce} from '../../engine/trip/chain';
 import {dateFormats} from '../../format/dates';
 import {byId} from '../../models/library';

@@ -1,4 +1,4 @@
-import {dive, technical} from '../../dev/sample';
+import {dive, technical} from '../../dev/library-builder';
 import {expect, test} from './app';
 
 const AIR = {...technical([21]), gfLow: 30, gfHigh: 70};

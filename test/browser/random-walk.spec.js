@@ -1,4 +1,4 @@
-import {dive, technical} from '../../dev/sample';
+import {dive, technical} from '../../dev/library-builder';
 import {chainOf, planAtOnce} from '../../engine/trip/chain';
 import {planOf} from '../../engine/trip/trip-dive';
 import {roundUp} from '../../format/rounding';

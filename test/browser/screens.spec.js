@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {tour} from '../../dev/drive/tour';
-import {dive, technical} from '../../dev/sample';
+import {dive, technical} from '../../dev/library-builder';
 import {de} from '../../translation/resources/de';
 import {en} from '../../translation/resources/en';
 import {es} from '../../translation/resources/es';

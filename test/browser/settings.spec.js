@@ -1,4 +1,5 @@
-import {dive, sampleLibrary, technical} from '../../dev/sample';
+import {dive, technical} from '../../dev/library-builder';
+import {sampleLibrary} from '../../dev/sample';
 import {expect, libraryWith, test} from './app';
 
 const imperial = library => ({

@@ -1,4 +1,4 @@
-import {dive, technical} from '../../dev/sample';
+import {dive, technical} from '../../dev/library-builder';
 import {de} from '../../translation/resources/de';
 import {ja} from '../../translation/resources/ja';
 import {expect, libraryWith, test} from './app';

@@ -1,5 +1,6 @@
 import {dataFiles} from '../../dev/drive/store';
-import {dive, sampleLibrary} from '../../dev/sample';
+import {dive} from '../../dev/library-builder';
+import {sampleLibrary} from '../../dev/sample';
 import {expect, libraryWith, test} from './app';
 
 const TWO = [dive('A', 20, 20), dive('B', 18, 30, 60)];

@@ -1,5 +1,4 @@
-import {dive, startLibrary, technical} from '../../dev/sample';
-import {teamOf} from '../../models/team';
+import {dive, startLibrary, technical} from '../../dev/library-builder';
 import {expect, libraryWith, test} from './app';
 
 const THREE = [dive('A', 27, 20), dive('B', 18, 30, 60), dive('C', 9, 40, 180)];
@@ -223,9 +222,7 @@ test('a changed profile goes into a trip’s dives at once, but not those on oth
   ]);
   expect(
     (await app.stored('dives')).map(each =>
-      teamOf(each)
-        .map(kit => kit.gases[0].cylinder.volumeL)
-        .join(),
+      each.team.map(kit => kit.gases[0].cylinder.volumeL).join(),
     ),
   ).toEqual(['15', '15,10,15', '24,15,15', '15,15,15']);
 });

@@ -1,8 +1,8 @@
 import {ceilingLine, heatColumns, momentAt} from '../../engine/explore/moments';
-import {tableOf} from '../../engine/explore/table';
 import {compareTeam} from '../../engine/explore/team-limits';
 import {whatIfs} from '../../engine/explore/what-if';
 import {endMin} from '../../engine/segments';
+import {tableOf} from '../../engine/table';
 import {exposureTrack, oxygenByDay} from '../../engine/trip/exposure';
 import {earliestFlight} from '../../engine/trip/flying';
 import {residualCost} from '../../engine/trip/residual-cost';

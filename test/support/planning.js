@@ -1,25 +1,43 @@
-import {tableOf} from '../../engine/explore/table';
-import {hasPlan} from '../../engine/results';
-import {chainOf, planAtOnce} from '../../engine/trip/chain';
-import {diveSchema, newDive} from '../../models/dive';
+import {chainOf, hasPlan, planAtOnce, tableOf} from '../../engine';
+import {tripStartMin} from '../../models/clock';
+import {
+  afterInterval,
+  atClock,
+  diveSchema,
+  newDive,
+  withOptions,
+} from '../../models/dive';
 import {mixName} from '../../models/gas';
-import {profileOf} from '../../models/levels';
-import {byId} from '../../models/library';
-import {carry} from '../../models/profile-fill';
-import {DEFAULT_SETTINGS, settingsSchema} from '../../models/settings';
-import {carrying} from '../../models/team';
+import {newLevel} from '../../models/levels';
+import {DEFAULT_SETTINGS} from '../../models/settings';
 import {newTrip, tripSchema} from '../../models/trip';
 
 export const AIR = [21, 0];
 export const EAN50 = [50, 0];
 export const OXYGEN = [100, 0];
 
+/** Fields for a gas in one such cylinder. */
 export const cylinder = (
   volumeL,
   workingPressureBar = 200,
   reserveBar = 50,
+  rest = {},
 ) => ({
-  cylinder: {volumeL, workingPressureBar, reserveBar},
+  cylinders: [
+    {
+      volumeL,
+      rig: 'single',
+      workingPressureBar,
+      reserveBar,
+      startPressureBar: null,
+      ...rest,
+    },
+  ],
+});
+
+/** Fields for a gas in all of these. */
+export const cylinders = (...each) => ({
+  cylinders: each.flatMap(one => one.cylinders),
 });
 
 /** A gas is `[O2, He, other fields]`; `travel` is a gas's place in the list. */
@@ -32,43 +50,77 @@ export const kitOf = (
   sacDeco: 15,
   gfLow: gf[0],
   gfHigh: gf[1],
-  ...carrying(
-    gases.map(([o2Pct, hePct, fields], i) => ({
-      ...carry({id: `gas${i}`, name: '', o2Pct, hePct}, cylinder(12).cylinder),
-      ...fields,
-    })),
-    `gas${travel}`,
-  ),
+  maxEndM: null,
+  rebreather: null,
+  gases: gases.map(([o2Pct, hePct, fields], i) => ({
+    id: `gas${i}`,
+    name: '',
+    o2Pct,
+    hePct,
+    switchDepthM: null,
+    isTravel: i === travel,
+    ...cylinder(12),
+    ...fields,
+  })),
   ...rest,
 });
 
-/** A valid dive from levels such as `'45/25 12/5'` (metres/minutes). */
-export const diveOf = (levels, fields) =>
-  diveSchema.parse({
-    ...newDive({tripId: 'trip', order: 1}, {}, DEFAULT_SETTINGS),
-    ...kitOf('me', fields),
-    ...profileOf(
-      levels.split(' ').map(level => {
-        const [depthM, timeMin] = level.split('/').map(Number);
-        return {depthM, timeMin};
-      }),
-    ),
-  });
+/** `metres/minutes`, then perhaps `@` and the place of the lead's gas, then perhaps `r` for resting. */
+const levelOf = (text, diverId) => {
+  const [, depthM, timeMin, gas, resting] =
+    /^(.+)\/([^@r]+)(?:@(\d))?(r)?$/.exec(text);
+  return {
+    ...newLevel(Number(depthM), Number(timeMin)),
+    isResting: Boolean(resting),
+    gasIds: gas ? {[diverId]: `gas${gas}`} : {},
+  };
+};
 
-/** Plans a trip that starts at 09:00. A null is a dive that storage has lost. */
-export const tripDivesOf = (dives, {settings, ...trip} = {}) => {
-  const ids = dives.map((_, i) => `dive${i + 1}`);
-  return planAtOnce(
-    chainOf(
-      tripSchema.parse({
-        ...newTrip('Trip', '2027-06-12'),
-        ...trip,
-        diveIds: ids,
-      }),
-      byId(dives.flatMap((dive, i) => (dive ? {...dive, id: ids[i]} : []))),
-      settingsSchema.parse({...DEFAULT_SETTINGS, ...settings}),
+/**
+ * A valid dive from levels such as `'45/25 12/5'`. The fields may be the lead's,
+ * the options' or the dive's own, or `buddies`, `satOutIds` and `surfaceIntervalMin`.
+ */
+export const diveOf = (levels, fields = {}) => {
+  const {buddies = [], satOutIds = [], surfaceIntervalMin} = fields;
+  const lead = kitOf('me', fields);
+  const place = {tripId: 'trip', start: afterInterval(surfaceIntervalMin)};
+  return diveSchema.parse({
+    ...withOptions(
+      newDive(place, [lead, ...buddies], DEFAULT_SETTINGS),
+      fields,
     ),
+    offTeam: satOutIds.map(diverId => ({diverId, part: 'satOut', kit: null})),
+    ...fields,
+    levels: levels.split(' ').map(text => levelOf(text, lead.diverId)),
+  });
+};
+
+/**
+ * Plans a trip that starts at 09:00. A null is a dive that storage has lost.
+ * `settings` are options for every dive, and an arrival is `hours` before the start.
+ */
+export const tripDivesOf = (
+  dives,
+  {settings, arrival = null, ...fields} = {},
+) => {
+  const about = {...newTrip('Trip', '2027-06-12'), id: 'trip', ...fields};
+  const startMin = tripStartMin(about);
+  const trip = tripSchema.parse({
+    ...about,
+    arrival: arrival && {...arrival, clockMin: startMin - arrival.hours * 60},
+    diveIds: dives.map((_, i) => `dive${i + 1}`),
+  });
+  const stored = dives.flatMap((dive, i) =>
+    dive
+      ? {
+          ...withOptions(dive, settings),
+          id: trip.diveIds[i],
+          start:
+            i || dive.start.kind === 'clock' ? dive.start : atClock(startMin),
+        }
+      : [],
   );
+  return planAtOnce(chainOf(trip, {trips: [trip], dives: stored}));
 };
 
 export const tripDiveOf = (levels, fields, site) =>

@@ -2,7 +2,9 @@ import type {WithoutSingulars} from '../languages';
 
 const en = {
   fields: {},
-  errors: {},
+  errors: {
+    setpointOrder: 'The low setpoint must not exceed the high one.',
+  },
   termList: {},
   team: {
     title: 'Team',
@@ -101,7 +103,9 @@ const en = {
 
 const fr: typeof en = {
   fields: {},
-  errors: {},
+  errors: {
+    setpointOrder: 'Le setpoint bas ne doit pas dépasser le setpoint haut.',
+  },
   termList: {},
   team: {
     title: 'Équipe',
@@ -203,7 +207,9 @@ const fr: typeof en = {
 
 const de: typeof en = {
   fields: {},
-  errors: {},
+  errors: {
+    setpointOrder: 'Der niedrige Setpoint darf nicht über dem hohen liegen.',
+  },
   termList: {},
   team: {
     title: 'Team',
@@ -306,7 +312,9 @@ const de: typeof en = {
 
 const es: typeof en = {
   fields: {},
-  errors: {},
+  errors: {
+    setpointOrder: 'El setpoint bajo no debe superar al alto.',
+  },
   termList: {},
   team: {
     title: 'Equipo',
@@ -407,7 +415,9 @@ const es: typeof en = {
 
 const it: typeof en = {
   fields: {},
-  errors: {},
+  errors: {
+    setpointOrder: 'Il setpoint basso non deve superare quello alto.',
+  },
   termList: {},
   team: {
     title: 'Team',
@@ -509,7 +519,9 @@ const it: typeof en = {
 
 const ja: WithoutSingulars<typeof en> = {
   fields: {},
-  errors: {},
+  errors: {
+    setpointOrder: '低セットポイントは高セットポイント以下にしてください。',
+  },
   termList: {},
   team: {
     title: 'チーム',

@@ -32,6 +32,7 @@ const en = {
     newer:
       'A newer version of Shotline saved this data, and it is left as it is. Update the app to use it.',
     collections: {
+      quickPlan: 'quick plan',
       trips: 'trips',
       dives: 'dives',
       divers: 'divers',
@@ -100,6 +101,7 @@ const fr: typeof en = {
     newer:
       'Ces données, enregistrées par une version plus récente de Shotline, sont laissées telles quelles. Mettez l’application à jour pour les utiliser.',
     collections: {
+      quickPlan: 'plan rapide',
       trips: 'voyages',
       dives: 'plongées',
       divers: 'plongeurs',
@@ -170,6 +172,7 @@ const de: typeof en = {
     newer:
       'Diese Daten stammen von einer neueren Shotline-Version und bleiben unverändert. Aktualisiere die App, um sie zu nutzen.',
     collections: {
+      quickPlan: 'Schnellplan',
       trips: 'Reisen',
       dives: 'Tauchgänge',
       divers: 'Taucher',
@@ -240,6 +243,7 @@ const es: typeof en = {
     newer:
       'Estos datos se guardaron con una versión más reciente de Shotline y se dejan como están. Actualiza la app para usarlos.',
     collections: {
+      quickPlan: 'plan rápido',
       trips: 'viajes',
       dives: 'inmersiones',
       divers: 'buceadores',
@@ -310,6 +314,7 @@ const it: typeof en = {
     newer:
       'Questi dati sono stati salvati da una versione più recente di Shotline e restano come sono. Aggiorna l’app per usarli.',
     collections: {
+      quickPlan: 'piano rapido',
       trips: 'viaggi',
       dives: 'immersioni',
       divers: 'subacquei',
@@ -379,6 +384,7 @@ const ja: WithoutSingulars<typeof en> = {
     newer:
       'このデータは新しいバージョンのShotlineで保存されたもので、そのまま残してあります。使うにはアプリを更新してください。',
     collections: {
+      quickPlan: 'クイックプラン',
       trips: 'ツアー',
       dives: 'ダイブ',
       divers: 'ダイバー',

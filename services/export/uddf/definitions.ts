@@ -1,4 +1,4 @@
-import {n2Pct} from '../../../engine/gas';
+import {n2Pct} from '../../../engine';
 import {roundNearest} from '../../../format/rounding';
 import type {Mix} from '../../../models/gas';
 import type {WaterType} from '../../../models/settings';

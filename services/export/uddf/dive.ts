@@ -1,4 +1,4 @@
-import type {Surfaced} from '../../../engine/results';
+import type {Surfaced} from '../../../engine';
 import {roundNearest, roundUp} from '../../../format/rounding';
 import {isoDateTime} from '../../../models/clock';
 import {deepestM} from '../../../models/levels';
@@ -30,7 +30,7 @@ export const diveXml = (entry: Entry, tripId: string, define: Definitions) => {
     '@_id': diveIdOf(entry),
     informationbeforedive: {
       link: [
-        define.site(trip, tripDive.dive.waterType),
+        define.site(trip, tripDive.dive.options.waterType),
         ...define.people(team),
       ],
       divenumber: entry.number,

@@ -1,4 +1,4 @@
-import type {Work} from '../../../engine/explore/work';
+import type {Work} from '../../../engine';
 import {isoDateTime, wallClockMin} from '../../../models/clock';
 import {version} from '../../../package.json';
 import type {Entry} from '../entries';

@@ -1,5 +1,4 @@
-import type {Surfaced} from '../../../engine/results';
-import {isStop, type Segment} from '../../../engine/segments';
+import {isStop, type Segment, type Surfaced} from '../../../engine';
 import {asGiven, seconds} from '../figures';
 import type {Definitions} from './definitions';
 

@@ -11,7 +11,9 @@ const {abs, ceil, floor, max} = Math;
 const isHold = ({kind}) => !['descent', 'level', 'ascent'].includes(kind);
 
 /** `team` holds `{kit, plan, body}` for each diver on the one schedule. */
-export const auditSchedule = (team, dive, {lastStopM}, barAt) => {
+export const auditSchedule = (team, dive, barAt) => {
+  const {levels} = dive;
+  const {lastStopM} = dive.options;
   const divers = team.map(({kit, body}) => follower(body, kit, barAt));
   const {segments, kind, noStopLimitMin} = team[0].plan;
   const own = (member, index) => team[member].plan.segments[index];
@@ -28,7 +30,11 @@ export const auditSchedule = (team, dive, {lastStopM}, barAt) => {
     );
   const overOnSurfacing = extraMin =>
     worst((diver, i) =>
-      diver.overOnSurfacing(own(i, index - 1), dive.ascentRate, extraMin),
+      diver.overOnSurfacing(
+        own(i, index - 1),
+        dive.options.ascentRate,
+        extraMin,
+      ),
     );
 
   /** Follows a hold. Gives how far over `nextM` the team was, minute by minute. */
@@ -57,7 +63,7 @@ export const auditSchedule = (team, dive, {lastStopM}, barAt) => {
           .findLast(each => each.kind !== 'ascent').kind === 'break';
       return here.gas.o2Pct > before.gas.o2Pct && !endsBreak;
     });
-    const leastMin = max(isDue ? 1 : 0, switches ? dive.switchMin : 0);
+    const leastMin = max(isDue ? 1 : 0, switches ? dive.options.switchMin : 0);
     const over = hold(nextM, isAtLevel).slice(leastMin);
     insist(over.pop() < SLACK_PCT, `too short at ${depthM} m`);
     insist(
@@ -79,7 +85,7 @@ export const auditSchedule = (team, dive, {lastStopM}, barAt) => {
     let minutes = 0;
     while (segments[index].kind === 'descent') {
       divers.forEach(diver => diver.clearFirstStop());
-      minutes += travel(dive.descentRate, false);
+      minutes += travel(dive.options.descentRate, false);
     }
     return minutes;
   };
@@ -97,8 +103,8 @@ export const auditSchedule = (team, dive, {lastStopM}, barAt) => {
       } else {
         stop(depthM, max(targetM, aboveM), isAtLevel);
       }
-      const slowRate = isPastFirstStop() ? dive.decoAscentRate : null;
-      minutes += travel(slowRate ?? dive.ascentRate, true);
+      const slowRate = isPastFirstStop() ? dive.options.decoAscentRate : null;
+      minutes += travel(slowRate ?? dive.options.ascentRate, true);
     }
     divers
       .filter(diver => !diver.hasFirstStop())
@@ -125,10 +131,6 @@ export const auditSchedule = (team, dive, {lastStopM}, barAt) => {
     );
   };
 
-  const levels = [
-    {depthM: dive.maxDepthM, timeMin: dive.bottomTimeMin},
-    ...dive.levels,
-  ];
   levels.forEach(({depthM, timeMin}, place) => {
     const travelMin =
       depthM < segments[index].fromM ? ascend(depthM, place === 1) : descend();

@@ -7,11 +7,7 @@ const hasSurfaced = ({kind}) => kind === 'deco' || kind === 'noStop';
 const shownMin = plan => ceil(plan.totalRunTimeMin - 1e-7);
 
 /** Carries every diver's tissues through a trip, and audits each schedule. */
-export const auditTrip = (
-  tripDives,
-  {elevationM, arrival, settings},
-  diverIds,
-) => {
+export const auditTrip = (tripDives, {elevationM, arrival}, diverIds) => {
   const surfaceBar = airPressure(elevationM);
   const home = saturated(airPressure(arrival?.fromElevationM ?? elevationM));
   const arrived = rest(home, surfaceBar, (arrival?.hours ?? 0) * 60);
@@ -30,18 +26,18 @@ export const auditTrip = (
     if (!results.every(hasSurfaced)) {
       break;
     }
-    clockMin += index ? dive.surfaceIntervalMin : 0;
+    clockMin += index ? dive.start.intervalMin : 0;
     const barAt = depthM =>
-      surfaceBar + depthM / (dive.waterType === 'salt' ? 10 : 10.3);
-    const listed = [dive, ...dive.buddies].map((kit, i) => ({
+      surfaceBar + depthM / (dive.options.waterType === 'salt' ? 10 : 10.3);
+    const listed = dive.team.map((kit, i) => ({
       kit,
       plan: results[i],
       body: entering(kit.diverId),
     }));
-    for (const team of dive.sharedSchedule
+    for (const team of dive.options.sharedSchedule
       ? [listed]
       : listed.map(one => [one])) {
-      const audit = auditSchedule(team, dive, settings, barAt);
+      const audit = auditSchedule(team, dive, barAt);
       team.forEach(({kit, plan}, i) => {
         const gfPct = gradientPct(audit.bodies[i], surfaceBar);
         if (!(abs(gfPct - plan.surfacingGfPct) < SLACK_PCT)) {
@@ -53,7 +49,7 @@ export const auditTrip = (
     }
     const accounted = [
       ...listed.map(({kit}) => kit.diverId),
-      ...dive.satOutIds,
+      ...dive.offTeam.map(each => each.diverId),
     ];
     for (const id of diverIds.filter(each => !accounted.includes(each))) {
       const body = results[0].segments.reduce(

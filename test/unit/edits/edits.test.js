@@ -108,7 +108,7 @@ describe('deleting a diver', () => {
   const teams = ({dives}) =>
     dives.map(dive =>
       [
-        dive.diverId,
+        dive.team[0].diverId,
         ...dive.buddies.map(kit => kit.diverId),
         ...dive.satOutIds.map(id => `(${id})`),
       ].join(' '),

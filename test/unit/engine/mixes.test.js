@@ -1,4 +1,10 @@
-import {bestMix, density, endM, isHypoxic, modM} from '../../../engine/gas';
+import {
+  bestMix,
+  density,
+  isHypoxic,
+  modM,
+  narcoticDepthM,
+} from '../../../engine/breathing/mix';
 import {surfacePressureBar, waterOf} from '../../../engine/pressure';
 import {AIR} from '../../../models/standards';
 import {nameOf, planOf} from '../../support/planning';
@@ -12,8 +18,8 @@ test('oxygen has a MOD of 5.87 m', () =>
   expect(modM({o2Pct: 100, hePct: 0}, 1.6, SEA.surfaceBar)).toBeCloseTo(5.87));
 
 test('END counts oxygen as narcotic', () => {
-  expect(endM({o2Pct: 32, hePct: 0}, SEA, 30)).toBeCloseTo(30);
-  expect(endM({o2Pct: 18, hePct: 45}, SEA, 60)).toBeCloseTo(28.44);
+  expect(narcoticDepthM({o2Pct: 32, hePct: 0}, SEA, 30)).toBeCloseTo(30);
+  expect(narcoticDepthM({o2Pct: 18, hePct: 45}, SEA, 60)).toBeCloseTo(28.44);
 });
 
 test('air weighs 1.29 g/L at one atmosphere', () =>

@@ -1,3 +1,4 @@
+import {withKit} from '../../../models/team';
 import {auditTrip} from '../../support/numerical/audit-trip';
 import {diveOf, tripDivesOf} from '../../support/planning';
 import {EXTREME, ORDINARY, randomTrip} from '../../support/random-trips';
@@ -66,8 +67,8 @@ test.each([
   'the check objects to %s at GF 30/70 for %j: %s',
   (levels, change, fault) => {
     const [tripDive] = tripDivesOf([diveOf(levels)]);
-    const mismatched = {...tripDive, dive: {...tripDive.dive, ...change}};
-    const site = {elevationM: 0, settings: tripDive.site.settings};
+    const mismatched = {...tripDive, dive: withKit(tripDive.dive, 0, change)};
+    const site = {elevationM: 0};
     expect(auditTrip([mismatched], site, ['me']).join()).toContain(fault);
   },
 );

@@ -3,8 +3,8 @@ import {
   heatColumns,
   momentAt,
 } from '../../../engine/explore/moments';
-import {tableOf} from '../../../engine/explore/table';
 import {endMin, outlineOf, switchesOf} from '../../../engine/segments';
+import {tableOf} from '../../../engine/table';
 import {waterAt} from '../../../engine/trip/trip-dive';
 import {expose, gradientPct, saturated} from '../../support/numerical/body';
 import {

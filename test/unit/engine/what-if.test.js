@@ -1,5 +1,4 @@
 import {concernsOf, whatIfs} from '../../../engine/explore/what-if';
-import {levelsOf} from '../../../models/levels';
 import {
   AIR,
   cylinder,
@@ -22,9 +21,7 @@ const profiles = (...inputs) =>
   casesOf(tripDiveOf(...inputs)).map(
     ({tripDive}) =>
       tripDive &&
-      levelsOf(tripDive.dive)
-        .map(l => `${l.depthM}/${l.timeMin}`)
-        .join(' '),
+      tripDive.dive.levels.map(l => `${l.depthM}/${l.timeMin}`).join(' '),
   );
 
 test('the cases are longer, deeper, both, and each deco gas lost', () => {

@@ -1,5 +1,5 @@
-import type {Kit} from '../../models/dive';
 import type {CarriedGas} from '../../models/gas';
+import type {Kit} from '../../models/kit';
 import {pressureAt, type Water} from '../pressure';
 import {isStop, type Segment} from '../segments';
 

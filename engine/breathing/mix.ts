@@ -1,31 +1,21 @@
-import type {Mix} from '../models/gas';
-import {RANGES} from '../models/limits';
-import {depthAt, pressureAt, SEA_LEVEL_BAR, type Water} from './pressure';
+import type {DiveOptions} from '../../models/dive-options';
+import type {Mix} from '../../models/gas';
+import {RANGES} from '../../models/limits';
+import {depthAt, pressureAt, SEA_LEVEL_BAR, type Water} from '../pressure';
 
-const WATER_VAPOUR_BAR = 0.0627;
 const HYPOXIC_BAR = 0.18;
-/** Without it oxygen, whose MOD is 5.87 m, could not be used at 6 m. */
-const DECO_ALLOWANCE_BAR = 0.02;
+/** Without it oxygen could not be used at 6 m (1.613 bar), nor 35/25 at 120 ft (1.635 bar). */
+const DECO_ALLOWANCE_BAR = {metric: 0.02, imperial: 0.04};
 
 export const MAX_END_M = 30;
+// Grams a litre, from Anthony and Mitchell, "Respiratory physiology of rebreather diving" (2016).
 export const RECOMMENDED_DENSITY = 5.2;
 export const MAX_DENSITY = 6.2;
 
-/** Inert gas pressures in the lungs. */
-export interface Inspired {
-  n2Bar: number;
-  heBar: number;
-}
+export type DecoLimit = Pick<DiveOptions, 'ppO2Deco' | 'units'>;
 
 export const n2Pct = (mix: Mix): number =>
   Math.max(0, 100 - mix.o2Pct - mix.hePct);
-
-// `inspired` and `ppO2` are the only places that know the circuit is open.
-
-export const inspired = (mix: Mix, ambientBar: number): Inspired => {
-  const perPct = (ambientBar - WATER_VAPOUR_BAR) / 100;
-  return {n2Bar: n2Pct(mix) * perPct, heBar: mix.hePct * perPct};
-};
 
 export const ppO2 = (mix: Mix, water: Water, depthM: number): number =>
   (mix.o2Pct / 100) * pressureAt(water, depthM);
@@ -38,12 +28,18 @@ export const isHypoxic = (mix: Mix, water: Water, depthM: number): boolean =>
 export const modM = (mix: Mix, limitBar: number, surfaceBar: number): number =>
   ((limitBar * 100) / mix.o2Pct - surfaceBar) * 10;
 
-export const deepestDecoM = (mix: Mix, limitBar: number, surfaceBar: number) =>
-  modM(mix, limitBar + DECO_ALLOWANCE_BAR, surfaceBar);
+export const deepestDecoM = (
+  mix: Mix,
+  {ppO2Deco, units}: DecoLimit,
+  surfaceBar: number,
+) => modM(mix, ppO2Deco + DECO_ALLOWANCE_BAR[units], surfaceBar);
 
-/** Counts oxygen as narcotic. */
-export const endM = (mix: Mix, water: Water, depthM: number): number =>
-  depthAt(water, pressureAt(water, depthM) * (1 - mix.hePct / 100));
+/** END, counting oxygen as narcotic. */
+export const narcoticDepthM = (
+  mix: Mix,
+  water: Water,
+  depthM: number,
+): number => depthAt(water, pressureAt(water, depthM) * (1 - mix.hePct / 100));
 
 /** Grams a litre, from the pure gases' densities at 0 °C and one atmosphere. */
 export const density = (mix: Mix, water: Water, depthM: number): number =>
@@ -63,7 +59,7 @@ export const bestMix = (
   const mix = {o2Pct: Math.min(RANGES.o2Pct.max, richest), hePct: 0};
   while (
     n2Pct(mix) > 0 &&
-    (endM(mix, water, depthM) > MAX_END_M + 1e-9 ||
+    (narcoticDepthM(mix, water, depthM) > MAX_END_M + 1e-9 ||
       density(mix, water, depthM) > RECOMMENDED_DENSITY)
   ) {
     mix.hePct += 1;

@@ -1,5 +1,5 @@
-import type {CarriedGas} from '../../models/gas';
-import {endMin, type Segment, type StopKind} from '../segments';
+import type {CarriedGas} from '../models/gas';
+import {endMin, type Segment, type StopKind} from './segments';
 
 export interface TableRow {
   /** `passing` is a switch made without holding, as from a travel gas. */

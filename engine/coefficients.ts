@@ -1,4 +1,5 @@
-// ZHL-16C, with compartment 1b. Half-times are minutes and a is bar.
+// Bühlmann's ZH-L16C, published in his Tauchmedizin (Springer), with compartment 1b
+// in place of 1. Half-times are minutes and a is bar.
 // prettier-ignore
 const TABLE = [
   // N2: half-time, a, b    He: half-time, a, b

@@ -1,5 +1,6 @@
 // The engine's one entry. ESLint keeps the other layers from reaching past it.
 
+export {cnsLimitPassed, otuLimitPassed} from './assess/warnings';
 export {type Breathing, breathedMix, breathedPpO2} from './breathing';
 export {
   bestMix,
@@ -7,11 +8,15 @@ export {
   density,
   isHypoxic,
   MAX_DENSITY,
-  MAX_END_M,
+  endLimitM,
+  densityLimitPassed,
+  ppO2,
   modM,
   n2Pct,
   narcoticDepthM,
 } from './breathing/mix';
+export {bailoutGases, suitsLevel} from './breathing/gas-choice';
+export {type CylinderRole, gasUse, gaugesAt} from './breathing/gas-use';
 export {COMPARTMENTS} from './coefficients';
 export * from './explore';
 export {ENGINE_VERSION, planDive} from './plan-dive';
@@ -22,8 +27,10 @@ export {
   type Water,
   waterOf,
 } from './pressure';
+export {capacityL, compressibility, gaugeBarWith, litresAt} from './real-gas';
 export * from './results';
 export {scheduleDive} from './schedule';
+export {timeToSurfaceMin} from './schedule/early-ascent';
 export {
   endMin,
   isStop,
@@ -36,4 +43,5 @@ export {
 export {namedStopM, stopDepthM, stopDepthsFrom, withStopsIn} from './stop-grid';
 export {tableOf, type TableRow} from './table';
 export * from './trip';
+export * from './warning';
 export type {Work} from './work';

@@ -8,7 +8,7 @@ export interface Water {
 
 export const SEA_LEVEL_BAR = 1.01325;
 
-/** The barometric formula of the standard atmosphere. */
+/** The barometric formula of the International Standard Atmosphere. */
 export const surfacePressureBar = (elevationM: number): number =>
   SEA_LEVEL_BAR * (1 - 2.25577e-5 * elevationM) ** 5.25588;
 

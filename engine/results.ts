@@ -1,7 +1,8 @@
 import type {Dive} from '../models/dive';
-import type {CarriedGas} from '../models/gas';
+import type {Draw} from './breathing/gas-use';
 import type {Segment, StopKind} from './segments';
 import type {TissueState} from './tissues';
+import type {RangeReason, Warning} from './warning';
 
 export interface Stop {
   kind: StopKind;
@@ -11,8 +12,6 @@ export interface Stop {
   runTimeMin: number;
   gasId: string;
 }
-
-export type RangeReason = 'tooLong' | 'noStopDepth' | 'overLine';
 
 interface Surfacing {
   segments: Segment[];
@@ -25,56 +24,55 @@ interface Surfacing {
   surfacingGfPct: number;
 }
 
-export type Schedule =
+type NoStop = Surfacing & {kind: 'noStop'};
+
+export type Ascent =
   | (Surfacing & {kind: 'deco'; firstStopM: number | null})
-  | (Surfacing & {kind: 'noStop'; noStopLimitMin: number})
+  | NoStop
   /** Its segments end with the last level that could be reached. */
   | {kind: 'outOfRange'; reason: RangeReason; segments: Segment[]};
 
-type AtDepth = {gas: CarriedGas; depthM: number};
+export type Schedule =
+  | Exclude<Ascent, NoStop>
+  | (NoStop & {
+      noStopLimitMin: number;
+      /** The first earlier level from which a direct ascent would need stops. */
+      heldAtM: number | null;
+    });
 
-export type Finding =
-  | {code: 'outOfRange'; reason: RangeReason}
-  | ({code: 'ppO2High'; ppO2: number; limitBar: number} & AtDepth)
-  | ({code: 'hypoxic'; ppO2: number} & AtDepth)
-  | {code: 'hypoxicAtSurface'; gas: CarriedGas; ppO2: number}
-  | {code: 'gasShort'; gas: CarriedGas; usedL: number; availableL: number}
-  | {code: 'underReserve'; gas: CarriedGas; endBar: number}
-  | ({code: 'minimumGas'; neededBar: number; plannedBar: number} & AtDepth)
-  | {code: 'cns'; cnsPct: number; limitPct: number}
-  | ({code: 'density'; density: number; limit: number} & AtDepth)
-  | ({code: 'narcosis'; narcoticDepthM: number} & AtDepth)
-  | ({code: 'counterDiffusion'; n2RisePct: number; heFallPct: number} & AtDepth)
-  | {
-      code: 'unusedGas';
-      gas: CarriedGas;
-      reason: 'notRicher' | 'tooRich' | 'outranked';
-    }
-  | {code: 'fastAscent'; rate: number; limit: number}
-  | {code: 'noDirectAscent'; depthM: number}
-  | {code: 'otu'; otu: number; limit: number}
-  | {code: 'startsOverLine'; gfPct: number; limitPct: number}
-  | {code: 'noBreakGas'; oxygenMin: number}
-  | {code: 'zeroInterval'};
+/** Its segments, run time and oxygen count from the start of the dive. Its stops are its own. */
+export type Bailout = Ascent & {
+  /** Where and when the diver leaves the loop. */
+  fromM: number;
+  fromMin: number;
+  cnsPct: number;
+  otu: number;
+};
 
-export type Warning = Finding & {severity: 'danger' | 'caution'};
+/** What sharing gas from the worst point takes, and what is left there. */
+export interface Minimum {
+  depthM: number;
+  neededBar: number;
+  plannedBar: number;
+}
 
-/** One cylinder's account. Pressures allow for compressibility. */
-export interface Supply {
-  gas: CarriedGas;
-  usedL: number;
+/** One cylinder's gauge, allowing for compressibility. A bailout's is that of its own worst level. */
+export interface CylinderUse extends Draw {
   availableL: number;
   startBar: number;
   endBar: number;
-  /** What sharing gas from the worst point takes, and what is left there. */
-  minimum: {depthM: number; neededBar: number; plannedBar: number} | null;
-  /** The bottom gas only. */
+  minimum: Minimum | null;
+  /** The back gas only, and only with a turn rule. */
   turnBar: number | null;
+  hasDanger: boolean;
 }
 
 interface Assessment {
   gasUseL: Record<string, number>;
-  supplies: Supply[];
+  /** In the kit's order, and a loop's oxygen last. */
+  cylinders: CylinderUse[];
+  /** On the loop, from the worst level. */
+  bailout: Bailout | null;
   maxPpO2: number;
   /** At surfacing, with what is left from earlier dives. */
   cnsPct: number;
@@ -105,8 +103,6 @@ export const hasPlan = <R extends {kind: PlanResult['kind']}>(
   result: R,
 ): result is Surfaced<R> => result.kind === 'deco' || result.kind === 'noStop';
 
-export const isDanger = (warning: Warning) => warning.severity === 'danger';
-
 export const stopTimeMin = (plan: {stops: Stop[]}): number =>
   plan.stops.reduce((sum, stop) => sum + stop.timeMin, 0);
 
@@ -116,7 +112,7 @@ export interface DiverStart {
   cnsPct: number;
   /** From the dives that started earlier on the same day. */
   otu: number;
-  /** Since they last surfaced; null before their first dive. */
+  /** Since they last surfaced, so negative while they are still under water; null before their first dive. */
   intervalMin: number | null;
 }
 

@@ -1,5 +1,5 @@
 import type {CarriedGas} from '../models/gas';
-import {endMin, type Segment, type StopKind} from './segments';
+import {endMin, isSwitchAt, type Segment, type StopKind} from './segments';
 
 export interface TableRow {
   /** `passing` is a switch made without holding, as from a travel gas. */
@@ -9,11 +9,13 @@ export interface TableRow {
   /** When the diver leaves the row. */
   runTimeMin: number;
   gas: CarriedGas;
+  /** Null on open circuit. */
+  setpoint: number | null;
   isSwitch: boolean;
 }
 
 const surfaceRow = (
-  gas: CarriedGas,
+  {gas, setpoint}: Segment,
   runTimeMin: number,
   kind: TableRow['kind'],
 ): TableRow => ({
@@ -22,15 +24,16 @@ const surfaceRow = (
   timeMin: 0,
   runTimeMin,
   gas,
+  setpoint,
   isSwitch: false,
 });
 
 /** The table that divers copy: every level, stop and switch, then the surface. */
 export const tableOf = (segments: Segment[]): TableRow[] => {
   const rows = segments.flatMap((segment, index): TableRow[] => {
-    const {kind, gas, fromM: depthM, durationMin, startMin} = segment;
-    const isSwitch = index > 0 && gas !== segments[index - 1].gas;
-    const place = {depthM, gas, isSwitch};
+    const {kind, gas, setpoint, fromM: depthM, durationMin, startMin} = segment;
+    const isSwitch = isSwitchAt(segments, index);
+    const place = {depthM, gas, setpoint, isSwitch};
     if (kind !== 'ascent' && kind !== 'descent') {
       return [
         {...place, kind, timeMin: durationMin, runTimeMin: endMin(segment)},
@@ -42,8 +45,8 @@ export const tableOf = (segments: Segment[]): TableRow[] => {
   });
   // A dive that starts on a travel gas must not look as if it started on the next.
   if (rows[0].isSwitch) {
-    rows.unshift(surfaceRow(segments[0].gas, 0, 'travel'));
+    rows.unshift(surfaceRow(segments[0], 0, 'travel'));
   }
   const last = segments[segments.length - 1];
-  return rows.concat(surfaceRow(last.gas, endMin(last), 'surface'));
+  return rows.concat(surfaceRow(last, endMin(last), 'surface'));
 };

@@ -47,7 +47,7 @@ export const diveOptionsSchema = z.object({
 export type DiveOptions = z.infer<typeof diveOptionsSchema>;
 
 export const defaultOptions = (settings: Settings): DiveOptions => ({
-  units: 'metric',
+  units: settings.units,
   lastStopM: settings.lastStopM,
   ppO2Bottom: settings.ppO2Bottom,
   ppO2Deco: settings.ppO2Deco,
@@ -59,9 +59,9 @@ export const defaultOptions = (settings: Settings): DiveOptions => ({
   oxygenBreaks: null,
   safetyStop: null,
   problemMin: 1,
-  stressFactor: 1.5,
-  turnRule: 'thirds',
+  stressFactor: 2,
+  turnRule: 'none',
   whatIfMin: 5,
-  whatIfDepthM: roundDepthM('metric', 3, 10),
+  whatIfDepthM: roundDepthM(settings.units, 3, 10),
   sharedSchedule: false,
 });

@@ -34,7 +34,7 @@ export const RANGES = {
   safetyStopMin: {quantity: 'minutes', min: 1, max: 10, whole: 'stored'},
   stressFactor: {quantity: 'factor', min: 1, max: 4},
   extraMin: {quantity: 'minutes', min: 1, max: 30, whole: 'stored'},
-  extraDepthM: {quantity: 'stopDepth', min: 1, max: 15},
+  extraDepthM: {quantity: 'depth', min: 1, max: 15.3},
   runTimeCapMin: {quantity: 'minutes', min: 1, max: 999, whole: 'stored'},
   problemMin: {quantity: 'minutes', min: 1, max: 10, whole: 'stored'},
   maxEndM: {quantity: 'depth', min: 10, max: 61},

@@ -31,3 +31,23 @@ export const rebreatherSchema = z
   .superRefine(obeying(setpointProblems));
 
 export type Rebreather = z.infer<typeof rebreatherSchema>;
+
+export const DEFAULT_REBREATHER: Rebreather = {
+  lowSetpoint: 0.7,
+  highSetpoint: 1.3,
+  deco: null,
+  oxygenCylinder: {
+    volumeL: 3,
+    rig: 'single',
+    workingPressureBar: 200,
+    reserveBar: 50,
+    startPressureBar: null,
+  },
+  oxygenRate: 1.5,
+  loopVolumeL: 7,
+  scrubberMin: 180,
+  isDiluentBailout: false,
+  // SSI's XR standard for the first bailout gas.
+  sacBailout: 50,
+  bailoutGf: null,
+};

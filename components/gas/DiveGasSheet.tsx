@@ -1,4 +1,4 @@
-import {bestMix, type Water} from '../../engine';
+import {bestMix, endLimitM, type Water} from '../../engine';
 import type {DiveOptions} from '../../models/dive-options';
 import {mixesOf} from '../../models/diver';
 import {
@@ -90,7 +90,7 @@ export const DiveGasSheet = ({
   const best =
     !isDeco &&
     isInRange(depthM, RANGES.depthM) &&
-    bestMix(water, depthM, options.ppO2Bottom);
+    bestMix(water, depthM, options.ppO2Bottom, endLimitM(kit, options));
 
   return (
     <EditorSheet

@@ -40,12 +40,8 @@ export const PlanDetails = ({
         <>
           <StopTable segments={plan.segments} />
           <Text kind="heading">{t('table.gas')}</Text>
-          {plan.supplies.map(supply => (
-            <SupplyRow
-              key={supply.gas.id}
-              supply={supply}
-              segments={plan.segments}
-            />
+          {plan.cylinders.map((supply, index) => (
+            <SupplyRow key={index} supply={supply} segments={plan.segments} />
           ))}
         </>
       )}

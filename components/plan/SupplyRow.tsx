@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {CylinderPicture} from '../../assets/CylinderPicture';
-import type {Segment, Supply} from '../../engine';
+import type {CylinderUse, Segment} from '../../engine';
 import {layout} from '../../stylesheets/layout';
 import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
@@ -12,19 +12,19 @@ import {depthName} from './names';
 
 /** One cylinder: its use against what is available, and its gauge pressures. */
 export const SupplyRow = memo(
-  ({supply, segments}: {supply: Supply; segments: Segment[]}) => {
+  ({supply, segments}: {supply: CylinderUse; segments: Segment[]}) => {
     const locale = useLocale();
     const {t, f} = locale;
     const {gas, usedL, availableL, startBar, endBar, minimum, turnBar} = supply;
     const tone = gasTone(gas);
     return (
       <View style={layout.row} accessible>
-        <CylinderPicture tone={tone} volumeL={gas.cylinders[0].volumeL} />
+        <CylinderPicture tone={tone} volumeL={supply.cylinder.volumeL} />
         <View style={[layout.fill, layout.tightStack]}>
           <Text bold>
             {gasName(locale, gas)}
             <Text kind="small" tone="muted">
-              {`  ${cylinderName(locale, gas.cylinders[0])}`}
+              {`  ${cylinderName(locale, supply.cylinder)}`}
             </Text>
           </Text>
           <Meter

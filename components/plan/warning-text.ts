@@ -1,14 +1,21 @@
-import {MAX_DENSITY, MAX_END_M, type Segment, type Warning} from '../../engine';
+import {MAX_DENSITY, type Segment, type Warning} from '../../engine';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
 import {gasName} from './gas-names';
 import {depthName} from './names';
 
-const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
+const explain = (
+  {t, f}: Locale,
+  warning: Warning,
+  depth: string,
+  gas: string,
+): string => {
   switch (warning.code) {
     case 'outOfRange':
+    case 'bailoutOutOfRange':
       return t(`warnings.outOfRange.${warning.reason}`);
     case 'ppO2High':
+    case 'setpointHigh':
       return t('warnings.ppO2High.text', {
         depth,
         ppO2: f.ppO2(warning.ppO2),
@@ -17,18 +24,25 @@ const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
     case 'hypoxic':
       return t('warnings.hypoxic.text', {depth, ppO2: f.lowPpO2(warning.ppO2)});
     case 'hypoxicAtSurface':
-      return t(`warnings.hypoxicAtSurface.${warning.severity}`, {
-        ppO2: f.lowPpO2(warning.ppO2),
-      });
+      return t(
+        `warnings.hypoxicAtSurface.${
+          warning.isDiluent ? 'diluent' : warning.severity
+        }`,
+        {
+          ppO2: f.lowPpO2(warning.ppO2),
+        },
+      );
     case 'gasShort':
+    case 'bailoutShort':
       return t('warnings.gasShort.text', {
         used: f.gasUsed(warning.usedL),
         available: f.gasLeft(warning.availableL),
       });
     case 'underReserve':
+    case 'bailoutUnderReserve':
       return t('warnings.underReserve.text', {
         end: f.pressureLeft(warning.endBar),
-        reserve: f.pressure(warning.gas.cylinders[0].reserveBar),
+        reserve: f.pressure(warning.reserveBar),
       });
     case 'minimumGas':
       return t('warnings.minimumGas.text', {
@@ -37,6 +51,7 @@ const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
         planned: f.pressureLeft(warning.plannedBar),
       });
     case 'cns':
+    case 'bailoutCns':
       return t('warnings.cns.text', {
         cns: f.load(warning.cnsPct),
         limit: f.share(warning.limitPct),
@@ -61,7 +76,7 @@ const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
       return t('warnings.narcosis.text', {
         depth,
         end: f.depthFelt(warning.narcoticDepthM),
-        limit: f.depthLimit(MAX_END_M),
+        limit: f.depth(warning.limitM),
       });
     case 'counterDiffusion':
       return t('warnings.counterDiffusion.text', {
@@ -77,7 +92,8 @@ const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
         limit: f.rate(warning.limit),
       });
     case 'noDirectAscent':
-      return t('warnings.noDirectAscent.text', {depth});
+    case 'bailoutStops':
+      return t(`warnings.${warning.code}.text`, {depth});
     case 'startsOverLine':
       return t('warnings.startsOverLine.text', {
         gf: f.load(warning.gfPct),
@@ -86,7 +102,36 @@ const explain = ({t, f}: Locale, warning: Warning, depth: string): string => {
     case 'noBreakGas':
       return t('warnings.noBreakGas.text', {time: f.time(warning.oxygenMin)});
     case 'zeroInterval':
-      return t('warnings.zeroInterval.text');
+    case 'noBailout':
+      return t(`warnings.${warning.code}.text`);
+    case 'overlap':
+      return t('warnings.overlap.text', {time: f.time(warning.overlapMin)});
+    case 'overfill':
+      return t('warnings.overfill.text', {
+        start: f.pressure(warning.startBar),
+        working: f.pressure(warning.workingPressureBar),
+      });
+    case 'pastTurn':
+      return t('warnings.pastTurn.text', {
+        used: f.gasUsed(warning.usedL),
+        allowed: f.gasLeft(warning.allowedL),
+      });
+    case 'diluentRich':
+      return t('warnings.diluentRich.text', {
+        depth,
+        ppO2: f.ppO2(warning.ppO2),
+        setpoint: f.plain(warning.setpoint),
+      });
+    case 'bailoutUnbreathable':
+      return t('warnings.bailoutUnbreathable.text', {
+        gas,
+        ppO2: warning.ppO2 > 1 ? f.ppO2(warning.ppO2) : f.lowPpO2(warning.ppO2),
+      });
+    case 'scrubber':
+      return t('warnings.scrubber.text', {
+        time: f.time(warning.runTimeMin),
+        limit: f.timeLimit(warning.scrubberMin),
+      });
   }
 };
 
@@ -94,14 +139,13 @@ export const wordWarning = (
   locale: Locale,
   warning: Warning,
   segments: Segment[],
-): Required<Message> => ({
-  kind: warning.severity,
-  title: locale.t(`warnings.${warning.code}.title`, {
-    gas: 'gas' in warning ? gasName(locale, warning.gas) : '',
-  }),
-  text: explain(
-    locale,
-    warning,
-    'depthM' in warning ? depthName(locale, segments, warning.depthM) : '',
-  ),
-});
+): Required<Message> => {
+  const gas = 'gas' in warning ? gasName(locale, warning.gas) : '';
+  const depth =
+    'depthM' in warning ? depthName(locale, segments, warning.depthM) : '';
+  return {
+    kind: warning.severity,
+    title: locale.t(`warnings.${warning.code}.title`, {gas, depth}),
+    text: explain(locale, warning, depth, gas),
+  };
+};

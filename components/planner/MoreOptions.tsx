@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {roundDepthM} from '../../format/units';
+import {TURN_RULES} from '../../models/dive-options';
 import {LIMITS, RANGES} from '../../models/limits';
 import {profileProblems} from '../../models/rules';
 import {SacFields} from '../divereditor/PersonalFields';
@@ -34,7 +35,7 @@ const Options = (editing: Editing) => {
       />
       <Choice
         label={t('options.turnRule')}
-        options={(['thirds', 'halves'] as const).map(value => ({
+        options={TURN_RULES.map(value => ({
           value,
           label: t(`options.${value}`),
         }))}

@@ -27,7 +27,7 @@ const diverLines = (locale: Locale, {tripDive, divers}: Subject) =>
   tripDive.dive.team.map((kit, member): LabelledText => {
     const {t, f} = locale;
     const plan = planOf(tripDive, member);
-    const gauges = (plan?.supplies ?? []).flatMap(
+    const gauges = (plan?.cylinders ?? []).flatMap(
       ({gas, turnBar, minimum, startBar}) =>
         minimum
           ? t(turnBar === null ? 'card.minimum' : 'card.gauges', {

@@ -6,6 +6,7 @@ import {
   gradientProblems,
   mixProblems,
   profileProblems,
+  setpointProblems,
 } from '../../models/rules';
 import {DEFAULT_SETTINGS, settingsSchema} from '../../models/settings';
 
@@ -31,17 +32,32 @@ const gas = z
     'Oxygen and helium add up to more than 100 %',
   );
 
+const gf = z
+  .tuple([within(RANGES.gf), within(RANGES.gf)])
+  .refine(
+    ([gfLow, gfHigh]) => !gradientProblems({gfLow, gfHigh}).length,
+    'GF low is above GF high',
+  );
+
+const setpoint = within(RANGES.setpoint);
+
 const member = z.object({
-  gf: z
-    .tuple([within(RANGES.gf), within(RANGES.gf)])
-    .refine(
-      ([gfLow, gfHigh]) => !gradientProblems({gfLow, gfHigh}).length,
-      'GF low is above GF high',
-    ),
+  gf,
   bottomGas: gas,
   decoGases: z.array(gas).max(LIMITS.decoGases).default([]),
   sacBottom: within(RANGES.sac).optional(),
   sacDeco: within(RANGES.sac).optional(),
+  setpoints: z
+    .tuple([setpoint, setpoint])
+    .refine(
+      ([lowSetpoint, highSetpoint]) =>
+        !setpointProblems({lowSetpoint, highSetpoint}).length,
+      'The low setpoint is above the high one',
+    )
+    .optional(),
+  decoSetpoint: z.tuple([setpoint, depthM]).optional(),
+  bailoutGf: gf.optional(),
+  sacBailout: within(RANGES.sac).optional(),
 });
 
 const level = z.tuple([depthM, timeMin]).transform(pair => newLevel(...pair));
@@ -62,8 +78,9 @@ const dive = member
     surfaceIntervalMin: within(RANGES.intervalMin).default(0),
     descentRate: within(RANGES.rate).default(DEFAULT_SETTINGS.descentRate),
     ascentRate: within(RANGES.rate).default(DEFAULT_SETTINGS.ascentRate),
-    // Only a replay may switch in no time, to match other planners.
+    // Only a replay may switch, or solve a problem, in no time, to match other planners.
     switchMin: within({...RANGES.switchMin, min: 0}).default(1),
+    problemMin: within({...RANGES.problemMin, min: 0}).default(1),
     ppO2Deco: within(RANGES.ppO2).default(DEFAULT_SETTINGS.ppO2Deco),
     levels: z
       .array(level)
@@ -90,6 +107,7 @@ export const fileSchema = z.array(
     elevationM,
     water: settingsSchema.shape.waterType,
     lastStopM: settingsSchema.shape.lastStopM,
+    stopsInFeet: z.boolean().default(false),
     arrival: z
       .object({fromElevationM: elevationM, hours: within(RANGES.arrivalHours)})
       .nullable()

@@ -10,6 +10,7 @@ import {newDiver} from '../../models/diver';
 import type {Kit} from '../../models/kit';
 import {LIMITS} from '../../models/limits';
 import {carry, kitFromProfile} from '../../models/profile-fill';
+import {DEFAULT_REBREATHER, type Rebreather} from '../../models/rebreather';
 import {DEFAULT_SETTINGS} from '../../models/settings';
 import {newTrip, type Trip} from '../../models/trip';
 import {fileSchema, levelsOf, type MemberInput} from './file-schema';
@@ -29,10 +30,32 @@ export const REPLAY_TEAM = Array.from(
   }),
 );
 
+const rebreatherOf = ({
+  setpoints,
+  decoSetpoint,
+  bailoutGf,
+  sacBailout,
+}: MemberInput): Rebreather | null =>
+  setpoints
+    ? {
+        ...DEFAULT_REBREATHER,
+        lowSetpoint: setpoints[0],
+        highSetpoint: setpoints[1],
+        deco: decoSetpoint
+          ? {setpoint: decoSetpoint[0], fromDepthM: decoSetpoint[1]}
+          : null,
+        bailoutGf: bailoutGf
+          ? {gfLow: bailoutGf[0], gfHigh: bailoutGf[1]}
+          : null,
+        sacBailout: sacBailout ?? DEFAULT_REBREATHER.sacBailout,
+      }
+    : null;
+
 const kitOf = (input: MemberInput, place: number): Kit => {
   const diver = REPLAY_TEAM[place];
   return {
     ...kitFromProfile(diver, []),
+    rebreather: rebreatherOf(input),
     gfLow: input.gf[0],
     gfHigh: input.gf[1],
     sacBottom: input.sacBottom ?? diver.sacBottom,
@@ -68,7 +91,9 @@ export const readTrips = (json: unknown): ReplayTrip[] =>
         ...withOptions(
           newDive({tripId: trip.id, start}, team, DEFAULT_SETTINGS),
           {
+            units: input.stopsInFeet ? 'imperial' : 'metric',
             lastStopM: input.lastStopM,
+            problemMin: each.problemMin,
             waterType: input.water,
             ppO2Deco: each.ppO2Deco,
             descentRate: each.descentRate,

@@ -1,96 +1,131 @@
 import type {Dive} from '../../models/dive';
 import type {CarriedGas} from '../../models/gas';
-import {litresUsed, surfaceMinutes} from '../breathing/gas-use';
+import type {Kit} from '../../models/kit';
+import {firstBailoutGas, type Position} from '../breathing/gas-choice';
+import {
+  type Draw,
+  gasUse,
+  gaugeOf,
+  litresIn,
+  litresLeft,
+  supplyOf,
+  surfaceMinutes,
+  usableL,
+} from '../breathing/gas-use';
+import {isHypoxic} from '../breathing/mix';
 import type {Water} from '../pressure';
-import {hasPlan, type Schedule, type Supply} from '../results';
-import {lastLevelIndex, type Segment} from '../segments';
-import {barAfter, gaugeBar} from './real-gas';
+import type {Minimum, Schedule} from '../results';
+import {type Segment, untilEachLevel} from '../segments';
+import {namedStopM} from '../stop-grid';
+import {litresUntilSwitch, sharedAscents} from './shared-ascent';
 
-/** A deco gas breathed deeper than this has a minimum of its own. */
+/** A regulator delivers nothing under this. */
+const UNUSABLE_BAR = 15;
+/** Less than this is too little to read on a gauge. */
+const LEAST_BACK_GAS_BAR = 40;
+/** A deco gas breathed deeper than this stop has a minimum of its own. */
 const OWN_MINIMUM_BELOW_M = 21;
-const PROBLEM_MIN = 1;
-
-type Minimum = NonNullable<Supply['minimum']>;
-
-/** For each level, each diver's dive that surfaces straight from it. */
-export type Exits = Schedule[][];
 
 export const isShort = (minimum: Minimum) =>
   minimum.plannedBar < minimum.neededBar;
 
-/** A diver's way up on one gas, from its deepest point after a level. */
-interface Stretch {
-  depthM: number;
-  isFromLevel: boolean;
-  before: Segment[];
-  /** A minute there, then up to the next switch or the surface. */
-  surfaceMin: number;
-}
+const isWorse = (a: Minimum, b: Minimum) =>
+  isShort(a) === isShort(b) ? a.neededBar > b.neededBar : isShort(a);
 
-const stretchOn = (
-  gas: CarriedGas,
-  exit: Schedule,
-  planned: Schedule,
-  water: Water,
-): Stretch | null => {
-  // Where surfacing straight from a level has no plan, the dive as planned may.
-  const segments = [exit, planned].find(hasPlan)?.segments ?? [];
-  const level = lastLevelIndex(exit.segments);
-  const first = segments.findIndex((each, i) => i >= level && each.gas === gas);
-  if (first < 0) {
-    return null;
+/** What a diver would hand over: back gas wherever it is breathable, or on the loop a bailout gas. */
+const gasToShare = (kit: Kit, inUse: CarriedGas, position: Position) => {
+  if (kit.rebreather) {
+    return firstBailoutGas(kit, position);
   }
-  const depthM = segments[first].fromM;
-  const leaving = Math.max(first, level + 1);
-  const problem = {fromM: depthM, toM: depthM, durationMin: PROBLEM_MIN};
-  let surfaceMin = surfaceMinutes(water, problem);
-  for (let i = leaving; segments[i]?.gas === gas; i++) {
-    surfaceMin += surfaceMinutes(water, segments[i]);
-  }
-  const before = segments.slice(0, leaving);
-  return {depthM, isFromLevel: first === level, before, surfaceMin};
+  return isHypoxic(kit.gases[0], position.water, position.depthM)
+    ? inUse
+    : kit.gases[0];
 };
 
-const worstFirst = (a: Minimum, b: Minimum) =>
-  Number(isShort(b)) - Number(isShort(a)) || b.neededBar - a.neededBar;
+/** The last cylinder of a supply keeps the minimum. Stages do not count towards the back gas's. */
+const minimumOf = (supply: Draw[], litres: number, depthM: number): Minimum => {
+  const last = supply[supply.length - 1];
+  const isBackGas = last.role === 'back';
+  const elsewhereL = isBackGas
+    ? 0
+    : supply.slice(0, -1).reduce((sum, draw) => sum + usableL(draw), 0);
+  const neededBar = gaugeOf(
+    last,
+    Math.max(0, litres - elsewhereL) + litresIn(last, UNUSABLE_BAR),
+  );
+  return {
+    depthM,
+    neededBar: Math.max(neededBar, isBackGas ? LEAST_BACK_GAS_BAR : 0),
+    plannedBar: gaugeOf(last, litresLeft(last)),
+  };
+};
 
 /**
- * What two stressed divers, each breathing like the team's heaviest, need of
- * one diver's gas at the worst point. The one who is given bottom gas stays on
- * it for as long as anyone in the team would on their own.
+ * For each diver, by a cylinder's place in their kit, what it must hold for a direct
+ * ascent with a buddy who has lost their gas. The worst level is one that falls
+ * short, or else the one that needs most.
  */
 export const minimumGas = (
-  gas: CarriedGas,
-  member: number,
-  exits: Exits,
   dive: Dive,
+  schedules: Schedule[],
   water: Water,
-): Minimum | null => {
-  const team = dive.team;
-  const sac =
-    dive.options.stressFactor * Math.max(...team.map(kit => kit.sacBottom));
-  const planned = exits[exits.length - 1];
-  const minimums = exits.flatMap(exit => {
-    const own = stretchOn(gas, exit[member], planned[member], water);
-    const isBottom = gas === team[member].gases[0] && own?.isFromLevel;
-    if (!own || (!isBottom && own.depthM <= OWN_MINIMUM_BELOW_M)) {
-      return [];
-    }
-    const receivers = isBottom
-      ? team.map(
-          (kit, i) =>
-            stretchOn(kit.gases[0], exit[i], planned[i], water) ?? own,
-        )
-      : [own];
-    const givenMin = Math.max(...receivers.map(each => each.surfaceMin));
-    return {
-      depthM: own.depthM,
-      neededBar: gaugeBar(gas, sac * (own.surfaceMin + givenMin)),
-      plannedBar: barAfter(
-        gas,
-        litresUsed(own.before, gas, team[member], water),
-      ),
+): (Minimum | undefined)[][] => {
+  const {team, options} = dive;
+  const exits = schedules.map(({segments}) => untilEachLevel(segments));
+  const ascentsOn = sharedAscents(dive, schedules, exits, water);
+  const deepM = namedStopM(options.units, OWN_MINIMUM_BELOW_M);
+  const openCircuit = team.flatMap((kit, member) =>
+    kit.rebreather ? [] : member,
+  );
+
+  return team.map((kit, donor) => {
+    const worst: Minimum[] = [];
+    const buddies = openCircuit.filter(member => member !== donor);
+    // With no such buddy, a diver still keeps enough for one like themselves.
+    const receivers = buddies.length ? buddies : openCircuit;
+
+    const checkLevel = (before: Segment[], level: number) => {
+      const {gas: inUse, toM: depthM} = before[before.length - 1];
+      const shared = gasToShare(kit, inUse, {options, water, depthM});
+      const ascents = shared ? ascentsOn(shared, level) : [];
+      const own = ascents[donor];
+      if (!shared || !own) {
+        return;
+      }
+      const draws = gasUse(kit, before, water);
+      const keep = (gas: CarriedGas, litres: number, fromM: number) => {
+        const supply = supplyOf(draws, kit, gas);
+        const place = draws.indexOf(supply[supply.length - 1]);
+        const minimum = minimumOf(supply, litres, fromM);
+        if (!worst[place] || isWorse(minimum, worst[place])) {
+          worst[place] = minimum;
+        }
+      };
+
+      const givenL = Math.max(
+        ...receivers.map(member =>
+          litresUntilSwitch(ascents[member] ?? own, 0, water),
+        ),
+      );
+      // A donor on the loop stays on it.
+      const ownL = kit.rebreather
+        ? 0
+        : Math.max(givenL, litresUntilSwitch(own, 0, water));
+      keep(shared, givenL + ownL, depthM);
+
+      for (let i = 1; own[i]?.fromM > deepM; i++) {
+        const {gas, fromM} = own[i];
+        if (gas !== own[i - 1].gas) {
+          const problemL =
+            own[0].sac * surfaceMinutes(water, {...own[0], fromM, toM: fromM});
+          keep(gas, 2 * (problemL + litresUntilSwitch(own, i, water)), fromM);
+        }
+      }
     };
+
+    if (receivers.length) {
+      exits[donor].forEach(checkLevel);
+    }
+    return worst;
   });
-  return minimums.sort(worstFirst)[0] ?? null;
 };

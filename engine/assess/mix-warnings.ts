@@ -1,80 +1,47 @@
 import type {DiveOptions} from '../../models/dive-options';
-import type {CarriedGas} from '../../models/gas';
+import {type CarriedGas, isSameMix} from '../../models/gas';
 import type {Kit} from '../../models/kit';
+import {breathedMix} from '../breathing';
 import {
-  deepestDecoM,
   density,
-  isHypoxic,
-  MAX_DENSITY,
-  MAX_END_M,
+  densityLimitPassed,
+  endLimitM,
   n2Pct,
   narcoticDepthM,
-  ppO2,
-  RECOMMENDED_DENSITY,
+  NOISE,
 } from '../breathing/mix';
 import type {Water} from '../pressure';
-import type {Schedule, Warning} from '../results';
+import type {Schedule} from '../results';
 import type {Segment} from '../segments';
-import {caution, danger} from './warnings';
+import {caution, type Warning} from '../warning';
 
-const NOISE = 1e-9;
+const lowestM = ({fromM, toM}: Segment) => (fromM > toM ? fromM : toM);
 
-interface Context {
-  kit: Kit;
-  options: DiveOptions;
-  water: Water;
-}
+/** Of segments that go equally deep, the last, which on the loop has the level's setpoint. */
+const deepestOf = (segments: Segment[]) =>
+  segments.reduce((a, b) => (lowestM(b) >= lowestM(a) ? b : a));
 
-const atDeepest = (
-  gas: CarriedGas,
-  depthM: number,
-  {kit, options, water}: Context,
-) => {
+const atDeepest = (segment: Segment, limitM: number, water: Water) => {
   const found: Warning[] = [];
-  const bar = ppO2(gas, water, depthM);
-  const isBottom = gas === kit.gases[0];
-  const limitBar = isBottom ? options.ppO2Bottom : options.ppO2Deco;
-  if (
-    isBottom
-      ? bar > limitBar + NOISE
-      : depthM > deepestDecoM(gas, options, water.surfaceBar)
-  ) {
-    found.push(danger({code: 'ppO2High', gas, depthM, ppO2: bar, limitBar}));
-  }
-  const grams = density(gas, water, depthM);
-  if (grams > RECOMMENDED_DENSITY) {
-    const limit = grams > MAX_DENSITY ? MAX_DENSITY : RECOMMENDED_DENSITY;
+  const {gas} = segment;
+  const depthM = lowestM(segment);
+  const mix = breathedMix(segment, water, depthM);
+  const grams = density(mix, water, depthM);
+  const limit = densityLimitPassed(grams);
+  if (limit) {
     found.push(caution({code: 'density', gas, depthM, density: grams, limit}));
   }
-  const narcoticM = narcoticDepthM(gas, water, depthM);
-  if (narcoticM > MAX_END_M + NOISE) {
+  const narcoticM = narcoticDepthM(mix, water, depthM);
+  if (narcoticM > limitM + NOISE) {
     found.push(
-      caution({code: 'narcosis', gas, depthM, narcoticDepthM: narcoticM}),
+      caution({
+        code: 'narcosis',
+        gas,
+        depthM,
+        narcoticDepthM: narcoticM,
+        limitM,
+      }),
     );
-  }
-  return found;
-};
-
-const atShallowest = (
-  gas: CarriedGas,
-  breathed: Segment[],
-  {kit, water}: Context,
-) => {
-  const found: Warning[] = [];
-  const isFirst = breathed[0]?.fromM === 0;
-  if ((isFirst || gas === kit.gases[0]) && isHypoxic(gas, water, 0)) {
-    const warn = isFirst ? danger : caution;
-    found.push(
-      warn({code: 'hypoxicAtSurface', gas, ppO2: ppO2(gas, water, 0)}),
-    );
-  }
-  // Leaving the surface has its own warning, above.
-  const depthM = Math.min(
-    ...breathed.map(({fromM, toM}) => Math.min(fromM || toM, toM)),
-  );
-  if (isHypoxic(gas, water, depthM)) {
-    const bar = ppO2(gas, water, depthM);
-    found.push(danger({code: 'hypoxic', gas, depthM, ppO2: bar}));
   }
   return found;
 };
@@ -88,32 +55,42 @@ const whyUnused = (gas: CarriedGas, kit: Kit, segments: Segment[]) => {
 };
 
 /** The rule of fifths for isobaric counter-diffusion. */
-const atSwitches = (segments: Segment[]) =>
-  segments.flatMap(({gas, fromM: depthM}, index) => {
-    const before = index ? segments[index - 1].gas : gas;
+const atSwitches = (segments: Segment[]) => {
+  const found: Warning[] = [];
+  for (let i = 1; i < segments.length; i++) {
+    const {gas, fromM: depthM} = segments[i];
+    const before = segments[i - 1].gas;
     const heFallPct = before.hePct - gas.hePct;
-    const n2RisePct = n2Pct(gas) - n2Pct(before);
-    return heFallPct > 0 && n2RisePct > heFallPct / 5 + NOISE
-      ? caution({code: 'counterDiffusion', gas, depthM, n2RisePct, heFallPct})
-      : [];
-  });
-
-/** What is wrong with each gas where it is breathed, or that it never is. */
-export const mixWarnings = (
-  schedule: Schedule,
-  context: Context,
-): Warning[] => [
-  ...context.kit.gases.flatMap((gas, index) => {
-    const breathed = schedule.segments.filter(each => each.gas === gas);
-    const found = atShallowest(gas, breathed, context);
-    if (breathed.length) {
-      const depthM = Math.max(...breathed.map(s => Math.max(s.fromM, s.toM)));
-      found.push(...atDeepest(gas, depthM, context));
-    } else if (index > 0 && schedule.kind === 'deco') {
-      const reason = whyUnused(gas, context.kit, schedule.segments);
-      found.push(caution({code: 'unusedGas', gas, reason}));
+    const n2RisePct = heFallPct > 0 ? n2Pct(gas) - n2Pct(before) : 0;
+    if (heFallPct > 0 && n2RisePct > heFallPct / 5 + NOISE) {
+      found.push(
+        caution({code: 'counterDiffusion', gas, depthM, n2RisePct, heFallPct}),
+      );
     }
-    return found;
+  }
+  return found;
+};
+
+/** Each gas's density and narcosis where it is breathed, or that it never is. */
+export const mixWarnings = (
+  {kind, segments}: Schedule,
+  kit: Kit,
+  options: DiveOptions,
+  water: Water,
+): Warning[] => [
+  ...kit.gases.flatMap((gas, index) => {
+    const breathed = segments.filter(each => each.gas === gas);
+    if (breathed.length) {
+      return atDeepest(deepestOf(breathed), endLimitM(kit, options), water);
+    }
+    const isUnused =
+      index > 0 &&
+      kind === 'deco' &&
+      !kit.rebreather &&
+      !segments.some(each => isSameMix(each.gas, gas));
+    return isUnused
+      ? caution({code: 'unusedGas', gas, reason: whyUnused(gas, kit, segments)})
+      : [];
   }),
-  ...atSwitches(schedule.segments),
+  ...atSwitches(segments),
 ];

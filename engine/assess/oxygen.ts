@@ -4,7 +4,7 @@ import type {Segment} from '../segments';
 
 const HARMLESS_BAR = 0.5;
 const CNS_HALF_TIME_MIN = 90;
-/** NOAA's single-exposure limits from 0.6 to 1.6 bar, after our own for 0.5. */
+/** The NOAA Diving Manual's single-exposure limits from 0.6 to 1.6 bar, after our own for 0.5. */
 const LIMITS_MIN = [900, 720, 570, 450, 360, 300, 240, 210, 180, 150, 120, 45];
 /** Travel is summed in slices of this much ppO2. */
 const SLICE_BAR = 0.025;
@@ -29,7 +29,12 @@ export const oxygenDose = (segments: Segment[], water: Water) => {
     const {fromM, toM, durationMin} = segment;
     const fromBar = breathedPpO2(segment, water, fromM);
     const toBar = breathedPpO2(segment, water, toM);
-    const slices = Math.ceil(Math.abs(toBar - fromBar) / SLICE_BAR) || 1;
+    // A loop's ppO2 does not change evenly with depth, so it is summed by the metre.
+    const isEven = segment.setpoint === null || fromBar === toBar;
+    const slices =
+      Math.ceil(
+        Math.abs(isEven ? (toBar - fromBar) / SLICE_BAR : toM - fromM),
+      ) || 1;
     const minutes = durationMin / slices;
     for (let slice = 0.5; slice < slices; slice++) {
       const bar = fromBar + ((toBar - fromBar) * slice) / slices;

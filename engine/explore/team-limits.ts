@@ -1,10 +1,10 @@
 import {withOptions} from '../../models/dive';
 import {
   type Assessed,
+  type CylinderUse,
   hasPlan,
   isAssessed,
   type PlanResult,
-  type Supply,
 } from '../results';
 import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
@@ -20,10 +20,17 @@ export interface TeamComparison {
 }
 
 /** Above 1 where the cylinder has a warning. */
-const strain = ({gas, usedL, availableL, startBar, endBar, minimum}: Supply) =>
+const strain = ({
+  cylinder,
+  usedL,
+  availableL,
+  startBar,
+  endBar,
+  minimum,
+}: CylinderUse) =>
   Math.max(
     usedL / availableL,
-    (startBar - endBar) / (startBar - gas.cylinders[0].reserveBar),
+    (startBar - endBar) / (startBar - cylinder.reserveBar),
     minimum
       ? (startBar - minimum.plannedBar + minimum.neededBar) / startBar
       : 0,
@@ -60,7 +67,7 @@ export function* compareTeam(tripDive: PlannedDive): Work<TeamComparison> {
     together: dive.options.sharedSchedule ? results : other.results,
     limits: {
       stops: highest(alone, stopsScore),
-      gas: highest(results, each => Math.max(...each.supplies.map(strain))),
+      gas: highest(results, each => Math.max(...each.cylinders.map(strain))),
       oxygen: highest(results, each => each.cnsPct),
     },
   };

@@ -4,9 +4,10 @@ import {withoutGas} from '../../models/kit';
 import {deepestM} from '../../models/levels';
 import {isInRange, RANGES} from '../../models/limits';
 import {withKit} from '../../models/team';
-import {isDanger, type PlanResult, type Warning} from '../results';
+import type {PlanResult} from '../results';
 import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
+import {isDanger, type Warning} from '../warning';
 import type {Work} from '../work';
 
 export type Variation =

@@ -2,12 +2,13 @@ import {RANGES} from '../../models/limits';
 import {isHypoxic} from '../breathing/mix';
 import {isUnderLine} from '../gf-line';
 import {breathe} from '../segments';
-import {stopAbove} from '../stop-grid';
+import {snapToGrid, stopAbove} from '../stop-grid';
 import {tolerates} from '../tolerance';
+import {safetyOwedMin} from './safety-stop';
 import {advance, type Simulation, switchGases, travelUp} from './simulation';
 
 /** After `extraMin` more here, could everyone go straight up within GF high? */
-export const passesNoStop = (sim: Simulation, extraMin = 0): boolean => {
+const passesNoStop = (sim: Simulation, extraMin = 0): boolean => {
   const {depthM, water} = sim;
   const ascentMin = depthM / sim.options.ascentRate;
   return sim.team.every(diver => {
@@ -23,6 +24,9 @@ export const passesNoStop = (sim: Simulation, extraMin = 0): boolean => {
     return tolerates(surfaced, water.surfaceBar, diver.kit.gfHigh / 100);
   });
 };
+
+export const mayGoUpFreely = (sim: Simulation): boolean =>
+  !sim.isPastFirstStop && passesNoStop(sim);
 
 /** The longest whole time at this level that passes, counting up from `timeMin`. */
 export const noStopLimitMin = (sim: Simulation, timeMin: number): number => {
@@ -54,7 +58,8 @@ const isTeamUnderLine = ({team, water, depthM}: Simulation) =>
 export const ascendFreely = (sim: Simulation, targetM: number): void => {
   while (sim.depthM > targetM) {
     const isClear = sim.team.every(
-      diver => !isHypoxic(diver.gas, sim.water, targetM),
+      diver =>
+        diver.setpoint !== null || !isHypoxic(diver.gas, sim.water, targetM),
     );
     const nextM = isClear
       ? targetM
@@ -70,11 +75,18 @@ export const ascendFreely = (sim: Simulation, targetM: number): void => {
   }
 };
 
-/** Left out when the last level is already shallower than the stop. */
-export const makeSafetyStop = (sim: Simulation): void => {
-  const stop = sim.options.safetyStop;
-  if (stop && sim.depthM >= stop.depthM) {
-    ascendFreely(sim, stop.depthM);
-    advance(sim, 'safety', stop.depthM, stop.timeMin);
+/**
+ * Surfaces by way of the safety stop, if one is set. A no-stop dive leaves it out
+ * when its last level is already shallower.
+ */
+export const surfaceFreely = (sim: Simulation): void => {
+  const {safetyStop: stop, units} = sim.options;
+  const stopM = stop ? snapToGrid(units, stop.depthM) : Infinity;
+  const wholeMin = stop && sim.depthM >= stopM ? stop.timeMin : 0;
+  const minutes = sim.stopsMin > 0 ? safetyOwedMin(sim) : wholeMin;
+  if (minutes > 0) {
+    ascendFreely(sim, stopM);
+    advance(sim, 'safety', sim.depthM, minutes);
   }
+  ascendFreely(sim, 0);
 };

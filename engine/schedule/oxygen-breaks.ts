@@ -6,6 +6,7 @@ import type {DiverState, Simulation} from './simulation';
 export const OXYGEN_FROM_PCT = 95;
 
 const isOnOxygen = (diver: DiverState) =>
+  diver.setpoint === null &&
   (diver.pausedGas ?? diver.gas).o2Pct >= OXYGEN_FROM_PCT;
 
 export const endBreak = (diver: DiverState): void => {

@@ -5,9 +5,9 @@ import type {Breathing} from '../breathing';
 import {ascentGas} from '../breathing/gas-choice';
 import type {GfLine} from '../gf-line';
 import type {Water} from '../pressure';
-import type {RangeReason} from '../results';
 import {breathe, type Segment, type SegmentKind} from '../segments';
 import type {Loading} from '../tissues';
+import type {RangeReason} from '../warning';
 
 /** For the stops, and apart from them for the travel up. */
 export const MAX_DECO_MIN = 300;
@@ -16,6 +16,8 @@ export const MAX_DECO_MIN = 300;
 export interface DiverState extends Breathing<CarriedGas> {
   kit: Kit;
   loading: Loading;
+  /** Stays as it is on the way up, until the first row of the table. */
+  sac: number;
   /** During an oxygen break, the oxygen to go back to. */
   pausedGas: CarriedGas | null;
   /** How far into the round of oxygen and break. */
@@ -54,6 +56,7 @@ export const newDiverState = (
   loading,
   gas,
   setpoint,
+  sac: kit.sacBottom,
   pausedGas: null,
   oxygenMin: 0,
   line: freshLine(kit),
@@ -85,21 +88,23 @@ export const advance = (
   durationMin: number,
 ): void => {
   const {depthM: fromM, timeMin: startMin, team} = sim;
+  const isRow = fromM === toM && kind !== 'level';
   for (let i = 0; i < team.length; i++) {
     const diver = team[i];
     const before = diver.loading;
+    if (isRow) {
+      diver.sac = diver.kit.sacDeco;
+    }
     diver.loading = breathe(before, diver, sim.water, fromM, toM, durationMin);
     diver.segments.push({
-      kind:
-        diver.pausedGas && (kind === 'deco' || kind === 'switch')
-          ? 'break'
-          : kind,
+      kind: diver.pausedGas && isRow ? 'break' : kind,
       fromM,
       toM,
       startMin,
       durationMin,
       gas: diver.gas,
       setpoint: diver.setpoint,
+      sac: diver.sac,
       line: diver.line,
       before,
       after: diver.loading,
@@ -130,7 +135,11 @@ export const switchGases = (
   for (let i = 0; i < sim.team.length; i++) {
     const diver = sim.team[i];
     const inUse = diver.pausedGas ?? diver.gas;
-    const gas = ascentGas(diver.kit.gases, inUse, sim, nextM, isPlanned);
+    const {gases} = diver.kit;
+    const hasChoice = gases.length > 1 && diver.setpoint === null;
+    const gas = hasChoice
+      ? ascentGas(gases, inUse, sim, nextM, isPlanned)
+      : inUse;
     if (gas !== inUse) {
       diver[diver.pausedGas ? 'pausedGas' : 'gas'] = gas;
       hasSwitched = true;

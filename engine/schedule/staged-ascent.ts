@@ -4,6 +4,7 @@ import {pressureAt} from '../pressure';
 import {namedStopM, stepsTo, stopDepthM} from '../stop-grid';
 import {minutesUntilTolerated, tolerates} from '../tolerance';
 import {carryBreaksTo, countOxygen, takeBreaks} from './oxygen-breaks';
+import {safetyOwedMin} from './safety-stop';
 import {
   advance,
   type DiverState,
@@ -60,7 +61,8 @@ const hold = (
     const minutes = Math.min(neededMin, spanMin);
     if (minutes > 0 || isRow) {
       const isDeco = neededMin > owedMin || sim.isPastFirstStop;
-      advance(sim, isDeco ? 'deco' : 'switch', sim.depthM, minutes);
+      const cause = isRow ? 'switch' : 'safety';
+      advance(sim, isDeco ? 'deco' : cause, sim.depthM, minutes);
       countOxygen(sim, minutes);
     }
     heldMin += minutes;
@@ -91,6 +93,18 @@ const fixFirstStops = (sim: Simulation, nextM: number, isAtLevel: boolean) => {
   return fixed;
 };
 
+const isAnyoneHeld = (sim: Simulation, nextM: number) =>
+  sim.team.some(diver => !mayBeAt(sim, diver, nextM));
+
+const startDecoSetpoints = ({team, options, depthM}: Simulation) => {
+  for (let i = 0; i < team.length; i++) {
+    const deco = team[i].setpoint !== null && team[i].kit.rebreather?.deco;
+    if (deco && depthM <= namedStopM(options.units, deco.fromDepthM)) {
+      team[i].setpoint = deco.setpoint;
+    }
+  }
+};
+
 /**
  * Ascends through every stop depth, switching and holding. From a later
  * level (`isAtLevel`) the team also waits where it is until it may go up; the
@@ -117,17 +131,25 @@ export const ascendByStops = (
       sim.failure = 'noStopDepth';
       return;
     }
-    const switched = switchGases(
-      sim,
-      nextM,
-      isOnGrid && depthM < sim.maxDepthM,
-    );
     const isFirst = isOnGrid && fixFirstStops(sim, nextM, isAtLevel);
-    const isDue = isFirst || (!isAtLevel && sim.isPastFirstStop);
     // A level between two stop depths has no stop below it to guard it.
-    if (switched || isDue || isAtLevel || (!isOnGrid && nextM === targetM)) {
-      const switchMin = switched ? sim.options.switchMin : 0;
-      hold(sim, nextM, Math.max(switchMin, isDue ? 1 : 0), switched);
+    const isGuarded = isAtLevel || (!isOnGrid && nextM === targetM);
+    const isDue =
+      isFirst ||
+      (!isAtLevel && sim.isPastFirstStop) ||
+      (isGuarded && isAnyoneHeld(sim, nextM));
+    // On the way to another level, deco gases wait until a stop is due.
+    const isPlanned =
+      isOnGrid && depthM < sim.maxDepthM && (targetM === 0 || isDue);
+    const hasSwitched = switchGases(sim, nextM, isPlanned);
+    const leastMin = Math.max(
+      hasSwitched ? sim.options.switchMin : 0,
+      isDue ? 1 : 0,
+      nextM === 0 ? safetyOwedMin(sim) : 0,
+    );
+    if (hasSwitched || leastMin > 0) {
+      startDecoSetpoints(sim);
+      hold(sim, nextM, leastMin, hasSwitched);
     }
     carryBreaksTo(sim, nextM);
     travelUp(sim, nextM);

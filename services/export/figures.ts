@@ -9,11 +9,11 @@ export const seconds = (minutes: number): number => roundUp(minutes * 60);
 
 /** The cylinders that are breathed from, the bottom gas first. */
 export const cylindersOf = (plan: Surfaced) =>
-  plan.supplies
+  plan.cylinders
     .filter(supply => supply.usedL > 0)
-    .map(({gas, startBar, endBar}) => ({
+    .map(({gas, cylinder, startBar, endBar}) => ({
       gas,
-      volumeL: asGiven(totalVolumeL(gas.cylinders[0])),
+      volumeL: asGiven(totalVolumeL(cylinder)),
       // Two decimals, so that 3000 psi is 3000 psi again after an import.
       startBar: roundDown(startBar, 2),
       endBar: roundDown(endBar),

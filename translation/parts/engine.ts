@@ -5,6 +5,43 @@ const en = {
   errors: {},
   termList: {},
   warnings: {
+    overlap: {
+      title: 'Still under water',
+      text: 'The dive before ends {{time}} after this one starts. Start later.',
+    },
+    overfill: {
+      title: 'Overfilled cylinder: {{gas}}',
+      text: '{{start}} is well over its working pressure of {{working}}.',
+    },
+    pastTurn: {
+      title: 'Too long for the turn rule',
+      text: 'The bottom phase takes {{used}} of back gas, and the rule allows {{allowed}} for the way out and back.',
+    },
+    setpointHigh: {title: 'Setpoint over the ppO₂ limit'},
+    diluentRich: {
+      title: 'Diluent richer than the setpoint',
+      text: 'The diluent alone gives {{ppO2}}\u00a0bar at {{depth}}, so the loop cannot hold {{setpoint}}\u00a0bar there.',
+    },
+    noBailout: {
+      title: 'No bailout gas',
+      text: 'Add a cylinder that you can breathe on open circuit if the loop fails.',
+    },
+    bailoutShort: {title: 'Not enough bailout: {{gas}}'},
+    bailoutUnderReserve: {title: '{{gas}} ends under the reserve on bailout'},
+    bailoutUnbreathable: {
+      title: 'No breathable bailout gas at {{depth}}',
+      text: '{{gas}} gives a ppO₂ of {{ppO2}}\u00a0bar there. Add a bailout gas for that depth.',
+    },
+    bailoutOutOfRange: {title: 'No bailout plan from {{depth}}'},
+    bailoutStops: {
+      title: 'Stops on bailout',
+      text: 'The dive needs no stops on the loop, but a bailout from {{depth}} does.',
+    },
+    bailoutCns: {title: 'High oxygen exposure on bailout'},
+    scrubber: {
+      title: 'Longer than the scrubber lasts',
+      text: 'The dive takes {{time}}, and one fill lasts {{limit}}.',
+    },
     outOfRange: {
       title: 'Plan outside supported range',
       tooLong:
@@ -22,6 +59,8 @@ const en = {
       text: 'ppO₂ is only {{ppO2}}\u00a0bar at {{depth}}, where the plan breathes it. Carry a gas with more oxygen for that depth.',
     },
     hypoxicAtSurface: {
+      diluent:
+        'ppO₂ is only {{ppO2}}\u00a0bar there. Do not flush the loop with it, or breathe it, in shallow water.',
       title: '{{gas}} is hypoxic at the surface',
       danger:
         'ppO₂ is only {{ppO2}}\u00a0bar there. Mark a deco gas as your travel gas.',
@@ -38,7 +77,7 @@ const en = {
     },
     minimumGas: {
       title: 'Too little to share: {{gas}}',
-      text: 'Two divers need {{needed}} from {{depth}}, and the plan leaves {{planned}} there.',
+      text: 'A direct ascent from {{depth}} with a buddy who is out of gas needs {{needed}}, and the plan leaves {{planned}} there.',
     },
     cns: {
       title: 'High oxygen exposure',
@@ -95,6 +134,45 @@ const fr: typeof en = {
   errors: {},
   termList: {},
   warnings: {
+    overlap: {
+      title: 'Encore sous l’eau',
+      text: 'La plongée précédente finit {{time}} après le début de celle-ci. Partez plus tard.',
+    },
+    overfill: {
+      title: 'Bloc surgonflé\u00a0: {{gas}}',
+      text: '{{start}} dépasse nettement sa pression de service de {{working}}.',
+    },
+    pastTurn: {
+      title: 'Trop long pour la règle de demi-tour',
+      text: 'La phase au fond consomme {{used}} du bloc principal, et la règle autorise {{allowed}} pour l’aller et le retour.',
+    },
+    setpointHigh: {title: 'Setpoint au-delà de la limite de PpO₂'},
+    diluentRich: {
+      title: 'Diluant plus riche que le setpoint',
+      text: 'Le diluant seul donne {{ppO2}}\u00a0bar à {{depth}}\u00a0: la boucle ne peut pas y tenir {{setpoint}}\u00a0bar.',
+    },
+    noBailout: {
+      title: 'Aucun gaz de bailout',
+      text: 'Ajoutez un bloc respirable en circuit ouvert en cas de panne de la boucle.',
+    },
+    bailoutShort: {title: 'Bailout insuffisant\u00a0: {{gas}}'},
+    bailoutUnderReserve: {
+      title: '{{gas}}\u00a0: finit sous la réserve en bailout',
+    },
+    bailoutUnbreathable: {
+      title: 'Aucun bailout respirable à {{depth}}',
+      text: '{{gas}} y donne une PpO₂ de {{ppO2}}\u00a0bar. Ajoutez un gaz de bailout pour cette profondeur.',
+    },
+    bailoutOutOfRange: {title: 'Aucun plan de bailout depuis {{depth}}'},
+    bailoutStops: {
+      title: 'Paliers en bailout',
+      text: 'La plongée est sans palier sur la boucle, mais un bailout depuis {{depth}} en exige.',
+    },
+    bailoutCns: {title: 'Forte exposition à l’oxygène en bailout'},
+    scrubber: {
+      title: 'Plus long que l’autonomie de la chaux',
+      text: 'La plongée dure {{time}}, et une charge de chaux tient {{limit}}.',
+    },
     outOfRange: {
       title: 'Plan hors du domaine pris en charge',
       tooLong:
@@ -113,6 +191,8 @@ const fr: typeof en = {
       text: 'La PpO₂ n’est que de {{ppO2}}\u00a0bar à {{depth}}, où le plan prévoit de respirer ce gaz. Emportez un gaz plus riche en oxygène pour cette profondeur.',
     },
     hypoxicAtSurface: {
+      diluent:
+        'La PpO₂ n’y est que de {{ppO2}}\u00a0bar. Près de la surface, ne le respirez pas et ne rincez pas la boucle avec.',
       title: '{{gas}}\u00a0: hypoxique en surface',
       danger:
         'La PpO₂ n’y est que de {{ppO2}}\u00a0bar. Désignez un gaz de déco comme gaz de transit.',
@@ -129,7 +209,7 @@ const fr: typeof en = {
     },
     minimumGas: {
       title: 'Trop peu pour partager\u00a0: {{gas}}',
-      text: 'Deux plongeurs ont besoin de {{needed}} depuis {{depth}}, et le plan y laisse {{planned}}.',
+      text: 'Une remontée directe depuis {{depth}} avec un binôme en panne de gaz demande {{needed}}, et le plan y laisse {{planned}}.',
     },
     cns: {
       title: 'Forte exposition à l’oxygène',
@@ -189,6 +269,43 @@ const de: typeof en = {
   errors: {},
   termList: {},
   warnings: {
+    overlap: {
+      title: 'Noch unter Wasser',
+      text: 'Der vorige Tauchgang endet erst {{time}} nach dem Start dieses Tauchgangs. Starte später.',
+    },
+    overfill: {
+      title: 'Überfüllte Flasche: {{gas}}',
+      text: '{{start}} liegt deutlich über ihrem Betriebsdruck von {{working}}.',
+    },
+    pastTurn: {
+      title: 'Zu lang für die Umkehrregel',
+      text: 'Die Grundphase braucht {{used}} Rückengas; die Regel erlaubt {{allowed}} für Hin- und Rückweg.',
+    },
+    setpointHigh: {title: 'Setpoint über dem ppO₂-Limit'},
+    diluentRich: {
+      title: 'Diluent reicher als der Setpoint',
+      text: 'Das Diluent allein ergibt auf {{depth}} schon {{ppO2}}\u00a0bar. Der Kreislauf kann dort {{setpoint}}\u00a0bar nicht halten.',
+    },
+    noBailout: {
+      title: 'Kein Bailout-Gas',
+      text: 'Füge eine Flasche hinzu, die du offen atmen kannst, wenn der Kreislauf ausfällt.',
+    },
+    bailoutShort: {title: 'Zu wenig Bailout: {{gas}}'},
+    bailoutUnderReserve: {title: '{{gas}} endet im Bailout unter der Reserve'},
+    bailoutUnbreathable: {
+      title: 'Kein atembares Bailout-Gas auf {{depth}}',
+      text: '{{gas}} ergibt dort einen ppO₂ von {{ppO2}}\u00a0bar. Füge ein Bailout-Gas für diese Tiefe hinzu.',
+    },
+    bailoutOutOfRange: {title: 'Kein Bailout-Plan ab {{depth}}'},
+    bailoutStops: {
+      title: 'Stopps im Bailout',
+      text: 'Im Kreislauf braucht der Tauchgang keine Stopps, ein Bailout ab {{depth}} aber schon.',
+    },
+    bailoutCns: {title: 'Hohe Sauerstoffbelastung im Bailout'},
+    scrubber: {
+      title: 'Länger als der Atemkalk hält',
+      text: 'Der Tauchgang dauert {{time}}, eine Füllung hält {{limit}}.',
+    },
     outOfRange: {
       title: 'Plan außerhalb des unterstützten Bereichs',
       tooLong:
@@ -207,6 +324,8 @@ const de: typeof en = {
       text: 'Auf {{depth}}, wo es laut Plan geatmet wird, beträgt der ppO₂ nur {{ppO2}}\u00a0bar. Nimm für diese Tiefe ein sauerstoffreicheres Gas mit.',
     },
     hypoxicAtSurface: {
+      diluent:
+        'Der ppO₂ beträgt dort nur {{ppO2}}\u00a0bar. Atme es im Flachen nicht und spüle den Kreislauf dort nicht damit.',
       title: '{{gas}} ist an der Oberfläche hypoxisch',
       danger:
         'Der ppO₂ beträgt dort nur {{ppO2}}\u00a0bar. Markiere ein Dekogas als dein Reisegas.',
@@ -223,7 +342,7 @@ const de: typeof en = {
     },
     minimumGas: {
       title: 'Zu wenig für zwei: {{gas}}',
-      text: 'Zwei Taucher brauchen aus {{depth}} Tiefe {{needed}}, laut Plan bleiben dort {{planned}}.',
+      text: 'Ein direkter Aufstieg ab {{depth}} mit einem Buddy ohne Gas braucht {{needed}}; laut Plan bleiben dort {{planned}}.',
     },
     cns: {
       title: 'Hohe Sauerstoffbelastung',
@@ -283,6 +402,45 @@ const es: typeof en = {
   errors: {},
   termList: {},
   warnings: {
+    overlap: {
+      title: 'Todavía bajo el agua',
+      text: 'La inmersión anterior termina {{time}} después de que empiece esta. Empieza más tarde.',
+    },
+    overfill: {
+      title: 'Botella sobrecargada: {{gas}}',
+      text: '{{start}} supera con creces su presión de trabajo de {{working}}.',
+    },
+    pastTurn: {
+      title: 'Demasiado larga para la regla de retorno',
+      text: 'La fase de fondo gasta {{used}} de la botella principal, y la regla permite {{allowed}} para la ida y la vuelta.',
+    },
+    setpointHigh: {title: 'Setpoint por encima del límite de ppO₂'},
+    diluentRich: {
+      title: 'Diluyente más rico que el setpoint',
+      text: 'El diluyente por sí solo da {{ppO2}}\u00a0bar a {{depth}}, así que el circuito no puede mantener {{setpoint}}\u00a0bar allí.',
+    },
+    noBailout: {
+      title: 'Sin gas de bailout',
+      text: 'Añade una botella que puedas respirar en circuito abierto si falla el rebreather.',
+    },
+    bailoutShort: {title: 'Bailout insuficiente: {{gas}}'},
+    bailoutUnderReserve: {
+      title: '{{gas}} acaba por debajo de la reserva en bailout',
+    },
+    bailoutUnbreathable: {
+      title: 'Sin bailout respirable a {{depth}}',
+      text: '{{gas}} da allí una ppO₂ de {{ppO2}}\u00a0bar. Añade un gas de bailout para esa profundidad.',
+    },
+    bailoutOutOfRange: {title: 'Sin plan de bailout desde {{depth}}'},
+    bailoutStops: {
+      title: 'Paradas en bailout',
+      text: 'La inmersión no necesita paradas en circuito cerrado, pero un bailout desde {{depth}} sí.',
+    },
+    bailoutCns: {title: 'Alta exposición al oxígeno en bailout'},
+    scrubber: {
+      title: 'Más larga de lo que dura el absorbente',
+      text: 'La inmersión dura {{time}}, y una carga dura {{limit}}.',
+    },
     outOfRange: {
       title: 'Plan fuera del rango admitido',
       tooLong:
@@ -301,6 +459,8 @@ const es: typeof en = {
       text: 'La ppO₂ es de solo {{ppO2}}\u00a0bar a {{depth}}, donde el plan prevé respirarlo. Lleva un gas más rico en oxígeno para esa profundidad.',
     },
     hypoxicAtSurface: {
+      diluent:
+        'La ppO₂ allí es de solo {{ppO2}}\u00a0bar. A poca profundidad, no lo respires ni laves el circuito con él.',
       title: '{{gas}}: hipóxico en superficie',
       danger:
         'Allí la ppO₂ es de solo {{ppO2}}\u00a0bar. Marca un gas de deco como tu gas de viaje.',
@@ -317,7 +477,7 @@ const es: typeof en = {
     },
     minimumGas: {
       title: 'Insuficiente para compartir: {{gas}}',
-      text: 'Dos buceadores necesitan {{needed}} desde {{depth}}, y según el plan allí quedan {{planned}}.',
+      text: 'Un ascenso directo desde {{depth}} con un compañero sin gas necesita {{needed}}, y el plan deja {{planned}} allí.',
     },
     cns: {
       title: 'Alta exposición al oxígeno',
@@ -376,6 +536,43 @@ const it: typeof en = {
   errors: {},
   termList: {},
   warnings: {
+    overlap: {
+      title: 'Ancora sott’acqua',
+      text: 'L’immersione precedente finisce {{time}} dopo l’inizio di questa. Parti più tardi.',
+    },
+    overfill: {
+      title: 'Bombola sovraccarica: {{gas}}',
+      text: '{{start}} supera di molto la sua pressione di esercizio di {{working}}.',
+    },
+    pastTurn: {
+      title: 'Troppo lunga per la regola di ritorno',
+      text: 'La fase di fondo consuma {{used}} dalla bombola principale, e la regola consente {{allowed}} per andata e ritorno.',
+    },
+    setpointHigh: {title: 'Setpoint oltre il limite di ppO₂'},
+    diluentRich: {
+      title: 'Diluente più ricco del setpoint',
+      text: 'Il solo diluente dà {{ppO2}}\u00a0bar a {{depth}}, quindi lì il circuito non può mantenere {{setpoint}}\u00a0bar.',
+    },
+    noBailout: {
+      title: 'Nessun gas di bailout',
+      text: 'Aggiungi una bombola da respirare in circuito aperto se il rebreather si guasta.',
+    },
+    bailoutShort: {title: 'Bailout insufficiente: {{gas}}'},
+    bailoutUnderReserve: {title: '{{gas}} finisce sotto la riserva in bailout'},
+    bailoutUnbreathable: {
+      title: 'Nessun bailout respirabile a {{depth}}',
+      text: 'Lì {{gas}} dà una ppO₂ di {{ppO2}}\u00a0bar. Aggiungi un gas di bailout per quella profondità.',
+    },
+    bailoutOutOfRange: {title: 'Nessun piano di bailout da {{depth}}'},
+    bailoutStops: {
+      title: 'Tappe in bailout',
+      text: 'In circuito chiuso l’immersione non richiede tappe, ma un bailout da {{depth}} sì.',
+    },
+    bailoutCns: {title: 'Alta esposizione all’ossigeno in bailout'},
+    scrubber: {
+      title: 'Più lunga della durata della calce',
+      text: 'L’immersione dura {{time}}, e una carica dura {{limit}}.',
+    },
     outOfRange: {
       title: 'Piano fuori dai limiti supportati',
       tooLong:
@@ -394,6 +591,8 @@ const it: typeof en = {
       text: 'La ppO₂ è di soli {{ppO2}}\u00a0bar a {{depth}}, dove il piano prevede di respirarla. Porta un gas più ricco di ossigeno per quella profondità.',
     },
     hypoxicAtSurface: {
+      diluent:
+        'Lì la ppO₂ è di soli {{ppO2}}\u00a0bar. A bassa profondità non respirarlo e non usarlo per lavare il circuito.',
       title: '{{gas}}: miscela ipossica in superficie',
       danger:
         'Lì la ppO₂ è di soli {{ppO2}}\u00a0bar. Indica una miscela deco come gas di viaggio.',
@@ -410,7 +609,7 @@ const it: typeof en = {
     },
     minimumGas: {
       title: 'Troppo poco da condividere: {{gas}}',
-      text: 'A due subacquei servono {{needed}} da {{depth}}, e secondo il piano lì restano {{planned}}.',
+      text: 'Una risalita diretta da {{depth}} con un compagno senza gas richiede {{needed}}, e il piano ne lascia {{planned}}.',
     },
     cns: {
       title: 'Elevata esposizione all’ossigeno',
@@ -468,6 +667,43 @@ const ja: WithoutSingulars<typeof en> = {
   errors: {},
   termList: {},
   warnings: {
+    overlap: {
+      title: 'まだ潜水中です',
+      text: '前のダイブは、このダイブの開始から{{time}}後に終わります。開始を遅らせてください。',
+    },
+    overfill: {
+      title: 'タンクの過充填：{{gas}}',
+      text: '{{start}}は常用圧力の{{working}}を大きく超えています。',
+    },
+    pastTurn: {
+      title: '引き返しルールに対して長すぎます',
+      text: 'ボトムでメインタンクのガスを{{used}}使いますが、ルールで往復に使えるのは{{allowed}}です。',
+    },
+    setpointHigh: {title: 'セットポイントがppO2上限を超えています'},
+    diluentRich: {
+      title: 'ディルエントがセットポイントより高酸素です',
+      text: '{{depth}}ではディルエントだけで{{ppO2}}\u00a0barになるため、{{setpoint}}\u00a0barを保てません。',
+    },
+    noBailout: {
+      title: 'ベイルアウトガスがありません',
+      text: 'ループが故障したときにオープンサーキットで呼吸できるタンクを追加してください。',
+    },
+    bailoutShort: {title: 'ベイルアウト不足：{{gas}}'},
+    bailoutUnderReserve: {title: 'ベイルアウト時に{{gas}}が予備圧を下回ります'},
+    bailoutUnbreathable: {
+      title: '{{depth}}で呼吸できるベイルアウトガスがありません',
+      text: 'その深度で{{gas}}のppO2は{{ppO2}}\u00a0barです。この深度用のベイルアウトガスを追加してください。',
+    },
+    bailoutOutOfRange: {title: '{{depth}}からのベイルアウトを計画できません'},
+    bailoutStops: {
+      title: 'ベイルアウト時は減圧停止が必要です',
+      text: 'ループでは停止不要ですが、{{depth}}からのベイルアウトには停止が必要です。',
+    },
+    bailoutCns: {title: 'ベイルアウト時の酸素曝露が高くなります'},
+    scrubber: {
+      title: 'スクラバーの使用時間を超えます',
+      text: 'ダイブは{{time}}かかりますが、1回の充填で使えるのは{{limit}}です。',
+    },
     outOfRange: {
       title: 'プランが対応範囲外です',
       tooLong:
@@ -486,6 +722,8 @@ const ja: WithoutSingulars<typeof en> = {
       text: 'プランでこのガスを呼吸する{{depth}}では、ppO2が{{ppO2}} barしかありません。この深度用に、より酸素濃度の高いガスを携行してください。',
     },
     hypoxicAtSurface: {
+      diluent:
+        '水面でのppO2は{{ppO2}}\u00a0barしかありません。浅場では呼吸やループのフラッシュに使わないでください。',
       title: '{{gas}}は水面では低酸素です',
       danger:
         '水面でのppO2は{{ppO2}} barしかありません。減圧ガスの1つをトラベルガスに指定してください。',
@@ -502,7 +740,7 @@ const ja: WithoutSingulars<typeof en> = {
     },
     minimumGas: {
       title: '2人で分けるには不足：{{gas}}',
-      text: '{{depth}}からは2人で{{needed}}が必要ですが、プランではその地点の残圧は{{planned}}です。',
+      text: 'ガス切れのバディと{{depth}}から直接浮上するには{{needed}}が必要ですが、プランではその時点で{{planned}}です。',
     },
     cns: {
       title: '酸素曝露量が多くなります',

@@ -40,6 +40,8 @@ const en = {
       'The next dive keeps its start time, and later dives are planned without this one.',
   },
   options: {
+    none: 'No rule',
+    sixths: 'Sixths',
     title: 'More options',
     rates: 'Down / up',
     sac: 'SAC',
@@ -157,6 +159,8 @@ const fr: typeof en = {
       'La plongée suivante garde son heure de départ, et les plongées ultérieures sont planifiées sans celle-ci.',
   },
   options: {
+    none: 'Aucune',
+    sixths: 'Sixièmes',
     title: 'Plus d’options',
     rates: 'Descente / remontée',
     sac: 'SAC',
@@ -279,6 +283,8 @@ const de: typeof en = {
       'Der nächste Tauchgang behält seine Startzeit, und spätere Tauchgänge werden ohne diesen geplant.',
   },
   options: {
+    none: 'Keine',
+    sixths: 'Sechstel',
     title: 'Weitere Optionen',
     rates: 'Ab / auf',
     sac: 'AMV',
@@ -399,6 +405,8 @@ const es: typeof en = {
       'La inmersión siguiente conserva su hora de inicio, y las posteriores se planifican sin esta.',
   },
   options: {
+    none: 'Ninguna',
+    sixths: 'Sextos',
     title: 'Más opciones',
     rates: 'Descenso / ascenso',
     sac: 'CAS',
@@ -519,6 +527,8 @@ const it: typeof en = {
       'L’immersione seguente mantiene la sua ora di inizio, e le successive sono pianificate senza questa.',
   },
   options: {
+    none: 'Nessuna',
+    sixths: 'Sesti',
     title: 'Altre opzioni',
     rates: 'Discesa / risalita',
     sac: 'SAC',
@@ -638,6 +648,8 @@ const ja: WithoutSingulars<typeof en> = {
       '次のダイブの開始時刻は変わらず、以降のダイブはこのダイブを除いて計算されます。',
   },
   options: {
+    none: 'なし',
+    sixths: '6分の1',
     title: '詳細設定',
     rates: '潜降 / 浮上',
     sac: 'SAC',

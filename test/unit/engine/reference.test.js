@@ -1,5 +1,7 @@
 import {readTrips} from '../../../dev/replay/read-trips';
 import {replay} from '../../../dev/replay/replay';
+import feet from '../../fixtures/feet.json';
+import loop from '../../fixtures/loop.json';
 import plans from '../../fixtures/plans.json';
 
 const oxygenSlack = wanted => 0.02 * wanted + 0.2;
@@ -20,17 +22,28 @@ const settle = (actual, wanted, tolerance) => {
   return Math.abs(actual - wanted) <= tolerance(wanted) ? wanted : actual;
 };
 
+/** Only the keys that the reference has. */
 const settled = (row, wanted) =>
   Object.fromEntries(
-    Object.entries(row).map(([key, value]) => [
-      key,
-      TOLERANCES[key] ? settle(value, wanted[key], TOLERANCES[key]) : value,
-    ]),
+    Object.keys(wanted).map(key => {
+      if (key === 'bailout') {
+        return [key, settled(row.bailout, wanted.bailout)];
+      }
+      return [
+        key,
+        TOLERANCES[key]
+          ? settle(row[key], wanted[key], TOLERANCES[key])
+          : row[key],
+      ];
+    }),
   );
 
-test.each(plans)('matches the reference plan: $id', trip => {
-  const rows = replay(readTrips([trip])[0]);
-  expect(rows.map((row, i) => settled(row, trip.expected[i]))).toEqual(
-    trip.expected,
-  );
-});
+test.each([...plans, ...feet, ...loop])(
+  'matches the reference plan: $id',
+  trip => {
+    const rows = replay(readTrips([trip])[0]);
+    expect(rows.map((row, i) => settled(row, trip.expected[i]))).toEqual(
+      trip.expected,
+    );
+  },
+);

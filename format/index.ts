@@ -74,15 +74,16 @@ export const createFormat = (
     lowPpO2: (bar: number) => plain(roundDown(bar, 2)),
 
     depth: as('depth'),
-    /** As dive tables label it, unless it lies between their depths. */
-    stopDepth: (metres: number) =>
-      amount(metres % 3 ? 'depth' : 'stopDepth', metres),
+    /** Its true depth: 21 m is 69 ft, and 70 ft is 21.3 m. */
+    stopDepth: as('depth', roundNearest),
     elevation: as('elevation', roundNearest),
     surfacePressure: as('airPressure', roundNearest),
     rate: as('rate'),
     minutes: as('minutes'),
     share: as('percent'),
     pressure: as('pressure', roundNearest),
+    /** As it is compared with its limits. */
+    density: as('density', roundNearest),
 
     time: as('minutes', roundUp),
     /** CNS or a gradient factor, shown as 0 where it is negative. */
@@ -91,7 +92,6 @@ export const createFormat = (
     pressureNeeded: as('pressure', roundUp),
     depthFelt: as('depth', roundUp),
     ceiling: as('depth', roundUp),
-    density: as('density', roundUp),
 
     timeLimit: as('minutes', roundDown),
     depthLimit: as('depth', roundDown),

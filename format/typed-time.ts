@@ -19,17 +19,27 @@ const WITH_SEPARATOR = {
 };
 
 /**
- * Reads h:mm into minutes. Keypads have no colon, so `130` is 1:30 too. One or
- * two digits are minutes of a duration, and the hour of a time of day.
+ * Reads h:mm into minutes. Keypads have no colon, so `130` is 1:30 too. Digits
+ * that cannot be h:mm, as `90` or `180`, are minutes of a duration. One or two
+ * are the hour of a time of day.
  */
 export const readTime = (typed: string, kind: TimeKind): Reading => {
   const text = plainDigits(typed);
-  if (/^\d\d?$/.test(text)) {
-    return {value: Number(text) * (kind === 'clock' ? 60 : 1)};
-  }
   const parts =
     WITH_SEPARATOR[kind].exec(text) ?? /^(\d+) ?([0-5]\d)$/.exec(text);
-  return parts
-    ? {value: Number(parts[1]) * 60 + Number(parts[2] ?? 0)}
-    : {error: 'notTime'};
+  if (parts) {
+    return {value: Number(parts[1]) * 60 + Number(parts[2] ?? 0)};
+  }
+  if (kind === 'clock') {
+    return /^\d\d?$/.test(text)
+      ? {value: Number(text) * 60}
+      : {error: 'notTime'};
+  }
+  return /^\d+$/.test(text) ? {value: Number(text)} : {error: 'notTime'};
+};
+
+/** The minutes that a duration read as h:mm may have meant instead: `120` is also 2:00. */
+export const alsoMinutes = (typed: string): number | undefined => {
+  const text = plainDigits(typed);
+  return /^[1-9]\d?[0-5]\d$/.test(text) ? Number(text) : undefined;
 };

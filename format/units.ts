@@ -1,3 +1,5 @@
+import {roundNearest} from './rounding';
+
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
@@ -24,8 +26,10 @@ const UNITS = {
     metric: unit('m', 1, 1, 1),
     imperial: unit('ft', FEET_PER_METRE, 0, 5),
   },
-  /** Dive tables call 3 m 10 ft. */
-  stopDepth: {metric: unit('m', 1, 1, 1), imperial: unit('ft', 10 / 3, 0, 5)},
+  stopDepth: {
+    metric: unit('m', 1, 1, 1),
+    imperial: unit('ft', FEET_PER_METRE, 0, 5),
+  },
   elevation: {
     metric: unit('m', 1, 0, 100),
     imperial: unit('ft', FEET_PER_METRE, 0, 500),
@@ -69,10 +73,17 @@ export type Unit = (typeof UNITS)[Quantity][UnitSystem];
 export const unitOf = (quantity: Quantity, system: UnitSystem): Unit =>
   UNITS[quantity][system];
 
+/** Without floating-point noise, so that the same entry is always the same number. */
+export const toStored = (
+  quantity: Quantity,
+  system: UnitSystem,
+  shown: number,
+) => roundNearest(shown / unitOf(quantity, system).perStored, 10);
+
 /** Imperial cylinders are sized by the gas they hold at working pressure. */
 export const capacityL = (volumeL: number, workingPressureBar: number) =>
   (volumeL * workingPressureBar) / BAR_PER_ATMOSPHERE;
 
 /** A starting value that is a round figure in the user's own units. */
 export const roundDepthM = (system: UnitSystem, metres: number, feet: number) =>
-  system === 'metric' ? metres : feet / FEET_PER_METRE;
+  system === 'metric' ? metres : toStored('depth', system, feet);

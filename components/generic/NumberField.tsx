@@ -1,7 +1,7 @@
 import {Icon} from '../../assets/icons';
 import {roundDown, roundNearest, roundUp} from '../../format/rounding';
 import {readNumber} from '../../format/typed-number';
-import {unitOf} from '../../format/units';
+import {toStored, unitOf} from '../../format/units';
 import {isInRange, type Range} from '../../models/limits';
 import {TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
@@ -58,15 +58,16 @@ export const NumberField = ({
   const locale = useLocale();
   const {t, f} = locale;
   const {quantity} = range;
-  const {perStored, step} = unitOf(quantity, f.units);
-  const toStored = (shown: number) => roundNearest(shown / perStored, 10);
+  const {step} = unitOf(quantity, f.units);
 
   const {text, typingError, onChangeText, onBlur} = useTyping(value, onChange, {
     write: stored =>
       f.plain(f.shown(quantity, stored, range.whole && roundNearest)),
     read: typed => {
       const reading = readNumber(typed, range.whole !== undefined);
-      return 'value' in reading ? {value: toStored(reading.value)} : reading;
+      return 'value' in reading
+        ? {value: toStored(quantity, f.units, reading.value)}
+        : reading;
     },
   });
   const outOfRange = isInRange(value, range)
@@ -80,7 +81,7 @@ export const NumberField = ({
     const least = range.aboveMin ? step : f.shown(quantity, range.min, roundUp);
     const most = f.shown(quantity, range.max, roundDown);
     const next = Math.min(most, Math.max(least, (onGrid + direction) * step));
-    onChange(toStored(next));
+    onChange(toStored(quantity, f.units, next));
   };
 
   return (

@@ -1,9 +1,18 @@
-import {readTime, type TimeKind, writeTime} from '../../format/typed-time';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {
+  alsoMinutes,
+  readTime,
+  type TimeKind,
+  writeTime,
+} from '../../format/typed-time';
 import {isInRange, RANGES} from '../../models/limits';
 import {themedStyles} from '../../stylesheets/theme';
+import {TextButton} from './Button';
 import {Field, useFieldStyles} from './Field';
 import {Input, InputBox} from './Input';
 import {useLocale} from './locale';
+import {ArrivalShield} from './TapGuard';
 import {useTyping} from './useTyping';
 
 interface Props {
@@ -20,10 +29,17 @@ export const TimeField = ({label, error, kind, value, onChange}: Props) => {
   const field = useFieldStyles();
   const {t, f} = useLocale();
   const range = kind === 'clock' ? RANGES.timeOfDayMin : RANGES.intervalMin;
-  const {text, typingError, ...typing} = useTyping(value, onChange, {
+  const {text, typingError, onChangeText, onBlur} = useTyping(value, onChange, {
     read: typed => readTime(typed, kind),
     write: minutes => writeTime(minutes, kind),
   });
+  // Outlives the typed text, which a tap on the offer may tidy first.
+  const [entry, setEntry] = useState('');
+  const asRead = readTime(entry, kind);
+  const otherMin =
+    kind === 'duration' && 'value' in asRead && asRead.value === value
+      ? alsoMinutes(entry)
+      : undefined;
   const outOfRange = isInRange(value, range)
     ? error
     : t('errors.range', {
@@ -45,13 +61,34 @@ export const TimeField = ({label, error, kind, value, onChange}: Props) => {
           selectTextOnFocus
           style={[field.inset, styles.input]}
           value={text}
-          {...typing}
+          onChangeText={typed => {
+            setEntry(typed);
+            onChangeText(typed);
+          }}
+          onBlur={onBlur}
         />
+        {otherMin !== undefined && (
+          <View style={styles.offer}>
+            <TextButton
+              label={t('common.meant', {time: f.interval(otherMin)})}
+              spoken={t('common.use', {value: f.interval(otherMin)})}
+              onPress={() => onChange(otherMin)}
+            />
+            <ArrivalShield />
+          </View>
+        )}
       </InputBox>
     </Field>
   );
 };
 
-const useStyles = themedStyles((_, fonts) => ({
-  input: {fontSize: 20, fontFamily: fonts.bold},
+const useStyles = themedStyles((colors, fonts) => ({
+  input: {
+    flexShrink: 1,
+    minWidth: 0,
+    paddingRight: 0,
+    fontSize: 20,
+    fontFamily: fonts.bold,
+  },
+  offer: {paddingHorizontal: 8, backgroundColor: colors.badge},
 }));

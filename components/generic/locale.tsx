@@ -3,8 +3,6 @@ import {createContext, useContext} from 'react';
 import type {Format} from '../../format';
 import type {Language} from '../../translation/languages';
 
-export {Presentation} from './Presentation';
-
 /** Strings (`t`) and quantities (`f`) in the user's language and units. */
 export interface Locale {
   t: TFunction;

@@ -28,11 +28,14 @@ type Save = (
 export const useSave = () => {
   const locale = useLocale();
   const commit: Save = useCommit();
-  const {run, notice} = useAction(useLibrary());
+  const {run, runEach, notice} = useAction(useLibrary());
+  const onFailure = (error: unknown) => failureOf(locale, error);
   const save: Save = (edit, onSaved, undoLabel) =>
-    run(
-      () => commit(edit, onSaved, undoLabel),
-      error => failureOf(locale, error),
-    );
-  return {save, notice};
+    run(() => commit(edit, onSaved, undoLabel), onFailure);
+  return {
+    save,
+    /** For what is stored as it is entered: `save` ignores a call while one runs. */
+    saveEach: (edit: Edit) => runEach(() => commit(edit), onFailure),
+    notice,
+  };
 };

@@ -1,7 +1,13 @@
+import {namedStopM} from '../../engine';
+import type {UnitSystem} from '../../format/units';
 import {RANGES} from '../../models/limits';
-import {type Settings, waterTypeField} from '../../models/settings';
+import {
+  type Settings,
+  settingsSchema,
+  waterTypeField,
+} from '../../models/settings';
 import {Choice} from '../generic/Choice';
-import {useLocale} from '../generic/locale';
+import {type Locale, useLocale} from '../generic/locale';
 import {NumberFields} from '../generic/NumberFields';
 
 interface Props<Key extends keyof Settings> {
@@ -18,7 +24,46 @@ export const RateFields = (props: Props<'descentRate' | 'ascentRate'>) => (
   />
 );
 
-export const WaterChoice = ({value, onChange}: Props<'waterType'>) => {
+export const LimitFields = (props: Props<'ppO2Bottom' | 'ppO2Deco'>) => (
+  <NumberFields
+    ranges={{ppO2Bottom: RANGES.ppO2, ppO2Deco: RANGES.ppO2}}
+    {...props}
+  />
+);
+
+/** Its true depth, on the stops of `units`. */
+export const lastStopName = (
+  {f}: Locale,
+  units: UnitSystem,
+  lastStopM: Settings['lastStopM'],
+) => f.stopDepth(namedStopM(units, lastStopM));
+
+interface LastStopProps extends Pick<Props<'lastStopM'>, 'onChange'> {
+  /** Of the stops, which need not be the user's. */
+  units: UnitSystem;
+  value: Settings['lastStopM'];
+}
+
+export const LastStopChoice = ({units, value, onChange}: LastStopProps) => {
+  const locale = useLocale();
+  return (
+    <Choice
+      label={locale.t('settings.lastStop')}
+      options={[...settingsSchema.shape.lastStopM.values].map(lastStopM => ({
+        value: lastStopM,
+        label: lastStopName(locale, units, lastStopM),
+      }))}
+      value={value}
+      onChange={lastStopM => onChange({lastStopM})}
+    />
+  );
+};
+
+export const WaterChoice = ({
+  value,
+  hint,
+  onChange,
+}: Props<'waterType'> & {hint?: string}) => {
   const {t} = useLocale();
   return (
     <Choice
@@ -27,6 +72,7 @@ export const WaterChoice = ({value, onChange}: Props<'waterType'>) => {
         value: type,
         label: t(`options.${type}`),
       }))}
+      hint={hint}
       value={value.waterType}
       onChange={waterType => onChange({waterType})}
     />

@@ -142,6 +142,7 @@ const en = {
     undo: 'Undo',
     keepChange: 'Keep the change',
     deleted: 'Deleted “{{name}}”',
+    meant: '{{time}}?',
   },
   leave: {
     title: 'Save your changes?',
@@ -159,7 +160,6 @@ const en = {
     units: 'Units',
     metric: 'Metric',
     imperial: 'Imperial',
-    allDives: 'For all dives, saved ones too',
     lastStop: 'Last stop',
     newDives: 'For new dives',
     data: 'Your data',
@@ -167,6 +167,40 @@ const en = {
       'Your data lives only on this phone and is left out of cloud backups. Nothing is collected or sent unless you share it.',
     about: 'About',
     version: 'Version',
+    atOnce: 'Changes are saved at once.',
+    invalid: 'An entry is not valid, so that setting stays as it was.',
+    waterHint:
+      'For a trip’s first dive. A dive added later takes the water of the dive before it.',
+  },
+  replan: {
+    offer: 'Saved dives keep their own last stop and ppO₂ limits.',
+    title: 'Apply to saved trips',
+    apply: 'Apply',
+    applied: 'Settings applied to saved trips',
+    allTrips: 'All trips',
+    runTime: '{{name}}: run time from {{from}} to {{to}}',
+    noPlan: 'no plan',
+    gained: 'New danger: {{danger}}',
+    lost: 'No longer reported: {{danger}}',
+    unchanged: 'No run time or danger changes.',
+    follows: '“{{name}}” keeps its settings, but follows dives that change.',
+    showAll: 'Show all {{number}}',
+  },
+  imperialStops: {
+    offer:
+      'Dives planned in metres keep their stops every 3\u00a0m, so 21\u00a0m shows as 69\u00a0ft.',
+    move: 'Move stops to feet',
+    effect:
+      'Stops move to multiples of 10\u00a0ft, which lie a little deeper. Depths and bottom times stay.',
+    moved: 'Stops moved to feet',
+  },
+  metricStops: {
+    offer:
+      'Dives planned in feet keep their stops every 10\u00a0ft, so 70\u00a0ft shows as 21.3\u00a0m.',
+    move: 'Move stops to metres',
+    effect:
+      'Stops move to multiples of 3\u00a0m, which lie a little shallower. Depths and bottom times stay.',
+    moved: 'Stops moved to metres',
   },
   licences: {
     title: 'Licences',
@@ -322,6 +356,7 @@ const fr: typeof en = {
     undo: 'Annuler',
     keepChange: 'Garder la modification',
     deleted: 'Suppression de «\u00a0{{name}}\u00a0»',
+    meant: '{{time}}\u00a0?',
   },
   leave: {
     title: 'Enregistrer vos modifications\u00a0?',
@@ -340,7 +375,6 @@ const fr: typeof en = {
     units: 'Unités',
     metric: 'Métriques',
     imperial: 'Impériales',
-    allDives: 'Pour toutes les plongées, même enregistrées',
     lastStop: 'Dernier palier',
     newDives: 'Pour les nouvelles plongées',
     data: 'Vos données',
@@ -348,6 +382,42 @@ const fr: typeof en = {
       'Vos données ne se trouvent que sur ce téléphone et sont exclues des sauvegardes dans le cloud. Rien n’est collecté ni envoyé, sauf ce que vous partagez.',
     about: 'À propos',
     version: 'Version',
+    atOnce: 'Les modifications sont enregistrées aussitôt.',
+    invalid: 'Une saisie n’est pas valide\u00a0: ce réglage reste inchangé.',
+    waterHint:
+      'Pour la première plongée d’un voyage. Les suivantes reprennent l’eau de la précédente.',
+  },
+  replan: {
+    offer:
+      'Les plongées enregistrées gardent leur dernier palier et leurs limites de PpO₂.',
+    title: 'Appliquer aux voyages enregistrés',
+    apply: 'Appliquer',
+    applied: 'Réglages appliqués aux voyages enregistrés',
+    allTrips: 'Tous les voyages',
+    runTime: '{{name}}\u00a0: runtime de {{from}} à {{to}}',
+    noPlan: 'aucun plan',
+    gained: 'Nouveau danger\u00a0: {{danger}}',
+    lost: 'N’est plus signalé\u00a0: {{danger}}',
+    unchanged: 'Aucun runtime ni danger ne change.',
+    follows:
+      '«\u00a0{{name}}\u00a0» garde ses réglages, mais suit des plongées qui changent.',
+    showAll: 'Afficher les {{number}}',
+  },
+  imperialStops: {
+    offer:
+      'Les plongées planifiées en mètres gardent un palier tous les 3\u00a0m\u00a0: 21\u00a0m s’affiche 69\u00a0ft.',
+    move: 'Passer les paliers en pieds',
+    effect:
+      'Les paliers passent aux multiples de 10\u00a0ft, un peu plus profonds. Les profondeurs et les temps de fond restent.',
+    moved: 'Paliers passés en pieds',
+  },
+  metricStops: {
+    offer:
+      'Les plongées planifiées en pieds gardent un palier tous les 10\u00a0ft\u00a0: 70\u00a0ft s’affiche 21,3\u00a0m.',
+    move: 'Passer les paliers en mètres',
+    effect:
+      'Les paliers passent aux multiples de 3\u00a0m, un peu moins profonds. Les profondeurs et les temps de fond restent.',
+    moved: 'Paliers passés en mètres',
   },
   licences: {
     title: 'Licences',
@@ -501,6 +571,7 @@ const de: typeof en = {
     undo: 'Rückgängig',
     keepChange: 'Änderung behalten',
     deleted: '„{{name}}“ gelöscht',
+    meant: '{{time}}?',
   },
   leave: {
     title: 'Änderungen sichern?',
@@ -519,7 +590,6 @@ const de: typeof en = {
     units: 'Einheiten',
     metric: 'Metrisch',
     imperial: 'Imperial',
-    allDives: 'Für alle Tauchgänge, auch gespeicherte',
     lastStop: 'Letzter Stopp',
     newDives: 'Für neue Tauchgänge',
     data: 'Deine Daten',
@@ -527,6 +597,43 @@ const de: typeof en = {
       'Deine Daten liegen nur auf diesem Handy und sind von Cloud-Backups ausgenommen. Nichts wird erfasst oder gesendet, außer du teilst es.',
     about: 'Über die App',
     version: 'Version',
+    atOnce: 'Änderungen werden sofort gespeichert.',
+    invalid:
+      'Eine Eingabe ist ungültig, daher bleibt diese Einstellung, wie sie war.',
+    waterHint:
+      'Für den ersten Tauchgang einer Reise. Weitere übernehmen das Wasser des vorigen.',
+  },
+  replan: {
+    offer:
+      'Gespeicherte Tauchgänge behalten ihren letzten Stopp und ihre ppO₂-Limits.',
+    title: 'Auf gespeicherte Reisen anwenden',
+    apply: 'Anwenden',
+    applied: 'Einstellungen auf gespeicherte Reisen angewendet',
+    allTrips: 'Alle Reisen',
+    runTime: '{{name}}: Laufzeit von {{from}} auf {{to}}',
+    noPlan: 'kein Plan',
+    gained: 'Neue Gefahr: {{danger}}',
+    lost: 'Nicht mehr gemeldet: {{danger}}',
+    unchanged: 'Laufzeiten und Gefahren bleiben gleich.',
+    follows:
+      '„{{name}}“ behält die Einstellungen, folgt aber auf Tauchgänge, die sich ändern.',
+    showAll: 'Alle {{number}} zeigen',
+  },
+  imperialStops: {
+    offer:
+      'In Metern geplante Tauchgänge behalten ihre Stopps alle 3\u00a0m; 21\u00a0m erscheint als 69\u00a0ft.',
+    move: 'Stopps auf Fuß umstellen',
+    effect:
+      'Die Stopps rücken auf Vielfache von 10\u00a0ft, die etwas tiefer liegen. Tiefen und Grundzeiten bleiben.',
+    moved: 'Stopps auf Fuß umgestellt',
+  },
+  metricStops: {
+    offer:
+      'In Fuß geplante Tauchgänge behalten ihre Stopps alle 10\u00a0ft; 70\u00a0ft erscheint als 21,3\u00a0m.',
+    move: 'Stopps auf Meter umstellen',
+    effect:
+      'Die Stopps rücken auf Vielfache von 3\u00a0m, die etwas flacher liegen. Tiefen und Grundzeiten bleiben.',
+    moved: 'Stopps auf Meter umgestellt',
   },
   licences: {
     title: 'Lizenzen',
@@ -679,6 +786,7 @@ const es: typeof en = {
     undo: 'Deshacer',
     keepChange: 'Mantener el cambio',
     deleted: 'Se eliminó «{{name}}»',
+    meant: '¿{{time}}?',
   },
   leave: {
     title: '¿Guardar los cambios?',
@@ -696,7 +804,6 @@ const es: typeof en = {
     units: 'Unidades',
     metric: 'Métricas',
     imperial: 'Imperiales',
-    allDives: 'Para todas las inmersiones, también las guardadas',
     lastStop: 'Última parada',
     newDives: 'Para inmersiones nuevas',
     data: 'Tus datos',
@@ -704,6 +811,42 @@ const es: typeof en = {
       'Tus datos solo están en este teléfono y quedan fuera de las copias de seguridad en la nube. No se recopila ni se envía nada, salvo que lo compartas.',
     about: 'Acerca de',
     version: 'Versión',
+    atOnce: 'Los cambios se guardan al instante.',
+    invalid: 'Un dato no es válido, así que ese ajuste queda como estaba.',
+    waterHint:
+      'Para la primera inmersión de un viaje. Las siguientes toman el agua de la anterior.',
+  },
+  replan: {
+    offer:
+      'Las inmersiones guardadas conservan su última parada y sus límites de ppO₂.',
+    title: 'Aplicar a los viajes guardados',
+    apply: 'Aplicar',
+    applied: 'Ajustes aplicados a los viajes guardados',
+    allTrips: 'Todos los viajes',
+    runTime: '{{name}}: tiempo acumulado de {{from}} a {{to}}',
+    noPlan: 'sin plan',
+    gained: 'Nuevo peligro: {{danger}}',
+    lost: 'Ya no se avisa: {{danger}}',
+    unchanged: 'No cambia ningún tiempo ni peligro.',
+    follows:
+      '«{{name}}» conserva sus ajustes, pero sigue a inmersiones que cambian.',
+    showAll: 'Mostrar las {{number}}',
+  },
+  imperialStops: {
+    offer:
+      'Las inmersiones planificadas en metros conservan sus paradas cada 3\u00a0m: 21\u00a0m aparece como 69\u00a0ft.',
+    move: 'Pasar las paradas a pies',
+    effect:
+      'Las paradas pasan a múltiplos de 10\u00a0ft, algo más profundos. Las profundidades y los tiempos de fondo no cambian.',
+    moved: 'Paradas pasadas a pies',
+  },
+  metricStops: {
+    offer:
+      'Las inmersiones planificadas en pies conservan sus paradas cada 10\u00a0ft: 70\u00a0ft aparece como 21,3\u00a0m.',
+    move: 'Pasar las paradas a metros',
+    effect:
+      'Las paradas pasan a múltiplos de 3\u00a0m, algo menos profundos. Las profundidades y los tiempos de fondo no cambian.',
+    moved: 'Paradas pasadas a metros',
   },
   licences: {
     title: 'Licencias',
@@ -859,6 +1002,7 @@ const it: typeof en = {
     undo: 'Annulla',
     keepChange: 'Mantieni la modifica',
     deleted: 'Hai eliminato «{{name}}»',
+    meant: '{{time}}?',
   },
   leave: {
     title: 'Salvare le modifiche?',
@@ -877,7 +1021,6 @@ const it: typeof en = {
     units: 'Unità',
     metric: 'Metriche',
     imperial: 'Imperiali',
-    allDives: 'Per tutte le immersioni, anche quelle salvate',
     lastStop: 'Ultima tappa',
     newDives: 'Per le nuove immersioni',
     data: 'I tuoi dati',
@@ -885,6 +1028,42 @@ const it: typeof en = {
       'I tuoi dati si trovano solo su questo telefono e sono esclusi dai backup nel cloud. Nulla viene raccolto o inviato, a meno che non sia tu a condividerlo.',
     about: 'Informazioni',
     version: 'Versione',
+    atOnce: 'Le modifiche vengono salvate subito.',
+    invalid: 'Un valore non è valido, quindi quell’impostazione resta com’era.',
+    waterHint:
+      'Per la prima immersione di un viaggio. Le successive riprendono l’acqua della precedente.',
+  },
+  replan: {
+    offer:
+      'Le immersioni salvate mantengono la loro ultima tappa e i loro limiti di ppO₂.',
+    title: 'Applica ai viaggi salvati',
+    apply: 'Applica',
+    applied: 'Impostazioni applicate ai viaggi salvati',
+    allTrips: 'Tutti i viaggi',
+    runTime: '{{name}}: runtime da {{from}} a {{to}}',
+    noPlan: 'nessun piano',
+    gained: 'Nuovo pericolo: {{danger}}',
+    lost: 'Non più segnalato: {{danger}}',
+    unchanged: 'Nessun runtime o pericolo cambia.',
+    follows:
+      '«{{name}}» mantiene le sue impostazioni, ma segue immersioni che cambiano.',
+    showAll: 'Mostra tutte e {{number}}',
+  },
+  imperialStops: {
+    offer:
+      'Le immersioni pianificate in metri mantengono le tappe ogni 3\u00a0m: 21\u00a0m appare come 69\u00a0ft.',
+    move: 'Porta le tappe in piedi',
+    effect:
+      'Le tappe passano ai multipli di 10\u00a0ft, un po’ più profondi. Profondità e tempi di fondo restano.',
+    moved: 'Tappe portate in piedi',
+  },
+  metricStops: {
+    offer:
+      'Le immersioni pianificate in piedi mantengono le tappe ogni 10\u00a0ft: 70\u00a0ft appare come 21,3\u00a0m.',
+    move: 'Porta le tappe in metri',
+    effect:
+      'Le tappe passano ai multipli di 3\u00a0m, un po’ meno profondi. Profondità e tempi di fondo restano.',
+    moved: 'Tappe portate in metri',
   },
   licences: {
     title: 'Licenze',
@@ -1038,6 +1217,7 @@ const ja: WithoutSingulars<typeof en> = {
     undo: '元に戻す',
     keepChange: '変更をそのままにする',
     deleted: '「{{name}}」を削除しました',
+    meant: '{{time}}？',
   },
   leave: {
     title: '変更を保存しますか？',
@@ -1055,7 +1235,6 @@ const ja: WithoutSingulars<typeof en> = {
     units: '単位',
     metric: 'メートル法',
     imperial: 'ヤード・ポンド法',
-    allDives: '全ダイブに適用（保存済みも）',
     lastStop: '最終停止',
     newDives: '新しいダイブに適用',
     data: 'データ',
@@ -1063,6 +1242,40 @@ const ja: WithoutSingulars<typeof en> = {
       'データはこの端末にのみ保存され、クラウドバックアップの対象外です。ご自身で共有しない限り、収集も送信もされません。',
     about: 'このアプリについて',
     version: 'バージョン',
+    atOnce: '変更はすぐに保存されます。',
+    invalid: '入力が正しくないため、その設定は元のままです。',
+    waterHint:
+      'ツアーの最初のダイブに使います。以降のダイブは直前のダイブの水を引き継ぎます。',
+  },
+  replan: {
+    offer: '保存済みのダイブは、それぞれの最終停止深度とppO2上限のままです。',
+    title: '保存済みのツアーに適用',
+    apply: '適用',
+    applied: '保存済みのツアーに設定を適用しました',
+    allTrips: 'すべてのツアー',
+    runTime: '{{name}}：ランタイム {{from}} から {{to}} へ',
+    noPlan: 'プランなし',
+    gained: '新たな危険：{{danger}}',
+    lost: '表示されなくなる危険：{{danger}}',
+    unchanged: 'ランタイムと危険に変化はありません。',
+    follows: '「{{name}}」の設定は変わりませんが、その前のダイブが変わります。',
+    showAll: '{{number}}件すべて表示',
+  },
+  imperialStops: {
+    offer:
+      'メートルで計画したダイブは3\u00a0mごとの停止のままで、21\u00a0mは69\u00a0ftと表示されます。',
+    move: '停止深度をフィートに変更',
+    effect:
+      '停止深度は少し深い10\u00a0ftの倍数になります。深度とボトムタイムは変わりません。',
+    moved: '停止深度をフィートに変更しました',
+  },
+  metricStops: {
+    offer:
+      'フィートで計画したダイブは10\u00a0ftごとの停止のままで、70\u00a0ftは21.3\u00a0mと表示されます。',
+    move: '停止深度をメートルに変更',
+    effect:
+      '停止深度は少し浅い3\u00a0mの倍数になります。深度とボトムタイムは変わりません。',
+    moved: '停止深度をメートルに変更しました',
   },
   licences: {
     title: 'ライセンス',

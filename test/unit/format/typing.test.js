@@ -1,5 +1,5 @@
 import {readNumber} from '../../../format/typed-number';
-import {readTime, writeTime} from '../../../format/typed-time';
+import {alsoMinutes, readTime, writeTime} from '../../../format/typed-time';
 
 const outcome = reading => reading.value ?? reading.error;
 
@@ -39,7 +39,10 @@ test.each([
   ['9.30', 'notTime', 570],
   ['1,5', 'notTime', 'notTime'],
   ['1:5', 'notTime', 'notTime'],
-  ['190', 'notTime', 'notTime'],
+  ['90', 90, 5400],
+  ['120', 80, 80],
+  ['180', 180, 'notTime'],
+  ['１０８０', 1080, 'notTime'],
   ['', 'notTime', 'notTime'],
 ])(
   '%j is %j as a duration and %j as a time of day',
@@ -48,6 +51,18 @@ test.each([
     expect(outcome(readTime(text, 'clock'))).toBe(clock);
   },
 );
+
+test.each([
+  ['120', 120],
+  ['１５０', 150],
+  ['1440', 1440],
+  ['1:20', undefined],
+  ['0120', undefined],
+  ['180', undefined],
+  ['45', undefined],
+])('the interval %j may also mean %j minutes', (text, minutes) => {
+  expect(alsoMinutes(text)).toBe(minutes);
+});
 
 test('every interval reads back as it is written, with or without the colon', () => {
   const wrong = Array.from({length: 60000}, (_, minutes) =>

@@ -1,0 +1,77 @@
+import {
+  chainOf,
+  isDanger,
+  planGradually,
+  planOf,
+  type PlanResult,
+  type TripDive,
+  type Warning,
+  type Work,
+} from '../engine';
+import {roundUp} from '../format/rounding';
+import type {Library} from '../models/library';
+
+export interface PlanChange {
+  before: TripDive;
+  after: TripDive;
+  /** The first diver whose run time shows differently, or -1. */
+  member: number;
+  /** Each diver's results, with only the dangers that come or go. */
+  gained: PlanResult[];
+  lost: PlanResult[];
+}
+
+const keyOf = (warning: Warning) =>
+  warning.code + ('gas' in warning ? warning.gas.id : '');
+
+const dangersOnlyIn = (one: TripDive, other: TripDive): PlanResult[] =>
+  one.results.map((result, member) => {
+    const known = other.results[member]?.warnings.filter(isDanger).map(keyOf);
+    return {
+      ...result,
+      warnings: result.warnings.filter(
+        warning => isDanger(warning) && !known?.includes(keyOf(warning)),
+      ),
+    };
+  });
+
+export const hasWarnings = (results: PlanResult[]) =>
+  results.some(({warnings}) => warnings.length > 0);
+
+const shownRunTime = (tripDive: TripDive, member: number) =>
+  roundUp(planOf(tripDive, member)?.totalRunTimeMin ?? 0);
+
+const changeOf = (before: TripDive, after: TripDive): PlanChange => ({
+  before,
+  after,
+  member: after.results.findIndex(
+    (_, member) => shownRunTime(before, member) !== shownRunTime(after, member),
+  ),
+  gained: dangersOnlyIn(after, before),
+  lost: dangersOnlyIn(before, after),
+});
+
+/**
+ * By trip, the dives whose run time or dangers differ between two libraries of
+ * the same dives. Tissues carry across trips, so untouched trips are planned too.
+ */
+export function* planChanges(
+  from: Library,
+  to: Library,
+): Work<Map<string, PlanChange[]>> {
+  const changes = new Map<string, PlanChange[]>();
+  for (const trip of from.trips) {
+    const before = yield* planGradually(chainOf(trip, from));
+    const after = yield* planGradually(chainOf(trip, to));
+    changes.set(
+      trip.id,
+      before
+        .map((tripDive, index) => changeOf(tripDive, after[index]))
+        .filter(
+          ({member, gained, lost}) =>
+            member >= 0 || hasWarnings(gained) || hasWarnings(lost),
+        ),
+    );
+  }
+  return changes;
+}

@@ -4,11 +4,18 @@ import {useMemo} from 'react';
 import {APP_NAME} from '../assets/Logo';
 import {useTheme} from '../stylesheets/theme';
 import {BackupScreen} from './backup';
+import {BlenderScreen} from './blender';
+import {CompareScreen} from './compare';
 import {DiverEditorScreen} from './divereditor';
 import {DiversScreen} from './divers';
 import {ExportScreen} from './export';
+import {FillsScreen} from './fills';
 import {LicencesScreen} from './licences';
+import {LogImportScreen} from './logimport';
+import {NoStopScreen} from './nostop';
 import {PlannerScreen} from './planner';
+import {PrintScreen} from './print';
+import {RangeScreen} from './range';
 import type {Routes} from './routes';
 import {SettingsScreen} from './settings';
 import {ShareScreen} from './share';
@@ -39,7 +46,11 @@ export const Screens = () => {
       <Stack.Navigator screenOptions={OPTIONS}>
         <Stack.Screen name="Trips" component={TripsScreen} />
         <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-        <Stack.Screen name="Planner" component={PlannerScreen} />
+        <Stack.Screen
+          name="Planner"
+          component={PlannerScreen}
+          options={DRAGS_SIDEWAYS}
+        />
         <Stack.Screen
           name="Tissues"
           component={TissuesScreen}
@@ -52,6 +63,13 @@ export const Screens = () => {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="NoStop" component={NoStopScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="Range" component={RangeScreen} />
+        <Stack.Screen name="Print" component={PrintScreen} />
+        <Stack.Screen name="Fills" component={FillsScreen} />
+        <Stack.Screen name="Blender" component={BlenderScreen} />
+        <Stack.Screen name="LogImport" component={LogImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,25 +4,42 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {DiveIds} from '../state/open-dive';
+import type {BackupParams} from './backup';
+import type {BlenderParams} from './blender';
+import type {CompareParams} from './compare';
+import type {DiverEditorParams} from './divereditor';
+import type {FillsParams} from './fills';
+import type {LogImportParams} from './logimport';
+import type {NoStopParams} from './nostop';
+import type {PlannerParams} from './planner';
+import type {PrintParams} from './print';
+import type {RangeParams} from './range';
+import type {TripDetailParams} from './tripdetail';
 
 /** One diver's view of a dive. `member` is their place in the team. */
-type DiverView = DiveIds & {member: number};
+export type DiverView = DiveIds & {member: number};
 
 export type Routes = {
   Trips: undefined;
-  TripDetail: {tripId: string};
-  Planner: DiveIds;
+  TripDetail: TripDetailParams;
+  Planner: PlannerParams;
   Tissues: DiverView;
   Share: DiverView & {card: 'plan' | 'slate'};
   Export:
     | (DiverView & {scope: 'dive'})
     | {scope: 'trip' | 'all'; tripId?: string};
   Divers: undefined;
-  /** `thenAddDive` goes on to the dive that was waiting for a first diver. */
-  DiverEditor: {diverId?: string; thenAddDive?: DiveIds};
+  DiverEditor: DiverEditorParams;
   Settings: undefined;
   Licences: undefined;
-  Backup: {tripId?: string};
+  Backup: BackupParams;
+  NoStop: NoStopParams;
+  Compare: CompareParams;
+  Range: RangeParams;
+  Print: PrintParams;
+  Fills: FillsParams;
+  Blender: BlenderParams;
+  LogImport: LogImportParams;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

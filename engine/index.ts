@@ -18,7 +18,10 @@ export {
 export {bailoutGases, suitsLevel} from './breathing/gas-choice';
 export {type CylinderRole, gasUse, gaugesAt} from './breathing/gas-use';
 export {COMPARTMENTS} from './coefficients';
+export * from './dived';
 export * from './explore';
+export * from './fills';
+export * from './nostop';
 export {ENGINE_VERSION, planDive} from './plan-dive';
 export {
   pressureAt,

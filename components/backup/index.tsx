@@ -25,6 +25,8 @@ import {OpenedSheet} from './OpenedSheet';
 /** No id has a star in it. */
 const EVERYTHING = '*';
 
+export type BackupParams = {tripId?: string};
+
 export const BackupScreen = ({route, navigation}: ScreenProps<'Backup'>) => {
   const {t} = useLocale();
   const {device} = useServices();

@@ -1,6 +1,7 @@
 import {diverSchema, mixesOf, newAir, newDiver} from '../../models/diver';
 import {saveDiver} from '../../state/edits/divers';
 import {useDivers, useGases} from '../../state/library';
+import type {DiveIds} from '../../state/open-dive';
 import {CylinderFields} from '../gas/CylinderFields';
 import {Button} from '../generic/Button';
 import {FormScroll} from '../generic/FormScroll';
@@ -15,6 +16,11 @@ import {useSave} from '../generic/useSave';
 import type {ScreenProps} from '../routes';
 import {MixList} from './MixList';
 import {GradientFields, SacFields} from './PersonalFields';
+
+export type DiverEditorParams = {
+  diverId?: string /** Goes on to the dive that was waiting for a first diver. */;
+  thenAddDive?: DiveIds;
+};
 
 export const DiverEditorScreen = ({
   route,

@@ -1,40 +1,17 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
-import type {PlannedDive} from '../../engine';
-import {useDivers} from '../../state/library';
 import {useDiveIds, useOpenPlan} from '../../state/open-dive';
-import {useUncountedTrip} from '../../state/summaries';
 import {ProfileChart} from '../chart/ProfileChart';
 import {MARGIN} from '../chart/scale';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Touchable} from '../generic/Touchable';
-import {assumptionsOf} from '../plan/history-text';
 import {PlanDetails} from '../plan/PlanDetails';
 import {PlanTotals} from '../plan/PlanTotals';
 import {useRoutes} from '../routes';
+import {History} from './History';
 import {LaterDives} from './LaterDives';
-
-const History = ({tripDive}: {tripDive: PlannedDive}) => {
-  const divers = useDivers();
-  const locale = useLocale();
-  const assumptions = assumptionsOf(locale, divers, tripDive);
-  const uncounted = useUncountedTrip(tripDive.dive.tripId, tripDive.startMin);
-  return (
-    <>
-      {assumptions.length > 0 && (
-        <Note kind="info" text={assumptions.join('\n')} />
-      )}
-      {uncounted && (
-        <Note
-          kind="caution"
-          text={locale.t('trip.uncounted', {name: uncounted.name})}
-        />
-      )}
-    </>
-  );
-};
 
 export const Results = memo(({member}: {member: number}) => {
   const {t} = useLocale();

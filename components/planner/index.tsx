@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {
+  type DiveIds,
   OpenDive,
   useDiveTrip,
   useDraft,
@@ -19,6 +20,8 @@ const OpenPlanner = () => {
     <Screen />
   );
 };
+
+export type PlannerParams = DiveIds;
 
 export const PlannerScreen = ({route}: ScreenProps<'Planner'>) => {
   const showDiver = useShowDiver();

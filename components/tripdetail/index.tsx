@@ -116,6 +116,8 @@ const TripDetail = (open: OpenTrip) => {
   );
 };
 
+export type TripDetailParams = {tripId: string};
+
 export const TripDetailScreen = ({route}: ScreenProps<'TripDetail'>) => {
   const open = useOpenTrip(route.params.tripId);
   return open ? <TripDetail {...open} /> : <Screen />;

@@ -1,0 +1,5 @@
+import {Screen} from '../generic/Screen';
+
+export type BlenderParams = undefined;
+
+export const BlenderScreen = () => <Screen />;

@@ -13,21 +13,6 @@ export const libraryWith = (dives, trip) => {
   return library;
 };
 
-/** Checks and reads in one go, since a table is absent or hidden while it lags. */
-const settledTable = () => {
-  const shown = selector =>
-    [...document.querySelectorAll(selector)].filter(each =>
-      each.checkVisibility(),
-    );
-  const rows = shown('[role=table]').at(-1)?.querySelectorAll('[role=row]');
-  return (
-    shown('[aria-busy=true]').length === 0 &&
-    [...(rows ?? [])]
-      .slice(1)
-      .map(row => row.innerText.replace(/\s+/g, ' ').trim())
-  );
-};
-
 const appOn = page => {
   const user = userOn(page);
   const {tap, enter} = user;
@@ -72,8 +57,15 @@ const appOn = page => {
       await enter({'Max depth': depth, 'Bottom time': time});
     },
 
-    /** The stop table, a row a line. */
-    table: async () => (await page.waitForFunction(settledTable)).jsonValue(),
+    /** A table without its heads, a row a line. */
+    table: async (name = 'Stop table') => {
+      await user.settled();
+      const rows = await user
+        .control('table', name)
+        .getByRole('row')
+        .allInnerTexts();
+      return rows.slice(1).map(row => row.replace(/\s+/g, ' ').trim());
+    },
     /** Once a save's marker is gone, its staged file is the data. */
     stored: async collection => {
       const files = await dataFiles(page);

@@ -9,7 +9,17 @@ export interface Device {
   shareSheet: ShareSheet;
   photos: Photos;
   capture: Capture;
-  pickFile: PickFile;
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Lets the user put a copy of a file among the phone's own. */
+  saveFile(path: string, mimeType: string): Promise<'saved' | 'cancelled'>;
+  /**
+   * Reports each file that another app opens in this one, starting with any
+   * that launched it. Returns the function that stops listening.
+   */
+  onFileOpened(listener: (file: PickedFile) => void): () => void;
+  /** A font that ships with the app, such as `Inter-Regular`. */
+  readFont(family: string): Promise<Uint8Array>;
   /** The user's BCP 47 language tags, most wanted first. */
   languages(): readonly string[];
 }
@@ -21,9 +31,9 @@ export interface Files {
   /** Creates it if need be, and keeps it out of cloud backups. */
   makeDirectory(path: string): Promise<void>;
   exists(path: string): Promise<boolean>;
-  /** An unreadable file rejects, or on iOS may resolve empty. */
+  /** Rejects alike if it is missing and if it cannot be read. */
   read(path: string): Promise<string>;
-  /** Not atomic: a crash can leave part of the content. */
+  /** Not atomic and not synced: a crash can leave part of it, and a power cut none. */
   write(path: string, content: string, encoding?: 'base64'): Promise<void>;
   /** Onto an existing file, iOS rejects and Android overwrites. */
   move(from: string, to: string): Promise<void>;
@@ -47,10 +57,13 @@ export type Capture = (
   size: {widthPx: number; heightPx: number},
 ) => Promise<string>;
 
+/** A file from outside the app. Check its size before reading all of it. */
 export interface PickedFile {
+  /** May say nothing of its type: Android can hand a file over by a number. */
+  name: string;
   sizeBytes: number;
+  /** As UTF-8 text. */
   read(): Promise<string>;
+  /** All of its bytes, or only the first `count`. */
+  readBytes(count?: number): Promise<Uint8Array>;
 }
-
-/** Resolves to null when the user cancels. */
-export type PickFile = () => Promise<PickedFile | null>;

@@ -19,3 +19,6 @@ export const shareFile = async (device: Device, file: OutgoingFile) =>
 
 export const saveToPhotos = async (device: Device, file: OutgoingFile) =>
   device.photos.save(await writeToCache(device, file));
+
+export const saveToFiles = async (device: Device, file: OutgoingFile) =>
+  device.saveFile(await writeToCache(device, file), file.mimeType);

@@ -2,7 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {RecoilRoot} from 'recoil';
 import {applyChanges} from './atoms';
 import {CacheFlush} from './cache-flush';
-import {SavePreparation} from './save-preparation';
+import {DraftKeeper} from './DraftKeeper';
 import {type Services, ServicesContext} from './services';
 
 export const StateProvider = ({
@@ -13,7 +13,7 @@ export const StateProvider = ({
     <RecoilRoot
       initializeState={({set}) => applyChanges(set, services.storage.library)}>
       <CacheFlush />
-      <SavePreparation />
+      <DraftKeeper />
       {children}
     </RecoilRoot>
   </ServicesContext>

@@ -44,6 +44,12 @@ export const gasesState = stored<Library['gases']>('gases');
 export const settingsState = stored<Library['settings']>('settings');
 export const quickPlanState = stored<Library['quickPlan']>('quickPlan');
 
+/** The last edit, if it has a label, with the collections that it replaced. */
+export const undoState = stored<{label: string; before: Changes} | null>(
+  'undo',
+  null,
+);
+
 export const libraryState = derived<Library>('library', get => ({
   trips: get(tripsState),
   dives: get(divesState),

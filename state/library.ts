@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import {useRecoilCallback, useRecoilValue} from 'recoil';
+import {completeChanges} from '../models/changes';
 import {tripStartMin} from '../models/clock';
 import type {Changes, Library} from '../models/library';
 import {
@@ -10,6 +11,7 @@ import {
   libraryState,
   settingsState,
   tripsState,
+  undoState,
 } from './atoms';
 import {useServices} from './services';
 
@@ -32,28 +34,40 @@ const useReadLibrary = () =>
     [],
   );
 
-export type Edit = (library: Library) => Changes;
+/** `keepsStamps` is for trips that bring their own `changedAt`, as from a file. */
+export type Edit = (library: Library) => Changes & {keepsStamps?: boolean};
+
+const replacedBy = (changes: Changes, library: Library): Changes =>
+  Object.fromEntries(Object.entries(library).filter(([key]) => key in changes));
 
 /**
  * Stores an edit and only then shows it, so a screen never shows what was not
  * saved. Edits wait their turn, so each one sees those before it. What
  * `onShown` does, such as leaving a screen, is drawn together with the edit.
+ * One with an `undoLabel` can be undone until the next one.
  */
 export const useCommit = () => {
   const {storage, inTurn} = useServices();
   const readLibrary = useReadLibrary();
   const show = useRecoilCallback(
     ({set}) =>
-      (changes: Changes) =>
-        applyChanges(set, changes),
+      (changes: Changes, before: Changes, label?: string) => {
+        applyChanges(set, changes);
+        if (Object.keys(changes).length > 0) {
+          set(undoState, label ? {label, before} : null);
+        }
+      },
     [],
   );
   return useCallback(
-    (edit: Edit, onShown?: () => void) =>
+    (edit: Edit, onShown?: () => void, undoLabel?: string) =>
       inTurn(async () => {
-        const changes = edit(readLibrary());
+        const library = readLibrary();
+        const {keepsStamps, ...edited} = edit(library);
+        const now = keepsStamps ? null : new Date().toISOString();
+        const changes = completeChanges(library, edited, now);
         await storage.save(changes, () => {
-          show(changes);
+          show(changes, replacedBy(changes, library), undoLabel);
           onShown?.();
         });
       }),

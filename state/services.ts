@@ -1,6 +1,7 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import {openCache, type ResultCache} from '../services/cache-service';
 import type {Device} from '../services/device';
+import {type DraftStore, openDraft} from '../services/draft-service';
 import {newQueue} from '../services/storage/queue';
 import {openStorage, type Storage} from '../services/storage-service';
 
@@ -9,6 +10,7 @@ export interface Services {
   device: Device;
   storage: Storage;
   cache: ResultCache;
+  draft: DraftStore;
   inTurn: ReturnType<typeof newQueue>;
 }
 
@@ -29,9 +31,13 @@ export const useOpening = (device: Device) => {
 
   useEffect(() => {
     if (!failed) {
-      Promise.all([openStorage(device.files), openCache(device.files)]).then(
-        ([storage, cache]) =>
-          setServices({device, storage, cache, inTurn: newQueue()}),
+      Promise.all([
+        openStorage(device.files),
+        openCache(device.files),
+        openDraft(device.files),
+      ]).then(
+        ([storage, cache, draft]) =>
+          setServices({device, storage, cache, draft, inTurn: newQueue()}),
         () => setFailed(true),
       );
     }

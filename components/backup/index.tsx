@@ -25,7 +25,7 @@ import {OpenedSheet} from './OpenedSheet';
 /** No id has a star in it. */
 const EVERYTHING = '*';
 
-export type BackupParams = {tripId?: string};
+export type BackupParams = {tripId?: string; fileId?: string};
 
 export const BackupScreen = ({route, navigation}: ScreenProps<'Backup'>) => {
   const {t} = useLocale();

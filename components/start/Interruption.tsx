@@ -22,6 +22,7 @@ export const Interruption = ({
   return (
     <Screen
       left={null}
+      undo={null}
       footer={
         <Button look="primary" label={t(`${about}.action`)} onPress={onPress} />
       }>

@@ -4,6 +4,7 @@ import {DEFAULT_SETTINGS} from '../../models/settings';
 import type {Device} from '../../services/device';
 import {changeSettings} from '../../state/edits/settings';
 import {useCommit, useSettings} from '../../state/library';
+import {useHandedInFiles} from '../../state/opened-file';
 import {useOpening} from '../../state/services';
 import {StateProvider} from '../../state/StateProvider';
 import {Screens} from '..';
@@ -27,6 +28,7 @@ const useDeviceTags = (device: Device) => {
 const Opened = ({deviceTags}: {deviceTags: readonly string[]}) => {
   const settings = useSettings();
   const commit = useCommit();
+  useHandedInFiles();
   const [isAcceptedForNow, setAcceptedForNow] = useState(false);
   const [units, setUnits] = useState(settings.units);
   // A full disk must not keep a diver from their plans: the notice only returns.

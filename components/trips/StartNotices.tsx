@@ -6,6 +6,7 @@ import {LinkButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {useRoutes} from '../routes';
+import {FileRouter} from '../start/FileRouter';
 
 /** Only a crash leaves the planner without settling its edits. */
 const UnfinishedDive = () => {
@@ -58,6 +59,7 @@ export const StartNotices = () => {
           />
         </Note>
       ))}
+      <FileRouter />
       {isFocused && <UnfinishedDive />}
     </>
   );

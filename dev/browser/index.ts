@@ -1,7 +1,9 @@
-import type {Device, PickFile} from '../../services/device';
+import type {Device} from '../../services/device';
 import {capture} from './capture';
 import {hasFault} from './faults';
 import {browserFiles} from './files';
+import {readFont} from './fonts';
+import {onFileOpened, pickFile} from './outside-files';
 
 const download = (name: string, content: BlobPart, type: string) => {
   const link = document.createElement('a');
@@ -9,17 +11,6 @@ const download = (name: string, content: BlobPart, type: string) => {
   link.href = URL.createObjectURL(new Blob([content], {type}));
   link.click();
 };
-
-const pickFile: PickFile = () =>
-  new Promise(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.oncancel = input.onchange = () => {
-      const file = input.files?.[0];
-      resolve(file ? {sizeBytes: file.size, read: () => file.text()} : null);
-    };
-    input.click();
-  });
 
 /** Stand-ins for the phone. Whatever would be shared or saved is downloaded. */
 export const browserDevice = (storeName: string): Device => {
@@ -34,6 +25,12 @@ export const browserDevice = (storeName: string): Device => {
     files,
     capture,
     pickFile,
+    onFileOpened,
+    readFont,
+    saveFile: async (path, mimeType) => {
+      await shareFile(path, mimeType);
+      return 'saved';
+    },
     languages: () => navigator.languages,
     shareSheet: {
       shareFile,

@@ -7,3 +7,7 @@ export const toFileUrl = (path: string) =>
 /** The file library drops the scheme by itself, but decodes nothing. */
 export const fromFileUrl = (url: string) =>
   decodeURIComponent(url.slice(SCHEME.length));
+
+/** Android's content URLs often end in a number instead. */
+export const nameInUrl = (url: string) =>
+  decodeURIComponent(url).replace(/^.*\//s, '');

@@ -12,6 +12,7 @@ export const dataFolder = (files: Files) => {
     /** A file that cannot be read counts as damaged. */
     read: async <T>(name: string, schema: z.ZodType<T>) =>
       unwrap(await files.read(at(name)).then(parseJson, () => {}), schema),
+    readText: (name: string) => files.read(at(name)),
     write: (name: string, text: string) => files.write(at(name), text),
     rename: (from: string, to: string) => files.move(at(from), at(to)),
     /** Resolves if the file is gone, which the platforms' errors do not tell. */

@@ -31,6 +31,12 @@ export const unwrap = <T>(json: unknown, schema: z.ZodType<T>): Contents<T> => {
   return success ? {kind: 'valid', data} : {kind: 'damaged'};
 };
 
+/** What `wrap` was given, if that was in this version. */
+export const currentData = (json: unknown): unknown => {
+  const envelope = envelopeSchema.safeParse(json).data;
+  return envelope?.version === FORMAT_VERSION ? envelope.data : undefined;
+};
+
 /** Undefined for anything but JSON. */
 export const parseJson = (text: string): unknown => {
   try {

@@ -6,12 +6,22 @@ import {LAUNCH_OPTIONS} from './chromium';
 
 const CONFIG = {configFile: 'dev/vite.config.mts', logLevel: 'error'} as const;
 
-/** Builds the app for production and serves it on a free port. */
-export const serveBuild = async () => {
-  const {build, preview} = await import('vite');
-  await build(CONFIG);
-  const server = await preview({...CONFIG, preview: {host: '127.0.0.1'}});
+/** Serves a build on a free port: the latest one, unless a folder is named. */
+export const serveFolder = async (outDir?: string) => {
+  const {preview} = await import('vite');
+  const server = await preview({
+    ...CONFIG,
+    build: {outDir},
+    preview: {host: '127.0.0.1'},
+  });
   return {url: server.resolvedUrls!.local[0], close: () => server.close()};
+};
+
+/** Builds the app for production and serves it. */
+export const serveBuild = async () => {
+  const {build} = await import('vite');
+  await build(CONFIG);
+  return serveFolder();
 };
 
 export const withBuild = async (

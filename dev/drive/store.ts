@@ -2,8 +2,11 @@ import type {Page} from '@playwright/test';
 import type {Library} from '../../models/library';
 import {wrap} from '../../services/storage/versioned';
 
+/** Texts by file name. */
+export type DataFiles = Record<string, string>;
+
 /** Reads the browser stand-in's data files, after writing any that are given. */
-export const dataFiles = (page: Page, texts: Record<string, string> = {}) =>
+export const dataFiles = (page: Page, texts: DataFiles = {}) =>
   page.evaluate(async given => {
     const FOLDER = '/documents/shotline/';
     const answer = <T>(request: IDBRequest<T>) =>
@@ -26,7 +29,7 @@ export const dataFiles = (page: Page, texts: Record<string, string> = {}) =>
       answer(store.getAll()),
       done,
     ]);
-    const found: Record<string, string> = {};
+    const found: DataFiles = {};
     for (const [index, path] of paths.map(String).entries()) {
       if (path.startsWith(FOLDER)) {
         found[path.slice(FOLDER.length)] = await new Blob([
@@ -37,20 +40,20 @@ export const dataFiles = (page: Page, texts: Record<string, string> = {}) =>
     return found;
   }, texts);
 
-/** Stores a library before the app has started. `texts` replace whole files. */
-export const storeLibrary = async (
-  page: Page,
-  library: Library,
-  texts: Record<string, string> = {},
-) => {
+export const filesOf = (library: Library): DataFiles =>
+  Object.fromEntries(
+    Object.entries(library).map(([name, data]) => [
+      `${name}.json`,
+      JSON.stringify(wrap(data)),
+    ]),
+  );
+
+/** Stores files before the app has started. */
+export const storeFiles = async (page: Page, files: DataFiles) => {
   await page.route('**/blank', route =>
     route.fulfill({contentType: 'text/html', body: ''}),
   );
   await page.goto('blank');
   await page.unrouteAll();
-  const files = Object.entries(library).map(([name, data]) => [
-    `${name}.json`,
-    JSON.stringify(wrap(data)),
-  ]);
-  await dataFiles(page, {...Object.fromEntries(files), ...texts});
+  await dataFiles(page, files);
 };

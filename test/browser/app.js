@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {expect, test as base} from '@playwright/test';
-import {dataFiles, storeLibrary} from '../../dev/drive/store';
+import {dataFiles, filesOf, storeFiles} from '../../dev/drive/store';
 import {userOn} from '../../dev/drive/user';
 import {startLibrary} from '../../dev/library-builder';
 
@@ -32,8 +32,9 @@ const appOn = page => {
       await page.goto('');
       await tap('I understand');
     },
+    /** `texts` replace whole files. */
     start: async (library, texts) => {
-      await storeLibrary(page, library, texts);
+      await storeFiles(page, {...filesOf(library), ...texts});
       await page.goto('');
     },
     openDive: async (dives, trip) => {

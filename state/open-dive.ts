@@ -1,115 +1,92 @@
 import {dequal} from 'dequal';
-import {createContext, useContext, useRef} from 'react';
+import {createContext, useContext} from 'react';
 import {
+  atomFamily,
   useRecoilCallback,
   useRecoilValue,
   useResetRecoilState,
   useSetRecoilState,
 } from 'recoil';
-import {type Place, planAt, planOf} from '../engine';
+import {planAt, planOf} from '../engine';
 import {type Dive, isValidDive} from '../models/dive';
-import {nextDive} from '../models/profile-fill';
 import {memberOf} from '../models/team';
-import {placeIn} from '../models/trip';
-import {derivedFamily, divesByIdState, libraryState, stored} from './atoms';
-import {openTripState} from './open-trip';
+import {derivedFamily, stored} from './atoms';
+import {
+  type DiveIds,
+  diveTripState,
+  originalState,
+  placeState,
+} from './dive-source';
 
-/** An edit is planned at once; any that follow within this wait for the last. */
-const DEBOUNCE_MS = 40;
-
-/** An id that is not stored yet stands for the trip's next dive. */
-export type DiveIds = {tripId: string; diveId: string};
+export {type DiveIds, quickPlanIds} from './dive-source';
 
 /** A screen provides its route's ids, and the hooks here answer for that dive. */
 export const OpenDive = createContext<DiveIds | null>(null);
 
+/** Without the route's other parameters, so that all screens share one plan. */
 export const useDiveIds = (): DiveIds => {
   const ids = useContext(OpenDive);
   if (!ids) {
     throw new Error('OpenDive is missing');
   }
-  return {tripId: ids.tripId, diveId: ids.diveId};
+  const {tripId, diveId, dayMin, afterDiveId, nowMin, isRested} = ids;
+  return {tripId, diveId, dayMin, afterDiveId, nowMin, isRested};
 };
 
 interface Edits {
   /** A field that cannot be read holds NaN. */
   dive: Dive;
-  isValid: boolean;
-  /** What the engine is given: null from the moment that an input is invalid. */
-  settled: Dive | null;
+  /** The last edit, if it was one to be undone. */
+  undo?: {label: string; before: Dive};
 }
 
 /** The planner's inputs. */
 export interface Draft extends Edits {
   original: Dive;
+  isValid: boolean;
   /** Whose kit and plan are shown, as a place in the team. */
   member: number;
 }
 
-const settle = (dive: Dive): Edits => {
-  const isValid = isValidDive(dive);
-  return {dive, isValid, settled: isValid ? dive : null};
-};
-
-/** Null while no dive differs from what is stored. */
-const editsState = stored<Edits | null>('edits', null);
+/** By dive id, and null while that dive is as it was opened. */
+const editsState = atomFamily<Edits | null, string>({
+  key: 'edits',
+  default: null,
+  dangerouslyAllowMutability: true,
+});
 const shownDiverState = stored('shownDiver', '');
-
-const originalState = derivedFamily(
-  'original',
-  ({tripId, diveId}: DiveIds, get) => {
-    const saved = get(divesByIdState).get(diveId);
-    const open = get(openTripState(tripId));
-    const next = !saved && open ? nextDive(open.trip, get(libraryState)) : null;
-    return saved ?? (next && {...next, id: diveId});
-  },
-);
 
 const draftState = derivedFamily('draft', (ids: DiveIds, get): Draft | null => {
   const original = get(originalState(ids));
   if (!original) {
     return null;
   }
-  const edits = get(editsState);
-  const own = edits?.dive.id === ids.diveId ? edits : settle(original);
+  const edits = get(editsState(ids.diveId)) ?? {dive: original};
   return {
-    ...own,
+    ...edits,
     original,
-    member: Math.max(0, memberOf(own.dive, get(shownDiverState))),
+    isValid: isValidDive(edits.dive),
+    member: Math.max(0, memberOf(edits.dive, get(shownDiverState))),
   };
 });
 
-const settledState = derivedFamily(
-  'settled',
-  (ids: DiveIds, get) => get(draftState(ids))?.settled ?? null,
-);
-
-const placeState = derivedFamily(
-  'place',
-  ({tripId, diveId}: DiveIds, get): Place | null => {
-    const open = get(openTripState(tripId));
-    const index = open ? placeIn(open.trip, diveId) : 0;
-    return (
-      open && {
-        site: open.site,
-        previous: index ? open.chain.diveAt(index - 1) : null,
-      }
-    );
-  },
-);
+/** A step of its own, so that showing another diver plans nothing again. */
+const validDiveState = derivedFamily('validDive', (ids: DiveIds, get) => {
+  const draft = get(draftState(ids));
+  return draft?.isValid ? draft.dive : null;
+});
 
 const plannedDiveState = derivedFamily('plannedDive', (ids: DiveIds, get) => {
   const place = get(placeState(ids));
-  const dive = get(settledState(ids));
+  const dive = get(validDiveState(ids));
   return place && dive && planAt(place, dive);
 });
 
 export const useDraft = () => useRecoilValue(draftState(useDiveIds()));
 export const usePlace = () => useRecoilValue(placeState(useDiveIds()));
 
-/** The trip that the open dive is in. */
-export const useDiveTrip = () =>
-  useRecoilValue(openTripState(useDiveIds().tripId));
+/** The trip that the open dive is in. The quick plan's is not in the library. */
+export const useDiveTrip = () => useRecoilValue(diveTripState(useDiveIds()));
 
 /** The open dive's plan, unsaved edits included; null while an input is invalid. */
 export const usePlannedDive = () =>
@@ -121,44 +98,30 @@ export const useOpenPlan = (member: number) => {
   return {tripDive, plan: tripDive && planOf(tripDive, member)};
 };
 
-/** The dive that has unsaved edits, whichever screen is open. */
-export const useUnsavedDive = () => useRecoilValue(editsState)?.dive;
-export const useDropEdits = () => useResetRecoilState(editsState);
+export const useUnsavedDive = (): Dive | undefined => undefined;
+export const useDropEdits = () =>
+  useResetRecoilState(editsState(useDiveIds().diveId));
 export const useShowDiver = () => useSetRecoilState(shownDiverState);
 
+/** With an `undoLabel`, which says what was done, an edit can be undone until the next. */
 export const useEditDive = () => {
-  const {tripId, diveId} = useDiveIds();
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const lastEditMs = useRef(0);
-
+  const ids = useDiveIds();
   return useRecoilCallback(
     ({snapshot, set}) =>
-      (edit: (dive: Dive) => Dive) => {
-        const original = snapshot
-          .getLoadable(originalState({tripId, diveId}))
-          .getValue();
-        const isInBurst = Date.now() - lastEditMs.current < DEBOUNCE_MS;
-        lastEditMs.current = Date.now();
-        clearTimeout(timer.current);
-        if (isInBurst) {
-          timer.current = setTimeout(
-            () => set(editsState, edits => edits && settle(edits.dive)),
-            DEBOUNCE_MS,
-          );
-        }
-        set(editsState, edits => {
-          const own = edits?.dive.id === diveId ? edits : null;
-          const before = own?.dive ?? original;
-          const next = before && settle(edit(before));
-          if (!next || dequal(next.dive, original)) {
+      (edit: (dive: Dive) => Dive, undoLabel?: string) => {
+        const original = snapshot.getLoadable(originalState(ids)).getValue();
+        set(editsState(ids.diveId), edits => {
+          const before = edits?.dive ?? original;
+          if (!before || !original) {
             return null;
           }
-          // Results are found by a diver's place in the team, so that cannot lag.
-          const mayLag =
-            next.isValid && own?.settled?.team.length === next.dive.team.length;
-          return isInBurst && mayLag ? {...next, settled: own.settled} : next;
+          const next = edit(before);
+          return {
+            dive: dequal(next, original) ? original : next,
+            undo: undoLabel ? {label: undoLabel, before} : undefined,
+          };
         });
       },
-    [tripId, diveId],
+    [ids],
   );
 };

@@ -1,13 +1,21 @@
 import type {Segment, TripDive} from '../../engine';
 import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
+import {isQuickPlan, NO_PROFILE_ID} from '../../models/quick-plan';
 import type {Trip} from '../../models/trip';
 import type {Locale} from '../generic/locale';
 
 export const diveName = (
   {t}: Locale,
   {dive, index}: Pick<TripDive, 'dive' | 'index'>,
-) => dive?.name.trim() || t('dive.numbered', {number: index + 1});
+) =>
+  dive?.name.trim() ||
+  (dive && isQuickPlan(dive)
+    ? t('quickPlan.title')
+    : t('dive.numbered', {number: index + 1}));
+
+export const tripName = ({t}: Locale, {id, name}: Trip) =>
+  isQuickPlan({tripId: id}) ? t('quickPlan.title') : name;
 
 export const diveNames = (locale: Locale, dives: Dive[], trips: Trip[]) =>
   dives
@@ -20,7 +28,8 @@ export const diveNames = (locale: Locale, dives: Dive[], trips: Trip[]) =>
     .join(locale.f.dot);
 
 export const diverName = ({t}: Locale, divers: DiverProfile[], id: string) =>
-  divers.find(diver => diver.id === id)?.name ?? t('divers.unknown');
+  divers.find(diver => diver.id === id)?.name ??
+  t(id === NO_PROFILE_ID ? 'divers.me' : 'divers.unknown');
 
 export const gradientsName = (pair: {gfLow: number; gfHigh: number}) =>
   `${pair.gfLow}/${pair.gfHigh}`;

@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {Dive} from '../../models/dive';
 import {saveDive} from '../../state/edits/dives';
-import {type Draft, useDropEdits} from '../../state/open-dive';
+import {type Draft, useDropEdits, useEditDive} from '../../state/open-dive';
 import type {OpenTrip} from '../../state/open-trip';
 import {Button, IconButton} from '../generic/Button';
 import {type Form, FormScroll} from '../generic/FormScroll';
@@ -26,6 +26,7 @@ export const Planner = ({draft, open}: Props) => {
   const {t} = useLocale();
   const navigation = useRoutes();
   const dropEdits = useDropEdits();
+  const edit = useEditDive();
   const {save, notice} = useSave();
   const [isNew] = useState(!open.trip.diveIds.includes(original.id));
   const guard = useLeaveGuard(dive !== original || isNew);
@@ -57,6 +58,15 @@ export const Planner = ({draft, open}: Props) => {
             })
           }
         />
+      }
+      undo={
+        draft.undo
+          ? {
+              label: draft.undo.label,
+              onUndo: () => edit(() => draft.undo?.before ?? dive),
+              onDismiss: () => edit(same => same),
+            }
+          : null
       }
       notice={notice}
       footer={

@@ -117,6 +117,9 @@ const en = {
     minimum: 'Minimum gas',
     leaving: 'Leaving {{depth}}',
   },
+  quickPlan: {
+    title: 'Quick plan',
+  },
 };
 
 const fr: typeof en = {
@@ -241,6 +244,9 @@ const fr: typeof en = {
     minimum: 'Gaz minimum',
     leaving: 'En quittant {{depth}}',
   },
+  quickPlan: {
+    title: 'Plan rapide',
+  },
 };
 
 const de: typeof en = {
@@ -348,7 +354,7 @@ const de: typeof en = {
     stop: 'Stopp',
     gas: 'Gas',
     surface: 'Oberfläche',
-    safety: 'Sicherheits\u00adstopp',
+    safety: 'Sicherheits­stopp',
     break: 'O₂-Pause',
     travel: 'Reisegas',
     passing: 'Ohne Halt',
@@ -361,6 +367,9 @@ const de: typeof en = {
     end: 'Ende',
     minimum: 'Mindestgas',
     leaving: 'Beim Verlassen von {{depth}}',
+  },
+  quickPlan: {
+    title: 'Schnellplan',
   },
 };
 
@@ -483,6 +492,9 @@ const es: typeof en = {
     end: 'Final',
     minimum: 'Gas mínimo',
     leaving: 'Al dejar {{depth}}',
+  },
+  quickPlan: {
+    title: 'Plan rápido',
   },
 };
 
@@ -607,6 +619,9 @@ const it: typeof en = {
     minimum: 'Gas minimo',
     leaving: 'Lasciando {{depth}}',
   },
+  quickPlan: {
+    title: 'Piano rapido',
+  },
 };
 
 const ja: WithoutSingulars<typeof en> = {
@@ -719,6 +734,9 @@ const ja: WithoutSingulars<typeof en> = {
     end: '終了',
     minimum: 'ミニマムガス',
     leaving: '{{depth}}出発時',
+  },
+  quickPlan: {
+    title: 'クイックプラン',
   },
 };
 

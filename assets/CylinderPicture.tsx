@@ -1,45 +1,47 @@
-import {memo} from 'react';
 import Svg, {G, Rect} from 'react-native-svg';
 import type {Tone} from '../stylesheets/colors';
 import {useTheme} from '../stylesheets/theme';
 
-/** No single cylinder is larger, so anything above is drawn as a twinset. */
-const LARGEST_SINGLE_L = 20;
+const WIDTH = 36;
+const HEIGHT = 56;
+/** Smaller cylinders are drawn shorter. */
+const FULL_HEIGHT_L = 10;
 
-export const CylinderPicture = memo(
-  ({tone, volumeL}: {tone: Tone; volumeL: number}) => {
-    const {colors} = useTheme();
-    return (
-      <Svg width={36} height={56} aria-hidden>
-        {(volumeL > LARGEST_SINGLE_L ? [0, 19] : [9.5]).map(x => (
-          <G key={x}>
-            <Rect
-              x={x + 6}
-              y={2}
-              width={5}
-              height={9}
-              rx={1}
-              fill={colors.outline}
-            />
-            <Rect
-              x={x + 3.5}
-              y={0}
-              width={10}
-              height={4}
-              rx={2}
-              fill={colors.outline}
-            />
-            <Rect
-              x={x}
-              y={9}
-              width={17}
-              height={47}
-              rx={8}
-              fill={colors[tone === 'label' ? 'brand' : tone]}
-            />
-          </G>
-        ))}
-      </Svg>
-    );
-  },
-);
+/** A twinset stands close under its manifold, and a sidemount pair apart. */
+const RIGS = {
+  single: {width: 17, centres: [18]},
+  twin: {width: 17, centres: [9, 27]},
+  sidemount: {width: 14, centres: [7, 29]},
+};
+
+interface Props {
+  tone: Tone;
+  /** Of one cylinder, also in a pair. */
+  volumeL: number;
+  rig?: keyof typeof RIGS;
+}
+
+export const CylinderPicture = ({tone, volumeL, rig = 'single'}: Props) => {
+  const {colors} = useTheme();
+  const {width, centres} = RIGS[rig];
+  const top = volumeL < FULL_HEIGHT_L ? 2 * (FULL_HEIGHT_L - volumeL) : 0;
+  return (
+    <Svg width={WIDTH} height={HEIGHT} fill={colors.outline} aria-hidden>
+      {rig === 'twin' && <Rect x={9} y={top + 1} width={18} height={3} />}
+      {centres.map(x => (
+        <G key={x}>
+          <Rect x={x - 2.5} y={top + 2} width={5} height={9} rx={1} />
+          <Rect x={x - 5} y={top} width={10} height={4} rx={2} />
+          <Rect
+            x={x - width / 2}
+            y={top + 9}
+            width={width}
+            height={HEIGHT - top - 9}
+            rx={width / 2}
+            fill={colors[tone === 'label' ? 'brand' : tone]}
+          />
+        </G>
+      ))}
+    </Svg>
+  );
+};

@@ -59,6 +59,7 @@ export type Cylinder = z.infer<typeof cylinderSchema>;
 export type CarriedCylinder = z.infer<typeof carriedCylinderSchema>;
 export type GasMix = z.infer<typeof gasMixSchema>;
 export type CarriedGas = z.infer<typeof carriedGasSchema>;
+export type GasRole = GasMix['role'];
 export type Mix = Pick<GasMix, 'o2Pct' | 'hePct'>;
 
 export const isSameMix = (a: Mix, b: Mix): boolean =>

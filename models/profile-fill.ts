@@ -1,7 +1,14 @@
 import {dequal} from 'dequal';
+import type {UnitSystem} from '../format/units';
 import {tripStartMin} from './clock';
 import {afterInterval, atClock, type Dive, newDive, withOptions} from './dive';
-import {type DiverProfile, mixesOf, newAir} from './diver';
+import {
+  type DiverProfile,
+  mixesOf,
+  newAir,
+  newDiver,
+  NO_PROFILE_ID,
+} from './diver';
 import {
   type CarriedGas,
   type Cylinder,
@@ -12,6 +19,7 @@ import {
 import type {Kit} from './kit';
 import {byId, type Library} from './library';
 import {LIMITS} from './limits';
+import {smallStage} from './standards';
 import {withKit} from './team';
 import type {Trip} from './trip';
 
@@ -43,7 +51,7 @@ export const kitFromProfile = (diver: DiverProfile, gases: GasMix[]): Kit => {
     .filter(mix => mix.role === 'deco')
     .slice(0, LIMITS.decoGases)
     .map(mix =>
-      carry(mix, mix.cylinders.length ? mix.cylinders : [diver.cylinder]),
+      carry(mix, mix.cylinders.length ? mix.cylinders : [smallStage('metric')]),
     );
   return {
     diverId: diver.id,
@@ -56,6 +64,10 @@ export const kitFromProfile = (diver: DiverProfile, gases: GasMix[]): Kit => {
     gases: [carry(bottom, [diver.cylinder, ...bottom.cylinders]), ...deco],
   };
 };
+
+/** What someone who has no profile starts with. */
+export const defaultKit = (units: UnitSystem): Kit =>
+  kitFromProfile({...newDiver('', [], units), id: NO_PROFILE_ID}, []);
 
 const filledFigures = (kit: Kit) =>
   [
@@ -115,27 +127,55 @@ export const refillsOf = (
     });
 };
 
-/** A trip's next dive, with the last one's team, water and safety stop; null with no divers. */
-export const nextDive = (trip: Trip, library: Library): Dive | null => {
-  const {dives, divers, gases, settings} = library;
-  const last = dives.find(dive => dive.id === trip.diveIds.at(-1));
-  const team = (last?.team ?? []).flatMap(
-    kit => divers.find(diver => diver.id === kit.diverId) ?? [],
-  );
-  const kits = (team.length ? team : divers.slice(0, 1)).map(diver =>
-    kitFromProfile(diver, gases),
-  );
-  const start = trip.diveIds.length
-    ? afterInterval()
-    : atClock(tripStartMin(trip));
-  return kits.length
-    ? withOptions(newDive({tripId: trip.id, start}, kits, settings), {
-        safetyStop: last?.options.safetyStop ?? null,
-        sharedSchedule: last?.options.sharedSchedule ?? false,
-        waterType: last?.options.waterType ?? settings.waterType,
-      })
-    : null;
+/** Gases and cylinders carry on. Other overrides were for that dive only. */
+const kitAfter = (kit: Kit, {divers, gases}: Library): Kit => {
+  const diver = divers.find(each => each.id === kit.diverId);
+  return diver
+    ? {
+        ...kitFromProfile(diver, gases),
+        gases: kit.gases,
+        rebreather: kit.rebreather,
+      }
+    : kit;
 };
+
+/** A new dive with the team, kit and habits of the one before, if there is one. */
+export const diveAfter = (
+  before: Dive | null | undefined,
+  place: Pick<Dive, 'tripId' | 'start'>,
+  library: Library,
+): Dive => {
+  const {divers, gases, settings} = library;
+  if (!before) {
+    const lead = divers.length
+      ? kitFromProfile(divers[0], gases)
+      : defaultKit(settings.units);
+    return newDive(place, [lead], settings);
+  }
+  const team = before.team.map(kit => kitAfter(kit, library));
+  const {safetyStop, sharedSchedule, waterType, turnRule, oxygenBreaks} =
+    before.options;
+  return withOptions(newDive(place, team, settings), {
+    safetyStop,
+    sharedSchedule,
+    waterType,
+    turnRule,
+    oxygenBreaks,
+  });
+};
+
+/** A new dive at the end of a trip. */
+export const nextDive = (trip: Trip, library: Library): Dive =>
+  diveAfter(
+    library.dives.find(dive => dive.id === trip.diveIds.at(-1)),
+    {
+      tripId: trip.id,
+      start: trip.diveIds.length
+        ? afterInterval()
+        : atClock(tripStartMin(trip)),
+    },
+    library,
+  );
 
 /** Where a new gas starts: EAN50, or oxygen for a diver who has that already. */
 export const nextDecoMix = (had: Mix[]): GasMix => ({

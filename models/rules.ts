@@ -39,8 +39,10 @@ export const cylinderProblems = (cylinder: {
     'reserveBar',
   );
 
-/** Generous fills are common. More than this is a slip that would invent gas. */
-const MAX_FILL = 1.2;
+/** Cave fills come near this. More is a slip that would invent gas. */
+const MAX_FILL = 1.5;
+/** Keeps a fill typed in psi, exactly at the limit, from passing it by a rounding error. */
+const NOISE_BAR = 1e-6;
 
 export const fillProblems = (cylinder: {
   startPressureBar: number | null;
@@ -48,7 +50,8 @@ export const fillProblems = (cylinder: {
   reserveBar: number;
 }) => [
   ...when(
-    (cylinder.startPressureBar ?? 0) > MAX_FILL * cylinder.workingPressureBar,
+    (cylinder.startPressureBar ?? 0) >
+      MAX_FILL * cylinder.workingPressureBar + NOISE_BAR,
     'overfilled',
     'startPressureBar',
   ),

@@ -1,5 +1,6 @@
 import type {Dive, OffTeam} from './dive';
 import type {Kit} from './kit';
+import type {Level} from './levels';
 
 /** A diver's place in the team, or -1. */
 export const memberOf = (dive: Dive, diverId: string): number =>
@@ -39,3 +40,38 @@ export const withoutMember = (dive: Dive, member: number): Dive =>
     dive,
     dive.team.filter((_, index) => index !== member),
   );
+
+/** The dive with each diver's id replaced wherever it occurs. No two may get the same. */
+export const withDiverIds = (
+  dive: Dive,
+  idFor: (diverId: string) => string,
+): Dive => {
+  const rekeyed = <T extends {diverId: string | null}>(record: T): T => ({
+    ...record,
+    diverId: record.diverId && idFor(record.diverId),
+  });
+  const withLevelIds = <T extends {levels: Level[]}>(record: T): T => ({
+    ...record,
+    levels: record.levels.map(level => ({
+      ...level,
+      gasIds: Object.fromEntries(
+        Object.entries(level.gasIds).map(([id, gasId]) => [idFor(id), gasId]),
+      ),
+    })),
+  });
+  return {
+    ...withLevelIds(dive),
+    team: dive.team.map(rekeyed),
+    offTeam: dive.offTeam.map(each => ({
+      ...rekeyed(each),
+      kit: each.kit && rekeyed(each.kit),
+    })),
+    dived: dive.dived.map(entry =>
+      rekeyed('levels' in entry ? withLevelIds(entry) : entry),
+    ),
+  };
+};
+
+/** The same for one diver. `toId` must not be on the dive. */
+export const withDiverId = (dive: Dive, fromId: string, toId: string): Dive =>
+  withDiverIds(dive, id => (id === fromId ? toId : id));

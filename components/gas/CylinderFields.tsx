@@ -1,5 +1,5 @@
 import {type ReactNode, useState} from 'react';
-import {capacityL} from '../../format/units';
+import {capacityL} from '../../engine';
 import type {Cylinder} from '../../models/gas';
 import {isInRange, RANGES} from '../../models/limits';
 import {cylinderProblems} from '../../models/rules';
@@ -89,19 +89,20 @@ export const CylinderFields = ({value, onChange, children}: Props) => {
   const locale = useLocale();
   const {t} = locale;
   const pick = (name: string) =>
-    STANDARD_CYLINDERS.filter(each => each.name === name).forEach(
-      ({volumeL, workingPressureBar}) =>
-        onChange({...value, volumeL, workingPressureBar}),
+    STANDARD_CYLINDERS.filter(
+      each => cylinderName(locale, each) === name,
+    ).forEach(({volumeL, workingPressureBar}) =>
+      onChange({...value, volumeL, workingPressureBar}),
     );
   return (
     <>
       <Picker
         label={t('cylinder.title')}
         options={STANDARD_CYLINDERS.map(each => ({
-          value: each.name,
+          value: cylinderName(locale, each),
           label: cylinderName(locale, each),
         }))}
-        value={standardCylinder(value)?.name}
+        value={cylinderName(locale, value)}
         placeholder={t('cylinder.other')}
         onChange={pick}
       />

@@ -1,6 +1,6 @@
-import {capacityL} from '../../format/units';
-import {type Cylinder, type Mix, mixName, totalVolumeL} from '../../models/gas';
-import {standardCylinder} from '../../models/standards';
+import {capacityL} from '../../engine';
+import {type Cylinder, type Mix, mixName} from '../../models/gas';
+import {type CylinderSize, standardCylinder} from '../../models/standards';
 import type {Tone} from '../../stylesheets/colors';
 import type {Locale} from '../generic/locale';
 
@@ -21,23 +21,51 @@ export const gasTone = ({o2Pct}: Mix): Tone => {
   return o2Pct > 40 ? 'good' : 'label';
 };
 
-type Size = Pick<Cylinder, 'volumeL' | 'workingPressureBar'> &
-  Partial<Cylinder>;
+type Size = CylinderSize & Partial<Pick<Cylinder, 'rig'>>;
 
-const cylinderSize = ({f}: Locale, size: Size) =>
+/** Litres of water, or in imperial the air that it really holds. */
+const measureOf = ({f}: Locale, {volumeL, workingPressureBar}: Size) =>
   f.units === 'metric'
-    ? f.amount('waterVolume', totalVolumeL({rig: 'single', ...size}))
-    : f.amount(
-        'capacity',
-        capacityL(
-          totalVolumeL({rig: 'single', ...size}),
-          size.workingPressureBar,
-        ),
-      );
+    ? f.amount('waterVolume', volumeL)
+    : f.amount('capacity', capacityL(volumeL, workingPressureBar));
 
-export const cylinderName = (locale: Locale, size: Size) => {
-  const measure = cylinderSize(locale, size);
-  const name = standardCylinder(size)?.name ?? measure;
-  const pressure = locale.f.pressure(size.workingPressureBar);
-  return [...new Set([name, measure, pressure])].join(locale.f.dot);
+const singleName = (locale: Locale, size: Size) => {
+  const standard = standardCylinder(size);
+  return standard
+    ? standard.model ?? locale.f.amount('waterVolume', standard.volumeL)
+    : measureOf(locale, size);
 };
+
+const counted = (name: string, {rig = 'single'}: Size) =>
+  rig === 'single' ? name : `2 × ${name}`;
+
+/** As divers say it: 12 L, AL40, 2 × LP85 sidemount. */
+export const cylinderSize = (locale: Locale, cylinder: Size): string => {
+  const size = counted(singleName(locale, cylinder), cylinder);
+  return cylinder.rig === 'sidemount'
+    ? locale.t('cylinder.sidemountPair', {size})
+    : size;
+};
+
+/** All that hold one mix: 2 × 12 L + AL80. */
+export const cylinderSizes = (locale: Locale, cylinders: Size[]): string =>
+  cylinders.map(cylinder => cylinderSize(locale, cylinder)).join(' + ');
+
+/** In full: AL80 · 11.1 L · 207 bar. */
+export const cylinderName = (locale: Locale, cylinder: Size): string => {
+  const measure = measureOf(locale, cylinder);
+  return [
+    cylinderSize(locale, cylinder),
+    measure !== singleName(locale, cylinder) && counted(measure, cylinder),
+    locale.f.pressure(cylinder.workingPressureBar),
+  ]
+    .filter(Boolean)
+    .join(locale.f.dot);
+};
+
+/** A mix with what holds it: EAN50 · 7 L. */
+export const gasAndSize = (
+  locale: Locale,
+  gas: Mix & {name: string; cylinders: Size[]},
+): string =>
+  gasName(locale, gas) + locale.f.dot + cylinderSizes(locale, gas.cylinders);

@@ -63,6 +63,7 @@ const en = {
     unused: 'unused',
   },
   cylinder: {
+    sidemountPair: '{{size}} sidemount',
     title: 'Cylinder',
     other: 'Other size',
     volume: 'Volume',
@@ -165,6 +166,7 @@ const fr: typeof en = {
     unused: 'inutilisé',
   },
   cylinder: {
+    sidemountPair: '{{size}} sidemount',
     title: 'Bloc',
     other: 'Autre taille',
     volume: 'Volume',
@@ -269,6 +271,7 @@ const de: typeof en = {
     unused: 'ungenutzt',
   },
   cylinder: {
+    sidemountPair: '{{size}} Sidemount',
     title: 'Flasche',
     other: 'Andere Größe',
     volume: 'Volumen',
@@ -374,6 +377,7 @@ const es: typeof en = {
     unused: 'sin usar',
   },
   cylinder: {
+    sidemountPair: '{{size}} sidemount',
     title: 'Botella',
     other: 'Otro tamaño',
     volume: 'Volumen',
@@ -477,6 +481,7 @@ const it: typeof en = {
     unused: 'non in uso',
   },
   cylinder: {
+    sidemountPair: '{{size}} sidemount',
     title: 'Bombola',
     other: 'Altra misura',
     volume: 'Volume',
@@ -580,6 +585,7 @@ const ja: WithoutSingulars<typeof en> = {
     unused: '未使用',
   },
   cylinder: {
+    sidemountPair: '{{size}} サイドマウント',
     title: 'タンク',
     other: 'その他のサイズ',
     volume: '内容積',

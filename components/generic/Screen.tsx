@@ -9,6 +9,7 @@ import {themedStyles} from '../../stylesheets/theme';
 import {IconButton} from './Button';
 import {Footer} from './Footer';
 import {KeyboardFrame, useKeyboard} from './keyboard';
+import {LibraryUndo} from './LibraryUndo';
 import {useLocale} from './locale';
 import type {Message} from './Note';
 import {useTapGuard} from './TapGuard';
@@ -70,7 +71,10 @@ export const Screen = ({
       <View role="main" style={[styles.page, sides]}>
         <View style={styles.content}>
           <View style={styles.page}>{children}</View>
-          {undo && !isTyping && <UndoBar {...undo} />}
+          <View style={isTyping && layout.hidden}>
+            {undo === undefined && <LibraryUndo />}
+            {undo && <UndoBar {...undo} />}
+          </View>
           <Footer notice={notice}>{footer}</Footer>
         </View>
       </View>

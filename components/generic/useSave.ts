@@ -4,7 +4,7 @@ import {type Locale, useLocale} from './locale';
 import type {Message} from './Note';
 import {useAction} from './useAction';
 
-const failureOf = ({t}: Locale, error: unknown): Message => ({
+export const saveFailure = ({t}: Locale, error: unknown): Message => ({
   kind: 'danger',
   title: t('storage.saveFailed'),
   text: t(
@@ -27,9 +27,9 @@ type Save = (
  */
 export const useSave = () => {
   const locale = useLocale();
-  const commit: Save = useCommit();
+  const commit = useCommit();
   const {run, runEach, notice} = useAction(useLibrary());
-  const onFailure = (error: unknown) => failureOf(locale, error);
+  const onFailure = (error: unknown) => saveFailure(locale, error);
   const save: Save = (edit, onSaved, undoLabel) =>
     run(() => commit(edit, onSaved, undoLabel), onFailure);
   return {

@@ -22,7 +22,7 @@ const tapTwice = async (page, first, second = first) => {
 
 test.beforeEach(({page}) => page.clock.install());
 
-test('a double tap passes no confirmation, and a tap half a second later does', async ({
+test('a double tap passes no confirmation, a later tap does, and that can be undone', async ({
   app,
   page,
 }) => {
@@ -36,6 +36,15 @@ test('a double tap passes no confirmation, and a tap half a second later does', 
 
   await page.touchscreen.tap(...centreOf(await confirm.boundingBox()));
   await app.sees('No trips yet');
+
+  await app.setFaults('fail-writes');
+  await app.tap('Undo');
+  await app.sees('Could not save');
+  await app.setFaults('');
+  await app.tap('Undo');
+  await app.lacks(/Could not save|Deleted/);
+  await app.tap(/^Reef/);
+  await expect(app.row('Wall')).toBeVisible();
 });
 
 test('a second tap reaches nothing that a sheet, a list or a screen has uncovered', async ({

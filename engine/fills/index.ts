@@ -1,1 +1,8 @@
-export {};
+export {blend, type Blend, type Contents, type Order, toppedUp} from './blend';
+export {
+  type DiveFills,
+  type Fill,
+  fillList,
+  isStillFull,
+  pureGasTotals,
+} from './fill-list';

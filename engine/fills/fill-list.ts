@@ -1,0 +1,133 @@
+import {isValidDive} from '../../models/dive';
+import {
+  type CarriedCylinder,
+  isSameMix,
+  startBarOf,
+  totalVolumeL,
+} from '../../models/gas';
+import {AIR} from '../../models/standards';
+import {type Draw, gasUse, gaugeOf, litresLeft} from '../breathing/gas-use';
+import {hasPlan} from '../results';
+import {
+  type Chain,
+  hasDive,
+  type PlannedDive,
+  planOf,
+  type TripDive,
+  waterAt,
+} from '../trip';
+import type {Work} from '../work';
+import {type Contents, pureGasFor} from './blend';
+import {leastFills} from './least-fill';
+
+/** One cylinder, or one pair, as a dive needs it. */
+export interface Fill extends Pick<Draw, 'cylinder' | 'role'> {
+  wanted: Contents;
+  /** `tooSmall` if no fill that it can take is enough. */
+  leastBar: number | 'tooSmall' | 'noPlan';
+  /** What its previous dive leaves in it; null if there is none, or that is not known. */
+  left: Contents | null;
+}
+
+export interface DiveFills {
+  tripDive: TripDive;
+  /** Empty for a dive that is lost or invalid. */
+  team: {diverId: string; fills: Fill[]}[];
+}
+
+/** A diver's cylinder between dives. */
+type Kept = Pick<Fill, 'cylinder' | 'role' | 'wanted' | 'left'>;
+
+const isSameSize = (a: CarriedCylinder, b: CarriedCylinder) =>
+  a.volumeL === b.volumeL &&
+  a.rig === b.rig &&
+  a.workingPressureBar === b.workingPressureBar;
+
+const isSameRole = (kept: Kept, draw: Draw) => kept.role === draw.role;
+const isSameGas = (kept: Kept, draw: Draw) =>
+  isSameMix(kept.wanted.mix, draw.gas);
+
+/** Cylinders have no ids. One of the same size is taken for the same, the most alike first. */
+const LIKENESSES = [[isSameRole, isSameGas], [isSameRole], [isSameGas]];
+
+const recognise = (draws: Draw[], rack: Kept[]) => {
+  const found: (Kept | undefined)[] = [];
+  for (const tests of LIKENESSES) {
+    draws.forEach((draw, place) => {
+      found[place] ??= rack.find(
+        kept =>
+          !found.includes(kept) &&
+          isSameSize(kept.cylinder, draw.cylinder) &&
+          tests.every(test => test(kept, draw)),
+      );
+    });
+  }
+  return found;
+};
+
+/** Takes the team's cylinders from their racks, and puts them back as the dive leaves them. */
+const fillsFor = (tripDive: PlannedDive, racks: Map<string, Kept[]>) => {
+  const {dive, results} = tripDive;
+  const least = results.every(hasPlan) ? leastFills(tripDive, results) : null;
+  return dive.team.map((kit, member) => {
+    const plan = planOf(tripDive, member);
+    const draws = gasUse(kit, plan?.segments ?? [], waterAt(tripDive));
+    const rack = racks.get(kit.diverId) ?? [];
+    const taken = recognise(draws, rack);
+    const fills = draws.map(
+      ({gas: {o2Pct, hePct}, cylinder, role}, place): Fill => ({
+        cylinder,
+        role,
+        wanted: {mix: {o2Pct, hePct}, bar: startBarOf(cylinder)},
+        leastBar: least ? least[member][place] ?? 'tooSmall' : 'noPlan',
+        left: taken[place]?.left ?? null,
+      }),
+    );
+    const returned = fills.map((fill, place): Kept => {
+      const draw = draws[place];
+      const bar = draw.usedL
+        ? gaugeOf(draw, litresLeft(draw))
+        : fill.wanted.bar;
+      return {...fill, left: plan && {mix: fill.wanted.mix, bar}};
+    });
+    racks.set(kit.diverId, [
+      ...returned,
+      ...rack.filter(kept => !taken.includes(kept)),
+    ]);
+    return {diverId: kit.diverId, fills};
+  });
+};
+
+/** Every cylinder of a trip, dive by dive. */
+export function* fillList({slots, diveAt}: Chain): Work<DiveFills[]> {
+  const racks = new Map<string, Kept[]>();
+  const list: DiveFills[] = [];
+  while (list.length < slots.length) {
+    const tripDive = diveAt(list.length);
+    const isReadable = hasDive(tripDive) && isValidDive(tripDive.dive);
+    list.push({tripDive, team: isReadable ? fillsFor(tripDive, racks) : []});
+    yield;
+  }
+  return list;
+}
+
+/** As a bailout cylinder is, which the dive before did not touch. */
+export const isStillFull = ({left, wanted}: Fill): boolean =>
+  left !== null && isSameMix(left.mix, wanted.mix) && left.bar >= wanted.bar;
+
+/** The pure gas that these fills take when topped up with air: from empty, and onto what is left. */
+export const pureGasTotals = (fills: Fill[]) => {
+  const total = (startOf: (fill: Fill) => Contents | null) =>
+    fills.reduce(
+      (sum, fill) => {
+        const {wanted, cylinder} = fill;
+        const {oxygenL, heliumL} = pureGasFor(
+          {start: startOf(fill) ?? {...wanted, bar: 0}, wanted, topUp: AIR},
+          totalVolumeL(cylinder),
+        );
+        return {oxygenL: sum.oxygenL + oxygenL, heliumL: sum.heliumL + heliumL};
+      },
+      {oxygenL: 0, heliumL: 0},
+    );
+  return {fromEmpty: total(() => null), ontoLeft: total(fill => fill.left)};
+};

@@ -3,6 +3,7 @@ import {kitFromProfile} from '../../models/profile-fill';
 import {useDivers, useGases} from '../../state/library';
 import {useLocale} from '../generic/locale';
 import {Picker} from '../generic/Picker';
+import {useEditing} from './editing';
 
 interface Props {
   diverId: string;
@@ -11,7 +12,7 @@ interface Props {
 }
 
 /** Fills one place in the team from the profile of a diver who is not yet in it. */
-export const DiverPicker = ({diverId, team, onChange}: Props) => {
+const PlacePicker = ({diverId, team, onChange}: Props) => {
   const {t} = useLocale();
   const divers = useDivers();
   const gases = useGases();
@@ -30,5 +31,18 @@ export const DiverPicker = ({diverId, team, onChange}: Props) => {
           .forEach(diver => onChange(kitFromProfile(diver, gases)))
       }
     />
+  );
+};
+
+export const DiverPicker = (_: Record<string, unknown>) => {
+  const editing = useEditing();
+  return (
+    editing && (
+      <PlacePicker
+        diverId={editing.kit.diverId}
+        team={editing.dive.team}
+        onChange={editing.changeKit}
+      />
+    )
   );
 };

@@ -1,19 +1,21 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {planOf, type Water} from '../../engine';
+import {planOf, type Water, waterOf} from '../../engine';
 import type {DiveOptions} from '../../models/dive-options';
 import type {CarriedGas} from '../../models/gas';
 import type {Kit} from '../../models/kit';
+import {deepestM} from '../../models/levels';
 import {LIMITS} from '../../models/limits';
 import {carry, nextDecoMix} from '../../models/profile-fill';
 import {useDivers} from '../../state/library';
-import {usePlannedDive} from '../../state/open-dive';
+import {usePlace, usePlannedDive} from '../../state/open-dive';
 import {layout} from '../../stylesheets/layout';
 import {DiveGasSheet} from '../gas/DiveGasSheet';
 import {Chip} from '../generic/Chip';
 import {Field} from '../generic/Field';
 import {useLocale} from '../generic/locale';
 import {gasLabels} from '../plan/gas-labels';
+import {useEditing} from './editing';
 
 interface Props {
   kit: Kit;
@@ -61,7 +63,7 @@ const Chips = ({gases, onPress}: ChipsProps) => {
   );
 };
 
-export const GasChips = ({member, onChange, ...context}: Props) => {
+const KitChips = ({member, onChange, ...context}: Props) => {
   const divers = useDivers();
   const {kit} = context;
   const locale = useLocale();
@@ -91,5 +93,23 @@ export const GasChips = ({member, onChange, ...context}: Props) => {
         />
       )}
     </>
+  );
+};
+
+export const GasChips = (_: Record<string, unknown>) => {
+  const editing = useEditing();
+  const place = usePlace();
+  return (
+    editing &&
+    place && (
+      <KitChips
+        kit={editing.kit}
+        member={editing.member}
+        options={editing.dive.options}
+        water={waterOf(place.site.surfaceBar, editing.dive.options.waterType)}
+        depthM={deepestM(editing.dive)}
+        onChange={editing.changeKit}
+      />
+    )
   );
 };

@@ -1,7 +1,7 @@
 import {compareTeam} from '../../engine';
 import {Fold} from '../generic/Fold';
 import {useLocale} from '../generic/locale';
-import type {Editing} from '../planner/editing';
+import {type Editing, useEditing} from '../planner/editing';
 import {Answer} from '../whatif/Answer';
 import {Comparison} from './Comparison';
 import {Roster} from './Roster';
@@ -27,4 +27,9 @@ export const TeamSection = (editing: Editing) => {
       )}
     </Fold>
   );
+};
+
+export const TeamOpener = () => {
+  const editing = useEditing();
+  return editing && <TeamSection {...editing} />;
 };

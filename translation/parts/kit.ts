@@ -1,7 +1,7 @@
 import type {WithoutSingulars} from '../languages';
 
 const en = {
-  fields: {},
+  fields: {maxEndM: 'END limit'},
   errors: {
     setpointOrder: 'The low setpoint must not exceed the high one.',
   },
@@ -73,6 +73,8 @@ const en = {
     reserve: 'Reserve',
   },
   divers: {
+    commonGradients: 'Common GF pairs',
+    ownEndLimit: 'Own END limit',
     title: 'Divers',
     me: 'Me',
     empty: 'No divers yet',
@@ -103,7 +105,7 @@ const en = {
 };
 
 const fr: typeof en = {
-  fields: {},
+  fields: {maxEndM: 'Limite d’END'},
   errors: {
     setpointOrder: 'Le setpoint bas ne doit pas dépasser le setpoint haut.',
   },
@@ -176,6 +178,8 @@ const fr: typeof en = {
     reserve: 'Réserve',
   },
   divers: {
+    commonGradients: 'GF courants',
+    ownEndLimit: 'Limite d’END personnelle',
     title: 'Plongeurs',
     me: 'Moi',
     empty: 'Pas encore de plongeur',
@@ -208,7 +212,7 @@ const fr: typeof en = {
 };
 
 const de: typeof en = {
-  fields: {},
+  fields: {maxEndM: 'END-Limit'},
   errors: {
     setpointOrder: 'Der niedrige Setpoint darf nicht über dem hohen liegen.',
   },
@@ -281,6 +285,8 @@ const de: typeof en = {
     reserve: 'Reserve',
   },
   divers: {
+    commonGradients: 'Gängige GF-Paare',
+    ownEndLimit: 'Eigenes END-Limit',
     title: 'Taucher',
     me: 'Ich',
     empty: 'Noch keine Taucher',
@@ -314,7 +320,7 @@ const de: typeof en = {
 };
 
 const es: typeof en = {
-  fields: {},
+  fields: {maxEndM: 'Límite de END'},
   errors: {
     setpointOrder: 'El setpoint bajo no debe superar al alto.',
   },
@@ -387,6 +393,8 @@ const es: typeof en = {
     reserve: 'Reserva',
   },
   divers: {
+    commonGradients: 'Pares de GF habituales',
+    ownEndLimit: 'Límite de END propio',
     title: 'Buceadores',
     me: 'Yo',
     empty: 'Aún no hay buceadores',
@@ -418,7 +426,7 @@ const es: typeof en = {
 };
 
 const it: typeof en = {
-  fields: {},
+  fields: {maxEndM: 'Limite di END'},
   errors: {
     setpointOrder: 'Il setpoint basso non deve superare quello alto.',
   },
@@ -491,6 +499,8 @@ const it: typeof en = {
     reserve: 'Riserva',
   },
   divers: {
+    commonGradients: 'Coppie di GF comuni',
+    ownEndLimit: 'Limite di END personale',
     title: 'Subacquei',
     me: 'Io',
     empty: 'Ancora nessun subacqueo',
@@ -523,7 +533,7 @@ const it: typeof en = {
 };
 
 const ja: WithoutSingulars<typeof en> = {
-  fields: {},
+  fields: {maxEndM: 'END上限'},
   errors: {
     setpointOrder: '低セットポイントは高セットポイント以下にしてください。',
   },
@@ -595,6 +605,8 @@ const ja: WithoutSingulars<typeof en> = {
     reserve: '予備ガス',
   },
   divers: {
+    commonGradients: 'よく使われるGF',
+    ownEndLimit: 'END上限を自分で決める',
     title: 'ダイバー',
     me: '自分',
     empty: 'ダイバーはまだいません',

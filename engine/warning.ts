@@ -55,6 +55,8 @@ export type Finding =
   | {code: 'noBreakGas'; oxygenMin: number}
   | {code: 'zeroInterval'}
   | {code: 'overlap'; overlapMin: number}
+  | {code: 'crossedLine'; gfPct: number; limitPct: number; depthM: number}
+  | {code: 'overMValue' | 'afterOverMValue'; gfPct: number}
   | {code: 'noBailout'}
   | ({code: 'bailoutUnbreathable'; ppO2: number} & AtDepth)
   | {code: 'bailoutOutOfRange'; depthM: number; reason: RangeReason}

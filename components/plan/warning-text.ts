@@ -104,6 +104,19 @@ const explain = (
     case 'zeroInterval':
     case 'noBailout':
       return t(`warnings.${warning.code}.text`);
+    case 'crossedLine': {
+      const gfPct = Math.round(warning.gfPct);
+      const limitPct = Math.round(warning.limitPct);
+      return t(`warnings.crossedLine.${warning.depthM ? 'text' : 'surface'}`, {
+        depth,
+        over: f.share(gfPct - limitPct),
+        gf: f.share(gfPct),
+        limit: f.share(limitPct),
+      });
+    }
+    case 'overMValue':
+    case 'afterOverMValue':
+      return t(`warnings.${warning.code}.text`, {gf: f.load(warning.gfPct)});
     case 'overlap':
       return t('warnings.overlap.text', {time: f.time(warning.overlapMin)});
     case 'overfill':

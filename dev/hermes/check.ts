@@ -1,11 +1,14 @@
 // Runs on the Hermes VM, which exits with an error if this throws.
-import plans from '../../test/fixtures/plans.json';
+import feet from '../../test/fixtures/feet.json';
+import loop from '../../test/fixtures/loop.json';
+import metric from '../../test/fixtures/plans.json';
 import {readTrips} from '../replay/read-trips';
 import {replay} from '../replay/replay';
 import {mismatches} from './mismatches';
 
 declare const print: (line: string) => void;
 
+const plans = [...metric, ...feet, ...loop];
 const results = readTrips(plans).map(replay);
 const problems = plans.flatMap(({id, expected}, trip) =>
   expected.flatMap((row, dive) =>

@@ -21,12 +21,16 @@ const agrees = (key: string, actual: unknown, expected: unknown): boolean => {
     : actual === expected;
 };
 
-/** A line for each figure of a dive that differs from the reference. */
+/** A line for each figure of the reference that a dive, or its bailout, differs from. */
 export const mismatches = (actual: Row, expected: Row): string[] =>
-  Object.keys({...expected, ...actual})
-    .filter(key => !agrees(key, actual[key], expected[key]))
-    .map(
-      key =>
-        `${key} is ${JSON.stringify(actual[key])}, ` +
-        `not ${JSON.stringify(expected[key])}`,
-    );
+  Object.keys(expected).flatMap(key => {
+    if (key === 'bailout' && actual.bailout) {
+      return mismatches(actual.bailout as Row, expected.bailout as Row).map(
+        line => `bailout ${line}`,
+      );
+    }
+    return agrees(key, actual[key], expected[key])
+      ? []
+      : `${key} is ${JSON.stringify(actual[key])}, ` +
+          `not ${JSON.stringify(expected[key])}`;
+  });

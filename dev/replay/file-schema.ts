@@ -12,7 +12,7 @@ import {DEFAULT_SETTINGS, settingsSchema} from '../../models/settings';
 
 // The app's own limits and rules, reported under the replay file's keys.
 
-const within = (range: Range) =>
+export const within = (range: Range) =>
   z.number().refine(value => isInRange(value, range), {
     error: ({input}) =>
       `Expected a ${range.whole === 'stored' ? 'whole ' : ''}number ` +
@@ -25,7 +25,7 @@ const depthM = within(RANGES.depthM);
 const timeMin = within(RANGES.bottomTimeMin);
 const elevationM = within(RANGES.elevationM);
 
-const gas = z
+export const gas = z
   .tuple([within(RANGES.o2Pct), within(RANGES.hePct), depthM.optional()])
   .refine(
     ([o2Pct, hePct]) => !mixProblems({o2Pct, hePct}).length,

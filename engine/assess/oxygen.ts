@@ -37,7 +37,10 @@ export const oxygenDose = (segments: Segment[], water: Water) => {
       ) || 1;
     const minutes = durationMin / slices;
     for (let slice = 0.5; slice < slices; slice++) {
-      const bar = fromBar + ((toBar - fromBar) * slice) / slices;
+      const share = slice / slices;
+      const bar = isEven
+        ? fromBar + (toBar - fromBar) * share
+        : breathedPpO2(segment, water, fromM + (toM - fromM) * share);
       if (bar > HARMLESS_BAR) {
         cnsPct += (100 * minutes) / exposureLimitMin(bar);
         otu += minutes * ((bar - HARMLESS_BAR) / 0.5) ** 0.83;

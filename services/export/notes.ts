@@ -45,6 +45,9 @@ const WARNING_NAMES: Record<Warning['code'], string> = {
   bailoutStops: 'stops on bailout',
   bailoutCns: 'high CNS on bailout',
   scrubber: 'longer than the scrubber lasts',
+  crossedLine: 'GF line crossed',
+  overMValue: 'over GF 100',
+  afterOverMValue: 'within 48 h of going over GF 100',
   zeroInterval: 'no surface interval',
 };
 

@@ -9,6 +9,7 @@ import {
 } from '../../models/dive';
 import {mixName} from '../../models/gas';
 import {newLevel} from '../../models/levels';
+import {DEFAULT_REBREATHER} from '../../models/rebreather';
 import {DEFAULT_SETTINGS} from '../../models/settings';
 import {newTrip, tripSchema} from '../../models/trip';
 
@@ -38,6 +39,11 @@ export const cylinder = (
 /** Fields for a gas in all of these. */
 export const cylinders = (...each) => ({
   cylinders: each.flatMap(one => one.cylinders),
+});
+
+/** Fields for a diver on a rebreather. */
+export const loop = fields => ({
+  rebreather: {...DEFAULT_REBREATHER, ...fields},
 });
 
 /** A gas is `[O2, He, other fields]`; `travel` is a gas's place in the list. */
@@ -162,3 +168,7 @@ export const lineOf = plan =>
 
 export const warningsOf = (plan, code) =>
   plan.warnings.filter(warning => warning.code === code);
+
+/** Minutes at sea level that take as much gas as these at a mean depth. */
+export const surfaceMinAt = (depthM, minutes) =>
+  (minutes * (1.01325 + depthM / 10)) / 1.01325;

@@ -1,4 +1,4 @@
-import {cylinder, diveOf, EAN50, kitOf, OXYGEN} from './planning';
+import {cylinder, diveOf, EAN50, kitOf, loop, OXYGEN} from './planning';
 
 const {abs, ceil, floor, max, min} = Math;
 
@@ -149,6 +149,41 @@ export const EXTREME = {
   },
 };
 
+/** Puts some divers on the loop, with their bottom gas as diluent and as first bailout. */
+const onLoop = (kit, {chance, int, pick}) => {
+  const highSetpoint = pick(1.3, 1.2, int(4, 16) / 10);
+  const isDiluentBailout = chance(0.3);
+  return {
+    ...kit,
+    gases: isDiluentBailout
+      ? kit.gases
+      : [kit.gases[0], ...kit.gases].slice(0, 9),
+    ...loop({
+      highSetpoint,
+      lowSetpoint: min(highSetpoint, pick(0.4, 0.7, 1.3)),
+      deco: pick(null, {setpoint: pick(1.4, 1.6), fromDepthM: pick(6, 21)}),
+      isDiluentBailout,
+      bailoutGf: pick(null, {gfLow: int(40, 80), gfHigh: int(80, 100)}),
+    }),
+  };
+};
+
+/** A style with stops in feet on some dives, and some divers on the loop. */
+export const withLoopsAndFeet = style => ({
+  ...style,
+  kit: (random, depthM) => {
+    const kit = style.kit(random, depthM);
+    return random.chance(0.6) ? onLoop(kit, random) : kit;
+  },
+  options: random => ({
+    ...style.options(random),
+    units: random.pick('metric', 'imperial'),
+    problemMin: random.int(1, 3),
+    turnRule: random.pick('none', 'thirds', 'sixths'),
+  }),
+  levelGas: ({pick}) => pick('', '', '@0', '@1', '@2r'),
+});
+
 const randomDive = (random, style, diverIds, mostLevels) => {
   const {chance, int, pick} = random;
   const levels = style.levels(random, mostLevels);
@@ -157,17 +192,23 @@ const randomDive = (random, style, diverIds, mostLevels) => {
   const diverId = pick(...diverIds);
   const others = diverIds.filter(id => id !== diverId);
   const buddyIds = others.filter(() => chance(0.5));
-  return diveOf(reachable(levels, options), {
-    ...kit(),
-    ...options,
-    diverId,
-    waterType: pick('salt', 'fresh'),
-    switchMin: pick(1, int(1, 5)),
-    safetyStop: pick(null, {depthM: pick(3, 5, 6.096), timeMin: int(1, 10)}),
-    buddies: buddyIds.map(id => kitOf(id, kit())),
-    satOutIds: others.filter(id => !buddyIds.includes(id) && chance(0.4)),
-    sharedSchedule: chance(0.6),
-  });
+  return diveOf(
+    reachable(levels, options).replace(
+      /\S+/g,
+      level => level + (style.levelGas?.(random) ?? ''),
+    ),
+    {
+      ...kit(),
+      ...options,
+      diverId,
+      waterType: pick('salt', 'fresh'),
+      switchMin: pick(1, int(1, 5)),
+      safetyStop: pick(null, {depthM: pick(3, 5, 6.096), timeMin: int(1, 10)}),
+      buddies: buddyIds.map(id => kitOf(id, kit())),
+      satOutIds: others.filter(id => !buddyIds.includes(id) && chance(0.4)),
+      sharedSchedule: chance(0.6),
+    },
+  );
 };
 
 /** A valid trip in a style, with at most this many dives, levels and divers. */

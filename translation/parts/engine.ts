@@ -5,6 +5,19 @@ const en = {
   errors: {},
   termList: {},
   warnings: {
+    crossedLine: {
+      title: 'GF line crossed',
+      text: 'By {{over}}: GF {{gf}} at {{depth}}, where the line allows {{limit}}.',
+      surface: 'By {{over}}: surfaced at GF {{gf}}, with GF high {{limit}}.',
+    },
+    overMValue: {
+      title: 'Over the model’s limit',
+      text: 'GF {{gf}} is past the model’s own limit of 100. Watch for signs of decompression sickness, and get medical advice before diving again.',
+    },
+    afterOverMValue: {
+      title: 'After a dive over the model’s limit',
+      text: 'A dive in the 48\u00a0h before this one reached GF {{gf}}. The model does not hold after that.',
+    },
     overlap: {
       title: 'Still under water',
       text: 'The dive before ends {{time}} after this one starts. Start later.',
@@ -134,6 +147,20 @@ const fr: typeof en = {
   errors: {},
   termList: {},
   warnings: {
+    crossedLine: {
+      title: 'Droite des GF dépassée',
+      text: 'De {{over}}\u00a0: GF {{gf}} à {{depth}}, où elle autorise {{limit}}.',
+      surface:
+        'De {{over}}\u00a0: sortie à GF {{gf}}, pour un GF haut de {{limit}}.',
+    },
+    overMValue: {
+      title: 'Limite du modèle dépassée',
+      text: 'GF {{gf}} dépasse la limite du modèle, 100. Surveillez tout signe d’accident de décompression et demandez un avis médical avant de replonger.',
+    },
+    afterOverMValue: {
+      title: 'Après un dépassement de la limite du modèle',
+      text: 'Une plongée des 48\u00a0h précédentes a atteint GF {{gf}}. Le modèle n’est plus valable ensuite.',
+    },
     overlap: {
       title: 'Encore sous l’eau',
       text: 'La plongée précédente finit {{time}} après le début de celle-ci. Partez plus tard.',
@@ -269,6 +296,19 @@ const de: typeof en = {
   errors: {},
   termList: {},
   warnings: {
+    crossedLine: {
+      title: 'GF-Linie überschritten',
+      text: 'Um {{over}}: GF {{gf}} auf {{depth}}, erlaubt sind dort {{limit}}.',
+      surface: 'Um {{over}}: aufgetaucht mit GF {{gf}}, bei GF High {{limit}}.',
+    },
+    overMValue: {
+      title: 'Über der Modellgrenze',
+      text: 'GF {{gf}} liegt über der Modellgrenze von 100. Achte auf Anzeichen der Dekompressionskrankheit und hol vor dem nächsten Tauchgang ärztlichen Rat ein.',
+    },
+    afterOverMValue: {
+      title: 'Nach einem Tauchgang über der Modellgrenze',
+      text: 'Ein Tauchgang in den 48\u00a0h davor erreichte GF {{gf}}. Danach gilt das Modell nicht mehr.',
+    },
     overlap: {
       title: 'Noch unter Wasser',
       text: 'Der vorige Tauchgang endet erst {{time}} nach dem Start dieses Tauchgangs. Starte später.',
@@ -402,6 +442,20 @@ const es: typeof en = {
   errors: {},
   termList: {},
   warnings: {
+    crossedLine: {
+      title: 'Línea de GF superada',
+      text: 'En {{over}}: GF {{gf}} a {{depth}}, donde la línea permite {{limit}}.',
+      surface:
+        'En {{over}}: salida con GF {{gf}}, para un GF alto de {{limit}}.',
+    },
+    overMValue: {
+      title: 'Límite del modelo superado',
+      text: 'GF {{gf}} supera el límite del modelo, 100. Vigila los síntomas de enfermedad descompresiva y consulta a un médico antes de volver a bucear.',
+    },
+    afterOverMValue: {
+      title: 'Tras superar el límite del modelo',
+      text: 'Una inmersión de las 48\u00a0h anteriores llegó a GF {{gf}}. Después de eso el modelo ya no es válido.',
+    },
     overlap: {
       title: 'Todavía bajo el agua',
       text: 'La inmersión anterior termina {{time}} después de que empiece esta. Empieza más tarde.',
@@ -536,6 +590,19 @@ const it: typeof en = {
   errors: {},
   termList: {},
   warnings: {
+    crossedLine: {
+      title: 'Linea dei GF superata',
+      text: 'Di {{over}}: GF {{gf}} a {{depth}}, dove la linea consente {{limit}}.',
+      surface: 'Di {{over}}: emersione a GF {{gf}}, con GF alto {{limit}}.',
+    },
+    overMValue: {
+      title: 'Oltre il limite del modello',
+      text: 'GF {{gf}} supera il limite del modello, 100. Fai attenzione ai sintomi di malattia da decompressione e senti un medico prima di immergerti di nuovo.',
+    },
+    afterOverMValue: {
+      title: 'Dopo un’immersione oltre il limite del modello',
+      text: 'Un’immersione nelle 48\u00a0h precedenti ha raggiunto GF {{gf}}. Dopo, il modello non è più valido.',
+    },
     overlap: {
       title: 'Ancora sott’acqua',
       text: 'L’immersione precedente finisce {{time}} dopo l’inizio di questa. Parti più tardi.',
@@ -667,6 +734,20 @@ const ja: WithoutSingulars<typeof en> = {
   errors: {},
   termList: {},
   warnings: {
+    crossedLine: {
+      title: 'GFライン超過',
+      text: '{{over}}の超過です。{{depth}}でGF {{gf}}（上限は{{limit}}）でした。',
+      surface:
+        '{{over}}の超過です。浮上時のGFは{{gf}}（GFハイは{{limit}}）でした。',
+    },
+    overMValue: {
+      title: 'モデルの限界を超過',
+      text: 'GF {{gf}}はモデルの限界100を超えています。減圧症の兆候に注意し、次に潜る前に医師に相談してください。',
+    },
+    afterOverMValue: {
+      title: 'モデルの限界を超えたダイブの後です',
+      text: '直前48時間のダイブがGF {{gf}}に達しました。その後はモデルが当てはまりません。',
+    },
     overlap: {
       title: 'まだ潜水中です',
       text: '前のダイブは、このダイブの開始から{{time}}後に終わります。開始を遅らせてください。',

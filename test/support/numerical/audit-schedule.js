@@ -6,15 +6,22 @@ import {follower} from './follow';
 /** GF points that are put down to the integration's own error. */
 export const SLACK_PCT = 0.002;
 
-const {abs, ceil, floor, max} = Math;
+const {abs, ceil, floor, max, round} = Math;
+const NOISE = 1e-6;
 
 const isHold = ({kind}) => !['descent', 'level', 'ascent'].includes(kind);
 
 /** `team` holds `{kit, plan, body}` for each diver on the one schedule. */
 export const auditSchedule = (team, dive, barAt) => {
   const {levels} = dive;
-  const {lastStopM} = dive.options;
-  const divers = team.map(({kit, body}) => follower(body, kit, barAt));
+  const {units, safetyStop} = dive.options;
+  const stepM = units === 'metric' ? 3 : 3.048;
+  const lastStopM = (dive.options.lastStopM / 3) * stepM + NOISE;
+  const isOnGrid = depthM =>
+    abs(depthM - round(depthM / stepM) * stepM) < NOISE;
+  const divers = team.map(({kit, body}) =>
+    follower(body, kit, barAt, team[0].plan.segments[0].fromM),
+  );
   const {segments, kind, noStopLimitMin} = team[0].plan;
   const own = (member, index) => team[member].plan.segments[index];
   const worst = measure => max(...divers.map(measure));
@@ -50,9 +57,19 @@ export const auditSchedule = (team, dive, barAt) => {
     return over;
   };
 
+  /** What the safety stop still asks for, after the time spent at 6 m and above. */
+  const safetyMin = () => {
+    const before = segments.slice(0, index);
+    const spentMin = before
+      .slice(before.findLastIndex(each => each.toM > 2 * stepM + NOISE) + 1)
+      .filter(each => each.fromM === each.toM)
+      .reduce((sum, each) => sum + each.durationMin, 0);
+    return safetyStop ? ceil(safetyStop.timeMin - spentMin - NOISE) : 0;
+  };
+
   const stop = (depthM, nextM, isAtLevel) => {
     const firsts = divers.filter(
-      diver => depthM % 3 === 0 && diver.arrive(depthM, nextM),
+      diver => isOnGrid(depthM) && diver.arrive(depthM, nextM),
     );
     const isDue = firsts.length > 0 || (isPastFirstStop() && !isAtLevel);
     const switches = team.some((_, i) => {
@@ -63,19 +80,23 @@ export const auditSchedule = (team, dive, barAt) => {
           .findLast(each => each.kind !== 'ascent').kind === 'break';
       return here.gas.o2Pct > before.gas.o2Pct && !endsBreak;
     });
-    const leastMin = max(isDue ? 1 : 0, switches ? dive.options.switchMin : 0);
+    const leastMin = max(
+      isDue ? 1 : 0,
+      switches ? dive.options.switchMin : 0,
+      nextM === 0 ? safetyMin() : 0,
+    );
     const over = hold(nextM, isAtLevel).slice(leastMin);
     insist(over.pop() < SLACK_PCT, `too short at ${depthM} m`);
     insist(
       over.every(pct => pct > -SLACK_PCT),
       `too long at ${depthM} m`,
     );
-    insist(segments[index].toM === nextM, `misses ${nextM} m`);
+    insist(abs(segments[index].toM - nextM) < NOISE, `misses ${nextM} m`);
   };
 
   const travel = (rate, isAscending) => {
     const {fromM, toM, durationMin} = segments[index];
-    insist(abs(durationMin * rate - abs(toM - fromM)) < 1e-6, 'wrong rate');
+    insist(abs(durationMin * rate - abs(toM - fromM)) < NOISE, 'wrong rate');
     move(durationMin, isAscending);
     index++;
     return durationMin;
@@ -94,11 +115,12 @@ export const auditSchedule = (team, dive, barAt) => {
     const isFree = !isPastFirstStop() && overOnSurfacing(0) <= 0;
     const levelM = segments[index].fromM;
     let minutes = 0;
-    while (segments[index]?.fromM > targetM) {
+    while (segments[index]?.fromM > targetM + NOISE) {
       const depthM = segments[index].fromM;
       const isAtLevel = depthM === levelM;
-      const aboveM = depthM <= lastStopM ? 0 : ceil(depthM / 3) * 3 - 3;
-      if (isFree || (isAtLevel && isFromFirstLevel && depthM % 3 > 0)) {
+      const aboveM =
+        depthM <= lastStopM ? 0 : (ceil(depthM / stepM - NOISE) - 1) * stepM;
+      if (isFree || (isAtLevel && isFromFirstLevel && !isOnGrid(depthM))) {
         hold(0, isAtLevel);
       } else {
         stop(depthM, max(targetM, aboveM), isAtLevel);
@@ -122,6 +144,10 @@ export const auditSchedule = (team, dive, barAt) => {
       return;
     }
     insist(passes && !isPastFirstStop(), 'needs stops');
+    // A bailout has no limit of its own.
+    if (noStopLimitMin === undefined) {
+      return;
+    }
     const spareMin = noStopLimitMin - timeMin;
     insist(noStopLimitMin >= floor(timeMin), 'limit under the time dived');
     insist(overOnSurfacing(max(0, spareMin)) < SLACK_PCT, 'limit too long');
@@ -133,10 +159,15 @@ export const auditSchedule = (team, dive, barAt) => {
 
   levels.forEach(({depthM, timeMin}, place) => {
     const travelMin =
-      depthM < segments[index].fromM ? ascend(depthM, place === 1) : descend();
+      depthM + NOISE < segments[index].fromM
+        ? ascend(depthM, place === 1)
+        : descend();
     const {toM, durationMin} = segments[index];
     const stayMin = max(0, timeMin - travelMin);
-    insist(toM === depthM && abs(durationMin - stayMin) < 1e-6, 'wrong level');
+    insist(
+      abs(toM - depthM) < NOISE && abs(durationMin - stayMin) < NOISE,
+      'wrong level',
+    );
     move(durationMin, false);
     index++;
   });

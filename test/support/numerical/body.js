@@ -21,7 +21,7 @@ const TABLE = [
   [635, 0.2327, 0.9653, 240.03, 0.5119, 0.9267],
 ];
 const VAPOUR_BAR = 0.0627;
-const AIR = {o2Pct: 21, hePct: 0};
+const AIR = {gas: {o2Pct: 21, hePct: 0}, setpoint: null};
 
 // Jest's sandbox makes each look-up of a global slow.
 const {ceil, max, LN2} = Math;
@@ -52,18 +52,37 @@ const integrate = (start, halfMin, inspiredFrom, inspiredTo, minutes) => {
   return p;
 };
 
-export const expose = (body, mix, fromBar, toBar, minutes) => {
-  const follow = (pressures, column, pct) => {
-    const from = ((fromBar - VAPOUR_BAR) * pct) / 100;
-    const to = ((toBar - VAPOUR_BAR) * pct) / 100;
-    return pressures.map((p, i) =>
-      integrate(p, TABLE[i][column], from, to, minutes),
+const exposeEvenly = (body, {gas, setpoint}, fromBar, toBar, minutes) => {
+  const inertPct = 100 - gas.o2Pct;
+  const perPct = bar =>
+    setpoint === null
+      ? (bar - VAPOUR_BAR) / 100
+      : inertPct && max(0, bar - VAPOUR_BAR - setpoint) / inertPct;
+  const follow = (pressures, column, pct) =>
+    pressures.map((p, i) =>
+      integrate(
+        p,
+        TABLE[i][column],
+        perPct(fromBar) * pct,
+        perPct(toBar) * pct,
+        minutes,
+      ),
     );
-  };
   return {
-    n2: follow(body.n2, 0, 100 - mix.o2Pct - mix.hePct),
-    he: follow(body.he, 3, mix.hePct),
+    n2: follow(body.n2, 0, inertPct - gas.hePct),
+    he: follow(body.he, 3, gas.hePct),
   };
+};
+
+/** Where a loop turns to pure oxygen on the way, the travel is halved until that no longer shows. */
+export const expose = (body, breathing, fromBar, toBar, minutes) => {
+  const isPure = bar => bar - VAPOUR_BAR < breathing.setpoint;
+  if (isPure(fromBar) === isPure(toBar) || minutes < 1e-3) {
+    return exposeEvenly(body, breathing, fromBar, toBar, minutes);
+  }
+  const middleBar = (fromBar + toBar) / 2;
+  const halfWay = expose(body, breathing, fromBar, middleBar, minutes / 2);
+  return expose(halfWay, breathing, middleBar, toBar, minutes / 2);
 };
 
 export const rest = (body, bar, minutes) =>

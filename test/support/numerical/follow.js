@@ -5,7 +5,7 @@ const MAX_SAMPLES = 12;
 const NO_FIRST_STOP = {firstStopM: null};
 
 /** One diver who is taken along a schedule, and keeps a GF line of their own. */
-export const follower = (start, {gfLow, gfHigh}, barAt) => {
+export const follower = (start, {gfLow, gfHigh}, barAt, startM) => {
   const samples = [];
   let body = start;
   let line = {...NO_FIRST_STOP};
@@ -38,14 +38,22 @@ export const follower = (start, {gfLow, gfHigh}, barAt) => {
     },
 
     /** GF points above GF high after `extraMin` more and a direct ascent. */
-    overOnSurfacing: ({gas, toM}, ascentRate, extraMin) => {
-      const leaving = expose(body, gas, barAt(toM), barAt(toM), extraMin);
-      const up = expose(leaving, gas, barAt(toM), barAt(0), toM / ascentRate);
+    overOnSurfacing: (segment, ascentRate, extraMin) => {
+      const {toM} = segment;
+      const leaving = expose(body, segment, barAt(toM), barAt(toM), extraMin);
+      const up = expose(
+        leaving,
+        segment,
+        barAt(toM),
+        barAt(0),
+        toM / ascentRate,
+      );
       return gradientPct(up, barAt(0)) - gfHigh;
     },
 
     /** A first stop found later binds the ascent to it, but not the level before. */
-    move: ({gas, fromM, toM}, minutes, isAscending) => {
+    move: (segment, minutes, isAscending) => {
+      const {fromM, toM} = segment;
       const steps = min(MAX_SAMPLES, max(2, ceil(minutes)));
       const depthAt = step => fromM + ((toM - fromM) * step) / steps;
       for (let step = 1; step <= steps; step++) {
@@ -53,7 +61,7 @@ export const follower = (start, {gfLow, gfHigh}, barAt) => {
         const bar = barAt(depthM);
         body = expose(
           body,
-          gas,
+          segment,
           barAt(depthAt(step - 1)),
           bar,
           minutes / steps,
@@ -68,7 +76,7 @@ export const follower = (start, {gfLow, gfHigh}, barAt) => {
 
     /** Someone who enters the water above the line counts from first being under. */
     excessPct: () => {
-      let counts = gradientPct(start, barAt(0)) <= gfHigh;
+      let counts = gradientPct(start, barAt(startM)) <= gfHigh;
       return samples.reduce((highest, sample) => {
         const over = sample.gfPct - gfOn(sample.line, sample.depthM);
         counts ||= over <= 0;

@@ -90,6 +90,21 @@ describe('a safety stop', () => {
     expect(extraL).toBeCloseTo((20 * 3 * 1.51325) / 1.01325);
   });
 
+  test('is kept by a dive with shorter stops, so a minute more never surfaces sooner', () => {
+    const [shorter, longer] = ['30/15', '30/16'].map(levels =>
+      planOf(levels, {safetyStop, gf: [70, 85]}),
+    );
+    expect([shorter, longer].map(lineOf)).toEqual([
+      '[30:13.3] 5:3 safety = 21.3',
+      '[30:14.3] 3:3 = 22.3',
+    ]);
+  });
+
+  test('is made after stops between levels, too', () =>
+    expect(lineOf(planOf('30/25 3/30 10/5', {safetyStop}))).toMatch(
+      /\[10:4.6] 5:3 safety = /,
+    ));
+
   test.each(['40/20', '4/30', '18/30 3/5'])('is not added to %s', levels =>
     expect(lineOf(planOf(levels, {safetyStop}))).toBe(lineOf(planOf(levels))),
   );
@@ -134,4 +149,30 @@ test.each([
     severity: 'danger',
   });
   expect(plan).not.toHaveProperty('stops');
+});
+
+describe('stops in feet', () => {
+  const feet = plan => plan.stops.map(stop => stop.depthM / 0.3048);
+
+  test('are held at the printed depths, so oxygen at 20 ft shows its true CNS', () => {
+    const plan = planOf(`${220 * 0.3048}/24`, {
+      units: 'imperial',
+      lastStopM: 6,
+      gf: [40, 80],
+      gases: [[18, 45], [35, 25], EAN50, OXYGEN],
+    });
+    expect(feet(plan).at(0)).toBeCloseTo(120);
+    expect(feet(plan).at(-1)).toBeCloseTo(20);
+    expect(warningsOf(plan, 'cns')).toMatchObject([
+      {severity: 'danger', cnsPct: expect.closeTo(101, -0.3)},
+    ]);
+  });
+
+  test('meet a level typed in feet without a stop beside it', () => {
+    const typedM = 70 / (1 / 0.3048);
+    const plan = planOf(`45.72/25 ${typedM}/5`, {units: 'imperial'});
+    expect(new Set(plan.segments.map(each => each.toM.toFixed(6))).size).toBe(
+      new Set(plan.segments.map(each => each.toM)).size,
+    );
+  });
 });

@@ -3,6 +3,7 @@ import {
   diveOf,
   EAN50,
   lineOf,
+  nameOf,
   OXYGEN,
   planOf,
   tripDivesOf,
@@ -64,4 +65,48 @@ test('a level at which helium pushes a tissue past GF high has no plan', () => {
     diveOf('1/100 6/5', heliox),
   ]);
   expect(lineOf(tripDives[1].results[0])).toBe('outOfRange overLine');
+});
+
+describe('the gas of a level', () => {
+  const gases = [AIR, EAN50, OXYGEN];
+  const onLevels = plan =>
+    plan.segments
+      .filter(({kind}) => kind === 'level')
+      .map(({gas}) => nameOf(gas));
+
+  test('is not a deco gas that was passed before any stop was due', () => {
+    const plan = planOf('30/15 20/25', {gases: [AIR, EAN50]});
+    expect(lineOf(plan)).toMatch(/^\[30:13.3] \[20:23.9] EAN50 18:1/);
+    expect(warningsOf(plan, 'ppO2High')).toEqual([]);
+  });
+
+  test.each([
+    ['45/25 20/10', 'air'],
+    ['45/25 15/10', 'EAN50'],
+    ['45/25 20/10r', 'EAN50'],
+  ])('after a stop on EAN50, the second of %s is on %s', (levels, name) => {
+    const plan = planOf(levels, {gases});
+    expect(onLevels(plan)).toEqual(['air', name]);
+    expect(warningsOf(plan, 'ppO2High')).toEqual([]);
+  });
+
+  test('is the leanest that is breathable where the bottom gas is hypoxic', () =>
+    expect(
+      onLevels(planOf('4/10', {gases: [[10, 70], EAN50, [35, 25]]})),
+    ).toEqual(['35/25']));
+
+  test('can be oxygen at 6 m, which is a danger unless the level is for resting', () => {
+    const [working, resting] = ['30/20 6/10@2', '30/20 6/10@2r'].map(levels =>
+      planOf(levels, {gases}),
+    );
+    expect(onLevels(working)).toEqual(['air', 'O2']);
+    expect(warningsOf(working, 'ppO2High')).toMatchObject([
+      {severity: 'danger', depthM: 6, limitBar: 1.4},
+    ]);
+    expect(warningsOf(resting, 'ppO2High')).toEqual([]);
+    expect(resting.gasUseL.gas2).toBeLessThan(working.gasUseL.gas2);
+  });
+
+  test('falls back to the default if the chosen one is no longer carried', () =>
+    expect(lineOf(planOf('30/20 6/10@2'))).toBe(lineOf(planOf('30/20 6/10'))));
 });

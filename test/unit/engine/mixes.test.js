@@ -40,15 +40,19 @@ describe('the best mix', () => {
   test.each([
     [3, 'O2'],
     [30, 'EAN34'],
-    [70, '17/59'],
+    [32, '33/10'],
+    [70, '17/58'],
   ])('for %i m is %s', (depthM, name) =>
-    expect(nameOf(bestMix(SEA, depthM, 1.4))).toBe(name),
+    expect(nameOf(bestMix(SEA, depthM, 1.4, 30))).toBe(name),
   );
 
-  test.each([33, 45, 70, 100, 150])(
+  test('for 100 ft has no helium', () =>
+    expect(nameOf(bestMix(SEA, 30.48, 1.4, 30.48))).toBe('EAN33'));
+
+  test.each([36, 45, 70, 100, 150])(
     'for %i m has no oxygen or helium to spare',
     depthM => {
-      const {o2Pct, hePct} = bestMix(SEA, depthM, 1.4);
+      const {o2Pct, hePct} = bestMix(SEA, depthM, 1.4, 30);
       expect(complaints(depthM, o2Pct, hePct)).toEqual([]);
       expect(complaints(depthM, o2Pct + 1, hePct)).toContain('ppO2High');
       expect(complaints(depthM, o2Pct, hePct - 1)).not.toEqual([]);

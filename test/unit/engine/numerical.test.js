@@ -1,7 +1,12 @@
 import {withKit} from '../../../models/team';
 import {auditTrip} from '../../support/numerical/audit-trip';
 import {diveOf, tripDivesOf} from '../../support/planning';
-import {EXTREME, ORDINARY, randomTrip} from '../../support/random-trips';
+import {
+  EXTREME,
+  ORDINARY,
+  randomTrip,
+  withLoopsAndFeet,
+} from '../../support/random-trips';
 
 const TEAMS = {dives: 4, levels: 2, divers: 4};
 
@@ -10,7 +15,7 @@ const SCALE = Number(process.env.SWEEP ?? 1);
 
 const sweep = (count, style, shape) => {
   const faults = [];
-  const tally = {deco: 0, noStop: 0, noStopDepth: 0, overLine: 0};
+  const tally = {deco: 0, noStop: 0, noStopDepth: 0, overLine: 0, bailouts: 0};
   for (let seed = 1; seed <= count * SCALE; seed++) {
     const {site, dives, diverIds} = randomTrip(seed, style, shape);
     const tripDives = tripDivesOf(dives, site);
@@ -19,10 +24,11 @@ const sweep = (count, style, shape) => {
         fault => `seed ${seed}, ${fault}`,
       ),
     );
-    for (const {kind, reason = kind} of tripDives.flatMap(
+    for (const {kind, reason = kind, bailout} of tripDives.flatMap(
       tripDive => tripDive.results,
     )) {
       tally[reason] = (tally[reason] ?? 0) + 1;
+      tally.bailouts += bailout?.kind === 'deco';
     }
   }
   return {faults, tally};
@@ -52,6 +58,23 @@ describe('integrating dP/dt finds every hold long enough, and none longer', () =
     expect(faults).toEqual([]);
     expect(tally.deco).toBeGreaterThan(count / 15);
   });
+
+  test.each([
+    ['ordinary square dives', 400, ORDINARY, {}],
+    ['ordinary multi-level dives', 200, ORDINARY, {levels: 4}],
+    ['ordinary mixed teams', 50, ORDINARY, TEAMS],
+    ['extreme multi-level dives', 300, EXTREME, {levels: 5}],
+    ['extreme mixed teams', 80, EXTREME, TEAMS],
+  ])(
+    'with loops, bailouts, level gases and feet, on %s',
+    (_, count, style, shape) => {
+      const {faults, tally} = sweep(count, withLoopsAndFeet(style), shape);
+      expect(faults).toEqual([]);
+      expect(tally.bailouts).toBeGreaterThan(
+        count / (style === ORDINARY ? 4 : 30),
+      );
+    },
+  );
 });
 
 test.each([

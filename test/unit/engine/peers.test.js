@@ -4,6 +4,7 @@ import {readTrips} from '../../../dev/replay/read-trips';
 import {replay} from '../../../dev/replay/replay';
 import {roundUp} from '../../../format/rounding';
 import peers from '../../fixtures/peers.json';
+import loopsAndFeet from '../../fixtures/peers-loop-feet.json';
 import {nameOf} from '../../support/planning';
 
 const shownRunTimes = trip =>
@@ -76,5 +77,58 @@ describe.each([
       ]),
     );
     expect(tableUnder(set)).toEqual(rows);
+  });
+});
+
+describe('loops and stops in feet', () => {
+  const oursOf = trip => {
+    const [row] = replay(readTrips([trip])[0]);
+    return (trip.of === 'plan' ? row : row.bailout).runTimeMin;
+  };
+
+  test.each(loopsAndFeet)(
+    'ours is within 2 min or 3 % of their range: $id',
+    trip => {
+      const theirs = Object.values(trip.runTimeMin);
+      const slack = minutes => Math.max(2, 0.03 * minutes);
+      expect(oursOf(trip)).toBeGreaterThanOrEqual(
+        Math.min(...theirs.map(minutes => minutes - slack(minutes))),
+      );
+      expect(oursOf(trip)).toBeLessThanOrEqual(
+        Math.max(...theirs.map(minutes => minutes + slack(minutes))),
+      );
+    },
+  );
+
+  const rowOf = trip => {
+    const [dive] = trip.dives;
+    const depth = metres =>
+      trip.stopsInFeet
+        ? `${Math.round(metres / 3.048) * 10} ft`
+        : `${metres} m`;
+    return [
+      [
+        `${depth(dive.depthM)} for ${dive.bottomTimeMin}`,
+        trip.elevationM && `${trip.elevationM} m up`,
+        trip.water === 'fresh' && 'fresh water',
+        trip.lastStopM === 6 && `last stop ${depth(6)}`,
+        trip.of !== 'plan' && 'bailout',
+      ]
+        .filter(Boolean)
+        .join(', '),
+      ...inputCells(trip, dive, trip).slice(1),
+      [
+        ...(dive.setpoints ?? []),
+        ...(dive.decoSetpoint?.slice(0, 1) ?? []),
+      ].join(', '),
+      `${roundUp(oursOf(trip))}`,
+      ...['subsurface', 'gasplanner'].map(
+        planner => `${trip.runTimeMin[planner] ?? ''}`,
+      ),
+    ];
+  };
+
+  test('docs/comparison.md shows the present figures', () => {
+    expect(tableUnder('loops')).toEqual(loopsAndFeet.map(rowOf));
   });
 });

@@ -1,5 +1,6 @@
-import {compareTeam} from '../../../engine/explore/team-limits';
-import {partIn} from '../../../engine/trip/history';
+import {compareTeam} from '../../../engine';
+import {afterInterval} from '../../../models/dive';
+import {partIn} from '../../../models/team';
 import {
   AIR,
   cylinder,
@@ -103,7 +104,7 @@ describe('who sets the limit', () => {
     const tripDive = tripDiveOf('10/39', {...lead, ...withBuddy(buddy)});
     expect(tripDive.results.map(plan => plan.warnings)).toMatchObject([
       [],
-      [{code: 'underReserve'}],
+      [{code: 'underReserve'}, {code: 'minimumGas'}],
     ]);
     expect(limitsOf(tripDive).gas).toEqual(['buddy']);
   });
@@ -144,17 +145,17 @@ describe('a buddy who joins the second dive', () => {
     );
   });
 
-  test('is cautioned if their own schedule leaves them no interval', () => {
+  test('has a danger if their own schedule keeps them under water', () => {
     const first = diveOf('45/25', {
       gases: [AIR, EAN50],
       ...withBuddy({}, false),
     });
     const {results} = tripDivesOf([
       first,
-      {...second, surfaceIntervalMin: 20},
+      {...second, start: afterInterval(20)},
     ])[1];
-    expect(
-      results.map(plan => warningsOf(plan, 'zeroInterval').length),
-    ).toEqual([0, 1]);
+    expect(results.map(plan => warningsOf(plan, 'overlap').length)).toEqual([
+      0, 1,
+    ]);
   });
 });

@@ -15,9 +15,13 @@ test.each([
   ['otu', NaN],
   ['otu', undefined],
   ['gasUseL', [1001.1]],
-  ['firstStopM', 3],
 ])('%s of %j does not', (key, value) => {
   expect(mismatches({...EXPECTED, [key]: value}, EXPECTED)).toEqual([
     expect.stringContaining(`${key} is`),
   ]);
 });
+
+test('a bailout is held to the same tolerances', () =>
+  expect(
+    mismatches({bailout: {...EXPECTED, otu: 11}}, {bailout: EXPECTED}),
+  ).toEqual(['bailout otu is 11, not 10']));

@@ -11,7 +11,7 @@ jest.mock('react-native', () => ({}));
 
 // fontkit is an ES module, which Node's own require loads and Jest's does not.
 const {createRequire} = process.getBuiltinModule('node:module');
-const {openSync} = createRequire(__filename)('fontkit');
+const {openSync} = createRequire(__filename)('@cantoo/fontkit');
 
 const ROOT = join(__dirname, '../../..');
 

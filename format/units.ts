@@ -6,7 +6,6 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export const PSI_PER_BAR = 14.503773773;
 const FEET_PER_METRE = 1 / 0.3048;
 const CUBIC_FEET_PER_LITRE = 1 / 28.316846592;
-const BAR_PER_ATMOSPHERE = 1.01325;
 
 /**
  * `perStored` converts from the stored, metric value. `digits` is how finely a
@@ -54,7 +53,7 @@ const UNITS = {
     metric: unit('litresPerMin', 1, 1, 1),
     imperial: unit('cuFtPerMin', CUBIC_FEET_PER_LITRE, 2, 0.05),
   },
-  capacity: inBoth(unit('cuFt', CUBIC_FEET_PER_LITRE, 0, 5)),
+  capacity: inBoth(unit('cuFt', CUBIC_FEET_PER_LITRE, 1, 5)),
   waterVolume: inBoth(unit('litres', 1, 1, 1)),
   oxygenRate: inBoth(unit('litresPerMin', 1, 1, 0.1)),
   minutes: inBoth(unit('min', 1, 0, 1)),
@@ -79,10 +78,6 @@ export const toStored = (
   system: UnitSystem,
   shown: number,
 ) => roundNearest(shown / unitOf(quantity, system).perStored, 10);
-
-/** Imperial cylinders are sized by the gas they hold at working pressure. */
-export const capacityL = (volumeL: number, workingPressureBar: number) =>
-  (volumeL * workingPressureBar) / BAR_PER_ATMOSPHERE;
 
 /** A starting value that is a round figure in the user's own units. */
 export const roundDepthM = (system: UnitSystem, metres: number, feet: number) =>

@@ -24,9 +24,18 @@ export interface PlanChange {
 const keyOf = (warning: Warning) =>
   warning.code + ('gas' in warning ? warning.gas.id : '');
 
+/** Where a diver of one dive is in the other's team, or else who has their place. */
+export const memberIn = (other: TripDive, one: TripDive, member: number) => {
+  const id = one.results[member]?.diverId;
+  const index = other.results.findIndex(({diverId}) => diverId === id);
+  return index < 0 ? member : index;
+};
+
 const dangersOnlyIn = (one: TripDive, other: TripDive): PlanResult[] =>
   one.results.map((result, member) => {
-    const known = other.results[member]?.warnings.filter(isDanger).map(keyOf);
+    const known = other.results[memberIn(other, one, member)]?.warnings
+      .filter(isDanger)
+      .map(keyOf);
     return {
       ...result,
       warnings: result.warnings.filter(
@@ -45,7 +54,9 @@ const changeOf = (before: TripDive, after: TripDive): PlanChange => ({
   before,
   after,
   member: after.results.findIndex(
-    (_, member) => shownRunTime(before, member) !== shownRunTime(after, member),
+    (_, member) =>
+      shownRunTime(before, memberIn(before, after, member)) !==
+      shownRunTime(after, member),
   ),
   gained: dangersOnlyIn(after, before),
   lost: dangersOnlyIn(before, after),

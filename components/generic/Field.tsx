@@ -18,6 +18,14 @@ export interface FieldProps {
   error?: string;
 }
 
+export interface GroupedFieldProps extends FieldProps {
+  /** Tells it, for screen readers, from other fields with the same label. */
+  group?: string;
+}
+
+export const spokenLabel = (label: string, group?: string) =>
+  group ? `${group} ${label}` : label;
+
 interface Props extends FieldProps {
   /** Its controls are named otherwise, so screen readers need the label too. */
   isGroup?: boolean;

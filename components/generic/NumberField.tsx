@@ -5,14 +5,14 @@ import {toStored, unitOf} from '../../format/units';
 import {isInRange, type Range} from '../../models/limits';
 import {TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
-import {Field, type FieldProps} from './Field';
+import {Field, type GroupedFieldProps, spokenLabel} from './Field';
 import {InputBox} from './Input';
 import {type Locale, useLocale} from './locale';
 import {NumberInput} from './NumberInput';
 import {Touchable} from './Touchable';
 import {useTyping} from './useTyping';
 
-interface Props extends FieldProps {
+interface Props extends GroupedFieldProps {
   /** In stored units, and only ever changed by the user's own edit. */
   value: number;
   onChange(value: number): void;
@@ -49,6 +49,7 @@ const Stepper = ({label, direction, onStep}: StepperProps) => {
 /** The one number field: typed or stepped, in the user's units. */
 export const NumberField = ({
   label,
+  group,
   hint,
   error,
   value,
@@ -57,6 +58,7 @@ export const NumberField = ({
 }: Props) => {
   const locale = useLocale();
   const {t, f} = locale;
+  const spoken = spokenLabel(label, group);
   const {quantity} = range;
   const {step} = unitOf(quantity, f.units);
 
@@ -87,9 +89,9 @@ export const NumberField = ({
   return (
     <Field label={label} hint={hint} error={problem}>
       <InputBox isInvalid={Boolean(problem)}>
-        <Stepper label={label} direction={-1} onStep={stepBy} />
+        <Stepper label={spoken} direction={-1} onStep={stepBy} />
         <NumberInput
-          label={`${label}, ${f.unit(quantity)}`}
+          label={`${spoken}, ${f.unit(quantity)}`}
           text={text}
           // Divers say a gradient factor without its percent.
           unit={quantity === 'gradient' ? undefined : f.unit(quantity)}
@@ -98,7 +100,7 @@ export const NumberField = ({
           onChangeText={onChangeText}
           onBlur={onBlur}
         />
-        <Stepper label={label} direction={1} onStep={stepBy} />
+        <Stepper label={spoken} direction={1} onStep={stepBy} />
       </InputBox>
     </Field>
   );

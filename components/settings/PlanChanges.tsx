@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Icon} from '../../assets/icons';
 import {planOf, type PlanResult, type TripDive} from '../../engine';
 import {useDivers} from '../../state/library';
-import {hasWarnings, type PlanChange} from '../../state/plan-changes';
+import {hasWarnings, memberIn, type PlanChange} from '../../state/plan-changes';
 import {layout} from '../../stylesheets/layout';
 import {TextButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
@@ -19,7 +19,10 @@ const ChangeRow = ({before, after, member, gained, lost}: PlanChange) => {
   const {t, f} = locale;
   const divers = useDivers();
   const runTime = (tripDive: TripDive) => {
-    const plan = planOf(tripDive, Math.max(0, member));
+    const plan = planOf(
+      tripDive,
+      memberIn(tripDive, after, Math.max(0, member)),
+    );
     return plan ? f.time(plan.totalRunTimeMin) : t('replan.noPlan');
   };
   const titles = (results: PlanResult[]) => [

@@ -1,10 +1,10 @@
 import {dequal} from 'dequal';
 import {memo} from 'react';
-import {useWindowDimensions} from 'react-native';
-import Svg, {Text} from 'react-native-svg';
-import {svgFont, useTheme} from '../../stylesheets/theme';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Svg from 'react-native-svg';
+import {Text} from '../generic/Text';
 import {Line, Water} from './parts';
-import {type Point, scaleOf} from './scale';
+import {extentOf, type Point, scaleOf} from './scale';
 
 const HEIGHT = 52;
 const EDGE = {left: 1, right: 1, top: 1, bottom: 1};
@@ -25,30 +25,33 @@ interface Props {
 /** The small profile that starts a row. */
 export const Thumbnail = memo(({outline, number}: Props) => {
   const screen = useWindowDimensions();
-  const {colors, fonts} = useTheme();
   const width = screen.width < 360 ? 52 : 72;
   const points = outline.length ? outline : NO_PLAN;
-  const [maxX, maxY] = [0, 1].map(axis =>
-    Math.max(...points.map(point => point[axis])),
-  );
+  const [maxX, maxY] = extentOf(points);
   const d = scaleOf(width, HEIGHT, maxX, maxY, EDGE).path(points);
   return (
-    <Svg width={width} height={HEIGHT} aria-hidden>
-      {outline.length ? (
-        <Water d={d} width={0.8} />
-      ) : (
-        <Line d={d} tone="outline" dashed />
-      )}
+    <View aria-hidden>
+      <Svg width={width} height={HEIGHT}>
+        {outline.length ? (
+          <Water d={d} width={0.8} />
+        ) : (
+          <Line d={d} tone="outline" dashed />
+        )}
+      </Svg>
       {number !== undefined && (
         <Text
-          x={7}
-          y={24}
-          {...svgFont(fonts.bold)}
-          fontSize={number > 9 ? 15 : 20}
-          fill={colors.onProfile}>
-          {String(number)}
+          kind="figure"
+          tone="onProfile"
+          allowFontScaling={false}
+          style={[styles.number, number > 9 && styles.long]}>
+          {number}
         </Text>
       )}
-    </Svg>
+    </View>
   );
 }, dequal);
+
+const styles = StyleSheet.create({
+  number: {position: 'absolute', left: 7, top: 4, fontSize: 20},
+  long: {fontSize: 15},
+});

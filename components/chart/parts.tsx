@@ -15,8 +15,8 @@ interface CanvasProps {
 let lastWidth = 0;
 const remember = (width: number) => (lastWidth = width);
 
-/** A drawing as wide as its place. */
-export const Canvas = ({label, height, children}: CanvasProps) => {
+/** A picture as wide as its place, made of drawings and the captions over them. */
+export const Picture = ({label, height, children}: CanvasProps) => {
   const [width, setWidth] = useState(lastWidth);
   return (
     <View
@@ -28,14 +28,21 @@ export const Canvas = ({label, height, children}: CanvasProps) => {
       onLayout={({nativeEvent}) =>
         setWidth(remember(nativeEvent.layout.width || width))
       }>
-      {width > 0 && (
-        <Svg width={width} height={height}>
-          {children(width)}
-        </Svg>
-      )}
+      {width > 0 && children(width)}
     </View>
   );
 };
+
+/** A picture that is one drawing. */
+export const Canvas = ({label, height, children}: CanvasProps) => (
+  <Picture label={label} height={height}>
+    {width => (
+      <Svg width={width} height={height}>
+        {children(width)}
+      </Svg>
+    )}
+  </Picture>
+);
 
 interface LabelProps {
   x: number;

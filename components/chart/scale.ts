@@ -1,7 +1,9 @@
 export type Point = readonly [number, number];
 
 /** The margins that a chart keeps for its axis labels. */
-export const MARGIN = {left: 32, right: 8, top: 8, bottom: 20};
+export const MARGIN = {left: 28, right: 4, top: 7, bottom: 17};
+
+const tenths = (value: number) => Math.round(value * 10) / 10;
 
 /** Maps `0..maxX` and `0..maxY` into a box, with y growing downward. */
 export const scaleOf = (
@@ -25,9 +27,7 @@ export const scaleOf = (
     right,
     bottom,
     path: (points: readonly Point[]) =>
-      `M${points
-        .map(([a, b]) => `${x(a).toFixed(1)} ${y(b).toFixed(1)}`)
-        .join('L')}`,
+      `M${points.map(([a, b]) => `${tenths(x(a))} ${tenths(y(b))}`).join('L')}`,
   };
 };
 
@@ -39,4 +39,15 @@ export const ticks = (max: number, most: number): number[] => {
   const step =
     decade * ([1, 2, 5].find(each => max / (each * decade) < most + 1) ?? 10);
   return Array.from({length: Math.floor(max / step)}, (_, i) => (i + 1) * step);
+};
+
+/** The greatest value on each axis. */
+export const extentOf = (points: readonly Point[]): Point => {
+  let maxX = 0;
+  let maxY = 0;
+  for (const point of points) {
+    maxX = Math.max(maxX, point[0]);
+    maxY = Math.max(maxY, point[1]);
+  }
+  return [maxX, maxY];
 };

@@ -1,17 +1,19 @@
-export {type LongestBottomTime, longestBottomTime} from './longest-bottom-time';
+export {ceilingLine} from './ceiling';
+export {dangersFor, stopsGained} from './concerns';
 export {
-  ceilingLine,
-  HEAT_COLUMNS,
-  heatColumns,
-  type Moment,
-  momentAt,
-} from './moments';
-export {shortestInterval} from './shortest-interval';
-export {compareTeam, type TeamComparison} from './team-limits';
-export {
-  type Concern,
   concernsOf,
-  type Variation,
-  type WhatIf,
-  whatIfs,
-} from './what-if';
+  type LongestBottomTime,
+  longestBottomTime,
+} from './longest-bottom-time';
+export {HEAT_COLUMNS, heatColumns, type Moment, momentAt} from './moments';
+export {
+  defaultSteps,
+  type RangeSteps,
+  type RangeTable,
+  rangeTable,
+} from './range-table';
+export {type Reading, readingAt} from './reading';
+export {shortestInterval} from './shortest-interval';
+export {type AlignedCell, type AlignedRow, alignPlans} from './side-by-side';
+export {compareTeam, type TeamComparison} from './team-limits';
+export {type Variation, variationsOf, type WhatIf, whatIfs} from './what-if';

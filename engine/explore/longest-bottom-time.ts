@@ -4,8 +4,26 @@ import {profileProblems} from '../../models/rules';
 import {hasPlan, type PlanResult} from '../results';
 import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
+import {isDanger, type Warning} from '../warning';
 import type {Work} from '../work';
-import {type Concern, concernsOf} from './what-if';
+
+type Concern = 'range' | 'gas' | 'minimumGas' | 'ppO2' | 'cns' | 'otu';
+const CONCERNS: Partial<Record<Warning['code'], Concern>> = {
+  gasShort: 'gas',
+  underReserve: 'gas',
+  minimumGas: 'minimumGas',
+  ppO2High: 'ppO2',
+  hypoxic: 'ppO2',
+  hypoxicAtSurface: 'ppO2',
+  cns: 'cns',
+  otu: 'otu',
+};
+export const concernsOf = (result: PlanResult): Concern[] =>
+  hasPlan(result)
+    ? result.warnings
+        .filter(isDanger)
+        .map(each => CONCERNS[each.code] ?? 'range')
+    : ['range'];
 
 export interface LongestBottomTime {
   /** Null when even the shortest dive to this depth fails. */

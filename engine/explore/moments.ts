@@ -1,15 +1,17 @@
 import type {CarriedGas} from '../../models/gas';
 import {breathedPpO2} from '../breathing';
-import {ceilingM, gfAt} from '../gf-line';
+import {gfAt} from '../gf-line';
 import {pressureAt, type Water} from '../pressure';
 import {endMin, partWay, type Segment} from '../segments';
 import {gradients} from '../tolerance';
+import {ceilingOf} from './ceiling';
 
 /** All that the chart reads out for one instant. */
 export interface Moment {
   timeMin: number;
   depthM: number;
   gas: CarriedGas;
+  setpoint: number | null;
   ppO2: number;
   ceilingM: number;
   /** What the GF line allows at this depth. */
@@ -42,8 +44,9 @@ export const momentAt = (
     timeMin,
     depthM,
     gas: segment.gas,
+    setpoint: segment.setpoint,
     ppO2: breathedPpO2(segment, water, depthM),
-    ceilingM: ceilingM(loading, segment.line, water, depthM),
+    ceilingM: ceilingOf(loading, segment.line, water),
     allowedGfPct: gfAt(segment.line, depthM) * 100,
     gfPcts,
   };
@@ -62,23 +65,4 @@ export const heatColumns = (
     {length: columns},
     (_, column) => stateAt(segments, water, sliceMin * (column + 1)).gfPcts,
   );
-};
-
-const CEILING_SAMPLES = 48;
-
-/** The ceiling as minutes and metres, at each corner and evenly in between. */
-export const ceilingLine = (segments: Segment[], water: Water) => {
-  const sliceMin = endMin(segments[segments.length - 1]) / CEILING_SAMPLES;
-  const points: [number, number][] = [[0, 0]];
-  for (const segment of segments) {
-    const slices = Math.ceil(segment.durationMin / sliceMin);
-    for (let slice = 1; slice <= slices; slice++) {
-      const {depthM, loading} = partWay(segment, water, slice / slices);
-      points.push([
-        segment.startMin + (segment.durationMin * slice) / slices,
-        ceilingM(loading, segment.line, water, depthM),
-      ]);
-    }
-  }
-  return points;
 };

@@ -1,18 +1,13 @@
 import type {Dive} from '../../models/dive';
-import type {CarriedGas} from '../../models/gas';
-import {withoutGas} from '../../models/kit';
-import {deepestM} from '../../models/levels';
-import {isInRange, RANGES} from '../../models/limits';
-import {withKit} from '../../models/team';
-import type {PlanResult} from '../results';
 import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
-import {isDanger, type Warning} from '../warning';
+import {dangersFirst, isDanger} from '../warning';
 import type {Work} from '../work';
+import {warningKey} from './concerns';
+import {afterFailure, type Failure, failuresOf} from './failures';
+import {stretched} from './stretch';
 
-export type Variation =
-  | {kind: 'longer' | 'deeper' | 'both'}
-  | {kind: 'lost'; gas: CarriedGas};
+export type Variation = {kind: 'longer' | 'deeper' | 'both'} | Failure;
 
 export interface WhatIf {
   variation: Variation;
@@ -20,67 +15,86 @@ export interface WhatIf {
   tripDive: PlannedDive | null;
 }
 
-/** Deepens every level at the greatest depth, and lengthens the first of them. */
-const stretched = (dive: Dive, extraMin: number, extraM: number) => {
-  const bottomM = deepestM(dive);
-  const depthM = bottomM + extraM;
-  const levels = dive.levels.map(level =>
-    level.depthM === bottomM ? {...level, depthM} : level,
+/** Longer, deeper, both, and then all that can fail. */
+export const variationsOf = (
+  {team, options}: Dive,
+  member: number,
+): Variation[] => [
+  {kind: 'longer'},
+  {kind: 'deeper'},
+  {kind: 'both'},
+  ...failuresOf(team[member], options.sharedSchedule ? team : [team[member]]),
+];
+
+/**
+ * A team has one table for a failure, whoever has it. So each diver that it can
+ * befall is planned twice on one schedule, with it and without. Their result is the
+ * one with it, and also has the dangers of waiting for a buddy who has it.
+ */
+const planFailure = (
+  tripDive: PlannedDive,
+  member: number,
+  failure: Failure,
+): PlannedDive => {
+  const {dive} = tripDive;
+  const isForAll =
+    dive.options.sharedSchedule && failure.kind !== 'bailoutLost';
+  const team = dive.team.map(
+    (kit, index) =>
+      ((isForAll || index === member) && afterFailure(kit, failure)) || kit,
   );
-  const index = levels.findIndex(level => level.depthM === depthM);
-  const timeMin = levels[index].timeMin + extraMin;
-  levels[index] = {...levels[index], timeMin};
-  return isInRange(depthM, RANGES.depthM) &&
-    isInRange(timeMin, RANGES.bottomTimeMin)
-    ? {...dive, levels}
-    : null;
+  const struck = dive.team.filter((kit, index) => kit !== team[index]);
+  const spared = struck.length > 1 ? struck : [];
+  const planned = planAt(tripDive, {...dive, team: [...team, ...spared]});
+
+  const results = planned.results.slice(0, team.length).map(result => {
+    const known = result.warnings.filter(isDanger).map(warningKey);
+    const whenSpared = planned.results
+      .filter(other => other !== result && other.diverId === result.diverId)
+      .flatMap(other => other.warnings)
+      .filter(each => isDanger(each) && !known.includes(warningKey(each)));
+    return {
+      ...result,
+      warnings: dangersFirst([...result.warnings, ...whenSpared]),
+    };
+  });
+  return {
+    ...planned,
+    dive: {...dive, team},
+    starts: planned.starts.slice(0, team.length),
+    results,
+  };
 };
 
-/** Longer, deeper, both, and each of one diver's deco gases lost. */
+const planVariation = (
+  tripDive: PlannedDive,
+  member: number,
+  variation: Variation,
+) => {
+  if ('gas' in variation || variation.kind === 'lowSetpoint') {
+    return planFailure(tripDive, member, variation);
+  }
+  const {whatIfMin, whatIfDepthM} = tripDive.dive.options;
+  const dive = stretched(
+    tripDive.dive,
+    variation.kind === 'deeper' ? 0 : whatIfMin,
+    variation.kind === 'longer' ? 0 : whatIfDepthM,
+  );
+  return dive && planAt(tripDive, dive);
+};
+
+/** The contingencies for one diver's slate. */
 export function* whatIfs(
   tripDive: PlannedDive,
   member: number,
 ): Work<WhatIf[]> {
-  const {dive} = tripDive;
-  const kit = dive.team[member];
-  const dives: [Variation, Dive | null][] = [
-    [{kind: 'longer'}, stretched(dive, dive.options.whatIfMin, 0)],
-    [{kind: 'deeper'}, stretched(dive, 0, dive.options.whatIfDepthM)],
-    [
-      {kind: 'both'},
-      stretched(dive, dive.options.whatIfMin, dive.options.whatIfDepthM),
-    ],
-  ];
-  for (const gas of kit.gases.slice(1)) {
-    const without = withKit(dive, member, withoutGas(kit, gas.id));
-    dives.push([{kind: 'lost', gas}, without]);
-  }
   const cases: WhatIf[] = [];
-  for (const [variation, varied] of dives) {
-    cases.push({variation, tripDive: varied && planAt(tripDive, varied)});
+  for (const variation of variationsOf(tripDive.dive, member)) {
+    cases.push({
+      variation,
+      tripDive: planVariation(tripDive, member, variation),
+    });
     yield;
   }
   return cases;
 }
-
-const CONCERNS: Partial<Record<Warning['code'], Concern>> = {
-  outOfRange: 'range',
-  gasShort: 'gas',
-  underReserve: 'gas',
-  minimumGas: 'minimumGas',
-  ppO2High: 'ppO2',
-  hypoxic: 'ppO2',
-  hypoxicAtSurface: 'ppO2',
-  cns: 'cns',
-  otu: 'otu',
-};
-
-export type Concern = 'range' | 'gas' | 'minimumGas' | 'ppO2' | 'cns' | 'otu';
-
-/** What a plan's dangers are about. A blocked dive has none, yet is not sound. */
-export const concernsOf = ({kind, warnings}: PlanResult): Concern[] => {
-  const found = warnings.filter(isDanger).flatMap(w => CONCERNS[w.code] ?? []);
-  return kind === 'blocked' || kind === 'invalid'
-    ? ['range']
-    : [...new Set(found)];
-};

@@ -3,7 +3,12 @@ import type {WithoutSingulars} from '../languages';
 const en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    sp: {
+      term: 'SP',
+      text: 'Short for a rebreather’s setpoint, in bar.',
+    },
+  },
   concerns: {
     otu: 'Over 850 OTU a day',
     range: 'Outside supported range',
@@ -21,6 +26,8 @@ const en = {
     trip: 'Dives, tissue loading and CNS through the trip. Loading peaks at {{loading}} and CNS at {{cns}}.',
     tripKey:
       'Solid: tissue loading, from rested (0\u00a0%) to the model’s limit (100\u00a0%). Dashed: CNS. Nights are shaded.',
+    toSurface: 'To surface',
+    profiles: 'The profiles of these plans, one over another: {{names}}.',
   },
   tissues: {
     title: 'Tissues',
@@ -41,6 +48,15 @@ const en = {
     lost: '{{gas}} lost',
     holds: 'Gas and ppO₂ hold',
     openSlate: 'Open the slate',
+    plan: 'Plan',
+    bothHead: 'Both',
+    stageLost: '{{gas}} stage lost',
+    oneLost: 'One {{gas}} lost',
+    bailoutLost: 'Bailout {{gas}} lost',
+    lowSetpoint: 'On the low setpoint',
+    stretchedTable: 'Longer or deeper',
+    bailoutTable: 'Bailout',
+    failuresTable: 'If something fails',
   },
   longest: {
     title: 'Longest bottom time',
@@ -66,12 +82,21 @@ const en = {
     noneText:
       'Even fully rested, this dive misses the goal. Make it shorter or shallower.',
   },
+  sideBySide: {
+    key: 'Minutes at the stop, then run time.',
+    setpoint: 'SP\u00a0{{setpoint}}',
+  },
 };
 
 const fr: typeof en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    sp: {
+      term: 'SP',
+      text: 'Abréviation du setpoint d’un recycleur, en bar.',
+    },
+  },
   concerns: {
     otu: 'Plus de 850 OTU par jour',
     range: 'Hors du domaine pris en charge',
@@ -89,6 +114,8 @@ const fr: typeof en = {
     trip: 'Plongées, charge des tissus et SNC au cours du voyage. La charge culmine à {{loading}} et le SNC à {{cns}}.',
     tripKey:
       'Trait plein\u00a0: charge des tissus, de l’état désaturé (0\u00a0%) à la limite du modèle (100\u00a0%). Tirets\u00a0: SNC. Les nuits sont grisées.',
+    toSurface: 'Remontée',
+    profiles: 'Les profils de ces plans, superposés\u00a0: {{names}}.',
   },
   tissues: {
     title: 'Tissus',
@@ -109,6 +136,15 @@ const fr: typeof en = {
     lost: '{{gas}} perdu',
     holds: 'Gaz et PpO₂ corrects',
     openSlate: 'Ouvrir l’ardoise',
+    plan: 'Plan',
+    bothHead: 'Les deux',
+    stageLost: 'Relais {{gas}} perdu',
+    oneLost: 'Un bloc {{gas}} perdu',
+    bailoutLost: 'Bailout {{gas}} perdu',
+    lowSetpoint: 'Au setpoint bas',
+    stretchedTable: 'Plus long ou plus profond',
+    bailoutTable: 'Bailout',
+    failuresTable: 'En cas de panne',
   },
   longest: {
     title: 'Temps de fond maximal',
@@ -135,12 +171,21 @@ const fr: typeof en = {
     noneText:
       'Même après une désaturation complète, cette plongée n’atteint pas l’objectif. Réduisez sa durée ou sa profondeur.',
   },
+  sideBySide: {
+    key: 'Minutes au palier, puis runtime.',
+    setpoint: 'SP\u00a0{{setpoint}}',
+  },
 };
 
 const de: typeof en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    sp: {
+      term: 'SP',
+      text: 'Kurz für den Setpoint eines Kreislaufgeräts, in bar.',
+    },
+  },
   concerns: {
     otu: 'Über 850 OTU am Tag',
     range: 'Außerhalb des unterstützten Bereichs',
@@ -158,6 +203,8 @@ const de: typeof en = {
     trip: 'Tauchgänge, Gewebesättigung und CNS im Verlauf der Reise. Die Sättigung erreicht in der Spitze {{loading}}, der CNS-Wert {{cns}}.',
     tripKey:
       'Durchgezogen: Gewebesättigung, von entsättigt (0\u00a0%) bis zur Modellgrenze (100\u00a0%). Gestrichelt: CNS. Nächte sind schattiert.',
+    toSurface: 'Bis oben',
+    profiles: 'Die Profile dieser Pläne, übereinandergelegt: {{names}}.',
   },
   tissues: {
     title: 'Gewebe',
@@ -178,6 +225,15 @@ const de: typeof en = {
     lost: '{{gas}} fällt aus',
     holds: 'Gas und ppO₂ im Rahmen',
     openSlate: 'Schreibtafel öffnen',
+    plan: 'Plan',
+    bothHead: 'Beides',
+    stageLost: 'Stage {{gas}} fällt aus',
+    oneLost: 'Eine Flasche {{gas}} fällt aus',
+    bailoutLost: 'Bailout {{gas}} fällt aus',
+    lowSetpoint: 'Auf niedrigem Setpoint',
+    stretchedTable: 'Länger oder tiefer',
+    bailoutTable: 'Bailout',
+    failuresTable: 'Bei einem Ausfall',
   },
   longest: {
     title: 'Längste Grundzeit',
@@ -204,12 +260,21 @@ const de: typeof en = {
     noneText:
       'Selbst nach völliger Entsättigung verfehlt dieser Tauchgang das Ziel. Plane ihn kürzer oder flacher.',
   },
+  sideBySide: {
+    key: 'Minuten am Stopp, dann Laufzeit.',
+    setpoint: 'SP\u00a0{{setpoint}}',
+  },
 };
 
 const es: typeof en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    sp: {
+      term: 'SP',
+      text: 'Abreviatura del setpoint de un rebreather, en bar.',
+    },
+  },
   concerns: {
     otu: 'Más de 850 OTU al día',
     range: 'Fuera del rango admitido',
@@ -227,6 +292,8 @@ const es: typeof en = {
     trip: 'Inmersiones, carga de tejidos y SNC durante el viaje. La carga alcanza un máximo del {{loading}} y el SNC, del {{cns}}.',
     tripKey:
       'Línea continua: carga de tejidos, desde desaturados (0\u00a0%) hasta el límite del modelo (100\u00a0%). Discontinua: SNC. Las noches están sombreadas.',
+    toSurface: 'A superficie',
+    profiles: 'Los perfiles de estos planes, superpuestos: {{names}}.',
   },
   tissues: {
     title: 'Tejidos',
@@ -247,6 +314,15 @@ const es: typeof en = {
     lost: '{{gas}} perdido',
     holds: 'Gas y ppO₂ correctos',
     openSlate: 'Abrir la pizarra',
+    plan: 'Plan',
+    bothHead: 'Ambos',
+    stageLost: 'Etapa de {{gas}} perdida',
+    oneLost: 'Una botella de {{gas}} perdida',
+    bailoutLost: 'Bailout {{gas}} perdido',
+    lowSetpoint: 'Con el setpoint bajo',
+    stretchedTable: 'Más larga o más profunda',
+    bailoutTable: 'Bailout',
+    failuresTable: 'Si algo falla',
   },
   longest: {
     title: 'Tiempo de fondo máximo',
@@ -273,12 +349,21 @@ const es: typeof en = {
     noneText:
       'Ni siquiera tras una desaturación completa cumple esta inmersión el objetivo. Hazla más corta o menos profunda.',
   },
+  sideBySide: {
+    key: 'Minutos en la parada y, después, tiempo acumulado.',
+    setpoint: 'SP\u00a0{{setpoint}}',
+  },
 };
 
 const it: typeof en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    sp: {
+      term: 'SP',
+      text: 'Abbreviazione del setpoint di un rebreather, in bar.',
+    },
+  },
   concerns: {
     otu: 'Oltre 850 OTU al giorno',
     range: 'Fuori dai limiti supportati',
@@ -296,6 +381,8 @@ const it: typeof en = {
     trip: 'Immersioni, carico dei tessuti e CNS durante il viaggio. Il carico massimo è {{loading}} e il CNS massimo è {{cns}}.',
     tripKey:
       'Linea continua: carico dei tessuti, da desaturati (0\u00a0%) al limite del modello (100\u00a0%). Tratteggiata: CNS. Le notti sono ombreggiate.',
+    toSurface: 'In superficie',
+    profiles: 'I profili di questi piani, sovrapposti: {{names}}.',
   },
   tissues: {
     title: 'Tessuti',
@@ -316,6 +403,15 @@ const it: typeof en = {
     lost: 'Perdita di {{gas}}',
     holds: 'Gas e ppO₂ nei limiti',
     openSlate: 'Apri la lavagnetta',
+    plan: 'Piano',
+    bothHead: 'Tutti e due',
+    stageLost: 'Perdita della stage di {{gas}}',
+    oneLost: 'Perdita di una bombola di {{gas}}',
+    bailoutLost: 'Perdita del bailout {{gas}}',
+    lowSetpoint: 'Al setpoint basso',
+    stretchedTable: 'Più lunga o più profonda',
+    bailoutTable: 'Bailout',
+    failuresTable: 'In caso di guasto',
   },
   longest: {
     title: 'Tempo di fondo massimo',
@@ -341,12 +437,21 @@ const it: typeof en = {
     noneText:
       'Anche dopo una desaturazione completa, questa immersione non raggiunge l’obiettivo. Rendila più breve o meno profonda.',
   },
+  sideBySide: {
+    key: 'Minuti alla tappa, poi runtime.',
+    setpoint: 'SP\u00a0{{setpoint}}',
+  },
 };
 
 const ja: WithoutSingulars<typeof en> = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    sp: {
+      term: 'SP',
+      text: 'リブリーザーのセットポイントの略です。単位はbarです。',
+    },
+  },
   concerns: {
     otu: '1日850 OTU超',
     range: '対応範囲外',
@@ -364,6 +469,8 @@ const ja: WithoutSingulars<typeof en> = {
     trip: 'ツアー全体のダイブ、組織のガス蓄積、CNSです。最大値はガス蓄積が{{loading}}、CNSが{{cns}}です。',
     tripKey:
       '実線：組織のガス蓄積。残留なし（0\u00a0%）からモデルの限界（100\u00a0%）まで。破線：CNS。影の部分は夜間です。',
+    toSurface: '水面まで',
+    profiles: '次のプランのプロファイルを重ねた図です：{{names}}。',
   },
   tissues: {
     title: '組織',
@@ -384,6 +491,15 @@ const ja: WithoutSingulars<typeof en> = {
     lost: '{{gas}}喪失時',
     holds: 'ガス量とppO2は範囲内',
     openSlate: 'スレートを開く',
+    plan: 'プラン',
+    bothHead: '両方',
+    stageLost: '{{gas}}ステージ喪失時',
+    oneLost: '{{gas}}を1本喪失時',
+    bailoutLost: 'ベイルアウト{{gas}}喪失時',
+    lowSetpoint: '低セットポイントのまま',
+    stretchedTable: '長い場合・深い場合',
+    bailoutTable: 'ベイルアウト',
+    failuresTable: 'トラブル時',
   },
   longest: {
     title: '最長ボトムタイム',
@@ -407,6 +523,10 @@ const ja: WithoutSingulars<typeof en> = {
     none: 'どれだけ休息しても足りません',
     noneText:
       '完全に休息しても、このダイブは条件を満たしません。時間を短くするか、深度を浅くしてください。',
+  },
+  sideBySide: {
+    key: '停止時間（分）、ランタイムの順です。',
+    setpoint: 'SP\u00a0{{setpoint}}',
   },
 };
 

@@ -1,0 +1,97 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {Tone} from '../../stylesheets/colors';
+import {layout} from '../../stylesheets/layout';
+import {useLocale} from '../generic/locale';
+import {Flag} from '../generic/Note';
+import {Cell, Table, TableRow} from '../generic/Table';
+import {DepthRow} from './DepthRow';
+import {type Column, concernLines, inTables, sideBySideText} from './text';
+
+/** What fits a screen of 320 points. */
+const MOST_COLUMNS = 4;
+
+/** A figure for each column, under the run times. */
+export interface Total {
+  label: string;
+  values: {text: string; tone?: Tone}[];
+}
+
+/** The depth's share of a row, where each plan has 1. */
+export const depthFlexFor = (columns: number) => 0.4 + 0.3 * columns;
+
+interface Props {
+  /** The table's name, for screen readers. */
+  label: string;
+  columns: Column[];
+  totals?: Total[];
+}
+
+/** Up to four plans, a row a depth: the minutes at each stop, and then its run time. */
+export const SideBySide = ({label, columns, totals = []}: Props) => {
+  const locale = useLocale();
+  const {t} = locale;
+  const {heads, rows, runTimes, concerns} = sideBySideText(locale, columns);
+  const depthFlex = depthFlexFor(columns.length);
+  const isTight = columns.length >= MOST_COLUMNS;
+  const digits = Math.max(...runTimes.map(time => time.length));
+  const kind = isTight ? 'small' : 'body';
+  return (
+    <View style={layout.tightStack}>
+      <Table
+        label={label}
+        heads={[t('table.depth'), ...heads]}
+        widths={[depthFlex, ...heads.map(() => 1)]}>
+        {rows.map((row, index) => (
+          <DepthRow
+            // Stops count from the surface: an edit adds or drops the deepest.
+            key={rows.length - index}
+            row={row}
+            depthFlex={depthFlex}
+            isTight={isTight}
+            digits={digits}
+          />
+        ))}
+        <TableRow>
+          <Cell isFirst flex={depthFlex} kind="small">
+            {t('plan.runTime')}
+          </Cell>
+          {runTimes.map((time, column) => (
+            <Cell
+              key={column}
+              flex={1}
+              bold
+              kind={kind}
+              tone={concerns[column] ? 'danger' : 'text'}>
+              {concerns[column] ? `▲\u00a0${time}` : time}
+            </Cell>
+          ))}
+        </TableRow>
+        {totals.map((total, index) => (
+          <TableRow key={index}>
+            <Cell isFirst flex={depthFlex} kind="small" tone="label">
+              {total.label}
+            </Cell>
+            {total.values.map(({text, tone}, column) => (
+              <Cell key={column} flex={1} kind="small" tone={tone}>
+                {text}
+              </Cell>
+            ))}
+          </TableRow>
+        ))}
+      </Table>
+      {concernLines(locale, columns).map(line => (
+        <Flag key={line} kind="danger" title={line} />
+      ))}
+    </View>
+  );
+};
+
+/** Any number of plans, in as many tables as they need. */
+export const SideBySideTables = ({
+  label,
+  columns,
+}: Omit<Props, 'totals'>): ReactNode =>
+  inTables(columns, MOST_COLUMNS).map((some, index) => (
+    <SideBySide key={index} label={label} columns={some} />
+  ));

@@ -1,0 +1,62 @@
+import {COMPARTMENTS, HE_A, HE_B, N2_A, N2_B} from '../coefficients';
+import type {GfLine} from '../gf-line';
+import type {Water} from '../pressure';
+import {endMin, partWay, type Segment} from '../segments';
+import type {Loading} from '../tissues';
+
+/**
+ * The shallowest depth tolerated on a GF line. Both the GF and the M-value are linear
+ * in depth, so each compartment's ceiling is the root of a quadratic.
+ */
+export const ceilingOf = (
+  {pN2, pHe}: Loading,
+  {gfLow, gfHigh, firstStopM}: GfLine,
+  {surfaceBar, metresPerBar}: Water,
+): number => {
+  const high = gfHigh / 100;
+  const low = firstStopM === null ? high : gfLow / 100;
+  const firstStopBar = (firstStopM ?? Infinity) / metresPerBar;
+  const slope = (low - high) / firstStopBar;
+  let deepestBar = 0;
+  for (let i = 0; i < COMPARTMENTS; i++) {
+    const total = pN2[i] + pHe[i];
+    const share = pHe[i] / total;
+    // The M-value's margin over ambient pressure at the surface, and its growth a bar.
+    const growth = 1 / (N2_B[i] + (HE_B[i] - N2_B[i]) * share) - 1;
+    const margin = N2_A[i] + (HE_A[i] - N2_A[i]) * share + growth * surfaceBar;
+    const excess = total - surfaceBar - high * margin;
+    if (excess > 1e-9) {
+      const linear = 1 + high * growth + slope * margin;
+      const root = Math.sqrt(linear * linear + 4 * slope * growth * excess);
+      const onSlopeBar = (2 * excess) / (linear + root);
+      const bar =
+        onSlopeBar > 0 && onSlopeBar <= firstStopBar
+          ? onSlopeBar
+          : (total - surfaceBar - low * margin) / (1 + low * growth);
+      deepestBar = bar > deepestBar ? bar : deepestBar;
+    }
+  }
+  return deepestBar * metresPerBar;
+};
+
+const SAMPLES = 32;
+
+/** The ceiling as minutes and metres, at each corner and evenly in between. */
+export const ceilingLine = (segments: Segment[], water: Water) => {
+  const sliceMin = endMin(segments[segments.length - 1]) / SAMPLES;
+  const points: [number, number][] = [[0, 0]];
+  for (const segment of segments) {
+    const slices = Math.ceil(segment.durationMin / sliceMin);
+    for (let slice = 1; slice <= slices; slice++) {
+      const loading =
+        slice < slices
+          ? partWay(segment, water, slice / slices).loading
+          : segment.after;
+      points.push([
+        segment.startMin + (segment.durationMin * slice) / slices,
+        ceilingOf(loading, segment.line, water),
+      ]);
+    }
+  }
+  return points;
+};

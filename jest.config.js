@@ -2,7 +2,9 @@ const preset = require('@react-native/jest-preset');
 
 /** Packages that ship syntax which Node does not load as CommonJS. */
 const transforming = (...packages) => [
-  `node_modules/(?!(${['nanoid', '@formatjs', ...packages].join('|')})/)`,
+  `node_modules/(?!(${['nanoid', '@kayahr', '@formatjs', ...packages].join(
+    '|',
+  )})/)`,
 ];
 
 const phone = platform => ({

@@ -1,0 +1,97 @@
+import type {Cell, Grid} from './printout';
+import {
+  abreast,
+  type Column,
+  divided,
+  rule,
+  space,
+  stacked,
+  type Strip,
+} from './strip';
+import {lineHeight, paragraph, SIZES} from './text';
+
+const GAP = 3;
+const TAG = {size: SIZES.note, isBold: true};
+const TAG_PADDING = 1.5;
+const ASIDE = {size: SIZES.text};
+/** Lowers smaller text to the baseline of a cell's own. */
+const DROP = 2;
+
+const tagged = (text: string, width: number): Strip => ({
+  height: lineHeight(SIZES.cell),
+  marks: [
+    {kind: 'box', x: 0, y: DROP, width, height: lineHeight(TAG.size)},
+    {kind: 'text', x: TAG_PADDING, y: DROP, text, style: TAG},
+  ],
+});
+
+const cellStrip = (
+  column: Column,
+  {text, isBold, aside = '', tag, note = ''}: Cell,
+  isRight: boolean,
+  asideWidth: number,
+): Strip => {
+  const {width, widthOf} = column;
+  const style = {size: SIZES.cell, isBold};
+  const own = {widthOf, width: width - asideWidth};
+  const line = abreast(
+    [
+      paragraph(own, text, style, isRight),
+      stacked([space(DROP), paragraph(column, aside, ASIDE, true)]),
+    ],
+    [0, 0],
+  );
+  const small = paragraph(column, note, {size: SIZES.note}, isRight);
+  if (!tag) {
+    return stacked([line, small]);
+  }
+  const tagWidth = widthOf(tag, TAG) + 2 * TAG_PADDING;
+  const box = tagged(tag, tagWidth);
+  const taken = widthOf(text, style) + GAP;
+  const spare = own.width - taken - tagWidth;
+  return stacked(
+    spare >= 0
+      ? [abreast([line, box], [0, isRight ? spare : taken]), small]
+      : [line, abreast([box], [isRight ? width - tagWidth : 0]), small],
+  );
+};
+
+export const tableStrips = (whole: Column, table: Grid) => {
+  const {lefts, columns} = divided(
+    whole,
+    table.columns.map(column => column.share),
+    GAP,
+  );
+  const asideWidths = columns.map((_, index) =>
+    table.rows.reduce((most, row) => {
+      const {aside} = row[index];
+      return aside ? Math.max(most, whole.widthOf(aside, ASIDE) + GAP) : most;
+    }, 0),
+  );
+  const ruled = (cells: Strip[], thickness: number) =>
+    stacked([
+      space(0.5),
+      abreast(cells, lefts),
+      space(0.5),
+      rule(whole.width, thickness),
+    ]);
+  const heads = table.columns.map(({head, isFigure}, index) =>
+    paragraph(columns[index], head, {size: SIZES.text, isBold: true}, isFigure),
+  );
+  return {
+    head: ruled(heads, 1),
+    rows: table.rows.map(row =>
+      ruled(
+        row.map((cell, index) =>
+          cellStrip(
+            columns[index],
+            cell,
+            Boolean(table.columns[index].isFigure),
+            asideWidths[index],
+          ),
+        ),
+        0.3,
+      ),
+    ),
+  };
+};

@@ -1,1 +1,4 @@
-export {};
+export {type DivedResult, followDived} from './follow';
+export {simplified} from './simplify';
+export {mixesBreathed} from './steps';
+export {type Typed, typedProfile} from './typed';

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {clockField, idField} from './fields';
+import {levelSchema} from './levels';
 
 // What was dived is never refused, so none of the forms' limits applies here.
 // These bounds only keep out what cannot be a dive.
@@ -32,7 +33,7 @@ export const divedEntrySchema = z.object({
   isUnplanned: z.boolean(),
   startMin: clockField,
   /** As they were typed or planned; none for a log. */
-  levels: z.array(z.object({depthM: z.number(), timeMin: z.number()})),
+  levels: z.array(levelSchema),
   steps: z.array(stepSchema).min(1),
 });
 

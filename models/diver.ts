@@ -28,6 +28,8 @@ export const diverSchema = z
     cylinder: cylinderSchema,
     gasIds: z.array(idField),
     createdAt: z.iso.datetime(),
+    /** The ids that this diver has on other phones, so that a file asks about them only once. */
+    aliasIds: z.array(idField),
   })
   .superRefine(obeying(gradientProblems));
 
@@ -68,6 +70,7 @@ export const newDiver = (
   cylinder: defaultCylinder(units),
   gasIds: mixes.map(mix => mix.id),
   createdAt: new Date().toISOString(),
+  aliasIds: [],
 });
 
 /** Equal for names that differ only in case, spacing or the width of their letters. */

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {idField, listUpTo, numberIn, obeying, optionalName} from './fields';
+import {upsert} from './library';
 import {LIMITS, RANGES} from './limits';
 import {cylinderProblems, fillProblems, mixProblems} from './rules';
 
@@ -61,6 +62,7 @@ export type GasMix = z.infer<typeof gasMixSchema>;
 export type CarriedGas = z.infer<typeof carriedGasSchema>;
 export type GasRole = GasMix['role'];
 export type Mix = Pick<GasMix, 'o2Pct' | 'hePct'>;
+export type NamedMix = Mix & {name: string};
 
 export const isSameMix = (a: Mix, b: Mix): boolean =>
   a.o2Pct === b.o2Pct && a.hePct === b.hePct;
@@ -78,6 +80,72 @@ export const filled = (cylinder: Cylinder): CarriedCylinder => ({
   ...cylinder,
   startPressureBar: null,
 });
+
+/** As a profile keeps it. */
+export const unfilled = ({
+  volumeL,
+  rig,
+  workingPressureBar,
+  reserveBar,
+}: Cylinder): Cylinder => ({volumeL, rig, workingPressureBar, reserveBar});
+
+/** A typed start pressure stays, capped at the working pressure of another size. */
+export const resized = (
+  cylinder: CarriedCylinder,
+  {
+    volumeL,
+    workingPressureBar,
+  }: Pick<Cylinder, 'volumeL' | 'workingPressureBar'>,
+): CarriedCylinder => {
+  const {startPressureBar: typedBar} = cylinder;
+  return volumeL === cylinder.volumeL &&
+    workingPressureBar === cylinder.workingPressureBar
+    ? cylinder
+    : {
+        ...cylinder,
+        volumeL,
+        workingPressureBar,
+        startPressureBar: typedBar && Math.min(typedBar, workingPressureBar),
+      };
+};
+
+/** Another mix in the same cylinders. A name goes with the mix that it was given to. */
+export const withMix = <G extends NamedMix>(
+  gas: G,
+  {o2Pct, hePct, name = ''}: Mix & Partial<NamedMix>,
+): G => ({
+  ...gas,
+  o2Pct,
+  hePct,
+  name: name || (isSameMix(gas, {o2Pct, hePct}) ? gas.name : ''),
+});
+
+/**
+ * Adds or changes a gas. If `host` already holds its mix, that gains its
+ * cylinders instead. Only one gas can be the travel gas.
+ */
+export const withGasListed = <G extends CarriedGas | GasMix>(
+  gases: G[],
+  gas: G,
+  host: G | undefined,
+): G[] => {
+  const listed = host
+    ? upsert(
+        gases.filter(each => each.id !== gas.id),
+        [
+          {
+            ...host,
+            name: host.name || gas.name,
+            switchDepthM: gas.switchDepthM ?? host.switchDepthM,
+            cylinders: [...host.cylinders, ...gas.cylinders],
+          },
+        ],
+      )
+    : upsert(gases, [gas]);
+  return gas.isTravel
+    ? listed.map(each => ({...each, isTravel: each.id === (host ?? gas).id}))
+    : listed;
+};
 
 /** What divers call a mix. Only air and oxygen differ between languages. */
 export const mixName = (

@@ -1,8 +1,16 @@
 import {z} from 'zod';
 import {personalFields} from './diver';
 import {allDifferent, idField, listUpTo, obeying} from './fields';
-import {type CarriedGas, carriedGasSchema, type GasMix} from './gas';
-import {upsert} from './library';
+import {
+  type CarriedGas,
+  carriedGasSchema,
+  type GasRole,
+  isSameMix,
+  type Mix,
+  type NamedMix,
+  withGasListed,
+  withMix,
+} from './gas';
 import {LIMITS} from './limits';
 import {gradientProblems} from './rules';
 
@@ -28,12 +36,20 @@ export const withoutGas = (kit: Kit, gasId: string): Kit => ({
   gases: kit.gases.filter(gas => gas.id !== gasId),
 });
 
+/** Another bottom mix or diluent, in the same cylinders. */
+export const withBottomMix = (kit: Kit, mix: Mix & Partial<NamedMix>): Kit => ({
+  ...kit,
+  gases: [withMix(kit.gases[0], mix), ...kit.gases.slice(1)],
+});
+
+/** The gas that already holds a deco gas's mix. Bailout stays apart from the diluent. */
+export const hostOf = ({gases, rebreather}: Kit, gas: Mix & {id: string}) =>
+  gases
+    .slice(rebreather ? 1 : 0)
+    .find(each => each.id !== gas.id && isSameMix(each, gas));
+
 /** Adds or changes a gas. As bottom gas it takes the place of the one there. */
-export const withGas = (
-  kit: Kit,
-  gas: CarriedGas,
-  role: GasMix['role'],
-): Kit => {
+export const withGas = (kit: Kit, gas: CarriedGas, role: GasRole): Kit => {
   if (role === 'bottom') {
     const deco = kit.gases.slice(1).filter(each => each.id !== gas.id);
     return {
@@ -41,8 +57,6 @@ export const withGas = (
       gases: [{...gas, switchDepthM: null, isTravel: false}, ...deco],
     };
   }
-  const others = gas.isTravel
-    ? kit.gases.map(each => ({...each, isTravel: false}))
-    : kit.gases;
-  return {...kit, gases: upsert(others, [gas])};
+  const host = hostOf(kit, gas);
+  return {...kit, gases: withGasListed(kit.gases, gas, host)};
 };

@@ -1,6 +1,5 @@
 import type {Dive, OffTeam} from './dive';
 import type {Kit} from './kit';
-import type {Level} from './levels';
 
 /** A diver's place in the team, or -1. */
 export const memberOf = (dive: Dive, diverId: string): number =>
@@ -41,6 +40,32 @@ export const withoutMember = (dive: Dive, member: number): Dive =>
     dive.team.filter((_, index) => index !== member),
   );
 
+/** What a diver had entered when they left the team. */
+export const kitLeftBy = (dive: Dive, diverId: string): Kit | null =>
+  dive.offTeam.find(each => each.diverId === diverId)?.kit ?? null;
+
+/** Says what someone did instead, and keeps their entries. The team must have another diver. */
+export const withPart = (
+  dive: Dive,
+  diverId: string,
+  part: OffTeam['part'],
+  fallbackKit: Kit | null = null,
+): Dive => {
+  const isOther = (each: {diverId: string}) => each.diverId !== diverId;
+  const kit =
+    dive.team[memberOf(dive, diverId)] ??
+    kitLeftBy(dive, diverId) ??
+    fallbackKit;
+  return {
+    ...dive,
+    team: dive.team.filter(isOther),
+    offTeam: [...dive.offTeam.filter(isOther), {diverId, part, kit}],
+  };
+};
+
+export const withLead = (dive: Dive, member: number): Dive =>
+  withTeam(dive, [dive.team[member], ...withoutMember(dive, member).team]);
+
 /** The dive with each diver's id replaced wherever it occurs. No two may get the same. */
 export const withDiverIds = (
   dive: Dive,
@@ -50,28 +75,49 @@ export const withDiverIds = (
     ...record,
     diverId: record.diverId && idFor(record.diverId),
   });
-  const withLevelIds = <T extends {levels: Level[]}>(record: T): T => ({
-    ...record,
-    levels: record.levels.map(level => ({
+  return {
+    ...dive,
+    levels: dive.levels.map(level => ({
       ...level,
       gasIds: Object.fromEntries(
         Object.entries(level.gasIds).map(([id, gasId]) => [idFor(id), gasId]),
       ),
     })),
-  });
-  return {
-    ...withLevelIds(dive),
     team: dive.team.map(rekeyed),
     offTeam: dive.offTeam.map(each => ({
       ...rekeyed(each),
       kit: each.kit && rekeyed(each.kit),
     })),
-    dived: dive.dived.map(entry =>
-      rekeyed('levels' in entry ? withLevelIds(entry) : entry),
-    ),
+    dived: dive.dived.map(rekeyed),
   };
 };
 
-/** The same for one diver. `toId` must not be on the dive. */
-export const withDiverId = (dive: Dive, fromId: string, toId: string): Dive =>
-  withDiverIds(dive, id => (id === fromId ? toId : id));
+/** The dive with no trace of a diver. The team must have another. */
+export const withoutDiver = (dive: Dive, diverId: string): Dive => {
+  const isOther = (each: {diverId: string | null}) => each.diverId !== diverId;
+  return {
+    ...dive,
+    levels: dive.levels.map(level => ({
+      ...level,
+      gasIds: Object.fromEntries(
+        Object.entries(level.gasIds).filter(([id]) => id !== diverId),
+      ),
+    })),
+    team: dive.team.filter(isOther),
+    offTeam: dive.offTeam.filter(isOther),
+    dived: dive.dived.filter(isOther),
+  };
+};
+
+/** Hands one diver's place to another who is not on the team. Their own record as dived stays. */
+export const withDiverId = (dive: Dive, fromId: string, toId: string): Dive => {
+  if (fromId === toId) {
+    return dive;
+  }
+  const handed = withDiverIds(withoutDiver(dive, toId), id =>
+    id === fromId ? toId : id,
+  );
+  return dive.dived.some(entry => entry.diverId === toId)
+    ? {...handed, dived: withoutDiver(dive, fromId).dived}
+    : handed;
+};

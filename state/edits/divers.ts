@@ -1,8 +1,17 @@
 import type {Dive} from '../../models/dive';
-import type {DiverProfile} from '../../models/diver';
+import {type DiverProfile, mixesOf, NO_PROFILE_ID} from '../../models/diver';
 import type {GasMix} from '../../models/gas';
 import {type Library, upsert} from '../../models/library';
-import {isOnTeam, withKit, withoutMember} from '../../models/team';
+import {kitFromProfile} from '../../models/profile-fill';
+import {withEntriesOf} from '../../models/refill';
+import {withMixesOf} from '../../models/same-mixes';
+import {
+  isOnTeam,
+  memberOf,
+  withDiverId,
+  withKit,
+  withoutDiver,
+} from '../../models/team';
 import type {Edit} from '../library';
 
 /** The mixes that remain once this diver's own are taken out. */
@@ -12,42 +21,72 @@ const othersGases = ({divers, gases}: Library, diverId: string) =>
     return owners.length !== 1 || owners[0].id !== diverId;
   });
 
+const mentions = ({team, offTeam, dived}: Dive, diverId: string) =>
+  [...team, ...offTeam, ...dived].some(each => each.diverId === diverId);
+
+/** The first profile is the user's own, and takes over what they planned without one. */
 export const saveDiver =
   (diver: DiverProfile, mixes: GasMix[]): Edit =>
-  library => ({
-    divers: upsert(library.divers, [
-      {...diver, name: diver.name.trim(), gasIds: mixes.map(mix => mix.id)},
-    ]),
-    gases: upsert(othersGases(library, diver.id), mixes),
-  });
+  library => {
+    const isOwnDive = (dive: Dive) => mentions(dive, NO_PROFILE_ID);
+    const adopts = !library.divers.length && library.dives.some(isOwnDive);
+    return {
+      divers: upsert(library.divers, [
+        {...diver, name: diver.name.trim(), gasIds: mixes.map(mix => mix.id)},
+      ]),
+      gases: upsert(othersGases(library, diver.id), mixes),
+      ...(adopts && {
+        dives: library.dives.map(dive =>
+          isOwnDive(dive) ? withDiverId(dive, NO_PROFILE_ID, diver.id) : dive,
+        ),
+      }),
+    };
+  };
 
-/** The dive keeps its gases and GFs, unless the heir already has their own on it. */
-const handedOver = (dive: Dive, diverId: string, heirId: string) => {
-  const member = dive.team.findIndex(kit => kit.diverId === diverId);
-  return isOnTeam(dive, heirId)
-    ? withoutMember(dive, member)
-    : withKit(dive, member, {diverId: heirId});
+export interface Heir {
+  diver: DiverProfile;
+  /** Dives the planned mixes with their own cylinders, SAC and GFs. */
+  bringsOwnKit: boolean;
+}
+
+/** An heir who is on the dive already keeps their own place. What was dived stays as it was. */
+const handedOver = (
+  dive: Dive,
+  diverId: string,
+  {diver, bringsOwnKit}: Heir,
+  gases: GasMix[],
+) => {
+  if (isOnTeam(dive, diver.id)) {
+    return withoutDiver(dive, diverId);
+  }
+  const handed = withDiverId(dive, diverId, diver.id);
+  if (!bringsOwnKit || dive.dived.length) {
+    return handed;
+  }
+  const member = memberOf(handed, diver.id);
+  const planned = handed.team[member];
+  const own = withMixesOf(
+    kitFromProfile(diver, gases),
+    planned,
+    mixesOf(diver, gases),
+    dive.options.units,
+  );
+  return withKit(handed, member, withEntriesOf(own, planned));
 };
 
 /** A diver who is on any dive needs an heir to take those dives over. */
 export const deleteDiver =
-  (diverId: string, heirId?: string): Edit =>
+  (diverId: string, heir?: Heir): Edit =>
   library => ({
     divers: library.divers.filter(diver => diver.id !== diverId),
     gases: othersGases(library, diverId),
     dives: library.dives.map(dive => {
-      if (dive.offTeam.some(each => each.diverId === diverId)) {
-        return {
-          ...dive,
-          offTeam: dive.offTeam.filter(each => each.diverId !== diverId),
-        };
-      }
       if (!isOnTeam(dive, diverId)) {
-        return dive;
+        return mentions(dive, diverId) ? withoutDiver(dive, diverId) : dive;
       }
-      if (!heirId) {
+      if (!heir) {
         throw new Error('The diver is in use');
       }
-      return handedOver(dive, diverId, heirId);
+      return handedOver(dive, diverId, heir, library.gases);
     }),
   });

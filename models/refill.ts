@@ -1,0 +1,122 @@
+import {dequal} from 'dequal';
+import type {Dive} from './dive';
+import type {DiverProfile} from './diver';
+import {
+  type CarriedCylinder,
+  type CarriedGas,
+  type GasMix,
+  isSameMix,
+  resized,
+  withMix,
+} from './gas';
+import {newId} from './ids';
+import type {Kit} from './kit';
+import {byId, type Library} from './library';
+import {LIMITS} from './limits';
+import {kitFromProfile} from './profile-fill';
+import {kitLeftBy, withPart, withTeam} from './team';
+import type {Trip} from './trip';
+
+const withFillOf = (cylinder: CarriedCylinder, typed?: CarriedCylinder) =>
+  typed
+    ? {...cylinder, startPressureBar: resized(typed, cylinder).startPressureBar}
+    : cylinder;
+
+/** It keeps its id too, by which a level is put on it. */
+const gasWithEntriesOf = (gas: CarriedGas, typed: CarriedGas): CarriedGas => ({
+  ...withMix(typed, gas),
+  switchDepthM: typed.switchDepthM ?? gas.switchDepthM,
+  isTravel: gas.isTravel,
+  cylinders: gas.cylinders.map((cylinder, index) =>
+    withFillOf(cylinder, typed.cylinders[index]),
+  ),
+});
+
+/** A kit with what was typed for one dive: start pressures, switch depths and the travel gas. */
+export const withEntriesOf = (kit: Kit, typed: Kit): Kit => {
+  const [bottom, ...deco] = kit.gases;
+  const added = new Set(deco);
+  const kept = typed.gases.slice(1).flatMap(old => {
+    const gas = [...added].find(each => isSameMix(each, old));
+    if (!gas) {
+      return old.isTravel ? old : [];
+    }
+    added.delete(gas);
+    return gasWithEntriesOf(gas, old);
+  });
+  const gases = [
+    gasWithEntriesOf(bottom, typed.gases[0]),
+    ...kept,
+    ...[...added].map(gas => ({...gas, id: newId()})),
+  ].slice(0, 1 + LIMITS.decoGases);
+  const travel = typed.gases.find(gas => gas.isTravel);
+  return {
+    ...kit,
+    gases: travel
+      ? gases.map(gas => ({...gas, isTravel: gas.id === travel.id}))
+      : gases,
+    rebreather: kit.rebreather && {
+      ...kit.rebreather,
+      oxygenCylinder: withFillOf(
+        kit.rebreather.oxygenCylinder,
+        typed.rebreather?.oxygenCylinder,
+      ),
+    },
+  };
+};
+
+/** What "Use profile" makes of a kit: the same object if that changes nothing. */
+export const refilledKit = (
+  kit: Kit,
+  diver: DiverProfile,
+  gases: GasMix[],
+): Kit => {
+  const refilled = withEntriesOf(kitFromProfile(diver, gases), kit);
+  return dequal(refilled, kit) ? kit : refilled;
+};
+
+/** Fills a place in the team from a profile. Whoever leaves it gets their entries back on return. */
+export const withDiverInPlace = (
+  dive: Dive,
+  member: number,
+  diver: DiverProfile,
+  gases: GasMix[],
+): Dive => {
+  const left = kitLeftBy(dive, diver.id);
+  const kit = left
+    ? refilledKit(left, diver, gases)
+    : kitFromProfile(diver, gases);
+  return withTeam(
+    withPart(dive, dive.team[member].diverId, 'assumed'),
+    dive.team.map((each, index) => (index === member ? kit : each)),
+  );
+};
+
+/** A dive as its divers' profiles would fill it in. */
+export interface Refill {
+  saved: Dive;
+  dive: Dive;
+  index: number;
+}
+
+/** For each of a trip's dives that differs from the profiles, and is not yet dived. */
+export const refillsOf = (
+  trip: Trip,
+  {dives, divers, gases}: Library,
+): Refill[] => {
+  const known = byId(dives);
+  const profiles = byId(divers);
+  return trip.diveIds.flatMap((id, index) => {
+    const saved = known.get(id);
+    if (!saved || saved.dived.length) {
+      return [];
+    }
+    const team = saved.team.map(kit => {
+      const diver = profiles.get(kit.diverId);
+      return diver ? refilledKit(kit, diver, gases) : kit;
+    });
+    return team.every(kit => saved.team.includes(kit))
+      ? []
+      : {saved, dive: withTeam(saved, team), index};
+  });
+};

@@ -26,12 +26,17 @@ export const DeleteDiverSheet = ({
   const used = dives.filter(dive => isOnTeam(dive, diver.id));
   const heirs = divers.filter(each => each.id !== diver.id);
   const isInUse = used.length > 0;
+  const heir = heirs.find(each => each.id === heirId);
 
   return (
     <DeleteSheet
       name={diver.name}
       label={isInUse ? t('divers.reassignAndDelete') : undefined}
-      edit={isInUse && !heirId ? null : deleteDiver(diver.id, heirId)}
+      edit={
+        isInUse && !heirId
+          ? null
+          : deleteDiver(diver.id, heir && {diver: heir, bringsOwnKit: false})
+      }
       onDeleted={onClose}
       onClose={onClose}>
       {isInUse ? (

@@ -22,12 +22,25 @@ const TABLE = [
 ];
 
 const column = (index: number) => TABLE.map(row => row[index]);
-const perMinute = (halfTimeMin: number) => Math.LN2 / halfTimeMin;
+
+/** How fast each compartment takes up or gives off one gas. */
+const kinetics = (halfTimesMin: number[]) => {
+  const rates = halfTimesMin.map(minutes => Math.LN2 / minutes);
+  const byMinute: number[][] = [];
+  return {
+    rates,
+    /** The share of a pressure difference that is left after whole minutes, as stops are. */
+    leftAfter: (minutes: number) =>
+      (byMinute[minutes] ??= rates.map(rate => Math.exp(rate * -minutes))),
+  };
+};
+
+export type Kinetics = ReturnType<typeof kinetics>;
 
 export const COMPARTMENTS = TABLE.length;
-export const N2_RATE = column(0).map(perMinute);
+export const NITROGEN = kinetics(column(0));
 export const N2_A = column(1);
 export const N2_B = column(2);
-export const HE_RATE = column(3).map(perMinute);
+export const HELIUM = kinetics(column(3));
 export const HE_A = column(4);
 export const HE_B = column(5);

@@ -1,6 +1,6 @@
 import {AIR} from '../models/standards';
 import {type Inspired, inspired, openCircuit} from './breathing';
-import {COMPARTMENTS, HE_RATE, N2_RATE} from './coefficients';
+import {COMPARTMENTS, HELIUM, type Kinetics, NITROGEN} from './coefficients';
 
 /** Inert gas in each compartment, in bar. Never changed once made. */
 export interface Loading {
@@ -16,12 +16,15 @@ export interface TissueState extends Loading {
 /** Shared, so that dives without helium skip half of the arithmetic. */
 const EMPTY: readonly number[] = new Array(COMPARTMENTS).fill(0);
 
+/** Stops recur at the same few lengths, and surface intervals do not. */
+const LONGEST_TABLED_MIN = 60;
+
 const SURFACE_AIR = openCircuit(AIR);
 
 /** Schreiner's equation, which at constant depth is Haldane's. */
 const loadGas = (
   pressures: readonly number[],
-  rates: readonly number[],
+  {rates, leftAfter}: Kinetics,
   fromBar: number,
   toBar: number,
   minutes: number,
@@ -29,10 +32,17 @@ const loadGas = (
   if (minutes === 0 || (pressures === EMPTY && fromBar === 0 && toBar === 0)) {
     return pressures;
   }
+  const next = pressures.slice();
+  if (fromBar === toBar && minutes < LONGEST_TABLED_MIN && minutes % 1 === 0) {
+    const left = leftAfter(minutes);
+    for (let i = 0; i < COMPARTMENTS; i++) {
+      next[i] = toBar + (next[i] - toBar) * left[i];
+    }
+    return next;
+  }
   const {exp} = Math;
   const slope = (toBar - fromBar) / minutes;
   const back = -minutes;
-  const next = pressures.slice();
   for (let i = 0; i < COMPARTMENTS; i++) {
     const rate = rates[i];
     const lag = slope / rate;
@@ -48,8 +58,8 @@ export const load = (
   to: Inspired,
   minutes: number,
 ): Loading => ({
-  pN2: loadGas(pN2, N2_RATE, from.n2Bar, to.n2Bar, minutes),
-  pHe: loadGas(pHe, HE_RATE, from.heBar, to.heBar, minutes),
+  pN2: loadGas(pN2, NITROGEN, from.n2Bar, to.n2Bar, minutes),
+  pHe: loadGas(pHe, HELIUM, from.heBar, to.heBar, minutes),
 });
 
 export const saturatedWithAir = (

@@ -3,10 +3,10 @@ import {
   COMPARTMENTS,
   HE_A,
   HE_B,
-  HE_RATE,
+  HELIUM,
   N2_A,
   N2_B,
-  N2_RATE,
+  NITROGEN,
 } from './coefficients';
 import type {Loading} from './tissues';
 
@@ -34,15 +34,22 @@ export const gradients = ({pN2, pHe}: Loading, ambientBar: number): number[] =>
 export const highestGradient = (loading: Loading, ambientBar: number): number =>
   Math.max(...gradients(loading, ambientBar));
 
+/** Up to this, any compartment will do: the slowest, on nitrogen, is the least tolerant. */
+const harmlessBar = (ambientBar: number, gf: number) =>
+  ambientBar +
+  gf *
+    (N2_A[COMPARTMENTS - 1] + ambientBar / N2_B[COMPARTMENTS - 1] - ambientBar);
+
 export const tolerates = (
   {pN2, pHe}: Loading,
   ambientBar: number,
   gf: number,
 ): boolean => {
+  const harmless = harmlessBar(ambientBar, gf);
   for (let i = 0; i < COMPARTMENTS; i++) {
     const n2 = pN2[i];
     const he = pHe[i];
-    if (n2 + he > ambientBar && gradientOf(i, n2, he, ambientBar) > gf) {
+    if (n2 + he > harmless && gradientOf(i, n2, he, ambientBar) > gf) {
       return false;
     }
   }
@@ -62,14 +69,17 @@ export const minutesUntilTolerated = (
   fromMin: number,
   mostMin: number,
 ): number => {
-  const {exp} = Math;
+  const harmless = harmlessBar(ambientBar, gf);
   let minutes = fromMin;
+  let n2Left = NITROGEN.leftAfter(minutes);
+  let heLeft = HELIUM.leftAfter(minutes);
   for (let i = 0, cleared = 0; cleared < COMPARTMENTS && minutes <= mostMin; ) {
-    const n2 = n2Bar + (pN2[i] - n2Bar) * exp(N2_RATE[i] * -minutes);
-    const heGap = pHe[i] - heBar;
-    const he = heGap === 0 ? heBar : heBar + heGap * exp(HE_RATE[i] * -minutes);
-    if (n2 + he > ambientBar && gradientOf(i, n2, he, ambientBar) > gf) {
+    const n2 = n2Bar + (pN2[i] - n2Bar) * n2Left[i];
+    const he = heBar + (pHe[i] - heBar) * heLeft[i];
+    if (n2 + he > harmless && gradientOf(i, n2, he, ambientBar) > gf) {
       minutes++;
+      n2Left = NITROGEN.leftAfter(minutes);
+      heLeft = HELIUM.leftAfter(minutes);
       cleared = 0;
     } else {
       cleared++;

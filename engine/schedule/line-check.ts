@@ -1,5 +1,5 @@
 import {inspired} from '../breathing';
-import {COMPARTMENTS, HE_RATE} from '../coefficients';
+import {COMPARTMENTS, HELIUM} from '../coefficients';
 import {type GfLine, isUnderLine} from '../gf-line';
 import {pressureAt, type Water} from '../pressure';
 import {partWay, type Segment} from '../segments';
@@ -21,7 +21,7 @@ const mayLoadFurther = (segment: Segment, water: Water) => {
   for (let i = 0; heBar > 0 && i < COMPARTMENTS; i++) {
     if (
       before.pN2[i] + after.pHe[i] > lowestBar &&
-      HE_RATE[i] * (heBar - before.pHe[i]) > risePerMin
+      HELIUM.rates[i] * (heBar - before.pHe[i]) > risePerMin
     ) {
       return true;
     }

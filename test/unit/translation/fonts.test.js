@@ -1,6 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {parseSync, traverse} from '@babel/core';
+import {openSync} from '@cantoo/fontkit';
 import {createFormat} from '../../../format';
 import {themeOf} from '../../../stylesheets/theme';
 import {LANGUAGE_NAMES, LANGUAGES} from '../../../translation/languages';
@@ -8,10 +9,6 @@ import {stringsOf} from './strings';
 
 // The theme names the fonts, and needs React Native only for style sheets.
 jest.mock('react-native', () => ({}));
-
-// fontkit is an ES module, which Node's own require loads and Jest's does not.
-const {createRequire} = process.getBuiltinModule('node:module');
-const {openSync} = createRequire(__filename)('@cantoo/fontkit');
 
 const ROOT = join(__dirname, '../../..');
 

@@ -27,6 +27,8 @@ export const Tag = ({label, tone = 'label'}: Props) => {
 
 interface ChipProps extends Props {
   onPress(): void;
+  /** A second line. */
+  detail?: string;
   /** Follows the label. With an empty label, `spoken` must name the chip. */
   icon?: IconName;
   /** Given, the chip is one of a set to choose from. */
@@ -40,6 +42,7 @@ interface ChipProps extends Props {
 export const Chip = ({
   label,
   tone = 'label',
+  detail,
   icon,
   chosen,
   group,
@@ -65,9 +68,16 @@ export const Chip = ({
       disabled={disabled}
       onPress={onPress}>
       {label !== '' && (
-        <Text kind="small" bold tone={ink} style={layout.shrink}>
-          {label}
-        </Text>
+        <View style={[layout.shrink, layout.middle]}>
+          <Text kind="small" bold tone={ink}>
+            {label}
+          </Text>
+          {detail !== undefined && (
+            <Text kind="caption" tone={ink}>
+              {detail}
+            </Text>
+          )}
+        </View>
       )}
       {icon && <Icon name={icon} tone={ink} size={16} />}
     </Touchable>

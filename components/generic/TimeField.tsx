@@ -19,12 +19,21 @@ interface Props {
   label: string;
   error?: string;
   kind: TimeKind;
+  /** Says how it read the entry only while that is not plain to see. */
+  isCompact?: boolean;
   value: number;
   onChange(minutes: number): void;
 }
 
 /** Hours and minutes on a keypad with no colon. Says how it read the entry. */
-export const TimeField = ({label, error, kind, value, onChange}: Props) => {
+export const TimeField = ({
+  label,
+  error,
+  kind,
+  isCompact,
+  value,
+  onChange,
+}: Props) => {
   const styles = useStyles();
   const field = useFieldStyles();
   const {t, f} = useLocale();
@@ -52,7 +61,10 @@ export const TimeField = ({label, error, kind, value, onChange}: Props) => {
       ? t('common.atTime', {time: writeTime(value, kind)})
       : f.duration(value);
   return (
-    <Field label={label} hint={reading} error={problem}>
+    <Field
+      label={label}
+      hint={isCompact && text === writeTime(value, kind) ? undefined : reading}
+      error={problem}>
       <InputBox isInvalid={Boolean(problem)}>
         <Input
           label={label}

@@ -1,0 +1,56 @@
+import type {Dive} from '../../models/dive';
+import {withLevel} from '../../models/levels';
+import {scheduleDive} from '../schedule';
+import type {PlannedDive} from '../trip';
+
+/** Where a dive is made, and how each of its divers enters the water. */
+export type Conditions = Pick<PlannedDive, 'site' | 'starts'>;
+
+/** One diver's schedule. Buddies on schedules of their own are not worked out. */
+export const scheduleFor = (
+  {site, starts}: Conditions,
+  dive: Dive,
+  member: number,
+) =>
+  dive.options.sharedSchedule
+    ? scheduleDive(dive, site.surfaceBar, starts)[member]
+    : scheduleDive({...dive, team: [dive.team[member]]}, site.surfaceBar, [
+        starts[member],
+      ])[0];
+
+/** Whatever time the last level has; 0 if stops are due on arriving there. */
+export const lastLevelLimitMin = (
+  conditions: Conditions,
+  dive: Dive,
+  member: number,
+): number => {
+  const {levels, options} = dive;
+  const last = levels.length - 1;
+  const dropM = levels[last].depthM - (levels[last - 1]?.depthM ?? 0);
+  const travelMin =
+    Math.abs(dropM) / (dropM > 0 ? options.descentRate : options.ascentRate);
+  const shortest = withLevel(dive, last, {timeMin: Math.ceil(travelMin) || 1});
+  const schedule = scheduleFor(conditions, shortest, member);
+  return schedule.kind === 'noStop' ? schedule.noStopLimitMin : 0;
+};
+
+export interface PassedLimit {
+  depthM: number;
+  limitMin: number;
+}
+
+/** The no-stop limit of the first level that outlasts its own. */
+export const passedLimit = (
+  tripDive: PlannedDive,
+  member: number,
+): PassedLimit | null => {
+  const {dive} = tripDive;
+  for (const [index, {depthM, timeMin}] of dive.levels.entries()) {
+    const soFar = {...dive, levels: dive.levels.slice(0, index + 1)};
+    const limitMin = lastLevelLimitMin(tripDive, soFar, member);
+    if (limitMin < timeMin) {
+      return {depthM, limitMin};
+    }
+  }
+  return null;
+};

@@ -1,0 +1,66 @@
+import type {Dive} from '../../models/dive';
+import type {DiveOptions} from '../../models/dive-options';
+import {isSameMix, type Mix} from '../../models/gas';
+import {newLevel} from '../../models/levels';
+import {withKit} from '../../models/team';
+import {isHypoxic, NOISE, ppO2} from '../breathing/mix';
+import {stopDepthM} from '../stop-grid';
+import {type PlannedDive, waterAt} from '../trip';
+import {lastLevelLimitMin} from './limit';
+
+/** In stop steps: 9 to 42 m, or 30 to 140 ft. */
+const SHALLOWEST = 3;
+const DEEPEST = 14;
+
+export const noStopDepths = (units: DiveOptions['units']): number[] =>
+  Array.from({length: DEEPEST - SHALLOWEST + 1}, (_, index) =>
+    stopDepthM(units, SHALLOWEST + index),
+  );
+
+/** The dive that a cell stands for: one level, with this mix as the diver's bottom gas. */
+export const noStopDive = (
+  dive: Dive,
+  member: number,
+  {o2Pct, hePct}: Mix,
+  depthM: number,
+  timeMin: number,
+): Dive => {
+  const [bottom, ...others] = dive.team[member].gases;
+  const gas = isSameMix(bottom, {o2Pct, hePct})
+    ? bottom
+    : {...bottom, name: '', o2Pct, hePct};
+  return {
+    ...withKit(dive, member, {gases: [gas, ...others]}),
+    levels: [newLevel(depthM, timeMin)],
+  };
+};
+
+export interface NoStopRow {
+  depthM: number;
+  /** For each mix; null beyond its ppO2 limit, or with no time free of stops. */
+  limitsMin: (number | null)[];
+}
+
+/** The limits at one depth, on the tissues, GFs and options of a dive that has a start. */
+export const noStopRow = (
+  tripDive: PlannedDive,
+  member: number,
+  mixes: Mix[],
+  depthM: number,
+): NoStopRow => {
+  const {dive} = tripDive;
+  const water = waterAt(tripDive);
+  const isBreathable = (mix: Mix) =>
+    ppO2(mix, water, depthM) <= dive.options.ppO2Bottom + NOISE &&
+    (dive.team[member].rebreather !== null || !isHypoxic(mix, water, 0));
+  const limitOn = (mix: Mix) =>
+    lastLevelLimitMin(
+      tripDive,
+      noStopDive(dive, member, mix, depthM, 1),
+      member,
+    );
+  return {
+    depthM,
+    limitsMin: mixes.map(mix => (isBreathable(mix) && limitOn(mix)) || null),
+  };
+};

@@ -1,16 +1,16 @@
 import {z} from 'zod';
 import {isoDate, midnightOf} from './clock';
-import {atClock, type Dive, diveSchema, newDive} from './dive';
+import {atClock, type Dive, diveSchema} from './dive';
 import {
   defaultOptions,
   type DiveOptions,
   diveOptionsSchema,
 } from './dive-options';
-import {newAir, newDiver} from './diver';
+import {NO_PROFILE_ID} from './diver';
 import type {Kit} from './kit';
 import type {Library} from './library';
-import {kitFromProfile} from './profile-fill';
-import {isOnTeam, withKit, withTeam} from './team';
+import {diveAfter} from './profile-fill';
+import {isOnTeam, withDiverId, withTeam} from './team';
 import {newTrip, type Trip, tripSchema} from './trip';
 
 /** The inputs of the plan that belongs to no trip. */
@@ -34,8 +34,6 @@ export const NO_QUICK_PLAN: QuickPlan = {
 
 /** Of the quick plan's dive, and of the trip that stands in for it. */
 export const QUICK_PLAN_ID = 'quick';
-/** The quick plan's diver while there is no profile. */
-export const NO_PROFILE_ID = 'no-profile';
 
 export const isQuickPlan = ({tripId}: {tripId: string}): boolean =>
   tripId === QUICK_PLAN_ID;
@@ -53,26 +51,8 @@ export const quickTrip = (
   diveIds: [QUICK_PLAN_ID],
 });
 
-type Profiles = Pick<Library, 'divers' | 'gases' | 'settings'>;
-
-const firstKit = ({divers, gases}: Profiles): Kit => {
-  const air = {...newAir(), id: NO_PROFILE_ID};
-  return divers.length
-    ? kitFromProfile(divers[0], gases)
-    : kitFromProfile({...newDiver('', [air]), id: NO_PROFILE_ID}, [air]);
-};
-
-/** Hands the lead's kit, and their choice of gas at each level, to another diver. */
-export const ledBy = (dive: Dive, diverId: string): Dive => ({
-  ...withKit(dive, 0, {diverId}),
-  levels: dive.levels.map(level => {
-    const {[dive.team[0].diverId]: gasId, ...gasIds} = level.gasIds;
-    return gasId ? {...level, gasIds: {...gasIds, [diverId]: gasId}} : level;
-  }),
-});
-
 /** Earlier dives are found by profile, so a lead with none becomes the first there is. */
-const withKnownDivers = (dive: Dive, {divers}: Profiles): Dive => {
+const withKnownDivers = (dive: Dive, {divers}: Library): Dive => {
   const isKnown = (kit: Kit) => divers.some(({id}) => id === kit.diverId);
   const [lead, ...buddies] = dive.team;
   const known = buddies.filter(isKnown);
@@ -82,30 +62,31 @@ const withKnownDivers = (dive: Dive, {divers}: Profiles): Dive => {
   }
   return isOnTeam({...dive, team: known}, heirId)
     ? withTeam(dive, known)
-    : ledBy(withTeam(dive, [lead, ...known]), heirId);
+    : withDiverId(
+        {...dive, team: [lead, ...known], offTeam: []},
+        lead.diverId,
+        heirId,
+      );
 };
 
 /** The remembered inputs, or a first diver's, starting at `startMin`. */
-export const quickDive = (
-  {dive}: QuickPlan,
-  profiles: Profiles,
-  startMin: number,
-): Dive => {
+export const quickDive = (library: Library, startMin: number): Dive => {
+  const {dive} = library.quickPlan;
   const place = {tripId: QUICK_PLAN_ID, start: atClock(startMin)};
   return {
     ...(dive
-      ? withKnownDivers(dive, profiles)
-      : newDive(place, [firstKit(profiles)], profiles.settings)),
+      ? withKnownDivers(dive, library)
+      : diveAfter(null, place, library)),
     ...place,
     id: QUICK_PLAN_ID,
   };
 };
 
 /** A quick plan is always a new dive, so it takes what has changed in the settings. */
-export const changedDefaults = (
-  {defaults}: QuickPlan,
-  {settings}: Profiles,
-): Partial<DiveOptions> =>
+export const changedDefaults = ({
+  quickPlan: {defaults},
+  settings,
+}: Library): Partial<DiveOptions> =>
   Object.fromEntries(
     Object.entries(defaultOptions(settings)).filter(
       ([key, value]) =>

@@ -32,7 +32,7 @@ export type DiveIds = {
   isRested?: boolean;
 };
 
-export const quickPlanIds = (): DiveIds => ({
+export const quickPlanIds = () => ({
   tripId: QUICK_PLAN_ID,
   diveId: QUICK_PLAN_ID,
   nowMin: Math.floor(wallClockMin()),
@@ -55,12 +55,15 @@ const quickTripState = derivedFamily('quickTrip', (nowMin: number, get) =>
   ),
 );
 
-const quickDiveState = derivedFamily('quickDive', (nowMin: number, get) => {
-  const library = get(libraryState);
-  const dive = quickDive(library.quickPlan, library, nowMin);
-  const {units, ...options} = changedDefaults(library.quickPlan, library);
-  return withOptions(units ? withStopsIn(dive, units) : dive, options);
-});
+export const quickDiveState = derivedFamily(
+  'quickDive',
+  (nowMin: number, get) => {
+    const library = get(libraryState);
+    const dive = quickDive(library, nowMin);
+    const {units, ...options} = changedDefaults(library);
+    return withOptions(units ? withStopsIn(dive, units) : dive, options);
+  },
+);
 
 /** The dive before any edit: as stored, or as a new one starts. */
 export const originalState = derivedFamily(

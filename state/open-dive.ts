@@ -1,21 +1,22 @@
 import {dequal} from 'dequal';
 import {createContext, useContext} from 'react';
 import {
-  atomFamily,
+  type SetRecoilState,
   useRecoilCallback,
   useRecoilValue,
-  useResetRecoilState,
   useSetRecoilState,
 } from 'recoil';
 import {planAt, planOf} from '../engine';
 import {type Dive, isValidDive} from '../models/dive';
+import {isQuickPlan} from '../models/quick-plan';
 import {memberOf} from '../models/team';
-import {derivedFamily, stored} from './atoms';
+import {derived, derivedFamily, stored} from './atoms';
 import {
   type DiveIds,
   diveTripState,
   originalState,
   placeState,
+  quickDiveState,
 } from './dive-source';
 
 export {type DiveIds, quickPlanIds} from './dive-source';
@@ -33,9 +34,13 @@ export const useDiveIds = (): DiveIds => {
   return {tripId, diveId, dayMin, afterDiveId, nowMin, isRested};
 };
 
-interface Edits {
+export interface UnsavedDive {
+  ids: DiveIds;
   /** A field that cannot be read holds NaN. */
   dive: Dive;
+}
+
+interface Edits extends UnsavedDive {
   /** The last edit, if it was one to be undone. */
   undo?: {label: string; before: Dive};
 }
@@ -48,12 +53,8 @@ export interface Draft extends Edits {
   member: number;
 }
 
-/** By dive id, and null while that dive is as it was opened. */
-const editsState = atomFamily<Edits | null, string>({
-  key: 'edits',
-  default: null,
-  dangerouslyAllowMutability: true,
-});
+/** One for each dive that differs from how it was opened, the latest first. */
+const editsState = stored<Edits[]>('edits', []);
 const shownDiverState = stored('shownDiver', '');
 
 const draftState = derivedFamily('draft', (ids: DiveIds, get): Draft | null => {
@@ -61,7 +62,10 @@ const draftState = derivedFamily('draft', (ids: DiveIds, get): Draft | null => {
   if (!original) {
     return null;
   }
-  const edits = get(editsState(ids.diveId)) ?? {dive: original};
+  const edits = get(editsState).find(each => each.dive.id === ids.diveId) ?? {
+    ids,
+    dive: original,
+  };
   return {
     ...edits,
     original,
@@ -98,9 +102,25 @@ export const useOpenPlan = (member: number) => {
   return {tripDive, plan: tripDive && planOf(tripDive, member)};
 };
 
-export const useUnsavedDive = (): Dive | undefined => undefined;
-export const useDropEdits = () =>
-  useResetRecoilState(editsState(useDiveIds().diveId));
+/** The quick plan's inputs, for where its start does not matter. */
+export const useQuickDive = () => useRecoilValue(quickDiveState(0));
+
+const unsavedState = derived<UnsavedDive | undefined>('unsaved', get =>
+  get(editsState).find(({ids}) => !isQuickPlan(ids)),
+);
+
+/** A trip's dive that has unsaved edits, whichever screen is open. */
+export const useUnsaved = () => useRecoilValue(unsavedState);
+export const useUnsavedDive = () => useUnsaved()?.dive;
+export const resumeEdits = (set: SetRecoilState, {ids, dive}: UnsavedDive) =>
+  set(editsState, [{ids, dive}]);
+
+export const useDropEdits = () => {
+  const setEdits = useSetRecoilState(editsState);
+  return (diveId: string) =>
+    setEdits(all => all.filter(({dive}) => dive.id !== diveId));
+};
+
 export const useShowDiver = () => useSetRecoilState(shownDiverState);
 
 /** With an `undoLabel`, which says what was done, an edit can be undone until the next. */
@@ -110,16 +130,22 @@ export const useEditDive = () => {
     ({snapshot, set}) =>
       (edit: (dive: Dive) => Dive, undoLabel?: string) => {
         const original = snapshot.getLoadable(originalState(ids)).getValue();
-        set(editsState(ids.diveId), edits => {
-          const before = edits?.dive ?? original;
-          if (!before || !original) {
-            return null;
+        set(editsState, all => {
+          if (!original) {
+            return all;
           }
+          const own = all.find(({dive}) => dive.id === ids.diveId);
+          const others = all.filter(each => each !== own);
+          const before = own?.dive ?? original;
           const next = edit(before);
-          return {
-            dive: dequal(next, original) ? original : next,
-            undo: undoLabel ? {label: undoLabel, before} : undefined,
-          };
+          const dive = dequal(next, original) ? original : next;
+          if (undoLabel) {
+            return [{ids, dive, undo: {label: undoLabel, before}}, ...others];
+          }
+          // A quick plan's original moves as it is remembered, so its edits stay.
+          return dive === original && !isQuickPlan(ids)
+            ? others
+            : [{ids, dive}, ...others];
         });
       },
     [ids],

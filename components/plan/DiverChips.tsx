@@ -26,6 +26,7 @@ export const DiverChips = ({diverIds, member, disabled, onChange}: Props) => {
           <Chip
             key={id}
             label={diverName(locale, divers, id)}
+            group={locale.t('team.shown')}
             chosen={index === member}
             disabled={disabled && index !== member}
             onPress={() => onChange(index)}

@@ -1,55 +1,58 @@
-import type {PropsWithChildren} from 'react';
-import {type PlannedDive, planOf} from '../../engine';
+import type {PropsWithChildren, ReactNode, Ref} from 'react';
+import {View} from 'react-native';
+import {type PlannedDive, planOf, type Surfaced} from '../../engine';
 import {useDivers} from '../../state/library';
-import {Fold} from '../generic/Fold';
+import {layout} from '../../stylesheets/layout';
 import {useLocale} from '../generic/locale';
-import {Text} from '../generic/Text';
+import {LoopTable} from './LoopTable';
 import {Notes} from './Notes';
+import {PlanFacts} from './PlanFacts';
+import {PlanGas} from './PlanGas';
 import {StopTable} from './StopTable';
-import {SupplyRow} from './SupplyRow';
-import {groupWarnings, warningsOf} from './team-warnings';
-import {verdictOf} from './verdict';
+import {dangersOf, warningsOf} from './team-warnings';
+import {whoseMessage} from './verdict';
 
-const Cautions = ({tripDive}: {tripDive: PlannedDive}) => {
-  const locale = useLocale();
-  const divers = useDivers();
-  return (
-    <Notes messages={warningsOf(locale, divers, tripDive.results, 'caution')} />
+export const PlanTable = ({plan}: {plan: Surfaced}) =>
+  plan.bailout ? (
+    <LoopTable plan={plan} bailout={plan.bailout} />
+  ) : (
+    <StopTable segments={plan.segments} />
   );
-};
 
-/**
- * The verdict, then any further notes as children, one diver's stop table and gas,
- * and the whole team's cautions.
- */
+interface Props {
+  tripDive: PlannedDive;
+  member: number;
+  /** In place of the plan's own. */
+  table?: ReactNode;
+  warningsRef?: Ref<View>;
+}
+
+/** One diver's table, the whole team's warnings, further notes as children, and the gas. */
 export const PlanDetails = ({
   tripDive,
   member,
+  table,
+  warningsRef,
   children,
-}: PropsWithChildren<{tripDive: PlannedDive; member: number}>) => {
+}: PropsWithChildren<Props>) => {
   const locale = useLocale();
-  const {t} = locale;
   const divers = useDivers();
   const plan = planOf(tripDive, member);
-  const count = groupWarnings(tripDive.results, 'caution').length;
   return (
-    <>
-      <Notes messages={verdictOf(locale, divers, tripDive, member)} />
+    <View style={layout.stack}>
+      {plan && (table || <PlanTable plan={plan} />)}
+      <View ref={warningsRef} collapsable={false} style={layout.stack}>
+        <Notes messages={dangersOf(locale, divers, tripDive)} />
+        {plan && <PlanFacts tripDive={tripDive} member={member} plan={plan} />}
+        <Notes
+          messages={[
+            ...warningsOf(locale, divers, tripDive.results, 'caution'),
+            plan && whoseMessage(locale, divers, tripDive, member),
+          ]}
+        />
+      </View>
       {children}
-      {plan && (
-        <>
-          <StopTable segments={plan.segments} />
-          <Text kind="heading">{t('table.gas')}</Text>
-          {plan.cylinders.map((supply, index) => (
-            <SupplyRow key={index} supply={supply} segments={plan.segments} />
-          ))}
-        </>
-      )}
-      {count > 0 && (
-        <Fold tone="caution" title={t('plan.cautions', {count})}>
-          <Cautions tripDive={tripDive} />
-        </Fold>
-      )}
-    </>
+      {plan && <PlanGas tripDive={tripDive} member={member} plan={plan} />}
+    </View>
   );
 };

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Segment} from '../../engine';
+import {partsOf, UNIT_SPACE} from '../../format';
 import {Tag} from '../generic/Chip';
 import {useLocale} from '../generic/locale';
 import {Cell, Table, TableRow} from '../generic/Table';
@@ -9,27 +10,49 @@ import {type RowText, tableText} from './table-text';
 
 const WIDTHS = [5.4, 4.2, 4.7, 4.2];
 
-const StopRow = memo((row: RowText) => (
-  <TableRow>
-    <Cell isFirst flex={WIDTHS[0]} bold={row.isStop} style={styles.depth}>
-      {row.depth}
-      {row.remark !== '' && (
-        <Text kind="small" tone="muted">{`\n${row.remark}`}</Text>
-      )}
-    </Cell>
-    <Cell flex={WIDTHS[1]} bold={row.isStop} style={styles.stop}>
-      {row.stop}
-    </Cell>
-    <Cell flex={WIDTHS[2]}>{row.runTime}</Cell>
-    {row.isSwitch ? (
-      <View role="cell" style={styles.switch}>
-        <Tag label={row.gas} tone={row.tone} />
-      </View>
-    ) : (
-      <Cell flex={WIDTHS[3]}>{row.gas}</Cell>
-    )}
-  </TableRow>
-));
+/** A stop's figure in bold and its unit plain. Other rows step back. */
+const Quantity = ({text, isStop}: {text: string; isStop: boolean}) => {
+  const {number, unit} = partsOf(text);
+  return isStop ? (
+    <>
+      <Text bold>{number}</Text>
+      {UNIT_SPACE + unit}
+    </>
+  ) : (
+    text
+  );
+};
+
+const StopRow = memo(
+  ({depth, stop, runTime, gas, remark, tone, isStop, isSwitch}: RowText) => {
+    const ink = isStop ? 'text' : 'muted';
+    return (
+      <TableRow>
+        <Cell isFirst flex={WIDTHS[0]} tone={ink} style={styles.depth}>
+          <Quantity text={depth} isStop={isStop} />
+          {remark !== '' && (
+            <Text kind="caption" tone="muted">{`\n${remark}`}</Text>
+          )}
+        </Cell>
+        <Cell flex={WIDTHS[1]} tone={ink} style={styles.stop}>
+          <Quantity text={stop} isStop={isStop} />
+        </Cell>
+        <Cell flex={WIDTHS[2]} tone={ink}>
+          {runTime}
+        </Cell>
+        {isSwitch ? (
+          <View role="cell" style={styles.switch}>
+            <Tag label={gas} tone={tone} />
+          </View>
+        ) : (
+          <Cell flex={WIDTHS[3]} tone={ink}>
+            {gas}
+          </Cell>
+        )}
+      </TableRow>
+    );
+  },
+);
 
 export const StopTable = ({segments}: {segments: Segment[]}) => {
   const locale = useLocale();

@@ -1,7 +1,8 @@
-import type {Segment, TripDive} from '../../engine';
+import {namedStopM, type Segment, type TripDive} from '../../engine';
+import type {UnitSystem} from '../../format/units';
 import type {Dive} from '../../models/dive';
-import type {DiverProfile} from '../../models/diver';
-import {isQuickPlan, NO_PROFILE_ID} from '../../models/quick-plan';
+import {type DiverProfile, NO_PROFILE_ID} from '../../models/diver';
+import {isQuickPlan} from '../../models/quick-plan';
 import type {Trip} from '../../models/trip';
 import type {Locale} from '../generic/locale';
 
@@ -52,3 +53,10 @@ export const depthName = (
   segments.some(({kind, toM}) => kind === 'level' && toM === depthM)
     ? locale.f.depth(depthM)
     : stopName(locale, segments, depthM);
+
+/** Its true depth, on the stops of `units`. */
+export const lastStopName = (
+  {f}: Locale,
+  units: UnitSystem,
+  lastStopM: number,
+) => f.stopDepth(namedStopM(units, lastStopM));

@@ -3,7 +3,6 @@ import {UNIT_SPACE} from '../../format';
 import type {Dive} from '../../models/dive';
 import {RANGES} from '../../models/limits';
 import type {Locale} from '../generic/locale';
-import {stopName} from './names';
 
 export const limitText = ({t, f}: Locale, minutes: number): string =>
   minutes >= RANGES.bottomTimeMin.max
@@ -13,12 +12,10 @@ export const limitText = ({t, f}: Locale, minutes: number): string =>
 /** The table's first stop, which on a shared schedule may be made for a buddy. */
 export const firstStopText = (
   locale: Locale,
-  {kind, stops, segments}: Surfaced,
+  {kind, stops}: Surfaced,
 ): string =>
   kind === 'deco'
-    ? stopName(
-        locale,
-        segments,
+    ? locale.f.stopDepth(
         (stops.find(stop => stop.kind === 'deco') ?? stops[0]).depthM,
       )
     : locale.t('plan.none');
@@ -33,3 +30,9 @@ export const bottomTimeText = ({f}: Locale, dive: Dive): string =>
   `${dive.levels
     .map(level => f.number(level.timeMin))
     .join('+')}${UNIT_SPACE}${f.unit('minutes')}`;
+
+/** As `limitText`, where there is room for only a figure: `300+ min`. */
+export const limitFigure = ({f}: Locale, minutes: number): string =>
+  minutes >= RANGES.bottomTimeMin.max
+    ? f.timeLimit(minutes).replace(UNIT_SPACE, `+${UNIT_SPACE}`)
+    : f.timeLimit(minutes);

@@ -1,33 +1,40 @@
-import {type Segment, tableOf} from '../../engine';
+import {type Bailout, type Segment, type Surfaced, tableOf} from '../../engine';
 import type {Locale} from '../generic/locale';
-import {fractionsName, gasTone} from './gas-names';
-import {stopName} from './names';
+import {breathingName, breathingTone, type Column} from '../sidebyside/text';
 
 /** The stop table's rows in words, for screens, cards and shared text. */
 export const tableText = (locale: Locale, segments: Segment[]) => {
   const {t, f} = locale;
-  return tableOf(segments).map(
-    ({kind, depthM, timeMin, runTimeMin, gas, isSwitch}) => {
-      const isStop = kind !== 'level' && timeMin > 0;
-      const depth =
-        kind === 'level' ? f.depth(depthM) : stopName(locale, segments, depthM);
-      const isNamed =
-        kind === 'safety' ||
-        kind === 'break' ||
-        kind === 'passing' ||
-        kind === 'travel';
-      return {
-        depth: kind === 'surface' ? t('table.surface') : depth,
-        stop: isStop ? f.time(timeMin) : '–',
-        runTime: f.runTime(runTimeMin),
-        gas: kind === 'surface' ? '' : fractionsName(locale, gas),
-        remark: isNamed ? t(`table.${kind}`) : '',
-        tone: gasTone(gas),
-        isStop,
-        isSwitch,
-      };
-    },
-  );
+  return tableOf(segments).map((row, index, rows) => {
+    const {kind, depthM, timeMin, setpoint} = row;
+    const isStop = kind !== 'level' && timeMin > 0;
+    const depth = kind === 'level' ? f.depth(depthM) : f.stopDepth(depthM);
+    const isNamed =
+      kind === 'safety' ||
+      kind === 'break' ||
+      kind === 'passing' ||
+      kind === 'travel';
+    return {
+      depth: kind === 'surface' ? t('table.surface') : depth,
+      stop: isStop ? f.time(timeMin) : '–',
+      runTime: f.runTime(row.runTimeMin),
+      gas: kind === 'surface' ? '' : breathingName(locale, row),
+      remark: isNamed ? t(`table.${kind}`) : '',
+      tone: breathingTone(row),
+      isStop,
+      isSwitch: row.isSwitch || setpoint !== (rows[index - 1] ?? row).setpoint,
+    };
+  });
 };
 
 export type RowText = ReturnType<typeof tableText>[number];
+
+/** The loop's table, beside the bailout from the worst level. */
+export const loopColumns = (
+  {t, f}: Locale,
+  plan: Surfaced,
+  bailout: Bailout,
+): Column[] => [
+  {head: t('onLoop.title'), plan},
+  {head: t('onLoop.bailoutAt', {time: f.time(bailout.fromMin)}), plan: bailout},
+];

@@ -1,18 +1,15 @@
-import {
-  isAssessed,
-  type PlanResult,
-  type TripDive,
-  type Warning,
-} from '../../engine';
+import {type PlanResult, type TripDive, type Warning} from '../../engine';
 import type {DiverProfile} from '../../models/diver';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
 import {diveName, diverName} from './names';
 import {wordWarning} from './warning-text';
 
+type Warned = Pick<PlanResult, 'diverId' | 'warnings'>;
+
 /** A team's warnings of one severity, each once, with the divers who have it. */
 export const groupWarnings = (
-  results: PlanResult[],
+  results: Warned[],
   severity: Warning['severity'],
 ) => {
   const alike = new Map<string, {warning: Warning; ids: Set<string>}>();
@@ -26,31 +23,34 @@ export const groupWarnings = (
   return [...alike.values()];
 };
 
-/** The same in words. In a team, each names whom it concerns. */
+/** One of those in words. In a team, it names whom it concerns. */
+export const wordGroup = (
+  locale: Locale,
+  divers: DiverProfile[],
+  results: Warned[],
+  {warning, ids}: ReturnType<typeof groupWarnings>[number],
+) => {
+  const message = wordWarning(locale, warning, []);
+  const label = [...ids]
+    .map(id => diverName(locale, divers, id))
+    .join(locale.f.dot);
+  return results.length > 1
+    ? {
+        ...message,
+        title: locale.t('common.labelled', {label, value: message.title}),
+      }
+    : message;
+};
+
 export const warningsOf = (
   locale: Locale,
   divers: DiverProfile[],
-  results: PlanResult[],
+  results: Warned[],
   severity: Warning['severity'],
 ) =>
-  groupWarnings(results, severity).map(({warning, ids}) => {
-    // The whole team dives the same levels.
-    const [lead] = results;
-    const message = wordWarning(
-      locale,
-      warning,
-      isAssessed(lead) ? lead.segments : [],
-    );
-    const label = [...ids]
-      .map(id => diverName(locale, divers, id))
-      .join(locale.f.dot);
-    return results.length > 1
-      ? {
-          ...message,
-          title: locale.t('common.labelled', {label, value: message.title}),
-        }
-      : message;
-  });
+  groupWarnings(results, severity).map(group =>
+    wordGroup(locale, divers, results, group),
+  );
 
 /** A dive's dangers, or that an earlier dive leaves it with no plan. */
 export const dangersOf = (

@@ -7,7 +7,7 @@ import {limitText, stopsText} from './plan-text';
 import {dangersOf} from './team-warnings';
 import {wordWarning} from './warning-text';
 
-const noStopMessage = (
+export const noStopMessage = (
   locale: Locale,
   divers: DiverProfile[],
   {dive, results}: PlannedDive,
@@ -39,7 +39,7 @@ const noStopMessage = (
 };
 
 /** In a team: whose table this is, and on separate schedules what the others need. */
-const whoseMessage = (
+export const whoseMessage = (
   locale: Locale,
   divers: DiverProfile[],
   tripDive: PlannedDive,

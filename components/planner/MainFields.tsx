@@ -1,94 +1,50 @@
-import {dequal} from 'dequal';
-import {waterOf} from '../../engine';
-import {deepestM} from '../../models/levels';
-import {differsFromProfile, kitFromProfile} from '../../models/profile-fill';
-import {ALTITUDE_FROM_M} from '../../models/trip';
-import {useDivers, useGases} from '../../state/library';
-import {useDiveTrip, usePlace} from '../../state/open-dive';
+import type {Kit} from '../../models/kit';
+import {useShowDiver} from '../../state/open-dive';
 import {GradientFields} from '../divereditor/PersonalFields';
-import {Aside} from '../generic/Aside';
-import {LinkButton} from '../generic/Button';
-import {Fields} from '../generic/Field';
-import {useLocale} from '../generic/locale';
-import {TextField} from '../generic/TextField';
-import {diverName} from '../plan/names';
-import {DiverPicker} from './DiverPicker';
-import type {Editing} from './editing';
-import {GasChips} from './GasChips';
-import {IntervalFields} from './IntervalFields';
+import {DiverChips} from '../plan/DiverChips';
+import {type Editing, useEditing} from './editing';
 import {LevelFields} from './LevelFields';
 
-/** All that a plain dive needs. */
-export const MainFields = (editing: Editing) => {
-  const {dive, kit, member, change, changeKit} = editing;
-  const {gfLow, gfHigh} = kit;
-  const locale = useLocale();
-  const {t, f} = locale;
-  const divers = useDivers();
-  const gases = useGases();
-  const place = usePlace();
-  const elevationM = useDiveTrip()?.trip.elevationM ?? 0;
-  const diver = divers.find(each => each.id === kit.diverId);
-
+const TeamChips = ({team, member}: {team: Kit[]; member: number}) => {
+  const showDiver = useShowDiver();
   return (
-    <>
-      <Fields>
-        <TextField
-          label={t('dive.name')}
-          placeholder={t('dive.numbered', {
-            number: (place?.previous?.index ?? -1) + 2,
-          })}
-          value={dive.name}
-          onChange={name => change({name})}
+    <DiverChips
+      diverIds={team.map(kit => kit.diverId)}
+      member={member}
+      onChange={place => showDiver(team[place].diverId)}
+    />
+  );
+};
+
+/** In a team, whose kit and plan the screen shows. */
+export const ShownDiver = () => {
+  const editing = useEditing();
+  return (
+    editing && <TeamChips team={editing.dive.team} member={editing.member} />
+  );
+};
+
+const Gradients = ({
+  gfLow,
+  gfHigh,
+  changeKit,
+}: Pick<Kit, 'gfLow' | 'gfHigh'> & Pick<Editing, 'changeKit'>) => (
+  <GradientFields value={{gfLow, gfHigh}} onChange={changeKit} />
+);
+
+/** The four numbers that stay in view. */
+export const MainFields = () => {
+  const editing = useEditing();
+  return (
+    editing && (
+      <>
+        <LevelFields dive={editing.dive} index={0} />
+        <Gradients
+          gfLow={editing.kit.gfLow}
+          gfHigh={editing.kit.gfHigh}
+          changeKit={editing.changeKit}
         />
-        <DiverPicker
-          diverId={kit.diverId}
-          team={dive.team}
-          onChange={changeKit}
-        />
-      </Fields>
-      {place?.previous && (
-        <IntervalFields
-          previous={place.previous}
-          start={dive.start}
-          onChange={start => change({start})}
-        />
-      )}
-      {elevationM > ALTITUDE_FROM_M && dive.options.waterType === 'salt' && (
-        <Aside
-          text={t('dive.saltAtAltitude', {elevation: f.elevation(elevationM)})}
-          label={t('dive.useFresh')}
-          onPress={() => editing.changeOptions({waterType: 'fresh'})}
-        />
-      )}
-      <LevelFields {...editing} />
-      <GradientFields value={{gfLow, gfHigh}} onChange={changeKit} />
-      {place && (
-        <GasChips
-          kit={kit}
-          member={member}
-          options={dive.options}
-          water={waterOf(place.site.surfaceBar, dive.options.waterType)}
-          depthM={deepestM(dive)}
-          onChange={changeKit}
-        />
-      )}
-      {!dequal(kit.gases, dive.team[0].gases) && (
-        <LinkButton
-          icon="copy"
-          label={t('team.sameGases', {
-            name: diverName(locale, divers, dive.team[0].diverId),
-          })}
-          onPress={() => changeKit({gases: dive.team[0].gases})}
-        />
-      )}
-      {diver && differsFromProfile(kit, diver, gases) && (
-        <Aside
-          text={t('dive.differs', {name: diver.name})}
-          label={t('dive.refill')}
-          onPress={() => changeKit(kitFromProfile(diver, gases))}
-        />
-      )}
-    </>
+      </>
+    )
   );
 };

@@ -1,45 +1,89 @@
-import {useRef, useState} from 'react';
-import {View} from 'react-native';
-import type {Dive} from '../../models/dive';
-import {saveDive} from '../../state/edits/dives';
-import {type Draft, useDropEdits, useEditDive} from '../../state/open-dive';
-import type {OpenTrip} from '../../state/open-trip';
-import {Button, IconButton} from '../generic/Button';
+import {type PropsWithChildren, type ReactNode, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {isOnTeam} from '../../models/team';
+import {
+  type Draft,
+  useDiveIds,
+  useEditDive,
+  useShowDiver,
+} from '../../state/open-dive';
+import {IconButton} from '../generic/Button';
 import {type Form, FormScroll} from '../generic/FormScroll';
-import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
 import {useLocale} from '../generic/locale';
+import type {Message} from '../generic/Note';
 import {Screen} from '../generic/Screen';
-import {useSave} from '../generic/useSave';
+import {Terms} from '../generic/Terms';
+import {useLatest} from '../generic/useLatest';
 import {useRoutes} from '../routes';
-import {DiveForm} from './DiveForm';
-import {DiveStepper} from './DiveStepper';
-import {Status} from './Status';
+import {ProfileShortcuts} from '../team/ProfileShortcuts';
+import {Explore} from '../whatif';
+import {useEditing} from './editing';
+import {faultOf, isSheet, type SheetName} from './fault';
+import {Foot} from './Foot';
+import {GasChips} from './GasChips';
+import {LevelsSheet} from './LevelsSheet';
+import {MainFields, ShownDiver} from './MainFields';
+import {NameSheet} from './NameSheet';
+import {OpenerLine} from './OpenerLine';
+import {OptionsSheet} from './OptionsSheet';
+import {Results} from './Results';
+
+const SHEETS = {name: NameSheet, levels: LevelsSheet, options: OptionsSheet};
+
+const OpenSheet = ({name, onClose}: {name: SheetName; onClose(): void}) => {
+  const editing = useEditing();
+  const Sheet = SHEETS[name];
+  return editing && <Sheet editing={editing} onClose={onClose} />;
+};
+
+const ExploreRows = () => {
+  const editing = useEditing();
+  return editing && <Explore {...editing} />;
+};
 
 interface Props {
   draft: Draft;
-  open: OpenTrip;
+  /** The title, and what says where and when the dive is made. */
+  header: ReactNode;
+  /** The foot's main button. */
+  action: ReactNode;
+  /** A further row under the results. */
+  row?: ReactNode;
+  notice?: Message;
 }
 
-/** The frame around the form. */
-export const Planner = ({draft, open}: Props) => {
-  const {original, dive, member, isValid} = draft;
+/** The instrument that a trip's dive and the quick plan share. Children are their sheets. */
+export const Planner = ({
+  draft: {dive, isValid, member, undo},
+  header,
+  action,
+  row,
+  notice,
+  children,
+}: PropsWithChildren<Props>) => {
   const {t} = useLocale();
   const navigation = useRoutes();
-  const dropEdits = useDropEdits();
+  const ids = useDiveIds();
   const edit = useEditDive();
-  const {save, notice} = useSave();
-  const [isNew] = useState(!open.trip.diveIds.includes(original.id));
-  const guard = useLeaveGuard(dive !== original || isNew);
+  const showDiver = useShowDiver();
+  const latest = useLatest(dive);
+  const [sheet, setSheet] = useState<SheetName>();
   const form = useRef<Form>(null);
-  const results = useRef<View>(null);
+  const inputs = useRef<View>(null);
+  const warnings = useRef<View>(null);
 
-  const saveAs = (status: Dive['status']) => () => {
-    const saved = status === dive.status ? dive : {...dive, status};
-    save(saveDive(saved), () => {
-      dropEdits();
-      guard.leave();
-    });
+  const showFault = () => {
+    const {part, diverId} = faultOf(latest.current);
+    if (diverId && isOnTeam(latest.current, diverId)) {
+      showDiver(diverId);
+    }
+    if (isSheet(part)) {
+      setSheet(part);
+    } else {
+      form.current?.showErrorOr(inputs.current);
+    }
   };
+  const showWarnings = () => form.current?.showErrorOr(warnings.current);
 
   return (
     <Screen
@@ -50,62 +94,56 @@ export const Planner = ({draft, open}: Props) => {
           label={t('export.title')}
           disabled={!isValid}
           onPress={() =>
-            navigation.navigate('Export', {
-              scope: 'dive',
-              tripId: original.tripId,
-              diveId: original.id,
-              member,
-            })
+            navigation.navigate('Export', {...ids, scope: 'dive', member})
           }
         />
       }
       undo={
-        draft.undo
-          ? {
-              label: draft.undo.label,
-              onUndo: () => edit(() => draft.undo?.before ?? dive),
-              onDismiss: () => edit(same => same),
-            }
-          : null
+        undo && {
+          label: undo.label,
+          onUndo: () => edit(() => undo.before),
+          onDismiss: () => edit(same => same),
+        }
       }
       notice={notice}
       footer={
-        <>
-          <Status
-            member={member}
-            onPress={() => form.current?.showErrorOr(results.current)}
-          />
-
-          <Button
-            look="primary"
-            label={t('common.save')}
-            disabled={!isValid}
-            onPress={saveAs('planned')}
-          />
-        </>
+        <Foot member={member} onPress={isValid ? showWarnings : showFault}>
+          {action}
+        </Foot>
       }>
-      <FormScroll ref={form}>
-        <DiveStepper
-          open={open}
-          diveId={original.id}
-          onStep={next =>
-            guard.guard(() => navigation.setParams({diveId: next.id}))
-          }
+      <FormScroll
+        ref={form}
+        header={
+          <View style={styles.header}>
+            {header}
+            <ShownDiver />
+          </View>
+        }
+        pinned={<MainFields />}
+        bodyStyle={styles.body}>
+        <View ref={inputs} collapsable={false}>
+          <GasChips />
+          <OpenerLine onOpen={setSheet} />
+        </View>
+        <Results
+          member={member}
+          warningsRef={warnings}
+          onShowFault={showFault}
         />
-        <DiveForm resultsRef={results} />
+        <ProfileShortcuts />
+        <View>
+          <ExploreRows />
+          {row}
+          <Terms />
+        </View>
       </FormScroll>
-
-      <LeaveSheet
-        guard={guard}
-        title={isNew ? t('leave.newDive') : undefined}
-        canSave={isValid}
-        notice={notice}
-        onSave={saveAs('planned')}
-        onDiscard={dropEdits}>
-        {original.status === 'draft' && (
-          <Button label={t('leave.keepDraft')} onPress={saveAs('draft')} />
-        )}
-      </LeaveSheet>
+      {sheet && <OpenSheet name={sheet} onClose={() => setSheet(undefined)} />}
+      {children}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  header: {gap: 4, paddingTop: 4},
+  body: {gap: 8},
+});

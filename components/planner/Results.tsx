@@ -1,59 +1,93 @@
-import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../assets/icons';
-import {useDiveIds, useOpenPlan} from '../../state/open-dive';
-import {ProfileChart} from '../chart/ProfileChart';
-import {MARGIN} from '../chart/scale';
+import type {Ref} from 'react';
+import {StyleSheet, type View} from 'react-native';
+import type {PlannedDive, Surfaced} from '../../engine';
+import {isQuickPlan} from '../../models/quick-plan';
+import {useDivers} from '../../state/library';
+import {useOpenPlan} from '../../state/open-dive';
+import {ReadableChart} from '../chart/ReadableChart';
+import {KeepHeight} from '../generic/KeepHeight';
 import {useLocale} from '../generic/locale';
-import {Note} from '../generic/Note';
-import {Touchable} from '../generic/Touchable';
-import {PlanDetails} from '../plan/PlanDetails';
+import {Text} from '../generic/Text';
+import {NearbyLimits} from '../nostop/NearbyLimits';
+import {PlanDetails, PlanTable} from '../plan/PlanDetails';
 import {PlanTotals} from '../plan/PlanTotals';
-import {useRoutes} from '../routes';
+import {noStopMessage} from '../plan/verdict';
+import {FaultNote} from './FaultNote';
 import {History} from './History';
 import {LaterDives} from './LaterDives';
 
-export const Results = memo(({member}: {member: number}) => {
-  const {t} = useLocale();
-  const navigation = useRoutes();
-  const ids = useDiveIds();
+const CHART_HEIGHT = 104;
+
+interface PlanProps {
+  tripDive: PlannedDive;
+  member: number;
+  plan: Surfaced;
+}
+
+const NoStopVerdict = ({tripDive, plan}: PlanProps) => {
+  const message = noStopMessage(useLocale(), useDivers(), tripDive, plan);
+  return (
+    message && (
+      <>
+        <Text
+          kind="heading"
+          tone={message.kind === 'good' ? 'good' : 'caution'}>
+          {message.title}
+        </Text>
+        {tripDive.dive.levels.length > 1 && (
+          <Text kind="small">{message.text}</Text>
+        )}
+      </>
+    )
+  );
+};
+
+/** A no-stop quick plan has the limits around it, and a table only if that says anything. */
+const QuickTables = ({tripDive, member, plan}: PlanProps) => (
+  <>
+    {(plan.stops.length > 0 || plan.bailout) && <PlanTable plan={plan} />}
+    <NearbyLimits tripDive={tripDive} member={member} />
+  </>
+);
+
+interface Props {
+  member: number;
+  warningsRef: Ref<View>;
+  onShowFault(): void;
+}
+
+/** All that follows from the inputs, drawn with them so that none of it can be stale. */
+export const Results = ({member, warningsRef, onShowFault}: Props) => {
   const {tripDive, plan} = useOpenPlan(member);
   if (!tripDive) {
     return (
-      <Note
-        kind="danger"
-        title={t('plan.checkInput')}
-        text={t('plan.checkInputText')}
-      />
+      <KeepHeight isWaiting>
+        <FaultNote onShow={onShowFault} />
+      </KeepHeight>
     );
   }
+  const {dive} = tripDive;
+  const shown = plan && {tripDive, member, plan};
+  const isNoStop = shown?.plan.kind === 'noStop';
   return (
-    <>
-      {plan && (
-        <>
-          <Touchable
-            aria-label={t('tissues.open')}
-            onPress={() => navigation.navigate('Tissues', {...ids, member})}>
-            <ProfileChart tripDive={tripDive} plan={plan} height={170} />
-            <View style={styles.expand}>
-              <Icon name="expand" size={18} />
-            </View>
-          </Touchable>
-          <PlanTotals tripDive={tripDive} member={member} plan={plan} />
-        </>
-      )}
-      <PlanDetails tripDive={tripDive} member={member}>
+    <KeepHeight isWaiting={false} style={styles.results}>
+      {isNoStop && <NoStopVerdict {...shown} />}
+      {shown && <PlanTotals plan={shown.plan} />}
+      {shown && <ReadableChart {...shown} height={CHART_HEIGHT} />}
+      <PlanDetails
+        tripDive={tripDive}
+        member={member}
+        warningsRef={warningsRef}
+        table={
+          isNoStop &&
+          isQuickPlan(dive) &&
+          dive.levels.length === 1 && <QuickTables {...shown} />
+        }>
         <History tripDive={tripDive} />
+        <LaterDives tripDive={tripDive} />
       </PlanDetails>
-      <LaterDives tripDive={tripDive} />
-    </>
+    </KeepHeight>
   );
-});
+};
 
-const styles = StyleSheet.create({
-  expand: {
-    position: 'absolute',
-    right: MARGIN.right + 4,
-    bottom: MARGIN.bottom + 8,
-  },
-});
+const styles = StyleSheet.create({results: {gap: 4}});

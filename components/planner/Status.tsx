@@ -1,76 +1,38 @@
-import {StyleSheet} from 'react-native';
-import type {TripDive} from '../../engine';
-import {useDiveIds, useOpenPlan} from '../../state/open-dive';
-import {useUncountedTrip} from '../../state/summaries';
-import {Button} from '../generic/Button';
-import {Amount} from '../generic/Figures';
-import {type Locale, useLocale} from '../generic/locale';
-import {Flag, type Message} from '../generic/Note';
-import {Touchable} from '../generic/Touchable';
-import {groupWarnings} from '../plan/team-warnings';
-import {useRoutes} from '../routes';
+import {StyleSheet, View} from 'react-native';
+import {partsOf} from '../../format';
+import {useDivers} from '../../state/library';
+import {usePlannedDive} from '../../state/open-dive';
+import {layout} from '../../stylesheets/layout';
+import {useLocale} from '../generic/locale';
+import {Flag} from '../generic/Note';
+import {Text} from '../generic/Text';
+import {type StatusText, statusText} from './status-text';
 
-const countOf = (
-  {t}: Locale,
-  tripDive: TripDive | null,
-  hasUncountedTrip: boolean,
-): Message => {
-  if (!tripDive || tripDive.blockedBy) {
-    return {
-      kind: 'danger',
-      title: t(tripDive ? 'plan.noPlan' : 'plan.checkInput'),
-    };
-  }
-  for (const kind of ['danger', 'caution'] as const) {
-    const count =
-      groupWarnings(tripDive.results, kind).length +
-      Number(kind === 'caution' && hasUncountedTrip);
-    if (count) {
-      return {kind, title: t(`plan.${kind}s`, {count})};
-    }
-  }
-  return {kind: 'good', title: t('plan.noWarnings')};
-};
+export const useStatus = (member: number): StatusText =>
+  statusText(useLocale(), useDivers(), usePlannedDive(), member);
 
-/** The run time and the warning count, which stay in view, and the way to the card. */
-export const Status = ({
-  member,
-  onPress,
-}: {
-  member: number;
-  onPress(): void;
-}) => {
-  const locale = useLocale();
-  const {t, f} = locale;
-  const navigation = useRoutes();
-  const ids = useDiveIds();
-  const {tripDive, plan} = useOpenPlan(member);
-  const runTime = plan ? f.time(plan.totalRunTimeMin) : '–';
-  const uncounted = useUncountedTrip(
-    tripDive?.dive.tripId ?? '',
-    tripDive?.startMin ?? 0,
-  );
-  const verdict = countOf(locale, tripDive, Boolean(uncounted));
+/** The answer in two lines, for a view with `statusStyles.status`. */
+export const Status = ({figure, meaning, kind, title}: StatusText) => {
+  const {number, unit} = partsOf(figure);
   return (
     <>
-      <Touchable
-        testID="status"
-        aria-label={`${t('plan.runTime')} ${runTime}, ${verdict.title}`}
-        aria-live="polite"
-        style={styles.status}
-        onPress={onPress}>
-        <Amount kind="figure">{runTime}</Amount>
-        <Flag {...verdict} />
-      </Touchable>
-      <Button
-        label={t('share.open')}
-        disabled={!plan}
-        onPress={() =>
-          navigation.navigate('Share', {...ids, member, card: 'plan'})
-        }
-      />
+      <Text kind="caption" tone="muted" style={layout.shrink}>
+        <Text kind="figure">{number}</Text>
+        {` ${unit} ${meaning}`}
+      </Text>
+      <View style={layout.shrink}>
+        <Flag kind={kind} title={title} />
+      </View>
     </>
   );
 };
 
-const styles = StyleSheet.create({status: {flexGrow: 3, flexShrink: 1}});
+export const statusStyles = StyleSheet.create({
+  status: {
+    flexGrow: 8,
+    flexShrink: 1,
+    flexBasis: 136,
+    minHeight: 48,
+    justifyContent: 'center',
+  },
+});

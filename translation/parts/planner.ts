@@ -1,9 +1,20 @@
 import type {WithoutSingulars} from '../languages';
 
 const en = {
-  fields: {},
+  fields: {
+    problemMin: 'Problem time',
+  },
   errors: {},
-  termList: {},
+  termList: {
+    noStopLimit: {
+      term: 'No-stop limit',
+      text: 'The longest bottom time, with the descent, after which you can go straight up.',
+    },
+    level: {
+      term: 'Level',
+      text: 'A depth at which you stay for a time. A plain dive has one.',
+    },
+  },
   dive: {
     count_one: '{{count, number}} dive',
     count_other: '{{count, number}} dives',
@@ -20,8 +31,6 @@ const en = {
     time: 'Time',
     maxDepth: 'Max depth',
     bottomTime: 'Bottom time',
-    includesDescent: 'Includes the descent',
-    includesTravel: 'Includes the travel to it; stops are extra',
     levelDepth: 'Level {{number}} depth',
     levelTime: 'Level {{number}} time',
     addLevel: 'Add a level',
@@ -38,11 +47,13 @@ const en = {
     delete: 'Delete dive',
     deleteText:
       'The next dive keeps its start time, and later dives are planned without this one.',
+    nameAndNotes: 'About this dive',
+    bottomTimeWithDescent: 'Bottom time, with descent',
   },
   options: {
     none: 'No rule',
     sixths: 'Sixths',
-    title: 'More options',
+    title: 'Options',
     rates: 'Down / up',
     sac: 'SAC',
     water: 'Water',
@@ -53,7 +64,18 @@ const en = {
     halves: 'Halves',
     slowerAscent: 'Slower ascent from the first stop',
     oxygenBreaks: 'Oxygen breaks',
-    safetyStop: 'Safety stop on no-stop dives',
+    safetyStop: 'Safety stop',
+    waterWord: {
+      salt: 'salt',
+      fresh: 'fresh',
+    },
+    stops: 'Stops',
+    stopStep: 'Stops every',
+    ppO2: 'ppO₂ limits',
+    whose:
+      'GFs, SAC and the END limit are those of {{name}}. The rest holds for the whole team.',
+    emergency:
+      'An emergency ascent begins after the problem time at depth. Until its first stop, minimum gas takes bottom SAC times the stress factor.',
   },
   plan: {
     runTime: 'Run time',
@@ -96,6 +118,14 @@ const en = {
     nextRunTime: 'Run time of the next dive',
     laterTroubled_one: '{{count}} later dive has a danger or no plan',
     laterTroubled_other: '{{count}} later dives have a danger or no plan',
+    noStopLimit: 'No-stop limit',
+    limitAt: 'No-stop limit at {{depth}}',
+    noLimit: 'passed on arrival',
+    foot: {
+      stops: 'with stops',
+      limit: 'no-stop limit',
+      limitAt: 'limit at {{depth}}',
+    },
   },
   table: {
     title: 'Stop table',
@@ -115,17 +145,125 @@ const en = {
     turn: 'Turn',
     end: 'End',
     minimum: 'Minimum gas',
-    leaving: 'Leaving {{depth}}',
+    marks: {
+      reserve: 'reserve',
+      drop: 'drop',
+      minimum: 'minimum',
+      turn: 'turn',
+    },
+    roles: {
+      back: 'back gas',
+      stage: 'stage',
+      diluent: 'diluent',
+      oxygen: 'for the loop',
+    },
+    numbered: '{{number}} of {{total}}',
+    empty: 'empty',
+    overFill: 'over the fill',
+    noneToSpend: 'no gas to spend',
+    doneAt: 'Done at run time {{time}}: change to the next cylinder.',
+    minimumFor:
+      'Minimum gas is for two divers on a direct ascent from {{depth}}, where the plan leaves {{left}}.',
+    minimumOverFill:
+      'Two divers on a direct ascent from {{depth}} need more than the whole fill as minimum gas.',
+    noTurn: 'The turn rule leaves no gas to spend before turning.',
   },
   quickPlan: {
     title: 'Quick plan',
+    noTrip: 'No trip needed',
+    site: 'Dive site',
+    seaLevel: 'Sea level',
+    noEarlier: 'assumes no recent diving',
+    counts_one: 'Counts {{count}} earlier dive, ended {{time}}',
+    counts_other: 'Counts {{count}} earlier dives, the last ended {{time}}',
+    leavesOut_one: 'Leaves out {{count}} earlier dive',
+    leavesOut_other: 'Leaves out {{count}} earlier dives',
+    leaveOut: 'Leave out',
+    count: 'Count',
+    startsNow: 'starts now, {{time}}',
+    toTrip: 'To trip',
+    keep: 'Keep this dive in a trip',
+    next: 'Plan the next dive',
+    trip: 'Trip',
+    tripName: 'Dives, {{day}}',
+    intoNew:
+      'This plan becomes the trip’s first dive, today at {{time}}. Later dives carry its tissue loading.',
+    intoExisting:
+      'It goes after the trip’s last dive, and is planned again on the earlier dives and the trip’s elevation of {{elevation}}.',
+  },
+  levels: {
+    title: 'Levels',
+    gas: 'Level {{number}} gas',
+    automatic: 'Automatic',
+    automaticIs: 'Automatic: {{gas}}',
+    resting: 'Resting at level {{number}}',
+    isResting: 'resting',
+    removed: 'Level {{number}} removed',
+    tooMany: 'A dive has at most {{most}} levels.',
+    about:
+      'A level’s time includes the travel to it; stops are extra. At rest, the deco ppO₂ limit and the deco SAC apply.',
+  },
+  explained: {
+    ceilingWithoutStops:
+      'The ceiling reaches {{ceiling}} but clears while you go up at the planned rate, so no stop is needed.',
+    ceilingBelowFirstStop:
+      'The ceiling reaches {{ceiling}} but rises before you get there, so the first stop is at {{stop}}.',
+    switchBelowFirstStop:
+      'The hold at {{depth}} is only for a gas switch. The first stop for decompression is at {{stop}}.',
+    shorterThanOwn:
+      'The time at {{depth}} is shorter than on this diver’s own schedule, because the team’s deeper stops are longer.',
+  },
+  fault: {
+    show: 'Show the entry',
+    main: 'The plan appears once the marked fields are corrected.',
+    name: 'The dive’s name or notes are too long.',
+    levels: 'An entry under Levels needs correcting.',
+    options: 'An entry under Options needs correcting.',
+    gases: 'A gas or cylinder needs correcting. Tap the one that is marked.',
+    team: 'The team has too many divers. Open Team and take someone off.',
+    offTeam:
+      'The kit kept for {{name}} needs correcting. Add them under Team to reach it.',
+  },
+  onLoop: {
+    title: 'On the loop',
+    bailoutAt: 'Bailout at {{time}}',
+    bailoutHolds: 'Bailout holds',
+    bailoutGas: 'Bailout gas',
+    bailoutFrom: 'Longest bailout, from',
+    loopGas: 'Loop gas',
+    oxygenUsed: 'Oxygen used',
+    diluentUsed: 'Diluent used',
+    density: 'Loop density',
+    end: 'Loop END',
+  },
+  noStop: {
+    title: 'No-stop table',
+    head: 'No-stop limit, min',
+    tissues: 'Tissues',
+    clean: 'Clean tissues',
+    after: 'After dive',
+    about:
+      'Bottom times include the descent. A dash is beyond the mix’s ppO₂ limit of {{ppO2}}, or needs stops. Tap a time to plan it.',
+    forTeam: 'They hold for the whole team.',
+    adopted: 'Plan taken from the no-stop table',
   },
 };
 
 const fr: typeof en = {
-  fields: {},
+  fields: {
+    problemMin: 'Temps d’incident',
+  },
   errors: {},
-  termList: {},
+  termList: {
+    noStopLimit: {
+      term: 'Limite sans déco',
+      text: 'Le temps de fond le plus long, descente comprise, après lequel vous pouvez remonter directement.',
+    },
+    level: {
+      term: 'Niveau',
+      text: 'Une profondeur à laquelle vous restez un certain temps. Une plongée simple n’en a qu’un.',
+    },
+  },
   dive: {
     count_one: '{{count, number}} plongée',
     count_other: '{{count, number}} plongées',
@@ -142,8 +280,6 @@ const fr: typeof en = {
     time: 'Heure',
     maxDepth: 'Prof. max.',
     bottomTime: 'Temps de fond',
-    includesDescent: 'Descente comprise',
-    includesTravel: 'Trajet jusqu’au niveau compris\u00a0; paliers en plus',
     levelDepth: 'Prof. niveau {{number}}',
     levelTime: 'Durée niveau {{number}}',
     addLevel: 'Ajouter un niveau',
@@ -160,11 +296,13 @@ const fr: typeof en = {
     delete: 'Supprimer la plongée',
     deleteText:
       'La plongée suivante garde son heure de départ, et les plongées ultérieures sont planifiées sans celle-ci.',
+    nameAndNotes: 'Détails de la plongée',
+    bottomTimeWithDescent: 'Temps de fond, descente incl.',
   },
   options: {
     none: 'Aucune',
     sixths: 'Sixièmes',
-    title: 'Plus d’options',
+    title: 'Options',
     rates: 'Descente / remontée',
     sac: 'SAC',
     water: 'Eau',
@@ -175,7 +313,18 @@ const fr: typeof en = {
     halves: 'Moitiés',
     slowerAscent: 'Remontée plus lente dès le premier palier',
     oxygenBreaks: 'Pauses d’oxygène',
-    safetyStop: 'Palier de sécurité pour les plongées sans déco',
+    safetyStop: 'Palier de sécurité',
+    waterWord: {
+      salt: 'mer',
+      fresh: 'eau douce',
+    },
+    stops: 'Paliers',
+    stopStep: 'Paliers tous les',
+    ppO2: 'Limites de PpO₂',
+    whose:
+      'Les GF, le SAC et la limite d’END sont ceux de {{name}}. Le reste vaut pour toute l’équipe.',
+    emergency:
+      'Une remontée d’urgence commence après le temps d’incident passé au fond. Jusqu’à son premier palier, le gaz minimum compte le SAC au fond multiplié par le facteur de stress.',
   },
   plan: {
     runTime: 'Runtime',
@@ -223,6 +372,14 @@ const fr: typeof en = {
       '{{count}} plongée ultérieure présente un danger ou n’a pas de plan',
     laterTroubled_other:
       '{{count}} plongées ultérieures présentent un danger ou n’ont pas de plan',
+    noStopLimit: 'Limite sans déco',
+    limitAt: 'Limite sans déco à {{depth}}',
+    noLimit: 'dépassée dès l’arrivée',
+    foot: {
+      stops: 'avec paliers',
+      limit: 'max. sans déco',
+      limitAt: 'max. à {{depth}}',
+    },
   },
   table: {
     title: 'Table des paliers',
@@ -242,17 +399,126 @@ const fr: typeof en = {
     turn: 'Demi-tour',
     end: 'Fin',
     minimum: 'Gaz minimum',
-    leaving: 'En quittant {{depth}}',
+    marks: {
+      reserve: 'réserve',
+      drop: 'dépose',
+      minimum: 'minimum',
+      turn: 'demi-tour',
+    },
+    roles: {
+      back: 'bloc principal',
+      stage: 'relais',
+      diluent: 'diluant',
+      oxygen: 'pour la boucle',
+    },
+    numbered: '{{number}} sur {{total}}',
+    empty: 'vide',
+    overFill: 'dépasse le gonflage',
+    noneToSpend: 'aucune marge',
+    doneAt: 'Terminé à {{time}} de runtime\u00a0: passez au bloc suivant.',
+    minimumFor:
+      'Le gaz minimum vaut pour deux plongeurs en remontée directe depuis {{depth}}, où le plan laisse {{left}}.',
+    minimumOverFill:
+      'Pour deux plongeurs en remontée directe depuis {{depth}}, le gaz minimum dépasse tout le gonflage.',
+    noTurn: 'La règle de demi-tour ne laisse aucun gaz pour l’aller.',
   },
   quickPlan: {
     title: 'Plan rapide',
+    noTrip: 'Sans créer de voyage',
+    site: 'Site de plongée',
+    seaLevel: 'Niveau de la mer',
+    noEarlier: 'sans plongée récente',
+    counts_one: 'Compte {{count}} plongée précédente, finie {{time}}',
+    counts_other:
+      'Compte {{count}} plongées précédentes, la dernière finie {{time}}',
+    leavesOut_one: 'Ignore {{count}} plongée précédente',
+    leavesOut_other: 'Ignore {{count}} plongées précédentes',
+    leaveOut: 'Ignorer',
+    count: 'Compter',
+    startsNow: 'départ maintenant, {{time}}',
+    toTrip: 'Au voyage',
+    keep: 'Garder cette plongée dans un voyage',
+    next: 'Planifier la plongée suivante',
+    trip: 'Voyage',
+    tripName: 'Plongées, {{day}}',
+    intoNew:
+      'Ce plan devient la première plongée du voyage, aujourd’hui à {{time}}. Les suivantes tiennent compte de sa charge des tissus.',
+    intoExisting:
+      'Elle se place après la dernière plongée du voyage et sera replanifiée selon les plongées précédentes et l’altitude du voyage, {{elevation}}.',
+  },
+  levels: {
+    title: 'Niveaux',
+    gas: 'Gaz niveau {{number}}',
+    automatic: 'Automatique',
+    automaticIs: 'Automatique\u00a0: {{gas}}',
+    resting: 'Au repos au niveau {{number}}',
+    isResting: 'au repos',
+    removed: 'Niveau {{number}} retiré',
+    tooMany: 'Une plongée a au plus {{most}} niveaux.',
+    about:
+      'La durée d’un niveau comprend le trajet pour l’atteindre\u00a0; les paliers sont en plus. Au repos, la limite de PpO₂ et le SAC de déco s’appliquent.',
+  },
+  explained: {
+    ceilingWithoutStops:
+      'Le plafond atteint {{ceiling}} mais disparaît pendant la remontée à la vitesse prévue\u00a0: aucun palier n’est requis.',
+    ceilingBelowFirstStop:
+      'Le plafond atteint {{ceiling}} mais remonte avant votre arrivée\u00a0: le premier palier est donc à {{stop}}.',
+    switchBelowFirstStop:
+      'L’arrêt à {{depth}} ne sert qu’au changement de gaz. Le premier palier de décompression est à {{stop}}.',
+    shorterThanOwn:
+      'Le temps à {{depth}} est plus court que sur le plan individuel de ce plongeur, car les paliers plus profonds de l’équipe sont plus longs.',
+  },
+  fault: {
+    show: 'Afficher le champ',
+    main: 'Le plan s’affiche une fois les champs signalés corrigés.',
+    name: 'Le nom ou les notes de la plongée sont trop longs.',
+    levels: 'Un champ des niveaux est à corriger.',
+    options: 'Un champ des options est à corriger.',
+    gases: 'Un gaz ou un bloc est à corriger. Touchez celui qui est signalé.',
+    team: 'L’équipe compte trop de plongeurs. Ouvrez Équipe et retirez quelqu’un.',
+    offTeam:
+      'Le matériel conservé pour {{name}} est à corriger. Ajoutez cette personne à l’équipe pour y accéder.',
+  },
+  onLoop: {
+    title: 'Sur la boucle',
+    bailoutAt: 'Bailout à {{time}}',
+    bailoutHolds: 'Bailout suffisant',
+    bailoutGas: 'Gaz de bailout',
+    bailoutFrom: 'Bailout le plus long, depuis',
+    loopGas: 'Gaz de la boucle',
+    oxygenUsed: 'Oxygène consommé',
+    diluentUsed: 'Diluant consommé',
+    density: 'Densité de la boucle',
+    end: 'END de la boucle',
+  },
+  noStop: {
+    title: 'Table sans palier',
+    head: 'Limite, min',
+    tissues: 'Tissus',
+    clean: 'Tissus désaturés',
+    after: 'Après la plongée',
+    about:
+      'Les temps de fond comprennent la descente. Un tiret dépasse la limite de PpO₂ de {{ppO2}} ou impose des paliers. Touchez un temps pour le planifier.',
+    forTeam: 'Ils valent pour toute l’équipe.',
+    adopted: 'Plan repris de la table sans palier',
   },
 };
 
 const de: typeof en = {
-  fields: {},
+  fields: {
+    problemMin: 'Problemzeit',
+  },
   errors: {},
-  termList: {},
+  termList: {
+    noStopLimit: {
+      term: 'Nullzeit',
+      text: 'Die längste Grundzeit samt Abstieg, nach der du direkt aufsteigen kannst.',
+    },
+    level: {
+      term: 'Level',
+      text: 'Eine Tiefe, auf der du eine Zeit lang bleibst. Ein einfacher Tauchgang hat eines.',
+    },
+  },
   dive: {
     count_one: '{{count, number}} Tauchgang',
     count_other: '{{count, number}} Tauchgänge',
@@ -269,8 +535,6 @@ const de: typeof en = {
     time: 'Uhrzeit',
     maxDepth: 'Max. Tiefe',
     bottomTime: 'Grundzeit',
-    includesDescent: 'Inklusive Abstieg',
-    includesTravel: 'Inklusive Weg dorthin; Stopps kommen hinzu',
     levelDepth: 'Tiefe Level {{number}}',
     levelTime: 'Zeit Level {{number}}',
     addLevel: 'Level hinzufügen',
@@ -287,11 +551,13 @@ const de: typeof en = {
     delete: 'Tauchgang löschen',
     deleteText:
       'Der nächste Tauchgang behält seine Startzeit, und spätere Tauchgänge werden ohne diesen geplant.',
+    nameAndNotes: 'Zum Tauchgang',
+    bottomTimeWithDescent: 'Grundzeit, mit Abstieg',
   },
   options: {
     none: 'Keine',
     sixths: 'Sechstel',
-    title: 'Weitere Optionen',
+    title: 'Optionen',
     rates: 'Ab / auf',
     sac: 'AMV',
     water: 'Wasser',
@@ -302,7 +568,18 @@ const de: typeof en = {
     halves: 'Hälften',
     slowerAscent: 'Langsamerer Aufstieg ab dem ersten Stopp',
     oxygenBreaks: 'Sauerstoffpausen',
-    safetyStop: 'Sicherheitsstopp bei Nullzeittauchgängen',
+    safetyStop: 'Sicherheitsstopp',
+    waterWord: {
+      salt: 'Salz',
+      fresh: 'Süßwasser',
+    },
+    stops: 'Stopps',
+    stopStep: 'Stopps alle',
+    ppO2: 'ppO₂-Grenzen',
+    whose:
+      'GF, AMV und END-Grenze gelten für {{name}}, der Rest für das ganze Team.',
+    emergency:
+      'Ein Notaufstieg beginnt nach der Problemzeit in der Tiefe. Bis zum ersten Stopp rechnet das Mindestgas mit dem AMV am Grund mal Stressfaktor.',
   },
   plan: {
     runTime: 'Laufzeit',
@@ -347,6 +624,14 @@ const de: typeof en = {
     laterTroubled_one: '{{count}} späterer Tauchgang mit Gefahr oder ohne Plan',
     laterTroubled_other:
       '{{count}} spätere Tauchgänge mit Gefahr oder ohne Plan',
+    noStopLimit: 'Nullzeit',
+    limitAt: 'Nullzeit auf {{depth}}',
+    noLimit: 'bei Ankunft überschritten',
+    foot: {
+      stops: 'mit Stopps',
+      limit: 'Nullzeit',
+      limitAt: 'Nullzeit auf {{depth}}',
+    },
   },
   table: {
     title: 'Stopptabelle',
@@ -366,17 +651,127 @@ const de: typeof en = {
     turn: 'Umkehr',
     end: 'Ende',
     minimum: 'Mindestgas',
-    leaving: 'Beim Verlassen von {{depth}}',
+    marks: {
+      reserve: 'Reserve',
+      drop: 'Ablegen',
+      minimum: 'Minimum',
+      turn: 'Umkehr',
+    },
+    roles: {
+      back: 'Rückengas',
+      stage: 'Stage',
+      diluent: 'Diluent',
+      oxygen: 'für den Loop',
+    },
+    numbered: '{{number}} von {{total}}',
+    empty: 'leer',
+    overFill: 'über der Füllung',
+    noneToSpend: 'kein Spielraum',
+    doneAt: 'Aufgebraucht bei Laufzeit {{time}}: Wechsle zur nächsten Flasche.',
+    minimumFor:
+      'Das Mindestgas gilt für zwei Taucher beim direkten Aufstieg aus {{depth}}; der Plan lässt dort {{left}}.',
+    minimumOverFill:
+      'Zwei Taucher brauchen beim direkten Aufstieg aus {{depth}} mehr Mindestgas als die ganze Füllung.',
+    noTurn: 'Die Umkehrregel lässt kein Gas für den Hinweg.',
   },
   quickPlan: {
     title: 'Schnellplan',
+    noTrip: 'Ganz ohne Reise',
+    site: 'Tauchplatz',
+    seaLevel: 'Meereshöhe',
+    noEarlier: 'ohne Vortauchgang',
+    counts_one: 'Rechnet {{count}} früheren Tauchgang ein, Ende {{time}}',
+    counts_other:
+      'Rechnet {{count}} frühere Tauchgänge ein, zuletzt bis {{time}}',
+    leavesOut_one: 'Lässt {{count}} früheren Tauchgang weg',
+    leavesOut_other: 'Lässt {{count}} frühere Tauchgänge weg',
+    leaveOut: 'Weglassen',
+    count: 'Einrechnen',
+    startsNow: 'beginnt jetzt, {{time}}',
+    toTrip: 'Zur Reise',
+    keep: 'Tauchgang in einer Reise speichern',
+    next: 'Nächsten Tauchgang planen',
+    trip: 'Reise',
+    tripName: 'Tauchgänge, {{day}}',
+    intoNew:
+      'Dieser Plan wird der erste Tauchgang der Reise, heute um {{time}}. Spätere übernehmen seine Gewebesättigung.',
+    intoExisting:
+      'Er kommt hinter den letzten Tauchgang der Reise und wird mit den früheren Tauchgängen und ihrer Höhe von {{elevation}} neu geplant.',
+  },
+  levels: {
+    title: 'Level',
+    gas: 'Gas Level {{number}}',
+    automatic: 'Automatisch',
+    automaticIs: 'Automatisch: {{gas}}',
+    resting: 'In Ruhe auf Level {{number}}',
+    isResting: 'in Ruhe',
+    removed: 'Level {{number}} entfernt',
+    tooMany: 'Ein Tauchgang hat höchstens {{most}} Level.',
+    about:
+      'Die Zeit eines Levels enthält den Weg dorthin; Stopps kommen hinzu. In Ruhe gelten die ppO₂-Grenze und das AMV für die Deko.',
+  },
+  explained: {
+    ceilingWithoutStops:
+      'Das Ceiling erreicht {{ceiling}}, verschwindet aber beim Aufstieg im geplanten Tempo. Ein Stopp ist daher nicht nötig.',
+    ceilingBelowFirstStop:
+      'Das Ceiling erreicht {{ceiling}}, steigt aber, bevor du dort bist. Der erste Stopp liegt daher auf {{stop}}.',
+    switchBelowFirstStop:
+      'Der Halt auf {{depth}} dient nur dem Gaswechsel. Der erste Dekostopp liegt auf {{stop}}.',
+    shorterThanOwn:
+      'Die Zeit auf {{depth}} ist kürzer als im eigenen Plan dieses Tauchers, weil die tieferen Stopps des Teams länger sind.',
+  },
+  fault: {
+    show: 'Eingabe zeigen',
+    main: 'Der Plan erscheint, sobald die markierten Felder korrigiert sind.',
+    name: 'Name oder Notizen des Tauchgangs sind zu lang.',
+    levels: 'Eine Eingabe unter „Level“ muss korrigiert werden.',
+    options: 'Eine Eingabe unter „Optionen“ muss korrigiert werden.',
+    gases:
+      'Ein Gas oder eine Flasche muss korrigiert werden. Tippe auf den markierten Eintrag.',
+    team: 'Das Team hat zu viele Taucher. Öffne „Team“ und entferne jemanden.',
+    offTeam:
+      'Die für {{name}} gespeicherte Ausrüstung muss korrigiert werden. Füge die Person dazu dem Team hinzu.',
+  },
+  onLoop: {
+    title: 'Im Loop',
+    bailoutAt: 'Bailout bei {{time}}',
+    bailoutHolds: 'Bailout reicht',
+    bailoutGas: 'Bailout-Gas',
+    bailoutFrom: 'Längster Bailout, aus',
+    loopGas: 'Gas im Loop',
+    oxygenUsed: 'Sauerstoffverbrauch',
+    diluentUsed: 'Diluentverbrauch',
+    density: 'Dichte im Loop',
+    end: 'END im Loop',
+  },
+  noStop: {
+    title: 'Nullzeittabelle',
+    head: 'Nullzeit, min',
+    tissues: 'Gewebe',
+    clean: 'Entsättigtes Gewebe',
+    after: 'Nach Tauchgang',
+    about:
+      'Die Grundzeiten enthalten den Abstieg. Ein Strich liegt über der ppO₂-Grenze von {{ppO2}} oder braucht Stopps. Tippe auf eine Zeit, um sie zu planen.',
+    forTeam: 'Sie gelten für das ganze Team.',
+    adopted: 'Plan aus der Nullzeittabelle übernommen',
   },
 };
 
 const es: typeof en = {
-  fields: {},
+  fields: {
+    problemMin: 'Tiempo de incidente',
+  },
   errors: {},
-  termList: {},
+  termList: {
+    noStopLimit: {
+      term: 'Límite sin deco',
+      text: 'El mayor tiempo de fondo, con el descenso, tras el que puedes subir directamente.',
+    },
+    level: {
+      term: 'Nivel',
+      text: 'Una profundidad a la que permaneces un tiempo. Una inmersión sencilla tiene uno.',
+    },
+  },
   dive: {
     count_one: '{{count, number}} inmersión',
     count_other: '{{count, number}} inmersiones',
@@ -393,9 +788,6 @@ const es: typeof en = {
     time: 'Hora',
     maxDepth: 'Prof. máx.',
     bottomTime: 'Tiempo de fondo',
-    includesDescent: 'Incluye el descenso',
-    includesTravel:
-      'Incluye el trayecto hasta el nivel; las paradas van aparte',
     levelDepth: 'Prof. del nivel {{number}}',
     levelTime: 'Tiempo del nivel {{number}}',
     addLevel: 'Añadir un nivel',
@@ -412,11 +804,13 @@ const es: typeof en = {
     delete: 'Eliminar inmersión',
     deleteText:
       'La inmersión siguiente conserva su hora de inicio, y las posteriores se planifican sin esta.',
+    nameAndNotes: 'Datos de la inmersión',
+    bottomTimeWithDescent: 'Tiempo de fondo, con desc.',
   },
   options: {
     none: 'Ninguna',
     sixths: 'Sextos',
-    title: 'Más opciones',
+    title: 'Opciones',
     rates: 'Descenso / ascenso',
     sac: 'CAS',
     water: 'Agua',
@@ -427,7 +821,18 @@ const es: typeof en = {
     halves: 'Mitades',
     slowerAscent: 'Ascenso más lento desde la primera parada',
     oxygenBreaks: 'Pausas del oxígeno',
-    safetyStop: 'Parada de seguridad en inmersiones sin deco',
+    safetyStop: 'Parada de seguridad',
+    waterWord: {
+      salt: 'salada',
+      fresh: 'dulce',
+    },
+    stops: 'Paradas',
+    stopStep: 'Paradas cada',
+    ppO2: 'Límites de ppO₂',
+    whose:
+      'Los GF, el CAS y el límite de END son los de {{name}}. El resto vale para todo el equipo.',
+    emergency:
+      'Un ascenso de emergencia empieza tras el tiempo de incidente en el fondo. Hasta su primera parada, el gas mínimo usa el CAS de fondo por el factor de estrés.',
   },
   plan: {
     runTime: 'T. acum.',
@@ -472,6 +877,14 @@ const es: typeof en = {
     laterTroubled_one: '{{count}} inmersión posterior con peligro o sin plan',
     laterTroubled_other:
       '{{count}} inmersiones posteriores con peligro o sin plan',
+    noStopLimit: 'Límite sin deco',
+    limitAt: 'Límite sin deco a {{depth}}',
+    noLimit: 'superado al llegar',
+    foot: {
+      stops: 'con paradas',
+      limit: 'máx. sin deco',
+      limitAt: 'máx. a {{depth}}',
+    },
   },
   table: {
     title: 'Tabla de paradas',
@@ -491,17 +904,126 @@ const es: typeof en = {
     turn: 'Retorno',
     end: 'Final',
     minimum: 'Gas mínimo',
-    leaving: 'Al dejar {{depth}}',
+    marks: {
+      reserve: 'reserva',
+      drop: 'dejar',
+      minimum: 'mínimo',
+      turn: 'retorno',
+    },
+    roles: {
+      back: 'principal',
+      stage: 'etapa',
+      diluent: 'diluyente',
+      oxygen: 'para el circuito',
+    },
+    numbered: '{{number}} de {{total}}',
+    empty: 'vacía',
+    overFill: 'supera la carga',
+    noneToSpend: 'sin margen',
+    doneAt: 'Se termina a los {{time}}: pasa a la siguiente botella.',
+    minimumFor:
+      'El gas mínimo es para dos buceadores en ascenso directo desde {{depth}}, donde el plan deja {{left}}.',
+    minimumOverFill:
+      'Para dos buceadores en ascenso directo desde {{depth}}, el gas mínimo supera toda la carga.',
+    noTurn: 'La regla de retorno no deja gas para la ida.',
   },
   quickPlan: {
     title: 'Plan rápido',
+    noTrip: 'Sin crear un viaje',
+    site: 'Lugar de buceo',
+    seaLevel: 'Nivel del mar',
+    noEarlier: 'sin buceo reciente',
+    counts_one: 'Cuenta {{count}} inmersión anterior, fin {{time}}',
+    counts_other:
+      'Cuenta {{count}} inmersiones anteriores, la última hasta {{time}}',
+    leavesOut_one: 'Omite {{count}} inmersión anterior',
+    leavesOut_other: 'Omite {{count}} inmersiones anteriores',
+    leaveOut: 'Omitir',
+    count: 'Contar',
+    startsNow: 'empieza ahora, {{time}}',
+    toTrip: 'A un viaje',
+    keep: 'Guardar esta inmersión en un viaje',
+    next: 'Planificar la siguiente inmersión',
+    trip: 'Viaje',
+    tripName: 'Inmersiones, {{day}}',
+    intoNew:
+      'Este plan será la primera inmersión del viaje, hoy a las {{time}}. Las siguientes arrastran su carga de los tejidos.',
+    intoExisting:
+      'Va tras la última inmersión del viaje y se planifica de nuevo con las anteriores y la altitud del viaje, {{elevation}}.',
+  },
+  levels: {
+    title: 'Niveles',
+    gas: 'Gas del nivel {{number}}',
+    automatic: 'Automático',
+    automaticIs: 'Automático: {{gas}}',
+    resting: 'En reposo en el nivel {{number}}',
+    isResting: 'en reposo',
+    removed: 'Nivel {{number}} quitado',
+    tooMany: 'Una inmersión tiene como máximo {{most}} niveles.',
+    about:
+      'El tiempo de un nivel incluye el trayecto hasta él; las paradas van aparte. En reposo se aplican el límite de ppO₂ y el CAS de deco.',
+  },
+  explained: {
+    ceilingWithoutStops:
+      'El techo llega a {{ceiling}}, pero desaparece mientras subes a la velocidad prevista, así que no hace falta parar.',
+    ceilingBelowFirstStop:
+      'El techo llega a {{ceiling}}, pero sube antes de que llegues, así que la primera parada es a {{stop}}.',
+    switchBelowFirstStop:
+      'El alto a {{depth}} es solo para cambiar de gas. La primera parada de descompresión es a {{stop}}.',
+    shorterThanOwn:
+      'El tiempo a {{depth}} es menor que en el plan propio de este buceador, porque las paradas más profundas del equipo son más largas.',
+  },
+  fault: {
+    show: 'Mostrar el dato',
+    main: 'El plan aparece al corregir los campos marcados.',
+    name: 'El nombre o las notas de la inmersión son demasiado largos.',
+    levels: 'Hay que corregir un dato en Niveles.',
+    options: 'Hay que corregir un dato en Opciones.',
+    gases: 'Hay que corregir un gas o una botella. Toca el que está marcado.',
+    team: 'El equipo tiene demasiados buceadores. Abre Equipo y quita a alguien.',
+    offTeam:
+      'Hay que corregir el material guardado para {{name}}. Añade a esa persona al equipo para verlo.',
+  },
+  onLoop: {
+    title: 'En el circuito',
+    bailoutAt: 'Bailout a {{time}}',
+    bailoutHolds: 'Bailout suficiente',
+    bailoutGas: 'Gas de bailout',
+    bailoutFrom: 'Bailout más largo, desde',
+    loopGas: 'Gas del circuito',
+    oxygenUsed: 'Oxígeno usado',
+    diluentUsed: 'Diluyente usado',
+    density: 'Densidad del circuito',
+    end: 'END del circuito',
+  },
+  noStop: {
+    title: 'Tabla sin paradas',
+    head: 'Límite, min',
+    tissues: 'Tejidos',
+    clean: 'Tejidos limpios',
+    after: 'Tras la inmersión',
+    about:
+      'Los tiempos de fondo incluyen el descenso. Un guion supera el límite de ppO₂ de {{ppO2}} o exige paradas. Toca un tiempo para planificarlo.',
+    forTeam: 'Valen para todo el equipo.',
+    adopted: 'Plan tomado de la tabla sin paradas',
   },
 };
 
 const it: typeof en = {
-  fields: {},
+  fields: {
+    problemMin: 'Tempo per il problema',
+  },
   errors: {},
-  termList: {},
+  termList: {
+    noStopLimit: {
+      term: 'Limite in curva',
+      text: 'Il tempo di fondo più lungo, discesa compresa, dopo il quale puoi risalire direttamente.',
+    },
+    level: {
+      term: 'Livello',
+      text: 'Una profondità a cui resti per un certo tempo. Un’immersione semplice ne ha uno.',
+    },
+  },
   dive: {
     count_one: '{{count, number}} immersione',
     count_other: '{{count, number}} immersioni',
@@ -518,9 +1040,6 @@ const it: typeof en = {
     time: 'Ora',
     maxDepth: 'Prof. max',
     bottomTime: 'Tempo di fondo',
-    includesDescent: 'Include la discesa',
-    includesTravel:
-      'Include il tragitto fino al livello; le tappe sono a parte',
     levelDepth: 'Profondità livello {{number}}',
     levelTime: 'Tempo livello {{number}}',
     addLevel: 'Aggiungi un livello',
@@ -537,11 +1056,13 @@ const it: typeof en = {
     delete: 'Elimina immersione',
     deleteText:
       'L’immersione seguente mantiene la sua ora di inizio, e le successive sono pianificate senza questa.',
+    nameAndNotes: 'Dati dell’immersione',
+    bottomTimeWithDescent: 'Tempo di fondo, con disc.',
   },
   options: {
     none: 'Nessuna',
     sixths: 'Sesti',
-    title: 'Altre opzioni',
+    title: 'Opzioni',
     rates: 'Discesa / risalita',
     sac: 'SAC',
     water: 'Acqua',
@@ -552,7 +1073,18 @@ const it: typeof en = {
     halves: 'Metà',
     slowerAscent: 'Risalita più lenta dalla prima tappa',
     oxygenBreaks: 'Pause dall’ossigeno',
-    safetyStop: 'Sosta di sicurezza nelle immersioni in curva',
+    safetyStop: 'Sosta di sicurezza',
+    waterWord: {
+      salt: 'salata',
+      fresh: 'dolce',
+    },
+    stops: 'Tappe',
+    stopStep: 'Tappe ogni',
+    ppO2: 'Limiti di ppO₂',
+    whose:
+      'GF, SAC e limite di END sono quelli di {{name}}. Il resto vale per tutto il team.',
+    emergency:
+      'Una risalita di emergenza inizia dopo il tempo per il problema, sul fondo. Fino alla prima tappa, il gas minimo usa il SAC di fondo per il fattore di stress.',
   },
   plan: {
     runTime: 'Runtime',
@@ -598,6 +1130,14 @@ const it: typeof en = {
       '{{count}} immersione successiva con un pericolo o senza piano',
     laterTroubled_other:
       '{{count}} immersioni successive con un pericolo o senza piano',
+    noStopLimit: 'Limite in curva',
+    limitAt: 'Limite in curva a {{depth}}',
+    noLimit: 'superato all’arrivo',
+    foot: {
+      stops: 'con tappe',
+      limit: 'max in curva',
+      limitAt: 'max a {{depth}}',
+    },
   },
   table: {
     title: 'Tabella delle tappe',
@@ -617,17 +1157,126 @@ const it: typeof en = {
     turn: 'Rientro',
     end: 'Fine',
     minimum: 'Gas minimo',
-    leaving: 'Lasciando {{depth}}',
+    marks: {
+      reserve: 'riserva',
+      drop: 'rilascio',
+      minimum: 'minimo',
+      turn: 'rientro',
+    },
+    roles: {
+      back: 'principale',
+      stage: 'stage',
+      diluent: 'diluente',
+      oxygen: 'per il loop',
+    },
+    numbered: '{{number}} di {{total}}',
+    empty: 'vuota',
+    overFill: 'oltre la carica',
+    noneToSpend: 'nessun margine',
+    doneAt: 'Finita al runtime {{time}}: passa alla bombola successiva.',
+    minimumFor:
+      'Il gas minimo vale per due subacquei in risalita diretta da {{depth}}, dove il piano lascia {{left}}.',
+    minimumOverFill:
+      'Per due subacquei in risalita diretta da {{depth}}, il gas minimo supera l’intera carica.',
+    noTurn: 'La regola di rientro non lascia gas per l’andata.',
   },
   quickPlan: {
     title: 'Piano rapido',
+    noTrip: 'Senza creare un viaggio',
+    site: 'Sito di immersione',
+    seaLevel: 'Livello del mare',
+    noEarlier: 'senza immersioni recenti',
+    counts_one: 'Conta {{count}} immersione precedente, fine {{time}}',
+    counts_other:
+      'Conta {{count}} immersioni precedenti, l’ultima fino a {{time}}',
+    leavesOut_one: 'Esclude {{count}} immersione precedente',
+    leavesOut_other: 'Esclude {{count}} immersioni precedenti',
+    leaveOut: 'Escludi',
+    count: 'Conta',
+    startsNow: 'inizia ora, {{time}}',
+    toTrip: 'Al viaggio',
+    keep: 'Salva l’immersione in un viaggio',
+    next: 'Pianifica la prossima immersione',
+    trip: 'Viaggio',
+    tripName: 'Immersioni, {{day}}',
+    intoNew:
+      'Questo piano diventa la prima immersione del viaggio, oggi alle {{time}}. Le successive ne ereditano il carico dei tessuti.',
+    intoExisting:
+      'Va dopo l’ultima immersione del viaggio ed è ripianificata con le precedenti e con la quota del viaggio, {{elevation}}.',
+  },
+  levels: {
+    title: 'Livelli',
+    gas: 'Gas livello {{number}}',
+    automatic: 'Automatico',
+    automaticIs: 'Automatico: {{gas}}',
+    resting: 'A riposo al livello {{number}}',
+    isResting: 'a riposo',
+    removed: 'Livello {{number}} rimosso',
+    tooMany: 'Un’immersione ha al massimo {{most}} livelli.',
+    about:
+      'Il tempo di un livello include il tragitto per raggiungerlo; le tappe sono a parte. A riposo valgono il limite di ppO₂ e il SAC di deco.',
+  },
+  explained: {
+    ceilingWithoutStops:
+      'Il ceiling arriva a {{ceiling}} ma scompare mentre risali alla velocità prevista, quindi non servono tappe.',
+    ceilingBelowFirstStop:
+      'Il ceiling arriva a {{ceiling}} ma sale prima che tu lo raggiunga, quindi la prima tappa è a {{stop}}.',
+    switchBelowFirstStop:
+      'La sosta a {{depth}} serve solo al cambio gas. La prima tappa di decompressione è a {{stop}}.',
+    shorterThanOwn:
+      'Il tempo a {{depth}} è più breve che nel piano individuale di questo subacqueo, perché le tappe più profonde del team sono più lunghe.',
+  },
+  fault: {
+    show: 'Mostra il dato',
+    main: 'Il piano compare una volta corretti i campi segnalati.',
+    name: 'Il nome o le note dell’immersione sono troppo lunghi.',
+    levels: 'C’è un dato da correggere in Livelli.',
+    options: 'C’è un dato da correggere in Opzioni.',
+    gases: 'C’è un gas o una bombola da correggere. Tocca la voce segnalata.',
+    team: 'Il team ha troppi subacquei. Apri Team e togli qualcuno.',
+    offTeam:
+      'L’attrezzatura conservata per {{name}} va corretta. Aggiungi questa persona al team per vederla.',
+  },
+  onLoop: {
+    title: 'Nel loop',
+    bailoutAt: 'Bailout a {{time}}',
+    bailoutHolds: 'Bailout sufficiente',
+    bailoutGas: 'Gas di bailout',
+    bailoutFrom: 'Bailout più lungo, da',
+    loopGas: 'Gas del loop',
+    oxygenUsed: 'Ossigeno usato',
+    diluentUsed: 'Diluente usato',
+    density: 'Densità del loop',
+    end: 'END del loop',
+  },
+  noStop: {
+    title: 'Curva di sicurezza',
+    head: 'Limite, min',
+    tissues: 'Tessuti',
+    clean: 'Tessuti desaturati',
+    after: 'Dopo l’immersione',
+    about:
+      'I tempi di fondo includono la discesa. Un trattino supera il limite di ppO₂ di {{ppO2}} o richiede tappe. Tocca un tempo per pianificarlo.',
+    forTeam: 'Valgono per tutto il team.',
+    adopted: 'Piano preso dalla curva di sicurezza',
   },
 };
 
 const ja: WithoutSingulars<typeof en> = {
-  fields: {},
+  fields: {
+    problemMin: 'トラブル対処時間',
+  },
   errors: {},
-  termList: {},
+  termList: {
+    noStopLimit: {
+      term: '無減圧限界',
+      text: '直接浮上できる最長のボトムタイム（潜降を含む）です。無減圧潜水可能時間ともいいます。',
+    },
+    level: {
+      term: 'レベル',
+      text: '一定時間とどまる深度です。単純なダイブではひとつです。',
+    },
+  },
   dive: {
     count_other: 'ダイブ{{count, number}}本',
     numbered: 'ダイブ{{number}}',
@@ -643,8 +1292,6 @@ const ja: WithoutSingulars<typeof en> = {
     time: '時刻',
     maxDepth: '最大深度',
     bottomTime: 'ボトムタイム',
-    includesDescent: '潜降時間を含みます',
-    includesTravel: 'ここへの移動を含み、停止は含みません',
     levelDepth: 'レベル{{number}}の深度',
     levelTime: 'レベル{{number}}の時間',
     addLevel: 'レベルを追加',
@@ -661,6 +1308,8 @@ const ja: WithoutSingulars<typeof en> = {
     delete: 'ダイブを削除',
     deleteText:
       '次のダイブの開始時刻は変わらず、以降のダイブはこのダイブを除いて計算されます。',
+    nameAndNotes: 'ダイブの情報',
+    bottomTimeWithDescent: 'ボトムタイム（潜降込み）',
   },
   options: {
     none: 'なし',
@@ -676,7 +1325,18 @@ const ja: WithoutSingulars<typeof en> = {
     halves: '1/2ルール',
     slowerAscent: '最初の停止から浮上を遅くする',
     oxygenBreaks: '酸素ブレイク',
-    safetyStop: '無減圧ダイブで安全停止を行う',
+    safetyStop: '安全停止',
+    waterWord: {
+      salt: '海水',
+      fresh: '淡水',
+    },
+    stops: '停止',
+    stopStep: '停止の間隔',
+    ppO2: 'ppO2上限',
+    whose:
+      'GF、SAC、END上限は{{name}}の値です。その他はチーム全員に適用されます。',
+    emergency:
+      '緊急浮上は、その深度でトラブル対処時間を過ごした後に始まります。ミニマムガスは、最初の停止までボトムSACにストレス係数を掛けて計算します。',
   },
   plan: {
     runTime: 'ランタイム',
@@ -714,6 +1374,14 @@ const ja: WithoutSingulars<typeof en> = {
     nextRunTime: '次のダイブのランタイム',
     laterTroubled_other:
       '以降のダイブ{{count}}本に危険があるか、プランがありません',
+    noStopLimit: '無減圧限界',
+    limitAt: '{{depth}}での無減圧限界',
+    noLimit: '到着時に超過',
+    foot: {
+      stops: '要減圧停止',
+      limit: 'まで無減圧',
+      limitAt: 'まで無減圧（{{depth}}）',
+    },
   },
   table: {
     title: '停止スケジュール',
@@ -733,10 +1401,106 @@ const ja: WithoutSingulars<typeof en> = {
     turn: '折り返し',
     end: '終了',
     minimum: 'ミニマムガス',
-    leaving: '{{depth}}出発時',
+    marks: {
+      reserve: '予備',
+      drop: 'ドロップ',
+      minimum: 'ミニマム',
+      turn: '折り返し',
+    },
+    roles: {
+      back: 'バックガス',
+      stage: 'ステージ',
+      diluent: 'ディルエント',
+      oxygen: 'ループ用',
+    },
+    numbered: '{{total}}本中{{number}}本目',
+    empty: 'ガス切れ',
+    overFill: '充填量を超過',
+    noneToSpend: '余裕なし',
+    doneAt: 'ランタイム{{time}}で使い終わります。次のタンクに替えてください。',
+    minimumFor:
+      'ミニマムガスは{{depth}}から2人で直接浮上するための量です。計画ではその時点の残圧は{{left}}です。',
+    minimumOverFill:
+      '{{depth}}から2人で直接浮上するためのミニマムガスが、充填量全体を超えています。',
+    noTurn: '折り返しルールでは、折り返すまでに使えるガスがありません。',
   },
   quickPlan: {
     title: 'クイックプラン',
+    noTrip: 'ツアーの作成は不要です',
+    site: '潜水地',
+    seaLevel: '海面',
+    noEarlier: '直近のダイブなしと想定',
+    counts_other: '先行ダイブ{{count}}本を計算に含みます（{{time}}終了）',
+    leavesOut_other: '先行ダイブ{{count}}本を除外しています',
+    leaveOut: '除外する',
+    count: '含める',
+    startsNow: '今すぐ開始（{{time}}）',
+    toTrip: 'ツアーへ',
+    keep: 'このダイブをツアーに保存',
+    next: '次のダイブを計画',
+    trip: 'ツアー',
+    tripName: '{{day}}のダイブ',
+    intoNew:
+      'このプランが今日{{time}}開始の1本目になります。以降のダイブは、その組織のガス蓄積を引き継ぎます。',
+    intoExisting:
+      'ツアーの最後に追加し、先行ダイブとツアーの標高{{elevation}}で計算し直します。',
+  },
+  levels: {
+    title: 'レベル',
+    gas: 'レベル{{number}}のガス',
+    automatic: '自動',
+    automaticIs: '自動：{{gas}}',
+    resting: 'レベル{{number}}では安静',
+    isResting: '安静',
+    removed: 'レベル{{number}}を削除しました',
+    tooMany: 'レベルは最大{{most}}個です。',
+    about:
+      'レベルの時間はそこへの移動を含み、停止は含みません。安静時は、減圧用のppO2上限とSACが適用されます。',
+  },
+  explained: {
+    ceilingWithoutStops:
+      'シーリングは{{ceiling}}に達しますが、計画の速度で浮上する間に消えるため、停止は不要です。',
+    ceilingBelowFirstStop:
+      'シーリングは{{ceiling}}に達しますが、そこへ着く前に浅くなるため、最初の停止は{{stop}}です。',
+    switchBelowFirstStop:
+      '{{depth}}での停止はガス切り替えのためだけです。最初の減圧停止は{{stop}}です。',
+    shorterThanOwn:
+      'チームの深い停止が長いため、{{depth}}での時間はこのダイバー単独のスケジュールより短くなります。',
+  },
+  fault: {
+    show: '項目を表示',
+    main: '印の付いた項目を修正すると、プランが表示されます。',
+    name: 'ダイブ名またはメモが長すぎます。',
+    levels: '「レベル」に修正が必要な項目があります。',
+    options: '「詳細設定」に修正が必要な項目があります。',
+    gases:
+      'ガスまたはタンクの修正が必要です。印の付いたものをタップしてください。',
+    team: 'チームの人数が多すぎます。「チーム」を開いて人数を減らしてください。',
+    offTeam:
+      '{{name}}用に保存された器材の修正が必要です。「チーム」に追加すると編集できます。',
+  },
+  onLoop: {
+    title: 'ループ',
+    bailoutAt: '{{time}}でベイルアウト',
+    bailoutHolds: 'ベイルアウト可能',
+    bailoutGas: 'ベイルアウトガス',
+    bailoutFrom: '最長ベイルアウトの開始深度',
+    loopGas: 'ループのガス',
+    oxygenUsed: '酸素消費量',
+    diluentUsed: 'ディルエント消費量',
+    density: 'ループのガス密度',
+    end: 'ループのEND',
+  },
+  noStop: {
+    title: '無減圧限界表',
+    head: '無減圧限界（分）',
+    tissues: '組織の状態',
+    clean: '残留ガスなし',
+    after: '直前のダイブ',
+    about:
+      'ボトムタイムは潜降を含みます。「–」はppO2上限{{ppO2}}を超えるか、減圧停止が必要です。時間をタップするとプランが開きます。',
+    forTeam: 'チーム全員に当てはまる値です。',
+    adopted: '無減圧限界表の値をプランにしました',
   },
 };
 

@@ -1,0 +1,31 @@
+import {
+  type Bailout,
+  cnsLimitPassed,
+  hasPlan,
+  type Surfaced,
+} from '../../engine';
+import {useLocale} from '../generic/locale';
+import {SideBySide} from '../sidebyside';
+import {loopColumns} from './table-text';
+
+export const LoopTable = ({
+  plan,
+  bailout,
+}: {
+  plan: Surfaced;
+  bailout: Bailout;
+}) => {
+  const locale = useLocale();
+  const {t, f} = locale;
+  const cnsOf = (each: Surfaced | Bailout) => ({
+    text: hasPlan(each) ? f.load(each.cnsPct) : '–',
+    tone: cnsLimitPassed(each.cnsPct) ? ('caution' as const) : undefined,
+  });
+  return (
+    <SideBySide
+      label={t('table.title')}
+      columns={loopColumns(locale, plan, bailout)}
+      totals={[{label: t('plan.cns'), values: [plan, bailout].map(cnsOf)}]}
+    />
+  );
+};

@@ -1,0 +1,134 @@
+import {StyleSheet, View} from 'react-native';
+import {defaultOptions, type DiveOptions} from '../../models/dive-options';
+import type {Kit} from '../../models/kit';
+import type {Level} from '../../models/levels';
+import {defaultKit} from '../../models/profile-fill';
+import {ALTITUDE_FROM_M} from '../../models/trip';
+import {useDivers, useSettings} from '../../state/library';
+import {useDiveTrip} from '../../state/open-dive';
+import {useRules} from '../../stylesheets/layout';
+import {GAP, GUTTER} from '../../stylesheets/metrics';
+import {Aside} from '../generic/Aside';
+import {type Locale, useLocale} from '../generic/locale';
+import {Opener} from '../generic/Opener';
+import {fractionsName} from '../plan/gas-names';
+import {optionPairs} from '../plan/option-pairs';
+import {TeamOpener} from '../team';
+import {useEditing} from './editing';
+import type {SheetName} from './fault';
+
+/** Their number, and all of them that the pinned fields do not show. */
+const levelsText = (locale: Locale, levels: Level[], kit: Kit) => {
+  const {t, f} = locale;
+  const details = levels.map(({depthM, timeMin, isResting, gasIds}, index) => {
+    const gas = kit.gases.find(({id}) => id === gasIds[kit.diverId]);
+    return [
+      index > 0 &&
+        depthM + timeMin > 0 &&
+        `${f.depth(depthM)} ${f.minutes(timeMin)}`,
+      gas && !kit.rebreather && fractionsName(locale, gas),
+      isResting && t('levels.isResting'),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  });
+  return [levels.length, ...details].filter(Boolean).join(f.dot);
+};
+
+type OptionsProps = Pick<
+  Kit,
+  'diverId' | 'sacBottom' | 'sacDeco' | 'maxEndM'
+> & {
+  options: DiveOptions;
+  onPress(): void;
+};
+
+/** Names the water, and whatever a new dive of this diver would not have. */
+const OptionsOpener = ({
+  options,
+  diverId,
+  sacBottom,
+  sacDeco,
+  maxEndM,
+  onPress,
+}: OptionsProps) => {
+  const locale = useLocale();
+  const {t, f} = locale;
+  const settings = useSettings();
+  const profile = useDivers().find(({id}) => id === diverId);
+  const {waterType} = options;
+  const usual = optionPairs(
+    locale,
+    {options: {...defaultOptions(settings), waterType}},
+    profile ?? defaultKit(settings.units),
+  ).map(pair => pair.join(' '));
+  const changed = optionPairs(locale, {options}, {sacBottom, sacDeco, maxEndM})
+    .map(pair => pair.join(' '))
+    .filter(text => !usual.includes(text));
+  return (
+    <Opener
+      label={t('options.title')}
+      value={[t(`options.waterWord.${waterType}`), ...changed]
+        .join(f.dot)
+        .replace(/NaN/g, '?')}
+      onPress={onPress}
+    />
+  );
+};
+
+/** The one line from which levels, team and options open. */
+export const OpenerLine = ({onOpen}: {onOpen(sheet: SheetName): void}) => {
+  const locale = useLocale();
+  const {t, f} = locale;
+  const rules = useRules();
+  const editing = useEditing();
+  const elevationM = useDiveTrip()?.trip.elevationM ?? 0;
+  if (!editing) {
+    return null;
+  }
+  const {dive, kit, changeOptions} = editing;
+  const isSaltLake =
+    elevationM > ALTITUDE_FROM_M && dive.options.waterType === 'salt';
+  return (
+    <View style={[styles.block, rules.below]}>
+      <View style={styles.line}>
+        <Opener
+          label={t('levels.title')}
+          value={levelsText(locale, dive.levels, kit)}
+          onPress={() => onOpen('levels')}
+        />
+        <TeamOpener />
+        <OptionsOpener
+          options={dive.options}
+          diverId={kit.diverId}
+          sacBottom={kit.sacBottom}
+          sacDeco={kit.sacDeco}
+          maxEndM={kit.maxEndM}
+          onPress={() => onOpen('options')}
+        />
+      </View>
+      {isSaltLake && (
+        <View style={styles.aside}>
+          <Aside
+            text={t('dive.saltAtAltitude', {
+              elevation: f.elevation(elevationM),
+            })}
+            label={t('dive.useFresh')}
+            onPress={() => changeOptions({waterType: 'fresh'})}
+          />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: {marginHorizontal: -GUTTER, paddingHorizontal: GUTTER},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  aside: {paddingVertical: GAP},
+});

@@ -19,8 +19,6 @@ export interface Subject {
   member: number;
   plan: Surfaced;
   divers: DiverProfile[];
-  /** A recent trip whose dives this plan leaves out. */
-  uncounted: Trip | null;
 }
 
 const diverLines = (locale: Locale, {tripDive, divers}: Subject) =>
@@ -62,7 +60,7 @@ const diverLines = (locale: Locale, {tripDive, divers}: Subject) =>
 /** Everything that a card or the shared text says, so that all three agree. */
 export const factsOf = (locale: Locale, subject: Subject) => {
   const {t, f} = locale;
-  const {trip, tripDive, member, plan, divers, uncounted} = subject;
+  const {trip, tripDive, member, plan, divers} = subject;
   const {dive} = tripDive;
   const kit = dive.team[member];
   const name = diverName(locale, divers, kit.diverId);
@@ -94,7 +92,6 @@ export const factsOf = (locale: Locale, subject: Subject) => {
             interval: f.duration(intervalMin),
           }),
       ...assumptionsOf(locale, divers, tripDive),
-      ...(uncounted ? [t('trip.uncounted', {name: uncounted.name})] : []),
       ...(trip.elevationM > ALTITUDE_FROM_M
         ? [acclimatisationText(locale, trip)]
         : []),

@@ -1,6 +1,5 @@
 import {useDivers} from '../../state/library';
 import {OpenDive, useDiveTrip, useOpenPlan} from '../../state/open-dive';
-import {useUncountedTrip} from '../../state/summaries';
 import {Screen} from '../generic/Screen';
 import type {Routes, ScreenProps} from '../routes';
 import {Preview} from './Preview';
@@ -11,10 +10,9 @@ const Share = (params: Routes['Share']) => {
   const {tripDive, plan} = useOpenPlan(member);
   const trip = openTrip?.trip;
   const divers = useDivers();
-  const uncounted = useUncountedTrip(trip?.id ?? '', tripDive?.startMin ?? 0);
-  return trip && tripDive && plan && uncounted !== undefined ? (
+  return trip && tripDive && plan ? (
     <Preview
-      subject={{trip, tripDive, member, plan, divers, uncounted}}
+      subject={{trip, tripDive, member, plan, divers}}
       first={params.card}
     />
   ) : (

@@ -1,6 +1,5 @@
 import {
   dangersFor,
-  hasPlan,
   isAssessed,
   type PlannedDive,
   planOf,
@@ -8,10 +7,24 @@ import {
   type WhatIf,
 } from '../../engine';
 import type {Dive} from '../../models/dive';
+import type {DiverProfile} from '../../models/diver';
 import type {Locale} from '../generic/locale';
 import type {Column} from '../sidebyside/text';
 import {fractionsName} from './gas-names';
+import {diverName} from './names';
 import {wordWarning} from './warning-text';
+
+/** In a team, a screen's title says whose figures it shows. */
+export const titleFor = (
+  locale: Locale,
+  title: string,
+  divers: DiverProfile[],
+  {team}: Dive,
+  member: number,
+): string =>
+  team.length > 1
+    ? title + locale.f.dot + diverName(locale, divers, team[member].diverId)
+    : title;
 
 export const variationName = (
   locale: Locale,
@@ -38,23 +51,33 @@ const variationHead = (locale: Locale, dive: Dive, variation: Variation) => {
   }
 };
 
-/** The dangers of a case, to one diver and all on their schedule; empty if it has none. */
+/** The dangers of a case, to one diver and all on their schedule. */
+export const concernTitles = (
+  locale: Locale,
+  tripDive: PlannedDive | null,
+  member: number,
+): string[] => {
+  if (!tripDive) {
+    return [locale.t('warnings.outOfRange.title')];
+  }
+  const result = tripDive.results[member];
+  return isAssessed(result)
+    ? [
+        ...new Set(
+          dangersFor(tripDive, member).map(
+            danger => wordWarning(locale, danger, result.segments).title,
+          ),
+        ),
+      ]
+    : [locale.t('plan.noPlan')];
+};
+
+/** The same on one line, which is empty if there are none. */
 export const concernsText = (
   locale: Locale,
   tripDive: PlannedDive | null,
   member: number,
-): string => {
-  const {t, f} = locale;
-  if (!tripDive) {
-    return t('warnings.outOfRange.title');
-  }
-  const result = tripDive.results[member];
-  const segments = isAssessed(result) ? result.segments : [];
-  const titles = dangersFor(tripDive, member).map(
-    danger => wordWarning(locale, danger, segments).title,
-  );
-  return titles.join(f.dot) || (hasPlan(result) ? '' : t('plan.noPlan'));
-};
+): string => concernTitles(locale, tripDive, member).join(locale.f.dot);
 
 /**
  * A slate's tables: the plan beside longer and deeper ones, on a loop the bailout from

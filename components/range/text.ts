@@ -1,9 +1,17 @@
-import {hasPlan, type PlannedDive, planOf, type RangeTable} from '../../engine';
+import {
+  deepestLevel,
+  hasPlan,
+  type PlannedDive,
+  planOf,
+  type RangeTable,
+} from '../../engine';
+import type {Dive} from '../../models/dive';
+import type {DiverProfile} from '../../models/diver';
 import type {Locale} from '../generic/locale';
-import {concernsText} from '../plan/what-if-text';
+import {diverName} from '../plan/names';
+import {concernTitles} from '../plan/what-if-text';
 
-const cellText = (locale: Locale, tripDive: PlannedDive, member: number) => {
-  const {f} = locale;
+const figuresOf = ({f}: Locale, tripDive: PlannedDive, member: number) => {
   const plan = planOf(tripDive, member);
   const bailout = plan?.bailout;
   return {
@@ -12,30 +20,70 @@ const cellText = (locale: Locale, tripDive: PlannedDive, member: number) => {
     bailout:
       bailout && hasPlan(bailout) ? f.runTime(bailout.totalRunTimeMin) : '',
     hasStops: plan?.kind === 'deco',
-    concerns: concernsText(locale, tripDive, member),
   };
 };
 
-/** A range table in words, for its screen and the PDF. */
+const letterOf = (index: number) => String.fromCharCode(65 + index);
+
+/** A range table in words, for its screen and the PDF. A cell names its dangers by letters. */
 export const rangeText = (
   locale: Locale,
   base: PlannedDive,
   member: number,
-  {timesMin, rows}: RangeTable,
-) => ({
-  times: timesMin.map(locale.f.minutes),
-  rows: rows.map(({depthM, cells}) => ({
+  table: RangeTable,
+) => {
+  const letters = new Map<string, string>();
+  const letterFor = (title: string) => {
+    const letter = letters.get(title) ?? letterOf(letters.size);
+    letters.set(title, letter);
+    return letter;
+  };
+  const cellOf = (tripDive: PlannedDive) => {
+    const titles = concernTitles(locale, tripDive, member);
+    return {
+      ...figuresOf(locale, tripDive, member),
+      concerns: titles.join(locale.f.dot),
+      letters: titles.map(letterFor).sort().join(''),
+      tripDive,
+      isPlan: tripDive === base,
+    };
+  };
+  const rows = table.rows.map(({depthM, cells}) => ({
     depth: locale.f.depth(depthM),
-    cells: cells.map(
-      tripDive =>
-        tripDive && {
-          ...cellText(locale, tripDive, member),
-          tripDive,
-          isPlan: tripDive === base,
-        },
+    cells: cells.map(tripDive => tripDive && cellOf(tripDive)),
+  }));
+  return {
+    times: table.timesMin.map(locale.f.minutes),
+    rows,
+    /** What each letter stands for. */
+    dangers: [...letters].map(([value, label]) =>
+      locale.t('common.labelled', {label, value}),
     ),
-  })),
-});
+  };
+};
+
+/** How to read the table, and for whom it holds. */
+export const rangeKey = (
+  locale: Locale,
+  divers: DiverProfile[],
+  dive: Dive,
+  member: number,
+): string => {
+  const {t} = locale;
+  const {diverId, rebreather} = dive.team[member];
+  return [
+    t('range.key'),
+    rebreather && t('range.bailoutKey'),
+    dive.levels.length > 1 &&
+      t('range.levelKey', {number: deepestLevel(dive) + 1}),
+    dive.team.length > 1 &&
+      (dive.options.sharedSchedule
+        ? t('range.sharedKey')
+        : t('range.ownKey', {name: diverName(locale, divers, diverId)})),
+  ]
+    .filter(Boolean)
+    .join(' ');
+};
 
 export type RangeText = ReturnType<typeof rangeText>;
 export type RangeCellText = NonNullable<

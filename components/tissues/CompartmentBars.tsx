@@ -1,79 +1,104 @@
-import {memo} from 'react';
-import {Path} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {COMPARTMENTS, type Moment} from '../../engine';
 import {useTheme} from '../../stylesheets/theme';
-import {Canvas, Label, Line} from '../chart/parts';
-import {scaleOf} from '../chart/scale';
-import {useLocale} from '../generic/locale';
+import {Caption} from '../chart/Caption';
+import {Line, Picture} from '../chart/parts';
+import {scaleOf, ticks} from '../chart/scale';
+import {type Locale, useLocale} from '../generic/locale';
+import {barText} from './bar-text';
 
-const HEIGHT = 170;
-const TOP_PCT = 110;
-/** Compartments further under ambient pressure than this are cut off. */
-const BOTTOM_PCT = -50;
-const RULES_PCT = [0, 50, 100];
+interface Frame {
+  width: number;
+  height: number;
+  /** The same through the dive, so that a bar moves only when its gas does. */
+  topBar: number;
+}
 
-const scaleFor = (width: number) => {
-  const scale = scaleOf(width, HEIGHT, COMPARTMENTS, TOP_PCT - BOTTOM_PCT);
-  const y = (pct: number) =>
-    scale.y(TOP_PCT - Math.min(TOP_PCT, Math.max(BOTTOM_PCT, pct)));
-  return {
-    ...scale,
-    y,
-    across: (pct: number) => `M${scale.left} ${y(pct)}H${scale.right}`,
-  };
+const scaleFor = ({width, height, topBar}: Frame) => {
+  const scale = scaleOf(width, height, COMPARTMENTS, topBar);
+  return {...scale, y: (bar: number) => scale.y(Math.max(0, topBar - bar))};
 };
 
-const Axes = memo(({width}: {width: number}) => {
+/** Under this width, only every other compartment is numbered. */
+const ALL_NUMBERS_FROM = 340;
+
+const AxisCaptions = (frame: Frame) => {
   const {f} = useLocale();
-  const {x, y, left, bottom, across} = scaleFor(width);
+  const {x, y, left, bottom} = scaleFor(frame);
+  const every = frame.width < ALL_NUMBERS_FROM ? 2 : 1;
   return (
     <>
-      <Line d={RULES_PCT.map(across).join('')} tone="hairline" />
-      {RULES_PCT.map(pct => (
-        <Label key={pct} x={left - 5} y={y(pct)} anchor="end">
-          {f.number(pct)}
-        </Label>
+      {[0, ...ticks(frame.topBar, 4)].map(bar => (
+        <Caption key={bar} x={left - 4} y={y(bar)} anchor="end">
+          {bar ? f.number(bar) : f.unit('ppO2')}
+        </Caption>
       ))}
-      {Array.from({length: COMPARTMENTS}, (_, i) => (
-        <Label key={i} x={x(i + 0.5)} y={bottom + 11}>
-          {f.number(i + 1)}
-        </Label>
+      {Array.from({length: COMPARTMENTS / every}, (_, i) => (
+        <Caption key={i} x={x((i + 1) * every - 0.5)} y={bottom + 9}>
+          {f.number((i + 1) * every)}
+        </Caption>
       ))}
     </>
   );
-});
+};
 
-export const CompartmentBars = ({moment}: {moment: Moment}) => {
-  const {t, f} = useLocale();
+const Bars = ({moment, ...frame}: Frame & {moment: Moment}) => {
   const {colors} = useTheme();
-  const {gfPcts, allowedGfPct} = moment;
+  const {x, y, left, right} = scaleFor(frame);
+  const {pN2, pHe, limitsBar, ambientBar} = moment;
+  const across = (i: number, bar: number) =>
+    `M${x(i + 0.1)} ${y(bar)}H${x(i + 0.9)}`;
+  const block = (i: number, fromBar: number, toBar: number) =>
+    `${across(i, fromBar)}V${y(toBar)}H${x(i + 0.1)}Z`;
   return (
-    <Canvas
-      label={t('chart.bars', {values: gfPcts.map(f.load).join('; ')})}
-      height={HEIGHT}>
-      {width => {
-        const {x, y, right, across} = scaleFor(width);
-        const bars = (clip: (a: number, b: number) => number) =>
-          gfPcts
-            .map(
-              (pct, i) =>
-                `M${x(i + 0.1)} ${y(0)}V${y(clip(0, pct))}H${x(i + 0.9)}V${y(
-                  0,
-                )}Z`,
-            )
-            .join('');
-        return (
-          <>
-            <Axes width={width} />
-            <Path d={bars(Math.max)} fill={colors.brand} />
-            <Path d={bars(Math.min)} fill={colors.hairline} />
-            <Line d={across(allowedGfPct)} tone="danger" dashed />
-            <Label x={right} y={y(allowedGfPct) - 8} anchor="end" tone="danger">
-              {t('tissues.gfAllowed')}
-            </Label>
-          </>
-        );
-      }}
-    </Canvas>
+    <Svg width={frame.width} height={frame.height}>
+      <Path
+        d={pN2.map((n2, i) => block(i, 0, n2)).join('')}
+        fill={colors.nitrogen}
+      />
+      <Path
+        d={pN2.map((n2, i) => block(i, n2, n2 + pHe[i])).join('')}
+        fill={colors.helium}
+      />
+      <Line d={`M${left} ${y(ambientBar)}H${right}`} tone="text" dashed />
+      <Line
+        d={limitsBar.map((bar, i) => across(i, bar)).join('')}
+        tone="danger"
+        width={2}
+      />
+    </Svg>
+  );
+};
+
+const describe = (locale: Locale, moment: Moment) => {
+  const {pN2, pHe, limitsBar} = moment;
+  const shares = limitsBar.map((limit, i) => (pN2[i] + pHe[i]) / limit);
+  const nearest = shares.indexOf(Math.max(...shares));
+  return locale.t('chart.bars', {
+    time: locale.f.time(moment.timeMin),
+    ambient: barText(locale, moment.ambientBar),
+    number: nearest + 1,
+    limit: barText(locale, limitsBar[nearest]),
+    nitrogen: barText(locale, pN2[nearest]),
+    helium: barText(locale, pHe[nearest]),
+  });
+};
+
+/** Each compartment's nitrogen, and its helium on top, against ambient pressure and its limit. */
+export const CompartmentBars = ({
+  moment,
+  height,
+  topBar,
+}: Omit<Frame, 'width'> & {moment: Moment}) => {
+  const locale = useLocale();
+  return (
+    <Picture label={describe(locale, moment)} height={height}>
+      {width => (
+        <>
+          <Bars moment={moment} width={width} height={height} topBar={topBar} />
+          <AxisCaptions width={width} height={height} topBar={topBar} />
+        </>
+      )}
+    </Picture>
   );
 };

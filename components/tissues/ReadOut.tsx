@@ -1,28 +1,54 @@
-import {StyleSheet} from 'react-native';
-import type {Moment} from '../../engine';
-import {Figure, Figures} from '../generic/Figures';
+import {StyleSheet, View} from 'react-native';
+import type {Reading} from '../../engine';
+import {readingText} from '../chart/reading-text';
+import {Figure, type LabelledText, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
-import {fractionsName} from '../plan/gas-names';
+import {useAnnounceChange} from '../generic/useAnnounce';
+import {breathingName} from '../sidebyside/text';
 
-export const ReadOut = ({moment}: {moment: Moment}) => {
+export const ReadOut = ({reading}: {reading: Reading}) => {
   const locale = useLocale();
   const {t, f} = locale;
-  const figures = [
-    [t('table.depth'), f.depthFelt(moment.depthM)],
-    [t('chart.ceiling'), f.ceiling(moment.ceilingM)],
-    [t('table.gas'), fractionsName(locale, moment.gas)],
-    [t('tissues.ppO2'), f.ppO2(moment.ppO2)],
-    [t('tissues.gfNow'), f.load(Math.max(...moment.gfPcts))],
-    [t('tissues.gfAllowed'), f.load(moment.allowedGfPct)],
+  const {toSurface, gauge, ceiling} = readingText(locale, reading);
+  const figures: LabelledText[] = [
+    [t('tissues.at'), f.time(reading.timeMin)],
+    [t('table.depth'), f.depthFelt(reading.depthM)],
+    toSurface,
+    [t('table.gas'), breathingName(locale, reading)],
   ];
+  const pairs: LabelledText[] = [
+    ceiling,
+    [t('tissues.gfNow'), f.load(Math.max(...reading.gfPcts))],
+    [t('tissues.ppO2'), f.ppO2(reading.ppO2)],
+    gauge,
+  ];
+  useAnnounceChange(figures.map(figure => figure.join(' ')).join(', '));
   return (
-    <Figures badge>
-      {figures.map(([label, value]) => (
-        <Figure key={label} label={label} value={value} style={styles.third} />
-      ))}
-    </Figures>
+    <View>
+      <View style={styles.line}>
+        {figures.map(([label, value], index) => (
+          <Figure
+            key={index}
+            label={label}
+            value={value}
+            style={styles.quarter}
+          />
+        ))}
+      </View>
+      <View style={styles.line}>
+        {pairs.map(([label, value], index) => (
+          <View key={index} style={styles.half}>
+            <Pair label={label} value={value} />
+          </View>
+        ))}
+      </View>
+    </View>
   );
 };
 
 // Fixed places, so that nothing jumps while the figures change under a drag.
-const styles = StyleSheet.create({third: {minWidth: '30%'}});
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', flexWrap: 'wrap'},
+  quarter: {minWidth: '25%'},
+  half: {minWidth: '50%'},
+});

@@ -6,13 +6,11 @@ import {layout, useRules} from '../../stylesheets/layout';
 import {Amount, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
-import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
 import {firstStopText} from '../plan/plan-text';
-import {PlanDetails} from '../plan/PlanDetails';
-import {PlanTotals} from '../plan/PlanTotals';
-import {concernsText} from '../plan/what-if-text';
+import {concernTitles} from '../plan/what-if-text';
+import {CasePlan} from './CasePlan';
 
 interface Props {
   name: string;
@@ -21,14 +19,17 @@ interface Props {
   member: number;
   /** The run time that the change is measured from. */
   baseMin?: number;
+  /** What it costs that is no danger, such as stops that the plan has none of. */
+  caution?: string;
 }
 
-/** An alternative plan in a few lines. A tap opens its full table. */
+/** An alternative plan in a few lines. A tap unfolds its full table. */
 export const CaseRow = ({
   name,
   tripDive,
   member,
   baseMin,
+  caution,
   children,
 }: PropsWithChildren<Props>) => {
   const rules = useRules();
@@ -36,13 +37,14 @@ export const CaseRow = ({
   const {t, f} = locale;
   const [isOpen, setOpen] = useState(false);
   const plan = tripDive && planOf(tripDive, member);
-  const concerns = concernsText(locale, tripDive, member);
+  const concerns = concernTitles(locale, tripDive, member);
   return (
     <>
       <Touchable
-        style={[layout.row, styles.row, rules.below]}
+        aria-expanded={isOpen}
+        style={[layout.row, styles.row, !isOpen && rules.below]}
         disabled={!tripDive}
-        onPress={() => setOpen(true)}>
+        onPress={() => setOpen(!isOpen)}>
         <View style={layout.fill}>
           <Text bold>{name}</Text>
           {plan && (
@@ -54,10 +56,13 @@ export const CaseRow = ({
               {children}
             </View>
           )}
-          <Flag
-            kind={concerns ? 'danger' : 'good'}
-            title={concerns || t('whatIf.holds')}
-          />
+          {concerns.map(title => (
+            <Flag key={title} kind="danger" title={title} />
+          ))}
+          {caution !== undefined && <Flag kind="caution" title={caution} />}
+          {concerns.length === 0 && caution === undefined && (
+            <Flag kind="good" title={t('whatIf.holds')} />
+          )}
         </View>
         {plan && (
           <View style={styles.figures}>
@@ -69,15 +74,12 @@ export const CaseRow = ({
             )}
           </View>
         )}
-        <Icon name="forward" tone="muted" size={16} />
+        <Icon name={isOpen ? 'up' : 'down'} tone="muted" size={16} />
       </Touchable>
       {isOpen && tripDive && (
-        <Sheet title={name} onClose={() => setOpen(false)}>
-          {plan && (
-            <PlanTotals tripDive={tripDive} member={member} plan={plan} />
-          )}
-          <PlanDetails tripDive={tripDive} member={member} />
-        </Sheet>
+        <View style={[layout.stack, styles.row, rules.below]}>
+          <CasePlan tripDive={tripDive} member={member} />
+        </View>
       )}
     </>
   );

@@ -4,6 +4,15 @@ import type {Water} from '../pressure';
 import {endMin, partWay, type Segment} from '../segments';
 import type {Loading} from '../tissues';
 
+/** The most inert gas that each compartment tolerates at a pressure, with `gf` as a fraction. */
+export const limitsOf = ({pN2, pHe}: Loading, ambientBar: number, gf: number) =>
+  pN2.map((n2, i) => {
+    const share = pHe[i] / (n2 + pHe[i]) || 0;
+    const a = N2_A[i] + (HE_A[i] - N2_A[i]) * share;
+    const b = N2_B[i] + (HE_B[i] - N2_B[i]) * share;
+    return ambientBar + gf * (a + ambientBar / b - ambientBar);
+  });
+
 /**
  * The shallowest depth tolerated on a GF line. Both the GF and the M-value are linear
  * in depth, so each compartment's ceiling is the root of a quadratic.

@@ -5,7 +5,13 @@ export {
   type LongestBottomTime,
   longestBottomTime,
 } from './longest-bottom-time';
-export {HEAT_COLUMNS, heatColumns, type Moment, momentAt} from './moments';
+export {
+  HEAT_COLUMNS,
+  heatColumns,
+  highestLimitBar,
+  type Moment,
+  momentAt,
+} from './moments';
 export {
   defaultSteps,
   type RangeSteps,
@@ -15,5 +21,17 @@ export {
 export {type Reading, readingAt} from './reading';
 export {shortestInterval} from './shortest-interval';
 export {type AlignedCell, type AlignedRow, alignPlans} from './side-by-side';
+export {deepestLevel} from './stretch';
 export {compareTeam, type TeamComparison} from './team-limits';
 export {type Variation, variationsOf, type WhatIf, whatIfs} from './what-if';
+export {
+  adopting,
+  distinctLineup,
+  gradientVariant,
+  isInLineup,
+  type Lineup,
+  MOST_VARIANTS,
+  pinning,
+  type Variant,
+  withVariant,
+} from './variants';

@@ -13,8 +13,6 @@ export interface RangeSteps {
 }
 
 export interface RangeTable {
-  /** The level that is varied: the first at the greatest depth. */
-  level: number;
   timesMin: number[];
   /** A cell is null where the time does not cover the way to that depth. */
   rows: {depthM: number; cells: (PlannedDive | null)[]}[];
@@ -34,8 +32,7 @@ export function* rangeTable(
   {depthStepM, timeStepMin} = defaultSteps(tripDive.dive),
 ): Work<RangeTable> {
   const {dive} = tripDive;
-  const level = deepestLevel(dive);
-  const {depthM, timeMin} = dive.levels[level];
+  const {depthM, timeMin} = dive.levels[deepestLevel(dive)];
   const extrasMin = OFFSETS.map(steps => steps * timeStepMin).filter(extraMin =>
     isInRange(timeMin + extraMin, RANGES.bottomTimeMin),
   );
@@ -59,5 +56,5 @@ export function* rangeTable(
     }
     rows.push({depthM: depthM + extraM, cells});
   }
-  return {level, timesMin: extrasMin.map(extra => timeMin + extra), rows};
+  return {timesMin: extrasMin.map(extra => timeMin + extra), rows};
 }

@@ -1,7 +1,10 @@
 import type {WithoutSingulars} from '../languages';
 
 const en = {
-  fields: {},
+  fields: {
+    depthStepM: 'Depth step',
+    timeStepMin: 'Time step',
+  },
   errors: {},
   termList: {
     sp: {
@@ -21,8 +24,8 @@ const en = {
     ceiling: 'Ceiling',
     profile:
       'Dive profile to {{depth}}, surfacing after {{time}}. The deepest ceiling is {{ceiling}}.',
-    heat: 'Heat map of the 16 compartments through the dive. The highest gradient is {{peak}}.',
-    bars: 'Gradient of each compartment, fastest first: {{values}}.',
+    heat: 'Heat map of the 16 compartments through the dive. Compartment {{first}} is the first to give off gas, from {{from}}. The highest gradient is {{peak}}, in compartment {{number}} at {{time}}.',
+    bars: 'Inert gas in the 16 compartments at {{time}}, at an ambient pressure of {{ambient}}. Compartment {{number}} is nearest its limit of {{limit}}, with {{nitrogen}} of nitrogen and {{helium}} of helium. The table below lists them all.',
     trip: 'Dives, tissue loading and CNS through the trip. Loading peaks at {{loading}} and CNS at {{cns}}.',
     tripKey:
       'Solid: tissue loading, from rested (0\u00a0%) to the model’s limit (100\u00a0%). Dashed: CNS. Nights are shaded.',
@@ -38,7 +41,14 @@ const en = {
     gfNow: 'GF now',
     gfAllowed: 'GF limit',
     atSurfacing: 'At surfacing',
-    hint: 'Drag along the chart to read any moment. Compartment 1 is the fastest and 16 the slowest. In the heat map, blue is under ambient pressure, and brighter orange is further over it.',
+    hint: 'Drag along the chart to read any moment. Compartment 1 is the fastest and 16 the slowest. In the heat map, blue is taking on gas and orange is giving it off; the stronger the colour, the further from balance.',
+    at: 'At',
+    nitrogen: 'N₂',
+    helium: 'He',
+    ambient: 'Ambient',
+    table: 'Compartments as a table',
+    tableKey: 'Pressures in bar at {{time}}. Ambient pressure is {{ambient}}.',
+    number: 'No.',
   },
   whatIf: {
     title: 'What if',
@@ -46,7 +56,7 @@ const en = {
     deeper: '{{depth}} deeper',
     both: 'Longer and deeper',
     lost: '{{gas}} lost',
-    holds: 'Gas and ppO₂ hold',
+    holds: 'No danger',
     openSlate: 'Open the slate',
     plan: 'Plan',
     bothHead: 'Both',
@@ -57,6 +67,15 @@ const en = {
     stretchedTable: 'Longer or deeper',
     bailoutTable: 'Bailout',
     failuresTable: 'If something fails',
+    cases_one: '{{count}} case',
+    cases_other: '{{count}} cases',
+    gains: {
+      stops: 'Now needs stops',
+      noDirectAscent: 'Loses the direct ascent',
+      bailoutStops: 'Bailout now needs stops',
+    },
+    forWhoever:
+      'On one schedule, each case holds for whichever diver it happens to.',
   },
   longest: {
     title: 'Longest bottom time',
@@ -86,10 +105,49 @@ const en = {
     key: 'Minutes at the stop, then run time.',
     setpoint: 'SP\u00a0{{setpoint}}',
   },
+  compare: {
+    title: 'Compare',
+    add: 'Add a variant',
+    pinned_one: '{{count}} pinned',
+    pinned_other: '{{count}} pinned',
+    pinnedHint:
+      'This plan is pinned. Change anything, then open Compare again.',
+    about:
+      '“Add a variant” pins this plan and takes you back to change anything. All variants start from the same tissues.',
+    full: 'Remove a variant to add another. All variants start from the same tissues.',
+    addGradients: 'Add other GFs',
+    addTeamGradients: 'Add other GFs, for the whole team',
+    addNamed: 'Add {{name}}',
+    removeNamed: 'Remove {{name}}',
+    use: 'Use',
+    inUse: 'In use',
+    adopted: 'The plan is now {{name}}',
+    without: 'Without {{what}}',
+    openCircuit: 'Open circuit',
+    resting: 'resting',
+    shared: 'One schedule',
+    separate: 'Own schedules',
+    numbered: 'Variant {{number}}',
+    noStopLimit: 'No-stop limit',
+    reserve: 'reserve {{pressure}}',
+    pdf: 'PDF',
+  },
+  range: {
+    title: 'Range table',
+    key: 'Run time in minutes, by depth and bottom time. Bold needs stops.',
+    bailoutKey: 'The small figure is the run time on bailout.',
+    levelKey: 'Level {{number}} is varied.',
+    sharedKey: 'It holds for the whole team, on one schedule.',
+    ownKey: 'It holds only for “{{name}}”.',
+    hint: 'Tap a cell for its stops.',
+  },
 };
 
 const fr: typeof en = {
-  fields: {},
+  fields: {
+    depthStepM: 'Pas de profondeur',
+    timeStepMin: 'Pas de temps',
+  },
   errors: {},
   termList: {
     sp: {
@@ -109,8 +167,8 @@ const fr: typeof en = {
     ceiling: 'Plafond',
     profile:
       'Profil de plongée jusqu’à {{depth}}, avec sortie après {{time}}. Le plafond le plus profond est à {{ceiling}}.',
-    heat: 'Carte de chaleur des 16 compartiments au cours de la plongée. Le gradient le plus élevé est de {{peak}}.',
-    bars: 'Gradient de chaque compartiment, du plus rapide au plus lent\u00a0: {{values}}.',
+    heat: 'Carte de chaleur des 16 compartiments au cours de la plongée. Le compartiment {{first}} désature le premier, à partir de {{from}}. Le gradient le plus élevé est de {{peak}}, dans le compartiment {{number}} à {{time}}.',
+    bars: 'Gaz inerte dans les 16 compartiments à {{time}}, pour une pression ambiante de {{ambient}}. Le compartiment {{number}} est le plus proche de sa limite de {{limit}}, avec {{nitrogen}} d’azote et {{helium}} d’hélium. Le tableau ci-dessous les donne tous.',
     trip: 'Plongées, charge des tissus et SNC au cours du voyage. La charge culmine à {{loading}} et le SNC à {{cns}}.',
     tripKey:
       'Trait plein\u00a0: charge des tissus, de l’état désaturé (0\u00a0%) à la limite du modèle (100\u00a0%). Tirets\u00a0: SNC. Les nuits sont grisées.',
@@ -126,7 +184,15 @@ const fr: typeof en = {
     gfNow: 'GF actuel',
     gfAllowed: 'GF limite',
     atSurfacing: 'À l’arrivée en surface',
-    hint: 'Faites glisser le doigt sur le graphique pour lire chaque instant. Le compartiment 1 est le plus rapide et le 16 le plus lent. Sur la carte de chaleur, le bleu est sous la pression ambiante\u00a0; plus l’orange est vif, plus elle est dépassée.',
+    hint: 'Faites glisser le doigt sur le graphique pour lire chaque instant. Le compartiment 1 est le plus rapide et le 16 le plus lent. Sur la carte de chaleur, le bleu sature et l’orange désature\u00a0; plus la couleur est vive, plus l’équilibre est loin.',
+    at: 'À',
+    nitrogen: 'N₂',
+    helium: 'He',
+    ambient: 'Ambiante',
+    table: 'Compartiments en tableau',
+    tableKey:
+      'Pressions en bar à {{time}}. La pression ambiante est de {{ambient}}.',
+    number: 'N°',
   },
   whatIf: {
     title: 'Et si…',
@@ -134,7 +200,7 @@ const fr: typeof en = {
     deeper: '{{depth}} plus profond',
     both: 'Plus long et plus profond',
     lost: '{{gas}} perdu',
-    holds: 'Gaz et PpO₂ corrects',
+    holds: 'Aucun danger',
     openSlate: 'Ouvrir l’ardoise',
     plan: 'Plan',
     bothHead: 'Les deux',
@@ -145,6 +211,15 @@ const fr: typeof en = {
     stretchedTable: 'Plus long ou plus profond',
     bailoutTable: 'Bailout',
     failuresTable: 'En cas de panne',
+    cases_one: '{{count}} cas',
+    cases_other: '{{count}} cas',
+    gains: {
+      stops: 'Des paliers deviennent nécessaires',
+      noDirectAscent: 'Plus de remontée directe',
+      bailoutStops: 'Le bailout exige désormais des paliers',
+    },
+    forWhoever:
+      'Sur un plan commun, chaque cas vaut quel que soit le plongeur concerné.',
   },
   longest: {
     title: 'Temps de fond maximal',
@@ -175,10 +250,49 @@ const fr: typeof en = {
     key: 'Minutes au palier, puis runtime.',
     setpoint: 'SP\u00a0{{setpoint}}',
   },
+  compare: {
+    title: 'Comparer',
+    add: 'Ajouter une variante',
+    pinned_one: '{{count}} épinglé',
+    pinned_other: '{{count}} épinglés',
+    pinnedHint:
+      'Ce plan est épinglé. Modifiez ce que vous voulez, puis rouvrez Comparer.',
+    about:
+      '«\u00a0Ajouter une variante\u00a0» épingle ce plan et vous ramène aux réglages pour modifier ce que vous voulez. Toutes les variantes partent des mêmes tissus.',
+    full: 'Retirez une variante pour en ajouter une autre. Toutes les variantes partent des mêmes tissus.',
+    addGradients: 'Ajouter d’autres GF',
+    addTeamGradients: 'Ajouter d’autres GF, pour toute l’équipe',
+    addNamed: 'Ajouter {{name}}',
+    removeNamed: 'Retirer {{name}}',
+    use: 'Utiliser',
+    inUse: 'En cours',
+    adopted: 'Le plan est désormais\u00a0: {{name}}',
+    without: 'Sans {{what}}',
+    openCircuit: 'Circuit ouvert',
+    resting: 'au repos',
+    shared: 'Plan commun',
+    separate: 'Plans séparés',
+    numbered: 'Variante {{number}}',
+    noStopLimit: 'Limite sans déco',
+    reserve: 'réserve {{pressure}}',
+    pdf: 'PDF',
+  },
+  range: {
+    title: 'Table de plages',
+    key: 'Runtime en minutes, par profondeur et temps de fond. En gras\u00a0: avec paliers.',
+    bailoutKey: 'Le petit chiffre est le runtime en bailout.',
+    levelKey: 'Le niveau {{number}} varie.',
+    sharedKey: 'Elle vaut pour toute l’équipe, sur un plan commun.',
+    ownKey: 'Elle ne vaut que pour «\u00a0{{name}}\u00a0».',
+    hint: 'Touchez une case pour voir ses paliers.',
+  },
 };
 
 const de: typeof en = {
-  fields: {},
+  fields: {
+    depthStepM: 'Tiefenschritt',
+    timeStepMin: 'Zeitschritt',
+  },
   errors: {},
   termList: {
     sp: {
@@ -198,8 +312,8 @@ const de: typeof en = {
     ceiling: 'Ceiling',
     profile:
       'Tauchprofil bis {{depth}}, Auftauchen nach {{time}}. Das tiefste Ceiling liegt bei {{ceiling}}.',
-    heat: 'Heatmap der 16 Kompartimente im Verlauf des Tauchgangs. Der höchste Gradient beträgt {{peak}}.',
-    bars: 'Gradient je Kompartiment, das schnellste zuerst: {{values}}.',
+    heat: 'Heatmap der 16 Kompartimente im Verlauf des Tauchgangs. Kompartiment {{first}} entsättigt als erstes, ab {{from}}. Der höchste Gradient beträgt {{peak}}, in Kompartiment {{number}} bei {{time}}.',
+    bars: 'Inertgas in den 16 Kompartimenten bei {{time}} und einem Umgebungsdruck von {{ambient}}. Kompartiment {{number}} ist seinem Limit von {{limit}} am nächsten, mit {{nitrogen}} Stickstoff und {{helium}} Helium. Die Tabelle darunter nennt alle.',
     trip: 'Tauchgänge, Gewebesättigung und CNS im Verlauf der Reise. Die Sättigung erreicht in der Spitze {{loading}}, der CNS-Wert {{cns}}.',
     tripKey:
       'Durchgezogen: Gewebesättigung, von entsättigt (0\u00a0%) bis zur Modellgrenze (100\u00a0%). Gestrichelt: CNS. Nächte sind schattiert.',
@@ -215,7 +329,15 @@ const de: typeof en = {
     gfNow: 'GF aktuell',
     gfAllowed: 'GF-Limit',
     atSurfacing: 'Beim Auftauchen',
-    hint: 'Ziehe über das Diagramm, um jeden Zeitpunkt abzulesen. Kompartiment 1 ist das schnellste, 16 das langsamste. In der Heatmap liegt Blau unter dem Umgebungsdruck; je heller das Orange, desto weiter darüber.',
+    hint: 'Ziehe über das Diagramm, um jeden Zeitpunkt abzulesen. Kompartiment 1 ist das schnellste, 16 das langsamste. In der Heatmap sättigt Blau auf und Orange entsättigt; je kräftiger die Farbe, desto weiter vom Gleichgewicht.',
+    at: 'Bei',
+    nitrogen: 'N₂',
+    helium: 'He',
+    ambient: 'Umgebung',
+    table: 'Kompartimente als Tabelle',
+    tableKey:
+      'Drücke in bar bei {{time}}. Der Umgebungsdruck beträgt {{ambient}}.',
+    number: 'Nr.',
   },
   whatIf: {
     title: 'Was wäre, wenn',
@@ -223,7 +345,7 @@ const de: typeof en = {
     deeper: '{{depth}} tiefer',
     both: 'Länger und tiefer',
     lost: '{{gas}} fällt aus',
-    holds: 'Gas und ppO₂ im Rahmen',
+    holds: 'Keine Gefahr',
     openSlate: 'Schreibtafel öffnen',
     plan: 'Plan',
     bothHead: 'Beides',
@@ -234,6 +356,15 @@ const de: typeof en = {
     stretchedTable: 'Länger oder tiefer',
     bailoutTable: 'Bailout',
     failuresTable: 'Bei einem Ausfall',
+    cases_one: '{{count}} Fall',
+    cases_other: '{{count}} Fälle',
+    gains: {
+      stops: 'Jetzt mit Dekostopps',
+      noDirectAscent: 'Kein direkter Aufstieg mehr',
+      bailoutStops: 'Bailout jetzt mit Dekostopps',
+    },
+    forWhoever:
+      'Bei einem gemeinsamen Plan gilt jeder Fall, egal wen es trifft.',
   },
   longest: {
     title: 'Längste Grundzeit',
@@ -264,10 +395,49 @@ const de: typeof en = {
     key: 'Minuten am Stopp, dann Laufzeit.',
     setpoint: 'SP\u00a0{{setpoint}}',
   },
+  compare: {
+    title: 'Vergleichen',
+    add: 'Variante hinzufügen',
+    pinned_one: '{{count}} gemerkt',
+    pinned_other: '{{count}} gemerkt',
+    pinnedHint:
+      'Dieser Plan ist gemerkt. Ändere, was du willst, und öffne dann wieder Vergleichen.',
+    about:
+      '„Variante hinzufügen“ merkt sich diesen Plan und bringt dich zurück, um etwas zu ändern. Alle Varianten starten mit denselben Geweben.',
+    full: 'Entferne eine Variante, um eine weitere hinzuzufügen. Alle Varianten starten mit denselben Geweben.',
+    addGradients: 'Andere GF hinzufügen',
+    addTeamGradients: 'Andere GF für das ganze Team hinzufügen',
+    addNamed: '{{name}} hinzufügen',
+    removeNamed: '{{name}} entfernen',
+    use: 'Nutzen',
+    inUse: 'Aktuell',
+    adopted: 'Der Plan ist jetzt {{name}}',
+    without: 'Ohne {{what}}',
+    openCircuit: 'Offenes System',
+    resting: 'in Ruhe',
+    shared: 'Ein Plan für alle',
+    separate: 'Eigene Pläne',
+    numbered: 'Variante {{number}}',
+    noStopLimit: 'Nullzeit',
+    reserve: 'Reserve {{pressure}}',
+    pdf: 'PDF',
+  },
+  range: {
+    title: 'Bereichstabelle',
+    key: 'Laufzeit in Minuten, nach Tiefe und Grundzeit. Fett heißt mit Stopps.',
+    bailoutKey: 'Die kleine Zahl ist die Laufzeit im Bailout.',
+    levelKey: 'Level {{number}} wird variiert.',
+    sharedKey: 'Sie gilt für das ganze Team mit einem gemeinsamen Plan.',
+    ownKey: 'Sie gilt nur für „{{name}}“.',
+    hint: 'Tippe auf eine Zelle, um ihre Stopps zu sehen.',
+  },
 };
 
 const es: typeof en = {
-  fields: {},
+  fields: {
+    depthStepM: 'Paso de profundidad',
+    timeStepMin: 'Paso de tiempo',
+  },
   errors: {},
   termList: {
     sp: {
@@ -287,8 +457,8 @@ const es: typeof en = {
     ceiling: 'Techo',
     profile:
       'Perfil de inmersión hasta {{depth}}, con llegada a superficie tras {{time}}. El techo más profundo está a {{ceiling}}.',
-    heat: 'Mapa de calor de los 16 compartimentos durante la inmersión. El gradiente más alto es del {{peak}}.',
-    bars: 'Gradiente de cada compartimento, del más rápido al más lento: {{values}}.',
+    heat: 'Mapa de calor de los 16 compartimentos durante la inmersión. El compartimento {{first}} es el primero en liberar gas, desde {{from}}. El gradiente más alto es del {{peak}}, en el compartimento {{number}} a los {{time}}.',
+    bars: 'Gas inerte en los 16 compartimentos a los {{time}}, con una presión ambiente de {{ambient}}. El compartimento {{number}} es el más cercano a su límite de {{limit}}, con {{nitrogen}} de nitrógeno y {{helium}} de helio. La tabla de abajo los muestra todos.',
     trip: 'Inmersiones, carga de tejidos y SNC durante el viaje. La carga alcanza un máximo del {{loading}} y el SNC, del {{cns}}.',
     tripKey:
       'Línea continua: carga de tejidos, desde desaturados (0\u00a0%) hasta el límite del modelo (100\u00a0%). Discontinua: SNC. Las noches están sombreadas.',
@@ -304,7 +474,15 @@ const es: typeof en = {
     gfNow: 'GF actual',
     gfAllowed: 'GF límite',
     atSurfacing: 'Al emerger',
-    hint: 'Arrastra por el gráfico para leer cualquier momento. El compartimento 1 es el más rápido y el 16, el más lento. En el mapa de calor, el azul está por debajo de la presión ambiente; cuanto más vivo el naranja, más por encima.',
+    hint: 'Arrastra por el gráfico para leer cualquier momento. El compartimento 1 es el más rápido y el 16, el más lento. En el mapa de calor, el azul absorbe gas y el naranja lo libera; cuanto más intenso el color, más lejos del equilibrio.',
+    at: 'A los',
+    nitrogen: 'N₂',
+    helium: 'He',
+    ambient: 'Ambiente',
+    table: 'Compartimentos en una tabla',
+    tableKey:
+      'Presiones en bar a los {{time}}. La presión ambiente es de {{ambient}}.',
+    number: 'N.º',
   },
   whatIf: {
     title: '¿Y si…?',
@@ -312,7 +490,7 @@ const es: typeof en = {
     deeper: '{{depth}} más profunda',
     both: 'Más larga y profunda',
     lost: '{{gas}} perdido',
-    holds: 'Gas y ppO₂ correctos',
+    holds: 'Sin peligros',
     openSlate: 'Abrir la pizarra',
     plan: 'Plan',
     bothHead: 'Ambos',
@@ -323,6 +501,15 @@ const es: typeof en = {
     stretchedTable: 'Más larga o más profunda',
     bailoutTable: 'Bailout',
     failuresTable: 'Si algo falla',
+    cases_one: '{{count}} caso',
+    cases_other: '{{count}} casos',
+    gains: {
+      stops: 'Ahora necesita paradas',
+      noDirectAscent: 'Pierde el ascenso directo',
+      bailoutStops: 'El bailout ahora necesita paradas',
+    },
+    forWhoever:
+      'Con un solo plan, cada caso vale sea quien sea el buceador afectado.',
   },
   longest: {
     title: 'Tiempo de fondo máximo',
@@ -353,10 +540,49 @@ const es: typeof en = {
     key: 'Minutos en la parada y, después, tiempo acumulado.',
     setpoint: 'SP\u00a0{{setpoint}}',
   },
+  compare: {
+    title: 'Comparar',
+    add: 'Añadir variante',
+    pinned_one: '{{count}} fijado',
+    pinned_other: '{{count}} fijados',
+    pinnedHint:
+      'Este plan está fijado. Cambia lo que quieras y vuelve a abrir Comparar.',
+    about:
+      '«Añadir variante» fija este plan y te devuelve para cambiar lo que quieras. Todas las variantes parten de los mismos tejidos.',
+    full: 'Quita una variante para añadir otra. Todas las variantes parten de los mismos tejidos.',
+    addGradients: 'Añadir otros GF',
+    addTeamGradients: 'Añadir otros GF, para todo el equipo',
+    addNamed: 'Añadir {{name}}',
+    removeNamed: 'Quitar {{name}}',
+    use: 'Usar',
+    inUse: 'En uso',
+    adopted: 'El plan es ahora {{name}}',
+    without: 'Sin {{what}}',
+    openCircuit: 'Circuito abierto',
+    resting: 'en reposo',
+    shared: 'Un solo plan',
+    separate: 'Planes propios',
+    numbered: 'Variante {{number}}',
+    noStopLimit: 'Límite sin deco',
+    reserve: 'reserva {{pressure}}',
+    pdf: 'PDF',
+  },
+  range: {
+    title: 'Tabla de rangos',
+    key: 'Tiempo acumulado en minutos, por profundidad y tiempo de fondo. En negrita, con paradas.',
+    bailoutKey: 'La cifra pequeña es el tiempo acumulado en bailout.',
+    levelKey: 'Varía el nivel {{number}}.',
+    sharedKey: 'Vale para todo el equipo, con un solo plan.',
+    ownKey: 'Solo vale para «{{name}}».',
+    hint: 'Toca una celda para ver sus paradas.',
+  },
 };
 
 const it: typeof en = {
-  fields: {},
+  fields: {
+    depthStepM: 'Passo di profondità',
+    timeStepMin: 'Passo di tempo',
+  },
   errors: {},
   termList: {
     sp: {
@@ -376,8 +602,8 @@ const it: typeof en = {
     ceiling: 'Ceiling',
     profile:
       'Profilo dell’immersione fino a {{depth}}, con emersione dopo {{time}}. Il ceiling più profondo è a {{ceiling}}.',
-    heat: 'Mappa di calore dei 16 compartimenti durante l’immersione. Il gradiente più alto è {{peak}}.',
-    bars: 'Gradiente di ogni compartimento, dal più veloce al più lento: {{values}}.',
+    heat: 'Mappa di calore dei 16 compartimenti durante l’immersione. Il compartimento {{first}} è il primo a cedere gas, da {{from}}. Il gradiente più alto è {{peak}}, nel compartimento {{number}} a {{time}}.',
+    bars: 'Gas inerte nei 16 compartimenti a {{time}}, con una pressione ambiente di {{ambient}}. Il compartimento {{number}} è il più vicino al suo limite di {{limit}}, con {{nitrogen}} di azoto e {{helium}} di elio. La tabella sotto li elenca tutti.',
     trip: 'Immersioni, carico dei tessuti e CNS durante il viaggio. Il carico massimo è {{loading}} e il CNS massimo è {{cns}}.',
     tripKey:
       'Linea continua: carico dei tessuti, da desaturati (0\u00a0%) al limite del modello (100\u00a0%). Tratteggiata: CNS. Le notti sono ombreggiate.',
@@ -393,7 +619,15 @@ const it: typeof en = {
     gfNow: 'GF attuale',
     gfAllowed: 'GF limite',
     atSurfacing: 'All’arrivo in superficie',
-    hint: 'Trascina sul grafico per leggere qualsiasi istante. Il compartimento 1 è il più veloce e il 16 il più lento. Nella mappa di calore il blu è sotto la pressione ambiente; più l’arancione è acceso, più la supera.',
+    hint: 'Trascina sul grafico per leggere qualsiasi istante. Il compartimento 1 è il più veloce e il 16 il più lento. Nella mappa di calore il blu assorbe gas e l’arancione lo cede; più il colore è intenso, più è lontano l’equilibrio.',
+    at: 'A',
+    nitrogen: 'N₂',
+    helium: 'He',
+    ambient: 'Ambiente',
+    table: 'Compartimenti in tabella',
+    tableKey:
+      'Pressioni in bar a {{time}}. La pressione ambiente è {{ambient}}.',
+    number: 'N.',
   },
   whatIf: {
     title: 'E se…',
@@ -401,7 +635,7 @@ const it: typeof en = {
     deeper: '{{depth}} più profonda',
     both: 'Più lunga e profonda',
     lost: 'Perdita di {{gas}}',
-    holds: 'Gas e ppO₂ nei limiti',
+    holds: 'Nessun pericolo',
     openSlate: 'Apri la lavagnetta',
     plan: 'Piano',
     bothHead: 'Tutti e due',
@@ -412,6 +646,15 @@ const it: typeof en = {
     stretchedTable: 'Più lunga o più profonda',
     bailoutTable: 'Bailout',
     failuresTable: 'In caso di guasto',
+    cases_one: '{{count}} caso',
+    cases_other: '{{count}} casi',
+    gains: {
+      stops: 'Ora servono tappe',
+      noDirectAscent: 'Niente più risalita diretta',
+      bailoutStops: 'Ora il bailout richiede tappe',
+    },
+    forWhoever:
+      'Con un solo piano, ogni caso vale per qualunque subacqueo ne sia colpito.',
   },
   longest: {
     title: 'Tempo di fondo massimo',
@@ -441,10 +684,49 @@ const it: typeof en = {
     key: 'Minuti alla tappa, poi runtime.',
     setpoint: 'SP\u00a0{{setpoint}}',
   },
+  compare: {
+    title: 'Confronta',
+    add: 'Aggiungi variante',
+    pinned_one: '{{count}} fissato',
+    pinned_other: '{{count}} fissati',
+    pinnedHint:
+      'Questo piano è fissato. Cambia ciò che vuoi, poi riapri Confronta.',
+    about:
+      '“Aggiungi variante” fissa questo piano e ti riporta indietro per cambiare ciò che vuoi. Tutte le varianti partono dagli stessi tessuti.',
+    full: 'Rimuovi una variante per aggiungerne un’altra. Tutte le varianti partono dagli stessi tessuti.',
+    addGradients: 'Aggiungi altri GF',
+    addTeamGradients: 'Aggiungi altri GF, per tutto il team',
+    addNamed: 'Aggiungi {{name}}',
+    removeNamed: 'Rimuovi {{name}}',
+    use: 'Usa',
+    inUse: 'In uso',
+    adopted: 'Il piano ora è {{name}}',
+    without: 'Senza {{what}}',
+    openCircuit: 'Circuito aperto',
+    resting: 'a riposo',
+    shared: 'Un solo piano',
+    separate: 'Piani separati',
+    numbered: 'Variante {{number}}',
+    noStopLimit: 'Curva di sicurezza',
+    reserve: 'riserva {{pressure}}',
+    pdf: 'PDF',
+  },
+  range: {
+    title: 'Tabella di intervalli',
+    key: 'Runtime in minuti, per profondità e tempo di fondo. In grassetto: con tappe.',
+    bailoutKey: 'Il numero piccolo è il runtime in bailout.',
+    levelKey: 'Varia il livello {{number}}.',
+    sharedKey: 'Vale per tutto il team, con un solo piano.',
+    ownKey: 'Vale solo per “{{name}}”.',
+    hint: 'Tocca una cella per vederne le tappe.',
+  },
 };
 
 const ja: WithoutSingulars<typeof en> = {
-  fields: {},
+  fields: {
+    depthStepM: '深度の刻み',
+    timeStepMin: '時間の刻み',
+  },
   errors: {},
   termList: {
     sp: {
@@ -464,8 +746,8 @@ const ja: WithoutSingulars<typeof en> = {
     ceiling: 'シーリング',
     profile:
       '{{depth}}まで潜り、{{time}}後に水面に到達するプロファイルです。最も深いシーリングは{{ceiling}}です。',
-    heat: 'ダイブ中の16コンパートメントのヒートマップです。最大のグラディエントは{{peak}}です。',
-    bars: '各コンパートメントのグラディエント（速い順）：{{values}}。',
+    heat: 'ダイブ中の16コンパートメントのヒートマップです。コンパートメント{{first}}が最初に、{{from}}からガスを排出します。最大のグラディエントは{{peak}}で、{{time}}時点のコンパートメント{{number}}です。',
+    bars: '{{time}}時点、環境圧{{ambient}}での16コンパートメントの不活性ガスです。上限に最も近いのはコンパートメント{{number}}（上限{{limit}}）で、窒素{{nitrogen}}、ヘリウム{{helium}}です。すべての値は下の表にあります。',
     trip: 'ツアー全体のダイブ、組織のガス蓄積、CNSです。最大値はガス蓄積が{{loading}}、CNSが{{cns}}です。',
     tripKey:
       '実線：組織のガス蓄積。残留なし（0\u00a0%）からモデルの限界（100\u00a0%）まで。破線：CNS。影の部分は夜間です。',
@@ -481,7 +763,14 @@ const ja: WithoutSingulars<typeof en> = {
     gfNow: '現在のGF',
     gfAllowed: 'GF上限',
     atSurfacing: '水面到達時',
-    hint: 'グラフをなぞると各時点の値を確認できます。コンパートメントは1が最も速く、16が最も遅い組織です。ヒートマップの青は環境圧未満を示し、オレンジが明るいほど環境圧を大きく上回ります。',
+    hint: 'グラフをなぞると各時点の値を確認できます。コンパートメントは1が最も速く、16が最も遅い組織です。ヒートマップの青はガスの吸収、オレンジは排出を示し、色が濃いほど平衡から離れています。',
+    at: '経過',
+    nitrogen: 'N2',
+    helium: 'He',
+    ambient: '環境圧',
+    table: 'コンパートメントを表で見る',
+    tableKey: '{{time}}時点の圧力（bar）です。環境圧は{{ambient}}です。',
+    number: '番号',
   },
   whatIf: {
     title: 'もしもの場合',
@@ -489,7 +778,7 @@ const ja: WithoutSingulars<typeof en> = {
     deeper: '{{depth}}深い場合',
     both: '長く、深い場合',
     lost: '{{gas}}喪失時',
-    holds: 'ガス量とppO2は範囲内',
+    holds: '危険なし',
     openSlate: 'スレートを開く',
     plan: 'プラン',
     bothHead: '両方',
@@ -500,6 +789,14 @@ const ja: WithoutSingulars<typeof en> = {
     stretchedTable: '長い場合・深い場合',
     bailoutTable: 'ベイルアウト',
     failuresTable: 'トラブル時',
+    cases_other: '{{count}}件',
+    gains: {
+      stops: '減圧停止が必要になります',
+      noDirectAscent: '直接浮上できなくなります',
+      bailoutStops: 'ベイルアウト時に減圧停止が必要になります',
+    },
+    forWhoever:
+      '共通スケジュールでは、どのケースも誰に起きた場合でも有効です。',
   },
   longest: {
     title: '最長ボトムタイム',
@@ -527,6 +824,41 @@ const ja: WithoutSingulars<typeof en> = {
   sideBySide: {
     key: '停止時間（分）、ランタイムの順です。',
     setpoint: 'SP\u00a0{{setpoint}}',
+  },
+  compare: {
+    title: '比較',
+    add: '比較案を追加',
+    pinned_other: '{{count}}件を固定中',
+    pinnedHint:
+      'このプランを固定しました。自由に変更してから、もう一度「比較」を開いてください。',
+    about:
+      '「比較案を追加」でこのプランを固定し、前の画面に戻って自由に変更できます。どの案も同じ組織の状態から始まります。',
+    full: '別の案を追加するには、どれかを削除してください。どの案も同じ組織の状態から始まります。',
+    addGradients: '別のGFを追加',
+    addTeamGradients: '別のGFを追加（チーム全員）',
+    addNamed: '{{name}}を追加',
+    removeNamed: '{{name}}を削除',
+    use: '採用',
+    inUse: '採用中',
+    adopted: 'プランを{{name}}に変更しました',
+    without: '{{what}}なし',
+    openCircuit: 'オープンサーキット',
+    resting: '安静',
+    shared: '共通スケジュール',
+    separate: '個別スケジュール',
+    numbered: '案{{number}}',
+    noStopLimit: '無減圧限界',
+    reserve: '予備{{pressure}}',
+    pdf: 'PDF',
+  },
+  range: {
+    title: 'レンジテーブル',
+    key: '深度とボトムタイムごとのランタイム（分）です。太字は減圧停止が必要です。',
+    bailoutKey: '小さい数字はベイルアウト時のランタイムです。',
+    levelKey: 'レベル{{number}}を変化させています。',
+    sharedKey: '共通スケジュールのチーム全員に有効です。',
+    ownKey: '「{{name}}」だけに有効です。',
+    hint: 'セルをタップすると停止を確認できます。',
   },
 };
 

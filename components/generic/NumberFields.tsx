@@ -16,6 +16,34 @@ interface Props<Key extends string> {
   problems?: Problem[];
 }
 
+interface KeyProps<Key extends string> extends Pick<Props<Key>, 'onChange'> {
+  name: Key;
+  range: Range;
+  value: number;
+  error?: string;
+}
+
+/** A component of its own, so that an edit skips the fields beside it. */
+const KeyField = <Key extends FieldName>({
+  name,
+  range,
+  value,
+  error,
+  onChange,
+}: KeyProps<Key>) => {
+  const {t} = useLocale();
+  const field: FieldName = name;
+  return (
+    <NumberField
+      label={t(`fields.${field}`)}
+      range={range}
+      value={value}
+      error={error}
+      onChange={number => onChange({[name]: number} as Record<Key, number>)}
+    />
+  );
+};
+
 /** Some numbers of one record, side by side. */
 export const NumberFields = <Key extends FieldName>({
   ranges,
@@ -24,18 +52,17 @@ export const NumberFields = <Key extends FieldName>({
   problems = [],
 }: Props<Key>) => {
   const locale = useLocale();
-  const labelOf = (name: FieldName) => locale.t(`fields.${name}`);
   const errorOf = errorsOf(locale, problems);
   return (
     <Fields>
       {(Object.keys(ranges) as Key[]).map(key => (
-        <NumberField
+        <KeyField
           key={key}
-          label={labelOf(key)}
+          name={key}
           range={ranges[key]}
           value={value[key]}
           error={errorOf(key)}
-          onChange={number => onChange({[key]: number} as Record<Key, number>)}
+          onChange={onChange}
         />
       ))}
     </Fields>

@@ -1,4 +1,3 @@
-import {namedStopM} from '../../engine';
 import type {UnitSystem} from '../../format/units';
 import {RANGES} from '../../models/limits';
 import {
@@ -7,8 +6,9 @@ import {
   waterTypeField,
 } from '../../models/settings';
 import {Choice} from '../generic/Choice';
-import {type Locale, useLocale} from '../generic/locale';
+import {useLocale} from '../generic/locale';
 import {NumberFields} from '../generic/NumberFields';
+import {lastStopName} from '../plan/names';
 
 interface Props<Key extends keyof Settings> {
   value: Pick<Settings, Key>;
@@ -30,13 +30,6 @@ export const LimitFields = (props: Props<'ppO2Bottom' | 'ppO2Deco'>) => (
     {...props}
   />
 );
-
-/** Its true depth, on the stops of `units`. */
-export const lastStopName = (
-  {f}: Locale,
-  units: UnitSystem,
-  lastStopM: Settings['lastStopM'],
-) => f.stopDepth(namedStopM(units, lastStopM));
 
 interface LastStopProps extends Pick<Props<'lastStopM'>, 'onChange'> {
   /** Of the stops, which need not be the user's. */

@@ -7,7 +7,7 @@ import {TextButton} from '../generic/Button';
 import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
-import {lastStopName} from './DefaultFields';
+import {lastStopName} from '../plan/names';
 import {ReplanSheet, useTripsToReplan} from './ReplanSheet';
 
 /** Only those that the user has just changed: a dive keeps its others. */

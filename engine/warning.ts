@@ -38,7 +38,12 @@ export type Finding =
       workingPressureBar: number;
     }
   | {code: 'pastTurn'; gas: CarriedGas; usedL: number; allowedL: number}
-  | ({code: 'minimumGas'; neededBar: number; plannedBar: number} & AtDepth)
+  | ({
+      code: 'minimumGas';
+      neededBar: number;
+      plannedBar: number;
+      startBar: number;
+    } & AtDepth)
   | {code: 'cns' | 'bailoutCns'; cnsPct: number; limitPct: number}
   | ({code: 'density'; density: number; limit: number} & AtDepth)
   | ({code: 'narcosis'; narcoticDepthM: number; limitM: number} & AtDepth)

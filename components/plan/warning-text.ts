@@ -2,7 +2,6 @@ import {MAX_DENSITY, type Segment, type Warning} from '../../engine';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
 import {gasName} from './gas-names';
-import {depthName} from './names';
 
 const explain = (
   {t, f}: Locale,
@@ -45,11 +44,16 @@ const explain = (
         reserve: f.pressure(warning.reserveBar),
       });
     case 'minimumGas':
-      return t('warnings.minimumGas.text', {
-        depth,
-        needed: f.pressureNeeded(warning.neededBar),
-        planned: f.pressureLeft(warning.plannedBar),
-      });
+      return t(
+        `warnings.minimumGas.${
+          warning.neededBar > warning.startBar ? 'overFill' : 'text'
+        }`,
+        {
+          depth,
+          needed: f.pressureNeeded(warning.neededBar),
+          planned: f.pressureLeft(warning.plannedBar),
+        },
+      );
     case 'cns':
     case 'bailoutCns':
       return t('warnings.cns.text', {
@@ -151,11 +155,10 @@ const explain = (
 export const wordWarning = (
   locale: Locale,
   warning: Warning,
-  segments: Segment[],
+  _segments?: Segment[],
 ): Required<Message> => {
   const gas = 'gas' in warning ? gasName(locale, warning.gas) : '';
-  const depth =
-    'depthM' in warning ? depthName(locale, segments, warning.depthM) : '';
+  const depth = 'depthM' in warning ? locale.f.depth(warning.depthM) : '';
   return {
     kind: warning.severity,
     title: locale.t(`warnings.${warning.code}.title`, {gas, depth}),

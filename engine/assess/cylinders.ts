@@ -59,7 +59,14 @@ const shortages = (
     );
   }
   if (minimum && isShort(minimum)) {
-    found.push(danger({code: 'minimumGas', gas, ...minimum}));
+    found.push(
+      danger({
+        code: 'minimumGas',
+        gas,
+        ...minimum,
+        startBar: startBarOf(cylinder),
+      }),
+    );
   }
   return found;
 };

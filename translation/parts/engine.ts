@@ -89,6 +89,8 @@ const en = {
       text: 'The gauge would read {{end}}, and the reserve is {{reserve}}. At high pressure a cylinder holds less than its volume times its pressure.',
     },
     minimumGas: {
+      overFill:
+        'A direct ascent from {{depth}} with a buddy who is out of gas needs more than the whole fill.',
       title: 'Too little to share: {{gas}}',
       text: 'A direct ascent from {{depth}} with a buddy who is out of gas needs {{needed}}, and the plan leaves {{planned}} there.',
     },
@@ -235,6 +237,8 @@ const fr: typeof en = {
       text: 'Le manomètre indiquerait {{end}}, pour une réserve de {{reserve}}. À haute pression, un bloc contient moins que son volume multiplié par sa pression.',
     },
     minimumGas: {
+      overFill:
+        'Une remontée directe depuis {{depth}} avec un binôme en panne de gaz demande plus que tout le contenu du bloc.',
       title: 'Trop peu pour partager\u00a0: {{gas}}',
       text: 'Une remontée directe depuis {{depth}} avec un binôme en panne de gaz demande {{needed}}, et le plan y laisse {{planned}}.',
     },
@@ -381,6 +385,8 @@ const de: typeof en = {
       text: 'Das Finimeter würde {{end}} anzeigen, die Reserve beträgt {{reserve}}. Bei hohem Druck enthält eine Flasche weniger als Volumen mal Druck.',
     },
     minimumGas: {
+      overFill:
+        'Ein direkter Aufstieg ab {{depth}} mit einem Buddy ohne Gas braucht mehr als die ganze Füllung.',
       title: 'Zu wenig für zwei: {{gas}}',
       text: 'Ein direkter Aufstieg ab {{depth}} mit einem Buddy ohne Gas braucht {{needed}}; laut Plan bleiben dort {{planned}}.',
     },
@@ -530,6 +536,8 @@ const es: typeof en = {
       text: 'El manómetro marcaría {{end}}, y la reserva es de {{reserve}}. A alta presión, una botella contiene menos que su volumen multiplicado por su presión.',
     },
     minimumGas: {
+      overFill:
+        'Un ascenso directo desde {{depth}} con un compañero sin gas necesita más que la carga completa.',
       title: 'Insuficiente para compartir: {{gas}}',
       text: 'Un ascenso directo desde {{depth}} con un compañero sin gas necesita {{needed}}, y el plan deja {{planned}} allí.',
     },
@@ -675,6 +683,8 @@ const it: typeof en = {
       text: 'Il manometro segnerebbe {{end}}, e la riserva è di {{reserve}}. Ad alta pressione una bombola contiene meno del suo volume moltiplicato per la pressione.',
     },
     minimumGas: {
+      overFill:
+        'Una risalita diretta da {{depth}} con un compagno senza gas richiede più dell’intera carica.',
       title: 'Troppo poco da condividere: {{gas}}',
       text: 'Una risalita diretta da {{depth}} con un compagno senza gas richiede {{needed}}, e il piano ne lascia {{planned}}.',
     },
@@ -820,6 +830,8 @@ const ja: WithoutSingulars<typeof en> = {
       text: '予備ガス{{reserve}}に対し、残圧計の表示は{{end}}になります。高圧では、タンク内のガス量は容積×圧力より少なくなります。',
     },
     minimumGas: {
+      overFill:
+        'ガス切れのバディと{{depth}}から直接浮上するには、充填量のすべてを使っても足りません。',
       title: '2人で分けるには不足：{{gas}}',
       text: 'ガス切れのバディと{{depth}}から直接浮上するには{{needed}}が必要ですが、プランではその時点で{{planned}}です。',
     },

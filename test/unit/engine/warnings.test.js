@@ -104,7 +104,7 @@ test.each(
       'minimumGas',
       '30/8',
       air(6),
-      'danger air depthM=30 neededBar=182 plannedBar=95.7',
+      'danger air depthM=30 neededBar=182 plannedBar=95.7 startBar=200',
     ],
     ['minimumGas', '30/8', air(10), ''],
     ['density', '30/5', {}, ''],

@@ -14,6 +14,8 @@ export const tripSchema = z.object({
   arrival: z
     .object({fromElevationM: numberIn(RANGES.elevationM), clockMin: clockField})
     .nullable(),
+  /** Of the drive or the lodging after diving; null if the user has given none. */
+  highestPointM: numberIn(RANGES.elevationM).nullable(),
   diveIds: listUpTo(idField, LIMITS.divesInTrip),
   /** Trips that the user says are dived instead of this one. Either side may list the other. */
   alternativeIds: z.array(idField),
@@ -41,6 +43,7 @@ export const newTrip = (name: string, startDate: string): Trip => ({
   startDate,
   dayStartMin: 9 * 60,
   arrival: null,
+  highestPointM: null,
   diveIds: [],
   alternativeIds: [],
   changedAt: null,

@@ -1,56 +1,91 @@
+import {dequal} from 'dequal';
 import {type Dive, isValidDive} from '../../models/dive';
-import {byId, type Library} from '../../models/library';
-import type {Trip} from '../../models/trip';
 import {planDive} from '../plan-dive';
-import type {DecoEngine} from '../results';
+import type {DecoEngine, DiverStart, PlanResult} from '../results';
 import type {Work} from '../work';
-import {followWith, type Place, siteOf} from './place';
-import type {TripDive} from './trip-dive';
+import type {Slot} from './itinerary';
+import {followWith, timesAt} from './place';
+import type {Site} from './site';
+import type {Place, TripDive} from './trip-dive';
 
-/** A place in a trip, whose dive storage may have lost. */
-export type Slot = Pick<TripDive, 'id' | 'dive'>;
-
-export const slotsOf = (trip: Trip, dives: ReadonlyMap<string, Dive>): Slot[] =>
-  trip.diveIds.map(id => ({id, dive: dives.get(id) ?? null}));
-
-/** Dives in order. Each is planned once, when it or a later one is asked for. */
+/** A trip's dives in order. Each is planned once, when it or a later one is asked for. */
 export interface Chain {
+  site: Site;
   slots: Slot[];
   /** As far as it has been planned. */
   planned: readonly TripDive[];
   diveAt(index: number): TripDive;
+  /** The `orderMin` of the first dive that is not planned yet; Infinity at the end. */
+  nextMin(): number;
+  /** Plans one more dive: its next, or one of another trip that this waits for. */
+  step(): void;
+  /** The chain that has a dive to plan before this one's next, if any. */
+  waitsFor(): Chain | undefined;
 }
 
-/** Storage checks only a dive's shape, so it may be outside the limits. */
-const planStored: DecoEngine = (dive, surfaceBar, starts) =>
-  isValidDive(dive)
-    ? planDive(dive, surfaceBar, starts)
-    : dive.team.map(({diverId}) => ({
-        kind: 'invalid',
-        diveId: dive.id,
-        diverId,
-        warnings: [],
-      }));
+const lastPlans = new WeakMap<
+  Dive,
+  {surfaceBar: number; starts: DiverStart[]; results: PlanResult[]}
+>();
 
-export const chainFrom = ({site, previous}: Place, slots: Slot[]): Chain => {
-  const planned: TripDive[] = [];
-  const diveAt = (index: number) => {
-    while (planned.length <= index) {
-      const {id, dive} = slots[planned.length];
-      planned.push(
-        followWith(planStored, site, planned.at(-1) ?? previous, id, dive),
+/**
+ * Memoised, so that a save plans only the dives that it changes. Storage
+ * checks only a dive's shape, so it may be outside the limits.
+ */
+const planStored: DecoEngine = (dive, surfaceBar, starts) => {
+  const last = lastPlans.get(dive);
+  if (last?.surfaceBar === surfaceBar && dequal(last.starts, starts)) {
+    return last.results;
+  }
+  const results = isValidDive(dive)
+    ? planDive(dive, surfaceBar, starts)
+    : dive.team.map(
+        ({diverId}): PlanResult => ({
+          kind: 'invalid',
+          diveId: dive.id,
+          diverId,
+          warnings: [],
+        }),
       );
+  lastPlans.set(dive, {surfaceBar, starts, results});
+  return results;
+};
+
+export const chainFrom = (
+  {site, previous}: Place,
+  slots: Slot[],
+  waitsFor: Chain['waitsFor'] = () => undefined,
+): Chain => {
+  const planned: TripDive[] = [];
+  const last = () => planned.at(-1) ?? previous;
+  // A list and not recursion, since a season's trips can all wait for each other.
+  const waiting: Chain[] = [];
+
+  const step = () => {
+    let due = waiting.pop();
+    for (let earlier; (earlier = due ? due.waitsFor() : waitsFor()); ) {
+      due && waiting.push(due);
+      due = earlier;
+    }
+    const next = slots.at(planned.length);
+    if (due) {
+      due.step();
+    } else if (next) {
+      planned.push(followWith(planStored, site, last(), next.id, next.dive));
+    }
+  };
+  const nextMin = () =>
+    planned.length < slots.length
+      ? timesAt({site, previous: last()}, slots[planned.length].dive).orderMin
+      : Infinity;
+  const diveAt = (index: number) => {
+    while (planned.length <= Math.min(index, slots.length - 1)) {
+      step();
     }
     return planned[index];
   };
-  return {slots, planned, diveAt};
+  return {site, slots, planned, diveAt, nextMin, step, waitsFor};
 };
-
-export const chainOf = (
-  trip: Trip,
-  {dives}: Pick<Library, 'trips' | 'dives'>,
-): Chain =>
-  chainFrom({site: siteOf(trip), previous: null}, slotsOf(trip, byId(dives)));
 
 export const planAtOnce = ({slots, diveAt}: Chain): TripDive[] =>
   slots.map((_, index) => diveAt(index));
@@ -58,7 +93,7 @@ export const planAtOnce = ({slots, diveAt}: Chain): TripDive[] =>
 /** Pauses after each dive. */
 export function* planGradually(chain: Chain): Work<TripDive[]> {
   while (chain.planned.length < chain.slots.length) {
-    chain.diveAt(chain.planned.length);
+    chain.step();
     yield;
   }
   return planAtOnce(chain);

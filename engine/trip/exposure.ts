@@ -1,27 +1,23 @@
+import {planFollowed} from './followed';
 import {midnightOf} from '../../models/clock';
 import {otuLimitPassed} from '../assess/warnings';
-import {hasPlan} from '../results';
-import {saturatedWithAir} from '../tissues';
-import {gradients} from '../tolerance';
 import type {Work} from '../work';
-import {planFollowed, startOf} from './history';
-import type {TripDive} from './trip-dive';
+import {aftermathOf, historyAt, otuOnDay, startAfter} from './history';
+import {loadingScaleAt} from './site';
+import {hasOutcome, type TripDive} from './trip-dive';
 
-/** When a surface interval is sampled, in minutes. Most changes early. */
-const REST_SAMPLES = [0, 10, 30, 60, 120, 240, 480];
+/** How long the track goes on after the last dive. */
+const LAST_REST_MIN = 480;
+/** A rest is sampled at times that grow by this factor, as most changes early. */
+const SAMPLE_GROWTH = 1.5;
+const FIRST_SAMPLE_MIN = 10;
 
 /** The dives up to the first that has no plan: after it nothing is known. */
 export const divesWithPlans = (tripDives: TripDive[]): TripDive[] =>
-  tripDives.filter(
-    tripDive => tripDive.dive && tripDive.results.every(hasPlan),
-  );
+  tripDives.filter(hasOutcome);
 
 export interface ExposurePoint {
   clockMin: number;
-  /**
-   * The fullest compartment, from rested (0) to its surface M-value (100). A
-   * gradient would not do: it is 0 long before the extra gas is gone.
-   */
   loadingPct: number;
   cnsPct: number;
 }
@@ -32,31 +28,31 @@ export const exposureTrack = (
   diverId: string,
 ): ExposurePoint[] =>
   divesWithPlans(tripDives).flatMap((tripDive, index, planned) => {
-    const {surfaceBar} = tripDive.site;
-    const rested = gradients(saturatedWithAir(surfaceBar, 0), surfaceBar);
+    const {site, previous, startMin, orderMin} = tripDive;
+    const loadingPctOf = loadingScaleAt(site.surfaceBar);
     const at = (after: TripDive | null, clockMin: number) => {
-      const {tissues, cnsPct} = startOf(
-        tripDive.site,
-        after,
-        diverId,
-        clockMin,
-      );
-      const shares = gradients(tissues, surfaceBar).map(
-        (gradient, i) => (gradient - rested[i]) / (1 - rested[i]),
-      );
-      return {clockMin, cnsPct, loadingPct: 100 * Math.max(0, ...shares)};
+      const place = {site, previous: after};
+      const last = historyAt(place, diverId, Math.max(orderMin, clockMin));
+      const {tissues, cnsPct} = startAfter(last, site, clockMin);
+      return {clockMin, cnsPct, loadingPct: Math.max(0, loadingPctOf(tissues))};
     };
-    const nextMin = planned[index + 1]?.startMin ?? Infinity;
     // On their own schedule, a buddy does not surface when the lead does.
-    const ownMin = planFollowed(tripDive, diverId)?.tissuesAtSurface
-      .timestampMin;
-    const surfacedMin = Math.min(ownMin ?? tripDive.endMin, nextMin);
-    return [
-      at(tripDive.previous, tripDive.startMin),
-      ...REST_SAMPLES.map(minutes => surfacedMin + minutes)
-        .filter(clockMin => clockMin <= nextMin)
-        .map(clockMin => at(tripDive, clockMin)),
+    const ownMin =
+      planFollowed(tripDive, diverId)?.tissuesAtSurface.timestampMin ??
+      tripDive.endMin;
+    const nextMin = planned[index + 1]?.startMin ?? ownMin + LAST_REST_MIN;
+    const points = [
+      at(previous, startMin),
+      at(tripDive, Math.min(ownMin, nextMin)),
     ];
+    for (
+      let restMin = FIRST_SAMPLE_MIN;
+      ownMin + restMin < nextMin;
+      restMin *= SAMPLE_GROWTH
+    ) {
+      points.push(at(tripDive, ownMin + restMin));
+    }
+    return points;
   });
 
 export interface OxygenDay {
@@ -66,25 +62,23 @@ export interface OxygenDay {
   over: {severity: 'danger' | 'caution'; limit: number} | null;
 }
 
-/** A dive counts on the day that it starts. */
+/** A dive counts on the day that it starts, with that day's earlier dives in any trip. */
 export const oxygenByDay = (
   tripDives: TripDive[],
   diverId: string,
 ): OxygenDay[] => {
   const days = new Map<number, OxygenDay>();
   for (const tripDive of divesWithPlans(tripDives)) {
-    const plan = planFollowed(tripDive, diverId);
-    if (!plan) {
-      continue;
+    const last = aftermathOf(tripDive, diverId);
+    if (last?.tripDive === tripDive && last.outcome) {
+      const midnightMin = midnightOf(tripDive.startMin);
+      const otu = otuOnDay(last, midnightMin);
+      const peakCnsPct = Math.max(
+        days.get(midnightMin)?.peakCnsPct ?? 0,
+        last.outcome.cnsPct,
+      );
+      days.set(midnightMin, {midnightMin, peakCnsPct, otu, over: otuLimitPassed(otu)});
     }
-    const midnightMin = midnightOf(tripDive.startMin);
-    const day = days.get(midnightMin);
-    const surfacedMin = plan.tissuesAtSurface.timestampMin;
-    const {cnsPct} = startOf(tripDive.site, tripDive, diverId, surfacedMin);
-    const {otu} = startOf(tripDive.site, tripDive, diverId, tripDive.startMin);
-    const over = otuLimitPassed(otu);
-    const peakCnsPct = Math.max(day?.peakCnsPct ?? 0, cnsPct);
-    days.set(midnightMin, {midnightMin, peakCnsPct, otu, over});
   }
   return [...days.values()];
 };

@@ -1,88 +1,135 @@
 import {midnightOf} from '../../models/clock';
-import {memberOf, partIn} from '../../models/team';
-import {cnsAfterRest, oxygenDose} from '../assess/oxygen';
-import {waterOf} from '../pressure';
-import {type DiverStart, hasPlan} from '../results';
-import {breathe} from '../segments';
-import {type Loading, restUntil} from '../tissues';
-import type {Aftermath, AnyResult, Site, TripDive} from './trip-dive';
+import {partIn} from '../../models/team';
+import {cnsAfterRest} from '../assess/oxygen';
+import type {DiverStart} from '../results';
+import {restUntil} from '../tissues';
+import {followAlong, type Outcome, outcomeOf, planFollowed} from './followed';
+import {HISTORY_GAP_MIN, restOnTheWay, type Site} from './site';
+import type {AnyResult, Place, TripDive} from './trip-dive';
 
-/** The plan that a diver followed on this dive, or null if they stayed dry. */
-export const planFollowed = <R extends AnyResult>(
-  {dive, results}: TripDive<R>,
-  diverId: string,
-) => {
-  if (!dive || partIn(dive, diverId) === 'satOut') {
-    return null;
+type AnyDive = TripDive<AnyResult>;
+
+/** A diver on leaving the water, linked to the time before that they did. */
+export interface Aftermath {
+  tripDive: AnyDive;
+  before: Aftermath | null;
+  /** Null after a dive that has no plan. */
+  outcome: Outcome | null;
+}
+
+export const surfacedMin = ({outcome, tripDive}: Aftermath): number =>
+  outcome?.tissues.timestampMin ?? tripDive.endMin;
+
+/** A diver's dives that ended after `sinceMin`, the latest first. */
+export const aftermathsSince = (last: Aftermath | null, sinceMin: number) => {
+  const recent = [];
+  for (let each = last; each && surfacedMin(each) > sinceMin; each = each.before) {
+    recent.push(each);
   }
-  const member = memberOf(dive, diverId);
-  const result = results[Math.max(0, member)];
-  return hasPlan(result) ? result : null;
+  return recent;
 };
 
-const otuOnDay = (last: Aftermath | null, clockMin: number) =>
-  last?.midnightMin === midnightOf(clockMin) ? last.otu : 0;
-
-const workOutAftermath = (tripDive: TripDive<AnyResult>, diverId: string) => {
-  const {dive, site, previous} = tripDive;
-  const plan = planFollowed(tripDive, diverId);
-  if (!dive || !plan) {
-    return aftermathOf(previous, diverId);
+/** A dive counts on the day that it starts. */
+export const otuOnDay = (last: Aftermath | null, clockMin: number): number => {
+  const midnightMin = midnightOf(clockMin);
+  let otu = 0;
+  for (const {tripDive, outcome} of aftermathsSince(last, midnightMin)) {
+    otu += outcome && tripDive.startMin >= midnightMin ? outcome.otu : 0;
   }
-  // A bare schedule has no oxygen figures, and whoever asked for one needs none.
-  const {cnsPct, otu} = 'otu' in plan ? plan : {cnsPct: 0, otu: 0};
-  const day = {
-    otu: otuOnDay(aftermathOf(previous, diverId), tripDive.startMin) + otu,
-    midnightMin: midnightOf(tripDive.startMin),
-  };
-  if (partIn(dive, diverId) === 'listed') {
-    return {tissues: plan.tissuesAtSurface, cnsPct, ...day};
-  }
-  if (
-    aftermathOf(previous, diverId) ===
-    aftermathOf(previous, dive.team[0].diverId)
-  ) {
-    return aftermathOf(tripDive, dive.team[0].diverId);
-  }
-  const start = startOf(site, previous, diverId, tripDive.startMin);
-  const water = waterOf(site.surfaceBar, dive.options.waterType);
-  const loading = plan.segments.reduce<Loading>(
-    (before, each) =>
-      breathe(before, each, water, each.fromM, each.toM, each.durationMin),
-    start.tissues,
-  );
-  return {
-    tissues: {...plan.tissuesAtSurface, ...loading},
-    cnsPct: start.cnsPct + oxygenDose(plan.segments, water).cnsPct,
-    ...day,
-  };
+  return otu;
 };
 
-/** How a diver last left the water, up to this dive; null if they never went in. */
-const aftermathOf = (
-  tripDive: TripDive<AnyResult> | null,
-  diverId: string,
-): Aftermath | null => {
-  if (tripDive && !tripDive.aftermaths.has(diverId)) {
-    tripDive.aftermaths.set(diverId, workOutAftermath(tripDive, diverId));
-  }
-  return tripDive?.aftermaths.get(diverId) ?? null;
-};
-
-/** A diver's state at `clockMin`, after the dives up to `previous`. */
-export const startOf = (
+/** A diver's state at a site at `clockMin`, after they last left the water. */
+export const startAfter = (
+  last: Aftermath | null,
   site: Site,
-  previous: TripDive<AnyResult> | null,
-  diverId: string,
   clockMin: number,
 ): DiverStart => {
-  const last = aftermathOf(previous, diverId);
-  const state = last?.tissues ?? site.rested;
-  const restMin = Math.max(0, clockMin - state.timestampMin);
+  if (!last?.outcome) {
+    const tissues = restUntil(site.rested, site.surfaceBar, clockMin);
+    return {tissues, cnsPct: 0, otu: 0, intervalMin: null};
+  }
+  const {tissues, cnsPct} = last.outcome;
+  const intervalMin = clockMin - tissues.timestampMin;
+  const onArrival =
+    last.tripDive.site === site
+      ? tissues
+      : restOnTheWay(tissues, site, clockMin);
   return {
-    tissues: restUntil(state, site.surfaceBar, clockMin),
-    cnsPct: last ? cnsAfterRest(last.cnsPct, restMin) : 0,
+    tissues: restUntil(onArrival, site.surfaceBar, clockMin),
+    cnsPct: cnsAfterRest(cnsPct, Math.max(0, intervalMin)),
     otu: otuOnDay(last, clockMin),
-    intervalMin: last && restMin,
+    intervalMin,
   };
+};
+
+/** Within a trip everything carries, however long ago. */
+const carriedTo = (last: Aftermath | null, site: Site, clockMin: number) =>
+  last &&
+  (last.tripDive.site === site || clockMin - surfacedMin(last) < HISTORY_GAP_MIN)
+    ? last
+    : null;
+
+/** `isAsPlanned` if the dive's own results hold for this diver. */
+const after = (
+  before: Aftermath | null,
+  tripDive: AnyDive,
+  diverId: string,
+  isAsPlanned: boolean,
+): Aftermath => {
+  const {dive, site, startMin} = tripDive;
+  const followed = planFollowed(tripDive, diverId);
+  const startAt = (clockMin = startMin) => startAfter(before, site, clockMin);
+  const outcome =
+    dive &&
+    followed &&
+    (isAsPlanned
+      ? outcomeOf(followed)
+      : followAlong(dive, followed, diverId, site.surfaceBar, startAt));
+  return {tripDive, before, outcome};
+};
+
+/** How a diver last left the water, in any trip, before a dive at this place. */
+export const historyAt = (
+  {site, previous}: Place<AnyResult>,
+  diverId: string,
+  orderMin: number,
+): Aftermath | null => {
+  const others = site.otherDives(diverId, previous && previous.orderMin, orderMin);
+  let last = previous && aftermathOf(previous, diverId);
+  for (const other of others) {
+    const own = aftermathOf(other, diverId);
+    const before = carriedTo(last, other.site, other.orderMin);
+    // Its own history differs if that counts an alternative to this trip.
+    last =
+      !before || before === own?.before
+        ? own
+        : after(before, other, diverId, false);
+  }
+  return carriedTo(last, site, orderMin);
+};
+
+const workOutAftermath = (tripDive: AnyDive, diverId: string) => {
+  const {dive} = tripDive;
+  const before = historyAt(tripDive, diverId, tripDive.orderMin);
+  const part = dive && partIn(dive, diverId);
+  if (part === 'satOut') {
+    return before;
+  }
+  const lead =
+    dive && part === 'assumed' && aftermathOf(tripDive, dive.team[0].diverId);
+  return lead && lead.before === before
+    ? lead
+    : after(before, tripDive, diverId, part === 'listed');
+};
+
+/** How a diver last left the water, up to and with this dive; null if they never went in. */
+export const aftermathOf = (
+  tripDive: AnyDive,
+  diverId: string,
+): Aftermath | null => {
+  if (!tripDive.aftermaths.has(diverId)) {
+    tripDive.aftermaths.set(diverId, workOutAftermath(tripDive, diverId));
+  }
+  return tripDive.aftermaths.get(diverId) ?? null;
 };

@@ -1,12 +1,21 @@
 export {
-  type Chain,
-  chainFrom,
+  newStartIn,
+  placeOf,
+  type Position,
+  slotsWith,
+  slotsWithout,
+  withStart,
+} from './arrange';
+export {
+  alternativesOf,
   chainOf,
-  planAtOnce,
-  planGradually,
-  type Slot,
-  slotsOf,
-} from './chain';
+  chainWith,
+  quickPlace,
+  type Trips,
+  tripsReaching,
+} from './calendar';
+export {type Chain, chainFrom, planAtOnce, planGradually} from './chain';
+export {countedDives, countedTrips, earlierDivesOf} from './counted';
 export {
   type DiverOxygen,
   divesWithPlans,
@@ -16,18 +25,23 @@ export {
   oxygenByDiver,
   type OxygenDay,
 } from './exposure';
-export {earliestFlight} from './flying';
-export {planFollowed} from './history';
-export {followWith, type Place, planAt, siteOf, startMinOf} from './place';
+export {earliestFlight, type Flight, flightAfter} from './flying';
+export {planFollowed} from './followed';
+export {type Departure, departureAfter, GUIDELINE_CLIMB_M} from './going-up';
+export {type Slot, slotOf, slotsOf} from './itinerary';
+export {followWith, planAt, startMinOf} from './place';
 export {type ResidualCost, residualCost} from './residual-cost';
+export {scrubbersOn} from './scrubber';
+export {type Site, siteOf} from './site';
 export {
   type AnyResult,
   divesBefore,
   hasDive,
+  hasOutcome,
   opensDay,
+  type Place,
   type PlannedDive,
   planOf,
-  type Site,
   type TripDive,
   waterAt,
 } from './trip-dive';

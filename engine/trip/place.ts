@@ -1,40 +1,57 @@
-import {surfacingMin, tripStartMin} from '../../models/clock';
+import {surfacingMin} from '../../models/clock';
 import type {Dive, DiveStart} from '../../models/dive';
+import {divedStartMin, isDived} from '../../models/dived';
 import {totalBottomMin} from '../../models/levels';
-import {arrivalOf, type Trip} from '../../models/trip';
+import {followDived} from '../dived';
 import {planDive} from '../plan-dive';
-import {surfacePressureBar} from '../pressure';
 import {type DecoEngine, hasPlan} from '../results';
-import {saturatedWithAir} from '../tissues';
-import {startOf} from './history';
-import type {
-  AnyResult,
-  Blocked,
-  PlannedDive,
-  Site,
-  TripDive,
+import {danger} from '../warning';
+import {type Aftermath, aftermathsSince, historyAt, startAfter} from './history';
+import type {Site} from './site';
+import {
+  type AnyResult,
+  type Blocked,
+  hasOutcome,
+  type Place,
+  type PlannedDive,
+  type TripDive,
 } from './trip-dive';
 
-export const siteOf = (trip: Trip): Site => {
-  const surfaceBar = surfacePressureBar(trip.elevationM);
-  const arrival = arrivalOf(trip);
-  const rested = arrival
-    ? saturatedWithAir(
-        surfacePressureBar(arrival.fromElevationM),
-        arrival.clockMin,
-      )
-    : saturatedWithAir(surfaceBar, tripStartMin(trip));
-  return {surfaceBar, rested};
-};
+/** How long passing an M-value stays a danger on later dives. */
+const OVER_M_VALUE_MIN = 48 * 60;
 
 /** When a dive starts, if what it follows ends at `afterMin`. */
 export const startMinOf = (start: DiveStart, afterMin: number): number =>
   start.kind === 'clock' ? start.clockMin : afterMin + start.intervalMin;
 
-const blockerAfter = <R extends AnyResult>(tripDive: TripDive<R> | null) =>
-  tripDive &&
-  (tripDive.blockedBy ??
-    (tripDive.dive && tripDive.results.every(hasPlan) ? null : tripDive));
+/** A dive's times at a place, which are known before it is planned. */
+export const timesAt = (
+  {site, previous}: Place<AnyResult>,
+  dive: Dive | null,
+) => {
+  const afterMin = previous?.endMin ?? site.rested.timestampMin;
+  const plannedMin = dive ? startMinOf(dive.start, afterMin) : afterMin;
+  const startMin = (dive && divedStartMin(dive)) ?? plannedMin;
+  const orderMin = Math.max(startMin, previous?.orderMin ?? startMin);
+  return {plannedMin, startMin, orderMin};
+};
+
+const withPassedMValue = <R extends AnyResult | TripDive['dived'][number]>(
+  result: R,
+  last: Aftermath | null,
+  startMin: number,
+): R => {
+  let gfPct = 0;
+  for (const {outcome} of aftermathsSince(last, startMin - OVER_M_VALUE_MIN)) {
+    gfPct = Math.max(gfPct, outcome?.peakGfPct ?? 0);
+  }
+  return gfPct > 100 && 'warnings' in result
+    ? {
+        ...result,
+        warnings: [danger({code: 'afterOverMValue', gfPct}), ...result.warnings],
+      }
+    : result;
+};
 
 /** Puts a dive, or the gap that a lost one leaves, after `previous`. */
 export const followWith = <R extends AnyResult, D extends Dive | null>(
@@ -44,9 +61,16 @@ export const followWith = <R extends AnyResult, D extends Dive | null>(
   id: string,
   dive: D,
 ): TripDive<R> & {dive: D} => {
-  const blockedBy = blockerAfter(previous);
-  const afterMin = previous?.endMin ?? site.rested.timestampMin;
-  const startMin = dive ? startMinOf(dive.start, afterMin) : afterMin;
+  const place = {site, previous};
+  const {plannedMin, startMin, orderMin} = timesAt(place, dive);
+  const histories = (dive?.team ?? []).map(kit =>
+    historyAt(place, kit.diverId, orderMin),
+  );
+  const unknown =
+    previous && !hasOutcome(previous)
+      ? previous
+      : histories.find(last => last && !last.outcome)?.tripDive;
+  const blockedBy = unknown ? unknown.blockedBy ?? unknown : null;
   const tripDive: TripDive<R> & {dive: D} = {
     id,
     dive,
@@ -56,8 +80,10 @@ export const followWith = <R extends AnyResult, D extends Dive | null>(
     blockedBy,
     startMin,
     endMin: startMin,
+    orderMin,
     starts: [],
     results: [],
+    dived: [],
     aftermaths: new Map(),
   };
   if (!dive) {
@@ -74,24 +100,29 @@ export const followWith = <R extends AnyResult, D extends Dive | null>(
       }),
     );
   } else {
-    tripDive.starts = dive.team.map(kit =>
-      startOf(site, previous, kit.diverId, startMin),
+    tripDive.starts = histories.map(last => startAfter(last, site, plannedMin));
+    tripDive.results = engine(dive, site.surfaceBar, tripDive.starts).map(
+      (result, member) => withPassedMValue(result, histories[member], startMin),
     );
-    tripDive.results = engine(
-      dive,
-
-      site.surfaceBar,
-      tripDive.starts,
+    tripDive.dived = (isDived(dive) ? histories : []).map((last, member) =>
+      withPassedMValue(
+        followDived(dive, dive.team[member], site.surfaceBar, clockMin =>
+          startAfter(last, site, clockMin),
+        ),
+        last,
+        startMin,
+      ),
     );
   }
   const lead: AnyResult = tripDive.results[0];
-  const minutes = hasPlan(lead) ? lead.totalRunTimeMin : totalBottomMin(dive);
-  tripDive.endMin = surfacingMin(startMin, minutes);
+  tripDive.endMin =
+    tripDive.dived.at(0)?.tissuesAtSurface.timestampMin ??
+    surfacingMin(
+      startMin,
+      hasPlan(lead) ? lead.totalRunTimeMin : totalBottomMin(dive),
+    );
   return tripDive;
 };
-
-/** Where a dive goes: at a site, after a dive or first. */
-export type Place = Pick<TripDive, 'site' | 'previous'>;
 
 export const planAt = ({site, previous}: Place, dive: Dive): PlannedDive =>
   followWith(planDive, site, previous, dive.id, dive);

@@ -1,6 +1,6 @@
 import {hasPlan} from '../results';
 import {scheduleDive} from '../schedule';
-import {startOf} from './history';
+import {startAfter} from './history';
 import type {PlannedDive} from './trip-dive';
 
 export type ResidualCost =
@@ -14,11 +14,10 @@ export const residualCost = (
 ): ResidualCost | null => {
   const {dive, site} = tripDive;
   const actual = tripDive.results[member];
-  if (!tripDive.previous || !hasPlan(actual)) {
+  if (!hasPlan(actual) || tripDive.starts.every(start => start.intervalMin === null)) {
     return null;
   }
-  const starts = dive.team.map(kit =>
-    startOf(site, null, kit.diverId, tripDive.startMin),
+  const starts = dive.team.map(() => startAfter(null, site, tripDive.starts[member].tissues.timestampMin)
   );
   const rested = scheduleDive(dive, site.surfaceBar, starts)[member];
   if (actual.kind === 'noStop' && rested.kind === 'noStop') {

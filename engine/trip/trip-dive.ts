@@ -1,5 +1,6 @@
 import {midnightOf} from '../../models/clock';
 import type {Dive} from '../../models/dive';
+import type {DivedResult} from '../dived';
 import {type Water, waterOf} from '../pressure';
 import {
   type DiverStart,
@@ -7,23 +8,8 @@ import {
   type PlanResult,
   type Schedule,
 } from '../results';
-import type {TissueState} from '../tissues';
-
-/** What all the dives of a trip share. */
-export interface Site {
-  surfaceBar: number;
-  /** A diver who has not dived yet, on arriving. */
-  rested: TissueState;
-}
-
-/** A diver on leaving the water. */
-export interface Aftermath {
-  tissues: TissueState;
-  cnsPct: number;
-  /** The sum for the day that began at `midnightMin`. */
-  otu: number;
-  midnightMin: number;
-}
+import type {Aftermath} from './history';
+import type {Site} from './site';
 
 /** One place in a trip: a dive with its plans, linked to the place before. */
 export interface TripDive<R extends AnyResult = PlanResult> {
@@ -32,20 +18,32 @@ export interface TripDive<R extends AnyResult = PlanResult> {
   dive: Dive | null;
   index: number;
   site: Site;
+  /** In the same trip. */
   previous: TripDive<R> | null;
-  /** The earlier dive that has no plan, and so leaves this one without. */
-  blockedBy: TripDive<R> | null;
-  /** On the site's clock. After a dive with no plan, only the earliest possible. */
+  /** The earlier dive, of any trip, that has no plan and so leaves this one without. */
+  blockedBy: TripDive<AnyResult> | null;
+  /** On the site's clock, as dived if it was. After a dive with no plan, only the earliest possible. */
   startMin: number;
   endMin: number;
+  /** Its turn among other trips' dives: its start, but never before that of `previous`. */
+  orderMin: number;
   starts: DiverStart[];
+  /** The plans, also once it is dived. */
   results: (R | Blocked)[];
+  /** In the team's order. Empty while it is only planned, or is blocked. */
+  dived: DivedResult[];
   /** Remembers `aftermathOf`, which is asked for any diver at any later dive. */
   aftermaths: Map<string, Aftermath | null>;
 }
 
 export type Blocked = Extract<PlanResult, {kind: 'blocked'}>;
 export type AnyResult = Schedule | PlanResult;
+
+/** Where a dive goes: at a site, after a dive or first. */
+export type Place<R extends AnyResult = PlanResult> = Pick<
+  TripDive<R>,
+  'site' | 'previous'
+>;
 
 /** A place whose dive is there. */
 export type PlannedDive<R extends AnyResult = PlanResult> = TripDive<R> & {
@@ -55,9 +53,13 @@ export type PlannedDive<R extends AnyResult = PlanResult> = TripDive<R> & {
 export const hasDive = (tripDive: TripDive): tripDive is PlannedDive =>
   tripDive.dive !== null;
 
-export const divesBefore = (tripDive: TripDive): TripDive[] => {
+/** Whether it is known how everyone left the water. */
+export const hasOutcome = ({dive, dived, results}: TripDive<AnyResult>) =>
+  dived.length > 0 || (dive !== null && results.every(hasPlan));
+
+export const divesBefore = ({previous}: Place): TripDive[] => {
   const tripDives = [];
-  for (let each = tripDive.previous; each; each = each.previous) {
+  for (let each = previous; each; each = each.previous) {
     tripDives.push(each);
   }
   return tripDives.reverse();
@@ -73,4 +75,4 @@ export const planOf = (tripDive: TripDive, member = 0) => {
 };
 
 export const opensDay = ({previous, startMin}: TripDive): boolean =>
-  !previous || previous.startMin < midnightOf(startMin);
+  !previous || previous.orderMin < midnightOf(startMin);

@@ -1,0 +1,132 @@
+import {dequal} from 'dequal';
+import {DAY_MIN, midnightOf, tripStartMin} from '../../models/clock';
+import {
+  afterInterval,
+  atClock,
+  type Dive,
+  type DiveStart,
+} from '../../models/dive';
+import {divedStartMin} from '../../models/dived';
+import type {Trip} from '../../models/trip';
+import {chainOf, chainWith, type Trips} from './calendar';
+import {type Chain, planAtOnce} from './chain';
+import {type Slot, slotOf} from './itinerary';
+import {opensDay, type Place, type TripDive} from './trip-dive';
+
+/** Where a new dive goes that has an interval: after a day's dives, after one dive, or else last. */
+export interface Position {
+  /** The day's midnight. */
+  dayMin?: number;
+  afterDiveId?: string;
+}
+
+export const withStart = ({id, dive}: Slot, start: DiveStart): Slot => ({
+  id,
+  dive: dive && !dequal(dive.start, start) ? {...dive, start} : dive,
+});
+
+/** The time that a dive keeps whatever happens before it; null if it follows by an interval. */
+const fixedMinOf = (dive: Dive) =>
+  divedStartMin(dive) ??
+  (dive.start.kind === 'clock' ? dive.start.clockMin : null);
+
+const follows = (slot?: Slot) => slot?.dive && fixedMinOf(slot.dive) === null;
+
+const countUpTo = (tripDives: TripDive[], clockMin: number) =>
+  tripDives.filter(({orderMin}) => orderMin <= clockMin).length;
+
+/** A trip's dives without one of them. The next keeps its time. */
+export const slotsWithout = (chain: Chain, index: number): Slot[] => {
+  const slots = chain.slots.filter((_, i) => i !== index);
+  if (follows(slots[index])) {
+    const {previous} = chain.diveAt(index);
+    const next = chain.diveAt(index + 1);
+    slots[index] = withStart(
+      next,
+      !previous || opensDay({...next, previous}) || next.startMin < previous.endMin
+        ? atClock(next.startMin)
+        : afterInterval(Math.round(next.startMin - previous.endMin)),
+    );
+  }
+  return slots;
+};
+
+const indexFor = (chain: Chain, {dayMin, afterDiveId}: Position) =>
+  chain.slots.findIndex(slot => slot.id === afterDiveId) + 1 ||
+  (dayMin === undefined
+    ? chain.slots.length
+    : countUpTo(planAtOnce(chain), dayMin + DAY_MIN - 1));
+
+/** Within its day and its turn, a dive takes those that follow it along. */
+const staysAt = (chain: Chain, index: number, clockMin: number) => {
+  const {previous, startMin} = chain.diveAt(index);
+  const [nextMin = Infinity] = chain.slots
+    .slice(index + 1)
+    .flatMap(({dive}) => (dive && fixedMinOf(dive)) ?? []);
+  return (
+    clockMin === startMin ||
+    (midnightOf(clockMin) === midnightOf(startMin) &&
+      clockMin >= (previous?.orderMin ?? -Infinity) &&
+      clockMin <= nextMin)
+  );
+};
+
+/** A trip's dives with a new or changed one, which goes where its time puts it. */
+export const slotsWith = (
+  chain: Chain,
+  dive: Dive,
+  position: Position = {},
+): Slot[] => {
+  const saved = chain.slots.findIndex(slot => slot.id === dive.id);
+  const fixedMin = fixedMinOf(dive);
+  if (saved >= 0 && (fixedMin === null || staysAt(chain, saved, fixedMin))) {
+    return chain.slots.map((slot, i) => (i === saved ? slotOf(dive) : slot));
+  }
+  const slots = saved >= 0 ? slotsWithout(chain, saved) : [...chain.slots];
+  if (fixedMin === null) {
+    slots.splice(indexFor(chain, position), 0, slotOf(dive));
+    return slots;
+  }
+  const others = planAtOnce(chain).filter(each => each.id !== dive.id);
+  const index = countUpTo(others, fixedMin);
+  if (follows(slots[index])) {
+    slots[index] = withStart(slots[index], atClock(others[index].startMin));
+  }
+  slots.splice(index, 0, slotOf(dive));
+  return slots;
+};
+
+/** The place that a dive, saved or not, will have once it is saved with this start. */
+export const placeOf = (
+  trip: Trip,
+  library: Trips,
+  dive: Dive,
+  position?: Position,
+): Place => {
+  const slots = slotsWith(chainOf(trip, library), dive, position);
+  const index = slots.findIndex(slot => slot.id === dive.id);
+  const {site, diveAt} = chainWith(trip, library, slots, index);
+  return {site, previous: index ? diveAt(index - 1) : null};
+};
+
+/** A day's first dive starts when that of the day before did. */
+export const newStartIn = (
+  trip: Trip,
+  library: Trips,
+  position: Position = {},
+): DiveStart => {
+  const chain = chainOf(trip, library);
+  const {dayMin} = position;
+  if (dayMin === undefined) {
+    return chain.slots.length ? afterInterval() : atClock(tripStartMin(trip));
+  }
+  const first = planAtOnce(chain)
+    .slice(0, indexFor(chain, position))
+    .filter(opensDay)
+    .at(-1);
+  if (first && first.startMin >= dayMin) {
+    return afterInterval();
+  }
+  const usualMin = first?.startMin ?? tripStartMin(trip);
+  return atClock(dayMin + usualMin - midnightOf(usualMin));
+};

@@ -1,0 +1,141 @@
+import {tripStartMin} from '../../models/clock';
+import {byId, type Library} from '../../models/library';
+import type {Trip} from '../../models/trip';
+import {type Chain, chainFrom} from './chain';
+import {
+  areAlternatives,
+  type Itinerary,
+  itineraryOf,
+  reaches,
+  type Slot,
+  slotsOf,
+  startTogether,
+} from './itinerary';
+import {goesFirst, otherDivesFor} from './other-dives';
+import {siteOf} from './site';
+import type {Place} from './trip-dive';
+
+export type Trips = Pick<Library, 'trips' | 'dives'>;
+
+const sharesDiver = (a: Itinerary, b: Itinerary) =>
+  [...a.diverIds].some(id => b.diverIds.has(id));
+
+const canCountFor = (own: Itinerary, other: Itinerary) =>
+  reaches(other, own.fromMin, own.untilMin) && sharesDiver(own, other);
+
+/** All trips on one clock. Nothing is planned until a dive that it can reach is asked for. */
+const newCalendar = (itineraries: Itinerary[]) => {
+  const chains = new Map<Itinerary, Chain>();
+  const newChain = (own: Itinerary): Chain => {
+    const others = itineraries.filter(other => !areAlternatives(own, other));
+    const near = others.filter(other => canCountFor(own, other));
+    const waitsFor = () => {
+      const nextMin = near.length ? chain.nextMin() : Infinity;
+      const earlier =
+        nextMin < Infinity &&
+        near.find(other =>
+          goesFirst(other, chainFor(other).nextMin(), own, nextMin),
+        );
+      return earlier ? chainFor(earlier) : undefined;
+    };
+    const site = siteOf(own.trip, otherDivesFor(own, others, chainFor));
+    const chain = chainFrom({site, previous: null}, own.slots, waitsFor);
+    chains.set(own, chain);
+    return chain;
+  };
+  const chainFor = (own: Itinerary): Chain => chains.get(own) ?? newChain(own);
+  return {itineraries, chainFor};
+};
+
+const calendars = new WeakMap<
+  Trips['dives'],
+  ReturnType<typeof newCalendar> & Pick<Trips, 'trips'>
+>();
+
+/** Memoised, so that all who read one state of the library share its plans. */
+const calendarOf = ({trips, dives}: Trips) => {
+  const known = calendars.get(dives);
+  if (known?.trips === trips) {
+    return known;
+  }
+  const all = byId(dives);
+  const itineraries = trips.map(trip => itineraryOf(trip, slotsOf(trip, all)));
+  const calendar = {...newCalendar(itineraries), trips};
+  calendars.set(dives, calendar);
+  return calendar;
+};
+
+const itinerariesBut = ({id}: Trip, library: Trips) =>
+  calendarOf(library).itineraries.filter(other => other.trip.id !== id);
+
+/** A trip as it would be with these dives. Other trips see only the first `count` of them. */
+export const chainWith = (
+  trip: Trip,
+  library: Trips,
+  slots: Slot[],
+  count = slots.length,
+): Chain => {
+  const own = {...itineraryOf(trip, slots), slots: slots.slice(0, count)};
+  return newCalendar([...itinerariesBut(trip, library), own]).chainFor(own);
+};
+
+const itineraryIn = (library: Trips, trip: Trip) =>
+  calendarOf(library).itineraries.find(each => each.trip === trip);
+
+export const chainOf = (trip: Trip, library: Trips): Chain => {
+  const stored = itineraryIn(library, trip);
+  return stored
+    ? calendarOf(library).chainFor(stored)
+    : chainWith(trip, library, slotsOf(trip, byId(library.dives)));
+};
+
+/** For a dive at the start of a trip that is not stored, after the dives that have ended by then. */
+export const quickPlace = (
+  trip: Trip,
+  library: Trips,
+  countsEarlier: boolean,
+): Place => {
+  const {itineraries, chainFor} = calendarOf(library);
+  const otherDives = otherDivesFor(
+    itineraryOf(trip, []),
+    countsEarlier ? itineraries : [],
+    chainFor,
+  );
+  const nowMin = tripStartMin(trip);
+  const site = siteOf(trip, (...question) =>
+    otherDives(...question).filter(({endMin}) => endMin <= nowMin),
+  );
+  return {site, previous: null};
+};
+
+/** The trips that this one would count, or count for, if they were not its alternatives. */
+export const alternativesOf = (trip: Trip, library: Trips) => {
+  const own = itineraryIn(library, trip);
+  return itinerariesBut(trip, library).flatMap(other =>
+    own &&
+    areAlternatives(own, other) &&
+    (canCountFor(own, other) || canCountFor(other, own))
+      ? {trip: other.trip, startsTogether: startTogether(own, other)}
+      : [],
+  );
+};
+
+/** At least all the trips that this one's plans can depend on, and itself. */
+export const tripsReaching = (trip: Trip, library: Trips): Trip[] => {
+  const run: Trip[] = [];
+  let untilMin = -Infinity;
+  const inOrder = [...calendarOf(library).itineraries].sort(
+    (a, b) => a.fromMin - b.fromMin,
+  );
+  for (const each of inOrder) {
+    if (!reaches({...each, untilMin}, each.fromMin, each.fromMin)) {
+      if (run.includes(trip)) {
+        break;
+      }
+      run.length = 0;
+    }
+    run.push(each.trip);
+    untilMin = Math.max(untilMin, each.untilMin);
+  }
+  return run;
+};

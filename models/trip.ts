@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {clockField, idField, listUpTo, numberIn, requiredName} from './fields';
 import {newId} from './ids';
-import {LIMITS, RANGES} from './limits';
+import {isInRange, LIMITS, RANGES} from './limits';
 
 export const tripSchema = z.object({
   id: idField,
@@ -24,6 +24,11 @@ export const tripSchema = z.object({
 });
 
 export type Trip = z.infer<typeof tripSchema>;
+
+/** Loading checks only a trip's shape, so its elevations may be outside the limits. */
+export const hasValidSite = (trip: Trip): boolean =>
+  isInRange(trip.elevationM, RANGES.elevationM) &&
+  isInRange(arrivalOf(trip)?.fromElevationM ?? 0, RANGES.elevationM);
 
 /** Above this, whether the divers are acclimatised is asked and stated. */
 export const ALTITUDE_FROM_M = 300;

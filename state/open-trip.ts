@@ -1,5 +1,5 @@
 import {useRecoilValue} from 'recoil';
-import {type Chain, chainOf, type Site, siteOf} from '../engine';
+import {type Chain, chainOf, type Site} from '../engine';
 import type {Trip} from '../models/trip';
 import {derivedFamily, divesState, tripsState} from './atoms';
 
@@ -14,13 +14,8 @@ export const openTripState = derivedFamily(
   (tripId: string, get): OpenTrip | null => {
     const trips = get(tripsState);
     const trip = trips.find(each => each.id === tripId);
-    return trip
-      ? {
-          trip,
-          site: siteOf(trip),
-          chain: chainOf(trip, {trips, dives: get(divesState)}),
-        }
-      : null;
+    const chain = trip && chainOf(trip, {trips, dives: get(divesState)});
+    return chain ? {trip, site: chain.site, chain} : null;
   },
 );
 

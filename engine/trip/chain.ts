@@ -1,3 +1,4 @@
+import {hasValidSite} from '../../models/trip';
 import {dequal} from 'dequal';
 import {type Dive, isValidDive} from '../../models/dive';
 import {planDive} from '../plan-dive';
@@ -23,6 +24,9 @@ export interface Chain {
   waitsFor(): Chain | undefined;
 }
 
+const refuse: DecoEngine = ({id, team}) =>
+  team.map(({diverId}) => ({kind: 'invalid', diveId: id, diverId, warnings: []}));
+
 const lastPlans = new WeakMap<
   Dive,
   {surfaceBar: number; starts: DiverStart[]; results: PlanResult[]}
@@ -37,16 +41,8 @@ const planStored: DecoEngine = (dive, surfaceBar, starts) => {
   if (last?.surfaceBar === surfaceBar && dequal(last.starts, starts)) {
     return last.results;
   }
-  const results = isValidDive(dive)
-    ? planDive(dive, surfaceBar, starts)
-    : dive.team.map(
-        ({diverId}): PlanResult => ({
-          kind: 'invalid',
-          diveId: dive.id,
-          diverId,
-          warnings: [],
-        }),
-      );
+  const engine = isValidDive(dive) ? planDive : refuse;
+  const results = engine(dive, surfaceBar, starts);
   lastPlans.set(dive, {surfaceBar, starts, results});
   return results;
 };
@@ -57,6 +53,7 @@ export const chainFrom = (
   waitsFor: Chain['waitsFor'] = () => undefined,
 ): Chain => {
   const planned: TripDive[] = [];
+  const engine = hasValidSite(site.trip) ? planStored : refuse;
   const last = () => planned.at(-1) ?? previous;
   // A list and not recursion, since a season's trips can all wait for each other.
   const waiting: Chain[] = [];
@@ -71,7 +68,7 @@ export const chainFrom = (
     if (due) {
       due.step();
     } else if (next) {
-      planned.push(followWith(planStored, site, last(), next.id, next.dive));
+      planned.push(followWith(engine, site, last(), next.id, next.dive));
     }
   };
   const nextMin = () =>

@@ -1,72 +1,51 @@
-import {dequal} from 'dequal';
 import {
+  alternativesOf,
   type Chain,
   chainOf,
   hasDive,
   planAt,
   planAtOnce,
+  type Position,
   type Slot,
+  slotOf,
+  slotsWith,
+  slotsWithout,
   type TripDive,
+  type Trips,
+  withStart,
 } from '../../engine';
 import {DAY_MIN, midnightOf} from '../../models/clock';
-import {
-  afterInterval,
-  atClock,
-  type Dive,
-  type DiveStart,
-} from '../../models/dive';
+import {afterInterval, atClock, type Dive} from '../../models/dive';
 import {newId} from '../../models/ids';
-import {byId, upsert} from '../../models/library';
+import {upsert} from '../../models/library';
 import type {Edit} from '../library';
+import {arranged, tripIn} from './arranged';
 
-const slotOf = (dive: Dive): Slot => ({id: dive.id, dive});
-
-const withStart = ({id, dive}: Slot, start: DiveStart): Slot => ({
-  id,
-  dive: dive && dive.start !== start ? {...dive, start} : dive,
-});
-
-/** Lets `change` rearrange a trip's slots in place, then stores trip and dives. */
 const rearranging =
-  (tripId: string, change: (slots: Slot[], chain: Chain) => void): Edit =>
-  ({trips, dives}) => {
-    const trip = trips.find(each => each.id === tripId);
-    if (!trip) {
-      throw new Error('The trip is gone');
-    }
-    const chain = chainOf(trip, {trips, dives});
-    const slots = [...chain.slots];
-    change(slots, chain);
-    const diveIds = slots.map(slot => slot.id);
-    const all = byId(dives);
-    trip.diveIds.forEach(id => all.delete(id));
-    slots.forEach(({id, dive}) => dive && all.set(id, dive));
-    return {
-      ...(!dequal(diveIds, trip.diveIds) && {
-        trips: upsert(trips, [{...trip, diveIds}]),
-      }),
-      dives: Array.from(all.values()),
-    };
+  (tripId: string, slotsFor: (chain: Chain) => Slot[]) =>
+  (library: Trips): Trips => {
+    const trip = tripIn(library, tripId);
+    return arranged(trip, library, slotsFor(chainOf(trip, library)));
   };
 
-/** As `rearranging`, about one dive. Does nothing if a second tap finds it gone. */
-const rearrangingAt = (
-  tripId: string,
-  diveId: string,
-  change: (slots: Slot[], index: number, chain: Chain) => void,
-) =>
-  rearranging(tripId, (slots, chain) => {
-    const index = slots.findIndex(slot => slot.id === diveId);
-    if (index >= 0) {
-      change(slots, index, chain);
-    }
-  });
+const copyOf = (dive: Dive, start: Dive['start']): Dive => ({
+  ...dive,
+  id: newId(),
+  start,
+  dived: [],
+});
 
-export const saveDive = (dive: Dive): Edit =>
-  rearranging(dive.tripId, slots => {
-    const index = slots.findIndex(slot => slot.id === dive.id);
-    slots[index < 0 ? slots.length : index] = slotOf(dive);
-  });
+export const saveDive = (dive: Dive, position?: Position) =>
+  rearranging(dive.tripId, chain => slotsWith(chain, dive, position));
+
+/** Each goes where its time puts it. */
+export const saveDivesIn =
+  (tripId: string, dives: Dive[]) =>
+  (library: Trips): Trips =>
+    dives.reduce<Trips>(
+      (before, dive) => saveDive({...dive, tripId})(before),
+      {trips: library.trips, dives: library.dives},
+    );
 
 /** For dives that keep their places. */
 export const saveDives =
@@ -75,32 +54,47 @@ export const saveDives =
 
 /** The copy follows its original on the same day. */
 export const duplicateDive = (dive: Dive): Edit =>
-  rearrangingAt(dive.tripId, dive.id, (slots, index) => {
-    const start = dive.start.kind === 'clock' ? afterInterval() : dive.start;
-    slots.splice(index + 1, 0, slotOf({...dive, id: newId(), start}));
-  });
+  saveDive(
+    copyOf(dive, dive.start.kind === 'clock' ? afterInterval() : dive.start),
+    {afterDiveId: dive.id},
+  );
 
 /** The starts stay where they are, and the dives move. */
 export const moveDive = (tripId: string, diveId: string, to: number): Edit =>
-  rearrangingAt(tripId, diveId, (slots, from) => {
-    const starts = slots.map(slot => slot.dive?.start ?? afterInterval(0));
-    slots.splice(to, 0, ...slots.splice(from, 1));
-    slots.forEach((slot, index) => {
-      slots[index] = withStart(slot, starts[index]);
-    });
+  rearranging(tripId, ({slots}) => {
+    const moved = slots.filter(slot => slot.id !== diveId);
+    moved.splice(to, 0, ...slots.filter(slot => slot.id === diveId));
+    return moved.map((slot, index) =>
+      withStart(slot, slots[index].dive?.start ?? afterInterval()),
+    );
   });
 
-/** The next dive keeps its start time. */
-export const deleteDive = (tripId: string, diveId: string): Edit =>
-  rearrangingAt(tripId, diveId, (slots, index, chain) => {
-    slots.splice(index, 1);
-    if (slots[index]) {
-      slots[index] = withStart(
-        slots[index],
-        atClock(chain.diveAt(index + 1).startMin),
-      );
-    }
-  });
+/** Every other dive keeps its time, and so does the arrival. */
+export const deleteDive =
+  (tripId: string, diveId: string) =>
+  (library: Trips): Trips => {
+    const trip = tripIn(library, tripId);
+    const chain = chainOf(trip, library);
+    const index = trip.diveIds.indexOf(diveId);
+    // Without its first dive, a trip no longer starts together with its alternatives.
+    const alternativeIds = new Set([
+      ...trip.alternativeIds,
+      ...(index === 0 ? alternativesOf(trip, library) : [])
+        .filter(each => each.startsTogether && trip.diveIds.length > 1)
+        .map(each => each.trip.id),
+    ]);
+    return arranged(
+      {...trip, alternativeIds: [...alternativeIds]},
+      library,
+      index < 0 ? chain.slots : slotsWithout(chain, index),
+    );
+  };
+
+/** To another day or trip. */
+export const transferDive =
+  (dive: Dive, to: Pick<Dive, 'tripId' | 'start'>, position?: Position) =>
+  (library: Trips): Trips =>
+    saveDive({...dive, ...to}, position)(deleteDive(dive.tripId, dive.id)(library));
 
 export const divesOfDay = (tripDives: TripDive[], midnightMin: number) =>
   tripDives
@@ -113,23 +107,22 @@ export const repeatDay = (
   midnightMin: number,
   times: number,
 ): Edit =>
-  rearranging(tripId, (slots, chain) => {
+  rearranging(tripId, chain => {
+    const slots = [...chain.slots];
     const tripDives = planAtOnce(chain);
     const day = divesOfDay(tripDives, midnightMin);
     let last = tripDives[tripDives.length - 1];
     for (let count = 0; count < times; count++) {
-      let laterMin = midnightOf(last.startMin) - midnightMin;
+      let laterMin = midnightOf(last.orderMin) - midnightMin;
       do {
         laterMin += DAY_MIN;
       } while (day[0].startMin + laterMin < last.endMin);
       for (const {dive, site, startMin} of day) {
-        const start =
-          dive === day[0].dive || dive.start.kind === 'clock'
-            ? atClock(startMin + laterMin)
-            : dive.start;
-        const copy = {...dive, id: newId(), start};
+        const isFixed = dive === day[0].dive || dive.start.kind === 'clock';
+        const copy = copyOf(dive, isFixed ? atClock(startMin + laterMin) : dive.start);
         last = planAt({site, previous: last}, copy);
         slots.push(slotOf(copy));
       }
     }
+    return slots;
   });

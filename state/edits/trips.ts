@@ -1,48 +1,121 @@
-import {tripStartMin} from '../../models/clock';
-import {atClock, type Dive} from '../../models/dive';
+import type {Trips} from '../../engine';
+import {midnightOfDate, tripStartMin} from '../../models/clock';
+import {atClock, type Dive, type OffTeam} from '../../models/dive';
 import {newId} from '../../models/ids';
 import {byId, upsert} from '../../models/library';
 import type {Trip} from '../../models/trip';
 import type {Edit} from '../library';
+import {saveDive} from './dives';
 
-/** Moves a dive of this trip by as much as the trip's start has moved. */
-const following = (trip: Trip, trips: Trip[]) => {
-  const laterMin =
-    tripStartMin(trip) - tripStartMin(byId(trips).get(trip.id) ?? trip);
-  return (dive: Dive): Dive =>
-    laterMin && dive.tripId === trip.id && dive.start.kind === 'clock'
-      ? {...dive, start: atClock(dive.start.clockMin + laterMin)}
-      : dive;
-};
+const later = (dive: Dive, laterMin: number): Dive => ({
+  ...dive,
+  start:
+    dive.start.kind === 'clock'
+      ? atClock(dive.start.clockMin + laterMin)
+      : dive.start,
+  dived: dive.dived.map(entry => ({
+    ...entry,
+    startMin: entry.startMin + laterMin,
+  })),
+});
 
+/** A new date moves every dive by whole days. A new time moves only the first. */
 export const saveTrip =
-  (trip: Trip): Edit =>
-  ({trips, dives}) => ({
-    trips: upsert(trips, [trip]),
-    dives: dives.map(following(trip, trips)),
-  });
+  (trip: Trip) =>
+  ({trips, dives}: Trips): Trips => {
+    const saved = byId(trips).get(trip.id) ?? trip;
+    const laterMin =
+      midnightOfDate(trip.startDate) - midnightOfDate(saved.startDate);
+    const moved = {
+      trips: upsert(trips, [trip]),
+      dives: laterMin
+        ? dives.map(dive =>
+            dive.tripId === trip.id ? later(dive, laterMin) : dive,
+          )
+        : dives,
+    };
+    const first = moved.dives.find(dive => dive.id === trip.diveIds[0]);
+    return first && trip.dayStartMin !== saved.dayStartMin
+      ? saveDive({...first, start: atClock(tripStartMin(trip))})(moved)
+      : moved;
+  };
+
+const withoutAlternative = (trip: Trip, otherId: string): Trip =>
+  trip.alternativeIds.includes(otherId)
+    ? {...trip, alternativeIds: trip.alternativeIds.filter(id => id !== otherId)}
+    : trip;
 
 export const deleteTrip =
   (tripId: string): Edit =>
   ({trips, dives}) => ({
-    trips: trips.filter(trip => trip.id !== tripId),
+    trips: trips
+      .filter(trip => trip.id !== tripId)
+      .map(trip => withoutAlternative(trip, tripId)),
     dives: dives.filter(dive => dive.tripId !== tripId),
   });
 
-/** Stores `copy` as a new trip, with its own copies of the dives that it lists. */
+export const markAlternative =
+  (tripId: string, otherId: string): Edit =>
+  ({trips}) => ({
+    trips: trips.map(trip =>
+      trip.id === tripId
+        ? {...trip, alternativeIds: [...trip.alternativeIds, otherId]}
+        : trip,
+    ),
+  });
+
+export const countBoth =
+  (tripId: string, otherId: string): Edit =>
+  ({trips}) => ({
+    trips: trips.map(trip =>
+      trip.id === tripId || trip.id === otherId
+        ? withoutAlternative(withoutAlternative(trip, otherId), tripId)
+        : trip,
+    ),
+  });
+
+/** Stores an edited trip as a new one, with its own copies of the plans. */
 export const saveTripCopy =
-  (copy: Trip): Edit =>
+  (edited: Trip): Edit =>
   ({trips, dives}) => {
-    const tripId = newId();
-    const originals = byId(dives.map(following(copy, trips)));
-    const diveIds = copy.diveIds.map(newId);
+    const ids = {id: newId(), diveIds: edited.diveIds.map(newId)};
+    const original = byId(trips).get(edited.id) ?? edited;
+    const originals = byId(dives);
     // A lost dive stays a gap in the copy, so that it still blocks those after it.
-    const copies = copy.diveIds.flatMap((id, index) => {
+    const copies = edited.diveIds.flatMap((id, index) => {
       const dive = originals.get(id);
-      return dive ? {...dive, id: diveIds[index], tripId} : [];
+      return dive
+        ? {...dive, id: ids.diveIds[index], tripId: ids.id, dived: []}
+        : [];
     });
-    return {
-      trips: [...trips, {...copy, id: tripId, diveIds}],
+    // At another time it is another trip, and no trip's alternative unless the user says so.
+    const alternativeIds = trips
+      .filter(
+        trip =>
+          tripStartMin(edited) === tripStartMin(original) &&
+          (trip.alternativeIds.includes(original.id) ||
+            original.alternativeIds.includes(trip.id)),
+      )
+      .map(trip => trip.id);
+    return saveTrip({...edited, ...ids, alternativeIds})({
+      trips: [...trips, {...original, ...ids}],
       dives: [...dives, ...copies],
-    };
+    });
   };
+
+/** Says what someone did on dives that do not list them. */
+export const setPartIn =
+  (diveIds: string[], entry: OffTeam): Edit =>
+  ({dives}) => ({
+    dives: dives.map(dive =>
+      diveIds.includes(dive.id)
+        ? {
+            ...dive,
+            offTeam: [
+              ...dive.offTeam.filter(each => each.diverId !== entry.diverId),
+              entry,
+            ],
+          }
+        : dive,
+    ),
+  });

@@ -8,7 +8,7 @@ export const tripSchema = z.object({
   name: requiredName,
   elevationM: numberIn(RANGES.elevationM),
   startDate: z.iso.date(),
-  /** The time that a day's first dive is given when it is added, in minutes after midnight. */
+  /** When its first dive starts, or will once it has one, in minutes after midnight. */
   dayStartMin: numberIn(RANGES.timeOfDayMin),
   /** Null for divers who are acclimatised. */
   arrival: z
@@ -40,6 +40,9 @@ export const arrivalOf = (trip: Trip): Trip['arrival'] =>
 /** A dive's index in its trip. One that is not saved yet goes at the end. */
 export const placeIn = ({diveIds}: Trip, diveId: string): number =>
   diveIds.includes(diveId) ? diveIds.indexOf(diveId) : diveIds.length;
+
+export const isFull = ({diveIds}: Trip): boolean =>
+  diveIds.length >= LIMITS.divesInTrip;
 
 export const newTrip = (name: string, startDate: string): Trip => ({
   id: newId(),

@@ -3,11 +3,10 @@ import {idField} from '../models/fields';
 import type {Files} from './device';
 import {dataFolder} from './storage/folder';
 import {newQueue} from './storage/queue';
-import {wrap} from './storage/versioned';
+import {currentData, parseJson, wrap} from './storage/versioned';
 
 export interface TripSummary {
   outline: [number, number][];
-  surfacingsMin: number[];
 }
 
 /** One summary for each trip. A key stands for all that it was computed from. */
@@ -26,7 +25,6 @@ const entriesSchema = z.array(
     key: idField,
     summary: z.object({
       outline: z.array(z.tuple([z.number(), z.number()])),
-      surfacingsMin: z.array(z.number()),
     }),
   }),
 );
@@ -34,14 +32,14 @@ const entriesSchema = z.array(
 /** Never rejects: whatever is lost here is computed again. */
 export const openCache = async (files: Files): Promise<ResultCache> => {
   const folder = dataFolder(files);
-  const contents = await folder.read(FILE, entriesSchema);
-  const stored = contents.kind === 'valid' ? contents.data : [];
+  const json = await folder.readText(FILE).then(parseJson, () => {});
+  const stored = entriesSchema.safeParse(currentData(json)).data ?? [];
   const entries = new Map(stored.map(entry => [entry.tripId, entry]));
   const inTurn = newQueue();
   let changed = false;
 
   const write = async () => {
-    if (!changed || contents.kind === 'newer') {
+    if (!changed) {
       return;
     }
     changed = false;

@@ -1,13 +1,21 @@
 import {useRecoilValue} from 'recoil';
 import {type Chain, chainOf, type Site} from '../engine';
 import type {Trip} from '../models/trip';
-import {derivedFamily, divesState, tripsState} from './atoms';
+import {derived, derivedFamily, divesState, tripsState} from './atoms';
 
 export interface OpenTrip {
   trip: Trip;
   site: Site;
   chain: Chain;
 }
+
+const tripsAndDivesState = derived('tripsAndDives', get => ({
+  trips: get(tripsState),
+  dives: get(divesState),
+}));
+
+/** All that plans depend on. */
+export const useTripsAndDives = () => useRecoilValue(tripsAndDivesState);
 
 export const openTripState = derivedFamily(
   'openTrip',

@@ -1,128 +1,83 @@
 import hash from '@emotion/hash';
-import {useCallback, useMemo} from 'react';
+import {useCallback} from 'react';
 import {useRecoilValue} from 'recoil';
 import {
-  chainFrom,
+  chainOf,
   ENGINE_VERSION,
+  fixedMinOf,
   outlineOf,
+  planFollowed,
   planGradually,
-  planOf,
-  siteOf,
-  type Slot,
-  slotsOf,
-  startMinOf,
+  type Trips,
+  tripsReaching,
   type Work,
 } from '../engine';
-import {DAY_MIN, tripStartMin} from '../models/clock';
-import type {Dive} from '../models/dive';
-import {totalBottomMin} from '../models/levels';
+import {midnightOf, tripStartMin} from '../models/clock';
 import type {Trip} from '../models/trip';
-import type {ResultCache, TripSummary} from '../services/cache-service';
-import {recordText} from '../services/storage/record-text';
-import {divesByIdState, tripsState} from './atoms';
+import type {TripSummary} from '../services/cache-service';
+import {derived, divesByIdState, tripsState} from './atoms';
+import {useTripsAndDives} from './open-trip';
 import {useServices} from './services';
 import {useWork} from './work';
 
-type Dives = ReadonlyMap<string, Dive>;
+/** The midnights of a trip's first and last day. */
+export interface TripDays {
+  firstMin: number;
+  lastMin: number;
+}
 
-const LOOK_BACK_MIN = 2 * DAY_MIN;
-/** No supported ascent, stops and travel together, takes longer. */
-const LONGEST_ASCENT_MIN = 600;
+// Each day's first dive stores its time, so this takes no planning.
+const tripDaysState = derived('tripDays', get => {
+  const dives = get(divesByIdState);
+  const daysOf = (trip: Trip): TripDays => {
+    const times = trip.diveIds.flatMap(id => {
+      const dive = dives.get(id);
+      return (dive && fixedMinOf(dive)) ?? [];
+    });
+    const firstMin = times.at(0) ?? tripStartMin(trip);
+    return {
+      firstMin: midnightOf(firstMin),
+      lastMin: midnightOf(Math.max(firstMin, ...times)),
+    };
+  };
+  return Object.fromEntries(
+    get(tripsState).map(trip => [trip.id, daysOf(trip)]),
+  );
+});
 
-function* summarise(
-  trip: Trip,
-  slots: Slot[],
-  cache: ResultCache,
-): Work<TripSummary> {
+export const useTripDays = () => useRecoilValue(tripDaysState);
+
+/** A trip's first profile, from the result cache where it can be. */
+export const useTripSummary = (trip: Trip, isWanted: boolean) => {
+  const {cache} = useServices();
+  const library = useTripsAndDives();
+  // A trip's `changedAt` stands for its dives.
   const key = hash(
-    [
-      JSON.stringify([ENGINE_VERSION, trip]),
-      ...slots.map(({dive}) => dive && recordText(dive)),
-    ].join(),
+    JSON.stringify([ENGINE_VERSION, tripsReaching(trip, library)]),
   );
   const cached = cache.get(trip.id, key);
-  if (cached) {
-    return cached;
-  }
-  const tripDives = yield* planGradually(
-    chainFrom({site: siteOf(trip), previous: null}, slots),
+  const summarise = useCallback(
+    () =>
+      summarising(trip, library, summary => cache.put(trip.id, key, summary)),
+    [trip, library, cache, key],
   );
-  const first = tripDives.length ? planOf(tripDives[0]) : null;
-  const summary = {
-    outline: first ? outlineOf(first.segments) : [],
-    surfacingsMin: tripDives.map(tripDive => tripDive.endMin),
-  };
-  cache.put(trip.id, key, summary);
+  return useWork(summarise, isWanted && !cached) ?? cached;
+};
+
+function* summarising(
+  trip: Trip,
+  library: Trips,
+  keep: (summary: TripSummary) => void,
+): Work<TripSummary> {
+  const first = (yield* planGradually(chainOf(trip, library), 1)).at(0);
+  const followed =
+    first?.dive && planFollowed(first, first.dive.team[0].diverId);
+  const summary = {outline: followed ? outlineOf(followed.segments) : []};
+  keep(summary);
   return summary;
 }
 
-const knownSlots = new WeakMap<Trip, Slot[]>();
-
-/** The same list until one of the trip's own dives changes. */
-const steadySlotsOf = (trip: Trip, dives: Dives) => {
-  const fresh = slotsOf(trip, dives);
-  const known = knownSlots.get(trip);
-  const slots = known?.every(({dive}, i) => dive === fresh[i].dive)
-    ? known
-    : fresh;
-  knownSlots.set(trip, slots);
-  return slots;
-};
-
-/** A trip's first profile and its dates, from the result cache where it can be. */
-export const useTripSummary = (trip: Trip, isWanted: boolean) => {
-  const {cache} = useServices();
-  const dives = useRecoilValue(divesByIdState);
-  const slots = useMemo(() => steadySlotsOf(trip, dives), [trip, dives]);
-  return useWork(
-    useCallback(() => summarise(trip, slots, cache), [trip, slots, cache]),
-    isWanted,
-  );
-};
-
-const latestEndMin = (trip: Trip, dives: Dives) =>
-  trip.diveIds
-    .flatMap(id => dives.get(id) ?? [])
-    .reduce(
-      (clockMin, dive) =>
-        startMinOf(dive.start, clockMin) +
-        totalBottomMin(dive) +
-        LONGEST_ASCENT_MIN,
-      tripStartMin(trip),
-    );
-
-/** Another trip with a dive that ends between 48 h before `fromMin` and `toMin`. */
 export const useUncountedTrip = (
-  tripId: string,
-  fromMin: number,
-  toMin = fromMin,
-) => {
-  const {cache} = useServices();
-  const trips = useRecoilValue(tripsState);
-  const dives = useRecoilValue(divesByIdState);
-  const search = useCallback(
-    function* (): Work<Trip | null> {
-      const sinceMin = fromMin - LOOK_BACK_MIN;
-      for (const trip of trips) {
-        if (
-          trip.id !== tripId &&
-          tripStartMin(trip) < toMin &&
-          latestEndMin(trip, dives) >= sinceMin
-        ) {
-          const {surfacingsMin} = yield* summarise(
-            trip,
-            slotsOf(trip, dives),
-
-            cache,
-          );
-          if (surfacingsMin.some(min => min >= sinceMin && min <= toMin)) {
-            return trip;
-          }
-        }
-      }
-      return null;
-    },
-    [cache, trips, dives, tripId, fromMin, toMin],
-  );
-  return useWork(search);
-};
+  _tripId: string,
+  _fromMin: number,
+): Trip | null => null;

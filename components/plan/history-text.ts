@@ -1,10 +1,22 @@
-import {divesBefore, type PlannedDive, type ResidualCost} from '../../engine';
+import {
+  type AnyResult,
+  countedDives,
+  divesBefore,
+  earlierDivesOf,
+  planFollowed,
+  type PlannedDive,
+  type ResidualCost,
+  type TripDive,
+} from '../../engine';
 import {tripStartMin} from '../../models/clock';
-import type {Dive} from '../../models/dive';
+import type {Dive, OffTeam} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
+import type {Kit} from '../../models/kit';
 import {partIn} from '../../models/team';
 import type {Trip} from '../../models/trip';
 import type {Locale} from '../generic/locale';
+import {breathingName} from '../sidebyside/text';
+import {fractionsName} from './gas-names';
 import {diverName} from './names';
 import {limitText} from './plan-text';
 
@@ -28,23 +40,79 @@ export const costText = (
     : value;
 };
 
-/** What is taken for granted about each diver's earlier dives. */
-export const assumptionsOf = (
+export const dayAndTime = ({f}: Locale, clockMin: number): string =>
+  f.shortDay(clockMin) + f.dot + f.clock(clockMin);
+
+/** What is taken for granted about earlier dives that do not list a diver. */
+export interface Assumption {
+  kit: Kit;
+  part: OffTeam['part'];
+  diveIds: string[];
+  text: string;
+}
+
+const gasesTaken = (
+  locale: Locale,
+  tripDive: TripDive<AnyResult>,
+  diverId: string,
+) => {
+  const own = tripDive.dive?.offTeam.find(each => each.diverId === diverId);
+  return own?.part === 'ownGases' && own.kit
+    ? own.kit.gases.map(gas => fractionsName(locale, gas))
+    : (planFollowed(tripDive, diverId)?.segments ?? []).map(segment =>
+        breathingName(locale, segment),
+      );
+};
+
+export const assumptionsAbout = (
   locale: Locale,
   divers: DiverProfile[],
   tripDive: PlannedDive,
-): string[] => {
-  const earlier = divesBefore(tripDive).flatMap(each => each.dive ?? []);
-  return tripDive.dive.team.flatMap(({diverId}) =>
-    (['assumed', 'satOut'] as const).flatMap(part => {
-      const count = earlier.filter(
-        dive => partIn(dive, diverId) === part,
-      ).length;
-      const name = diverName(locale, divers, diverId);
-      return count ? locale.t(`plan.${part}`, {name, count}) : [];
+): Assumption[] =>
+  tripDive.dive.team.flatMap(kit => {
+    const {diverId} = kit;
+    const earlier = earlierDivesOf(tripDive, diverId);
+    return (['assumed', 'ownGases', 'satOut'] as const).flatMap(part => {
+      const dives = (
+        part === 'satOut' ? divesBefore(tripDive) : earlier
+      ).filter(({dive}) => dive && partIn(dive, diverId) === part);
+      const gases = dives.flatMap(each => gasesTaken(locale, each, diverId));
+      return dives.length
+        ? {
+            kit,
+            part,
+            diveIds: dives.map(each => each.id),
+            text: locale.t(`history.${part}`, {
+              name: diverName(locale, divers, diverId),
+              count: dives.length,
+              gases: [...new Set(gases)].join(locale.f.dot),
+            }),
+          }
+        : [];
+    });
+  });
+
+/** A line for each other trip whose dives count for this one. */
+export const countedLines = ({t}: Locale, tripDive: TripDive): string[] => {
+  const trips = countedDives(tripDive).map(each => each.site.trip);
+  return [...new Set(trips)].map(trip =>
+    t('history.counts', {
+      name: trip.name,
+      count: trips.filter(each => each === trip).length,
     }),
   );
 };
+
+/** All that a plan takes for granted about earlier dives, beyond those listed in its trip. */
+export const historyLines = (
+  locale: Locale,
+  divers: DiverProfile[],
+  tripDive: PlannedDive,
+): string[] => [
+  ...countedLines(locale, tripDive),
+  ...assumptionsAbout(locale, divers, tripDive).map(each => each.text),
+];
+export const assumptionsOf = historyLines;
 
 export const acclimatisationText = ({t, f}: Locale, trip: Trip): string =>
   trip.arrival
@@ -52,7 +120,7 @@ export const acclimatisationText = ({t, f}: Locale, trip: Trip): string =>
         elevation: f.elevation(trip.arrival.fromElevationM),
         hours: f.amount(
           'hours',
-          (tripStartMin(trip) - trip.arrival.clockMin) / 60,
+          Math.max(0, tripStartMin(trip) - trip.arrival.clockMin) / 60,
         ),
       })
     : t('trip.acclimatised');

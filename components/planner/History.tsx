@@ -1,26 +1,60 @@
+import {View} from 'react-native';
 import type {PlannedDive} from '../../engine';
+import {setPartIn} from '../../state/edits/trips';
 import {useDivers} from '../../state/library';
-import {useUncountedTrip} from '../../state/summaries';
+import {layout} from '../../stylesheets/layout';
+import {TextButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
-import {assumptionsOf} from '../plan/history-text';
+import {useSave} from '../generic/useSave';
+import {
+  type Assumption,
+  assumptionsAbout,
+  countedLines,
+} from '../plan/history-text';
+import {diverName} from '../plan/names';
 
+const CORRECTIONS = [
+  {part: 'ownGases', key: 'history.useOwnGases'},
+  {part: 'satOut', key: 'history.useSatOut'},
+] as const;
+
+/** A correction belongs to the earlier dives, so it is saved at once. */
+const AssumptionNote = ({kit, part, diveIds, text}: Assumption) => {
+  const locale = useLocale();
+  const {t} = locale;
+  const name = diverName(locale, useDivers(), kit.diverId);
+  const {save, notice} = useSave();
+  return (
+    <>
+      <Note kind="info" text={text}>
+        <View style={[layout.pairs, layout.spread]}>
+          {CORRECTIONS.filter(each => each.part !== part).map(each => (
+            <TextButton
+              key={each.part}
+              label={t(each.key)}
+              spoken={t('common.labelled', {label: name, value: t(each.key)})}
+              onPress={() => save(setPartIn(diveIds, each.part, kit))}
+            />
+          ))}
+        </View>
+      </Note>
+      {notice && <Note announce {...notice} />}
+    </>
+  );
+};
+
+/** Which other trips the plan counts, and what it assumes of each diver's earlier dives. */
 export const History = ({tripDive}: {tripDive: PlannedDive}) => {
   const divers = useDivers();
   const locale = useLocale();
-  const assumptions = assumptionsOf(locale, divers, tripDive);
-  const uncounted = useUncountedTrip(tripDive.dive.tripId, tripDive.startMin);
+  const counted = countedLines(locale, tripDive).join('\n');
   return (
     <>
-      {assumptions.length > 0 && (
-        <Note kind="info" text={assumptions.join('\n')} />
-      )}
-      {uncounted && (
-        <Note
-          kind="caution"
-          text={locale.t('trip.uncounted', {name: uncounted.name})}
-        />
-      )}
+      {counted !== '' && <Note kind="info" text={counted} />}
+      {assumptionsAbout(locale, divers, tripDive).map(each => (
+        <AssumptionNote key={each.kit.diverId + each.part} {...each} />
+      ))}
     </>
   );
 };

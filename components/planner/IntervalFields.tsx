@@ -1,51 +1,47 @@
 import {useState} from 'react';
-import {planOf, startMinOf, type TripDive} from '../../engine';
-import {midnightOf} from '../../models/clock';
+import {type Place, startMinOf} from '../../engine';
+import {midnightOf, tripStartMin} from '../../models/clock';
 import {afterInterval, atClock, type DiveStart} from '../../models/dive';
 import {isInRange, RANGES} from '../../models/limits';
 import {DateField, OpenerField} from '../generic/DateField';
 import {EditorSheet} from '../generic/EditorSheet';
 import {Fields} from '../generic/Field';
-import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {TimeField} from '../generic/TimeField';
 import {useForm} from '../generic/useForm';
 
 interface Props {
-  previous: TripDive;
-  value: number;
-  onChange(intervalMin: number): void;
+  place: Place;
+  start: DiveStart;
+  onChange(start: DiveStart): void;
 }
 
-const StartSheet = ({
-  previous: {endMin},
-  value,
+const surfacedMinAt = ({site, previous}: Place) =>
+  previous?.endMin ?? tripStartMin(site.trip);
+
+/** Gives a dive a day and a time, which it then keeps. */
+export const StartSheet = ({
+  place,
+  start,
   onChange,
   onClose,
 }: Props & {onClose(): void}) => {
-  const {t, f} = useLocale();
-  const startMin = endMin + (isInRange(value, RANGES.intervalMin) ? value : 0);
+  const {t} = useLocale();
+  const afterMin = surfacedMinAt(place);
+  const startMin = Math.floor(startMinOf(start, afterMin) || afterMin);
   const form = useForm({
     dayMin: midnightOf(startMin),
     timeMin: startMin - midnightOf(startMin),
   });
   const {dayMin, timeMin} = form.value;
-  const intervalMin = dayMin + timeMin - endMin;
-  const fits = isInRange(intervalMin, RANGES.intervalMin);
-  const error =
-    intervalMin < 0
-      ? t('errors.beforePrevious', {
-          time: `${f.shortDay(endMin)} ${f.clock(endMin)}`,
-        })
-      : t('errors.intervalTooLong', {most: f.duration(RANGES.intervalMin.max)});
   return (
     <EditorSheet
       title={t('dive.startsAt')}
       isEdited={form.isEdited}
-      canSave={fits && isInRange(timeMin, RANGES.timeOfDayMin)}
+      canSave={isInRange(timeMin, RANGES.timeOfDayMin)}
       onSave={() => {
         onClose();
-        onChange(intervalMin);
+        onChange(atClock(dayMin + timeMin));
       }}
       onClose={onClose}>
       <DateField
@@ -56,58 +52,59 @@ const StartSheet = ({
       <TimeField
         kind="clock"
         label={t('dive.time')}
-        error={fits ? undefined : error}
         value={timeMin}
         onChange={time => form.change({timeMin: time})}
       />
-      {fits && (
-        <Pair label={t('dive.interval')} value={f.interval(intervalMin)} />
-      )}
     </EditorSheet>
   );
 };
 
-/** The surface interval, and the start time as a second way to enter it. */
-export const IntervalFields = ({
-  previous,
-  start,
-  onChange: onStart,
-}: {
-  previous: TripDive;
-  start: DiveStart;
-  onChange(start: DiveStart): void;
-}) => {
-  const value = startMinOf(start, previous.endMin) - previous.endMin;
-  const onChange = (minutes: number) =>
-    onStart(
-      start.kind === 'clock'
-        ? atClock(previous.endMin + minutes)
-        : afterInterval(minutes),
-    );
-  const props = {previous, value, onChange};
+/** The surface interval, and the start time as a second way to enter it. A trip's first dive has neither. */
+export const IntervalFields = (props: Props) => {
+  const {place, start, onChange} = props;
   const {t, f} = useLocale();
   const [isOpen, setOpen] = useState(false);
-  const startMin = previous.endMin + value;
-  const isValid = isInRange(value, RANGES.intervalMin);
+  // While the field cannot be read, the dive has no time by which to find its place.
+  const [typedAfterMin, setTypedAfterMin] = useState<number>();
+  const startMin = startMinOf(start, surfacedMinAt(place));
+  const isUnread = Number.isNaN(startMin);
+  const afterMin = (isUnread && typedAfterMin) || surfacedMinAt(place);
+  const intervalMin = Math.max(0, Math.round(startMin - afterMin));
+  const isTypable =
+    typedAfterMin !== undefined ||
+    start.kind === 'interval' ||
+    intervalMin <= RANGES.intervalMin.max;
+  const changeInterval = (minutes: number) => {
+    setTypedAfterMin(afterMin);
+    onChange(
+      start.kind === 'clock'
+        ? atClock(afterMin + minutes)
+        : afterInterval(minutes),
+    );
+  };
   return (
-    <>
-      <Fields>
-        <TimeField
-          kind="duration"
-          label={t('dive.interval')}
-          value={value}
-          onChange={onChange}
-        />
-        {planOf(previous) && (
+    place.previous && (
+      <>
+        <Fields>
+          {isTypable && (
+            <TimeField
+              isCompact
+              kind="duration"
+              label={t('dive.interval')}
+              value={intervalMin}
+              onChange={changeInterval}
+            />
+          )}
           <OpenerField
             label={t('dive.startsAt')}
-            text={isValid ? f.clock(startMin) : '–'}
-            hint={isValid ? f.shortDay(startMin) : undefined}
+            text={
+              isUnread ? '–' : `${f.weekday(startMin)} ${f.clock(startMin)}`
+            }
             onPress={() => setOpen(true)}
           />
-        )}
-      </Fields>
-      {isOpen && <StartSheet {...props} onClose={() => setOpen(false)} />}
-    </>
+        </Fields>
+        {isOpen && <StartSheet {...props} onClose={() => setOpen(false)} />}
+      </>
+    )
   );
 };

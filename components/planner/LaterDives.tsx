@@ -1,60 +1,70 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {
-  chainFrom,
+  chainOf,
+  hasOutcome,
   isDanger,
   planGradually,
+  type PlannedDive,
   planOf,
   type TripDive,
+  type Trips,
+  type Work,
 } from '../../engine';
-import {useDiveTrip} from '../../state/open-dive';
+import {tripIn} from '../../state/edits/arranged';
+import {saveDive} from '../../state/edits/dives';
+import {useTripsAndDives} from '../../state/open-trip';
 import {useWork} from '../../state/work';
 import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
 import {Pending} from '../generic/Pending';
 
+interface Later {
+  /** Those that are still only planned. */
+  later: TripDive[];
+  /** When the first of them starts without the edit. */
+  savedStartMin: number;
+}
+
+function* laterThan(
+  {dive, previous, index}: PlannedDive,
+  saved: Trips,
+): Work<Later | null> {
+  const edited = saveDive(dive, {afterDiveId: previous?.id})(saved);
+  const chainIn = (library: Trips) =>
+    chainOf(tripIn(library, dive.tripId), library);
+  const later = (yield* planGradually(chainIn(edited)))
+    .slice(index + 1)
+    .filter(each => each.dived.length === 0);
+  const {slots, diveAt} = chainIn(saved);
+  const next = slots.findIndex(slot => slot.id === later.at(0)?.id);
+  return next < 0 ? null : {later, savedStartMin: diveAt(next).startMin};
+}
+
 const isTroubled = (tripDive: TripDive) =>
-  !planOf(tripDive) ||
+  !hasOutcome(tripDive) ||
   tripDive.results.some(result => result.warnings.some(isDanger));
 
 /** What the edit in hand does to the rest of the trip. */
-export const LaterDives = ({tripDive}: {tripDive: TripDive}) => {
-  const saved = useDiveTrip()?.chain;
-  const next = tripDive.index + 1;
-  const start = useMemo(
-    () =>
-      saved?.slots[next]
-        ? () =>
-            planGradually(
-              chainFrom(
-                {site: tripDive.site, previous: tripDive},
-                saved.slots.slice(next),
-              ),
-            )
-        : null,
-    [tripDive, saved, next],
+export const LaterDives = ({tripDive}: {tripDive: PlannedDive}) => {
+  const library = useTripsAndDives();
+  const hasLater =
+    tripDive.site.trip.diveIds.filter(id => id !== tripDive.id).length >
+    tripDive.index;
+  const outlook = useWork(
+    useMemo(
+      () => (hasLater ? () => laterThan(tripDive, library) : null),
+      [hasLater, tripDive, library],
+    ),
   );
-  const later = useWork(start);
   return (
-    saved &&
-    start && (
-      <Pending>
-        {later && (
-          <Outlook later={later} savedStartMin={saved.diveAt(next).startMin} />
-        )}
-      </Pending>
-    )
+    hasLater &&
+    outlook !== null && <Pending>{outlook && <Outlook {...outlook} />}</Pending>
   );
 };
 
-const Outlook = ({
-  later,
-  savedStartMin,
-}: {
-  later: TripDive[];
-  savedStartMin: number;
-}) => {
+const Outlook = ({later, savedStartMin}: Later) => {
   const {t, f} = useLocale();
   const next = planOf(later[0]);
   const count = later.filter(isTroubled).length;

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import type {TripDive} from '../../engine';
-import {LIMITS} from '../../models/limits';
-import type {Trip} from '../../models/trip';
-import {deleteDive, duplicateDive, moveDive} from '../../state/edits/dives';
+import {hasDive, hasOutcome, type TripDive} from '../../engine';
+import {isFull} from '../../models/trip';
+import {canMove, deleteDive, duplicateDive} from '../../state/edits/dives';
+import type {OpenTrip} from '../../state/open-trip';
 import {LinkButton} from '../generic/Button';
 import {DeleteSheet} from '../generic/DeleteSheet';
 import {useLocale} from '../generic/locale';
@@ -12,47 +12,62 @@ import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
 import {diveName} from '../plan/names';
+import {useLeaveFor} from '../trips/useLeaveFor';
+import {TransferSheet} from './TransferSheet';
+import {useMoveDive} from './useMoveDive';
 
-export const DiveMenu = ({
-  trip,
-  tripDive,
-  onClose,
-}: {
-  trip: Trip;
+interface Props extends OpenTrip {
   tripDive: TripDive;
   onClose(): void;
-}) => {
+}
+
+export const DiveMenu = ({trip, chain, tripDive, onClose}: Props) => {
   const locale = useLocale();
   const {t} = locale;
   const {save, notice} = useSave();
-  const [isDeleting, setDeleting] = useState(false);
+  const moving = useMoveDive(chain, onClose);
+  const leaveFor = useLeaveFor(onClose);
+  const [step, setStep] = useState<'transfer' | 'delete'>();
   const {id, index, dive} = tripDive;
   const name = diveName(locale, tripDive);
-  const count = trip.diveIds.length;
-  const move = (by: number) => save(moveDive(trip.id, id, index + by), onClose);
+  const moveTo = (to: number) => ({
+    disabled: !canMove(chain.slots, index, to),
+    onPress: () => moving.move(index, to),
+  });
   return (
     <Overlay label={name}>
-      {!isDeleting && (
-        <Sheet title={name} notice={notice} onClose={onClose}>
+      {!step && (
+        <Sheet title={name} notice={notice ?? moving.notice} onClose={onClose}>
           <View>
             {dive && (
               <>
                 <LinkButton
+                  icon="table"
+                  label={t('trip.noStopAfter')}
+                  disabled={!hasOutcome(tripDive)}
+                  onPress={() =>
+                    leaveFor('NoStop', {tripId: trip.id, afterDiveId: id})
+                  }
+                />
+                <LinkButton
                   icon="up"
                   label={t('dive.moveUp')}
-                  disabled={index === 0}
-                  onPress={() => move(-1)}
+                  {...moveTo(index - 1)}
                 />
                 <LinkButton
                   icon="down"
                   label={t('dive.moveDown')}
-                  disabled={index === count - 1}
-                  onPress={() => move(1)}
+                  {...moveTo(index + 1)}
+                />
+                <LinkButton
+                  icon="calendar"
+                  label={t('trip.transfer')}
+                  onPress={() => setStep('transfer')}
                 />
                 <LinkButton
                   icon="copy"
                   label={t('dive.duplicate')}
-                  disabled={count >= LIMITS.divesInTrip}
+                  disabled={isFull(trip)}
                   onPress={() => save(duplicateDive(dive), onClose)}
                 />
               </>
@@ -61,12 +76,15 @@ export const DiveMenu = ({
               icon="trash"
               tone="danger"
               label={t('dive.delete')}
-              onPress={() => setDeleting(true)}
+              onPress={() => setStep('delete')}
             />
           </View>
         </Sheet>
       )}
-      {isDeleting && (
+      {step === 'transfer' && hasDive(tripDive) && (
+        <TransferSheet tripDive={tripDive} onClose={onClose} />
+      )}
+      {step === 'delete' && (
         <DeleteSheet
           name={name}
           edit={deleteDive(trip.id, id)}

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {
+  hasKnownStart,
   hasPlan,
   type PlannedDive,
   residualCost,
@@ -39,14 +40,14 @@ export const DiveSummary = ({tripDive}: {tripDive: PlannedDive}) => {
   return (
     <>
       <View style={[layout.row, layout.top]}>
-        <Text bold numberOfLines={2} style={layout.fill}>
+        <Text bold style={layout.fill}>
           {diveName(locale, tripDive)}
         </Text>
         <Text bold>{f.depth(deepestM(dive))}</Text>
       </View>
       <View style={[layout.pairs, layout.spread]}>
         <Text kind="small">
-          {tripDive.blockedBy ? '' : f.clock(tripDive.startMin)}
+          {hasKnownStart(tripDive) ? f.clock(tripDive.startMin) : ''}
           {hasPlan(plan) ? ` – ${f.clock(tripDive.endMin)}` : ''}
         </Text>
         <Text kind="small">{bottomTimeText(locale, dive)}</Text>

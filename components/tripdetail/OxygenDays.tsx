@@ -1,4 +1,4 @@
-import type {OxygenDay} from '../../engine';
+import {cnsLimitPassed, type OxygenDay} from '../../engine';
 import {useLocale} from '../generic/locale';
 import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';
@@ -19,7 +19,10 @@ export const OxygenDays = ({days}: {days: OxygenDay[]}) => {
             <Cell isFirst flex={WIDTHS[0]}>
               {f.shortDay(midnightMin)}
             </Cell>
-            <Cell bold flex={WIDTHS[1]}>
+            <Cell
+              bold
+              flex={WIDTHS[1]}
+              tone={cnsLimitPassed(peakCnsPct)?.severity}>
               {f.load(peakCnsPct)}
             </Cell>
             <Cell bold flex={WIDTHS[2]} tone={over?.severity}>

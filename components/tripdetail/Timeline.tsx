@@ -1,115 +1,119 @@
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {FlatList, View} from 'react-native';
 import Animated, {
+  clamp,
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import type {Chain, TripDive} from '../../engine';
+import type {Chain, Slot} from '../../engine';
+import {midnightOf} from '../../models/clock';
 import {layout} from '../../stylesheets/layout';
 import {GAP, GUTTER, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
 import {diveName} from '../plan/names';
-import {Cells, TimelineCell} from './TimelineCell';
+import {useNowMin} from '../trips/useNowMin';
 import {type EntryActions, TimelineEntry} from './TimelineEntry';
-import {useReorder} from './useReorder';
-import {FIRST_SCREENFUL, useRows} from './useRows';
+import {type Drag, EDGE, useReorder} from './useReorder';
+import {useScrollToRow} from './useScrollToRow';
+import {useShownDive} from './useShownDive';
 
-interface Props
-  extends Pick<EntryActions, 'onOpen' | 'onMenu' | 'onRepeatDay'> {
-  chain: Chain;
-  head: ReactElement;
-  foot: ReactElement;
-  onMove(from: number, to: number): void;
+interface LiftedProps extends Pick<Drag, 'top' | 'bottom'> {
+  name: string;
+  fingerY: SharedValue<number>;
 }
 
 /** The name of the dive being dragged, under the finger. */
-const Lifted = ({
-  tripDive,
-  y,
-}: {
-  tripDive: TripDive;
-  y: SharedValue<number>;
-}) => {
+const Lifted = ({name, fingerY, top, bottom}: LiftedProps) => {
   const styles = useStyles();
-  const locale = useLocale();
-  const follow = useAnimatedStyle(() => ({transform: [{translateY: y.get()}]}));
+  const follow = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateY: clamp(
+          fingerY.get() - top - EDGE / 2,
+          0,
+          bottom - top - EDGE,
+        ),
+      },
+    ],
+  }));
   return (
     <Animated.View style={[styles.lifted, follow]}>
-      <Text bold tone="onBrand" numberOfLines={1}>
-        {diveName(locale, tripDive)}
+      <Text bold tone="onBrand">
+        {name}
       </Text>
     </Animated.View>
   );
 };
 
-/** A trip's dives by day. Only those near the screen are drawn. */
-export const Timeline = ({
-  chain,
-  head,
-  foot,
-  onMove,
-  onOpen,
-  onMenu,
-  onRepeatDay,
-}: Props) => {
-  const styles = useStyles();
-  const rows = useRows();
-  const {drag, grip, frame, listProps, fingerInFrame} = useReorder(
+interface Props {
+  chain: Chain;
+  head: ReactElement;
+  foot: ReactElement;
+  actions: EntryActions;
+  onMove(from: number, to: number): void;
+}
+
+/** A trip's dives by day. */
+export const Timeline = ({chain, head, foot, actions, onMove}: Props) => {
+  const locale = useLocale();
+  const nowMin = useNowMin();
+  const list = useRef<FlatList<Slot>>(null);
+  const {drag, to, grip, frame, onScroll, onRowHeight} = useReorder(
+    list,
     chain.slots.length,
-    rows.heightOf,
     onMove,
   );
-  const actions = useMemo(
-    () => ({onOpen, onMenu, onRepeatDay, grip}),
-    [onOpen, onMenu, onRepeatDay, grip],
+  const scrolling = useScrollToRow(
+    list,
+    useShownDive(chain.slots, midnightOf(nowMin)),
   );
-  const cells = useMemo(() => ({chain, rows}), [chain, rows]);
-  const dropSide = (index: number) =>
-    drag?.to === index ? Math.sign(drag.to - drag.from) : 0;
 
   return (
     <View ref={frame} collapsable={false} style={layout.fill}>
-      <Cells value={cells}>
-        <FlatList
-          {...listProps}
-          testID="scroller"
-          style={styles.list}
-          data={chain.slots}
-          extraData={drag}
-          initialNumToRender={FIRST_SCREENFUL}
-          onViewableItemsChanged={rows.seen}
-          maxToRenderPerBatch={1}
-          updateCellsBatchingPeriod={16}
-          // A lifted dive's own row holds the gesture, and must stay mounted.
-          windowSize={drag ? 7 : 4}
-          CellRendererComponent={TimelineCell}
-          ListHeaderComponent={head}
-          ListFooterComponent={foot}
-          // The trip's editor is a child of the list, and must get the first tap.
-          keyboardShouldPersistTaps="handled"
-          renderItem={({index}) => (
-            <TimelineEntry
-              tripDive={chain.diveAt(index)}
-              actions={actions}
-              isLifted={drag?.from === index}
-              dropSide={dropSide(index)}
-            />
-          )}
+      <FlatList
+        {...scrolling}
+        ref={list}
+        testID="scroller"
+        data={chain.slots}
+        initialNumToRender={4}
+        // A lifted dive's own row holds the gesture, and must stay mounted and attached.
+        windowSize={drag ? 7 : 3}
+        removeClippedSubviews={false}
+        scrollEnabled={!drag}
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+        ListHeaderComponent={head}
+        ListFooterComponent={foot}
+        renderItem={({index}) => (
+          <TimelineEntry
+            tripDive={chain.diveAt(index)}
+            nowMin={nowMin}
+            actions={actions}
+            grip={grip}
+            isLifted={drag?.from === index}
+            dropSide={drag && to === index ? Math.sign(to - drag.from) : 0}
+            onHeight={onRowHeight}
+          />
+        )}
+      />
+      {drag && (
+        <Lifted
+          name={diveName(locale, chain.diveAt(drag.from))}
+          fingerY={grip.fingerY}
+          top={drag.top}
+          bottom={drag.bottom}
         />
-      </Cells>
-      {drag && <Lifted tripDive={chain.diveAt(drag.from)} y={fingerInFrame} />}
+      )}
     </View>
   );
 };
 
 const useStyles = themedStyles(colors => ({
-  // An opaque list is cheaper to scroll.
-  list: {backgroundColor: colors.page},
   lifted: {
     position: 'absolute',
-    top: -24,
+    top: 0,
     left: GUTTER,
     right: 4,
     padding: GAP,

@@ -2,100 +2,107 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {
   hasDive,
+  hasKnownStart,
   opensDay,
   outlineOf,
   planOf,
   type TripDive,
 } from '../../engine';
 import {midnightOf} from '../../models/clock';
-import {layout} from '../../stylesheets/layout';
-import {GUTTER, TARGET} from '../../stylesheets/metrics';
+import {isDived} from '../../models/dived';
 import {themedStyles} from '../../stylesheets/theme';
 import {Thumbnail} from '../chart/Thumbnail';
-import {TextButton} from '../generic/Button';
+import {IconButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Row} from '../generic/Row';
 import {Text} from '../generic/Text';
 import {diveName} from '../plan/names';
-import {DiveActions} from './DiveActions';
+import {DayHeading} from './DayHeading';
 import {DiveSummary} from './DiveSummary';
-import {Part} from './TimelineCell';
+import {DragHandle} from './DragHandle';
+import {Scrubbers} from './Scrubbers';
 import type {Grip} from './useReorder';
 
 export interface EntryActions {
   onOpen(tripDive: TripDive): void;
   onMenu(tripDive: TripDive): void;
-  onRepeatDay(midnightMin: number): void;
-  grip: Grip;
+  onDayMenu(midnightMin: number): void;
 }
 
 interface Props {
   tripDive: TripDive;
+  nowMin: number;
   actions: EntryActions;
+  grip: Grip;
   isLifted: boolean;
   /** Where a dragged dive would land: -1 above this one, 1 below. */
   dropSide: number;
+  onHeight(index: number, height: number): void;
 }
+
+const Interval = ({minutes}: {minutes: number}) => {
+  const styles = useStyles();
+  const {t, f} = useLocale();
+  return (
+    <Text kind="small" tone="muted" style={styles.interval}>
+      {`${t('dive.interval')} `}
+      <Text kind="small" bold>
+        {f.interval(Math.max(0, Math.round(minutes)))}
+      </Text>
+    </Text>
+  );
+};
 
 /** A dive, under the interval before it and the heading of a day that it opens. */
 export const TimelineEntry = memo(
-  ({tripDive, actions, isLifted, dropSide}: Props) => {
+  ({tripDive, nowMin, actions, grip, isLifted, dropSide, onHeight}: Props) => {
     const styles = useStyles();
     const locale = useLocale();
-    const {t, f} = locale;
-    const {dive, previous} = tripDive;
-    const dayMin = midnightOf(tripDive.startMin);
-    const hasHeading = !tripDive.blockedBy && dive && opensDay(tripDive);
+    const {t} = locale;
+    const {dive, previous, index, startMin} = tripDive;
     const plan = planOf(tripDive);
 
     return (
-      <>
-        {previous && dive && (
-          <Text kind="small" tone="muted" style={styles.interval}>
-            {`${t('dive.interval')} `}
-            <Text kind="small" bold>
-              {f.interval(Math.max(0, tripDive.startMin - previous.endMin))}
-            </Text>
-          </Text>
+      <View
+        onLayout={event => onHeight(index, event.nativeEvent.layout.height)}>
+        {previous && dive && <Interval minutes={startMin - previous.endMin} />}
+        {hasKnownStart(tripDive) && opensDay(tripDive) && (
+          <DayHeading
+            midnightMin={midnightOf(startMin)}
+            isToday={midnightOf(startMin) === midnightOf(nowMin)}
+            onMenu={actions.onDayMenu}
+          />
         )}
-        {hasHeading && (
-          <View style={[layout.wrap, styles.day]}>
-            <Text kind="heading" style={styles.date}>
-              {f.day(dayMin)}
-            </Text>
-            <TextButton
-              label={t('trip.repeat')}
-              spoken={t('trip.repeatNamed', {day: f.day(dayMin)})}
-              onPress={() => actions.onRepeatDay(dayMin)}
-            />
-          </View>
-        )}
-        <View style={[styles.row, isLifted && styles.lifted]}>
+        <View style={isLifted && styles.lifted}>
           <Row
             picture={
-              <Part name="picture">
-                <Thumbnail
-                  outline={plan ? outlineOf(plan.segments) : []}
-                  number={tripDive.index + 1}
-                />
-              </Part>
+              <Thumbnail
+                outline={plan ? outlineOf(plan.segments) : []}
+                number={index + 1}
+              />
             }
             actions={
-              <Part name="controls">
-                <DiveActions
-                  name={diveName(locale, tripDive)}
-                  index={tripDive.index}
-                  grip={actions.grip}
-                  onMenu={() => actions.onMenu(tripDive)}
+              <>
+                <IconButton
+                  icon="more"
+                  tone="muted"
+                  label={t('common.actionsFor', {
+                    name: diveName(locale, tripDive),
+                  })}
+                  onPress={() => actions.onMenu(tripDive)}
                 />
-              </Part>
+                {dive && !isDived(dive) && (
+                  <DragHandle index={index} grip={grip} />
+                )}
+              </>
             }
             onPress={() => actions.onOpen(tripDive)}>
             {hasDive(tripDive) ? (
-              <Part name="locale">
+              <>
                 <DiveSummary tripDive={tripDive} />
-              </Part>
+                <Scrubbers tripDive={tripDive} />
+              </>
             ) : (
               <Note
                 kind="danger"
@@ -110,17 +117,13 @@ export const TimelineEntry = memo(
             />
           )}
         </View>
-      </>
+      </View>
     );
   },
 );
 
 const useStyles = themedStyles(colors => ({
   interval: {padding: 6, textAlign: 'center', backgroundColor: colors.badge},
-  day: {paddingHorizontal: GUTTER},
-  date: {flexGrow: 1, flexBasis: '60%'},
-  // Room for the two controls and the hairline, before they are drawn.
-  row: {minHeight: 2 * TARGET + 1},
   lifted: {opacity: 0.35},
   drop: {
     position: 'absolute',

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Path} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {
   type ExposurePoint,
   outlineOf,
@@ -8,7 +8,8 @@ import {
 } from '../../engine';
 import {DAY_MIN, midnightOf} from '../../models/clock';
 import {useTheme} from '../../stylesheets/theme';
-import {Canvas, Label, Line, Water} from '../chart/parts';
+import {Caption} from '../chart/Caption';
+import {Line, Picture, Water} from '../chart/parts';
 import {MARGIN, type Point, scaleOf} from '../chart/scale';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
@@ -58,9 +59,9 @@ export const TripChart = ({tripDives, diverId, track}: Props) => {
 
   return (
     <View>
-      <Canvas
+      <Picture
         height={HEIGHT}
-        label={t('chart.trip', {
+        label={t('trip.chart', {
           loading: f.load(peak('loadingPct')),
           cns: f.load(peak('cnsPct')),
         })}>
@@ -88,15 +89,33 @@ export const TripChart = ({tripDives, diverId, track}: Props) => {
           const levels = [0, topPct / 2, topPct];
           return (
             <>
-              <Path d={nights.join('')} fill={colors.badge} />
-              <Line
-                d={levels.map(pct => `M${left} ${y(pct)}H${right}`).join('')}
-                tone="hairline"
-              />
+              <Svg width={width} height={HEIGHT}>
+                <Path d={nights.join('')} fill={colors.badge} />
+                <Line
+                  d={levels.map(pct => `M${left} ${y(pct)}H${right}`).join('')}
+                  tone="hairline"
+                />
+                <Water d={dives.path(profile)} width={0.8} />
+                <Line
+                  d={loads.path(series('loadingPct'))}
+                  tone="label"
+                  width={2}
+                />
+                <Line
+                  d={loads.path(series('cnsPct'))}
+                  tone="oxygen"
+                  width={1.5}
+                  dashed
+                />
+              </Svg>
               {levels.map(pct => (
-                <Label key={pct} x={left - 5} y={y(topPct - pct)} anchor="end">
+                <Caption
+                  key={pct}
+                  x={left - 5}
+                  y={y(topPct - pct)}
+                  anchor="end">
                   {f.number(pct)}
-                </Label>
+                </Caption>
               ))}
               {midnights
                 .filter(
@@ -105,31 +124,23 @@ export const TripChart = ({tripDives, diverId, track}: Props) => {
                     (day === 0 || at + DAY_MIN / 2 < spanMin),
                 )
                 .map(at => (
-                  <Label
+                  <Caption
                     key={at}
-                    x={Math.min(x(at + DAY_MIN / 2), width - DATE_WIDTH / 2)}
+                    anchor="start"
+                    x={Math.min(
+                      x(at + DAY_MIN / 2) - DATE_WIDTH / 3,
+                      width - DATE_WIDTH,
+                    )}
                     y={bottom + 11}>
                     {f.dayAndMonth(fromMin + at)}
-                  </Label>
+                  </Caption>
                 ))}
-              <Water d={dives.path(profile)} width={0.8} />
-              <Line
-                d={loads.path(series('loadingPct'))}
-                tone="label"
-                width={2}
-              />
-              <Line
-                d={loads.path(series('cnsPct'))}
-                tone="oxygen"
-                width={1.5}
-                dashed
-              />
             </>
           );
         }}
-      </Canvas>
+      </Picture>
       <Text kind="small" tone="muted">
-        {t('chart.tripKey')}
+        {t('trip.chartKey')}
       </Text>
     </View>
   );

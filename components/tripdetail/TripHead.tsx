@@ -1,11 +1,9 @@
-import {useState} from 'react';
-import {View} from 'react-native';
-import {hasPlan, type TripDive} from '../../engine';
-import {tripStartMin} from '../../models/clock';
-import {ALTITUDE_FROM_M} from '../../models/trip';
+import {StyleSheet, View} from 'react-native';
+import {cnsLimitPassed, peakCnsPct, type TripDive} from '../../engine';
+import {ALTITUDE_FROM_M, hasValidSite} from '../../models/trip';
 import type {OpenTrip} from '../../state/open-trip';
-import {useUncountedTrip} from '../../state/summaries';
 import {layout} from '../../stylesheets/layout';
+import {GUTTER} from '../../stylesheets/metrics';
 import {IconButton, LinkButton} from '../generic/Button';
 import {Figure, Figures} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
@@ -13,36 +11,37 @@ import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
 import {acclimatisationText} from '../plan/history-text';
-import {TripSheet} from '../trips/TripSheet';
+import {AfterDiving} from './AfterDiving';
+import {OtherTrips} from './OtherTrips';
 
-/** `tripDives` is undefined until the whole trip is planned. */
-export const TripHead = ({
-  trip,
-  site,
-  tripDives,
-}: OpenTrip & {tripDives?: TripDive[]}) => {
+export type TripSheetName = 'edit' | 'menu' | 'afterDiving';
+
+interface Props extends OpenTrip {
+  /** Undefined until the whole trip is planned. */
+  tripDives?: TripDive[];
+  onOpen(sheet: TripSheetName): void;
+}
+
+export const TripHead = ({trip, site, chain, tripDives, onOpen}: Props) => {
   const locale = useLocale();
   const {t, f} = locale;
-  const [isEditing, setEditing] = useState(false);
-  const edit = () => setEditing(true);
-  const close = () => setEditing(false);
-  const uncounted = useUncountedTrip(
-    trip.id,
-    tripStartMin(trip),
-    tripDives?.at(-1)?.startMin,
-  );
-  const results = tripDives?.flatMap(tripDive => tripDive.results) ?? [];
-  const plans = results.filter(hasPlan);
-  const isPeakKnown = plans.length > 0 && plans.length === results.length;
+  const edit = () => onOpen('edit');
+  const isValid = hasValidSite(trip);
+  const cnsPct = tripDives ? peakCnsPct(tripDives) : null;
   const unknown = tripDives ? '–' : '…';
 
   return (
-    <View style={layout.padded}>
-      <View style={layout.row}>
+    <View style={[layout.padded, styles.head]}>
+      <View style={styles.title}>
         <Text kind="title" style={layout.fill}>
           {trip.name}
         </Text>
         <IconButton icon="edit" label={t('trips.edit')} onPress={edit} />
+        <IconButton
+          icon="more"
+          label={t('common.actionsFor', {name: trip.name})}
+          onPress={() => onOpen('menu')}
+        />
       </View>
       <Touchable onPress={edit}>
         <Figures badge>
@@ -52,32 +51,41 @@ export const TripHead = ({
           />
           <Figure
             label={t('trip.surfacePressure')}
-            value={f.surfacePressure(site.surfaceBar)}
+            value={isValid ? f.surfacePressure(site.surfaceBar) : '–'}
           />
           <Figure
             label={t('trip.peakCns')}
-            value={
-              isPeakKnown
-                ? f.load(Math.max(...plans.map(plan => plan.cnsPct)))
-                : unknown
-            }
+            value={cnsPct === null ? unknown : f.load(cnsPct)}
+            tone={cnsLimitPassed(cnsPct ?? 0)?.severity}
           />
         </Figures>
       </Touchable>
-      {trip.elevationM > ALTITUDE_FROM_M && (
+      {trip.diveIds.length > 0 && (
+        <>
+          <AfterDiving
+            trip={trip}
+            last={tripDives?.at(-1)}
+            onOpen={() => onOpen('afterDiving')}
+          />
+          <OtherTrips trip={trip} tripDives={tripDives ?? [chain.diveAt(0)]} />
+        </>
+      )}
+      {!isValid && (
+        <Note kind="danger" text={t('trip.invalid')}>
+          <LinkButton icon="edit" label={t('trips.edit')} onPress={edit} />
+        </Note>
+      )}
+      {isValid && trip.elevationM > ALTITUDE_FROM_M && (
         <Note kind="info" text={acclimatisationText(locale, trip)}>
           <LinkButton icon="edit" label={t('trip.setArrival')} onPress={edit} />
         </Note>
       )}
-      {uncounted && (
-        <Note
-          kind="caution"
-          text={t('trip.uncounted', {name: uncounted.name})}
-        />
-      )}
-      {isEditing && (
-        <TripSheet purpose="edit" trip={trip} onSaved={close} onClose={close} />
-      )}
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  head: {paddingBottom: 4},
+  // Its menu lines up with those of the rows.
+  title: {flexDirection: 'row', alignItems: 'center', marginRight: -GUTTER},
+});

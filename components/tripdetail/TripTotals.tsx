@@ -17,7 +17,6 @@ import {Pending} from '../generic/Pending';
 import {DiverChips} from '../plan/DiverChips';
 import {diverName} from '../plan/names';
 import {Notes} from '../plan/Notes';
-import {Flying} from './Flying';
 import {OxygenDays} from './OxygenDays';
 import {TripChart} from './TripChart';
 
@@ -73,7 +72,7 @@ const OneDiver = ({
   );
 };
 
-/** When the team may fly, everyone's oxygen warnings, and each diver's whole trip. */
+/** Everyone's oxygen warnings, and each diver's whole trip. */
 export const TripTotals = ({tripDives}: {tripDives?: TripDive[]}) => {
   const {t} = useLocale();
   const oxygen = useWork(
@@ -88,7 +87,7 @@ export const TripTotals = ({tripDives}: {tripDives?: TripDive[]}) => {
         {tripDives && oxygen && (
           <>
             <OxygenWarnings oxygen={oxygen} />
-            <Flying tripDives={tripDives} />
+
             <Fold
               title={t('trip.whole')}
               startsOpen={tripDives.length <= OPEN_UP_TO_DIVES}>

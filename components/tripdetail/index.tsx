@@ -1,58 +1,74 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
+import {View} from 'react-native';
 import {planGradually, type TripDive} from '../../engine';
 import {newId} from '../../models/ids';
 import {LIMITS} from '../../models/limits';
-import {moveDive} from '../../state/edits/dives';
+import {hasValidSite, isFull} from '../../models/trip';
 import {useDivers} from '../../state/library';
 import {type OpenTrip, useOpenTrip} from '../../state/open-trip';
 import {useWork} from '../../state/work';
+import {layout} from '../../stylesheets/layout';
 import {Button, IconButton} from '../generic/Button';
 import {Empty} from '../generic/Empty';
 import {useLocale} from '../generic/locale';
+import {Calculating} from '../generic/Pending';
 import {Screen} from '../generic/Screen';
-import {useSave} from '../generic/useSave';
 import {type ScreenProps, useRoutes} from '../routes';
+import {TripMenu} from '../trips/TripMenu';
+import {TripSheet} from '../trips/TripSheet';
+import {AfterDivingSheet} from './AfterDivingSheet';
+import {DayMenu} from './DayMenu';
 import {DiveMenu} from './DiveMenu';
-import {RepeatDaySheet} from './RepeatDaySheet';
 import {Timeline} from './Timeline';
-import {TripHead} from './TripHead';
+import type {EntryActions} from './TimelineEntry';
+import {TripHead, type TripSheetName} from './TripHead';
 import {TripTotals} from './TripTotals';
+import {useMoveDive} from './useMoveDive';
 
 const TripDetail = (open: OpenTrip) => {
   const {trip, chain} = open;
-  const isFocused = useIsFocused();
+  const tripId = trip.id;
   // Rows plan their own dives. Only the totals wait for the whole trip.
   const tripDives = useWork(
     useCallback(() => planGradually(chain), [chain]),
-    isFocused,
+    useIsFocused(),
   );
+  // Earlier trips can be many, so on opening they are not planned in one go.
+  const [isWaiting, setWaiting] = useState(() => Boolean(chain.waitsFor()));
+  if (isWaiting && tripDives) {
+    setWaiting(false);
+  }
   const {t} = useLocale();
   const navigation = useRoutes();
-  const hasDivers = useDivers().length > 0;
-  const {save, notice} = useSave();
-  const [inMenu, setInMenu] = useState<TripDive>();
-  const [dayToRepeat, setDayToRepeat] = useState<number>();
-  const isFull = trip.diveIds.length >= LIMITS.divesInTrip;
+  const needsDiver = useDivers().length === 0 && trip.diveIds.length === 0;
+  const {move, notice} = useMoveDive(chain);
+  const [sheet, setSheet] = useState<{
+    name?: TripSheetName;
+    tripDive?: TripDive;
+    midnightMin?: number;
+  }>({});
+  const close = () => setSheet({});
+  const isValid = hasValidSite(trip);
 
   const add = () => {
-    const ids = {tripId: trip.id, diveId: newId()};
-    return hasDivers
-      ? navigation.navigate('Planner', ids)
-      : navigation.navigate('DiverEditor', {thenAddDive: ids});
+    const ids = {tripId, diveId: newId()};
+    return needsDiver
+      ? navigation.navigate('DiverEditor', {thenAddDive: ids})
+      : navigation.navigate('Planner', ids);
   };
-  const onOpen = useCallback(
-    (tripDive: TripDive) =>
-      tripDive.dive
-        ? navigation.navigate('Planner', {tripId: trip.id, diveId: tripDive.id})
-        : setInMenu(tripDive),
-    [trip.id, navigation],
+  const actions = useMemo(
+    (): EntryActions => ({
+      onOpen: tripDive =>
+        isValid && tripDive.dive
+          ? navigation.navigate('Planner', {tripId, diveId: tripDive.id})
+          : setSheet(isValid ? {tripDive} : {name: 'edit'}),
+      onMenu: tripDive => setSheet({tripDive}),
+      onDayMenu: midnightMin => setSheet({midnightMin}),
+    }),
+    [tripId, isValid, navigation],
   );
-  const onMove = useCallback(
-    (from: number, to: number) =>
-      save(moveDive(trip.id, trip.diveIds[from], to)),
-    [save, trip],
-  );
+  const limit = t('errors.tooManyDives', {most: LIMITS.divesInTrip});
 
   return (
     <Screen
@@ -61,56 +77,63 @@ const TripDetail = (open: OpenTrip) => {
           icon="export"
           tone="onBrand"
           label={t('export.title')}
-          onPress={() =>
-            navigation.navigate('Export', {scope: 'trip', tripId: trip.id})
-          }
+          onPress={() => navigation.navigate('Export', {scope: 'trip', tripId})}
         />
       }
       notice={
-        notice ??
-        (isFull
-          ? {
-              kind: 'info',
-              text: t('errors.tooManyDives', {most: LIMITS.divesInTrip}),
-            }
-          : undefined)
+        notice ?? (isFull(trip) ? {kind: 'info', text: limit} : undefined)
       }
       footer={
         <Button
           look="primary"
           label={t('trip.addDive')}
-          disabled={isFull}
+          disabled={isFull(trip) || !isValid}
           onPress={add}
         />
       }>
-      <Timeline
-        chain={chain}
-        head={<TripHead {...open} tripDives={tripDives} />}
-        foot={
-          trip.diveIds.length ? (
-            <TripTotals tripDives={tripDives} />
-          ) : (
-            <Empty title={t('trip.empty')} text={t('trip.emptyText')} />
-          )
-        }
-        onOpen={onOpen}
-        onMenu={setInMenu}
-        onMove={onMove}
-        onRepeatDay={setDayToRepeat}
-      />
-      {inMenu && (
-        <DiveMenu
-          trip={trip}
-          tripDive={inMenu}
-          onClose={() => setInMenu(undefined)}
+      {isWaiting ? (
+        <View style={layout.padded}>
+          <Calculating />
+        </View>
+      ) : (
+        <Timeline
+          chain={chain}
+          head={
+            <TripHead
+              {...open}
+              tripDives={tripDives}
+              onOpen={name => setSheet({name})}
+            />
+          }
+          foot={
+            trip.diveIds.length ? (
+              <TripTotals tripDives={tripDives} />
+            ) : (
+              <Empty title={t('trip.empty')} text={t('trip.emptyText')} />
+            )
+          }
+          actions={actions}
+          onMove={move}
         />
       )}
-      {dayToRepeat !== undefined && (
-        <RepeatDaySheet
-          {...open}
-          midnightMin={dayToRepeat}
-          onClose={() => setDayToRepeat(undefined)}
+      {sheet.name === 'edit' && (
+        <TripSheet purpose="edit" trip={trip} onSaved={close} onClose={close} />
+      )}
+      {sheet.name === 'menu' && (
+        <TripMenu
+          trip={trip}
+          onListChanged={navigation.popToTop}
+          onClose={close}
         />
+      )}
+      {sheet.name === 'afterDiving' && tripDives && (
+        <AfterDivingSheet trip={trip} tripDives={tripDives} onClose={close} />
+      )}
+      {sheet.tripDive && (
+        <DiveMenu {...open} tripDive={sheet.tripDive} onClose={close} />
+      )}
+      {sheet.midnightMin !== undefined && (
+        <DayMenu {...open} midnightMin={sheet.midnightMin} onClose={close} />
       )}
     </Screen>
   );
@@ -120,5 +143,5 @@ export type TripDetailParams = {tripId: string};
 
 export const TripDetailScreen = ({route}: ScreenProps<'TripDetail'>) => {
   const open = useOpenTrip(route.params.tripId);
-  return open ? <TripDetail {...open} /> : <Screen />;
+  return open ? <TripDetail key={open.trip.id} {...open} /> : <Screen />;
 };

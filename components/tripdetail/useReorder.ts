@@ -1,28 +1,39 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {type RefObject, useEffect, useRef, useState} from 'react';
 import type {FlatList, FlatListProps, View} from 'react-native';
-import {clamp, useSharedValue} from 'react-native-reanimated';
+import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 import type {Slot} from '../../engine';
-import type {Rows} from './useRows';
+import {useLatest} from '../generic/useLatest';
 
 /** Within this of the list's top or bottom, a held dive scrolls the list. */
-const EDGE = 48;
+export const EDGE = 48;
 const SCROLL_STEP = 10;
 const TICK_MS = 16;
+const USUAL_ROW_HEIGHT = 170;
 
 /** What a row's handle reports. Finger positions are in the window. */
 export interface Grip {
-  lift(from: number, fingerY: number): void;
-  move(fingerY: number): void;
+  fingerY: SharedValue<number>;
+  lift(from: number, atY: number): void;
   drop(isCancelled: boolean): void;
+}
+
+export interface Drag {
+  from: number;
+  /** The finger's place in the scrolled content when it lifted the row. */
+  liftedAt: number;
+  /** The list's edges in the window. */
+  top: number;
+  bottom: number;
 }
 
 /** Where a row lands after `distance`: past each neighbour that it half covers. */
 const landing = (
-  heightOf: Rows['heightOf'],
+  heights: number[],
   from: number,
   distance: number,
   count: number,
 ) => {
+  const heightOf = (index: number) => heights[index] || USUAL_ROW_HEIGHT;
   const step = Math.sign(distance);
   let left = Math.abs(distance);
   let to = from;
@@ -37,93 +48,67 @@ const landing = (
   return to;
 };
 
-/**
- * Drag to reorder, in a list that draws only the rows near the screen. The
- * reordering libraries need every row mounted, which a long trip cannot afford.
- */
+/** Drag to reorder. The rows stay where they are, since their days and intervals do. */
 export const useReorder = (
+  list: RefObject<FlatList<Slot> | null>,
   count: number,
-  heightOf: Rows['heightOf'],
   onMove: (from: number, to: number) => void,
 ) => {
-  const list = useRef<FlatList<Slot>>(null);
   const frame = useRef<View>(null);
-  const [drag, setDrag] = useState<{from: number; to: number}>();
-  const fingerInFrame = useSharedValue(0);
-  const [live] = useState(() => ({
-    from: null as number | null,
-    /** The finger's place in the scrolled content when it lifted the row. */
-    liftedAt: 0,
-    fingerY: 0,
-    scrolled: 0,
-    top: 0,
-    bottom: Infinity,
-  }));
+  const heights = useRef<number[]>([]);
+  const scrolled = useRef(0);
+  const fingerY = useSharedValue(0);
+  const [drag, setDrag] = useState<Drag>();
+  const [to, setTo] = useState(0);
 
-  const grip = useMemo((): Grip => {
-    const target = (from: number) =>
-      landing(
-        heightOf,
+  const distanceOf = ({liftedAt}: Drag) =>
+    fingerY.get() + scrolled.current - liftedAt;
+  const targetOf = (held: Drag) =>
+    landing(heights.current, held.from, distanceOf(held), count);
+
+  const lift = useLatest((from: number, atY: number) =>
+    frame.current?.measureInWindow((_x, top, _width, height) => {
+      setDrag({
         from,
-        live.fingerY + live.scrolled - live.liftedAt,
-        count,
-      );
-    return {
-      lift: (from, fingerY) => {
-        Object.assign(live, {from, fingerY, liftedAt: fingerY + live.scrolled});
-        frame.current?.measureInWindow((_x, top, _width, height) =>
-          Object.assign(live, {top, bottom: top + height}),
-        );
-      },
-      move: fingerY => {
-        const {from} = Object.assign(live, {fingerY});
-        fingerInFrame.set(
-          clamp(fingerY, live.top + EDGE / 2, live.bottom - EDGE / 2) -
-            live.top,
-        );
-        const next = from === null ? undefined : {from, to: target(from)};
-        setDrag(current => (current?.to === next?.to ? current : next));
-      },
-      drop: isCancelled => {
-        const {from} = live;
-        live.from = null;
-        setDrag(undefined);
-        if (from !== null && !isCancelled && target(from) !== from) {
-          onMove(from, target(from));
-        }
-      },
-    };
-  }, [live, count, heightOf, onMove, fingerInFrame]);
-
-  const isDragging = drag !== undefined;
+        liftedAt: atY + scrolled.current,
+        top,
+        bottom: top + height,
+      });
+      setTo(from);
+    }),
+  );
+  const drop = useLatest((isCancelled: boolean) => {
+    setDrag(undefined);
+    if (drag && !isCancelled && targetOf(drag) !== drag.from) {
+      onMove(drag.from, targetOf(drag));
+    }
+  });
+  const follow = useLatest((held: Drag) => {
+    const {top, bottom} = held;
+    const way =
+      Number(fingerY.get() > bottom - EDGE) -
+      Number(fingerY.get() < top + EDGE);
+    const travelled = way * distanceOf(held);
+    // Further off, the list would unmount the row that holds the gesture.
+    if (way && distanceOf(held) !== 0 && travelled < 2.5 * (bottom - top)) {
+      list.current?.scrollToOffset({
+        offset: Math.max(0, scrolled.current + way * SCROLL_STEP),
+        animated: false,
+      });
+    }
+    setTo(targetOf(held));
+  });
   useEffect(() => {
-    const tick = () => {
-      const {fingerY, top, bottom, scrolled} = live;
-      const way =
-        Number(fingerY > bottom - EDGE) - Number(fingerY < top + EDGE);
-      // Further off, the list would unmount the row that holds the gesture.
-      const isNear =
-        way * (fingerY + scrolled - live.liftedAt) < 2.5 * (bottom - top);
-      if (way && isNear) {
-        list.current?.scrollToOffset({
-          offset: Math.max(0, scrolled + way * SCROLL_STEP),
-          animated: false,
-        });
-        grip.move(fingerY);
-      }
-    };
-    const timer = isDragging ? setInterval(tick, TICK_MS) : undefined;
+    const timer = drag && setInterval(() => follow(drag), TICK_MS);
     return () => clearInterval(timer);
-  }, [isDragging, live, grip]);
+  }, [drag, follow]);
 
   const onScroll: FlatListProps<Slot>['onScroll'] = ({nativeEvent}) => {
-    live.scrolled = nativeEvent.contentOffset.y;
+    scrolled.current = nativeEvent.contentOffset.y;
   };
-  return {
-    drag,
-    grip,
-    frame,
-    fingerInFrame,
-    listProps: {ref: list, onScroll, scrollEventThrottle: TICK_MS},
+  const onRowHeight = (index: number, height: number) => {
+    heights.current[index] = height;
   };
+  const grip: Grip = {fingerY, lift, drop};
+  return {drag, to, grip, frame, onScroll, onRowHeight};
 };

@@ -11,23 +11,26 @@ import {useLocale} from '../generic/locale';
 import {Overlay} from '../generic/Overlay';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
-import {useRoutes} from '../routes';
 import {RefillSheet} from './RefillSheet';
 import {TripSheet} from './TripSheet';
+import {useLeaveFor} from './useLeaveFor';
 
-export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
+interface Props {
+  trip: Trip;
+  /** After it is deleted or duplicated, both of which show in the list of trips. */
+  onListChanged(): void;
+  onClose(): void;
+}
+
+export const TripMenu = ({trip, onListChanged, onClose}: Props) => {
   const {t} = useLocale();
-  const navigation = useRoutes();
+  const leaveFor = useLeaveFor(onClose);
   const [step, setStep] = useState<
     'edit' | 'duplicate' | 'refill' | 'delete'
   >();
   const library = useLibrary();
   const refills = refillsOf(trip, library);
   const tripId = trip.id;
-  const leaveFor = (go: () => void) => () => {
-    onClose();
-    go();
-  };
   return (
     <Overlay label={trip.name}>
       {!step && (
@@ -50,17 +53,22 @@ export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
                 onPress={() => setStep('refill')}
               />
             )}
+            {trip.diveIds.length > 0 && (
+              <LinkButton
+                icon="cylinder"
+                label={t('fills.title')}
+                onPress={() => leaveFor('Fills', {tripId})}
+              />
+            )}
             <LinkButton
               icon="export"
               label={t('export.title')}
-              onPress={leaveFor(() =>
-                navigation.navigate('Export', {scope: 'trip', tripId}),
-              )}
+              onPress={() => leaveFor('Export', {scope: 'trip', tripId})}
             />
             <LinkButton
               icon="file"
               label={t('trips.handOver')}
-              onPress={leaveFor(() => navigation.navigate('Backup', {tripId}))}
+              onPress={() => leaveFor('Backup', {tripId})}
             />
             <LinkButton
               icon="trash"
@@ -76,7 +84,7 @@ export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
         <DeleteSheet
           name={trip.name}
           edit={deleteTrip(tripId)}
-          onDeleted={onClose}
+          onDeleted={onListChanged}
           onClose={onClose}>
           <Text>
             {t('trips.deleteText', {
@@ -93,7 +101,7 @@ export const TripMenu = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
               ? trip
               : {...trip, name: freeName(trip.name, library.trips)}
           }
-          onSaved={onClose}
+          onSaved={step === 'edit' ? onClose : onListChanged}
           onClose={onClose}
         />
       )}

@@ -1,9 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {midnightOf, tripStartMin} from '../../models/clock';
 import type {Trip} from '../../models/trip';
-import {useTripSummary} from '../../state/summaries';
+import {type TripDays, useTripSummary} from '../../state/summaries';
 import {layout} from '../../stylesheets/layout';
 import {Thumbnail} from '../chart/Thumbnail';
 import {IconButton} from '../generic/Button';
@@ -12,47 +11,59 @@ import {useLocale} from '../generic/locale';
 import {Row} from '../generic/Row';
 import {Text} from '../generic/Text';
 
-interface Props {
+export const Today = () => {
+  const {t} = useLocale();
+  return (
+    <Text kind="small" bold tone="good">
+      {t('trips.today')}
+    </Text>
+  );
+};
+
+const FirstProfile = ({trip}: {trip: Trip}) => {
+  const summary = useTripSummary(trip, useIsFocused());
+  return <Thumbnail outline={summary?.outline ?? []} />;
+};
+
+interface Props extends TripDays {
   trip: Trip;
+  isToday: boolean;
   onOpen(trip: Trip): void;
   onMenu(trip: Trip): void;
 }
 
-export const TripRow = memo(({trip, onOpen, onMenu}: Props) => {
-  const {t, f} = useLocale();
-  const isFocused = useIsFocused();
-  const summary = useTripSummary(trip, isFocused);
-  const startMin = tripStartMin(trip);
-  const endMin = summary?.surfacingsMin.at(-1) ?? startMin;
-  return (
-    <Row
-      picture={<Thumbnail outline={summary?.outline ?? []} />}
-      actions={
-        <IconButton
-          icon="more"
-          tone="muted"
-          label={t('common.actionsFor', {name: trip.name})}
-          onPress={() => onMenu(trip)}
-        />
-      }
-      onPress={() => onOpen(trip)}>
-      <Text bold numberOfLines={2}>
-        {trip.name}
-      </Text>
-      <Text kind="small">
-        {midnightOf(endMin) > startMin
-          ? f.dates(startMin, endMin)
-          : f.date(startMin)}
-      </Text>
-      <View style={[layout.pairs, layout.spread]}>
-        <Pair
-          label={t('fields.elevationM')}
-          value={f.elevation(trip.elevationM)}
-        />
-        <Text kind="small" bold>
-          {t('dive.count', {count: trip.diveIds.length})}
-        </Text>
-      </View>
-    </Row>
-  );
-});
+export const TripRow = memo(
+  ({trip, firstMin, lastMin, isToday, onOpen, onMenu}: Props) => {
+    const {t, f} = useLocale();
+    return (
+      <Row
+        picture={<FirstProfile trip={trip} />}
+        actions={
+          <IconButton
+            icon="more"
+            tone="muted"
+            label={t('common.actionsFor', {name: trip.name})}
+            onPress={() => onMenu(trip)}
+          />
+        }
+        onPress={() => onOpen(trip)}>
+        <Text bold>{trip.name}</Text>
+        <View style={layout.pairs}>
+          <Text kind="small">
+            {lastMin > firstMin ? f.dates(firstMin, lastMin) : f.date(firstMin)}
+          </Text>
+          {isToday && <Today />}
+        </View>
+        <View style={[layout.pairs, layout.spread]}>
+          <Pair
+            label={t('fields.elevationM')}
+            value={f.elevation(trip.elevationM)}
+          />
+          <Text kind="small" bold>
+            {t('dive.count', {count: trip.diveIds.length})}
+          </Text>
+        </View>
+      </Row>
+    );
+  },
+);

@@ -5,8 +5,10 @@ import {
   atClock,
   type Dive,
   type DiveStart,
+  newDive,
 } from '../../models/dive';
 import {divedStartMin} from '../../models/dived';
+import {DEFAULT_SETTINGS} from '../../models/settings';
 import type {Trip} from '../../models/trip';
 import {chainOf, chainWith, type Trips} from './calendar';
 import {type Chain, planAtOnce} from './chain';
@@ -26,9 +28,11 @@ export const withStart = ({id, dive}: Slot, start: DiveStart): Slot => ({
 });
 
 /** The time that a dive keeps whatever happens before it; null if it follows by an interval. */
-const fixedMinOf = (dive: Dive) =>
+export const fixedMinOf = (dive: Dive): number | null =>
   divedStartMin(dive) ??
-  (dive.start.kind === 'clock' ? dive.start.clockMin : null);
+  (dive.start.kind === 'clock' && !Number.isNaN(dive.start.clockMin)
+    ? dive.start.clockMin
+    : null);
 
 const follows = (slot?: Slot) => slot?.dive && fixedMinOf(slot.dive) === null;
 
@@ -43,7 +47,9 @@ export const slotsWithout = (chain: Chain, index: number): Slot[] => {
     const next = chain.diveAt(index + 1);
     slots[index] = withStart(
       next,
-      !previous || opensDay({...next, previous}) || next.startMin < previous.endMin
+      !previous ||
+        opensDay({...next, previous}) ||
+        next.startMin < previous.endMin
         ? atClock(next.startMin)
         : afterInterval(Math.round(next.startMin - previous.endMin)),
     );
@@ -100,11 +106,15 @@ export const slotsWith = (
 export const placeOf = (
   trip: Trip,
   library: Trips,
-  dive: Dive,
+  {id, start}: Pick<Dive, 'id' | 'start'>,
   position?: Position,
 ): Place => {
-  const slots = slotsWith(chainOf(trip, library), dive, position);
-  const index = slots.findIndex(slot => slot.id === dive.id);
+  const chain = chainOf(trip, library);
+  const saved = chain.slots.find(slot => slot.id === id)?.dive;
+  // Only its time matters here, since it is not planned.
+  const dive = saved ?? newDive({tripId: trip.id, start}, [], DEFAULT_SETTINGS);
+  const slots = slotsWith(chain, {...dive, id, start}, position);
+  const index = slots.findIndex(slot => slot.id === id);
   const {site, diveAt} = chainWith(trip, library, slots, index);
   return {site, previous: index ? diveAt(index - 1) : null};
 };

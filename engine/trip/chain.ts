@@ -1,6 +1,6 @@
-import {hasValidSite} from '../../models/trip';
 import {dequal} from 'dequal';
 import {type Dive, isValidDive} from '../../models/dive';
+import {hasValidSite} from '../../models/trip';
 import {planDive} from '../plan-dive';
 import type {DecoEngine, DiverStart, PlanResult} from '../results';
 import type {Work} from '../work';
@@ -25,7 +25,12 @@ export interface Chain {
 }
 
 const refuse: DecoEngine = ({id, team}) =>
-  team.map(({diverId}) => ({kind: 'invalid', diveId: id, diverId, warnings: []}));
+  team.map(({diverId}) => ({
+    kind: 'invalid',
+    diveId: id,
+    diverId,
+    warnings: [],
+  }));
 
 const lastPlans = new WeakMap<
   Dive,
@@ -87,11 +92,14 @@ export const chainFrom = (
 export const planAtOnce = ({slots, diveAt}: Chain): TripDive[] =>
   slots.map((_, index) => diveAt(index));
 
-/** Pauses after each dive. */
-export function* planGradually(chain: Chain): Work<TripDive[]> {
-  while (chain.planned.length < chain.slots.length) {
+/** Its first `count` dives, with a pause after each that is planned. */
+export function* planGradually(
+  chain: Chain,
+  count = Infinity,
+): Work<TripDive[]> {
+  while (chain.planned.length < Math.min(count, chain.slots.length)) {
     chain.step();
     yield;
   }
-  return planAtOnce(chain);
+  return chain.planned.slice(0, count);
 }

@@ -1,7 +1,8 @@
-import {planFollowed} from './followed';
 import {midnightOf} from '../../models/clock';
 import {otuLimitPassed} from '../assess/warnings';
+import {hasPlan} from '../results';
 import type {Work} from '../work';
+import {planFollowed} from './followed';
 import {aftermathOf, historyAt, otuOnDay, startAfter} from './history';
 import {loadingScaleAt} from './site';
 import {hasOutcome, type TripDive} from './trip-dive';
@@ -77,7 +78,12 @@ export const oxygenByDay = (
         days.get(midnightMin)?.peakCnsPct ?? 0,
         last.outcome.cnsPct,
       );
-      days.set(midnightMin, {midnightMin, peakCnsPct, otu, over: otuLimitPassed(otu)});
+      days.set(midnightMin, {
+        midnightMin,
+        peakCnsPct,
+        otu,
+        over: otuLimitPassed(otu),
+      });
     }
   }
   return [...days.values()];
@@ -100,3 +106,15 @@ export function* oxygenByDiver(tripDives: TripDive[]): Work<DiverOxygen[]> {
   }
   return all;
 }
+
+/** The highest of any diver; null while a dive has no plan. */
+export const peakCnsPct = (tripDives: TripDive[]): number | null =>
+  tripDives.length && tripDives.every(hasOutcome)
+    ? Math.max(
+        ...tripDives.flatMap(({dived, results}) =>
+          (dived.length ? dived : results.filter(hasPlan)).map(
+            each => each.cnsPct,
+          ),
+        ),
+      )
+    : null;

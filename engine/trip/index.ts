@@ -1,4 +1,5 @@
 export {
+  fixedMinOf,
   newStartIn,
   placeOf,
   type Position,
@@ -24,6 +25,7 @@ export {
   oxygenByDay,
   oxygenByDiver,
   type OxygenDay,
+  peakCnsPct,
 } from './exposure';
 export {earliestFlight, type Flight, flightAfter} from './flying';
 export {planFollowed} from './followed';
@@ -37,6 +39,7 @@ export {
   type AnyResult,
   divesBefore,
   hasDive,
+  hasKnownStart,
   hasOutcome,
   opensDay,
   type Place,

@@ -76,3 +76,7 @@ export const planOf = (tripDive: TripDive, member = 0) => {
 
 export const opensDay = ({previous, startMin}: TripDive): boolean =>
   !previous || previous.orderMin < midnightOf(startMin);
+
+/** An interval after a dive that has no plan gives no time. */
+export const hasKnownStart = ({dive, blockedBy}: TripDive): boolean =>
+  dive !== null && (!blockedBy || dive.start.kind === 'clock');

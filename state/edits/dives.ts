@@ -16,6 +16,7 @@ import {
 } from '../../engine';
 import {DAY_MIN, midnightOf} from '../../models/clock';
 import {afterInterval, atClock, type Dive} from '../../models/dive';
+import {isDived} from '../../models/dived';
 import {newId} from '../../models/ids';
 import {upsert} from '../../models/library';
 import type {Edit} from '../library';
@@ -42,10 +43,10 @@ export const saveDive = (dive: Dive, position?: Position) =>
 export const saveDivesIn =
   (tripId: string, dives: Dive[]) =>
   (library: Trips): Trips =>
-    dives.reduce<Trips>(
-      (before, dive) => saveDive({...dive, tripId})(before),
-      {trips: library.trips, dives: library.dives},
-    );
+    dives.reduce<Trips>((before, dive) => saveDive({...dive, tripId})(before), {
+      trips: library.trips,
+      dives: library.dives,
+    });
 
 /** For dives that keep their places. */
 export const saveDives =
@@ -58,6 +59,14 @@ export const duplicateDive = (dive: Dive): Edit =>
     copyOf(dive, dive.start.kind === 'clock' ? afterInterval() : dive.start),
     {afterDiveId: dive.id},
   );
+
+/** A dive that was dived keeps its time, so no move may shift it. */
+export const canMove = (slots: Slot[], from: number, to: number): boolean =>
+  to >= 0 &&
+  to < slots.length &&
+  !slots
+    .slice(Math.min(from, to), Math.max(from, to) + 1)
+    .some(({dive}) => dive && isDived(dive));
 
 /** The starts stay where they are, and the dives move. */
 export const moveDive = (tripId: string, diveId: string, to: number): Edit =>
@@ -94,7 +103,10 @@ export const deleteDive =
 export const transferDive =
   (dive: Dive, to: Pick<Dive, 'tripId' | 'start'>, position?: Position) =>
   (library: Trips): Trips =>
-    saveDive({...dive, ...to}, position)(deleteDive(dive.tripId, dive.id)(library));
+    saveDive(
+      {...dive, ...to},
+      position,
+    )(deleteDive(dive.tripId, dive.id)(library));
 
 export const divesOfDay = (tripDives: TripDive[], midnightMin: number) =>
   tripDives
@@ -119,7 +131,10 @@ export const repeatDay = (
       } while (day[0].startMin + laterMin < last.endMin);
       for (const {dive, site, startMin} of day) {
         const isFixed = dive === day[0].dive || dive.start.kind === 'clock';
-        const copy = copyOf(dive, isFixed ? atClock(startMin + laterMin) : dive.start);
+        const copy = copyOf(
+          dive,
+          isFixed ? atClock(startMin + laterMin) : dive.start,
+        );
         last = planAt({site, previous: last}, copy);
         slots.push(slotOf(copy));
       }

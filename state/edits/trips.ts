@@ -2,6 +2,7 @@ import type {Trips} from '../../engine';
 import {midnightOfDate, tripStartMin} from '../../models/clock';
 import {atClock, type Dive, type OffTeam} from '../../models/dive';
 import {newId} from '../../models/ids';
+import type {Kit} from '../../models/kit';
 import {byId, upsert} from '../../models/library';
 import type {Trip} from '../../models/trip';
 import type {Edit} from '../library';
@@ -42,7 +43,10 @@ export const saveTrip =
 
 const withoutAlternative = (trip: Trip, otherId: string): Trip =>
   trip.alternativeIds.includes(otherId)
-    ? {...trip, alternativeIds: trip.alternativeIds.filter(id => id !== otherId)}
+    ? {
+        ...trip,
+        alternativeIds: trip.alternativeIds.filter(id => id !== otherId),
+      }
     : trip;
 
 export const deleteTrip =
@@ -103,19 +107,24 @@ export const saveTripCopy =
     });
   };
 
-/** Says what someone did on dives that do not list them. */
+/** Says what someone did on dives that do not list them. A kit that they once had there is kept. */
 export const setPartIn =
-  (diveIds: string[], entry: OffTeam): Edit =>
-  ({dives}) => ({
-    dives: dives.map(dive =>
-      diveIds.includes(dive.id)
-        ? {
-            ...dive,
-            offTeam: [
-              ...dive.offTeam.filter(each => each.diverId !== entry.diverId),
-              entry,
-            ],
-          }
-        : dive,
-    ),
-  });
+  (diveIds: string[], part: OffTeam['part'], kit: Kit): Edit =>
+  ({dives}) => {
+    const {diverId} = kit;
+    const withPart = ({offTeam}: Dive): OffTeam[] => [
+      ...offTeam.filter(each => each.diverId !== diverId),
+      {
+        diverId,
+        part,
+        kit:
+          offTeam.find(each => each.diverId === diverId)?.kit ??
+          (part === 'ownGases' ? kit : null),
+      },
+    ];
+    return {
+      dives: dives.map(dive =>
+        diveIds.includes(dive.id) ? {...dive, offTeam: withPart(dive)} : dive,
+      ),
+    };
+  };

@@ -20,14 +20,15 @@ const en = {
     otherMixes: '{{name}} (its mixes would change)',
     handOver: 'Send to another phone',
     delete: 'Delete trip',
-    deleteText:
-      'This deletes the trip with all that it holds ({{dives}}) and cannot be undone.',
+    deleteText: 'This deletes the trip with all that it holds ({{dives}}).',
     namePlaceholder: 'Such as Red Sea liveaboard',
     count_one: '{{count, number}} trip',
     count_other: '{{count, number}} trips',
     exportAll: 'Export all dives',
     unknown: 'Missing trip',
     unfinished: 'A dive has changes that are not saved.',
+    today: 'Today',
+    earlier: 'Earlier trips',
   },
   trip: {
     startDate: 'Start date',
@@ -38,7 +39,6 @@ const en = {
       'Plans assume that the divers are acclimatised to this elevation.',
     arrived:
       'Plans assume arrival from {{elevation}}, {{hours}} before the first dive.',
-    notAcclimatised: 'Arrived from another elevation',
     setArrival: 'Set arrival',
     uncounted:
       'The trip “{{name}}” has a dive less than 48\u00a0h earlier. Its tissue loading is not counted.',
@@ -57,6 +57,27 @@ const en = {
     partial: 'These figures stop before the first dive that has no plan.',
     oxygen: 'Oxygen by day',
     otuOver: '{{day}}: {{otu}} OTU is over {{limit}} a day.',
+    chart:
+      'Dives, tissue loading and CNS through the trip. Loading peaks at {{loading}} and CNS at {{cns}}.',
+    chartKey:
+      'Solid: tissue loading, from rested (0\u00a0%) to the model’s limit (100\u00a0%). Dashed: CNS. Nights are shaded.',
+    arrival: 'At this elevation the divers are',
+    isAcclimatised: 'Acclimatised',
+    hasArrived: 'Just arrived',
+    acclimatisedHint:
+      'Right for divers who have been this high for two days or more.',
+    invalid:
+      'The trip’s elevation is outside the limits. Correct it to get its plans.',
+    moved: 'Moved “{{name}}”',
+    transfer: 'Move to another day or trip',
+    move: 'Move',
+    one: 'Trip',
+    divedStay: 'A dive that was dived keeps its place.',
+    noStopAfter: 'No-stop table after this dive',
+    scrubber: 'Scrubber',
+    repack: 'Repack the scrubber before this dive',
+    addToDay: 'Add a dive to this day',
+    repeatDay: 'Repeat this day',
   },
   flying: {
     title: 'Earliest time to fly',
@@ -67,6 +88,46 @@ const en = {
     unknown: 'Not known while a dive has no plan.',
     source:
       'From the published guidelines of Divers Alert Network (DAN), not from the tissue model.',
+    after: 'After diving',
+  },
+  history: {
+    countsTrip: 'Counts the dives of “{{name}}”.',
+    markAlternative: 'It is an alternative to this trip',
+    alternative: '“{{name}}” is an alternative, so its dives are not counted.',
+    startsTogether:
+      '“{{name}}” starts at the same minute, so it is an alternative and is not counted.',
+    countBoth: 'Both trips are dived',
+    counts_one: 'Counts {{count}} earlier dive of “{{name}}”.',
+    counts_other: 'Counts {{count}} earlier dives of “{{name}}”.',
+    assumed_one:
+      '{{name}}: not listed on {{count}} earlier dive, so taken to have dived it as its lead diver did, on {{gases}}.',
+    assumed_other:
+      '{{name}}: not listed on {{count}} earlier dives, so taken to have dived them as their lead diver did, on {{gases}}.',
+    ownGases_one:
+      '{{name}}: {{count}} earlier dive at its lead diver’s depths and times, on {{gases}}.',
+    ownGases_other:
+      '{{name}}: {{count}} earlier dives at their lead diver’s depths and times, on {{gases}}.',
+    satOut_one: '{{name}}: sat out {{count}} earlier dive.',
+    satOut_other: '{{name}}: sat out {{count}} earlier dives.',
+    useOwnGases: 'On their own gases',
+    useSatOut: 'Sat out',
+  },
+  goingUp: {
+    title: 'Going up afterwards',
+    highest: 'Highest point',
+    highestHint: 'Of the drive home, or of the night’s lodging.',
+    after: 'After the dives of',
+    departure: 'Earliest departure',
+    to: 'Going up to {{elevation}}',
+    model: 'Tissue model',
+    guideline: 'Flying guideline',
+    notApplied: 'Only for a climb of {{climb}} or more',
+    never: 'No wait is enough',
+    neverText:
+      'Even rested tissues would pass GF high up there. Go up in stages.',
+    notHigher: 'That is no higher than the dive site.',
+    about:
+      'The model’s time is the earliest from which every tissue of every diver stays within GF high at the highest point.',
   },
 };
 
@@ -90,14 +151,15 @@ const fr: typeof en = {
     otherMixes: '{{name}} (ses mélanges changeraient)',
     handOver: 'Envoyer à un autre téléphone',
     delete: 'Supprimer le voyage',
-    deleteText:
-      'Le voyage et tout son contenu ({{dives}}) seront supprimés. Cette action est irréversible.',
+    deleteText: 'Le voyage sera supprimé avec tout son contenu ({{dives}}).',
     namePlaceholder: 'Ex.\u00a0: croisière en mer Rouge',
     count_one: '{{count, number}} voyage',
     count_other: '{{count, number}} voyages',
     exportAll: 'Exporter toutes les plongées',
     unknown: 'Voyage introuvable',
     unfinished: 'Une plongée a des modifications non enregistrées.',
+    today: 'Aujourd’hui',
+    earlier: 'Voyages précédents',
   },
   trip: {
     startDate: 'Date de début',
@@ -108,7 +170,6 @@ const fr: typeof en = {
       'Les plans supposent que les plongeurs sont acclimatés à cette altitude.',
     arrived:
       'Les plans supposent une arrivée depuis {{elevation}} d’altitude, {{hours}} avant la première plongée.',
-    notAcclimatised: 'Arrivée d’une autre altitude',
     setArrival: 'Définir l’arrivée',
     uncounted:
       'Le voyage «\u00a0{{name}}\u00a0» comporte une plongée moins de 48\u00a0h plus tôt. La charge des tissus qui en résulte n’est pas prise en compte.',
@@ -128,6 +189,27 @@ const fr: typeof en = {
     partial: 'Ces chiffres s’arrêtent avant la première plongée sans plan.',
     oxygen: 'Oxygène par jour',
     otuOver: '{{day}}\u00a0: {{otu}} OTU, soit plus de {{limit}} par jour.',
+    chart:
+      'Plongées, charge des tissus et SNC au cours du voyage. La charge culmine à {{loading}} et le SNC à {{cns}}.',
+    chartKey:
+      'Trait plein\u00a0: charge des tissus, de l’état désaturé (0\u00a0%) à la limite du modèle (100\u00a0%). Tirets\u00a0: SNC. Les nuits sont grisées.',
+    arrival: 'À cette altitude, les plongeurs sont',
+    isAcclimatised: 'Acclimatés',
+    hasArrived: 'Arrivés depuis peu',
+    acclimatisedHint:
+      'Convient à qui se trouve à cette altitude depuis deux jours ou plus.',
+    invalid:
+      'L’altitude du voyage est hors limites. Corrigez-la pour obtenir ses plans.',
+    moved: 'Déplacement de «\u00a0{{name}}\u00a0»',
+    transfer: 'Déplacer vers un autre jour ou voyage',
+    move: 'Déplacer',
+    one: 'Voyage',
+    divedStay: 'Une plongée déjà faite garde sa place.',
+    noStopAfter: 'Table sans déco après cette plongée',
+    scrubber: 'Chaux',
+    repack: 'Changez la chaux avant cette plongée',
+    addToDay: 'Ajouter une plongée à cette journée',
+    repeatDay: 'Répéter cette journée',
   },
   flying: {
     title: 'Pas d’avion avant',
@@ -139,6 +221,51 @@ const fr: typeof en = {
     unknown: 'Délai inconnu tant qu’une plongée n’a pas de plan.',
     source:
       'D’après les recommandations publiées par Divers Alert Network (DAN), et non d’après le modèle des tissus.',
+    after: 'Après la plongée',
+  },
+  history: {
+    countsTrip: 'Compte les plongées de «\u00a0{{name}}\u00a0».',
+    markAlternative: 'C’est une alternative à ce voyage',
+    alternative:
+      '«\u00a0{{name}}\u00a0» est une alternative\u00a0: ses plongées ne sont pas comptées.',
+    startsTogether:
+      '«\u00a0{{name}}\u00a0» commence à la même minute\u00a0: c’est une alternative, qui n’est pas comptée.',
+    countBoth: 'Les deux voyages ont lieu',
+    counts_one:
+      'Compte {{count}} plongée précédente de «\u00a0{{name}}\u00a0».',
+    counts_other:
+      'Compte {{count}} plongées précédentes de «\u00a0{{name}}\u00a0».',
+    assumed_one:
+      '{{name}}\u00a0: ne figure pas sur {{count}} plongée précédente, qui lui est comptée comme à son plongeur principal (gaz\u00a0: {{gases}}).',
+    assumed_other:
+      '{{name}}\u00a0: ne figure pas sur {{count}} plongées précédentes, qui lui sont comptées comme à leur plongeur principal (gaz\u00a0: {{gases}}).',
+    ownGases_one:
+      '{{name}}\u00a0: {{count}} plongée précédente aux profondeurs et durées du plongeur principal (gaz\u00a0: {{gases}}).',
+    ownGases_other:
+      '{{name}}\u00a0: {{count}} plongées précédentes aux profondeurs et durées du plongeur principal (gaz\u00a0: {{gases}}).',
+    satOut_one:
+      '{{name}}\u00a0: n’a pas participé à {{count}} plongée précédente.',
+    satOut_other:
+      '{{name}}\u00a0: n’a pas participé à {{count}} plongées précédentes.',
+    useOwnGases: 'Avec ses propres gaz',
+    useSatOut: 'N’a pas plongé',
+  },
+  goingUp: {
+    title: 'Monter en altitude ensuite',
+    highest: 'Point le plus haut',
+    highestHint: 'Du trajet de retour ou de l’hébergement pour la nuit.',
+    after: 'Après les plongées du',
+    departure: 'Départ au plus tôt',
+    to: 'Montée à {{elevation}}',
+    model: 'Modèle des tissus',
+    guideline: 'Recommandation pour l’avion',
+    notApplied: 'Seulement pour une montée de {{climb}} ou plus',
+    never: 'Aucune attente ne suffit',
+    neverText:
+      'Même désaturés, les tissus y dépasseraient le GF haut. Montez par étapes.',
+    notHigher: 'Ce n’est pas plus haut que le site de plongée.',
+    about:
+      'L’heure du modèle est la première à partir de laquelle tous les tissus de chaque plongeur restent sous le GF haut au point le plus haut.',
   },
 };
 
@@ -163,13 +290,15 @@ const de: typeof en = {
     handOver: 'An anderes Handy senden',
     delete: 'Reise löschen',
     deleteText:
-      'Die Reise wird mit ihrem gesamten Inhalt ({{dives}}) gelöscht. Das lässt sich nicht rückgängig machen.',
+      'Die Reise wird mit ihrem gesamten Inhalt gelöscht ({{dives}}).',
     namePlaceholder: 'z. B. Tauchsafari Rotes Meer',
     count_one: '{{count, number}} Reise',
     count_other: '{{count, number}} Reisen',
     exportAll: 'Alle Tauchgänge exportieren',
     unknown: 'Fehlende Reise',
     unfinished: 'Ein Tauchgang hat ungespeicherte Änderungen.',
+    today: 'Heute',
+    earlier: 'Frühere Reisen',
   },
   trip: {
     startDate: 'Startdatum',
@@ -180,7 +309,6 @@ const de: typeof en = {
       'Die Pläne setzen voraus, dass die Taucher an diese Höhe akklimatisiert sind.',
     arrived:
       'Die Pläne setzen eine Ankunft aus {{elevation}} Höhe voraus, {{hours}} vor dem ersten Tauchgang.',
-    notAcclimatised: 'Aus anderer Höhe angereist',
     setArrival: 'Ankunft festlegen',
     uncounted:
       'Die Reise „{{name}}“ enthält einen Tauchgang weniger als 48\u00a0h zuvor. Seine Gewebesättigung ist nicht eingerechnet.',
@@ -200,17 +328,78 @@ const de: typeof en = {
     partial: 'Diese Werte enden vor dem ersten Tauchgang ohne Plan.',
     oxygen: 'Sauerstoff pro Tag',
     otuOver: '{{day}}: {{otu}} OTU sind mehr als {{limit}} pro Tag.',
+    chart:
+      'Tauchgänge, Gewebesättigung und CNS im Verlauf der Reise. Die Sättigung erreicht in der Spitze {{loading}}, der CNS-Wert {{cns}}.',
+    chartKey:
+      'Durchgezogen: Gewebesättigung, von entsättigt (0\u00a0%) bis zur Modellgrenze (100\u00a0%). Gestrichelt: CNS. Nächte sind schattiert.',
+    arrival: 'In dieser Höhe sind die Taucher',
+    isAcclimatised: 'Akklimatisiert',
+    hasArrived: 'Gerade angereist',
+    acclimatisedHint:
+      'Passt, wenn sie seit mindestens zwei Tagen in dieser Höhe sind.',
+    invalid:
+      'Die Höhe der Reise liegt außerhalb der Grenzen. Korrigiere sie, um die Pläne zu erhalten.',
+    moved: '„{{name}}“ verschoben',
+    transfer: 'Auf anderen Tag oder andere Reise verschieben',
+    move: 'Verschieben',
+    one: 'Reise',
+    divedStay: 'Ein bereits getauchter Tauchgang behält seinen Platz.',
+    noStopAfter: 'Nullzeittabelle nach diesem Tauchgang',
+    scrubber: 'Atemkalk',
+    repack: 'Atemkalk vor diesem Tauchgang wechseln',
+    addToDay: 'Tauchgang an diesem Tag hinzufügen',
+    repeatDay: 'Diesen Tag wiederholen',
   },
   flying: {
     title: 'Frühester Abflug',
     single: '{{hours}} nach einem einzelnen Nullzeittauchgang.',
     repetitive:
-      '{{hours}} nach Wiederholungs\u00adtauchgängen oder mehrtägigem Tauchen.',
+      '{{hours}} nach Wiederholungs­tauchgängen oder mehrtägigem Tauchen.',
     stops:
       '{{hours}} nach dem letzten dekopflichtigen Tauchgang. DAN verlangt mindestens 24\u00a0h; dies ist der vorsichtige Wert.',
     unknown: 'Unbekannt, solange ein Tauchgang keinen Plan hat.',
     source:
       'Nach den veröffentlichten Richtlinien des Divers Alert Network (DAN), nicht nach dem Gewebemodell.',
+    after: 'Nach dem Tauchen',
+  },
+  history: {
+    countsTrip: 'Rechnet die Tauchgänge von „{{name}}“ mit.',
+    markAlternative: 'Das ist eine Alternative zu dieser Reise',
+    alternative: '„{{name}}“ ist eine Alternative und wird nicht mitgerechnet.',
+    startsTogether:
+      '„{{name}}“ beginnt zur selben Minute, gilt daher als Alternative und wird nicht mitgerechnet.',
+    countBoth: 'Beide Reisen finden statt',
+    counts_one: 'Rechnet {{count}} früheren Tauchgang von „{{name}}“ mit.',
+    counts_other: 'Rechnet {{count}} frühere Tauchgänge von „{{name}}“ mit.',
+    assumed_one:
+      '{{name}}: bei {{count}} früheren Tauchgang nicht eingetragen. Er wird wie beim Haupttaucher angerechnet, mit {{gases}}.',
+    assumed_other:
+      '{{name}}: bei {{count}} früheren Tauchgängen nicht eingetragen. Sie werden wie beim Haupttaucher angerechnet, mit {{gases}}.',
+    ownGases_one:
+      '{{name}}: {{count}} früherer Tauchgang mit den Tiefen und Zeiten des Haupttauchers, mit {{gases}}.',
+    ownGases_other:
+      '{{name}}: {{count}} frühere Tauchgänge mit den Tiefen und Zeiten des Haupttauchers, mit {{gases}}.',
+    satOut_one: '{{name}}: bei {{count}} früheren Tauchgang ausgesetzt.',
+    satOut_other: '{{name}}: bei {{count}} früheren Tauchgängen ausgesetzt.',
+    useOwnGases: 'Mit eigenen Gasen',
+    useSatOut: 'Hat ausgesetzt',
+  },
+  goingUp: {
+    title: 'Danach in die Höhe',
+    highest: 'Höchster Punkt',
+    highestHint: 'Der Heimfahrt oder der Unterkunft für die Nacht.',
+    after: 'Nach den Tauchgängen am',
+    departure: 'Früheste Abfahrt',
+    to: 'Hinauf auf {{elevation}}',
+    model: 'Gewebemodell',
+    guideline: 'Flugrichtlinie',
+    notApplied: 'Erst ab {{climb}} Anstieg',
+    never: 'Keine Wartezeit genügt',
+    neverText:
+      'Selbst entsättigte Gewebe lägen dort über GF High. Steige in Etappen auf.',
+    notHigher: 'Das liegt nicht höher als der Tauchplatz.',
+    about:
+      'Die Zeit des Modells ist die früheste, ab der alle Gewebe aller Taucher am höchsten Punkt innerhalb von GF High bleiben.',
   },
 };
 
@@ -234,14 +423,15 @@ const es: typeof en = {
     otherMixes: '{{name}} (sus mezclas cambiarían)',
     handOver: 'Enviar a otro teléfono',
     delete: 'Eliminar viaje',
-    deleteText:
-      'Se eliminará el viaje con todo su contenido ({{dives}}). No se puede deshacer.',
+    deleteText: 'Se elimina el viaje con todo su contenido ({{dives}}).',
     namePlaceholder: 'P. ej., vida a bordo mar Rojo',
     count_one: '{{count, number}} viaje',
     count_other: '{{count, number}} viajes',
     exportAll: 'Exportar todas las inmersiones',
     unknown: 'Viaje no encontrado',
     unfinished: 'Una inmersión tiene cambios sin guardar.',
+    today: 'Hoy',
+    earlier: 'Viajes anteriores',
   },
   trip: {
     startDate: 'Fecha de inicio',
@@ -252,7 +442,6 @@ const es: typeof en = {
       'Los planes suponen que los buceadores están aclimatados a esta altitud.',
     arrived:
       'Los planes suponen una llegada desde {{elevation}} de altitud, {{hours}} antes de la primera inmersión.',
-    notAcclimatised: 'Llegada desde otra altitud',
     setArrival: 'Indicar llegada',
     uncounted:
       'El viaje «{{name}}» tiene una inmersión menos de 48\u00a0h antes. Su carga de tejidos no se tiene en cuenta.',
@@ -272,6 +461,26 @@ const es: typeof en = {
     partial: 'Estas cifras terminan antes de la primera inmersión sin plan.',
     oxygen: 'Oxígeno por día',
     otuOver: '{{day}}: {{otu}} OTU, más de {{limit}} al día.',
+    chart:
+      'Inmersiones, carga de tejidos y SNC durante el viaje. La carga alcanza un máximo del {{loading}} y el SNC, del {{cns}}.',
+    chartKey:
+      'Línea continua: carga de tejidos, desde desaturados (0\u00a0%) hasta el límite del modelo (100\u00a0%). Discontinua: SNC. Las noches están sombreadas.',
+    arrival: 'A esta altitud, los buceadores están',
+    isAcclimatised: 'Aclimatados',
+    hasArrived: 'Recién llegados',
+    acclimatisedHint: 'Vale si llevan dos días o más a esta altitud.',
+    invalid:
+      'La altitud del viaje está fuera de los límites. Corrígela para obtener sus planes.',
+    moved: 'Se ha movido «{{name}}»',
+    transfer: 'Mover a otro día o viaje',
+    move: 'Mover',
+    one: 'Viaje',
+    divedStay: 'Una inmersión ya realizada conserva su lugar.',
+    noStopAfter: 'Tabla sin descompresión tras esta inmersión',
+    scrubber: 'Absorbente',
+    repack: 'Cambia el absorbente antes de esta inmersión',
+    addToDay: 'Añadir una inmersión a este día',
+    repeatDay: 'Repetir este día',
   },
   flying: {
     title: 'No volar antes de',
@@ -282,6 +491,47 @@ const es: typeof en = {
     unknown: 'No se sabe mientras haya una inmersión sin plan.',
     source:
       'Según las recomendaciones publicadas por Divers Alert Network (DAN), no según el modelo de tejidos.',
+    after: 'Después de bucear',
+  },
+  history: {
+    countsTrip: 'Cuenta las inmersiones de «{{name}}».',
+    markAlternative: 'Es una alternativa a este viaje',
+    alternative:
+      '«{{name}}» es una alternativa: sus inmersiones no se cuentan.',
+    startsTogether:
+      '«{{name}}» empieza en el mismo minuto: es una alternativa y no se cuenta.',
+    countBoth: 'Se hacen los dos viajes',
+    counts_one: 'Cuenta {{count}} inmersión anterior de «{{name}}».',
+    counts_other: 'Cuenta {{count}} inmersiones anteriores de «{{name}}».',
+    assumed_one:
+      '{{name}}: no figura en {{count}} inmersión anterior; se supone que la hizo como su buceador principal, con {{gases}}.',
+    assumed_other:
+      '{{name}}: no figura en {{count}} inmersiones anteriores; se supone que las hizo como su buceador principal, con {{gases}}.',
+    ownGases_one:
+      '{{name}}: {{count}} inmersión anterior con las profundidades y los tiempos del buceador principal, con {{gases}}.',
+    ownGases_other:
+      '{{name}}: {{count}} inmersiones anteriores con las profundidades y los tiempos del buceador principal, con {{gases}}.',
+    satOut_one: '{{name}}: no participó en {{count}} inmersión anterior.',
+    satOut_other: '{{name}}: no participó en {{count}} inmersiones anteriores.',
+    useOwnGases: 'Con sus propios gases',
+    useSatOut: 'No buceó',
+  },
+  goingUp: {
+    title: 'Subir de altitud después',
+    highest: 'Punto más alto',
+    highestHint: 'Del trayecto de vuelta o del alojamiento de esa noche.',
+    after: 'Tras las inmersiones del',
+    departure: 'Salida más temprana',
+    to: 'Subida a {{elevation}}',
+    model: 'Modelo de tejidos',
+    guideline: 'Recomendación para volar',
+    notApplied: 'Solo para una subida de {{climb}} o más',
+    never: 'Ninguna espera basta',
+    neverText:
+      'Incluso desaturados, los tejidos superarían allí el GF alto. Sube por etapas.',
+    notHigher: 'No está más alto que el lugar de buceo.',
+    about:
+      'La hora del modelo es la primera desde la que todos los tejidos de cada buceador quedan dentro del GF alto en el punto más alto.',
   },
 };
 
@@ -306,13 +556,15 @@ const it: typeof en = {
     handOver: 'Invia a un altro telefono',
     delete: 'Elimina viaggio',
     deleteText:
-      'Il viaggio sarà eliminato con tutto il suo contenuto ({{dives}}). L’operazione non si può annullare.',
+      'Il viaggio viene eliminato con tutto ciò che contiene ({{dives}}).',
     namePlaceholder: 'Es. crociera in Mar Rosso',
     count_one: '{{count, number}} viaggio',
     count_other: '{{count, number}} viaggi',
     exportAll: 'Esporta tutte le immersioni',
     unknown: 'Viaggio mancante',
     unfinished: 'Un’immersione ha modifiche non salvate.',
+    today: 'Oggi',
+    earlier: 'Viaggi precedenti',
   },
   trip: {
     startDate: 'Data di inizio',
@@ -323,7 +575,6 @@ const it: typeof en = {
       'I piani presuppongono che i subacquei siano acclimatati a questa altitudine.',
     arrived:
       'I piani presuppongono l’arrivo da {{elevation}} di altitudine, con {{hours}} di anticipo sulla prima immersione.',
-    notAcclimatised: 'Arrivo da un’altra altitudine',
     setArrival: 'Imposta l’arrivo',
     uncounted:
       'Il viaggio «{{name}}» ha un’immersione meno di 48\u00a0h prima. Il relativo carico dei tessuti non è conteggiato.',
@@ -343,6 +594,26 @@ const it: typeof en = {
       'Questi valori si fermano all’inizio della prima immersione senza piano.',
     oxygen: 'Ossigeno per giorno',
     otuOver: '{{day}}: {{otu}} OTU, più di {{limit}} al giorno.',
+    chart:
+      'Immersioni, carico dei tessuti e CNS durante il viaggio. Il carico massimo è {{loading}} e il CNS massimo è {{cns}}.',
+    chartKey:
+      'Linea continua: carico dei tessuti, da desaturati (0\u00a0%) al limite del modello (100\u00a0%). Tratteggiata: CNS. Le notti sono ombreggiate.',
+    arrival: 'A questa altitudine i subacquei sono',
+    isAcclimatised: 'Acclimatati',
+    hasArrived: 'Appena arrivati',
+    acclimatisedHint: 'Vale se sono a questa altitudine da almeno due giorni.',
+    invalid:
+      'L’altitudine del viaggio è fuori dai limiti. Correggila per ottenere i piani.',
+    moved: 'Spostamento di «{{name}}»',
+    transfer: 'Sposta in un altro giorno o viaggio',
+    move: 'Sposta',
+    one: 'Viaggio',
+    divedStay: 'Un’immersione già svolta mantiene il suo posto.',
+    noStopAfter: 'Tabella della curva di sicurezza dopo questa immersione',
+    scrubber: 'Calce sodata',
+    repack: 'Cambia la calce sodata prima di questa immersione',
+    addToDay: 'Aggiungi un’immersione a questo giorno',
+    repeatDay: 'Ripeti questo giorno',
   },
   flying: {
     title: 'Non volare prima di',
@@ -353,6 +624,47 @@ const it: typeof en = {
     unknown: 'Non determinabile finché un’immersione è senza piano.',
     source:
       'Dalle linee guida pubblicate da Divers Alert Network (DAN), non dal modello dei tessuti.',
+    after: 'Dopo le immersioni',
+  },
+  history: {
+    countsTrip: 'Conta le immersioni di «{{name}}».',
+    markAlternative: 'È un’alternativa a questo viaggio',
+    alternative:
+      '«{{name}}» è un’alternativa: le sue immersioni non vengono contate.',
+    startsTogether:
+      '«{{name}}» inizia nello stesso minuto: è un’alternativa e non viene contato.',
+    countBoth: 'Si fanno entrambi i viaggi',
+    counts_one: 'Conta {{count}} immersione precedente di «{{name}}».',
+    counts_other: 'Conta {{count}} immersioni precedenti di «{{name}}».',
+    assumed_one:
+      '{{name}}: non figura in {{count}} immersione precedente; si presume che l’abbia svolta come il subacqueo principale, con {{gases}}.',
+    assumed_other:
+      '{{name}}: non figura in {{count}} immersioni precedenti; si presume che le abbia svolte come il subacqueo principale, con {{gases}}.',
+    ownGases_one:
+      '{{name}}: {{count}} immersione precedente con le profondità e i tempi del subacqueo principale, con {{gases}}.',
+    ownGases_other:
+      '{{name}}: {{count}} immersioni precedenti con le profondità e i tempi del subacqueo principale, con {{gases}}.',
+    satOut_one: '{{name}}: ha saltato {{count}} immersione precedente.',
+    satOut_other: '{{name}}: ha saltato {{count}} immersioni precedenti.',
+    useOwnGases: 'Con le proprie miscele',
+    useSatOut: 'Non ha partecipato',
+  },
+  goingUp: {
+    title: 'Salire di quota dopo',
+    highest: 'Punto più alto',
+    highestHint: 'Del viaggio di ritorno o dell’alloggio per la notte.',
+    after: 'Dopo le immersioni di',
+    departure: 'Prima partenza possibile',
+    to: 'Salita a {{elevation}}',
+    model: 'Modello dei tessuti',
+    guideline: 'Linea guida per il volo',
+    notApplied: 'Solo per una salita di almeno {{climb}}',
+    never: 'Nessuna attesa basta',
+    neverText:
+      'Anche desaturati, lassù i tessuti supererebbero il GF alto. Sali a tappe.',
+    notHigher: 'Non è più in alto del sito di immersione.',
+    about:
+      'L’ora del modello è la prima da cui tutti i tessuti di ogni subacqueo restano entro il GF alto nel punto più alto.',
   },
 };
 
@@ -376,13 +688,14 @@ const ja: WithoutSingulars<typeof en> = {
     otherMixes: '{{name}}（ガスの組成が変わります)',
     handOver: '別の端末に送る',
     delete: 'ツアーを削除',
-    deleteText:
-      'ツアーとその内容（{{dives}}）をすべて削除します。元に戻すことはできません。',
+    deleteText: 'ツアーとその内容（{{dives}}）をすべて削除します。',
     namePlaceholder: '例：紅海ダイブクルーズ',
     count_other: 'ツアー{{count, number}}件',
     exportAll: '全ダイブをエクスポート',
     unknown: '見つからないツアー',
     unfinished: '変更が保存されていないダイブがあります。',
+    today: '今日',
+    earlier: '過去のツアー',
   },
   trip: {
     startDate: '開始日',
@@ -393,7 +706,6 @@ const ja: WithoutSingulars<typeof en> = {
       'プランは、ダイバーがこの標高に順応していることを前提としています。',
     arrived:
       'プランは、1本目の{{hours}}前に標高{{elevation}}の場所から到着することを前提としています。',
-    notAcclimatised: '標高の異なる場所から到着',
     setArrival: '到着を設定',
     uncounted:
       'ツアー「{{name}}」に、間隔が48時間未満の先行ダイブがあります。その組織のガス蓄積は計算に含まれていません。',
@@ -413,6 +725,25 @@ const ja: WithoutSingulars<typeof en> = {
     partial: 'これらの数値は、プランのない最初のダイブの手前までのものです。',
     oxygen: '日別の酸素曝露',
     otuOver: '{{day}}：{{otu}} OTUで、1日あたり{{limit}}を超えています。',
+    chart:
+      'ツアー全体のダイブ、組織のガス蓄積、CNSです。最大値はガス蓄積が{{loading}}、CNSが{{cns}}です。',
+    chartKey:
+      '実線：組織のガス蓄積。残留なし（0\u00a0%）からモデルの限界（100\u00a0%）まで。破線：CNS。影の部分は夜間です。',
+    arrival: 'この標高でのダイバーの状態',
+    isAcclimatised: '順応済み',
+    hasArrived: '到着直後',
+    acclimatisedHint: 'この標高に2日以上滞在している場合に当てはまります。',
+    invalid: 'ツアーの標高が範囲外です。修正するとプランが表示されます。',
+    moved: '「{{name}}」を移動しました',
+    transfer: '別の日やツアーに移動',
+    move: '移動',
+    one: 'ツアー',
+    divedStay: '実施済みのダイブの順番は変更できません。',
+    noStopAfter: 'このダイブ後の無減圧テーブル',
+    scrubber: 'スクラバー',
+    repack: 'このダイブの前にスクラバーを詰め替えてください',
+    addToDay: 'この日にダイブを追加',
+    repeatDay: 'この日を繰り返す',
   },
   flying: {
     title: '飛行機に乗れる最も早い日時',
@@ -423,6 +754,40 @@ const ja: WithoutSingulars<typeof en> = {
     unknown: 'プランのないダイブがある間は算出できません。',
     source:
       'Divers Alert Network（DAN）の公表ガイドラインに基づくもので、組織モデルによる計算ではありません。',
+    after: 'ダイビングの後',
+  },
+  history: {
+    countsTrip: '「{{name}}」のダイブを計算に含めています。',
+    markAlternative: 'このツアーの代替案にする',
+    alternative: '「{{name}}」は代替案のため、そのダイブは計算に含めません。',
+    startsTogether:
+      '「{{name}}」は開始時刻が同じため代替案とみなし、計算に含めません。',
+    countBoth: '両方のツアーで潜る',
+    counts_other: '「{{name}}」の先行ダイブ{{count}}本を計算に含めています。',
+    assumed_other:
+      '{{name}}：先行ダイブ{{count}}本で未登録のため、メインダイバーと同じ潜水を{{gases}}で行ったとみなします。',
+    ownGases_other:
+      '{{name}}：先行ダイブ{{count}}本を、メインダイバーと同じ深度と時間で{{gases}}を使って潜っています。',
+    satOut_other: '{{name}}：先行ダイブ{{count}}本に不参加です。',
+    useOwnGases: '自分のガスで潜った',
+    useSatOut: '不参加だった',
+  },
+  goingUp: {
+    title: 'ダイブ後の高所移動',
+    highest: '最高地点',
+    highestHint: '帰り道、またはその夜の宿泊地の標高です。',
+    after: '対象のダイブ日',
+    departure: '最も早い出発時刻',
+    to: '{{elevation}}への移動',
+    model: '組織モデル',
+    guideline: '搭乗ガイドライン',
+    notApplied: '{{climb}}以上の上昇にのみ適用',
+    never: '待機しても足りません',
+    neverText:
+      '残留ガスがなくても、その標高ではGF Highを超えます。段階的に上がってください。',
+    notHigher: 'ダイブサイトより高い標高を入力してください。',
+    about:
+      'モデルの時刻は、最高地点で全ダイバーのすべての組織がGF High以内に収まる最も早い時刻です。',
   },
 };
 

@@ -66,7 +66,7 @@ export const useReorder = (
   const targetOf = (held: Drag) =>
     landing(heights.current, held.from, distanceOf(held), count);
 
-  const lift = useLatest((from: number, atY: number) =>
+  const lift = (from: number, atY: number) =>
     frame.current?.measureInWindow((_x, top, _width, height) => {
       setDrag({
         from,
@@ -75,8 +75,7 @@ export const useReorder = (
         bottom: top + height,
       });
       setTo(from);
-    }),
-  );
+    });
   const drop = useLatest((isCancelled: boolean) => {
     setDrag(undefined);
     if (drag && !isCancelled && targetOf(drag) !== drag.from) {
@@ -99,7 +98,7 @@ export const useReorder = (
     setTo(targetOf(held));
   });
   useEffect(() => {
-    const timer = drag && setInterval(() => follow(drag), TICK_MS);
+    const timer = drag && setInterval(() => follow.current(drag), TICK_MS);
     return () => clearInterval(timer);
   }, [drag, follow]);
 
@@ -109,6 +108,10 @@ export const useReorder = (
   const onRowHeight = (index: number, height: number) => {
     heights.current[index] = height;
   };
-  const grip: Grip = {fingerY, lift, drop};
+  const grip: Grip = {
+    fingerY,
+    lift,
+    drop: isCancelled => drop.current(isCancelled),
+  };
   return {drag, to, grip, frame, onScroll, onRowHeight};
 };

@@ -1,7 +1,6 @@
-import {type RefObject, useEffect, useRef} from 'react';
+import {type RefObject, useCallback, useEffect, useRef} from 'react';
 import type {FlatList, FlatListProps} from 'react-native';
 import type {Slot} from '../../engine';
-import {useLatest} from '../generic/useLatest';
 
 const RETRY_MS = 60;
 
@@ -15,14 +14,17 @@ export const useScrollToRow = (
 ) => {
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const giveUp = () => clearTimeout(timer.current);
-  const tryFor = useLatest((index: number) => {
-    timer.current = setTimeout(
-      () =>
-        index < (list.current?.props.data?.length ?? 0) &&
-        list.current?.scrollToIndex({index, animated: false}),
-      RETRY_MS,
-    );
-  });
+  const tryFor = useCallback(
+    (index: number) => {
+      timer.current = setTimeout(
+        () =>
+          index < (list.current?.props.data?.length ?? 0) &&
+          list.current?.scrollToIndex({index, animated: false}),
+        RETRY_MS,
+      );
+    },
+    [list],
+  );
   useEffect(() => {
     target && tryFor(target.index);
     return () => clearTimeout(timer.current);

@@ -4,6 +4,7 @@ import {atClock, type Dive, type OffTeam} from '../../models/dive';
 import {newId} from '../../models/ids';
 import type {Kit} from '../../models/kit';
 import {byId, upsert} from '../../models/library';
+import {withPart} from '../../models/team';
 import type {Trip} from '../../models/trip';
 import type {Edit} from '../library';
 import {saveDive} from './dives';
@@ -110,21 +111,8 @@ export const saveTripCopy =
 /** Says what someone did on dives that do not list them. A kit that they once had there is kept. */
 export const setPartIn =
   (diveIds: string[], part: OffTeam['part'], kit: Kit): Edit =>
-  ({dives}) => {
-    const {diverId} = kit;
-    const withPart = ({offTeam}: Dive): OffTeam[] => [
-      ...offTeam.filter(each => each.diverId !== diverId),
-      {
-        diverId,
-        part,
-        kit:
-          offTeam.find(each => each.diverId === diverId)?.kit ??
-          (part === 'ownGases' ? kit : null),
-      },
-    ];
-    return {
-      dives: dives.map(dive =>
-        diveIds.includes(dive.id) ? {...dive, offTeam: withPart(dive)} : dive,
-      ),
-    };
-  };
+  ({dives}) => ({
+    dives: dives.map(dive =>
+      diveIds.includes(dive.id) ? withPart(dive, kit.diverId, part, kit) : dive,
+    ),
+  });

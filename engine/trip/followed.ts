@@ -18,8 +18,8 @@ export interface Outcome {
   cnsPct: number;
   otu: number;
   neededStops: boolean;
-  /** 0 for a plan, which never passes an M-value. */
-  peakGfPct: number;
+  /** The highest GF of a dive that passed an M-value, and otherwise 0. */
+  overGfPct: number;
 }
 
 /** A diver's dive as dived or else as planned, the lead's if they are not listed; null if they stayed dry. */
@@ -47,7 +47,10 @@ export const outcomeOf = (
     result.kind === 'dived'
       ? result.neededStops
       : result.kind === 'deco' || result.heldAtM !== null,
-  peakGfPct: result.kind === 'dived' ? result.peakGfPct : 0,
+  overGfPct:
+    result.kind === 'dived'
+      ? result.warnings.find(each => each.code === 'overMValue')?.gfPct ?? 0
+      : 0,
 });
 
 /** The same depths and times on this kit: its bottom gas, and its deco gases at the stops. */
@@ -106,6 +109,6 @@ export const followAlong = (
       outcomeOf(followed).neededStops ||
       100 * highestGradient(loading, surfaceBar) >
         Math.max(kit.gfHigh, followed.surfacingGfPct),
-    peakGfPct: 0,
+    overGfPct: 0,
   };
 };

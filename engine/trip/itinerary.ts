@@ -1,6 +1,11 @@
 import {tripStartMin} from '../../models/clock';
 import type {Dive} from '../../models/dive';
-import {divedStartMin} from '../../models/dived';
+import {
+  divedStartMin,
+  isDived,
+  runTimeMinOf,
+  teamEntryOf,
+} from '../../models/dived';
 import {totalBottomMin} from '../../models/levels';
 import type {Trip} from '../../models/trip';
 import {startMinOf} from './place';
@@ -45,7 +50,10 @@ export const itineraryOf = (trip: Trip, slots: Slot[]): Itinerary => {
   for (const {dive} of slots) {
     if (dive) {
       const startMin = divedStartMin(dive) ?? startMinOf(dive.start, endMin);
-      endMin = startMin + totalBottomMin(dive) + LONGEST_ASCENT_MIN;
+      const minutes = isDived(dive)
+        ? runTimeMinOf(teamEntryOf(dive).steps)
+        : totalBottomMin(dive);
+      endMin = startMin + minutes + LONGEST_ASCENT_MIN;
       untilMin = Math.max(untilMin, endMin);
       for (const {diverId} of dive.team) {
         diverIds.add(diverId);

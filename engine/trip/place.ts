@@ -6,7 +6,12 @@ import {followDived} from '../dived';
 import {planDive} from '../plan-dive';
 import {type DecoEngine, hasPlan} from '../results';
 import {danger} from '../warning';
-import {type Aftermath, aftermathsSince, historyAt, startAfter} from './history';
+import {
+  type Aftermath,
+  aftermathsSince,
+  historyAt,
+  startAfter,
+} from './history';
 import type {Site} from './site';
 import {
   type AnyResult,
@@ -43,12 +48,15 @@ const withPassedMValue = <R extends AnyResult | TripDive['dived'][number]>(
 ): R => {
   let gfPct = 0;
   for (const {outcome} of aftermathsSince(last, startMin - OVER_M_VALUE_MIN)) {
-    gfPct = Math.max(gfPct, outcome?.peakGfPct ?? 0);
+    gfPct = Math.max(gfPct, outcome?.overGfPct ?? 0);
   }
-  return gfPct > 100 && 'warnings' in result
+  return gfPct > 0 && 'warnings' in result
     ? {
         ...result,
-        warnings: [danger({code: 'afterOverMValue', gfPct}), ...result.warnings],
+        warnings: [
+          danger({code: 'afterOverMValue', gfPct}),
+          ...result.warnings,
+        ],
       }
     : result;
 };

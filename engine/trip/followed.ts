@@ -48,8 +48,9 @@ export const outcomeOf = (
       ? result.neededStops
       : result.kind === 'deco' || result.heldAtM !== null,
   overGfPct:
-    result.kind === 'dived'
-      ? result.warnings.find(each => each.code === 'overMValue')?.gfPct ?? 0
+    result.kind === 'dived' &&
+    result.warnings.some(({code}) => code === 'overMValue')
+      ? Math.ceil(result.peakGfPct)
       : 0,
 });
 

@@ -13,6 +13,7 @@ import type {Kit} from '../models/kit';
 import {newLevel} from '../models/levels';
 import type {Library} from '../models/library';
 import {carry, kitFromProfile} from '../models/profile-fill';
+import {DEFAULT_REBREATHER} from '../models/rebreather';
 import {newTrip, type Trip} from '../models/trip';
 import {EMPTY_LIBRARY} from '../services/storage/collections';
 
@@ -46,6 +47,20 @@ export const technical = (...mixes: [number, number?][]) => ({
     gases: mixes.map((fractions, index) =>
       carry(mix(...fractions), [index ? STAGE : TWINS]),
     ),
+  },
+});
+
+/** Puts the lead on a rebreather with this diluent, and a stage of each bailout mix. */
+export const onLoop = (
+  diluent: [number, number?],
+  ...bailout: [number, number?][]
+) => ({
+  lead: {
+    rebreather: DEFAULT_REBREATHER,
+    gases: [
+      carry(mix(...diluent), [cylinder(3, 200)]),
+      ...bailout.map(fractions => carry(mix(...fractions), [STAGE])),
+    ],
   },
 });
 

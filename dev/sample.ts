@@ -2,7 +2,13 @@ import {newLevel} from '../models/levels';
 import type {Library} from '../models/library';
 import type {Files} from '../services/device';
 import {openStorage} from '../services/storage-service';
-import {clockAt, dive, startLibrary, technical} from './library-builder';
+import {
+  clockAt,
+  dive,
+  onLoop,
+  startLibrary,
+  technical,
+} from './library-builder';
 
 export const sampleLibrary = (): Library => {
   const {library, addTrip, asTeam} = startLibrary();
@@ -47,6 +53,21 @@ export const sampleLibrary = (): Library => {
       {...dive('Sunken forest', 18, 35, 180), ...lake},
     ],
   );
+  addTrip({name: 'Rebreather wrecks', startDate: '2027-09-11'}, [
+    {...dive('Freighter', 48, 25), ...onLoop([18, 45], [21, 35], [50], [100])},
+    {...dive('Harbour wall', 21, 40, 240), ...onLoop([21], [32])},
+    {
+      ...dive('Liner', 55, 20),
+      ...asTeam(technical([18, 45], [50], [100])),
+      ...onLoop([15, 55], [18, 45], [50], [100]),
+      day: 2,
+    },
+    {
+      ...dive('Minesweeper', 42, 35),
+      ...onLoop([21, 35], [21, 35], [50], [100]),
+      day: 3,
+    },
+  ]);
   return library;
 };
 

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idField, listUpTo, numberIn, obeying, optionalName} from './fields';
 import {upsert} from './library';
-import {LIMITS, RANGES} from './limits';
+import {isInRange, LIMITS, RANGES} from './limits';
 import {cylinderProblems, fillProblems, mixProblems} from './rules';
 
 export const RIGS = ['single', 'twin', 'sidemount'] as const;
@@ -66,6 +66,11 @@ export type NamedMix = Mix & {name: string};
 
 export const isSameMix = (a: Mix, b: Mix): boolean =>
   a.o2Pct === b.o2Pct && a.hePct === b.hePct;
+
+export const isValidMix = (mix: Mix): boolean =>
+  isInRange(mix.o2Pct, RANGES.o2Pct) &&
+  isInRange(mix.hePct, RANGES.hePct) &&
+  !mixProblems(mix).length;
 
 export const totalVolumeL = ({
   volumeL,
@@ -160,4 +165,19 @@ export const mixName = (
     return words.oxygen;
   }
   return o2Pct === 21 ? words.air : `EAN${number(o2Pct)}`;
+};
+
+/** Typed fractions keep a name such as "Left stage", but not one that states the old mix. */
+export const withFractions = (
+  mix: NamedMix,
+  typed: Partial<Mix>,
+  words: {air: string; oxygen: string},
+): NamedMix => {
+  const next = {...mix, ...typed};
+  const plain = (text: string) => text.normalize('NFKC').toLowerCase();
+  const name = plain(mix.name);
+  const statesMix =
+    name.split(/\s+/).includes(plain(mixName(mix, words))) ||
+    name.match(/\d+/g)?.some(n => +n === mix.o2Pct || +n === mix.hePct);
+  return statesMix && !isSameMix(mix, next) ? {...next, name: ''} : next;
 };

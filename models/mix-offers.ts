@@ -1,6 +1,13 @@
 import type {UnitSystem} from '../format/units';
 import {newAir} from './diver';
-import {type GasMix, isSameMix, type Mix, type NamedMix} from './gas';
+import {
+  type CarriedGas,
+  type GasMix,
+  isSameMix,
+  type Mix,
+  type NamedMix,
+  unfilled,
+} from './gas';
 import {distinctMixes} from './same-mixes';
 import {largeStage, smallStage, STANDARD_MIXES} from './standards';
 
@@ -48,10 +55,14 @@ export const nextDecoMix = (had: Mix[], units: UnitSystem): GasMix => {
 /**
  * What can be added beside `bottom`. Over trimix a richer bottom mix serves for
  * deco or travel, and on the loop any serves as deep bailout. A mix that is in
- * `had` comes as one more cylinder.
+ * `had` comes as one more cylinder like its last.
  */
 export const decoOffers = (
-  {bottom, had, isLoop}: {bottom: Mix; had: Mix[]; isLoop: boolean},
+  {
+    bottom,
+    had,
+    isLoop,
+  }: {bottom: Mix; had: (CarriedGas | GasMix)[]; isLoop: boolean},
   ownMixes: GasMix[],
   units: UnitSystem,
 ): GasMix[] => {
@@ -61,14 +72,14 @@ export const decoOffers = (
   const deep = bottomOffers(ownMixes)
     .filter(mix => isLoop || (bottom.hePct > 0 && mix.o2Pct > bottom.o2Pct))
     .map(mix => newDecoMix(mix, units, isLoop ? largeStage(units) : undefined));
-  return distinctMixes([...deco, ...deep]).map(mix =>
-    had.some(each => isSameMix(each, mix))
-      ? {
-          ...mix,
-          switchDepthM: null,
-          isTravel: false,
-          cylinders: mix.cylinders.slice(-1),
-        }
-      : mix,
+  const again = had.map(({o2Pct, hePct, cylinders}) =>
+    newDecoMix(
+      {o2Pct, hePct},
+      units,
+      unfilled(cylinders[cylinders.length - 1] ?? smallStage(units)),
+    ),
+  );
+  return distinctMixes([...deco, ...deep, ...again]).map(
+    mix => again.find(each => isSameMix(each, mix)) ?? mix,
   );
 };

@@ -1,58 +1,38 @@
-import {dequal} from 'dequal';
 import type {UnitSystem} from '../format/units';
 import {tripStartMin} from './clock';
 import {afterInterval, atClock, type Dive, newDive, withOptions} from './dive';
-import {
-  type DiverProfile,
-  mixesOf,
-  newAir,
-  newDiver,
-  NO_PROFILE_ID,
-} from './diver';
-import {
-  type CarriedGas,
-  type Cylinder,
-  filled,
-  type GasMix,
-  type Mix,
-} from './gas';
+import {type DiverProfile, newAir, newDiver, NO_PROFILE_ID} from './diver';
+import {type CarriedGas, type Cylinder, filled, type GasMix} from './gas';
 import type {Kit} from './kit';
-import {byId, type Library} from './library';
+import type {Library} from './library';
 import {LIMITS} from './limits';
+import {defaultMix, type Profile, profileOf} from './profile';
 import {smallStage} from './standards';
-import {withKit} from './team';
 import type {Trip} from './trip';
 
+/** A dive's own copy of a mix, in full cylinders. */
 export const carry = (
-  {
-    id,
-    name,
-    o2Pct,
-    hePct,
-    switchDepthM,
-    isTravel,
-  }: Omit<GasMix, 'role' | 'cylinders'>,
-  cylinders: Cylinder[],
+  mix: Omit<GasMix, 'role' | 'cylinders'> & {cylinders?: Cylinder[]},
+  cylinders = mix.cylinders ?? [],
 ): CarriedGas => ({
-  id,
-  name,
-  o2Pct,
-  hePct,
-  switchDepthM,
-  isTravel,
-  cylinders: cylinders.map(filled),
+  id: mix.id,
+  name: mix.name,
+  o2Pct: mix.o2Pct,
+  hePct: mix.hePct,
+  switchDepthM: mix.switchDepthM,
+  isTravel: mix.isTravel,
+  cylinders: (cylinders.length ? cylinders : [smallStage('metric')]).map(
+    filled,
+  ),
 });
 
 /** What choosing a diver fills in: their first bottom mix and their deco mixes. */
-export const kitFromProfile = (diver: DiverProfile, gases: GasMix[]): Kit => {
-  const mixes = mixesOf(diver, gases);
-  const bottom = mixes.find(mix => mix.role === 'bottom') ?? newAir();
+export const kitOf = ({diver, mixes}: Profile): Kit => {
+  const bottom = defaultMix(mixes) ?? newAir();
   const deco = mixes
     .filter(mix => mix.role === 'deco')
     .slice(0, LIMITS.decoGases)
-    .map(mix =>
-      carry(mix, mix.cylinders.length ? mix.cylinders : [smallStage('metric')]),
-    );
+    .map(mix => carry(mix));
   return {
     diverId: diver.id,
     sacBottom: diver.sacBottom,
@@ -65,67 +45,12 @@ export const kitFromProfile = (diver: DiverProfile, gases: GasMix[]): Kit => {
   };
 };
 
+export const kitFromProfile = (diver: DiverProfile, gases: GasMix[]): Kit =>
+  kitOf(profileOf(diver, gases));
+
 /** What someone who has no profile starts with. */
 export const defaultKit = (units: UnitSystem): Kit =>
   kitFromProfile({...newDiver('', [], units), id: NO_PROFILE_ID}, []);
-
-const filledFigures = (kit: Kit) =>
-  [
-    kit.sacBottom,
-    kit.sacDeco,
-    kit.gfLow,
-    kit.gfHigh,
-    ...kit.gases.flatMap(({o2Pct, hePct, cylinders: [cylinder]}) => [
-      o2Pct,
-      hePct,
-      cylinder.volumeL,
-      cylinder.workingPressureBar,
-      cylinder.reserveBar,
-    ]),
-  ].join();
-
-export const differsFromProfile = (
-  kit: Kit,
-  diver: DiverProfile,
-  gases: GasMix[],
-): boolean =>
-  filledFigures(kit) !== filledFigures(kitFromProfile(diver, gases));
-
-const mixesOn = (dive: Dive) =>
-  dive.team.map(kit => kit.gases.map(gas => [gas.o2Pct, gas.hePct]));
-
-/** A dive as its divers' profiles would fill it in. */
-export interface Refill {
-  dive: Dive;
-  index: number;
-  keepsMixes: boolean;
-}
-
-/** For each of a trip's dives that differs from the profiles. */
-export const refillsOf = (
-  trip: Trip,
-  {dives, divers, gases}: Library,
-): Refill[] => {
-  const known = byId(dives);
-  const refill = (dive: Dive, kit: Kit, member: number) => {
-    const diver = divers.find(each => each.id === kit.diverId);
-    return diver && differsFromProfile(kit, diver, gases)
-      ? withKit(dive, member, kitFromProfile(diver, gases))
-      : dive;
-  };
-  return trip.diveIds
-    .flatMap(id => known.get(id) ?? [])
-    .flatMap(saved => {
-      const dive = saved.team.reduce(refill, saved);
-      return dive === saved
-        ? []
-        : {
-            dive,
-            index: trip.diveIds.indexOf(dive.id),
-            keepsMixes: dequal(mixesOn(dive), mixesOn(saved)),
-          };
-    });
-};
 
 /** Gases and cylinders carry on. Other overrides were for that dive only. */
 const kitAfter = (kit: Kit, {divers, gases}: Library): Kit => {
@@ -177,9 +102,4 @@ export const nextDive = (trip: Trip, library: Library): Dive =>
     library,
   );
 
-/** Where a new gas starts: EAN50, or oxygen for a diver who has that already. */
-export const nextDecoMix = (had: Mix[]): GasMix => ({
-  ...newAir(),
-  role: 'deco',
-  o2Pct: had.some(mix => mix.o2Pct === 50) ? 100 : 50,
-});
+export {refillsOf} from './refill';

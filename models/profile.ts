@@ -92,3 +92,15 @@ export const profileWithKit = ({diver, mixes}: Profile, kit: Kit): Profile => {
     kit.gases[0].cylinders.map(unfilled),
   );
 };
+
+/** Whether a kit has a switch depth, a travel gas or a name that its profile lacks. */
+export const hasMoreThanProfile = ({gases}: Kit, {mixes}: Profile): boolean =>
+  gases.some(gas =>
+    mixes.every(
+      mix =>
+        !isSameMix(mix, gas) ||
+        mix.name !== gas.name ||
+        mix.switchDepthM !== gas.switchDepthM ||
+        mix.isTravel !== gas.isTravel,
+    ),
+  );

@@ -32,6 +32,17 @@ export const rebreatherSchema = z
 
 export type Rebreather = z.infer<typeof rebreatherSchema>;
 
+const BAILOUT_FIELDS: PropertyKey[] = ['sacBailout', 'bailoutGf'];
+
+/** Which of its two parts is outside the limits, since each is corrected on its own. */
+export const faultsOf = (rebreather: Rebreather) => {
+  const {error} = rebreatherSchema.safeParse(rebreather);
+  const inBailout = (error?.issues ?? []).map(({path}) =>
+    BAILOUT_FIELDS.includes(path[0]),
+  );
+  return {loop: inBailout.includes(false), bailout: inBailout.includes(true)};
+};
+
 export const DEFAULT_REBREATHER: Rebreather = {
   lowSetpoint: 0.7,
   highSetpoint: 1.3,

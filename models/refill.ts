@@ -1,6 +1,6 @@
 import {dequal} from 'dequal';
 import type {Dive} from './dive';
-import type {DiverProfile} from './diver';
+import {type DiverProfile, mixesOf} from './diver';
 import {
   type CarriedCylinder,
   type CarriedGas,
@@ -14,6 +14,7 @@ import type {Kit} from './kit';
 import {byId, type Library} from './library';
 import {LIMITS} from './limits';
 import {kitFromProfile} from './profile-fill';
+import {withMixesOf} from './same-mixes';
 import {kitLeftBy, withPart, withTeam} from './team';
 import type {Trip} from './trip';
 
@@ -90,6 +91,27 @@ export const withDiverInPlace = (
     withPart(dive, dive.team[member].diverId, 'assumed'),
     dive.team.map((each, index) => (index === member ? kit : each)),
   );
+};
+
+/** Each joins with what they had entered on this dive before, or else with their profile. */
+export const withBuddies = (
+  dive: Dive,
+  buddies: DiverProfile[],
+  gases: GasMix[],
+  takesLeadsMixes: boolean,
+): Dive => {
+  const kits = buddies.map(diver => {
+    const kit = kitLeftBy(dive, diver.id) ?? kitFromProfile(diver, gases);
+    return takesLeadsMixes
+      ? withMixesOf(
+          kit,
+          dive.team[0],
+          mixesOf(diver, gases),
+          dive.options.units,
+        )
+      : kit;
+  });
+  return withTeam(dive, [...dive.team, ...kits]);
 };
 
 /** A dive as its divers' profiles would fill it in. */

@@ -8,6 +8,10 @@ export const memberOf = (dive: Dive, diverId: string): number =>
 export const isOnTeam = (dive: Dive, diverId: string): boolean =>
   memberOf(dive, diverId) >= 0;
 
+/** On the team, off it, or as dived. */
+export const mentions = ({team, offTeam, dived}: Dive, diverId: string) =>
+  [...team, ...offTeam, ...dived].some(each => each.diverId === diverId);
+
 export type Part = 'listed' | OffTeam['part'];
 
 /** Someone unlisted is assumed to have dived as the lead did, never to be clean. */
@@ -111,7 +115,7 @@ export const withoutDiver = (dive: Dive, diverId: string): Dive => {
 
 /** Hands one diver's place to another who is not on the team. Their own record as dived stays. */
 export const withDiverId = (dive: Dive, fromId: string, toId: string): Dive => {
-  if (fromId === toId) {
+  if (fromId === toId || !mentions(dive, fromId)) {
     return dive;
   }
   const handed = withDiverIds(withoutDiver(dive, toId), id =>

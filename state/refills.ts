@@ -10,6 +10,7 @@ import {
 import type {Kit} from '../models/kit';
 import {type Library, upsert} from '../models/library';
 import type {Refill} from '../models/refill';
+import type {Edit} from './library';
 import {hasWarnings, type PlanChange, planChanges} from './plan-changes';
 
 const holdsNoMore = (cylinder: CarriedCylinder, was?: CarriedCylinder) =>
@@ -40,15 +41,26 @@ const flatters = ({before, after, lost}: PlanChange) =>
       (planOf(before, member)?.totalRunTimeMin ?? Infinity),
   );
 
-/** What these refills would do to the plans of every trip. */
-export const refillChanges = (library: Library, refills: Refill[]) =>
-  planChanges(library, {
-    ...library,
+export const saveRefills =
+  (refills: Refill[]): Edit =>
+  ({dives}) => ({
     dives: upsert(
-      library.dives,
+      dives,
       refills.map(({dive}) => dive),
     ),
   });
+
+/** What these refills would do to the plans of every trip. */
+export function* refillChanges(
+  library: Library,
+  refills: Refill[],
+): Work<PlanChange[]> {
+  if (!refills.length) {
+    return [];
+  }
+  const refilled = {...library, ...saveRefills(refills)(library)};
+  return [...(yield* planChanges(library, refilled)).values()].flat();
+}
 
 /**
  * The refills that may be ticked unasked. They keep the mixes, give nobody more gas
@@ -61,9 +73,6 @@ export function* safeRefills(
   const cautious = refills.filter(({saved, dive}) =>
     dive.team.every((kit, member) => isNoBolder(kit, saved.team[member])),
   );
-  if (!cautious.length) {
-    return [];
-  }
   const changes = yield* refillChanges(library, cautious);
-  return [...changes.values()].flat().some(flatters) ? [] : cautious;
+  return changes.some(flatters) ? [] : cautious;
 }

@@ -1,65 +1,73 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import type {Cylinder, GasMix} from '../../models/gas';
-import {upsert} from '../../models/library';
-import {nextDecoMix} from '../../models/profile-fill';
-import {layout} from '../../stylesheets/layout';
-import {ProfileGasSheet} from '../gas/ProfileGasSheet';
-import {Chip} from '../generic/Chip';
+import type {GasMix} from '../../models/gas';
+import {bottomCylinders, defaultMix, type Profile} from '../../models/profile';
+import {carry} from '../../models/profile-fill';
+import {GasRow} from '../gas/GasRow';
+import {LinkButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
+import {Overlay} from '../generic/Overlay';
+import {Picker} from '../generic/Picker';
 import {Text} from '../generic/Text';
-import {gasName, gasTone} from '../plan/gas-names';
+import {gasName, roleName} from '../plan/gas-names';
+import {MixSheets, withFirst} from './MixSheets';
 
 interface Props {
-  mixes: GasMix[];
-  cylinder: Cylinder;
+  profile: Profile;
   onChange(mixes: GasMix[]): void;
 }
 
-export const MixList = ({mixes, cylinder, onChange}: Props) => {
+export const MixList = ({profile, onChange}: Props) => {
+  const {diver, mixes} = profile;
   const locale = useLocale();
   const {t} = locale;
-  const [open, setOpen] = useState<GasMix>();
-  const finish = (next: GasMix[]) => {
-    setOpen(undefined);
-    onChange(next);
-  };
+  const [open, setOpen] = useState<GasMix | 'add'>();
+  const isLoop = diver.rebreather !== null;
+  const bottoms = mixes.filter(mix => mix.role === 'bottom');
   return (
     <>
       <Text kind="heading">{t('divers.mixes')}</Text>
-      <View style={layout.wrap}>
-        {mixes.map(mix => (
-          <Chip
+      <View>
+        {[...bottoms, ...mixes.filter(mix => mix.role === 'deco')].map(mix => (
+          <GasRow
             key={mix.id}
-            label={`${gasName(locale, mix)}${locale.f.dot}${t(
-              `gas.${mix.role}`,
-            )}`}
-            tone={gasTone(mix)}
+            gas={carry(
+              mix,
+              mix.role === 'deco' ? mix.cylinders : bottomCylinders(profile),
+            )}
+            note={roleName(locale, mix.role, isLoop)}
             onPress={() => setOpen(mix)}
           />
         ))}
-        <Chip
-          label={`+ ${t('gas.add')}`}
-          spoken={t('gas.add')}
-          tone="muted"
-          onPress={() => setOpen(nextDecoMix(mixes))}
+        <LinkButton
+          icon="plus"
+          label={t('gas.add')}
+          onPress={() => setOpen('add')}
         />
       </View>
-      {open && (
-        <ProfileGasSheet
-          mix={open}
-          diverCylinder={cylinder}
-          isDefault={open === mixes.find(mix => mix.role === 'bottom')}
-          onSave={(mix, isDefault) =>
-            finish(upsert(isDefault ? [mix, ...mixes] : mixes, [mix]))
-          }
-          onRemove={
-            mixes.includes(open)
-              ? () => finish(mixes.filter(mix => mix !== open))
-              : undefined
-          }
-          onClose={() => setOpen(undefined)}
+      {bottoms.length > 1 && (
+        <Picker
+          label={t('divers.startsOn')}
+          options={bottoms.map(mix => ({
+            value: mix.id,
+            label: gasName(locale, mix),
+          }))}
+          value={defaultMix(mixes)?.id}
+          onChange={id => onChange(withFirst(mixes, id))}
         />
+      )}
+      <Text kind="small" tone={bottoms.length ? 'muted' : 'danger'}>
+        {t(bottoms.length ? 'divers.mixesHint' : 'errors.noBottomGas')}
+      </Text>
+      {open && (
+        <Overlay label={t('divers.mixes')}>
+          <MixSheets
+            profile={profile}
+            firstStep={open}
+            onChange={onChange}
+            onClose={() => setOpen(undefined)}
+          />
+        </Overlay>
       )}
     </>
   );

@@ -1,8 +1,16 @@
-import {diverSchema, mixesOf, newAir, newDiver} from '../../models/diver';
+import {diverNamed, diverSchema, newAir, newDiver} from '../../models/diver';
+import {filled, gasMixSchema, unfilled} from '../../models/gas';
+import {
+  bottomCylinders,
+  defaultMix,
+  type Profile,
+  withBottomCylinders,
+  withMixes,
+} from '../../models/profile';
 import {saveDiver} from '../../state/edits/divers';
-import {useDivers, useGases} from '../../state/library';
+import {useDivers} from '../../state/library';
 import type {DiveIds} from '../../state/open-dive';
-import {CylinderFields} from '../gas/CylinderFields';
+import {CylinderList} from '../gas/CylinderList';
 import {Button} from '../generic/Button';
 import {FormScroll} from '../generic/FormScroll';
 import {LeaveSheet, useLeaveGuard} from '../generic/LeaveGuard';
@@ -14,11 +22,19 @@ import {TextField} from '../generic/TextField';
 import {useForm} from '../generic/useForm';
 import {useSave} from '../generic/useSave';
 import type {ScreenProps} from '../routes';
+import {useProfile} from '../team/useProfile';
 import {MixList} from './MixList';
-import {GradientFields, SacFields} from './PersonalFields';
+import {
+  EndLimitField,
+  GradientFields,
+  GradientPairs,
+  SacFields,
+} from './PersonalFields';
+import {RebreatherSection} from './RebreatherSection';
 
 export type DiverEditorParams = {
-  diverId?: string /** Goes on to the dive that was waiting for a first diver. */;
+  diverId?: string;
+  /** Goes on to the dive that was waiting for a first diver. */
   thenAddDive?: DiveIds;
 };
 
@@ -26,33 +42,52 @@ export const DiverEditorScreen = ({
   route,
   navigation,
 }: ScreenProps<'DiverEditor'>) => {
-  const {t} = useLocale();
+  const {t, f} = useLocale();
   const {diverId, thenAddDive} = route.params;
   const divers = useDivers();
-  const gases = useGases();
-  const {value, change, isEdited} = useForm(() => {
-    const saved = divers.find(each => each.id === diverId);
-    const own = saved ? mixesOf(saved, gases) : [newAir()];
-    return {
-      ...(saved ?? newDiver(divers.length ? '' : t('divers.me'), own)),
-      mixes: own,
-    };
+  const saved = useProfile(diverId);
+  const {
+    value: profile,
+    change,
+    isEdited,
+  } = useForm((): Profile => {
+    const air = [newAir()];
+    const name = divers.length ? '' : t('divers.me');
+    return saved ?? {diver: newDiver(name, air, f.units), mixes: air};
   });
-  const {mixes, ...diver} = value;
+  const {diver, mixes} = profile;
+  const changeDiver = (patch: Partial<Profile['diver']>) =>
+    change({diver: {...diver, ...patch}});
   const guard = useLeaveGuard(isEdited);
   const {save, notice} = useSave();
 
-  const hasBottomGas = mixes.some(mix => mix.role === 'bottom');
-  const canSave = hasBottomGas && diverSchema.safeParse(diver).success;
+  const others = divers.filter(each => each.id !== diver.id);
+  const isNameTaken = diverNamed(diver.name, others) !== undefined;
+  const isUnnamed = isEdited && !diver.name.trim();
+  const canSave =
+    !isNameTaken &&
+    defaultMix(mixes) !== undefined &&
+    diverSchema.safeParse(diver).success &&
+    mixes.every(mix => gasMixSchema.safeParse(mix).success);
   const onward = () =>
     thenAddDive
       ? navigation.replace('Planner', thenAddDive)
       : navigation.goBack();
-  const onSave = () => save(saveDiver(diver, mixes), () => guard.leave(onward));
+  const losesKit =
+    saved &&
+    (!saved.diver.rebreather !== !diver.rebreather ||
+      saved.mixes.some(({id}) => mixes.every(mix => mix.id !== id)));
+  const onSave = () =>
+    save(
+      saveDiver(diver, mixes),
+      () => guard.leave(onward),
+      losesKit ? t('refill.saved', {name: diver.name}) : undefined,
+    );
 
   return (
     <Screen
       notice={notice}
+      undo={null}
       footer={
         <Button
           look="primary"
@@ -69,24 +104,32 @@ export const DiverEditorScreen = ({
           placeholder={t('divers.namePlaceholder')}
           value={diver.name}
           error={
-            isEdited && !diver.name.trim() ? t('errors.noName') : undefined
+            isUnnamed || isNameTaken
+              ? t(isUnnamed ? 'errors.noName' : 'errors.nameTaken')
+              : undefined
           }
-          onChange={name => change({name})}
+          onChange={name => changeDiver({name})}
         />
-        <GradientFields value={diver} onChange={change} />
-        <SacFields value={diver} onChange={change} />
-        <CylinderFields
-          value={diver.cylinder}
-          onChange={cylinder => change({cylinder})}
+        <GradientFields value={diver} onChange={changeDiver} />
+        <GradientPairs value={diver} onChange={changeDiver} />
+        <SacFields value={diver} onChange={changeDiver} />
+        <EndLimitField value={diver} onChange={changeDiver} />
+        {diver.rebreather && (
+          <Text kind="heading">{t('loop.diluentCylinder')}</Text>
+        )}
+        <CylinderList
+          cylinders={bottomCylinders(profile).map(filled)}
+          isBottomGas={!diver.rebreather}
+          asksFill={false}
+          onChange={cylinders =>
+            change(withBottomCylinders(profile, cylinders.map(unfilled)))
+          }
         />
         <MixList
-          mixes={mixes}
-          cylinder={diver.cylinder}
-          onChange={next => change({mixes: next})}
+          profile={profile}
+          onChange={next => change(withMixes(profile, next))}
         />
-        <Text kind="small" tone={hasBottomGas ? 'muted' : 'danger'}>
-          {t(hasBottomGas ? 'divers.mixesHint' : 'errors.noBottomGas')}
-        </Text>
+        <RebreatherSection profile={profile} onChange={change} />
         <Terms />
       </FormScroll>
       <LeaveSheet

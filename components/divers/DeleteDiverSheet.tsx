@@ -1,15 +1,15 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {DiverProfile} from '../../models/diver';
 import {isOnTeam} from '../../models/team';
 import {deleteDiver} from '../../state/edits/divers';
 import {useLibrary} from '../../state/library';
+import {Check} from '../generic/Choice';
 import {DeleteSheet} from '../generic/DeleteSheet';
-import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Picker} from '../generic/Picker';
 import {Text} from '../generic/Text';
-import {diveNames} from '../plan/names';
+import {Handover} from './Handover';
 
 /** Blocks deleting a diver who is on any dive until another takes those over. */
 export const DeleteDiverSheet = ({
@@ -19,24 +19,27 @@ export const DeleteDiverSheet = ({
   diver: DiverProfile;
   onClose(): void;
 }) => {
-  const locale = useLocale();
-  const {t} = locale;
-  const {dives, trips, divers} = useLibrary();
+  const {t} = useLocale();
+  const {dives, divers} = useLibrary();
   const [heirId, setHeirId] = useState<string>();
   const used = dives.filter(dive => isOnTeam(dive, diver.id));
   const heirs = divers.filter(each => each.id !== diver.id);
   const isInUse = used.length > 0;
   const heir = heirs.find(each => each.id === heirId);
+  const [bringsOwnKit, setBringsOwnKit] = useState(true);
+  const edit = useMemo(
+    () =>
+      isInUse && !heir
+        ? null
+        : deleteDiver(diver.id, heir && {diver: heir, bringsOwnKit}),
+    [isInUse, diver.id, heir, bringsOwnKit],
+  );
 
   return (
     <DeleteSheet
       name={diver.name}
       label={isInUse ? t('divers.reassignAndDelete') : undefined}
-      edit={
-        isInUse && !heirId
-          ? null
-          : deleteDiver(diver.id, heir && {diver: heir, bringsOwnKit: false})
-      }
+      edit={edit}
       onDeleted={onClose}
       onClose={onClose}>
       {isInUse ? (
@@ -57,22 +60,17 @@ export const DeleteDiverSheet = ({
           onChange={setHeirId}
         />
       )}
+      {heir && used.some(dive => !isOnTeam(dive, heir.id)) && (
+        <Check
+          label={t('divers.heirsKit', {name: heir.name})}
+          value={bringsOwnKit}
+          onChange={setBringsOwnKit}
+        />
+      )}
       {heirId && used.some(dive => isOnTeam(dive, heirId)) && (
         <Note kind="danger" text={t('divers.heirOnTeam')} />
       )}
-      {[...new Set(used.map(dive => dive.tripId))].map(tripId => (
-        <Pair
-          key={tripId}
-          label={
-            trips.find(trip => trip.id === tripId)?.name ?? t('trips.unknown')
-          }
-          value={diveNames(
-            locale,
-            used.filter(dive => dive.tripId === tripId),
-            trips,
-          )}
-        />
-      ))}
+      {isInUse && <Handover dives={used} edit={edit} />}
     </DeleteSheet>
   );
 };

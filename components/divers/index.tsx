@@ -44,7 +44,11 @@ export const DiversScreen = ({navigation}: ScreenProps<'Divers'>) => {
         renderItem={({item: diver}) => (
           <Row
             picture={
-              <CylinderPicture tone="label" volumeL={diver.cylinder.volumeL} />
+              <CylinderPicture
+                tone="label"
+                volumeL={diver.cylinder.volumeL}
+                rig={diver.cylinder.rig}
+              />
             }
             actions={
               <IconButton
@@ -61,12 +65,12 @@ export const DiversScreen = ({navigation}: ScreenProps<'Divers'>) => {
             <View style={layout.pairs}>
               <Pair label={t('plan.gf')} value={gradientsName(diver)} />
               <Pair
-                label={t('cylinder.title')}
+                label={t(diver.rebreather ? 'loop.title' : 'cylinder.title')}
                 value={cylinderName(locale, diver.cylinder)}
               />
             </View>
             <Pair
-              label={t('dive.gases')}
+              label={t('gas.gases')}
               value={mixesOf(diver, gases)
                 .map(mix => fractionsName(locale, mix))
                 .join(locale.f.dot)}

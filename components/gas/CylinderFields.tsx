@@ -1,122 +1,83 @@
-import {type ReactNode, useState} from 'react';
-import {capacityL} from '../../engine';
-import type {Cylinder} from '../../models/gas';
-import {isInRange, RANGES} from '../../models/limits';
-import {cylinderProblems} from '../../models/rules';
-import {STANDARD_CYLINDERS, standardCylinder} from '../../models/standards';
+import {
+  type CarriedCylinder,
+  resized,
+  RIGS,
+  startBarOf,
+} from '../../models/gas';
+import {RANGES} from '../../models/limits';
+import {cylinderProblems, fillProblems} from '../../models/rules';
+import {Choice} from '../generic/Choice';
 import {Fields} from '../generic/Field';
 import {useLocale} from '../generic/locale';
 import {NumberField} from '../generic/NumberField';
-import {Picker} from '../generic/Picker';
 import {errorsOf} from '../generic/problems';
-import {cylinderName} from '../plan/gas-names';
+import {SizeFields} from './SizeFields';
 
 interface Props {
-  value: Cylinder;
-  onChange(cylinder: Cylinder): void;
-  /** A field to go beside the reserve. */
-  children?: ReactNode;
+  value: CarriedCylinder;
+  /** Tells these fields from another cylinder's, for screen readers. */
+  group?: string;
+  asksRig?: boolean;
+  /** A profile's cylinders have no start pressure. */
+  asksFill: boolean;
+  isStage?: boolean;
+  onChange(cylinder: CarriedCylinder): void;
 }
 
-/**
- * In imperial the size is the gas held at working pressure. It stays put while
- * that pressure is typed, so the order of entry cannot change the cylinder.
- */
-const SizeFields = ({value, onChange}: Props) => {
-  const {t, f} = useLocale();
-  const {volumeL, workingPressureBar: bar} = value;
-  const [typed, setTyped] = useState<{
-    litres: number;
-    volumeL: number;
-    bar: number;
-  }>();
-  const isCurrent =
-    typed && Object.is(typed.volumeL, volumeL) && Object.is(typed.bar, bar);
-  const heldL = isCurrent ? typed.litres : capacityL(volumeL, bar);
-  const hold = (litres: number, atBar: number) => {
-    const size = {
-      volumeL: litres / capacityL(1, atBar),
-      workingPressureBar: atBar,
-    };
-    const next = (standardCylinder(size) ?? size).volumeL;
-    setTyped({litres, volumeL: next, bar: atBar});
-    onChange({...value, volumeL: next, workingPressureBar: atBar});
-  };
-  const hasPressure = isInRange(bar, RANGES.pressureBar);
-  const isMetric = f.units === 'metric';
-  return (
-    <Fields>
-      {isMetric ? (
-        <NumberField
-          label={t('cylinder.volume')}
-          range={RANGES.volumeL}
-          value={volumeL}
-          onChange={litres => onChange({...value, volumeL: litres})}
-        />
-      ) : (
-        <NumberField
-          label={t('cylinder.capacity')}
-          range={{
-            quantity: 'capacity',
-            min: capacityL(
-              RANGES.volumeL.min,
-              hasPressure ? bar : RANGES.pressureBar.min,
-            ),
-            max: capacityL(
-              RANGES.volumeL.max,
-              hasPressure ? bar : RANGES.pressureBar.max,
-            ),
-          }}
-          value={heldL}
-          onChange={litres => hold(litres, bar)}
-        />
-      )}
-      <NumberField
-        label={t('cylinder.workingPressure')}
-        range={RANGES.pressureBar}
-        value={bar}
-        onChange={next =>
-          isMetric
-            ? onChange({...value, workingPressureBar: next})
-            : hold(heldL, next)
-        }
-      />
-    </Fields>
-  );
-};
-
-export const CylinderFields = ({value, onChange, children}: Props) => {
+export const CylinderFields = ({
+  value,
+  group,
+  asksRig,
+  asksFill,
+  isStage,
+  onChange,
+}: Props) => {
   const locale = useLocale();
   const {t} = locale;
-  const pick = (name: string) =>
-    STANDARD_CYLINDERS.filter(
-      each => cylinderName(locale, each) === name,
-    ).forEach(({volumeL, workingPressureBar}) =>
-      onChange({...value, volumeL, workingPressureBar}),
-    );
+  const problems = [...cylinderProblems(value), ...fillProblems(value)];
+  const errorOf = (field: string) =>
+    isStage &&
+    problems.some(each => each.field === field && each.code !== 'overfilled')
+      ? t('errors.dropTooHigh')
+      : errorsOf(locale, problems)(field);
   return (
     <>
-      <Picker
-        label={t('cylinder.title')}
-        options={STANDARD_CYLINDERS.map(each => ({
-          value: cylinderName(locale, each),
-          label: cylinderName(locale, each),
-        }))}
-        value={cylinderName(locale, value)}
-        placeholder={t('cylinder.other')}
-        onChange={pick}
+      <SizeFields
+        value={value}
+        group={group}
+        onChange={size => onChange({...value, ...size})}
+        onPick={size => onChange(resized(value, size))}
       />
-      <SizeFields value={value} onChange={onChange} />
       <Fields>
+        {asksFill && (
+          <NumberField
+            label={t('cylinder.startPressure')}
+            group={group}
+            range={RANGES.pressureBar}
+            value={startBarOf(value)}
+            error={errorOf('startPressureBar')}
+            onChange={startPressureBar =>
+              onChange({...value, startPressureBar})
+            }
+          />
+        )}
         <NumberField
-          label={t('cylinder.reserve')}
+          label={t(isStage ? 'cylinder.drop' : 'cylinder.reserve')}
+          group={group}
           range={RANGES.reserveBar}
           value={value.reserveBar}
-          error={errorsOf(locale, cylinderProblems(value))('reserveBar')}
+          error={errorOf('reserveBar')}
           onChange={reserveBar => onChange({...value, reserveBar})}
         />
-        {children}
       </Fields>
+      {asksRig && (
+        <Choice
+          label={t('cylinder.rig')}
+          options={RIGS.map(rig => ({value: rig, label: t(`cylinder.${rig}`)}))}
+          value={value.rig}
+          onChange={rig => onChange({...value, rig})}
+        />
+      )}
     </>
   );
 };

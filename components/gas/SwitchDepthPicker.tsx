@@ -22,6 +22,9 @@ export const SwitchDepthPicker = ({gas, options, water, onChange}: Props) => {
     options.units,
     Math.min(allowedM, RANGES.depthM.max),
   );
+  // One chosen in other units or for a leaner mix takes effect at the next stop up.
+  const {switchDepthM} = gas;
+  const chosenM = switchDepthM && depths.find(depthM => depthM <= switchDepthM);
   return (
     <Picker
       label={t('gas.switchDepth')}
@@ -32,9 +35,7 @@ export const SwitchDepthPicker = ({gas, options, water, onChange}: Props) => {
           label: f.stopDepth(depthM),
         })),
       ]}
-      value={String(
-        depths.find(depthM => depthM === gas.switchDepthM) ?? DEEPEST,
-      )}
+      value={String(chosenM || DEEPEST)}
       onChange={value => onChange(value === DEEPEST ? null : Number(value))}
     />
   );

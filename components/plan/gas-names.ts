@@ -1,5 +1,13 @@
 import {capacityL} from '../../engine';
-import {type Cylinder, type Mix, mixName} from '../../models/gas';
+import {
+  type CarriedCylinder,
+  type Cylinder,
+  type GasRole,
+  type Mix,
+  mixName,
+  startBarOf,
+} from '../../models/gas';
+import type {Rebreather} from '../../models/rebreather';
 import {type CylinderSize, standardCylinder} from '../../models/standards';
 import type {Tone} from '../../stylesheets/colors';
 import type {Locale} from '../generic/locale';
@@ -13,6 +21,22 @@ export const gasName = (locale: Locale, gas: Mix & {name: string}): string => {
   const name = gas.name.trim();
   return name && name !== fractions ? `${name} (${fractions})` : fractions;
 };
+
+/** On the loop the bottom gas is the diluent, and deco gases are bailout. */
+export const roleName = ({t}: Locale, role: GasRole, isLoop: boolean) => {
+  if (isLoop) {
+    return t(role === 'bottom' ? 'loop.diluent' : 'loop.bailoutGas');
+  }
+  return t(role === 'bottom' ? 'gas.bottomGas' : 'gas.decoGas');
+};
+
+export const setpointsName = (
+  {t, f}: Locale,
+  {lowSetpoint, highSetpoint, deco}: Rebreather,
+): string =>
+  [lowSetpoint, highSetpoint, ...(deco ? [deco.setpoint] : [])]
+    .map(f.plain)
+    .reduce((from, to) => t('loop.fromTo', {from, to}));
 
 export const gasTone = ({o2Pct}: Mix): Tone => {
   if (o2Pct >= 80) {
@@ -61,6 +85,16 @@ export const cylinderName = (locale: Locale, cylinder: Size): string => {
   ]
     .filter(Boolean)
     .join(locale.f.dot);
+};
+
+/** The same, with a start pressure that was typed. */
+export const filledName = (locale: Locale, cylinder: CarriedCylinder) => {
+  const {t, f} = locale;
+  const name = cylinderName(locale, cylinder);
+  const bar = startBarOf(cylinder);
+  return bar === cylinder.workingPressureBar
+    ? name
+    : name + f.dot + t('cylinder.filledTo', {pressure: f.pressure(bar)});
 };
 
 /** A mix with what holds it: EAN50 · 7 L. */

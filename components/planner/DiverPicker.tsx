@@ -1,47 +1,68 @@
-import type {Kit} from '../../models/kit';
-import {kitFromProfile} from '../../models/profile-fill';
+import {refilledKit, withDiverInPlace} from '../../models/refill';
 import {useDivers, useGases} from '../../state/library';
+import {useShowDiver} from '../../state/open-dive';
 import {useLocale} from '../generic/locale';
-import {Picker} from '../generic/Picker';
+import {ChipPicker} from '../generic/Picker';
+import {useLatest} from '../generic/useLatest';
+import {diverName} from '../plan/names';
 import {useEditing} from './editing';
 
 interface Props {
   diverId: string;
-  team: Kit[];
-  onChange(kit: Kit): void;
+  /** Joined by commas, so that an edit to a kit does not redraw the list. */
+  teamIds: string;
+  onChange(diverId: string): void;
 }
 
-/** Fills one place in the team from the profile of a diver who is not yet in it. */
-const PlacePicker = ({diverId, team, onChange}: Props) => {
-  const {t} = useLocale();
+const PlacePicker = ({diverId, teamIds, onChange}: Props) => {
+  const locale = useLocale();
   const divers = useDivers();
-  const gases = useGases();
-  const teamIds = team.map(kit => kit.diverId);
+  const taken = teamIds.split(',');
   return (
-    <Picker
-      label={t('dive.diver')}
+    <ChipPicker
+      label={locale.t('team.diver')}
       options={divers
-        .filter(({id}) => id === diverId || !teamIds.includes(id))
-        .map(({id, name}) => ({value: id, label: name}))}
+        .filter(({id}) => id === diverId || !taken.includes(id))
+        .map(({id, name}) => ({value: id, label: name}))
+        .concat(
+          divers.some(({id}) => id === diverId)
+            ? []
+            : {value: diverId, label: diverName(locale, divers, diverId)},
+        )}
       value={diverId}
-      placeholder={t('divers.unknown')}
-      onChange={id =>
-        divers
-          .filter(diver => diver.id === id)
-          .forEach(diver => onChange(kitFromProfile(diver, gases)))
-      }
+      onChange={onChange}
     />
   );
 };
 
-export const DiverPicker = (_: Record<string, unknown>) => {
+/** Fills the shown diver's place from the profile of someone who is not yet on the team. */
+export const DiverPicker = () => {
+  const {t} = useLocale();
   const editing = useEditing();
+  const divers = useDivers();
+  const gases = useGases();
+  const showDiver = useShowDiver();
+  const latest = useLatest(editing);
+  const choose = (diverId: string) => {
+    const diver = divers.find(({id}) => id === diverId);
+    if (!latest.current || !diver) {
+      return;
+    }
+    const {kit, member, edit} = latest.current;
+    const leaving = divers.find(({id}) => id === kit.diverId);
+    const hasOverrides = !leaving || refilledKit(kit, leaving, gases) !== kit;
+    edit(
+      dive => withDiverInPlace(dive, member, diver, gases),
+      hasOverrides ? t('refill.used', {name: diver.name}) : undefined,
+    );
+    showDiver(diverId);
+  };
   return (
     editing && (
       <PlacePicker
         diverId={editing.kit.diverId}
-        team={editing.dive.team}
-        onChange={editing.changeKit}
+        teamIds={editing.dive.team.map(kit => kit.diverId).join()}
+        onChange={choose}
       />
     )
   );

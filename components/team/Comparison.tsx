@@ -1,89 +1,95 @@
 import {View} from 'react-native';
-import {type PlannedDive, planOf, type TeamComparison} from '../../engine';
+import {compareTeam, hasPlan, type PlanResult} from '../../engine';
 import {useDivers} from '../../state/library';
-import {Button} from '../generic/Button';
-import {Pair} from '../generic/Figures';
+import {layout} from '../../stylesheets/layout';
+import {Amount, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
-import {Note} from '../generic/Note';
+import {Flag, Note} from '../generic/Note';
 import {Text} from '../generic/Text';
-import {diverName, gradientsName} from '../plan/names';
+import {diverName} from '../plan/names';
+import {firstStopText} from '../plan/plan-text';
 import {warningsOf} from '../plan/team-warnings';
-import {CaseRow} from '../whatif/CaseRow';
+import {Answer} from '../whatif/Answer';
 
-interface Props extends TeamComparison {
-  tripDive: PlannedDive;
-  onChange(isShared: boolean): void;
-}
+const LIMIT_NAMES = ['stops', 'gas', 'oxygen'] as const;
 
-/** Each diver's own plan, who sets each limit, and the one schedule for all. */
-export const Comparison = ({
-  tripDive,
-  alone,
-  together,
-  limits,
-  onChange,
-}: Props) => {
+const OwnPlan = ({result}: {result: PlanResult}) => {
+  const locale = useLocale();
+  const {t, f} = locale;
+  const divers = useDivers();
+  const name = diverName(locale, divers, result.diverId);
+  const dangers = warningsOf(locale, divers, [result], 'danger');
+  return (
+    <View accessible style={[layout.row, layout.top]}>
+      <View style={layout.fill}>
+        <Text kind="small" bold>
+          {name}
+        </Text>
+        {hasPlan(result) && (
+          <View style={layout.pairs}>
+            <Pair
+              label={t('plan.firstStop')}
+              value={firstStopText(locale, result)}
+            />
+            <Pair label={t('plan.cns')} value={f.load(result.cnsPct)} />
+          </View>
+        )}
+        {[...new Set(dangers.map(({title}) => title))].map(title => (
+          <Flag key={title} kind="danger" title={title} />
+        ))}
+      </View>
+      {hasPlan(result) && <Amount>{f.time(result.totalRunTimeMin)}</Amount>}
+    </View>
+  );
+};
+
+/** The one schedule for all, each diver's own plan, and who sets each limit. */
+export const Comparison = ({isShared}: {isShared: boolean}) => {
   const locale = useLocale();
   const {t, f} = locale;
   const divers = useDivers();
   const nameOf = (id: string) => diverName(locale, divers, id);
-  const isShared = tripDive.dive.options.sharedSchedule;
-  const apart = {
-    ...tripDive,
-    dive: {...tripDive.dive, sharedSchedule: false},
-    results: alone,
-  };
-  const joint = planOf({...tripDive, results: together});
-  const dangers = warningsOf(locale, divers, together, 'danger');
-
   return (
-    <>
-      <View>
-        <Text bold tone="label">
-          {t('team.ownPlans')}
-        </Text>
-        {tripDive.dive.team.map((kit, member) => (
-          <CaseRow
-            key={kit.diverId}
-            name={`${nameOf(kit.diverId)}${f.dot}${gradientsName(kit)}`}
-            tripDive={apart}
-            member={member}
-            baseMin={planOf(apart)?.totalRunTimeMin}>
-            <Pair
-              label={t('plan.cns')}
-              value={f.load(planOf(apart, member)?.cnsPct ?? 0)}
-            />
-          </CaseRow>
-        ))}
-      </View>
-      <View>
-        {(['stops', 'gas', 'oxygen'] as const).map(limit => (
-          <Pair
-            key={limit}
-            label={t(`team.limits.${limit}`)}
-            value={limits[limit].map(nameOf).join(f.dot) || '–'}
-          />
-        ))}
-      </View>
-      {joint && dangers.length === 0 ? (
-        <Note
-          kind="good"
-          title={t(isShared ? 'team.suits' : 'team.wouldSuit', {
-            time: f.time(joint.totalRunTimeMin),
-          })}
-        />
-      ) : (
-        <Note
-          kind="danger"
-          title={t('team.unsuitable')}
-          text={dangers.map(({title}) => title).join('\n')}
-        />
-      )}
-      <Button
-        look={isShared ? 'secondary' : 'primary'}
-        label={t(isShared ? 'team.useSeparate' : 'team.useShared')}
-        onPress={() => onChange(!isShared)}
-      />
-    </>
+    <Answer question={compareTeam}>
+      {({alone, together, limits}) => {
+        const [joint] = together;
+        const dangers = warningsOf(locale, divers, together, 'danger');
+        return (
+          <View style={layout.stack}>
+            {hasPlan(joint) && dangers.length === 0 ? (
+              <Note
+                kind="good"
+                title={t(isShared ? 'team.suits' : 'team.wouldSuit', {
+                  time: f.time(joint.totalRunTimeMin),
+                })}
+              />
+            ) : (
+              <Note
+                kind="danger"
+                title={t('team.unsuitable')}
+                text={dangers.map(({title}) => title).join('\n')}
+              />
+            )}
+            <View style={layout.tightStack}>
+              <Text bold tone="label">
+                {t('team.ownPlans')}
+              </Text>
+              {alone.map(result => (
+                <OwnPlan key={result.diverId} result={result} />
+              ))}
+            </View>
+            <View>
+              {LIMIT_NAMES.map(limit => (
+                <Pair
+                  key={limit}
+                  label={t(`team.limits.${limit}`)}
+                  value={limits[limit].map(nameOf).join(f.dot) || '–'}
+                />
+              ))}
+            </View>
+          </View>
+        );
+      }}
+    </Answer>
   );
 };

@@ -1,35 +1,34 @@
-import {compareTeam} from '../../engine';
-import {Fold} from '../generic/Fold';
+import {useState} from 'react';
 import {useLocale} from '../generic/locale';
-import {type Editing, useEditing} from '../planner/editing';
-import {Answer} from '../whatif/Answer';
-import {Comparison} from './Comparison';
-import {Roster} from './Roster';
+import {Opener} from '../generic/Opener';
+import {Overlay} from '../generic/Overlay';
+import {useEditing} from '../planner/editing';
+import {TeamSheet} from './TeamSheet';
 
-export const TeamSection = (editing: Editing) => {
-  const {dive, changeOptions} = editing;
-  const {t} = useLocale();
-  const hasBuddies = dive.team.length > 1;
-  const mode = dive.options.sharedSchedule ? 'team.shared' : 'team.separate';
-  return (
-    <Fold title={t('team.title')} summary={hasBuddies ? t(mode) : undefined}>
-      <Roster {...editing} />
-      {hasBuddies && (
-        <Answer question={compareTeam}>
-          {(comparison, tripDive) => (
-            <Comparison
-              {...comparison}
-              tripDive={tripDive}
-              onChange={sharedSchedule => changeOptions({sharedSchedule})}
-            />
-          )}
-        </Answer>
-      )}
-    </Fold>
-  );
-};
-
+/** Team solo ›, and the sheet behind it. */
 export const TeamOpener = () => {
+  const {t} = useLocale();
   const editing = useEditing();
-  return editing && <TeamSection {...editing} />;
+  const [isOpen, setOpen] = useState(false);
+  if (!editing) {
+    return null;
+  }
+  const {team, options} = editing.dive;
+  const mode = options.sharedSchedule ? 'team.together' : 'team.apart';
+  return (
+    <>
+      <Opener
+        label={t('team.title')}
+        value={
+          team.length > 1 ? t(mode, {number: team.length}) : t('team.solo')
+        }
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Overlay label={t('team.title')}>
+          <TeamSheet editing={editing} onClose={() => setOpen(false)} />
+        </Overlay>
+      )}
+    </>
+  );
 };

@@ -8,6 +8,7 @@ import {withMixesOf} from '../../models/same-mixes';
 import {
   isOnTeam,
   memberOf,
+  mentions,
   withDiverId,
   withKit,
   withoutDiver,
@@ -21,25 +22,24 @@ const othersGases = ({divers, gases}: Library, diverId: string) =>
     return owners.length !== 1 || owners[0].id !== diverId;
   });
 
-const mentions = ({team, offTeam, dived}: Dive, diverId: string) =>
-  [...team, ...offTeam, ...dived].some(each => each.diverId === diverId);
-
-/** The first profile is the user's own, and takes over what they planned without one. */
+/**
+ * A new profile takes over what was planned under `formerId`. The first one is
+ * the user's own, and so takes over what they planned without one.
+ */
 export const saveDiver =
-  (diver: DiverProfile, mixes: GasMix[]): Edit =>
+  (diver: DiverProfile, mixes: GasMix[], formerId?: string): Edit =>
   library => {
-    const isOwnDive = (dive: Dive) => mentions(dive, NO_PROFILE_ID);
-    const adopts = !library.divers.length && library.dives.some(isOwnDive);
+    const {divers, dives} = library;
+    const fromId = formerId ?? (divers.length ? null : NO_PROFILE_ID);
     return {
-      divers: upsert(library.divers, [
+      divers: upsert(divers, [
         {...diver, name: diver.name.trim(), gasIds: mixes.map(mix => mix.id)},
       ]),
       gases: upsert(othersGases(library, diver.id), mixes),
-      ...(adopts && {
-        dives: library.dives.map(dive =>
-          isOwnDive(dive) ? withDiverId(dive, NO_PROFILE_ID, diver.id) : dive,
-        ),
-      }),
+      ...(fromId !== null &&
+        dives.some(dive => mentions(dive, fromId)) && {
+          dives: dives.map(dive => withDiverId(dive, fromId, diver.id)),
+        }),
     };
   };
 

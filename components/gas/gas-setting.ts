@@ -1,0 +1,16 @@
+import type {Water} from '../../engine';
+import type {DiveOptions} from '../../models/dive-options';
+import type {GasMix} from '../../models/gas';
+
+/** Where a gas is edited: on a dive, or in a profile for a dive at sea level. */
+export interface GasSetting {
+  options: DiveOptions;
+  water: Water;
+  /** Null in a profile, and while the dive's depth cannot be read. */
+  depthM: number | null;
+  maxEndM: number;
+  isProfile: boolean;
+  isLoop: boolean;
+  /** Those in the diver's profile. */
+  ownMixes: GasMix[];
+}

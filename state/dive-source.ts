@@ -1,7 +1,15 @@
-import {chainFrom, type Place, siteOf, withStopsIn} from '../engine';
+import type {GetRecoilValue} from 'recoil';
+import {
+  chainFrom,
+  newStartIn,
+  type Place,
+  placeOf,
+  quickPlace,
+  withStopsIn,
+} from '../engine';
 import {wallClockMin} from '../models/clock';
-import {type Dive, withOptions} from '../models/dive';
-import {nextDive} from '../models/profile-fill';
+import {type Dive, type DiveStart, withOptions} from '../models/dive';
+import {diveAfter} from '../models/profile-fill';
 import {
   changedDefaults,
   isQuickPlan,
@@ -9,13 +17,14 @@ import {
   quickDive,
   quickTrip,
 } from '../models/quick-plan';
-import {placeIn} from '../models/trip';
 import {
   derived,
   derivedFamily,
   divesByIdState,
+  divesState,
   libraryState,
   quickPlanState,
+  tripsState,
 } from './atoms';
 import {type OpenTrip, openTripState} from './open-trip';
 
@@ -65,37 +74,49 @@ export const quickDiveState = derivedFamily(
   },
 );
 
+const tripsAndDives = (get: GetRecoilValue) => ({
+  trips: get(tripsState),
+  dives: get(divesState),
+});
+
+export const quickPlaceState = derivedFamily(
+  'quickPlace',
+  ({nowMin = 0, isRested}: DiveIds, get) =>
+    quickPlace(get(quickTripState(nowMin)), tripsAndDives(get), !isRested),
+);
+
+/** Where a dive is with this start; null if its trip is gone. */
+export const placeFor = (
+  ids: DiveIds,
+  start: DiveStart,
+  get: GetRecoilValue,
+): Place | null => {
+  if (isQuickPlan(ids)) {
+    return get(quickPlaceState(ids));
+  }
+  const open = get(openTripState(ids.tripId));
+  return (
+    open && placeOf(open.trip, tripsAndDives(get), {id: ids.diveId, start}, ids)
+  );
+};
+
 /** The dive before any edit: as stored, or as a new one starts. */
 export const originalState = derivedFamily(
   'original',
   (ids: DiveIds, get): Dive | null => {
+    const {tripId, diveId, nowMin = 0} = ids;
     if (isQuickPlan(ids)) {
-      return get(quickDiveState(ids.nowMin ?? 0));
+      return get(quickDiveState(nowMin));
     }
-    const saved = get(divesByIdState).get(ids.diveId);
-    const open = get(openTripState(ids.tripId));
-    const next = !saved && open ? nextDive(open.trip, get(libraryState)) : null;
-    return saved ?? (next && {...next, id: ids.diveId});
-  },
-);
-
-export const placeState = derivedFamily(
-  'place',
-  (ids: DiveIds, get): Place | null => {
-    if (isQuickPlan(ids)) {
-      return {
-        site: siteOf(get(quickTripState(ids.nowMin ?? 0))),
-        previous: null,
-      };
+    const open = get(openTripState(tripId));
+    const saved = get(divesByIdState).get(diveId);
+    if (!open || saved) {
+      return (open && saved) ?? null;
     }
-    const open = get(openTripState(ids.tripId));
-    const index = open ? placeIn(open.trip, ids.diveId) : 0;
-    return (
-      open && {
-        site: open.site,
-        previous: index ? open.chain.diveAt(index - 1) : null,
-      }
-    );
+    const library = get(libraryState);
+    const start = newStartIn(open.trip, library, ids);
+    const before = placeFor(ids, start, get)?.previous ?? open.chain.slots[0];
+    return {...diveAfter(before?.dive, {tripId, start}, library), id: diveId};
   },
 );
 
@@ -105,14 +126,12 @@ export const diveTripState = derivedFamily(
     if (!isQuickPlan(ids)) {
       return get(openTripState(ids.tripId));
     }
-    const place = get(placeState(ids));
+    const place = get(quickPlaceState(ids));
     const slot = {id: ids.diveId, dive: get(originalState(ids))};
-    return (
-      place && {
-        trip: get(quickTripState(ids.nowMin ?? 0)),
-        site: place.site,
-        chain: chainFrom(place, [slot]),
-      }
-    );
+    return {
+      trip: place.site.trip,
+      site: place.site,
+      chain: chainFrom(place, [slot]),
+    };
   },
 );

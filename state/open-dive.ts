@@ -1,4 +1,3 @@
-import {dequal} from 'dequal';
 import {createContext, useContext} from 'react';
 import {
   type SetRecoilState,
@@ -6,20 +5,27 @@ import {
   useRecoilValue,
   useSetRecoilState,
 } from 'recoil';
-import {planAt, planOf} from '../engine';
-import {type Dive, isValidDive} from '../models/dive';
-import {isQuickPlan} from '../models/quick-plan';
-import {memberOf} from '../models/team';
-import {derived, derivedFamily, stored} from './atoms';
+import {countedDives, planOf} from '../engine';
+import type {Dive} from '../models/dive';
 import {
   type DiveIds,
   diveTripState,
   originalState,
-  placeState,
   quickDiveState,
 } from './dive-source';
+import {
+  draftState,
+  editsState,
+  placeState,
+  plannedDiveState,
+  shownDiverState,
+  type UnsavedDive,
+  unsavedState,
+  withEdit,
+} from './draft';
 
 export {type DiveIds, quickPlanIds} from './dive-source';
+export type {Draft, UnsavedDive} from './draft';
 
 /** A screen provides its route's ids, and the hooks here answer for that dive. */
 export const OpenDive = createContext<DiveIds | null>(null);
@@ -33,58 +39,6 @@ export const useDiveIds = (): DiveIds => {
   const {tripId, diveId, dayMin, afterDiveId, nowMin, isRested} = ids;
   return {tripId, diveId, dayMin, afterDiveId, nowMin, isRested};
 };
-
-export interface UnsavedDive {
-  ids: DiveIds;
-  /** A field that cannot be read holds NaN. */
-  dive: Dive;
-}
-
-interface Edits extends UnsavedDive {
-  /** The last edit, if it was one to be undone. */
-  undo?: {label: string; before: Dive};
-}
-
-/** The planner's inputs. */
-export interface Draft extends Edits {
-  original: Dive;
-  isValid: boolean;
-  /** Whose kit and plan are shown, as a place in the team. */
-  member: number;
-}
-
-/** One for each dive that differs from how it was opened, the latest first. */
-const editsState = stored<Edits[]>('edits', []);
-const shownDiverState = stored('shownDiver', '');
-
-const draftState = derivedFamily('draft', (ids: DiveIds, get): Draft | null => {
-  const original = get(originalState(ids));
-  if (!original) {
-    return null;
-  }
-  const edits = get(editsState).find(each => each.dive.id === ids.diveId) ?? {
-    ids,
-    dive: original,
-  };
-  return {
-    ...edits,
-    original,
-    isValid: isValidDive(edits.dive),
-    member: Math.max(0, memberOf(edits.dive, get(shownDiverState))),
-  };
-});
-
-/** A step of its own, so that showing another diver plans nothing again. */
-const validDiveState = derivedFamily('validDive', (ids: DiveIds, get) => {
-  const draft = get(draftState(ids));
-  return draft?.isValid ? draft.dive : null;
-});
-
-const plannedDiveState = derivedFamily('plannedDive', (ids: DiveIds, get) => {
-  const place = get(placeState(ids));
-  const dive = get(validDiveState(ids));
-  return place && dive && planAt(place, dive);
-});
 
 export const useDraft = () => useRecoilValue(draftState(useDiveIds()));
 export const usePlace = () => useRecoilValue(placeState(useDiveIds()));
@@ -105,9 +59,16 @@ export const useOpenPlan = (member: number) => {
 /** The quick plan's inputs, for where its start does not matter. */
 export const useQuickDive = () => useRecoilValue(quickDiveState(0));
 
-const unsavedState = derived<UnsavedDive | undefined>('unsaved', get =>
-  get(editsState).find(({ids}) => !isQuickPlan(ids)),
-);
+/** The ended dives that count for the quick plan's team, or would if they were not left out. */
+export const useEarlierDives = () => {
+  const counting = useRecoilValue(
+    diveTripState({...useDiveIds(), isRested: undefined}),
+  );
+  const dive = useDraft()?.dive;
+  return counting && dive
+    ? countedDives({...counting.chain.diveAt(0), dive})
+    : [];
+};
 
 /** A trip's dive that has unsaved edits, whichever screen is open. */
 export const useUnsaved = () => useRecoilValue(unsavedState);
@@ -130,23 +91,9 @@ export const useEditDive = () => {
     ({snapshot, set}) =>
       (edit: (dive: Dive) => Dive, undoLabel?: string) => {
         const original = snapshot.getLoadable(originalState(ids)).getValue();
-        set(editsState, all => {
-          if (!original) {
-            return all;
-          }
-          const own = all.find(({dive}) => dive.id === ids.diveId);
-          const others = all.filter(each => each !== own);
-          const before = own?.dive ?? original;
-          const next = edit(before);
-          const dive = dequal(next, original) ? original : next;
-          if (undoLabel) {
-            return [{ids, dive, undo: {label: undoLabel, before}}, ...others];
-          }
-          // A quick plan's original moves as it is remembered, so its edits stay.
-          return dive === original && !isQuickPlan(ids)
-            ? others
-            : [{ids, dive}, ...others];
-        });
+        if (original) {
+          set(editsState, withEdit(ids, original, edit, undoLabel));
+        }
       },
     [ids],
   );

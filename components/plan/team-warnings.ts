@@ -30,7 +30,7 @@ export const wordGroup = (
   results: Warned[],
   {warning, ids}: ReturnType<typeof groupWarnings>[number],
 ) => {
-  const message = wordWarning(locale, warning, []);
+  const message = wordWarning(locale, warning);
   const label = [...ids]
     .map(id => diverName(locale, divers, id))
     .join(locale.f.dot);
@@ -52,20 +52,37 @@ export const warningsOf = (
     wordGroup(locale, divers, results, group),
   );
 
-/** A dive's dangers, or that an earlier dive leaves it with no plan. */
+const blockedMessage = (
+  locale: Locale,
+  {site}: TripDive,
+  blocker: NonNullable<TripDive['blockedBy']>,
+): Required<Message> => {
+  const {t, f} = locale;
+  const name = diveName(locale, blocker);
+  return {
+    kind: 'danger',
+    title: t('plan.blocked', {
+      name:
+        blocker.site.trip.id === site.trip.id
+          ? name
+          : blocker.site.trip.name + f.dot + name,
+    }),
+    text: t('plan.blockedText'),
+  };
+};
+
+/** A dive's dangers, or why it has no plan. */
 export const dangersOf = (
   locale: Locale,
   divers: DiverProfile[],
   tripDive: TripDive,
-): Required<Message>[] =>
-  tripDive.blockedBy
-    ? [
-        {
-          kind: 'danger',
-          title: locale.t('plan.blocked', {
-            name: diveName(locale, tripDive.blockedBy),
-          }),
-          text: locale.t('plan.blockedText'),
-        },
-      ]
-    : warningsOf(locale, divers, tripDive.results, 'danger');
+): Required<Message>[] => {
+  const {t} = locale;
+  const {blockedBy, results} = tripDive;
+  if (blockedBy) {
+    return [blockedMessage(locale, tripDive, blockedBy)];
+  }
+  return results[0]?.kind === 'invalid'
+    ? [{kind: 'danger', title: t('plan.checkInput'), text: t('fault.stored')}]
+    : warningsOf(locale, divers, results, 'danger');
+};

@@ -16,7 +16,9 @@ export const FaultNote = ({onShow}: {onShow(): void}) => {
     return null;
   }
   const {dive, kit} = editing;
-  const {part, diverId = kit.diverId} = faultOf(dive);
+  const fault = faultOf(dive);
+  const {part} = fault;
+  const diverId = fault.diverId ?? kit.diverId;
   const name = diverName(locale, divers, diverId);
   const isAnothers = diverId !== kit.diverId && part !== 'offTeam';
   const title = t('plan.checkInput');

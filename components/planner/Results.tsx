@@ -12,6 +12,7 @@ import {NearbyLimits} from '../nostop/NearbyLimits';
 import {PlanDetails, PlanTable} from '../plan/PlanDetails';
 import {PlanTotals} from '../plan/PlanTotals';
 import {noStopMessage} from '../plan/verdict';
+import {Scrubbers} from '../tripdetail/Scrubbers';
 import {FaultNote} from './FaultNote';
 import {History} from './History';
 import {LaterDives} from './LaterDives';
@@ -86,6 +87,7 @@ export const Results = ({member, warningsRef, onShowFault}: Props) => {
         <History tripDive={tripDive} />
         <LaterDives tripDive={tripDive} />
       </PlanDetails>
+      <Scrubbers tripDive={tripDive} />{' '}
     </KeepHeight>
   );
 };

@@ -1,11 +1,12 @@
-import {isInRange, RANGES} from '../../models/limits';
-import type {Trip} from '../../models/trip';
+import {tripStartMin} from '../../models/clock';
+import {quickPlanSchema} from '../../models/quick-plan';
+import {arrivalOf, type Trip} from '../../models/trip';
 import {saveQuickSite} from '../../state/edits/quick-plan';
 import {EditorSheet} from '../generic/EditorSheet';
 import {type Locale, useLocale} from '../generic/locale';
-import {NumberFields} from '../generic/NumberFields';
 import {useForm} from '../generic/useForm';
 import {useSave} from '../generic/useSave';
+import {SiteFields} from '../trips/SiteFields';
 
 export const siteName = ({t, f}: Locale, {elevationM}: Trip): string =>
   elevationM > 0
@@ -15,19 +16,20 @@ export const siteName = ({t, f}: Locale, {elevationM}: Trip): string =>
 /** The quick plan's own elevation. */
 export const SiteSheet = ({trip, onClose}: {trip: Trip; onClose(): void}) => {
   const {t} = useLocale();
-  const {value, change, isEdited} = useForm({elevationM: trip.elevationM});
+  const {value, change, isEdited} = useForm(trip);
+  const site = {elevationM: value.elevationM, arrival: arrivalOf(value)};
   const {save, notice} = useSave();
   return (
     <EditorSheet
       title={t('quickPlan.site')}
       isEdited={isEdited}
-      canSave={isInRange(value.elevationM, RANGES.elevationM)}
+      canSave={quickPlanSchema.safeParse({...site, dive: null}).success}
       notice={notice}
-      onSave={() => save(saveQuickSite({...value, arrival: null}), onClose)}
+      onSave={() => save(saveQuickSite(site), onClose)}
       onClose={onClose}>
-      <NumberFields
-        ranges={{elevationM: RANGES.elevationM}}
+      <SiteFields
         value={value}
+        startMin={tripStartMin(trip)}
         onChange={change}
       />
     </EditorSheet>

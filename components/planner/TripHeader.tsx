@@ -1,15 +1,20 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {startMinOf} from '../../engine';
-import {useDiveTrip, usePlace} from '../../state/open-dive';
+import {tripStartMin} from '../../models/clock';
+import type {DiveStart} from '../../models/dive';
+import {useDiveTrip, useEditDive, usePlace} from '../../state/open-dive';
 import {layout} from '../../stylesheets/layout';
 import {GUTTER} from '../../stylesheets/metrics';
 import {IconButton} from '../generic/Button';
+import {OpenerField} from '../generic/DateField';
 import {useLocale} from '../generic/locale';
+import {Overlay} from '../generic/Overlay';
+import {dayAndTime} from '../plan/history-text';
 import {diveName} from '../plan/names';
 import {DiverPicker} from './DiverPicker';
 import {useEditing} from './editing';
-import {IntervalFields} from './IntervalFields';
+import {IntervalFields, StartSheet} from './IntervalFields';
 import {NameSheet} from './NameSheet';
 import {Title} from './Title';
 
@@ -22,7 +27,7 @@ interface LineProps extends Props {
   subtitle: string;
   previousId?: string;
   nextId?: string;
-  onRename(): void;
+  onOpen(): void;
 }
 
 const TitleLine = ({
@@ -31,7 +36,7 @@ const TitleLine = ({
   previousId,
   nextId,
   onStep,
-  onRename,
+  onOpen,
 }: LineProps) => {
   const {t} = useLocale();
   const hasOthers = Boolean(previousId ?? nextId);
@@ -52,7 +57,7 @@ const TitleLine = ({
         subtitle={subtitle}
         icon="edit"
         hint={t('dive.nameAndNotes')}
-        onPress={onRename}
+        onPress={onOpen}
       />
       {hasOthers && (
         <View style={styles.next}>
@@ -76,18 +81,25 @@ export const TripHeader = ({onStep}: Props) => {
   const editing = useEditing();
   const open = useDiveTrip();
   const place = usePlace();
-  const [isNaming, setNaming] = useState(false);
-  const rename = () => setNaming(true);
+  const edit = useEditDive();
+  const [sheet, setSheet] = useState<'name' | 'start'>();
+  const openDetails = () => setSheet('name');
+  const changeStart = (start: DiveStart) => edit(dive => ({...dive, start}));
   if (!editing || !open || !place) {
     return null;
   }
   const {dive} = editing;
+  const {start} = dive;
   const {previous} = place;
   const others = open.trip.diveIds.filter(id => id !== dive.id);
   const index = previous ? others.indexOf(previous.id) + 1 : 0;
   const present = (id: string) =>
     open.chain.slots.find(slot => slot.id === id)?.dive?.id;
-  const startMin = startMinOf(dive.start, previous?.endMin ?? NaN);
+  const startMin = startMinOf(
+    start,
+    previous?.endMin ?? tripStartMin(open.trip),
+  );
+  const isTimed = !Number.isNaN(startMin);
   const position = t('dive.position', {
     number: index + 1,
     total: others.length + 1,
@@ -97,24 +109,35 @@ export const TripHeader = ({onStep}: Props) => {
       <TitleLine
         title={diveName(locale, {dive, index})}
         subtitle={
-          Number.isFinite(startMin)
-            ? `${position}${f.dot}${f.shortDay(startMin)} ${f.clock(startMin)}`
+          isTimed
+            ? `${position}${f.dot}${f.weekday(startMin)} ${f.clock(startMin)}`
             : position
         }
         previousId={present(others[index - 1])}
         nextId={present(others[index])}
         onStep={onStep}
-        onRename={rename}
+        onOpen={openDetails}
       />
-      {previous && (
-        <IntervalFields
-          previous={previous}
-          start={dive.start}
-          onChange={start => editing.change({start})}
-        />
-      )}
-      {isNaming && (
-        <NameSheet editing={editing} onClose={() => setNaming(false)} />
+      <IntervalFields place={place} start={start} onChange={changeStart} />
+      {sheet && (
+        <Overlay label={t('dive.nameAndNotes')}>
+          {sheet === 'name' ? (
+            <NameSheet editing={editing} onClose={() => setSheet(undefined)}>
+              <OpenerField
+                label={t('dive.startsAt')}
+                text={isTimed ? dayAndTime(locale, startMin) : '–'}
+                onPress={() => setSheet('start')}
+              />
+            </NameSheet>
+          ) : (
+            <StartSheet
+              place={place}
+              start={start}
+              onChange={changeStart}
+              onClose={openDetails}
+            />
+          )}
+        </Overlay>
       )}
     </>
   );

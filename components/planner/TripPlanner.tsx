@@ -22,7 +22,8 @@ export const TripPlanner = ({draft}: {draft: Draft}) => {
   const {original, dive, isValid} = draft;
   const {t} = useLocale();
   const navigation = useRoutes();
-  const {tripId, diveId} = useDiveIds();
+  const ids = useDiveIds();
+  const {tripId, diveId} = ids;
   const open = useDiveTrip();
   const edit = useEditDive();
   const dropEdits = useDropEdits();
@@ -36,7 +37,7 @@ export const TripPlanner = ({draft}: {draft: Draft}) => {
   const saveAs = (status: Dive['status']) => {
     const edited = latest.current;
     const saved = status === edited.status ? edited : {...edited, status};
-    save(saveDive(saved), () => {
+    save(saveDive(saved, ids), () => {
       dropEdits(diveId);
       guard.leave();
     });

@@ -42,20 +42,24 @@ const verdictText = (
     };
   }
   const {results} = tripDive;
+  const isLoop = Boolean(planOf(tripDive, member)?.bailout);
   for (const kind of ['danger', 'caution'] as const) {
     const [worst, ...more] = groupWarnings(results, kind).sort(
       (a, b) => rankOf(a) - rankOf(b),
     );
     if (worst) {
+      const count = t(`plan.${kind}s`, {count: more.length + 1});
+      if (isLoop && kind === 'caution') {
+        return {kind, title: t('onLoop.bailoutHolds') + locale.f.dot + count};
+      }
       const {title} = wordGroup(locale, divers, results, worst);
       return {
         kind,
         title: more.length ? `${title}\u00a0+${more.length}` : title,
-        count: t(`plan.${kind}s`, {count: more.length + 1}),
+        count,
       };
     }
   }
-  const isLoop = Boolean(planOf(tripDive, member)?.bailout);
   return {
     kind: 'good',
     title: t(isLoop ? 'onLoop.bailoutHolds' : 'plan.noWarnings'),

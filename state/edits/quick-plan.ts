@@ -1,8 +1,8 @@
 import {dequal} from 'dequal';
+import {newStartIn} from '../../engine';
 import type {Dive} from '../../models/dive';
 import {defaultOptions} from '../../models/dive-options';
 import {newId} from '../../models/ids';
-import {nextDive} from '../../models/profile-fill';
 import type {QuickSite} from '../../models/quick-plan';
 import type {Trip} from '../../models/trip';
 import type {Edit} from '../library';
@@ -41,6 +41,6 @@ export const startTripWith =
 export const addToTrip =
   (dive: Dive, trip: Trip): Edit =>
   library =>
-    saveDive({...copyFor(dive, trip), start: nextDive(trip, library).start})(
+    saveDive({...copyFor(dive, trip), start: newStartIn(trip, library)})(
       library,
     );

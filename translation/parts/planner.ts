@@ -107,12 +107,6 @@ const en = {
     dangers_other: '{{count}} dangers',
     cautions_one: '{{count}} caution',
     cautions_other: '{{count}} cautions',
-    assumed_one:
-      '{{name}}: not listed on {{count}} earlier dive, so taken to have dived it as its lead diver did.',
-    assumed_other:
-      '{{name}}: not listed on {{count}} earlier dives, so taken to have dived them as their lead diver did.',
-    satOut_one: '{{name}}: sat out {{count}} earlier dive.',
-    satOut_other: '{{name}}: sat out {{count}} earlier dives.',
     nextMoves:
       'The interval stays, so the next dive moves from {{from}} to {{to}}',
     nextRunTime: 'Run time of the next dive',
@@ -223,6 +217,7 @@ const en = {
     team: 'The team has too many divers. Open Team and take someone off.',
     offTeam:
       'The kit kept for {{name}} needs correcting. Add them under Team to reach it.',
+    stored: 'An entry is outside the limits. Open the dive to correct it.',
   },
   onLoop: {
     title: 'On the loop',
@@ -357,14 +352,6 @@ const fr: typeof en = {
     dangers_other: '{{count}} dangers',
     cautions_one: '{{count}} alerte',
     cautions_other: '{{count}} alertes',
-    assumed_one:
-      '{{name}}\u00a0: ne figure pas sur {{count}} plongée précédente, qui lui est donc comptée telle que son plongeur principal l’a faite.',
-    assumed_other:
-      '{{name}}\u00a0: ne figure pas sur {{count}} plongées précédentes, qui lui sont donc comptées telles que leur plongeur principal les a faites.',
-    satOut_one:
-      '{{name}}\u00a0: n’a pas participé à {{count}} plongée précédente.',
-    satOut_other:
-      '{{name}}\u00a0: n’a pas participé à {{count}} plongées précédentes.',
     nextMoves:
       'L’intervalle est conservé, la plongée suivante passe de {{from}} à {{to}}',
     nextRunTime: 'Runtime de la plongée suivante',
@@ -478,6 +465,7 @@ const fr: typeof en = {
     team: 'L’équipe compte trop de plongeurs. Ouvrez Équipe et retirez quelqu’un.',
     offTeam:
       'Le matériel conservé pour {{name}} est à corriger. Ajoutez cette personne à l’équipe pour y accéder.',
+    stored: 'Une valeur est hors limites. Ouvrez la plongée pour la corriger.',
   },
   onLoop: {
     title: 'Sur la boucle',
@@ -612,12 +600,6 @@ const de: typeof en = {
     dangers_other: '{{count}} Gefahren',
     cautions_one: '{{count}} Warnung',
     cautions_other: '{{count}} Warnungen',
-    assumed_one:
-      '{{name}}: bei {{count}} früheren Tauchgang nicht eingetragen. Er wird daher so angerechnet, wie sein Haupttaucher ihn getaucht ist.',
-    assumed_other:
-      '{{name}}: bei {{count}} früheren Tauchgängen nicht eingetragen. Sie werden daher so angerechnet, wie ihr Haupttaucher sie getaucht ist.',
-    satOut_one: '{{name}}: bei {{count}} früheren Tauchgang ausgesetzt.',
-    satOut_other: '{{name}}: bei {{count}} früheren Tauchgängen ausgesetzt.',
     nextMoves:
       'Die Pause bleibt, der nächste Tauchgang rückt von {{from}} auf {{to}}',
     nextRunTime: 'Laufzeit des nächsten Tauchgangs',
@@ -731,6 +713,8 @@ const de: typeof en = {
     team: 'Das Team hat zu viele Taucher. Öffne „Team“ und entferne jemanden.',
     offTeam:
       'Die für {{name}} gespeicherte Ausrüstung muss korrigiert werden. Füge die Person dazu dem Team hinzu.',
+    stored:
+      'Eine Eingabe liegt außerhalb der Grenzen. Öffne den Tauchgang, um sie zu korrigieren.',
   },
   onLoop: {
     title: 'Im Loop',
@@ -865,12 +849,6 @@ const es: typeof en = {
     dangers_other: '{{count}} peligros',
     cautions_one: '{{count}} aviso',
     cautions_other: '{{count}} avisos',
-    assumed_one:
-      '{{name}}: no figura en {{count}} inmersión anterior, así que se supone que la hizo igual que su buceador principal.',
-    assumed_other:
-      '{{name}}: no figura en {{count}} inmersiones anteriores, así que se supone que las hizo igual que el buceador principal de cada una.',
-    satOut_one: '{{name}}: no participó en {{count}} inmersión anterior.',
-    satOut_other: '{{name}}: no participó en {{count}} inmersiones anteriores.',
     nextMoves:
       'El intervalo se mantiene y la siguiente inmersión pasa de {{from}} a {{to}}',
     nextRunTime: 'Tiempo acum. de la siguiente',
@@ -983,6 +961,8 @@ const es: typeof en = {
     team: 'El equipo tiene demasiados buceadores. Abre Equipo y quita a alguien.',
     offTeam:
       'Hay que corregir el material guardado para {{name}}. Añade a esa persona al equipo para verlo.',
+    stored:
+      'Un dato está fuera de los límites. Abre la inmersión para corregirlo.',
   },
   onLoop: {
     title: 'En el circuito',
@@ -1117,12 +1097,6 @@ const it: typeof en = {
     dangers_other: '{{count}} pericoli',
     cautions_one: '{{count}} avviso',
     cautions_other: '{{count}} avvisi',
-    assumed_one:
-      '{{name}}: non figura in {{count}} immersione precedente, quindi si presume che l’abbia svolta come il subacqueo principale.',
-    assumed_other:
-      '{{name}}: non figura in {{count}} immersioni precedenti, quindi si presume che le abbia svolte come il subacqueo principale di ciascuna.',
-    satOut_one: '{{name}}: ha saltato {{count}} immersione precedente.',
-    satOut_other: '{{name}}: ha saltato {{count}} immersioni precedenti.',
     nextMoves:
       'L’intervallo resta, quindi la prossima immersione passa da {{from}} a {{to}}',
     nextRunTime: 'Runtime della successiva',
@@ -1236,6 +1210,7 @@ const it: typeof en = {
     team: 'Il team ha troppi subacquei. Apri Team e togli qualcuno.',
     offTeam:
       'L’attrezzatura conservata per {{name}} va corretta. Aggiungi questa persona al team per vederla.',
+    stored: 'Un dato è fuori dai limiti. Apri l’immersione per correggerlo.',
   },
   onLoop: {
     title: 'Nel loop',
@@ -1366,9 +1341,6 @@ const ja: WithoutSingulars<typeof en> = {
     noWarnings: '警告なし',
     dangers_other: '危険{{count}}件',
     cautions_other: '注意{{count}}件',
-    assumed_other:
-      '{{name}}：先行ダイブ{{count}}本で未登録のため、各ダイブのメインダイバーと同じ潜水をしたとみなします。',
-    satOut_other: '{{name}}：先行ダイブ{{count}}本に不参加です。',
     nextMoves:
       '水面休息時間は変わらないため、次のダイブは{{from}}から{{to}}に移ります',
     nextRunTime: '次のダイブのランタイム',
@@ -1478,6 +1450,7 @@ const ja: WithoutSingulars<typeof en> = {
     team: 'チームの人数が多すぎます。「チーム」を開いて人数を減らしてください。',
     offTeam:
       '{{name}}用に保存された器材の修正が必要です。「チーム」に追加すると編集できます。',
+    stored: '範囲外の入力があります。ダイブを開いて修正してください。',
   },
   onLoop: {
     title: 'ループ',

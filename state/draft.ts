@@ -1,0 +1,101 @@
+import {dequal} from 'dequal';
+import {planAt} from '../engine';
+import {type Dive, isValidDive} from '../models/dive';
+import {isQuickPlan} from '../models/quick-plan';
+import {memberOf} from '../models/team';
+import {derived, derivedFamily, stored} from './atoms';
+import {type DiveIds, originalState, placeFor} from './dive-source';
+
+export interface UnsavedDive {
+  ids: DiveIds;
+  /** A field that cannot be read holds NaN. */
+  dive: Dive;
+}
+
+interface Edits extends UnsavedDive {
+  /** The last edit, if it was one to be undone. */
+  undo?: {label: string; before: Dive};
+}
+
+/** The planner's inputs. */
+export interface Draft extends Edits {
+  original: Dive;
+  isValid: boolean;
+  /** Whose kit and plan are shown, as a place in the team. */
+  member: number;
+}
+
+/** One for each dive that differs from how it was opened, the latest first. */
+export const editsState = stored<Edits[]>('edits', []);
+export const shownDiverState = stored('shownDiver', '');
+
+export const draftState = derivedFamily(
+  'draft',
+  (ids: DiveIds, get): Draft | null => {
+    const original = get(originalState(ids));
+    if (!original) {
+      return null;
+    }
+    const edits = get(editsState).find(each => each.dive.id === ids.diveId) ?? {
+      ids,
+      dive: original,
+    };
+    return {
+      ...edits,
+      original,
+      isValid: isValidDive(edits.dive),
+      member: Math.max(0, memberOf(edits.dive, get(shownDiverState))),
+    };
+  },
+);
+
+/** A step of its own, so that showing another diver plans nothing again. */
+const validDiveState = derivedFamily('validDive', (ids: DiveIds, get) => {
+  const draft = get(draftState(ids));
+  return draft?.isValid ? draft.dive : null;
+});
+
+const startState = derivedFamily(
+  'start',
+  (ids: DiveIds, get) => get(draftState(ids))?.dive.start,
+);
+
+export const placeState = derivedFamily('place', (ids: DiveIds, get) => {
+  const start = get(startState(ids));
+  return start ? placeFor(ids, start, get) : null;
+});
+
+export const plannedDiveState = derivedFamily(
+  'plannedDive',
+  (ids: DiveIds, get) => {
+    const place = get(placeState(ids));
+    const dive = get(validDiveState(ids));
+    return place && dive && planAt(place, dive);
+  },
+);
+
+export const unsavedState = derived<UnsavedDive | undefined>('unsaved', get =>
+  get(editsState).find(({ids}) => !isQuickPlan(ids)),
+);
+
+export const withEdit =
+  (
+    ids: DiveIds,
+    original: Dive,
+    edit: (dive: Dive) => Dive,
+    undoLabel?: string,
+  ) =>
+  (all: Edits[]): Edits[] => {
+    const own = all.find(({dive}) => dive.id === ids.diveId);
+    const others = all.filter(each => each !== own);
+    const before = own?.dive ?? original;
+    const next = edit(before);
+    const dive = dequal(next, original) ? original : next;
+    if (undoLabel) {
+      return [{ids, dive, undo: {label: undoLabel, before}}, ...others];
+    }
+    // A quick plan's original moves as it is remembered, so its edits stay.
+    return dive === original && !isQuickPlan(ids)
+      ? others
+      : [{ids, dive}, ...others];
+  };

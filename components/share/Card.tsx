@@ -1,50 +1,25 @@
-import type {PropsWithChildren, Ref} from 'react';
 import {View} from 'react-native';
-import {Logo} from '../../assets/Logo';
 import {layout} from '../../stylesheets/layout';
-import {GAP, GUTTER} from '../../stylesheets/metrics';
-import {themedStyles} from '../../stylesheets/theme';
-import {Tag} from '../generic/Chip';
-import {Figure, Figures, Pair} from '../generic/Figures';
+import {ProfileChart} from '../chart/ProfileChart';
+import {Figure, Figures} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
-import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {Notes} from '../plan/Notes';
-import type {Facts} from './facts';
+import {PlanTable} from '../plan/PlanDetails';
+import {Banner, SafetyBand} from './Banner';
+import {cardFacts, type Subject} from './facts';
+import {Cautions, Gases, Pairs, SmallPrint, spacing} from './parts';
 
-interface Props {
-  facts: Facts;
-  ref: Ref<View>;
-  onSize(size: {width: number; height: number}): void;
-}
-
-/** What both images hold around their tables: which dive this is, and its dangers. */
-export const Card = ({
-  facts,
-  ref,
-  onSize,
-  children,
-}: PropsWithChildren<Props>) => {
-  const styles = useStyles();
-  const {t, f} = useLocale();
+/** The plan for a chat or the photo library: one diver's table, and the whole team's kit. */
+export const Card = ({subject}: {subject: Subject}) => {
+  const locale = useLocale();
+  const {t} = locale;
+  const {tripDive, plan} = subject;
+  const facts = cardFacts(locale, subject);
   return (
-    <View
-      ref={ref}
-      testID="card"
-      collapsable={false}
-      style={styles.card}
-      onLayout={event => onSize(event.nativeEvent.layout)}>
-      <View style={[layout.row, styles.head]}>
-        <Logo />
-        <Text
-          kind="small"
-          bold
-          tone="onBrand"
-          style={[layout.fill, layout.right]}>
-          {facts.date}
-        </Text>
-      </View>
-      <View style={layout.padded}>
+    <>
+      <Banner date={facts.date} />
+      <View style={spacing.body}>
         <View>
           <Text kind="title">{facts.name}</Text>
           <Text kind="small">{facts.subtitle}</Text>
@@ -54,61 +29,30 @@ export const Card = ({
             <Figure key={label} label={label} value={value} />
           ))}
         </Figures>
-        <View style={layout.wrap}>
-          {facts.gases.map(({gas, label, tone}) => (
-            <Tag key={gas.id} label={label} tone={tone} />
-          ))}
-        </View>
+        <Gases gases={facts.gases} />
+        {facts.pairs.length > 0 && <Pairs pairs={facts.pairs} />}
         <Notes messages={facts.messages} />
-        {children}
-        {facts.cautions.length > 0 && (
-          <View>
-            {facts.cautions.map((title, index) => (
-              <Flag key={index} kind="caution" title={title} />
+        <ProfileChart tripDive={tripDive} plan={plan} height={130} />
+        <PlanTable plan={plan} />
+        {plan.bailout && (
+          <Text kind="caption" tone="muted">
+            {t('sideBySide.key')}
+          </Text>
+        )}
+        <Cautions cautions={facts.cautions} />
+        {facts.divers.length > 0 && (
+          <View style={layout.tightStack}>
+            {facts.divers.map(({name, pairs, gases}, index) => (
+              <View key={index} style={layout.tightStack}>
+                <Pairs name={name} pairs={pairs} />
+                <Gases gases={gases} />
+              </View>
             ))}
           </View>
         )}
-        {facts.divers.map(([name, lines], index) => (
-          <Text key={index} kind="small">
-            <Text kind="small" bold>
-              {name}
-            </Text>
-            {`${f.dot}${lines}`}
-          </Text>
-        ))}
-        <View>
-          <View style={layout.pairs}>
-            {facts.conditions.map(([label, value]) => (
-              <Pair key={label} label={label} value={value} />
-            ))}
-          </View>
-          <Text kind="small" tone="muted">
-            {facts.remarks.join('\n')}
-          </Text>
-        </View>
+        <SmallPrint {...facts} />
       </View>
-      <Text kind="small" style={styles.notice}>
-        {t('safety.text')}
-      </Text>
-    </View>
+      <SafetyBand />
+    </>
   );
 };
-
-const useStyles = themedStyles(colors => ({
-  card: {
-    width: '100%',
-    maxWidth: 420,
-    alignSelf: 'center',
-    backgroundColor: colors.page,
-  },
-  head: {
-    paddingHorizontal: GUTTER,
-    paddingVertical: GAP,
-    backgroundColor: colors.brand,
-  },
-  notice: {
-    paddingHorizontal: GUTTER,
-    paddingVertical: GAP,
-    backgroundColor: colors.badge,
-  },
-}));

@@ -1,137 +1,109 @@
-import {useMemo, useRef, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useMemo, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {whatIfs} from '../../engine';
 import {isoDate} from '../../models/clock';
-import {fileName} from '../../services/export/file-name';
-import {
-  type OutgoingFile,
-  saveToPhotos,
-  shareFile,
-} from '../../services/share-service';
-import {useServices} from '../../state/services';
+import {useDiveIds} from '../../state/open-dive';
 import {useWork} from '../../state/work';
 import {layout} from '../../stylesheets/layout';
-import {ThemeContext, themeOf} from '../../stylesheets/theme';
-import {ProfileChart} from '../chart/ProfileChart';
 import {Button} from '../generic/Button';
+import {Chip} from '../generic/Chip';
 import {Choice} from '../generic/Choice';
 import {useLocale} from '../generic/locale';
-import type {Message} from '../generic/Note';
-import {Pending} from '../generic/Pending';
+import {Calculating} from '../generic/Pending';
 import {Screen} from '../generic/Screen';
-import {TextScale} from '../generic/Text';
-import {useAction} from '../generic/useAction';
-import {StopTable} from '../plan/StopTable';
+import {DiverChips} from '../plan/DiverChips';
+import {diveName, diverName} from '../plan/names';
+import {useRoutes} from '../routes';
 import {Card} from './Card';
-import {factsOf, type Subject} from './facts';
-import {plainText} from './plain-text';
+import type {Subject} from './facts';
+import {Picture} from './Picture';
+import {cardText, slateText} from './plain-text';
 import {Slate} from './Slate';
+import {useSharing} from './useSharing';
 
-const IMAGE_WIDTH_PX = 1080;
 const CARDS = ['plan', 'slate'] as const;
 
-export const Preview = ({
-  subject,
-  first,
-}: {
+interface Props {
   subject: Subject;
   first: (typeof CARDS)[number];
-}) => {
-  const {tripDive, member, plan} = subject;
+  /** Left out where not everyone has a plan to show. */
+  onMember?(member: number): void;
+}
+
+export const Preview = ({subject, first, onMember}: Props) => {
+  const {tripDive, member, divers} = subject;
   const locale = useLocale();
   const {t} = locale;
-  const {device} = useServices();
-  const {run, notice, isBusy} = useAction();
+  const routes = useRoutes();
+  const ids = useDiveIds();
   const [card, setCard] = useState(first);
   const isSlate = card === 'slate';
   const cases = useWork(
-    useMemo(
-      () => (isSlate ? () => whatIfs(tripDive, member) : null),
-      [isSlate, tripDive, member],
-    ),
+    useMemo(() => () => whatIfs(tripDive, member), [tripDive, member]),
+    isSlate,
   );
-  const facts = factsOf(locale, subject);
-  const view = useRef<View>(null);
-  const [size, setSize] = useState({width: 1, height: 1});
-
-  const picture = async (): Promise<OutgoingFile> => ({
-    name: fileName(
-      `${isoDate(tripDive.startMin)} ${facts.name} ${t(`share.${card}`)}`,
-      'png',
-    ),
-    mimeType: 'image/png',
-    encoding: 'base64',
-    text: await device.capture(view.current!, {
-      widthPx: IMAGE_WIDTH_PX,
-      heightPx: Math.round((IMAGE_WIDTH_PX * size.height) / size.width),
-    }),
-  });
-  const toPhotos = async (): Promise<Message> =>
-    (await saveToPhotos(device, await picture())) === 'saved'
-      ? {kind: 'good', title: t('share.saved')}
-      : {
-          kind: 'caution',
-          title: t('share.refused'),
-          text: t('share.refusedText'),
-        };
-  const doing = (action: () => Promise<Message | void>) => ({
-    disabled: isBusy || (isSlate && !cases),
-    onPress: () =>
-      run(action, () => ({
-        kind: 'danger',
-        title: t('share.failed'),
-        text: t('export.failedText'),
-      })),
-  });
+  const diverIds = tripDive.dive.team.map(kit => kit.diverId);
+  const {pictureRef, notice, toPhotos, asText, asImage} = useSharing(
+    [
+      isoDate(tripDive.startMin),
+      diveName(locale, tripDive),
+      diverIds.length > 1 ? diverName(locale, divers, diverIds[member]) : '',
+      t(`share.${card}`),
+    ].join(' '),
+    isSlate
+      ? cases && (() => slateText(locale, subject, cases))
+      : () => cardText(locale, subject),
+  );
 
   return (
     <Screen
       notice={notice}
       footer={
         <>
-          <Button label={t('share.toPhotos')} {...doing(toPhotos)} />
-          <Button
-            label={t('share.asText')}
-            {...doing(() =>
-              device.shareSheet.shareText(plainText(locale, subject, cases)),
-            )}
-          />
-          <Button
-            look="primary"
-            label={t('share.image')}
-            {...doing(async () => shareFile(device, await picture()))}
-          />
+          <Button {...toPhotos} />
+          <Button {...asText} />
+          <Button look="primary" {...asImage} />
         </>
       }>
       <ScrollView>
         <View style={layout.padded}>
-          <Choice
-            label={t('share.card')}
-            options={CARDS.map(value => ({value, label: t(`share.${value}`)}))}
-            value={card}
-            onChange={setCard}
-          />
+          <View style={[layout.row, styles.choices]}>
+            <View style={layout.fill}>
+              <Choice
+                label={t('share.card')}
+                options={CARDS.map(value => ({
+                  value,
+                  label: t(`share.${value}`),
+                }))}
+                value={card}
+                onChange={setCard}
+              />
+            </View>
+            <Chip
+              label={t('pdf.open')}
+              icon="print"
+              onPress={() => routes.navigate('Print', {...ids, member})}
+            />
+          </View>
+          {onMember && (
+            <DiverChips
+              diverIds={diverIds}
+              member={member}
+              onChange={onMember}
+            />
+          )}
+          {isSlate && !cases && <Calculating />}
         </View>
-        <ThemeContext
-          value={themeOf(isSlate ? 'slate' : 'light', locale.language)}>
-          <TextScale value={1}>
-            <Card ref={view} facts={facts} onSize={setSize}>
-              {isSlate ? (
-                <Pending>
-                  {cases && (
-                    <Slate tripDive={tripDive} member={member} cases={cases} />
-                  )}
-                </Pending>
-              ) : (
-                <>
-                  <ProfileChart tripDive={tripDive} plan={plan} height={160} />
-                  <StopTable segments={plan.segments} />
-                </>
-              )}
-            </Card>
-          </TextScale>
-        </ThemeContext>
+        <Picture ref={pictureRef}>
+          {isSlate ? (
+            cases && <Slate subject={subject} cases={cases} />
+          ) : (
+            <Card subject={subject} />
+          )}
+        </Picture>
       </ScrollView>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({choices: {alignItems: 'flex-end'}});

@@ -1,19 +1,20 @@
+import {useState} from 'react';
+import {hasPlan} from '../../engine';
 import {useDivers} from '../../state/library';
-import {OpenDive, useDiveTrip, useOpenPlan} from '../../state/open-dive';
+import {OpenDive, useOpenPlan} from '../../state/open-dive';
 import {Screen} from '../generic/Screen';
 import type {Routes, ScreenProps} from '../routes';
 import {Preview} from './Preview';
 
 const Share = (params: Routes['Share']) => {
-  const openTrip = useDiveTrip();
-  const {member} = params;
+  const [member, setMember] = useState(params.member);
   const {tripDive, plan} = useOpenPlan(member);
-  const trip = openTrip?.trip;
   const divers = useDivers();
-  return trip && tripDive && plan ? (
+  return tripDive && plan ? (
     <Preview
-      subject={{trip, tripDive, member, plan, divers}}
+      subject={{tripDive, member, plan, divers}}
       first={params.card}
+      onMember={tripDive.results.every(hasPlan) ? setMember : undefined}
     />
   ) : (
     <Screen />

@@ -1,9 +1,35 @@
-import {planOf, type Segment, type WhatIf} from '../../engine';
+import type {Segment, WhatIf} from '../../engine';
 import type {LabelledText} from '../generic/Figures';
 import type {Locale} from '../generic/locale';
-import {tableText} from '../plan/table-text';
-import {concernsText, variationName} from '../plan/what-if-text';
-import {factsOf, type Subject} from './facts';
+import type {Message} from '../generic/Note';
+import {loopColumns, tableText} from '../plan/table-text';
+import {contingencyTables} from '../plan/what-if-text';
+import {sideBySideLines} from '../sidebyside/text';
+import {cardFacts, type Facts, slateFacts, type Subject} from './facts';
+import type {GasFact} from './kit-facts';
+
+export const pairLine = ({t}: Locale, [label, value]: LabelledText) =>
+  t('common.labelled', {label, value});
+
+/** On one line. */
+export const pairsText = ({f}: Locale, pairs: LabelledText[]) =>
+  pairs.map(pair => pair.join(' ')).join(f.dot);
+
+export const gasLines = (locale: Locale, gases: GasFact[]) =>
+  gases.flatMap(({label, cylinders}) =>
+    cylinders.map(cylinder => pairLine(locale, [label, cylinder])),
+  );
+
+export const messageLines = ({kind, title, text = ''}: Message) =>
+  [kind === 'danger' ? `▲ ${title}` : title ?? '', ...text.split('\n')].filter(
+    Boolean,
+  );
+
+export const paragraphsText = (paragraphs: string[][]) =>
+  paragraphs
+    .filter(lines => lines.length > 0)
+    .map(lines => lines.join('\n'))
+    .join('\n\n');
 
 /** Chat apps use proportional fonts, so each row labels its own figures. */
 const tableLines = (locale: Locale, segments: Segment[]) =>
@@ -19,45 +45,44 @@ const tableLines = (locale: Locale, segments: Segment[]) =>
       .join(locale.f.dot),
   );
 
-/** The card as text, with the slate's cases if they are given. */
-export const plainText = (
+const textAround = (locale: Locale, facts: Facts, tables: string[][]) => {
+  const line = (pair: LabelledText) => pairLine(locale, pair);
+  return paragraphsText([
+    [facts.name, facts.date + locale.f.dot + facts.subtitle],
+    facts.figures.map(line),
+    [...gasLines(locale, facts.gases), ...facts.pairs.map(line)],
+    ...facts.messages.map(messageLines),
+    ...tables,
+    facts.cautions,
+    ...facts.divers.map(({name, pairs, gases}) => [
+      pairs.length ? line([name, pairsText(locale, pairs)]) : name,
+      ...gasLines(locale, gases),
+    ]),
+    [...facts.settings.map(line), facts.remarks],
+    [locale.t('safety.text')],
+  ]);
+};
+
+export const cardText = (locale: Locale, subject: Subject): string => {
+  const {plan} = subject;
+  return textAround(locale, cardFacts(locale, subject), [
+    plan.bailout
+      ? [
+          ...sideBySideLines(locale, loopColumns(locale, plan, plan.bailout)),
+          locale.t('sideBySide.key'),
+        ]
+      : tableLines(locale, plan.segments),
+  ]);
+};
+
+export const slateText = (
   locale: Locale,
   subject: Subject,
-  cases: WhatIf[] = [],
-): string => {
-  const {t} = locale;
-  const {tripDive, member, plan} = subject;
-  const facts = factsOf(locale, subject);
-  const line = ([label, value]: LabelledText) =>
-    t('common.labelled', {label, value});
-  return [
-    [facts.name, `${facts.date}${locale.f.dot}${facts.subtitle}`],
-    [
-      ...facts.figures.map(line),
-      line([t('dive.gases'), facts.gases.map(({label}) => label).join(' | ')]),
-    ],
-    ...facts.messages.map(({kind, title, text}) =>
-      [kind === 'danger' ? `▲ ${title}` : title, text].filter(Boolean),
+  cases: WhatIf[],
+): string =>
+  textAround(locale, slateFacts(locale, subject), [
+    [locale.t('sideBySide.key')],
+    ...contingencyTables(locale, subject.tripDive, subject.member, cases).map(
+      ({title, columns}) => [title, ...sideBySideLines(locale, columns)],
     ),
-    tableLines(locale, plan.segments),
-    ...cases.map(each => {
-      const varied = each.tripDive && planOf(each.tripDive, member);
-      const concerns = concernsText(locale, each.tripDive, member);
-      return [
-        line([
-          t('whatIf.title'),
-          variationName(locale, tripDive.dive, each.variation),
-        ]),
-        ...(concerns ? [`▲ ${concerns}`] : []),
-        ...(varied ? tableLines(locale, varied.segments) : []),
-      ];
-    }),
-    facts.cautions,
-    facts.divers.map(line),
-    [...facts.conditions.map(line), ...facts.remarks],
-    [t('safety.text')],
-  ]
-    .filter(lines => lines.length > 0)
-    .map(lines => lines.join('\n'))
-    .join('\n\n');
-};
+  ]);

@@ -119,15 +119,18 @@ const obstacleTo = (order: Order): Obstacle => {
 export const blend = (order: Order): Blend => {
   const kept = mostKept(order);
   const portions = portionsOf(order, kept);
-  const [drained, withHelium, withOxygen, {mix}] = portions.map((_, step) =>
-    together(portions.slice(0, step + 1)),
-  );
+  const {mix} = together(portions);
+  // The last gas goes to the wanted pressure, also where the mix is only near.
+  const barAfter = (count: number) =>
+    portions.slice(count).some(([, amount]) => amount > NOISE)
+      ? Math.min(order.wanted.bar, together(portions.slice(0, count)).bar)
+      : order.wanted.bar;
   return isNear(mix, order.wanted.mix)
     ? {
         kind: 'steps',
-        drainToBar: kept < amountOf(order.start) ? drained.bar : null,
-        heliumToBar: withHelium.bar,
-        oxygenToBar: withOxygen.bar,
+        drainToBar: kept < amountOf(order.start) ? barAfter(1) : null,
+        heliumToBar: barAfter(2),
+        oxygenToBar: barAfter(3),
         mix,
       }
     : {kind: 'impossible', obstacle: obstacleTo(order)};

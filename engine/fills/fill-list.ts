@@ -1,4 +1,5 @@
 import {isValidDive} from '../../models/dive';
+import {wasPlanned} from '../../models/dived';
 import {
   type CarriedCylinder,
   isSameMix,
@@ -9,7 +10,6 @@ import {AIR} from '../../models/standards';
 import {type Draw, gasUse, gaugeOf, litresLeft} from '../breathing/gas-use';
 import {hasPlan} from '../results';
 import {
-  type Chain,
   hasDive,
   type PlannedDive,
   planOf,
@@ -98,12 +98,13 @@ const fillsFor = (tripDive: PlannedDive, racks: Map<string, Kept[]>) => {
   });
 };
 
-/** Every cylinder of a trip, dive by dive. */
-export function* fillList({slots, diveAt}: Chain): Work<DiveFills[]> {
+/** Every cylinder of a trip, dive by dive. One known only from a log names none. */
+export function* fillList(tripDives: TripDive[]): Work<DiveFills[]> {
   const racks = new Map<string, Kept[]>();
   const list: DiveFills[] = [];
-  while (list.length < slots.length) {
-    const tripDive = diveAt(list.length);
+  for (const tripDive of tripDives.filter(
+    ({dive}) => !dive || wasPlanned(dive),
+  )) {
     const isReadable = hasDive(tripDive) && isValidDive(tripDive.dive);
     list.push({tripDive, team: isReadable ? fillsFor(tripDive, racks) : []});
     yield;

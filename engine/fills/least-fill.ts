@@ -50,6 +50,7 @@ const barToCover = (use: CylinderUse) => {
     ? litres(minimum.plannedBar) - litres(minimum.neededBar)
     : Infinity;
   return Math.max(
+    RANGES.pressureBar.min,
     reserveBar + usedL / totalVolumeL(cylinder),
     gaugeOf(use, litres(reserveBar) + usedL),
     gaugeOf(use, litres(startBar) - spareL),

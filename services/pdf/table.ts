@@ -33,7 +33,7 @@ const cellStrip = (
 ): Strip => {
   const {width, widthOf} = column;
   const style = {size: SIZES.cell, isBold};
-  const own = {widthOf, width: width - asideWidth};
+  const own = {widthOf, width: aside ? width - asideWidth : width};
   const line = abreast(
     [
       paragraph(own, text, style, isRight),

@@ -15,11 +15,9 @@ const en = {
     saved: 'Saved to photos',
     refused: 'No permission to save photos',
     refusedText: 'Allow it in the phone’s settings, or use Share instead.',
-    failed: 'Could not share or save the card',
+    failed: 'Could not share or save',
   },
   card: {
-    gauges: '{{gas}}: start {{start}}, turn {{turn}}, minimum {{minimum}}',
-    minimum: '{{gas}}: start {{start}}, minimum {{minimum}}',
     sharedSchedule:
       'One schedule for the team. The gases in the table are those of “{{name}}”.',
     ownSchedule:
@@ -28,13 +26,29 @@ const en = {
     repetitive:
       'Dive {{number}} of the trip, after a surface interval of {{interval}}.',
     model: 'Bühlmann ZHL-16C. Bottom time includes the descent.',
-    slateKey: 'Columns: depth ({{unit}}), stop (min), run time (min).',
+    afterEarlier:
+      'Earlier dives are counted, with a surface interval of {{interval}}.',
+    directAscent: 'Minimum gas is for a direct ascent.',
+    leaveAt: 'Leave at',
+    minimum: 'Minimum',
+    level: 'Level {{number}}',
+    resting: 'resting',
+    setpoints: 'Setpoints',
+    dropAt: 'drop at {{pressure}}',
+    changeAt: 'change at {{pressure}}',
+    doneAt: 'done at {{time}}',
+    roles: {
+      stage: 'Stage',
+      diluent: 'Diluent',
+      oxygen: 'Loop',
+      bailout: 'Bailout',
+    },
   },
   fills: {
     title: 'Fill list',
     scope: 'Dives',
     least: 'Least fill',
-    left: 'Left in it',
+    left: '{{pressure}} of {{gas}} left in it',
     stillFull: 'Still full',
     short: 'Too little: the plan needs {{pressure}}',
     tooSmall: 'No fill is enough for this plan',
@@ -53,6 +67,10 @@ const en = {
     tooLong: 'Too long for one picture',
     tooLongText: 'Choose a day, or share it as text.',
     emptyText: 'Add a dive, and its cylinders are listed here.',
+    wholeTrip: 'Whole trip',
+    dive: 'Dive',
+    atLeast: 'Least fill',
+    asPicture: 'Share as picture',
   },
   blender: {
     open: 'Blend a gas',
@@ -88,6 +106,24 @@ const en = {
   pdf: {
     open: 'PDF',
     openDay: 'Print slates (PDF)',
+    title: 'Print',
+    about:
+      'A PDF of wrist slates to cut out, with each plan and its contingencies, in black and white.',
+    dive: 'This dive',
+    day: 'Whole day',
+    divers: 'Slates for',
+    everyone: 'Everyone',
+    noPlan: 'Without a plan, no slate is printed',
+    range: {
+      none: 'None',
+      runTimes: 'Run times',
+      stops: 'With stops',
+    },
+    fills: 'The day’s fill list',
+    paper: 'Paper',
+    share: 'Share PDF',
+    save: 'Save to files',
+    saved: 'PDF saved',
   },
 };
 
@@ -107,12 +143,9 @@ const fr: typeof en = {
     refused: 'Enregistrement de photos non autorisé',
     refusedText:
       'Autorisez-le dans les réglages du téléphone, ou utilisez plutôt «\u00a0Partager\u00a0».',
-    failed: 'Impossible de partager ou d’enregistrer la fiche',
+    failed: 'Impossible de partager ou d’enregistrer',
   },
   card: {
-    gauges:
-      '{{gas}}\u00a0: départ {{start}}, demi-tour {{turn}}, minimum {{minimum}}',
-    minimum: '{{gas}}\u00a0: départ {{start}}, minimum {{minimum}}',
     sharedSchedule:
       'Un plan commun à l’équipe. Les gaz de la table sont ceux de «\u00a0{{name}}\u00a0».',
     ownSchedule:
@@ -122,14 +155,29 @@ const fr: typeof en = {
     repetitive:
       'Plongée {{number}} du voyage, après un intervalle de surface de {{interval}}.',
     model: 'Bühlmann ZHL-16C. Le temps de fond comprend la descente.',
-    slateKey:
-      'Colonnes\u00a0: profondeur ({{unit}}), palier (min), runtime (min).',
+    afterEarlier:
+      'Les plongées précédentes sont prises en compte, avec un intervalle de surface de {{interval}}.',
+    directAscent: 'Le gaz minimum vaut pour une remontée directe.',
+    leaveAt: 'Départ à',
+    minimum: 'Minimum',
+    level: 'Niveau {{number}}',
+    resting: 'au repos',
+    setpoints: 'Setpoints',
+    dropAt: 'à déposer à {{pressure}}',
+    changeAt: 'à changer à {{pressure}}',
+    doneAt: 'fini à {{time}}',
+    roles: {
+      stage: 'Relais',
+      diluent: 'Diluant',
+      oxygen: 'Boucle',
+      bailout: 'Bailout',
+    },
   },
   fills: {
     title: 'Liste de gonflage',
     scope: 'Plongées',
     least: 'Gonflage minimal',
-    left: 'Reste',
+    left: 'Reste {{pressure}} de {{gas}}',
     stillFull: 'Encore plein',
     short: 'Insuffisant\u00a0: le plan demande {{pressure}}',
     tooSmall: 'Aucun gonflage ne suffit pour ce plan',
@@ -148,6 +196,10 @@ const fr: typeof en = {
     tooLong: 'Trop long pour une seule image',
     tooLongText: 'Choisissez un jour, ou partagez le texte.',
     emptyText: 'Ajoutez une plongée pour voir ses blocs ici.',
+    wholeTrip: 'Tout le voyage',
+    dive: 'Plongée',
+    atLeast: 'Au moins',
+    asPicture: 'Partager l’image',
   },
   blender: {
     open: 'Mélanger un gaz',
@@ -184,6 +236,24 @@ const fr: typeof en = {
   pdf: {
     open: 'PDF',
     openDay: 'Imprimer les ardoises (PDF)',
+    title: 'Imprimer',
+    about:
+      'Un PDF d’ardoises de poignet à découper, avec chaque plan et ses variantes de secours, en noir et blanc.',
+    dive: 'Cette plongée',
+    day: 'Toute la journée',
+    divers: 'Ardoises pour',
+    everyone: 'Tout le monde',
+    noPlan: 'Sans plan, pas d’ardoise',
+    range: {
+      none: 'Aucune',
+      runTimes: 'Runtimes',
+      stops: 'Avec paliers',
+    },
+    fills: 'Liste de gonflage du jour',
+    paper: 'Papier',
+    share: 'Partager le PDF',
+    save: 'Enregistrer',
+    saved: 'PDF enregistré',
   },
 };
 
@@ -203,11 +273,9 @@ const de: typeof en = {
     refused: 'Keine Berechtigung zum Sichern von Fotos',
     refusedText:
       'Erlaube es in den Einstellungen des Handys oder nutze stattdessen „Teilen“.',
-    failed: 'Die Karte ließ sich nicht teilen oder sichern',
+    failed: 'Teilen oder Sichern ist fehlgeschlagen',
   },
   card: {
-    gauges: '{{gas}}: Start {{start}}, Umkehr {{turn}}, Minimum {{minimum}}',
-    minimum: '{{gas}}: Start {{start}}, Minimum {{minimum}}',
     sharedSchedule:
       'Ein Plan für das Team. Die Tabelle zeigt die Gase von „{{name}}“.',
     ownSchedule:
@@ -217,13 +285,29 @@ const de: typeof en = {
     repetitive:
       'Tauchgang {{number}} der Reise, nach einer Oberflächenpause von {{interval}}.',
     model: 'Bühlmann ZHL-16C. Die Grundzeit schließt den Abstieg ein.',
-    slateKey: 'Spalten: Tiefe ({{unit}}), Stopp (min), Laufzeit (min).',
+    afterEarlier:
+      'Frühere Tauchgänge sind eingerechnet, mit einer Oberflächenpause von {{interval}}.',
+    directAscent: 'Das Mindestgas gilt für einen direkten Aufstieg.',
+    leaveAt: 'Aufstieg bei',
+    minimum: 'Minimum',
+    level: 'Level {{number}}',
+    resting: 'in Ruhe',
+    setpoints: 'Setpoints',
+    dropAt: 'ablegen bei {{pressure}}',
+    changeAt: 'wechseln bei {{pressure}}',
+    doneAt: 'fertig bei {{time}}',
+    roles: {
+      stage: 'Stage',
+      diluent: 'Diluent',
+      oxygen: 'Kreislauf',
+      bailout: 'Bailout',
+    },
   },
   fills: {
     title: 'Füllliste',
     scope: 'Tauchgänge',
     least: 'Mindestfüllung',
-    left: 'Rest',
+    left: 'Rest: {{pressure}} {{gas}}',
     stillFull: 'Noch voll',
     short: 'Zu wenig: Der Plan braucht {{pressure}}',
     tooSmall: 'Keine Füllung reicht für diesen Plan',
@@ -242,6 +326,10 @@ const de: typeof en = {
     tooLong: 'Zu lang für ein Bild',
     tooLongText: 'Wähle einen Tag oder teile die Liste als Text.',
     emptyText: 'Füge einen Tauchgang hinzu, dann stehen seine Flaschen hier.',
+    wholeTrip: 'Ganze Reise',
+    dive: 'Tauchgang',
+    atLeast: 'Mindestens',
+    asPicture: 'Als Bild teilen',
   },
   blender: {
     open: 'Gas mischen',
@@ -278,6 +366,24 @@ const de: typeof en = {
   pdf: {
     open: 'PDF',
     openDay: 'Schreibtafeln drucken (PDF)',
+    title: 'Drucken',
+    about:
+      'Ein PDF mit Armtafeln zum Ausschneiden, mit jedem Plan und seinen Notfallplänen, in Schwarzweiß.',
+    dive: 'Dieser Tauchgang',
+    day: 'Ganzer Tag',
+    divers: 'Tafeln für',
+    everyone: 'Alle',
+    noPlan: 'Ohne Plan wird keine Tafel gedruckt',
+    range: {
+      none: 'Keine',
+      runTimes: 'Laufzeiten',
+      stops: 'Mit Stopps',
+    },
+    fills: 'Füllliste des Tages',
+    paper: 'Papier',
+    share: 'PDF teilen',
+    save: 'Als Datei sichern',
+    saved: 'PDF gesichert',
   },
 };
 
@@ -296,11 +402,9 @@ const es: typeof en = {
     saved: 'Guardada en fotos',
     refused: 'Sin permiso para guardar fotos',
     refusedText: 'Permítelo en los ajustes del teléfono o usa «Compartir».',
-    failed: 'No se ha podido compartir o guardar la ficha',
+    failed: 'No se ha podido compartir o guardar',
   },
   card: {
-    gauges: '{{gas}}: inicio {{start}}, retorno {{turn}}, mínimo {{minimum}}',
-    minimum: '{{gas}}: inicio {{start}}, mínimo {{minimum}}',
     sharedSchedule:
       'Un plan común para el equipo. Los gases de la tabla son los de «{{name}}».',
     ownSchedule:
@@ -310,14 +414,29 @@ const es: typeof en = {
     repetitive:
       'Inmersión {{number}} del viaje, tras un intervalo de superficie de {{interval}}.',
     model: 'Bühlmann ZHL-16C. El tiempo de fondo incluye el descenso.',
-    slateKey:
-      'Columnas: profundidad ({{unit}}), parada (min), tiempo acumulado (min).',
+    afterEarlier:
+      'Se cuentan las inmersiones anteriores, con un intervalo de superficie de {{interval}}.',
+    directAscent: 'El gas mínimo es para un ascenso directo.',
+    leaveAt: 'Salir a los',
+    minimum: 'Mínimo',
+    level: 'Nivel {{number}}',
+    resting: 'en reposo',
+    setpoints: 'Setpoints',
+    dropAt: 'dejar a {{pressure}}',
+    changeAt: 'cambiar a {{pressure}}',
+    doneAt: 'acaba a los {{time}}',
+    roles: {
+      stage: 'Etapa',
+      diluent: 'Diluyente',
+      oxygen: 'Circuito',
+      bailout: 'Bailout',
+    },
   },
   fills: {
     title: 'Lista de cargas',
     scope: 'Inmersiones',
     least: 'Carga mínima',
-    left: 'Queda',
+    left: 'Quedan {{pressure}} de {{gas}}',
     stillFull: 'Sigue llena',
     short: 'No basta: el plan necesita {{pressure}}',
     tooSmall: 'Ninguna carga basta para este plan',
@@ -335,6 +454,10 @@ const es: typeof en = {
     tooLong: 'Demasiado larga para una imagen',
     tooLongText: 'Elige un día o compártela como texto.',
     emptyText: 'Añade una inmersión y sus botellas aparecerán aquí.',
+    wholeTrip: 'Todo el viaje',
+    dive: 'Inmersión',
+    atLeast: 'Mínimo',
+    asPicture: 'Compartir imagen',
   },
   blender: {
     open: 'Mezclar un gas',
@@ -371,6 +494,24 @@ const es: typeof en = {
   pdf: {
     open: 'PDF',
     openDay: 'Imprimir pizarras (PDF)',
+    title: 'Imprimir',
+    about:
+      'Un PDF de pizarras de muñeca para recortar, con cada plan y sus contingencias, en blanco y negro.',
+    dive: 'Esta inmersión',
+    day: 'Todo el día',
+    divers: 'Pizarras para',
+    everyone: 'Todos',
+    noPlan: 'Sin plan no se imprime pizarra',
+    range: {
+      none: 'Ninguna',
+      runTimes: 'Tiempos',
+      stops: 'Con paradas',
+    },
+    fills: 'Lista de cargas del día',
+    paper: 'Papel',
+    share: 'Compartir PDF',
+    save: 'Guardar archivo',
+    saved: 'PDF guardado',
   },
 };
 
@@ -390,11 +531,9 @@ const it: typeof en = {
     refused: 'Manca il permesso di salvare foto',
     refusedText:
       'Concedilo nelle impostazioni del telefono, oppure usa «Condividi».',
-    failed: 'Impossibile condividere o salvare la scheda',
+    failed: 'Impossibile condividere o salvare',
   },
   card: {
-    gauges: '{{gas}}: inizio {{start}}, rientro {{turn}}, minimo {{minimum}}',
-    minimum: '{{gas}}: inizio {{start}}, minimo {{minimum}}',
     sharedSchedule:
       'Un piano unico per il team. I gas in tabella sono quelli di «{{name}}».',
     ownSchedule:
@@ -403,13 +542,29 @@ const it: typeof en = {
     repetitive:
       'Immersione {{number}} del viaggio, dopo un intervallo di superficie di {{interval}}.',
     model: 'Bühlmann ZHL-16C. Il tempo di fondo include la discesa.',
-    slateKey: 'Colonne: profondità ({{unit}}), tappa (min), runtime (min).',
+    afterEarlier:
+      'Le immersioni precedenti sono conteggiate, con un intervallo di superficie di {{interval}}.',
+    directAscent: 'Il gas minimo vale per una risalita diretta.',
+    leaveAt: 'Stacco a',
+    minimum: 'Minimo',
+    level: 'Livello {{number}}',
+    resting: 'a riposo',
+    setpoints: 'Setpoint',
+    dropAt: 'lasciare a {{pressure}}',
+    changeAt: 'cambiare a {{pressure}}',
+    doneAt: 'finita a {{time}}',
+    roles: {
+      stage: 'Stage',
+      diluent: 'Diluente',
+      oxygen: 'Circuito',
+      bailout: 'Bailout',
+    },
   },
   fills: {
     title: 'Lista ricariche',
     scope: 'Immersioni',
     least: 'Carica minima',
-    left: 'Residuo',
+    left: 'Restano {{pressure}} di {{gas}}',
     stillFull: 'Ancora piena',
     short: 'Non basta: il piano richiede {{pressure}}',
     tooSmall: 'Nessuna carica basta per questo piano',
@@ -427,6 +582,10 @@ const it: typeof en = {
     tooLong: 'Troppo lunga per una sola immagine',
     tooLongText: 'Scegli un giorno o condividila come testo.',
     emptyText: 'Aggiungi un’immersione e le sue bombole compariranno qui.',
+    wholeTrip: 'Tutto il viaggio',
+    dive: 'Immersione',
+    atLeast: 'Almeno',
+    asPicture: 'Condividi immagine',
   },
   blender: {
     open: 'Miscela un gas',
@@ -463,6 +622,24 @@ const it: typeof en = {
   pdf: {
     open: 'PDF',
     openDay: 'Stampa le lavagnette (PDF)',
+    title: 'Stampa',
+    about:
+      'Un PDF di lavagnette da polso da ritagliare, con ogni piano e i suoi piani di emergenza, in bianco e nero.',
+    dive: 'Questa immersione',
+    day: 'Tutto il giorno',
+    divers: 'Lavagnette per',
+    everyone: 'Tutti',
+    noPlan: 'Senza piano non si stampa la lavagnetta',
+    range: {
+      none: 'Nessuna',
+      runTimes: 'Runtime',
+      stops: 'Con tappe',
+    },
+    fills: 'Lista ricariche del giorno',
+    paper: 'Carta',
+    share: 'Condividi PDF',
+    save: 'Salva su file',
+    saved: 'PDF salvato',
   },
 };
 
@@ -481,11 +658,9 @@ const ja: WithoutSingulars<typeof en> = {
     saved: '写真に保存しました',
     refused: '写真を保存する権限がありません',
     refusedText: '端末の設定で許可するか、代わりに「共有」を使ってください。',
-    failed: 'カードを共有または保存できませんでした',
+    failed: '共有または保存できませんでした',
   },
   card: {
-    gauges: '{{gas}}：開始{{start}}、折り返し{{turn}}、ミニマム{{minimum}}',
-    minimum: '{{gas}}：開始{{start}}、ミニマム{{minimum}}',
     sharedSchedule:
       'チーム共通のスケジュールです。表のガスは「{{name}}」のものです。',
     ownSchedule:
@@ -494,13 +669,29 @@ const ja: WithoutSingulars<typeof en> = {
     repetitive:
       'ツアーの{{number}}本目で、直前の水面休息時間は{{interval}}です。',
     model: 'Bühlmann ZHL-16C。ボトムタイムは潜降時間を含みます。',
-    slateKey: '左から深度（{{unit}}）、停止（分）、ランタイム（分）です。',
+    afterEarlier:
+      '先行ダイブを計算に含みます。水面休息時間は{{interval}}です。',
+    directAscent: 'ミニマムガスは直接浮上する場合の値です。',
+    leaveAt: '浮上開始',
+    minimum: 'ミニマム',
+    level: 'レベル{{number}}',
+    resting: '安静',
+    setpoints: 'セットポイント',
+    dropAt: '{{pressure}}でドロップ',
+    changeAt: '{{pressure}}で交換',
+    doneAt: '{{time}}で使用終了',
+    roles: {
+      stage: 'ステージ',
+      diluent: 'ディルエント',
+      oxygen: 'ループ',
+      bailout: 'ベイルアウト',
+    },
   },
   fills: {
     title: '充填リスト',
     scope: '対象のダイブ',
     least: '最低充填圧',
-    left: '残り',
+    left: '残り：{{gas}}が{{pressure}}',
     stillFull: '充填不要',
     short: '不足：プランには{{pressure}}が必要です',
     tooSmall: 'どれだけ充填してもこのプランには足りません',
@@ -519,6 +710,10 @@ const ja: WithoutSingulars<typeof en> = {
     tooLong: '1枚の画像には長すぎます',
     tooLongText: '日を選ぶか、テキストで共有してください。',
     emptyText: 'ダイブを追加すると、そのタンクがここに表示されます。',
+    wholeTrip: 'ツアー全体',
+    dive: 'ダイブ',
+    atLeast: '最低充填圧',
+    asPicture: '画像で共有',
   },
   blender: {
     open: 'ガスブレンド',
@@ -555,6 +750,24 @@ const ja: WithoutSingulars<typeof en> = {
   pdf: {
     open: 'PDF',
     openDay: 'スレートを印刷（PDF）',
+    title: '印刷',
+    about:
+      '切り取って使えるリストスレートの白黒PDFです。各プランとその予備プランを載せます。',
+    dive: 'このダイブ',
+    day: 'この日すべて',
+    divers: 'スレートの対象',
+    everyone: '全員',
+    noPlan: 'プランのないスレートは印刷されません',
+    range: {
+      none: 'なし',
+      runTimes: 'ランタイム',
+      stops: '停止付き',
+    },
+    fills: 'この日の充填リスト',
+    paper: '用紙',
+    share: 'PDFを共有',
+    save: 'ファイルに保存',
+    saved: 'PDFを保存しました',
   },
 };
 

@@ -1,0 +1,142 @@
+import type {RangeTable} from '../../engine';
+import type {DiverProfile} from '../../models/diver';
+import type {Line, Panel, Section} from '../../services/pdf/printout';
+import {comparisonOf} from '../compare/text';
+import type {Locale} from '../generic/locale';
+import {diveName} from '../plan/names';
+import {contingencyTables} from '../plan/what-if-text';
+import {rangeKey, rangeText} from '../range/text';
+import {
+  assumptionsFor,
+  type Facts,
+  slateFacts,
+  type Subject,
+} from '../share/facts';
+import {gasLines, messageLines, pairLine, pairsText} from '../share/plain-text';
+import {inTables} from '../sidebyside/text';
+import type {DiveContents} from './contents';
+import {runTimesTable, stopsTable} from './tables';
+
+const MOST_COLUMNS = 4;
+
+export const plainLines = (texts: string[]): Line[] =>
+  texts.map(text => ({text}));
+
+/** The first slate says what is carried and what is wrong. The others only add a table. */
+const withBriefing = (locale: Locale, facts: Facts, panel: Panel): Panel => ({
+  ...panel,
+  title: facts.name,
+  above: [
+    ...plainLines(gasLines(locale, facts.gases)),
+    {text: pairsText(locale, facts.pairs)},
+    ...facts.messages.flatMap(message =>
+      messageLines(message).map((text, index) => ({
+        text,
+        isBold: index === 0 && message.title !== undefined,
+      })),
+    ),
+  ],
+  below: [
+    ...(panel.below ?? []),
+    ...plainLines(facts.cautions.map(caution => `! ${caution}`)),
+  ],
+});
+
+const rangePanels = (
+  locale: Locale,
+  {tripDive, member, divers}: Subject,
+  table: RangeTable,
+  hasStops: boolean,
+): Panel[] => {
+  const range = rangeText(locale, tripDive, member, table);
+  const key = rangeKey(locale, divers, tripDive.dive, member);
+  return [
+    {title: locale.t('range.title'), ...runTimesTable(locale, range, key)},
+    ...(hasStops ? range.rows : []).map(({depth, cells}) => ({
+      title: depth,
+      ...stopsTable(
+        locale,
+        cells.map((cell, index) => ({
+          head: range.times[index],
+          plan: cell?.tripDive.results[member] ?? null,
+          concerns: cell?.concerns,
+        })),
+      ),
+    })),
+  ];
+};
+
+const panelsOf = (
+  locale: Locale,
+  divers: DiverProfile[],
+  {tripDive, range, hasRangeStops, variants}: DiveContents,
+  {member, plan, cases}: DiveContents['slates'][number],
+): Panel[] => {
+  const {t, f} = locale;
+  const subject = {tripDive, member, plan, divers};
+  const facts = slateFacts(locale, subject);
+  const panels = contingencyTables(locale, tripDive, member, cases).flatMap(
+    ({title, columns}) =>
+      inTables(columns, MOST_COLUMNS).map(
+        (some): Panel => ({
+          title,
+          figures: facts.figures,
+          ...stopsTable(locale, some),
+        }),
+      ),
+  );
+  if (range) {
+    panels.push(...rangePanels(locale, subject, range, hasRangeStops));
+  }
+  if (variants.length) {
+    const {columns, totals} = comparisonOf(
+      locale,
+      divers,
+      variants,
+      plan.diverId,
+    );
+    panels.push({
+      title: t('compare.title'),
+      ...stopsTable(locale, columns, totals),
+    });
+  }
+  // Once cut out, each must still say whose it is.
+  const [first, ...rest] = panels.map(panel => ({
+    ...panel,
+    title: facts.name + f.dot + panel.title,
+    subtitle: facts.date + f.dot + facts.subtitle,
+  }));
+  return [withBriefing(locale, facts, first), ...rest];
+};
+
+/** One dive's slates, with what they assume at the foot of each page. */
+export const slateSection = (
+  locale: Locale,
+  divers: DiverProfile[],
+  contents: DiveContents,
+): Section => {
+  const {t, f} = locale;
+  const {tripDive, slates} = contents;
+  const assumptions = assumptionsFor(
+    locale,
+    {tripDive, divers},
+    slates.map(slate => slate.member),
+  );
+  return {
+    title: diveName(locale, tripDive) + f.dot + f.day(tripDive.startMin),
+    kind: 'slates',
+    panels: slates.flatMap(slate => panelsOf(locale, divers, contents, slate)),
+    footer: [
+      ...plainLines([
+        pairsText(locale, assumptions.settings),
+        ...assumptions.divers
+          .filter(({pairs}) => pairs.length)
+          .map(({name, pairs}) =>
+            pairLine(locale, [name, pairsText(locale, pairs)]),
+          ),
+        assumptions.remarks,
+      ]),
+      {text: t('safety.text'), isBold: true},
+    ],
+  };
+};

@@ -50,7 +50,7 @@ export const hasWarnings = (results: PlanResult[]) =>
 const shownRunTime = (tripDive: TripDive, member: number) =>
   roundUp(planOf(tripDive, member)?.totalRunTimeMin ?? 0);
 
-const changeOf = (before: TripDive, after: TripDive): PlanChange => ({
+export const changeOf = (before: TripDive, after: TripDive): PlanChange => ({
   before,
   after,
   member: after.results.findIndex(

@@ -61,44 +61,29 @@ const dark: Colors = {
   helium: '#c39bff',
 };
 
-const INK = '#000000';
-
-/** Black on white, for copying to wet notes. */
-const slate: Colors = {
-  ...light,
-  badge: light.page,
-  brand: light.page,
-  hairline: INK,
-  onBrand: INK,
-  logo: INK,
-  text: INK,
-  muted: INK,
-  label: INK,
-  danger: INK,
-  caution: INK,
-  good: INK,
-  oxygen: INK,
-};
-
-export const PALETTES = {light, dark, slate};
-
-const lightHeat = {
-  onGassing: ['#e6f4fb', '#c2e5f6', '#93d2f0', '#5bb9e6', '#2497cf', '#0a6e9f'],
-  offGassing: [
-    '#fdf3dc',
-    '#fde2a7',
-    '#fcc765',
-    '#f9a331',
-    '#ee7718',
-    '#d84a16',
-    '#a81d18',
-  ],
-};
+export const PALETTES = {light, dark};
 
 /** The heat map's shades, each from near balance to the strongest. */
 export const HEAT_SHADES = {
-  light: lightHeat,
-  slate: lightHeat,
+  light: {
+    onGassing: [
+      '#e6f4fb',
+      '#c2e5f6',
+      '#93d2f0',
+      '#5bb9e6',
+      '#2497cf',
+      '#0a6e9f',
+    ],
+    offGassing: [
+      '#fdf3dc',
+      '#fde2a7',
+      '#fcc765',
+      '#f9a331',
+      '#ee7718',
+      '#d84a16',
+      '#a81d18',
+    ],
+  },
   dark: {
     onGassing: ['#10222b', '#163a4d', '#1d5875', '#26789f', '#3299ca', BRAND],
     offGassing: [
@@ -112,18 +97,3 @@ export const HEAT_SHADES = {
     ],
   },
 };
-
-/** A compartment's gradient in percent, from taking on gas to past its M-value. */
-export const HEAT = [
-  {belowPct: -60, color: BRAND},
-  {belowPct: -35, color: '#2f97c9'},
-  {belowPct: -15, color: '#226f96'},
-  {belowPct: 0, color: '#174a64'},
-  {belowPct: 12, color: '#2b2a22'},
-  {belowPct: 25, color: '#5e4210'},
-  {belowPct: 40, color: '#935f0c'},
-  {belowPct: 55, color: '#c97c0a'},
-  {belowPct: 70, color: '#f59a14'},
-  {belowPct: 85, color: '#ffc24d'},
-  {belowPct: Infinity, color: '#ffeaa6'},
-];

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Keyboard, Platform} from 'react-native';
 import {Text as SvgText} from 'react-native-svg';
-import * as table from '../../engine/explore/table';
+import * as table from '../../engine/table';
 import {fr} from '../../translation/resources/fr';
 import {ja} from '../../translation/resources/ja';
 import {disk, photoLibrary, shareSheet, system} from '../phone/native';
@@ -13,9 +13,10 @@ test('a dive is planned, saved, found after a restart, shared and exported', asy
   await firstDive();
   expect(status()).toHaveTextContent(/^54 min/);
   expect(screen.getByText('First stop 18 m')).toBeOnTheScreen();
-  await tap('Bottom gas, Air');
+  await tap(/^Bottom gas,/);
+  await tap('Edit mix and cylinder');
   await tap(/^Cylinder,/);
-  await tap(/^2 × 12 L/, 'radio');
+  await tap(/^15 L/, 'radio');
   await tap('Save');
   await tap('Save');
 
@@ -23,7 +24,7 @@ test('a dive is planned, saved, found after a restart, shared and exported', asy
   await launch();
   await tap(/^Reef/);
   await tap(/^Dive 1/);
-  expect(screen.getByText('Available 3,600 L')).toBeOnTheScreen();
+  expect(screen.getByText('Available 2,250 L')).toBeOnTheScreen();
 
   await tap('Share card');
   await tap('Share');
@@ -47,10 +48,9 @@ test('an invalid input leaves no result to see or hear', async () => {
   await firstDive();
   await enter({'Bottom time': 2});
   for (const result of ['First stop 18 m', 'Surface']) {
-    expect(screen.queryByText(result)).toBeNull();
     expect(
-      screen.getByText(result, {includeHiddenElements: true}),
-    ).not.toBeVisible();
+      screen.queryByText(result, {includeHiddenElements: true}),
+    ).toBeNull();
   }
   await enter({'Bottom time': 20});
   expect(screen.getByText('Surface')).toBeVisible();
@@ -143,7 +143,7 @@ test('the charts and the remaining screens draw with native components', async (
   await tap('Backup and hand-over');
   await tap('Share as a file');
   expect(JSON.parse(shareSheet.offered[0].bytes).data.dives).toMatchObject([
-    {maxDepthM: 40},
+    {levels: [{depthM: 40}]},
   ]);
   await tap('Back');
   await tap('Back');

@@ -14,8 +14,8 @@ const PhoneApp = register.mock.calls[0][1]();
 jest.setTimeout(120_000);
 beforeEach(() => jest.useFakeTimers());
 
-/** Lets saves, debounces and background work finish. */
-export const settle = () => act(() => jest.advanceTimersByTimeAsync(300));
+/** Lets saves, debounces, background work and the tap guard finish. */
+export const settle = () => act(() => jest.advanceTimersByTimeAsync(400));
 
 export const launch = async () => {
   render(<PhoneApp />);

@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import {clockField, idField} from './fields';
-import {levelSchema} from './levels';
 
 // What was dived is never refused, so none of the forms' limits applies here.
 // These bounds only keep out what cannot be a dive.
@@ -32,8 +31,10 @@ export const divedEntrySchema = z.object({
   /** The dive was added from a log, and its levels only stand in for a plan. */
   isUnplanned: z.boolean(),
   startMin: clockField,
+  /** What the computer's clock read, by which a log is known again after a correction. */
+  loggedStartMin: clockField.optional(),
   /** As they were typed or planned; none for a log. */
-  levels: z.array(levelSchema),
+  levels: z.array(z.object({depthM: z.number(), timeMin: z.number()})),
   steps: z.array(stepSchema).min(1),
 });
 
@@ -59,11 +60,12 @@ export const teamEntryOf = (dive: MaybeDived): DivedEntry =>
   entryOf(dive, dive.team[0].diverId) ??
   dive.dived[0];
 
+export const entryFor = (dive: MaybeDived, member: number): DivedEntry =>
+  entryOf(dive, dive.team[member].diverId) ?? teamEntryOf(dive);
+
 /** When the lead really went in; null for a dive that is only planned. */
 export const divedStartMin = (dive: MaybeDived): number | null =>
-  isDived(dive)
-    ? (entryOf(dive, dive.team[0].diverId) ?? teamEntryOf(dive)).startMin
-    : null;
+  isDived(dive) ? entryFor(dive, 0).startMin : null;
 
 export const runTimeMinOf = (steps: Pick<Step, 'durationS'>[]): number =>
   steps.reduce((sum, step) => sum + step.durationS, 0) / 60;

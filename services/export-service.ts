@@ -24,22 +24,31 @@ export interface ExportFile {
 /** The date leads, so that files sort by it and a long name cannot push it out. */
 const titleOf = (trips: Entry[][]) => {
   if (trips.length !== 1) {
-    return 'Shotline planned dives';
+    const hasDived = trips.flat().some(({profile}) => profile.kind === 'dived');
+    return hasDived ? 'Shotline dives' : 'Shotline planned dives';
   }
-  const [[{trip, tripDive}, second]] = trips;
+  const [[{trip, tripDive, startMin}, second]] = trips;
   const diveName =
     tripDive.dive.name.trim() || `${trip.name} dive ${tripDive.index + 1}`;
-  return `${isoDate(tripDive.startMin)} ${second ? trip.name : diveName}`;
+  return `${isoDate(startMin)} ${second ? trip.name : diveName}`;
 };
 
-/** Writes the lead diver's plans, and pauses after each dive that it writes. */
+/** Tells apart the files that a team's divers get. */
+const ownerOf = (entries: Entry[], diverId: string | null) =>
+  diverId !== null && entries.some(({team}) => team.length > 1)
+    ? entries[0].team[0].name
+    : '';
+
+/** Writes one diver's dives, or each lead's for null, and pauses after each. */
 export function* exportFile(
   format: ExportFormat,
   trips: ExportTrip[],
   divers: DiverProfile[],
+  diverId: string | null = null,
 ): Work<ExportFile> {
   const {write, mimeType} = FORMATS[format];
-  const entries = entriesByTrip(trips, divers);
+  const entries = entriesByTrip(trips, divers, diverId);
   const text = yield* write(entries);
-  return {name: fileName(titleOf(entries), format), mimeType, text};
+  const title = `${titleOf(entries)} ${ownerOf(entries.flat(), diverId)}`;
+  return {name: fileName(title, format), mimeType, text};
 }

@@ -3,6 +3,7 @@ import {
   chainOf,
   planGradually,
   type PlannedDive,
+  type TripDive,
   type Work,
 } from '../../engine';
 import {
@@ -22,14 +23,27 @@ import {Choice} from '../generic/Choice';
 import {FormScroll} from '../generic/FormScroll';
 import {useLocale} from '../generic/locale';
 import {Pending} from '../generic/Pending';
+import {Picker} from '../generic/Picker';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useAction} from '../generic/useAction';
+import {diverName} from '../plan/names';
 import type {Routes, ScreenProps} from '../routes';
 import {Contents} from './Contents';
 
 const FORMATS: ExportFormat[] = ['uddf', 'csv'];
 const SCOPES = ['dive', 'trip', 'all'] as const;
+/** No diver's id has a space. */
+const EACH_LEAD = 'each lead';
+
+/** The one who is chosen stays in the list, so that no other's plan is written unasked. */
+const diversOn = (tripDives: TripDive[], chosenId: string | null) => [
+  ...new Set(
+    tripDives
+      .flatMap(({dive}) => dive?.team.map(kit => kit.diverId) ?? [])
+      .concat(chosenId ?? []),
+  ),
+];
 
 const Export = ({
   params,
@@ -38,13 +52,18 @@ const Export = ({
   params: Routes['Export'];
   plannedDive?: PlannedDive | null;
 }) => {
-  const {t, f} = useLocale();
+  const locale = useLocale();
+  const {t, f} = locale;
   const {device} = useServices();
   const library = useLibrary();
   const allTrips = useTrips();
-  const {run, notice, isBusy} = useAction();
   const [format, setFormat] = useState(FORMATS[0]);
   const [scope, setScope] = useState(params.scope);
+  const [diverId, setDiverId] = useState(
+    (params.scope === 'dive' &&
+      plannedDive?.dive.team[params.member]?.diverId) ||
+      null,
+  );
   const [written, setWritten] = useState(0);
 
   const trips = useWork(
@@ -53,11 +72,11 @@ const Export = ({
         const planned = [];
         for (const trip of allTrips) {
           if (scope === 'all' || trip.id === params.tripId) {
-            const tripDives =
+            const included =
               scope === 'dive' && plannedDive
                 ? [plannedDive]
                 : yield* planGradually(chainOf(trip, library));
-            planned.push({trip, tripDives});
+            planned.push({trip, tripDives: included});
           }
         }
         return planned;
@@ -65,13 +84,15 @@ const Export = ({
       [library, allTrips, plannedDive, scope, params.tripId],
     ),
   );
-  const count =
-    trips?.flatMap(({tripDives}) => tripDives.filter(isExportable)).length ?? 0;
+  const tripDives = trips?.flatMap(each => each.tripDives) ?? [];
+  const diverIds = diversOn(tripDives, diverId);
+  const count = tripDives.filter(each => isExportable(each, diverId)).length;
+  const {run, notice, isBusy} = useAction(`${format} ${scope} ${diverId}`);
 
   const write = async () => {
     setWritten(0);
     const file = await new Promise<ExportFile>((onDone, onError) =>
-      runWork(exportFile(format, trips ?? [], library.divers), {
+      runWork(exportFile(format, trips ?? [], library.divers, diverId), {
         onDone,
         onError,
         onProgress: setWritten,
@@ -128,7 +149,23 @@ const Export = ({
           value={scope}
           onChange={setScope}
         />
-        <Pending>{trips && <Contents trips={trips} count={count} />}</Pending>
+        {diverIds.length > 1 && (
+          <Picker
+            label={t('export.diver')}
+            options={[
+              {value: EACH_LEAD, label: t('export.eachLead')},
+              ...diverIds.map(value => ({
+                value,
+                label: diverName(locale, library.divers, value),
+              })),
+            ].slice(scope === 'dive' ? 1 : 0)}
+            value={diverId ?? (scope === 'dive' ? diverIds[0] : EACH_LEAD)}
+            onChange={value => setDiverId(value === EACH_LEAD ? null : value)}
+          />
+        )}
+        <Pending>
+          {trips && <Contents trips={trips} diverId={diverId} count={count} />}
+        </Pending>
       </FormScroll>
     </Screen>
   );

@@ -1,4 +1,9 @@
+export {
+  plannedReport,
+  type Report,
+  reportedEntry,
+  withTeamAlong,
+} from './entries';
 export {type DivedResult, followDived} from './follow';
 export {simplified} from './simplify';
 export {mixesBreathed} from './steps';
-export {type Typed, typedProfile} from './typed';

@@ -12,7 +12,8 @@ import {stepsOf} from './steps';
 /** What a diver remembers of a dive. */
 export interface Typed {
   levels: DivedEntry['levels'];
-  runTimeMin: number;
+  /** Null for as long as the levels need. */
+  runTimeMin: number | null;
 }
 
 export interface TypedProfile {
@@ -39,7 +40,7 @@ const withTypedLevels = (dive: Dive, {levels}: Typed): Dive => ({
 });
 
 /** The levels, and then one even ascent in the time that is left. */
-const evenOutline = (dive: Dive, runTimeMin: number): Outline => [
+const evenOutline = (dive: Dive, ascentMin: number): Outline => [
   ...dive.levels.flatMap(({depthM: toM, timeMin}, index) => {
     const dropM = toM - (dive.levels[index - 1]?.depthM ?? 0);
     const {descentRate, ascentRate} = dive.options;
@@ -52,7 +53,7 @@ const evenOutline = (dive: Dive, runTimeMin: number): Outline => [
       {durationS: (timeMin - travelMin) * 60, toM},
     ];
   }),
-  {durationS: Math.max(0, runTimeMin - totalBottomMin(dive)) * 60, toM: 0},
+  {durationS: Math.max(0, ascentMin) * 60, toM: 0},
 ];
 
 /**
@@ -86,13 +87,20 @@ export const typedProfile = (
   const boldTeam = team.map(kit => ({...kit, gfLow: 100, gfHigh: 100}));
   let plan = needed ?? planOf({...dive, team: boldTeam});
   if (!plan) {
-    const steps = onOwnGases(evenOutline(dive, runTimeMin), {
+    const ascentMin =
+      runTimeMin === null
+        ? levels[last].depthM / options.ascentRate
+        : runTimeMin - totalBottomMin(dive);
+    const steps = onOwnGases(evenOutline(dive, ascentMin), {
       kit: team[member],
       tissues: starts[member].tissues,
       options,
       water: waterOf(surfaceBar, options.waterType),
     });
     return {steps, spareMin: 0, missingMin: 0};
+  }
+  if (runTimeMin === null) {
+    return {steps: stepsOf(plan.segments), spareMin: 0, missingMin: 0};
   }
 
   // More time at the last level needs more stops, and those have to fit as well.

@@ -1,21 +1,24 @@
 import type {Work} from '../../engine';
 import {roundUp} from '../../format/rounding';
 import {isoDateTime} from '../../models/clock';
-import {deepestM, totalBottomMin} from '../../models/levels';
+import {maxDepthMOf} from '../../models/dived';
+import {totalBottomMin} from '../../models/levels';
 import type {Entry} from './entries';
-import {asGiven, cylindersOf, seconds} from './figures';
+import {asGiven, seconds, tanksOf} from './figures';
 import {notesOf} from './notes';
+import {nameOr} from './text';
 import {gasesText, stopsText} from './wording';
 
 /** Without it, spreadsheets take UTF-8 for a legacy encoding. */
 const BOM = '\ufeff';
 
-/** Subsurface maps columns by these names, and needs this first and this last. */
+/** Subsurface maps columns by these names, and needs this one first. A new one goes last. */
 const HEADER =
   'Dive number,Date,Time,Duration (h:mm:ss),Max depth (m),Bottom time (min),' +
   'Run time (min),Gases,Deco stops,Cylinder size (l),Start pressure (bar),' +
   'End pressure (bar),O2 (%),He (%),Location,Diver,Surface interval (min),' +
-  'Elevation (m),Surface pressure (bar),Water type,GF low,GF high,Tags,Notes';
+  'Elevation (m),Surface pressure (bar),Water type,GF low,GF high,Tags,Notes,' +
+  'Dive name';
 
 const textCell = (text: string) => {
   const safe = text
@@ -34,34 +37,45 @@ const sixtieths = (count: number) =>
 const duration = (total: number) =>
   `${Math.floor(total / 3600)}:${sixtieths(total / 60)}:${sixtieths(total)}`;
 
+const tagsOf = ({profile, tripDive}: Entry) => {
+  if (profile.kind === 'dived') {
+    return 'dived';
+  }
+  return tripDive.dive.status === 'draft'
+    ? textCell('planned, draft')
+    : 'planned';
+};
+
+/** `join` leaves a cell empty for what is not known. */
 const rowOf = (entry: Entry) => {
-  const {trip, tripDive, plan, team} = entry;
+  const {trip, tripDive, kit, profile, levels, team} = entry;
   const {dive} = tripDive;
-  const [cylinder] = cylindersOf(plan);
+  const [tank] = tanksOf(entry);
   return [
     entry.number,
-    ...isoDateTime(tripDive.startMin).split('T'),
-    duration(seconds(plan.totalRunTimeMin)),
-    asGiven(deepestM(dive)),
-    asGiven(totalBottomMin(dive)),
-    roundUp(plan.totalRunTimeMin),
+    ...isoDateTime(entry.startMin).split('T'),
+    duration(seconds(profile.totalRunTimeMin)),
+    asGiven(maxDepthMOf(profile.segments)),
+    levels.length ? asGiven(totalBottomMin(entry)) : null,
+    roundUp(profile.totalRunTimeMin),
     textCell(gasesText(entry)),
-    textCell(stopsText(plan)),
-    cylinder.volumeL,
-    cylinder.startBar,
-    cylinder.endBar,
-    cylinder.gas.o2Pct,
-    cylinder.gas.hePct,
+    textCell(stopsText(entry)),
+    tank.volumeL,
+    tank.startBar,
+    tank.endBar,
+    tank.gas.o2Pct,
+    tank.gas.hePct,
     textCell(trip.name),
     textCell(team[0].name),
-    tripDive.starts[0].intervalMin ?? '',
+    entry.intervalMin,
     asGiven(trip.elevationM),
     asGiven(tripDive.site.surfaceBar),
     dive.options.waterType,
-    dive.team[0].gfLow,
-    dive.team[0].gfHigh,
-    dive.status === 'draft' ? textCell('planned, draft') : 'planned',
+    kit.gfLow,
+    kit.gfHigh,
+    tagsOf(entry),
     textCell(notesOf(entry)),
+    textCell(nameOr(dive.name, `Dive ${tripDive.index + 1}`)),
   ].join(',');
 };
 

@@ -1,55 +1,28 @@
-import {isDanger, type Warning} from '../../engine';
-import {tripStartMin} from '../../models/clock';
+import {
+  bailoutGases,
+  countedDives,
+  isDanger,
+  namedStopM,
+  type Warning,
+} from '../../engine';
+import {isoDateTime} from '../../models/clock';
+import type {DivedEntry} from '../../models/dived';
 import {arrivalOf} from '../../models/trip';
 import type {Entry} from './entries';
-import {asGiven} from './figures';
+import {asGiven, tanksOf} from './figures';
 import {nameOr, writable} from './text';
+import {WARNING_NAMES} from './warning-names';
 import {
+  breathingName,
   gasesText,
   gasName,
   listed,
   metres,
   minutes,
+  PLANNED_MARK,
+  setpointsText,
   stopsText,
 } from './wording';
-
-/** Has every code, so that none goes unnamed if the engine ranks it a danger. */
-const WARNING_NAMES: Record<Warning['code'], string> = {
-  outOfRange: 'outside the supported range',
-  ppO2High: 'ppO2 over the limit',
-  hypoxic: 'hypoxic gas',
-  hypoxicAtSurface: 'hypoxic at the surface',
-  gasShort: 'not enough gas',
-  underReserve: 'ends under the reserve',
-  minimumGas: 'too little gas to share',
-  cns: 'CNS over the limit',
-  otu: 'OTU over the daily limit',
-  density: 'gas too dense',
-  narcosis: 'narcosis',
-  counterDiffusion: 'counterdiffusion',
-  unusedGas: 'gas never used',
-  fastAscent: 'fast ascent',
-  noDirectAscent: 'no direct ascent',
-  startsOverLine: 'over GF high before the dive',
-  noBreakGas: 'no gas for an oxygen break',
-  overlap: 'starts before the previous dive ends',
-  overfill: 'overfilled cylinder',
-  pastTurn: 'too long for the turn rule',
-  setpointHigh: 'setpoint over the ppO2 limit',
-  diluentRich: 'diluent richer than the setpoint',
-  noBailout: 'no bailout gas',
-  bailoutShort: 'not enough bailout gas',
-  bailoutUnderReserve: 'bailout ends under the reserve',
-  bailoutUnbreathable: 'a depth with no breathable bailout gas',
-  bailoutOutOfRange: 'no bailout plan',
-  bailoutStops: 'stops on bailout',
-  bailoutCns: 'high CNS on bailout',
-  scrubber: 'longer than the scrubber lasts',
-  crossedLine: 'GF line crossed',
-  overMValue: 'over GF 100',
-  afterOverMValue: 'within 48 h of going over GF 100',
-  zeroInterval: 'no surface interval',
-};
 
 const warningText = (warning: Warning) =>
   WARNING_NAMES[warning.code] +
@@ -57,29 +30,52 @@ const warningText = (warning: Warning) =>
 
 const labelled = (label: string, text: string) => text && `${label}: ${text}`;
 
-const dangers = ({plan}: Entry) =>
-  listed(plan.warnings.filter(isDanger).map(warningText));
+const DIVED_MARKS: Record<DivedEntry['source'], string> = {
+  plan: 'DIVED - as planned.',
+  typed: 'DIVED - from typed depths and times.',
+  log: "DIVED - from a dive computer's log, simplified.",
+};
 
-const conditions = ({trip, tripDive: {dive, site}}: Entry) =>
-  `ZHL-16C GF ${dive.team[0].gfLow}/${dive.team[0].gfHigh}, ${dive.options.waterType} water, ` +
+const status = ({profile, tripDive}: Entry) => {
+  if (profile.kind === 'dived') {
+    return [DIVED_MARKS[profile.source]];
+  }
+  const isDraft = tripDive.dive.status === 'draft';
+  return [PLANNED_MARK, isDraft ? 'DRAFT - not a finished plan.' : ''];
+};
+
+const dangers = ({profile}: Entry) =>
+  listed(profile.warnings.filter(isDanger).map(warningText));
+
+const conditions = ({trip, kit, tripDive: {dive, site}}: Entry) =>
+  `ZHL-16C GF ${kit.gfLow}/${kit.gfHigh}, ${dive.options.waterType} water, ` +
   `${metres(trip.elevationM)}, ${asGiven(site.surfaceBar)} bar.`;
+
+const limits = ({tripDive}: Entry) => {
+  const {units, lastStopM, ppO2Bottom, ppO2Deco} = tripDive.dive.options;
+  return (
+    `Last stop ${metres(namedStopM(units, lastStopM))}` +
+    (units === 'imperial' ? ', in steps of 10 ft' : '') +
+    `. ppO2 limits ${ppO2Bottom} and ${ppO2Deco} bar.`
+  );
+};
 
 const arrival = ({trip}: Entry) => {
   const from = arrivalOf(trip);
-  return from
-    ? `from ${metres(from.fromElevationM)}, ` +
-        `${asGiven(
-          (tripStartMin(trip) - from.clockMin) / 60,
-        )} h before the trip's first dive.`
-    : '';
+  const time =
+    from && isoDateTime(from.clockMin).slice(0, 16).replace('T', ' ');
+  return from ? `${time}, from ${metres(from.fromElevationM)}.` : '';
 };
 
-const interval = ({tripDive}: Entry) => {
-  const {intervalMin} = tripDive.starts[0];
-  return intervalMin === null
+const interval = ({tripDive, intervalMin}: Entry) =>
+  intervalMin === null
     ? ''
     : `Dive ${tripDive.index + 1} of the trip, ` +
-        `after ${minutes(intervalMin)} at the surface.`;
+      `after ${minutes(intervalMin)} at the surface.`;
+
+const otherTrips = ({tripDive}: Entry) => {
+  const trips = new Set(countedDives(tripDive).map(each => each.site.trip));
+  return listed([...trips].map(trip => nameOr(trip.name, 'Unnamed trip')));
 };
 
 const buddies = ({tripDive, team}: Entry) =>
@@ -90,29 +86,55 @@ const buddies = ({tripDive, team}: Entry) =>
     listed(team.slice(1).map(person => person.name)),
   );
 
-const levels = ({tripDive: {dive}}: Entry) =>
-  listed(
-    (dive.levels.length > 1 ? dive.levels : []).map(
-      level => `${metres(level.depthM)} ${minutes(level.timeMin)}`,
+const levelsText = ({levels, profile, tripDive}: Entry) => {
+  const held = profile.segments.filter(segment => segment.kind === 'level');
+  const remark = (index: number) =>
+    ` ${breathingName(held[index])}` +
+    (tripDive.dive.levels[index].isResting ? ' (resting)' : '');
+  return listed(
+    (levels.length > 1 ? levels : []).map(
+      ({depthM, timeMin}, index) =>
+        `${metres(depthM)} ${minutes(timeMin)}` +
+        (profile.kind === 'dived' ? '' : remark(index)),
     ),
   );
+};
+
+const cylinders = (entry: Entry) => {
+  const tanks = tanksOf(entry);
+  return listed(
+    (tanks.length > 1 ? tanks : []).map(
+      ({gas, role, volumeL, startBar, endBar}) =>
+        `${gasName(gas)} ${volumeL} L ${startBar} to ${endBar} bar` +
+        (role === 'stage' ? ' (stage)' : ''),
+    ),
+  );
+};
+
+const bailout = ({kit}: Entry) =>
+  kit.rebreather ? listed(bailoutGases(kit).map(gasName)) : '';
 
 /** Says what the formats have no field for, or Subsurface does not read. */
 export const notesOf = (entry: Entry): string => {
-  const {trip, tripDive, plan, team} = entry;
+  const {trip, tripDive, profile, team} = entry;
+  const isPlan = profile.kind !== 'dived';
   return [
-    'PLANNED DIVE - not dived.',
-    tripDive.dive.status === 'draft' ? 'DRAFT - not a finished plan.' : '',
+    ...status(entry),
     labelled('DANGER', dangers(entry)),
     labelled('Name', nameOr(tripDive.dive.name, '')),
     `Trip: ${trip.name}. Diver: ${team[0].name}.`,
     conditions(entry),
+    isPlan && limits(entry),
     labelled('Arrival', arrival(entry)),
     interval(entry),
+    labelled('Counts earlier dives of', otherTrips(entry)),
     buddies(entry),
-    labelled('Levels', levels(entry)),
+    labelled('Levels', levelsText(entry)),
     labelled('Gases', gasesText(entry)),
-    labelled('Stops', stopsText(plan)),
+    labelled('Setpoints', setpointsText(entry)),
+    isPlan && labelled('Bailout gases', bailout(entry)),
+    isPlan && labelled('Cylinders', cylinders(entry)),
+    labelled('Stops', stopsText(entry)),
     writable(tripDive.dive.notes).trim(),
   ]
     .filter(Boolean)

@@ -3,7 +3,12 @@ import type {WithoutSingulars} from '../languages';
 const en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    gfLine: {
+      term: 'GF line',
+      text: 'The loading that your gradient factors allow on the way up: GF low at the first stop, rising to GF high at the surface.',
+    },
+  },
   export: {
     title: 'Export',
     format: 'Format',
@@ -15,8 +20,11 @@ const en = {
     all: 'All trips',
     withEdits: 'As the planner shows it, with unsaved changes.',
     savedOnly: 'As saved, without unsaved changes.',
+    diver: 'Diver',
+    eachLead: 'Each dive’s lead',
+    notOnTeam: 'Left out, as this diver is not on the team',
     about:
-      'The lead diver’s plans, marked as planned, in English and metric units.',
+      'Each is marked as dived or only planned, in English and metric units.',
     nothing: 'There is no dive with a plan to export.',
     leftOut: 'Left out, with no valid plan',
     action: 'Export file',
@@ -24,12 +32,148 @@ const en = {
     failed: 'Export failed',
     failedText: 'Check that the phone has free space, then try again.',
   },
+  dived: {
+    open: 'As dived…',
+    title: '{{name}}, as dived',
+    source: {
+      plan: 'Dived as planned',
+      typed: 'Dived',
+      log: 'Dived, from a log',
+    },
+    scope: 'Applies to',
+    wholeTeam: 'Whole team',
+    theOthers: 'The others',
+    day: 'Day',
+    started: 'Started at',
+    surfaced: 'Surfaced at',
+    withAllStops: 'With all stops made',
+    endsTooSoon: 'Must be at least {{time}} after the start',
+    spare:
+      'Your times leave {{time}} to spare. That is counted at the last level, with the stops that it needs. If you spent it shallower, add a level.',
+    missing:
+      'The ascent was {{time}} shorter than these depths and times need. That comes off the shallowest stops first.',
+    incomplete: 'The profile appears once the marked fields are corrected.',
+    unusableKit:
+      'This dive has a gas or an option outside the limits. Correct that in the planner first.',
+    fromPlan: 'Start again from the plan',
+    followTeam: 'Use the team’s depths and times',
+    remove: 'Mark as not dived',
+    saved: 'Changed what was dived on “{{name}}”',
+    gases: 'Gases',
+    loop: 'Loop {{gases}}',
+    bailout: 'Bailout {{gases}}',
+    key: 'Grey dashes: the plan',
+    plan: 'Plan',
+    unplanned: 'Not planned',
+    planIsPast:
+      'Later dives follow what was dived. Changing this plan does not change that.',
+    planStandsIn:
+      'Later dives follow the log. This dive had no plan: the one here is only a rough likeness of it.',
+    changed: {
+      title: 'Changed by what was dived',
+      start: 'starts at {{now}}, not {{was}}',
+      runTime: 'run time {{now}}, not {{was}}',
+      stops: 'stops {{now}}, not {{was}}',
+      limit: 'no-stop limit {{now}}, not {{was}}',
+      cns: 'CNS {{now}}, not {{was}}',
+      more_one: 'And {{count}} more dive',
+      more_other: 'And {{count}} more dives',
+      flying: 'Fly from {{now}}, not {{was}}',
+    },
+  },
+  logs: {
+    open: 'Open a dive log',
+    title: 'Dive log',
+    about:
+      'Plan your next dives on what your computer recorded. Export from its app as UDDF (Shearwater, Subsurface, Oceanic+, Diving Log) or FIT (Garmin, Suunto).',
+    privacy:
+      'Only times, depths and gases are kept: no position, serial number or heart rate.',
+    choose: 'Choose a file',
+    reading: 'Reading the file: {{done}}',
+    adding: 'Adding the dives: {{done}}',
+    refused: 'This file cannot be used',
+    file: {
+      tooLarge: 'It is larger than {{most}} MB. Export fewer dives at a time.',
+      unreadable:
+        'The phone could not read it. Save it to the phone’s files, then choose it again.',
+      foreign:
+        'It is neither a FIT file nor UDDF in UTF-8. Export the dives in one of those formats.',
+      damaged: 'It is damaged or incomplete. Export it again.',
+      entities:
+        'It defines XML entities, which no dive log needs. Export it again from your dive software.',
+      noDives: 'It holds no dives.',
+    },
+    skipped_one: '{{count, number}} dive of the file is left out',
+    skipped_other: '{{count, number}} dives of the file are left out',
+    numbers: 'No. {{numbers}}',
+    dive: {
+      planned: 'a plan exported by Shotline, which was not dived',
+      noSamples: 'no depth samples',
+      badSamples: 'an impossible time or depth ({{detail}})',
+      noStart: 'no readable date and time',
+      unknownGas: 'refers to a gas that the file does not define ({{detail}})',
+      impossibleGas: 'a gas with impossible fractions ({{detail}})',
+      tooShallow: 'never left the surface',
+      freedive: 'a freedive',
+    },
+    diver: 'Whose computer',
+    trip: 'Add to',
+    newTrip: 'A new trip',
+    tripName: 'Trip name',
+    nameMissing: 'Give the trip a name',
+    elevation:
+      'The logged surface pressure suggests an elevation of about {{logged}}, but this trip is at {{trip}}. The trip’s elevation is used.',
+    clock: 'Times are the computer’s.',
+    shifted: 'Times are shifted by {{shift}}.',
+    utc: 'This file gives its times in UTC only. Correct the clock to the site’s time.',
+    correct: 'Correct the clock',
+    correctText:
+      'When did the latest dive really start, in the site’s time? The computer says {{logged}}. All dives move by the same amount.',
+    noGas_one: 'The file names no gas for {{count, number}} dive',
+    noGas_other: 'The file names no gas for {{count, number}} dives',
+    noGasText: 'What was breathed? For another mix, tap the dive.',
+    needsGas: 'Tap to give its gas',
+    needsSetpoint: 'Tap to give its setpoint',
+    unanswered_one:
+      '{{count, number}} ticked dive still needs its gas or setpoint.',
+    unanswered_other:
+      '{{count, number}} ticked dives still need their gas or setpoint.',
+    tooMany: 'A trip holds {{most}} dives. Untick {{over}}.',
+    limit:
+      'A trip holds {{most}} dives, so not all of these fit in one. Only recent dives affect a plan. For more, open the file again.',
+    ticked: '{{ticked}} of {{total}} ticked',
+    tickAll: 'Tick all',
+    tickFitting: 'Tick as many as fit',
+    tickNone: 'Untick all',
+    include: 'Add the dive of {{time}}',
+    matches: 'Matches “{{name}}”, planned for {{time}}',
+    replaces: '“{{name}}” has a log already. Tick to replace it.',
+    extra: 'A new dive',
+    known: 'Already in “{{name}}”',
+    repeated: 'In this file twice',
+    allKnown: 'There is nothing new in this file.',
+    overlaps: 'Starts before the previous dive ends',
+    target: 'This log is of',
+    gas: 'Gas breathed',
+    wasLoop: 'It was the diluent of a rebreather',
+    setpoint: 'Setpoint',
+    add_one: 'Add {{count, number}} dive',
+    add_other: 'Add {{count, number}} dives',
+    added_one: 'Added {{count, number}} dive from a log',
+    added_other: 'Added {{count, number}} dives from a log',
+    shiftedFrom: 'Times are shifted. The computer had {{logged}}.',
+  },
 };
 
 const fr: typeof en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    gfLine: {
+      term: 'Ligne de GF',
+      text: 'La charge que vos facteurs de gradient autorisent à la remontée\u00a0: le GF bas au premier palier, jusqu’au GF haut en surface.',
+    },
+  },
   export: {
     title: 'Exporter',
     format: 'Format',
@@ -42,8 +186,11 @@ const fr: typeof en = {
     withEdits:
       'Telle qu’affichée dans le planificateur, avec les modifications non enregistrées.',
     savedOnly: 'La version enregistrée, sans les modifications en cours.',
+    diver: 'Plongeur',
+    eachLead: 'Le plongeur principal de chaque plongée',
+    notOnTeam: 'Omises, car ce plongeur n’est pas dans l’équipe',
     about:
-      'Les plans du plongeur principal, marqués comme planifiés, en anglais et en unités métriques.',
+      'Chacune est marquée comme effectuée ou seulement planifiée, en anglais et en unités métriques.',
     nothing: 'Il n’y a aucune plongée avec un plan à exporter.',
     leftOut: 'Omises, faute de plan valide',
     action: 'Exporter le fichier',
@@ -52,12 +199,151 @@ const fr: typeof en = {
     failedText:
       'Vérifiez qu’il reste de l’espace sur le téléphone, puis réessayez.',
   },
+  dived: {
+    open: 'Plongée réelle…',
+    title: '{{name}}\u00a0: plongée réelle',
+    source: {
+      plan: 'Faite comme prévu',
+      typed: 'Effectuée',
+      log: 'Effectuée, selon l’ordinateur',
+    },
+    scope: 'S’applique à',
+    wholeTeam: 'Toute l’équipe',
+    theOthers: 'Les autres',
+    day: 'Jour',
+    started: 'Immersion à',
+    surfaced: 'Sortie à',
+    withAllStops: 'Tous paliers effectués',
+    endsTooSoon: 'Au moins {{time}} après l’immersion',
+    spare:
+      'Vos horaires laissent {{time}} en plus. Ce temps est compté au dernier niveau, avec les paliers qu’il impose. Si vous l’avez passé moins profond, ajoutez un niveau.',
+    missing:
+      'La remontée a duré {{time}} de moins que ne l’exigent ces profondeurs et durées. Ce temps est retiré d’abord des paliers les moins profonds.',
+    incomplete: 'Le profil s’affiche une fois les champs signalés corrigés.',
+    unusableKit:
+      'Cette plongée a un gaz ou une option hors limites. Corrigez-le d’abord dans le planificateur.',
+    fromPlan: 'Repartir du plan',
+    followTeam: 'Reprendre les profondeurs et durées de l’équipe',
+    remove: 'Marquer comme non effectuée',
+    saved: 'Plongée réelle de «\u00a0{{name}}\u00a0» modifiée',
+    gases: 'Gaz',
+    loop: 'Boucle {{gases}}',
+    bailout: 'Bailout {{gases}}',
+    key: 'Tirets gris\u00a0: le plan',
+    plan: 'Plan',
+    unplanned: 'Non planifiée',
+    planIsPast:
+      'Les plongées suivantes tiennent compte de la plongée réelle. Modifier ce plan n’y change rien.',
+    planStandsIn:
+      'Les plongées suivantes tiennent compte de l’enregistrement. Cette plongée n’avait pas de plan\u00a0: celui-ci n’en est qu’une approximation.',
+    changed: {
+      title: 'Modifié par les plongées réelles',
+      start: 'départ à {{now}} au lieu de {{was}}',
+      runTime: 'runtime {{now}} au lieu de {{was}}',
+      stops: 'paliers {{now}} au lieu de {{was}}',
+      limit: 'limite sans déco {{now}} au lieu de {{was}}',
+      cns: 'SNC {{now}} au lieu de {{was}}',
+      more_one: 'Et {{count}} autre plongée',
+      more_other: 'Et {{count}} autres plongées',
+      flying: 'Avion à partir de {{now}} au lieu de {{was}}',
+    },
+  },
+  logs: {
+    open: 'Ouvrir un carnet d’ordinateur',
+    title: 'Carnet d’ordinateur',
+    about:
+      'Planifiez vos prochaines plongées d’après ce que votre ordinateur a enregistré. Exportez depuis son application en UDDF (Shearwater, Subsurface, Oceanic+, Diving Log) ou en FIT (Garmin, Suunto).',
+    privacy:
+      'Seuls les horaires, profondeurs et gaz sont conservés\u00a0: ni position, ni numéro de série, ni fréquence cardiaque.',
+    choose: 'Choisir un fichier',
+    reading: 'Lecture du fichier\u00a0: {{done}}',
+    adding: 'Ajout des plongées\u00a0: {{done}}',
+    refused: 'Ce fichier est inutilisable',
+    file: {
+      tooLarge: 'Il dépasse {{most}} Mo. Exportez moins de plongées à la fois.',
+      unreadable:
+        'Le téléphone n’a pas pu le lire. Enregistrez-le dans ses fichiers, puis choisissez-le à nouveau.',
+      foreign:
+        'Ce n’est ni un fichier FIT, ni de l’UDDF en UTF-8. Exportez les plongées dans l’un de ces formats.',
+      damaged: 'Il est endommagé ou incomplet. Exportez-le à nouveau.',
+      entities:
+        'Il définit des entités XML, inutiles dans un carnet. Exportez-le à nouveau depuis votre logiciel de plongée.',
+      noDives: 'Il ne contient aucune plongée.',
+    },
+    skipped_one: '{{count, number}} plongée du fichier est omise',
+    skipped_other: '{{count, number}} plongées du fichier sont omises',
+    numbers: 'Nº {{numbers}}',
+    dive: {
+      planned: 'un plan exporté par Shotline, qui n’a pas été plongé',
+      noSamples: 'aucun relevé de profondeur',
+      badSamples: 'un temps ou une profondeur impossible ({{detail}})',
+      noStart: 'pas de date et d’heure lisibles',
+      unknownGas: 'renvoie à un gaz que le fichier ne définit pas ({{detail}})',
+      impossibleGas: 'un gaz aux fractions impossibles ({{detail}})',
+      tooShallow: 'n’a jamais quitté la surface',
+      freedive: 'une plongée en apnée',
+    },
+    diver: 'Ordinateur de',
+    trip: 'Ajouter à',
+    newTrip: 'Un nouveau voyage',
+    tripName: 'Nom du voyage',
+    nameMissing: 'Donnez un nom au voyage',
+    elevation:
+      'La pression de surface enregistrée indique une altitude d’environ {{logged}}, mais ce voyage est à {{trip}}. C’est l’altitude du voyage qui compte.',
+    clock: 'Heures de l’ordinateur.',
+    shifted: 'Heures décalées de {{shift}}.',
+    utc: 'Ce fichier ne donne ses heures qu’en UTC. Corrigez l’horloge pour obtenir l’heure du site.',
+    correct: 'Corriger l’horloge',
+    correctText:
+      'Quand la dernière plongée a-t-elle vraiment commencé, à l’heure du site\u00a0? L’ordinateur indique {{logged}}. Toutes les plongées sont décalées d’autant.',
+    noGas_one: 'Le fichier n’indique aucun gaz pour {{count, number}} plongée',
+    noGas_other:
+      'Le fichier n’indique aucun gaz pour {{count, number}} plongées',
+    noGasText:
+      'Quel gaz a été respiré\u00a0? Pour un autre mélange, touchez la plongée.',
+    needsGas: 'Touchez pour indiquer le gaz',
+    needsSetpoint: 'Touchez pour indiquer le setpoint',
+    unanswered_one:
+      'Il manque le gaz ou le setpoint de {{count, number}} plongée cochée.',
+    unanswered_other:
+      'Il manque le gaz ou le setpoint de {{count, number}} plongées cochées.',
+    tooMany: 'Un voyage contient {{most}} plongées. Décochez-en {{over}}.',
+    limit:
+      'Un voyage contient {{most}} plongées\u00a0: celles-ci n’y tiennent pas toutes. Seules les plus récentes influent sur un plan. Pour les autres, rouvrez le fichier.',
+    ticked: '{{ticked}} sur {{total}}',
+    tickAll: 'Tout cocher',
+    tickFitting: 'Cocher le maximum',
+    tickNone: 'Tout décocher',
+    include: 'Ajouter la plongée du {{time}}',
+    matches: 'Correspond à «\u00a0{{name}}\u00a0», prévue à {{time}}',
+    replaces:
+      '«\u00a0{{name}}\u00a0» a déjà un enregistrement. Cochez pour le remplacer.',
+    extra: 'Une nouvelle plongée',
+    known: 'Déjà dans «\u00a0{{name}}\u00a0»',
+    repeated: 'En double dans ce fichier',
+    allKnown: 'Ce fichier ne contient rien de nouveau.',
+    overlaps: 'Commence avant la fin de la plongée précédente',
+    target: 'Cet enregistrement correspond à',
+    gas: 'Gaz respiré',
+    wasLoop: 'C’était le diluant d’un recycleur',
+    setpoint: 'Setpoint',
+    add_one: 'Ajouter {{count, number}} plongée',
+    add_other: 'Ajouter {{count, number}} plongées',
+    added_one: '{{count, number}} plongée ajoutée depuis un carnet',
+    added_other: '{{count, number}} plongées ajoutées depuis un carnet',
+    shiftedFrom: 'Heures décalées. L’ordinateur indiquait {{logged}}.',
+  },
 };
 
 const de: typeof en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    gfLine: {
+      term: 'GF-Linie',
+      text: 'Die Sättigung, die deine Gradientenfaktoren beim Aufstieg erlauben: GF Low am ersten Stopp, steigend bis GF High an der Oberfläche.',
+    },
+  },
   export: {
     title: 'Export',
     format: 'Format',
@@ -69,8 +355,11 @@ const de: typeof en = {
     all: 'Alles',
     withEdits: 'Wie im Planer angezeigt, mit ungespeicherten Änderungen.',
     savedOnly: 'Wie gespeichert, ohne ungespeicherte Änderungen.',
+    diver: 'Taucher',
+    eachLead: 'Jeweils der Haupttaucher',
+    notOnTeam: 'Ausgelassen, da dieser Taucher nicht im Team ist',
     about:
-      'Die Pläne des Haupttauchers, als geplant gekennzeichnet, auf Englisch und in metrischen Einheiten.',
+      'Jeder ist als getaucht oder nur geplant gekennzeichnet, auf Englisch und in metrischen Einheiten.',
     nothing: 'Es gibt keinen Tauchgang mit Plan zum Exportieren.',
     leftOut: 'Ausgelassen, da ohne gültigen Plan',
     action: 'Datei exportieren',
@@ -79,12 +368,152 @@ const de: typeof en = {
     failedText:
       'Prüfe, ob auf dem Handy Speicherplatz frei ist, und versuche es erneut.',
   },
+  dived: {
+    open: 'Wie getaucht…',
+    title: '{{name}}, wie getaucht',
+    source: {
+      plan: 'Wie geplant getaucht',
+      typed: 'Getaucht',
+      log: 'Getaucht, laut Log',
+    },
+    scope: 'Gilt für',
+    wholeTeam: 'Ganzes Team',
+    theOthers: 'Die anderen',
+    day: 'Tag',
+    started: 'Abgetaucht um',
+    surfaced: 'Aufgetaucht um',
+    withAllStops: 'Mit allen Stopps',
+    endsTooSoon: 'Mindestens {{time}} nach dem Abtauchen',
+    spare:
+      'Bei deinen Zeiten bleiben {{time}} übrig. Sie zählen auf dem letzten Level, mit den dafür nötigen Stopps. Warst du flacher, füge ein Level hinzu.',
+    missing:
+      'Der Aufstieg war {{time}} kürzer, als diese Tiefen und Zeiten verlangen. Das geht zuerst von den flachsten Stopps ab.',
+    incomplete:
+      'Das Profil erscheint, sobald die markierten Felder korrigiert sind.',
+    unusableKit:
+      'Dieser Tauchgang hat ein Gas oder eine Option außerhalb der Grenzen. Korrigiere das zuerst im Planer.',
+    fromPlan: 'Neu vom Plan ausgehen',
+    followTeam: 'Tiefen und Zeiten des Teams verwenden',
+    remove: 'Als nicht getaucht markieren',
+    saved: 'Verlauf von „{{name}}“ geändert',
+    gases: 'Gase',
+    loop: 'Kreislauf {{gases}}',
+    bailout: 'Bailout {{gases}}',
+    key: 'Grau gestrichelt: der Plan',
+    plan: 'Plan',
+    unplanned: 'Nicht geplant',
+    planIsPast:
+      'Spätere Tauchgänge folgen dem, was getaucht wurde. Änderungen an diesem Plan ändern daran nichts.',
+    planStandsIn:
+      'Spätere Tauchgänge folgen dem Log. Dieser Tauchgang hatte keinen Plan: Der hier ist nur eine grobe Nachbildung.',
+    changed: {
+      title: 'Geändert durch das, was getaucht wurde',
+      start: 'Beginn {{now}} statt {{was}}',
+      runTime: 'Laufzeit {{now}} statt {{was}}',
+      stops: 'Stopps {{now}} statt {{was}}',
+      limit: 'Nullzeit {{now}} statt {{was}}',
+      cns: 'CNS {{now}} statt {{was}}',
+      more_one: 'Und {{count}} weiterer Tauchgang',
+      more_other: 'Und {{count}} weitere Tauchgänge',
+      flying: 'Fliegen ab {{now}} statt {{was}}',
+    },
+  },
+  logs: {
+    open: 'Tauchcomputer-Log öffnen',
+    title: 'Tauchcomputer-Log',
+    about:
+      'Plane die nächsten Tauchgänge mit dem, was dein Computer aufgezeichnet hat. Exportiere aus seiner App als UDDF (Shearwater, Subsurface, Oceanic+, Diving Log) oder FIT (Garmin, Suunto).',
+    privacy:
+      'Nur Zeiten, Tiefen und Gase werden übernommen: keine Position, Seriennummer oder Herzfrequenz.',
+    choose: 'Datei wählen',
+    reading: 'Datei wird gelesen: {{done}}',
+    adding: 'Tauchgänge werden übernommen: {{done}}',
+    refused: 'Diese Datei ist nicht verwendbar',
+    file: {
+      tooLarge:
+        'Sie ist größer als {{most}} MB. Exportiere weniger Tauchgänge auf einmal.',
+      unreadable:
+        'Das Handy konnte sie nicht lesen. Speichere sie in den Dateien des Handys und wähle sie erneut.',
+      foreign:
+        'Sie ist weder eine FIT-Datei noch UDDF in UTF-8. Exportiere die Tauchgänge in einem dieser Formate.',
+      damaged: 'Sie ist beschädigt oder unvollständig. Exportiere sie erneut.',
+      entities:
+        'Sie definiert XML-Entitäten, die kein Log braucht. Exportiere sie erneut aus deiner Tauchsoftware.',
+      noDives: 'Sie enthält keine Tauchgänge.',
+    },
+    skipped_one: '{{count, number}} Tauchgang der Datei wird ausgelassen',
+    skipped_other: '{{count, number}} Tauchgänge der Datei werden ausgelassen',
+    numbers: 'Nr. {{numbers}}',
+    dive: {
+      planned: 'ein von Shotline exportierter Plan, der nicht getaucht wurde',
+      noSamples: 'keine Tiefenmesspunkte',
+      badSamples: 'eine unmögliche Zeit oder Tiefe ({{detail}})',
+      noStart: 'Datum und Uhrzeit nicht lesbar',
+      unknownGas:
+        'verweist auf ein Gas, das die Datei nicht definiert ({{detail}})',
+      impossibleGas: 'ein Gas mit unmöglichen Anteilen ({{detail}})',
+      tooShallow: 'blieb an der Oberfläche',
+      freedive: 'ein Apnoetauchgang',
+    },
+    diver: 'Computer von',
+    trip: 'Hinzufügen zu',
+    newTrip: 'Neue Reise',
+    tripName: 'Name der Reise',
+    nameMissing: 'Gib der Reise einen Namen',
+    elevation:
+      'Der aufgezeichnete Luftdruck deutet auf etwa {{logged}} Höhe hin, die Reise liegt aber auf {{trip}}. Es gilt die Höhe der Reise.',
+    clock: 'Uhrzeiten laut Computer.',
+    shifted: 'Uhrzeiten um {{shift}} verschoben.',
+    utc: 'Diese Datei nennt ihre Zeiten nur in UTC. Korrigiere die Uhr auf die Ortszeit.',
+    correct: 'Uhr korrigieren',
+    correctText:
+      'Wann begann der letzte Tauchgang wirklich, in Ortszeit? Der Computer sagt {{logged}}. Alle Tauchgänge verschieben sich gleich weit.',
+    noGas_one: 'Die Datei nennt für {{count, number}} Tauchgang kein Gas',
+    noGas_other: 'Die Datei nennt für {{count, number}} Tauchgänge kein Gas',
+    noGasText:
+      'Was wurde geatmet? Für ein anderes Gemisch tippe auf den Tauchgang.',
+    needsGas: 'Tippen, um das Gas anzugeben',
+    needsSetpoint: 'Tippen, um den Setpoint anzugeben',
+    unanswered_one:
+      'Bei {{count, number}} gewählten Tauchgang fehlt noch Gas oder Setpoint.',
+    unanswered_other:
+      'Bei {{count, number}} gewählten Tauchgängen fehlt noch Gas oder Setpoint.',
+    tooMany: 'Eine Reise fasst {{most}} Tauchgänge. Wähle {{over}} ab.',
+    limit:
+      'Eine Reise fasst {{most}} Tauchgänge, es passen also nicht alle hinein. Nur die jüngsten wirken sich auf einen Plan aus. Öffne die Datei für weitere erneut.',
+    ticked: '{{ticked}} von {{total}} gewählt',
+    tickAll: 'Alle wählen',
+    tickFitting: 'So viele wie möglich wählen',
+    tickNone: 'Alle abwählen',
+    include: 'Tauchgang vom {{time}} hinzufügen',
+    matches: 'Passt zu „{{name}}“, geplant für {{time}}',
+    replaces: '„{{name}}“ hat schon ein Log. Zum Ersetzen auswählen.',
+    extra: 'Neuer Tauchgang',
+    known: 'Schon in „{{name}}“',
+    repeated: 'Doppelt in dieser Datei',
+    allKnown: 'Diese Datei enthält nichts Neues.',
+    overlaps: 'Beginnt vor dem Ende des vorigen Tauchgangs',
+    target: 'Dieses Log gehört zu',
+    gas: 'Geatmetes Gas',
+    wasLoop: 'Es war das Diluent eines Kreislaufgeräts',
+    setpoint: 'Setpoint',
+    add_one: '{{count, number}} Tauchgang hinzufügen',
+    add_other: '{{count, number}} Tauchgänge hinzufügen',
+    added_one: '{{count, number}} Tauchgang aus einem Log hinzugefügt',
+    added_other: '{{count, number}} Tauchgänge aus einem Log hinzugefügt',
+    shiftedFrom: 'Uhrzeiten verschoben. Der Computer hatte {{logged}}.',
+  },
 };
 
 const es: typeof en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    gfLine: {
+      term: 'Línea de GF',
+      text: 'La carga que permiten tus factores de gradiente en el ascenso: GF bajo en la primera parada, hasta GF alto en superficie.',
+    },
+  },
   export: {
     title: 'Exportar',
     format: 'Formato',
@@ -97,8 +526,11 @@ const es: typeof en = {
     withEdits:
       'Tal como la muestra el planificador, con los cambios sin guardar.',
     savedOnly: 'Tal como se guardó; no incluye los cambios sin guardar.',
+    diver: 'Buceador',
+    eachLead: 'El principal de cada inmersión',
+    notOnTeam: 'Omitidas porque este buceador no está en el equipo',
     about:
-      'Los planes del buceador principal, marcados como planificados, en inglés y en unidades métricas.',
+      'Cada una se marca como realizada o solo planificada, en inglés y en unidades métricas.',
     nothing: 'No hay ninguna inmersión con plan que exportar.',
     leftOut: 'Omitidas por no tener un plan válido',
     action: 'Exportar archivo',
@@ -107,12 +539,148 @@ const es: typeof en = {
     failedText:
       'Comprueba que el teléfono tiene espacio libre y vuelve a intentarlo.',
   },
+  dived: {
+    open: 'Inmersión real…',
+    title: '{{name}}: inmersión real',
+    source: {
+      plan: 'Hecha según el plan',
+      typed: 'Realizada',
+      log: 'Realizada, según el registro',
+    },
+    scope: 'Se aplica a',
+    wholeTeam: 'Todo el equipo',
+    theOthers: 'Los demás',
+    day: 'Día',
+    started: 'Hora de inicio',
+    surfaced: 'Hora de salida',
+    withAllStops: 'Con todas las paradas',
+    endsTooSoon: 'Al menos {{time}} después del inicio',
+    spare:
+      'Con tus tiempos sobran {{time}}. Se cuentan en el último nivel, con las paradas que requieren. Si estuviste a menos profundidad, añade un nivel.',
+    missing:
+      'El ascenso duró {{time}} menos de lo que exigen estas profundidades y tiempos. Se resta primero de las paradas menos profundas.',
+    incomplete: 'El perfil aparece cuando corrijas los campos marcados.',
+    unusableKit:
+      'Esta inmersión tiene un gas o una opción fuera de los límites. Corrígelo antes en el planificador.',
+    fromPlan: 'Volver a partir del plan',
+    followTeam: 'Usar las profundidades y tiempos del equipo',
+    remove: 'Marcar como no realizada',
+    saved: 'Inmersión real de «{{name}}» cambiada',
+    gases: 'Gases',
+    loop: 'Circuito {{gases}}',
+    bailout: 'Bailout {{gases}}',
+    key: 'Trazos grises: el plan',
+    plan: 'Plan',
+    unplanned: 'Sin planificar',
+    planIsPast:
+      'Las inmersiones siguientes parten de la inmersión real. Cambiar este plan no la modifica.',
+    planStandsIn:
+      'Las inmersiones siguientes parten del registro. Esta no tenía plan: el de aquí es solo una aproximación.',
+    changed: {
+      title: 'Cambios por las inmersiones reales',
+      start: 'empieza a las {{now}} en vez de {{was}}',
+      runTime: 'tiempo acumulado {{now}} en vez de {{was}}',
+      stops: 'paradas {{now}} en vez de {{was}}',
+      limit: 'límite sin descompresión {{now}} en vez de {{was}}',
+      cns: 'SNC {{now}} en vez de {{was}}',
+      more_one: 'Y {{count}} inmersión más',
+      more_other: 'Y {{count}} inmersiones más',
+      flying: 'Volar desde {{now}} en vez de {{was}}',
+    },
+  },
+  logs: {
+    open: 'Abrir un registro de buceo',
+    title: 'Registro de buceo',
+    about:
+      'Planifica tus próximas inmersiones con lo que registró tu ordenador. Exporta desde su aplicación en UDDF (Shearwater, Subsurface, Oceanic+, Diving Log) o FIT (Garmin, Suunto).',
+    privacy:
+      'Solo se guardan horas, profundidades y gases: ni posición, ni número de serie, ni frecuencia cardíaca.',
+    choose: 'Elegir un archivo',
+    reading: 'Leyendo el archivo: {{done}}',
+    adding: 'Añadiendo las inmersiones: {{done}}',
+    refused: 'No se puede usar este archivo',
+    file: {
+      tooLarge: 'Supera los {{most}} MB. Exporta menos inmersiones a la vez.',
+      unreadable:
+        'El teléfono no pudo leerlo. Guárdalo en sus archivos y vuelve a elegirlo.',
+      foreign:
+        'No es un archivo FIT ni UDDF en UTF-8. Exporta las inmersiones en uno de esos formatos.',
+      damaged: 'Está dañado o incompleto. Vuelve a exportarlo.',
+      entities:
+        'Define entidades XML, que ningún registro necesita. Vuelve a exportarlo desde tu software de buceo.',
+      noDives: 'No contiene ninguna inmersión.',
+    },
+    skipped_one: 'Se omite {{count, number}} inmersión del archivo',
+    skipped_other: 'Se omiten {{count, number}} inmersiones del archivo',
+    numbers: 'N.º {{numbers}}',
+    dive: {
+      planned: 'un plan exportado por Shotline, que no se realizó',
+      noSamples: 'sin muestras de profundidad',
+      badSamples: 'un tiempo o una profundidad imposible ({{detail}})',
+      noStart: 'sin fecha y hora legibles',
+      unknownGas: 'remite a un gas que el archivo no define ({{detail}})',
+      impossibleGas: 'un gas con fracciones imposibles ({{detail}})',
+      tooShallow: 'nunca dejó la superficie',
+      freedive: 'una inmersión en apnea',
+    },
+    diver: 'Ordenador de',
+    trip: 'Añadir a',
+    newTrip: 'Un viaje nuevo',
+    tripName: 'Nombre del viaje',
+    nameMissing: 'Ponle un nombre al viaje',
+    elevation:
+      'La presión en superficie registrada indica unos {{logged}} de altitud, pero este viaje está a {{trip}}. Se usa la altitud del viaje.',
+    clock: 'Horas del ordenador.',
+    shifted: 'Horas desplazadas {{shift}}.',
+    utc: 'Este archivo solo da las horas en UTC. Corrige el reloj a la hora del lugar.',
+    correct: 'Corregir el reloj',
+    correctText:
+      '¿Cuándo empezó realmente la última inmersión, en hora del lugar? El ordenador indica {{logged}}. Todas se desplazan lo mismo.',
+    noGas_one: 'El archivo no indica el gas de {{count, number}} inmersión',
+    noGas_other: 'El archivo no indica el gas de {{count, number}} inmersiones',
+    noGasText: '¿Qué se respiró? Para otra mezcla, toca la inmersión.',
+    needsGas: 'Toca para indicar el gas',
+    needsSetpoint: 'Toca para indicar el setpoint',
+    unanswered_one:
+      'Falta el gas o el setpoint de {{count, number}} inmersión marcada.',
+    unanswered_other:
+      'Falta el gas o el setpoint de {{count, number}} inmersiones marcadas.',
+    tooMany: 'Un viaje admite {{most}} inmersiones. Desmarca {{over}}.',
+    limit:
+      'Un viaje admite {{most}} inmersiones, así que no caben todas. Solo las recientes afectan a un plan. Para más, vuelve a abrir el archivo.',
+    ticked: '{{ticked}} de {{total}}',
+    tickAll: 'Marcar todas',
+    tickFitting: 'Marcar las que quepan',
+    tickNone: 'Desmarcar todas',
+    include: 'Añadir la inmersión del {{time}}',
+    matches: 'Coincide con «{{name}}», prevista a las {{time}}',
+    replaces: '«{{name}}» ya tiene un registro. Márcala para sustituirlo.',
+    extra: 'Una inmersión nueva',
+    known: 'Ya está en «{{name}}»',
+    repeated: 'Repetida en este archivo',
+    allKnown: 'No hay nada nuevo en este archivo.',
+    overlaps: 'Empieza antes de que acabe la anterior',
+    target: 'Este registro corresponde a',
+    gas: 'Gas respirado',
+    wasLoop: 'Era el diluyente de un rebreather',
+    setpoint: 'Setpoint',
+    add_one: 'Añadir {{count, number}} inmersión',
+    add_other: 'Añadir {{count, number}} inmersiones',
+    added_one: '{{count, number}} inmersión añadida desde un registro',
+    added_other: '{{count, number}} inmersiones añadidas desde un registro',
+    shiftedFrom: 'Horas desplazadas. El ordenador indicaba {{logged}}.',
+  },
 };
 
 const it: typeof en = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    gfLine: {
+      term: 'Linea dei GF',
+      text: 'Il carico che i tuoi gradient factor consentono in risalita: GF basso alla prima tappa, fino al GF alto in superficie.',
+    },
+  },
   export: {
     title: 'Esporta',
     format: 'Formato',
@@ -124,8 +692,11 @@ const it: typeof en = {
     all: 'Tutto',
     withEdits: 'Come appare nel pianificatore, con le modifiche non salvate.',
     savedOnly: 'La versione salvata, senza le modifiche non salvate.',
+    diver: 'Subacqueo',
+    eachLead: 'Il principale di ogni immersione',
+    notOnTeam: 'Escluse perché questo subacqueo non è nel team',
     about:
-      'I piani del subacqueo principale, contrassegnati come pianificati, in inglese e in unità metriche.',
+      'Ognuna è indicata come effettuata o solo pianificata, in inglese e in unità metriche.',
     nothing: 'Non c’è nessuna immersione con un piano da esportare.',
     leftOut: 'Escluse perché senza un piano valido',
     action: 'Esporta file',
@@ -133,12 +704,149 @@ const it: typeof en = {
     failed: 'Esportazione non riuscita',
     failedText: 'Controlla che il telefono abbia spazio libero, poi riprova.',
   },
+  dived: {
+    open: 'Immersione reale…',
+    title: '{{name}}: immersione reale',
+    source: {
+      plan: 'Fatta come da piano',
+      typed: 'Effettuata',
+      log: 'Effettuata, dal log',
+    },
+    scope: 'Vale per',
+    wholeTeam: 'Tutto il team',
+    theOthers: 'Gli altri',
+    day: 'Giorno',
+    started: 'Ora di inizio',
+    surfaced: 'Ora di emersione',
+    withAllStops: 'Con tutte le tappe',
+    endsTooSoon: 'Almeno {{time}} dopo l’inizio',
+    spare:
+      'Con i tuoi tempi avanzano {{time}}. Contano all’ultimo livello, con le tappe che richiedono. Se eri meno profondo, aggiungi un livello.',
+    missing:
+      'La risalita è durata {{time}} meno di quanto richiedono queste profondità e questi tempi. Il tempo è tolto prima dalle tappe meno profonde.',
+    incomplete: 'Il profilo compare dopo aver corretto i campi segnalati.',
+    unusableKit:
+      'Questa immersione ha un gas o un’opzione fuori dai limiti. Correggi prima nel pianificatore.',
+    fromPlan: 'Riparti dal piano',
+    followTeam: 'Usa profondità e tempi del team',
+    remove: 'Segna come non effettuata',
+    saved: 'Immersione reale di «{{name}}» modificata',
+    gases: 'Gas',
+    loop: 'Loop {{gases}}',
+    bailout: 'Bailout {{gases}}',
+    key: 'Tratteggio grigio: il piano',
+    plan: 'Piano',
+    unplanned: 'Non pianificata',
+    planIsPast:
+      'Le immersioni successive seguono l’immersione reale. Modificare questo piano non la cambia.',
+    planStandsIn:
+      'Le immersioni successive seguono il log. Questa non aveva un piano: quello qui è solo un’approssimazione.',
+    changed: {
+      title: 'Cambiato dalle immersioni reali',
+      start: 'inizio alle {{now}} anziché {{was}}',
+      runTime: 'runtime {{now}} anziché {{was}}',
+      stops: 'tappe {{now}} anziché {{was}}',
+      limit: 'curva di sicurezza {{now}} anziché {{was}}',
+      cns: 'CNS {{now}} anziché {{was}}',
+      more_one: 'E {{count}} altra immersione',
+      more_other: 'E altre {{count}} immersioni',
+      flying: 'Volo da {{now}} anziché {{was}}',
+    },
+  },
+  logs: {
+    open: 'Apri un log del computer',
+    title: 'Log del computer',
+    about:
+      'Pianifica le prossime immersioni su ciò che ha registrato il tuo computer. Esporta dalla sua app in UDDF (Shearwater, Subsurface, Oceanic+, Diving Log) o FIT (Garmin, Suunto).',
+    privacy:
+      'Si conservano solo orari, profondità e gas: niente posizione, numero di serie o frequenza cardiaca.',
+    choose: 'Scegli un file',
+    reading: 'Lettura del file: {{done}}',
+    adding: 'Aggiunta delle immersioni: {{done}}',
+    refused: 'Questo file non è utilizzabile',
+    file: {
+      tooLarge: 'Supera i {{most}} MB. Esporta meno immersioni alla volta.',
+      unreadable:
+        'Il telefono non è riuscito a leggerlo. Salvalo nei suoi file e sceglilo di nuovo.',
+      foreign:
+        'Non è un file FIT né UDDF in UTF-8. Esporta le immersioni in uno di questi formati.',
+      damaged: 'È danneggiato o incompleto. Esportalo di nuovo.',
+      entities:
+        'Definisce entità XML, che a un log non servono. Esportalo di nuovo dal tuo software subacqueo.',
+      noDives: 'Non contiene immersioni.',
+    },
+    skipped_one: '{{count, number}} immersione del file è esclusa',
+    skipped_other: '{{count, number}} immersioni del file sono escluse',
+    numbers: 'N. {{numbers}}',
+    dive: {
+      planned: 'un piano esportato da Shotline, non effettuato',
+      noSamples: 'nessun campione di profondità',
+      badSamples: 'un tempo o una profondità impossibile ({{detail}})',
+      noStart: 'data e ora non leggibili',
+      unknownGas: 'rimanda a un gas che il file non definisce ({{detail}})',
+      impossibleGas: 'un gas con frazioni impossibili ({{detail}})',
+      tooShallow: 'non ha mai lasciato la superficie',
+      freedive: 'un’immersione in apnea',
+    },
+    diver: 'Computer di',
+    trip: 'Aggiungi a',
+    newTrip: 'Un nuovo viaggio',
+    tripName: 'Nome del viaggio',
+    nameMissing: 'Dai un nome al viaggio',
+    elevation:
+      'La pressione in superficie registrata indica circa {{logged}} di altitudine, ma questo viaggio è a {{trip}}. Vale l’altitudine del viaggio.',
+    clock: 'Orari del computer.',
+    shifted: 'Orari spostati di {{shift}}.',
+    utc: 'Questo file dà gli orari solo in UTC. Correggi l’orologio sull’ora del posto.',
+    correct: 'Correggi l’orologio',
+    correctText:
+      'Quando è iniziata davvero l’ultima immersione, nell’ora del posto? Il computer indica {{logged}}. Tutte si spostano dello stesso tempo.',
+    noGas_one: 'Il file non indica il gas di {{count, number}} immersione',
+    noGas_other: 'Il file non indica il gas di {{count, number}} immersioni',
+    noGasText:
+      'Che cosa è stato respirato? Per un’altra miscela tocca l’immersione.',
+    needsGas: 'Tocca per indicare il gas',
+    needsSetpoint: 'Tocca per indicare il setpoint',
+    unanswered_one:
+      'Manca il gas o il setpoint di {{count, number}} immersione selezionata.',
+    unanswered_other:
+      'Manca il gas o il setpoint di {{count, number}} immersioni selezionate.',
+    tooMany: 'Un viaggio contiene {{most}} immersioni. Deselezionane {{over}}.',
+    limit:
+      'Un viaggio contiene {{most}} immersioni, quindi non ci stanno tutte. Solo le recenti influiscono su un piano. Per le altre riapri il file.',
+    ticked: '{{ticked}} di {{total}}',
+    tickAll: 'Seleziona tutte',
+    tickFitting: 'Seleziona il massimo',
+    tickNone: 'Deseleziona tutte',
+    include: 'Aggiungi l’immersione del {{time}}',
+    matches: 'Corrisponde a «{{name}}», prevista alle {{time}}',
+    replaces: '«{{name}}» ha già un log. Seleziona per sostituirlo.',
+    extra: 'Una nuova immersione',
+    known: 'Già in «{{name}}»',
+    repeated: 'Ripetuta in questo file',
+    allKnown: 'In questo file non c’è nulla di nuovo.',
+    overlaps: 'Inizia prima che finisca la precedente',
+    target: 'Questo log corrisponde a',
+    gas: 'Gas respirato',
+    wasLoop: 'Era il diluente di un rebreather',
+    setpoint: 'Setpoint',
+    add_one: 'Aggiungi {{count, number}} immersione',
+    add_other: 'Aggiungi {{count, number}} immersioni',
+    added_one: '{{count, number}} immersione aggiunta da un log',
+    added_other: '{{count, number}} immersioni aggiunte da un log',
+    shiftedFrom: 'Orari spostati. Il computer indicava {{logged}}.',
+  },
 };
 
 const ja: WithoutSingulars<typeof en> = {
   fields: {},
   errors: {},
-  termList: {},
+  termList: {
+    gfLine: {
+      term: 'GFライン',
+      text: '浮上中にグラディエントファクターが許容する負荷です。最初の停止のGFローから、水面のGFハイまで上がります。',
+    },
+  },
   export: {
     title: 'エクスポート',
     format: '形式',
@@ -150,14 +858,144 @@ const ja: WithoutSingulars<typeof en> = {
     all: '全ツアー',
     withEdits: '計画画面の表示どおり、未保存の変更を含みます。',
     savedOnly: '保存済みの内容で、未保存の変更は含みません。',
-    about:
-      'メインダイバーのプランを、計画であることを明記して、英語とメートル法で出力します。',
+    diver: 'ダイバー',
+    eachLead: '各ダイブのメインダイバー',
+    notOnTeam: 'このダイバーがチームにいないため除外',
+    about: '潜水済みか計画のみかを明記して、英語とメートル法で出力します。',
     nothing: 'エクスポートできるプランのあるダイブがありません。',
     leftOut: '有効なプランがないため除外',
     action: 'ファイルをエクスポート',
     progress: 'エクスポート中（{{done}}/{{total}}）…',
     failed: 'エクスポートに失敗しました',
     failedText: '端末の空き容量を確認してから、もう一度お試しください。',
+  },
+  dived: {
+    open: '実際のダイブ…',
+    title: '{{name}}の実際のダイブ',
+    source: {
+      plan: '計画どおり潜水',
+      typed: '潜水済み',
+      log: '潜水済み（ログ）',
+    },
+    scope: '対象',
+    wholeTeam: 'チーム全員',
+    theOthers: 'ほかのメンバー',
+    day: '日付',
+    started: '潜降時刻',
+    surfaced: '浮上時刻',
+    withAllStops: 'すべて停止した場合',
+    endsTooSoon: '潜降から{{time}}以上にしてください',
+    spare:
+      '入力した時間では{{time}}余ります。最後のレベルで過ごしたものとし、必要な停止も含めて計算します。浅場で過ごした場合はレベルを追加してください。',
+    missing:
+      '浮上時間が、この深度と時間に必要な長さより{{time}}短くなっています。浅い停止から順に差し引きます。',
+    incomplete: 'マークされた項目を修正するとプロファイルが表示されます。',
+    unusableKit:
+      'このダイブには範囲外のガスまたはオプションがあります。先に計画画面で修正してください。',
+    fromPlan: 'プランから入力し直す',
+    followTeam: 'チームの深度と時間を使う',
+    remove: '未潜水に戻す',
+    saved: '「{{name}}」の実際のダイブを変更しました',
+    gases: 'ガス',
+    loop: 'ループ {{gases}}',
+    bailout: 'ベイルアウト {{gases}}',
+    key: '灰色の破線：プラン',
+    plan: 'プラン',
+    unplanned: '計画なし',
+    planIsPast:
+      '以降のダイブは実際のダイブに基づきます。このプランを変更しても影響しません。',
+    planStandsIn:
+      '以降のダイブはログに基づきます。このダイブにプランはなく、ここに表示されるのはおおまかな近似です。',
+    changed: {
+      title: '実際のダイブによる変更',
+      start: '開始 {{now}}（計画時 {{was}}）',
+      runTime: 'ランタイム {{now}}（計画時 {{was}}）',
+      stops: '停止 {{now}}（計画時 {{was}}）',
+      limit: '無減圧潜水可能時間 {{now}}（計画時 {{was}}）',
+      cns: 'CNS {{now}}（計画時 {{was}}）',
+      more_other: 'ほか{{count}}ダイブ',
+      flying: '搭乗可能 {{now}}（計画時 {{was}}）',
+    },
+  },
+  logs: {
+    open: 'ダイブログを開く',
+    title: 'ダイブログ',
+    about:
+      'ダイブコンピューターの記録をもとに次のダイブを計画します。専用アプリからUDDF（Shearwater、Subsurface、Oceanic+、Diving Log）またはFIT（Garmin、Suunto）で書き出してください。',
+    privacy:
+      '保存するのは時刻、深度、ガスだけです。位置、シリアル番号、心拍数は保存しません。',
+    choose: 'ファイルを選択',
+    reading: 'ファイルを読み込み中：{{done}}',
+    adding: 'ダイブを追加中：{{done}}',
+    refused: 'このファイルは使用できません',
+    file: {
+      tooLarge:
+        '{{most}} MBを超えています。ダイブの数を減らして書き出してください。',
+      unreadable:
+        '端末で読み取れませんでした。端末のファイルに保存してから、もう一度選択してください。',
+      foreign:
+        'FITファイルでも、UTF-8のUDDFでもありません。どちらかの形式で書き出してください。',
+      damaged:
+        '破損しているか、途中で切れています。もう一度書き出してください。',
+      entities:
+        'ダイブログには不要なXMLエンティティが定義されています。ダイビングソフトからもう一度書き出してください。',
+      noDives: 'ダイブが含まれていません。',
+    },
+    skipped_other: 'ファイル内の{{count, number}}ダイブを除外します',
+    numbers: 'No. {{numbers}}',
+    dive: {
+      planned: 'Shotlineが書き出したプランで、実際のダイブではありません',
+      noSamples: '深度の記録がありません',
+      badSamples: 'ありえない時間または深度があります（{{detail}}）',
+      noStart: '日時を読み取れません',
+      unknownGas: 'ファイルに定義のないガスを参照しています（{{detail}}）',
+      impossibleGas: 'ありえない組成のガスがあります（{{detail}}）',
+      tooShallow: '水面を離れていません',
+      freedive: 'フリーダイビングです',
+    },
+    diver: 'コンピューターの持ち主',
+    trip: '追加先',
+    newTrip: '新しいツアー',
+    tripName: 'ツアー名',
+    nameMissing: 'ツアー名を入力してください',
+    elevation:
+      '記録された水面気圧は標高約{{logged}}に相当しますが、このツアーは{{trip}}です。ツアーの標高を使います。',
+    clock: '時刻はコンピューターの記録どおりです。',
+    shifted: '時刻を{{shift}}ずらしています。',
+    utc: 'このファイルの時刻はUTCのみです。現地時刻に修正してください。',
+    correct: '時刻を修正',
+    correctText:
+      '最新のダイブの実際の開始時刻を現地時刻で入力してください。コンピューターの記録は{{logged}}です。すべてのダイブが同じだけ移動します。',
+    noGas_other: '{{count, number}}ダイブのガスがファイルにありません',
+    noGasText:
+      '使用したガスを選んでください。ほかのミックスはダイブをタップして入力します。',
+    needsGas: 'タップしてガスを入力',
+    needsSetpoint: 'タップしてセットポイントを入力',
+    unanswered_other:
+      '選択した{{count, number}}ダイブのガスまたはセットポイントが未入力です。',
+    tooMany:
+      '1つのツアーは{{most}}ダイブまでです。{{over}}件の選択を外してください。',
+    limit:
+      '1つのツアーは{{most}}ダイブまでのため、すべては入りません。プランに影響するのは最近のダイブだけです。残りはファイルを開き直して追加できます。',
+    ticked: '{{total}}件中{{ticked}}件を選択',
+    tickAll: 'すべて選択',
+    tickFitting: '入るだけ選択',
+    tickNone: 'すべて解除',
+    include: '{{time}}のダイブを追加',
+    matches: '{{time}}予定の「{{name}}」に対応',
+    replaces: '「{{name}}」にはすでにログがあります。選択すると置き換えます。',
+    extra: '新しいダイブ',
+    known: '「{{name}}」に追加済み',
+    repeated: 'このファイル内で重複',
+    allKnown: 'このファイルに新しいダイブはありません。',
+    overlaps: '前のダイブの終了前に始まっています',
+    target: 'このログの対応先',
+    gas: '使用したガス',
+    wasLoop: 'リブリーザーのディルエントとして使用',
+    setpoint: 'セットポイント',
+    add_other: '{{count, number}}ダイブを追加',
+    added_other: 'ログから{{count, number}}ダイブを追加しました',
+    shiftedFrom: '時刻をずらしています。コンピューターの記録は{{logged}}です。',
   },
 };
 

@@ -1,18 +1,16 @@
-import type {Surfaced} from '../../../engine';
 import {roundNearest, roundUp} from '../../../format/rounding';
 import {isoDateTime} from '../../../models/clock';
-import {deepestM} from '../../../models/levels';
+import {maxDepthMOf} from '../../../models/dived';
 import type {Entry} from '../entries';
-import {asGiven, cylindersOf, seconds} from '../figures';
+import {asGiven, isOnLoop, seconds, tanksOf} from '../figures';
 import {notesOf} from '../notes';
 import type {Definitions} from './definitions';
 import {waypointsOf} from './waypoints';
-import {element, linkTo} from './xml';
+import {element, linkTo, pascals} from './xml';
 
-const pascals = (bar: number) => Math.round(bar * 100_000);
 const cubicMetres = (litres: number) => roundNearest(litres / 1000, 6);
 
-const averageDepthM = ({segments, totalRunTimeMin}: Surfaced) =>
+const averageDepthM = ({segments, totalRunTimeMin}: Entry['profile']) =>
   segments.reduce(
     (sum, {fromM, toM, durationMin}) => sum + ((fromM + toM) / 2) * durationMin,
     0,
@@ -25,7 +23,7 @@ export const diveIdOf = (entry: Entry): string => `dive_${entry.number}`;
 
 /** The schema fixes the order of these keys. */
 export const diveXml = (entry: Entry, tripId: string, define: Definitions) => {
-  const {trip, tripDive, plan, team} = entry;
+  const {trip, tripDive, profile, team} = entry;
   return element('dive', {
     '@_id': diveIdOf(entry),
     informationbeforedive: {
@@ -34,28 +32,27 @@ export const diveXml = (entry: Entry, tripId: string, define: Definitions) => {
         ...define.people(team),
       ],
       divenumber: entry.number,
-      datetime: isoDateTime(tripDive.startMin),
-      surfaceintervalbeforedive: surfaceInterval(
-        tripDive.starts[0].intervalMin,
-      ),
+      datetime: isoDateTime(entry.startMin),
+      surfaceintervalbeforedive: surfaceInterval(entry.intervalMin),
       altitude: asGiven(trip.elevationM),
-      apparatus: 'open-scuba',
+      apparatus: isOnLoop(entry) ? 'rebreather' : 'open-scuba',
       tripmembership: linkTo(tripId),
       surfacepressure: pascals(tripDive.site.surfaceBar),
     },
-    tankdata: cylindersOf(plan).map(({gas, volumeL, startBar, endBar}) => ({
+    tankdata: tanksOf(entry).map(({gas, volumeL, startBar, endBar}) => ({
       link: define.mix(gas),
-      tankvolume: cubicMetres(volumeL),
-      tankpressurebegin: pascals(startBar),
-      tankpressureend: pascals(endBar),
+      tankvolume: volumeL && cubicMetres(volumeL),
+      // The schema requires it, and readers take 0 as unknown.
+      tankpressurebegin: pascals(startBar ?? 0),
+      tankpressureend: endBar && pascals(endBar),
     })),
-    samples: {waypoint: waypointsOf(plan, define)},
+    samples: {waypoint: waypointsOf(profile, define)},
     informationafterdive: {
-      greatestdepth: asGiven(deepestM(tripDive.dive)),
+      greatestdepth: asGiven(maxDepthMOf(profile.segments)),
       // Subsurface reads only the first paragraph.
       notes: {para: notesOf(entry)},
-      diveduration: seconds(plan.totalRunTimeMin),
-      averagedepth: roundUp(averageDepthM(plan), 1),
+      diveduration: seconds(profile.totalRunTimeMin),
+      averagedepth: roundUp(averageDepthM(profile), 1),
     },
   });
 };

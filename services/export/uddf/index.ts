@@ -10,26 +10,36 @@ import {element, enclose, linkTo} from './xml';
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 const FORMAT = 'xmlns="http://www.streit.cc/uddf/3.2/" version="3.2.3"';
 
-const generatorXml = () =>
+/** UDDF has no flag for a plan, and Subsurface shows this as the computer. */
+const generatorName = (entries: Entry[]) => {
+  const dived = entries.filter(({profile}) => profile.kind === 'dived');
+  if (dived.length === 0) {
+    return 'Shotline (planned dive)';
+  }
+  return dived.length < entries.length
+    ? 'Shotline (planned or dived: see notes)'
+    : 'Shotline (as dived)';
+};
+
+const generatorXml = (entries: Entry[]) =>
   element('generator', {
-    // UDDF has no flag for a plan, and Subsurface shows this as the computer.
-    name: 'Shotline (planned dive)',
+    name: generatorName(entries),
     type: 'logbook',
     version,
     datetime: isoDateTime(wallClockMin()),
   });
 
 const tripXml = (id: string, entries: Entry[]) => {
-  const [{trip, tripDive: first}] = entries;
-  const {tripDive: last, plan} = entries[entries.length - 1];
-  const endMin = last.startMin + seconds(plan.totalRunTimeMin) / 60;
+  const [{trip, startMin}] = entries;
+  const last = entries[entries.length - 1];
+  const endMin = last.startMin + seconds(last.profile.totalRunTimeMin) / 60;
   return element('trip', {
     '@_id': id,
     name: trip.name,
     trippart: {
       name: trip.name,
       dateoftrip: {
-        '@_startdate': isoDateTime(first.startMin),
+        '@_startdate': isoDateTime(startMin),
         '@_enddate': isoDateTime(endMin),
       },
       relateddives: {link: entries.map(diveIdOf).map(linkTo)},
@@ -62,5 +72,6 @@ function* writeSections(trips: Entry[][]): Work<string[]> {
 
 export function* writeUddf(trips: Entry[][]): Work<string> {
   const sections = trips.length ? yield* writeSections(trips) : [];
-  return DECLARATION + enclose('uddf', [generatorXml(), ...sections], FORMAT);
+  const generator = generatorXml(trips.flat());
+  return DECLARATION + enclose('uddf', [generator, ...sections], FORMAT);
 }

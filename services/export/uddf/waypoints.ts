@@ -1,6 +1,8 @@
-import {isStop, type Segment, type Surfaced} from '../../../engine';
+import {isStop, type Segment} from '../../../engine';
+import type {Entry} from '../entries';
 import {asGiven, seconds} from '../figures';
 import type {Definitions} from './definitions';
+import {pascals} from './xml';
 
 const decostopOf = (stop: Pick<Segment, 'kind' | 'toM' | 'durationMin'>) => ({
   '@_kind': stop.kind === 'safety' ? 'safety' : 'mandatory',
@@ -35,19 +37,45 @@ const cornersOf = (segments: Segment[]) => {
   return [...corners.values()];
 };
 
-export const waypointsOf = (plan: Surfaced, define: Definitions) => [
-  ...cornersOf(plan.segments).map(({divetime, leaving, decostop}, i, all) => ({
-    decostop,
-    depth: asGiven(leaving.fromM),
-    divetime,
-    switchmix:
-      leaving.gas === all[i - 1]?.leaving.gas
+const modeOf = ({setpoint}: Segment) =>
+  setpoint === null ? 'opencircuit' : 'closedcircuit';
+
+/** What is breathed from here on, where it changes. The schema fixes the order. */
+const changesAt = (
+  leaving: Segment,
+  before: Segment | undefined,
+  define: Definitions,
+) => {
+  const {gas, setpoint} = leaving;
+  const mode = modeOf(leaving);
+  const isNewMode = mode !== (before ? modeOf(before) : 'opencircuit');
+  return {
+    setpo2:
+      setpoint === null || setpoint === before?.setpoint
         ? undefined
-        : define.mix(leaving.gas),
-  })),
-  {
-    decostop: plan.stops.length ? NO_STOP : undefined,
-    depth: 0,
-    divetime: seconds(plan.totalRunTimeMin),
-  },
-];
+        : {'#text': pascals(setpoint), '@_setby': 'user'},
+    switchmix: gas === before?.gas && !isNewMode ? undefined : define.mix(gas),
+    divemode: isNewMode ? {'@_type': mode} : undefined,
+  };
+};
+
+export const waypointsOf = (
+  {segments, totalRunTimeMin}: Entry['profile'],
+  define: Definitions,
+) => {
+  const endS = seconds(totalRunTimeMin);
+  const corners = cornersOf(segments).filter(({divetime}) => divetime < endS);
+  return [
+    ...corners.map(({divetime, leaving, decostop}, index) => ({
+      decostop,
+      depth: asGiven(leaving.fromM),
+      divetime,
+      ...changesAt(leaving, corners[index - 1]?.leaving, define),
+    })),
+    {
+      decostop: segments.some(isStop) ? NO_STOP : undefined,
+      depth: 0,
+      divetime: endS,
+    },
+  ];
+};

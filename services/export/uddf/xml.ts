@@ -21,3 +21,5 @@ export const enclose = (tag: string, children: string[], attributes = '') =>
     : '';
 
 export const linkTo = (id: string) => ({'@_ref': id});
+
+export const pascals = (bar: number): number => Math.round(bar * 100_000);

@@ -1,5 +1,7 @@
 /** A log further than this from a plan is of another dive. */
 const MATCH_WITHIN_MIN = 180;
+/** Dives start late more often than early. */
+const EARLY_WEIGHT = 1.5;
 
 interface Timed {
   startMin: number;
@@ -21,18 +23,19 @@ export const matchByTime = <L extends Timed, P extends Timed>(
   // The best pairing of the logs so far with the first so many plans.
   let best: Pairing<L, P>[] = new Array(plans.length + 1).fill({score: 0});
   for (const log of logs) {
-    const gapsMin = plans.map(plan => Math.abs(plan.startMin - log.startMin));
     const next = [best[0]];
-    gapsMin.forEach((gapMin, index) => {
+    plans.forEach((plan, index) => {
+      const lateMin = log.startMin - plan.startMin;
+      const cost = Math.max(lateMin, -EARLY_WEIGHT * lateMin);
       const before = best[index];
       const without =
         best[index + 1].score >= next[index].score
           ? best[index + 1]
           : next[index];
-      const score = before.score + 2 * MATCH_WITHIN_MIN - gapMin;
+      const score = before.score + 2 * MATCH_WITHIN_MIN - cost;
       next.push(
-        gapMin <= MATCH_WITHIN_MIN && score > without.score
-          ? {score, last: {log, plan: plans[index], before}}
+        Math.abs(lateMin) <= MATCH_WITHIN_MIN && score > without.score
+          ? {score, last: {log, plan, before}}
           : without,
       );
     });

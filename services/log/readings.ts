@@ -28,31 +28,35 @@ export interface LogStep {
 
 /** A dive ends at the sample after its last one deeper than this. */
 const SURFACE_M = 1;
-/** A computer may name its first gas or mode a few samples late. */
-const FIRST_NOTE_S = 60;
+/** A computer may name its first gas this late, or file an event this far out of turn. */
+const SLACK_S = 60;
 
 export const notedAtStart = <K extends keyof Reading>(
   readings: Reading[],
   key: K,
 ): Reading[K] | undefined =>
   readings.find(
-    reading => reading.timeS <= FIRST_NOTE_S && reading[key] !== undefined,
+    reading => reading.timeS <= SLACK_S && reading[key] !== undefined,
   )?.[key];
 
 /** An idle or failed sensor reads nothing, or far too much. */
 export const isLoopBar = (bar = 0): boolean =>
   bar > 0 && bar <= HIGHEST_LOOP_BAR;
 
-const check = (readings: Reading[]) =>
-  readings.forEach(({timeS, depthM = 0}, index) => {
-    const earliestS = readings[index - 1]?.timeS ?? 0;
-    if (!(timeS >= earliestS && timeS <= LONGEST_DIVED_S)) {
+const inOrder = (readings: Reading[]): Reading[] => {
+  let latestS = 0;
+  return readings.map(reading => {
+    const {timeS, depthM = 0} = reading;
+    if (!(timeS >= latestS - SLACK_S && timeS <= LONGEST_DIVED_S)) {
       throw new DiveError('badSamples', `${timeS} s`);
     }
     if (depthM > DEEPEST_DIVED_M) {
       throw new DiveError('badSamples', `${depthM} m`);
     }
+    latestS = Math.max(latestS, timeS);
+    return timeS < latestS ? {...reading, timeS: latestS} : reading;
   });
+};
 
 /** As far as the end of the dive, with a depth for each note between two samples. */
 const underWater = (readings: Reading[]) => {
@@ -80,8 +84,8 @@ const underWater = (readings: Reading[]) => {
 };
 
 /** From surface to surface. A loop is at its logged ppO2, or else its logged setpoint. */
-export const stepsFrom = (readings: Reading[]): LogStep[] => {
-  check(readings);
+export const stepsFrom = (noted: Reading[]): LogStep[] => {
+  const readings = inOrder(noted);
   const firstOf = (key: 'ppO2Bar' | 'setpointBar') =>
     readings.find(reading => isLoopBar(reading[key]))?.[key];
   let mix = notedAtStart(readings, 'mix') ?? null;

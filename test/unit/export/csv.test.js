@@ -6,7 +6,7 @@ const rowOf = dive => readCsv(fileOf('csv', [tripOf([dive])]))[0];
 
 test('starts with a BOM and the header that Subsurface maps by itself', () => {
   expect(fileOf('csv', []).text).toBe(
-    '\ufeffDive number,Date,Time,Duration (h:mm:ss),Max depth (m),Bottom time (min),Run time (min),Gases,Deco stops,Cylinder size (l),Start pressure (bar),End pressure (bar),O2 (%),He (%),Location,Diver,Surface interval (min),Elevation (m),Surface pressure (bar),Water type,GF low,GF high,Tags,Notes\r\n',
+    '\ufeffDive number,Date,Time,Duration (h:mm:ss),Max depth (m),Bottom time (min),Run time (min),Gases,Deco stops,Cylinder size (l),Start pressure (bar),End pressure (bar),O2 (%),He (%),Location,Diver,Surface interval (min),Elevation (m),Surface pressure (bar),Water type,GF low,GF high,Tags,Notes,Dive name\r\n',
   );
 });
 
@@ -81,6 +81,14 @@ test('levels give their deepest depth and their total time, without noise', () =
     'Max depth (m)': '21.336',
     'Bottom time (min)': '15.3',
   });
+});
+
+test("the last column is the dive's name, as the app shows it", () => {
+  expect(Object.entries(rowOf(wreck({name: '=Bow, "stern"'}))).at(-1)).toEqual([
+    'Dive name',
+    '\'=Bow, "stern"',
+  ]);
+  expect(rowOf(wreck())['Dive name']).toBe('Dive 1');
 });
 
 test('a draft is tagged', () => {

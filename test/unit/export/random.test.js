@@ -3,7 +3,9 @@ import {readCsv, readUddf} from './read-back';
 import {fileOf, randomTrips} from './samples';
 
 const trips = randomTrips();
-const tripDives = trips.flatMap(trip => trip.tripDives).filter(isExportable);
+const tripDives = trips
+  .flatMap(trip => trip.tripDives)
+  .filter(each => isExportable(each, null));
 const file = fileOf('uddf', trips);
 const uddf = readUddf(file);
 const rows = readCsv(fileOf('csv', trips));
@@ -102,11 +104,12 @@ test('every row of the stop table is a stop, and the last is cleared', () => {
   });
 });
 
-test('the cylinders are those breathed, with end pressures rounded down', () => {
+test('on open circuit the cylinders are those breathed, with end pressures rounded down', () => {
   forEachDive(({plan, dive: {tanks}, row}) => {
-    const breathed = plan.supplies.filter(({gas}) =>
-      plan.segments.some(each => each.gas === gas && each.durationMin > 0),
-    );
+    const breathed = plan.cylinders.filter(({usedL}) => usedL > 0);
+    if (plan.segments[0].setpoint !== null || breathed[0].role !== 'back') {
+      return;
+    }
     expect(tanks).toMatchObject(breathed.map(({gas}) => ({mix: mixOf(gas)})));
     breathed.forEach((supply, i) =>
       expectWithinOne(tanks[i].tankpressureend / 1e5, supply.endBar),

@@ -1,14 +1,29 @@
 import {exportFile, isExportable} from '../../../services/export-service';
 import {diveOf} from '../../support/planning';
 import {readCsv, readUddf} from './read-back';
-import {DIVERS, fileOf, outOfRange, season, tripOf, wreck} from './samples';
+import {
+  DIVERS,
+  fileOf,
+  outOfRange,
+  partlyDived,
+  season,
+  tripOf,
+  wreck,
+} from './samples';
 
 const partly = tripOf([wreck(), outOfRange(), wreck()]);
 const lost = tripOf([null, wreck()], {name: 'Lost'});
 
 test('a dive out of range, lost or blocked is not exportable', () => {
-  expect(partly.tripDives.map(isExportable)).toEqual([true, false, false]);
-  expect(lost.tripDives.map(isExportable)).toEqual([false, false]);
+  expect(partly.tripDives.map(each => isExportable(each, null))).toEqual([
+    true,
+    false,
+    false,
+  ]);
+  expect(lost.tripDives.map(each => isExportable(each, null))).toEqual([
+    false,
+    false,
+  ]);
 });
 
 describe.each([
@@ -16,7 +31,7 @@ describe.each([
   ['csv', 'text/csv', readCsv],
 ])('%s', (format, mimeType, divesIn) => {
   test('leaves out dives with no plan, and trips that have no other', () => {
-    const file = fileOf(format, [lost, partly, tripOf([])]);
+    const file = fileOf(format, [lost, partly, {...lost, tripDives: []}]);
     expect(divesIn(file)).toHaveLength(1);
     expect(file.text).not.toContain('Lost');
   });
@@ -35,6 +50,7 @@ describe.each([
     ['2027-06-12-Reef-dive-1', [tripOf([diveOf('18/25')])]],
     ['2027-12-31-Lake', season().slice(1)],
     ['Shotline-planned-dives', season()],
+    ['Shotline-dives', [partlyDived(), ...season()]],
   ])('is named %s', (stem, trips) => {
     expect(fileOf(format, trips)).toMatchObject({
       name: `${stem}.${format}`,

@@ -1,6 +1,13 @@
 import {PSI_PER_BAR} from '../../../format/units';
 import {version} from '../../../package.json';
-import {AIR, cylinder, diveOf, EAN50, OXYGEN} from '../../support/planning';
+import {
+  AIR,
+  cylinder,
+  cylinders,
+  diveOf,
+  EAN50,
+  OXYGEN,
+} from '../../support/planning';
 import {readUddf} from './read-back';
 import {deepDive, fileOf, season, tripOf, wreck} from './samples';
 
@@ -83,12 +90,26 @@ describe('cylinders', () => {
     ]);
   });
 
-  test('of one mix share its definition', () => {
-    const {dives, gasdefinitions} = read([tripOf([deepDive()])]);
-    expect(dives[0].tanks.slice(1, 3)).toMatchObject([
-      {mix: [21, 35], tankvolume: 0.012},
-      {mix: [21, 35], tankvolume: 0.007},
+  test('include each stage and each cylinder of a mix, after the back gas', () => {
+    const stage = cylinder(11.1, 200, 120);
+    const dive = diveOf('50/30', {
+      gases: [
+        [21, 35, cylinders(cylinder(24), stage)],
+        [...EAN50, cylinders(cylinder(5.7), cylinder(5.7))],
+      ],
+    });
+    const {tanks, notes} = readDive(dive);
+    expect(tanks.map(tank => [tank.mix[0], tank.tankvolume])).toEqual([
+      [21, 0.024],
+      [21, 0.0111],
+      [50, 0.0057],
+      [50, 0.0057],
     ]);
+    expect(notes.para).toContain('Tx 21/35 11.1 L 200 to 120 bar (stage)');
+  });
+
+  test('of one mix share its definition', () => {
+    const {gasdefinitions} = read([tripOf([deepDive()])]);
     expect(gasdefinitions.mix).toMatchObject([
       {name: 'Tx 10/70', n2: 0.2},
       {name: 'Tx 21/35', n2: 0.44},

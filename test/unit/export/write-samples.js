@@ -5,7 +5,9 @@ import {
   AWKWARD_NAMES,
   deepDive,
   fileOf,
+  loopDive,
   namedEverywhere,
+  partlyDived,
   randomTrips,
   season,
   tripOf,
@@ -20,6 +22,8 @@ const write = (name, ...inputs) =>
 write('empty', []);
 write('season', season());
 write('deep', [tripOf([deepDive()])]);
+write('loop', [tripOf([loopDive()])]);
+write('dived', [partlyDived()]);
 write('random', randomTrips());
 AWKWARD_NAMES.forEach(([name], i) =>
   write(`name-${i}`, ...namedEverywhere(name)),

@@ -3,15 +3,8 @@ import type {Dive} from './dive';
 import {byId, type Changes, type Library} from './library';
 import type {Trip} from './trip';
 
-const isSameList = <T>(a: T[], b: T[]) =>
-  a.length === b.length && a.every((each, index) => each === b[index]);
-
 /** Gives `now` to each trip that differs from what it was, or has a dive that does. */
-export const stampedTrips = (
-  before: Library,
-  after: Library,
-  now: string,
-): Trip[] => {
+const stampedTrips = (before: Library, after: Library, now: string): Trip[] => {
   const tripsBefore = byId(before.trips);
   const [divesBefore, divesAfter] = [before.dives, after.dives].map(byId);
   return after.trips.map(trip => {
@@ -24,18 +17,33 @@ export const stampedTrips = (
   });
 };
 
-/** The order in which dives are stored, so that it outlives a lost file of trips. */
+/** Dives as they are stored: naming their trip and in its order, so that both outlive it. */
 export const divesInTripOrder = ({
   trips,
   dives,
 }: Pick<Library, 'trips' | 'dives'>): Dive[] => {
   const unlisted = byId(dives);
-  const listed = trips
-    .flatMap(trip => trip.diveIds)
-    .flatMap(id => unlisted.get(id) ?? []);
+  const listed = trips.flatMap(({id: tripId, diveIds}) =>
+    diveIds
+      .flatMap(id => unlisted.get(id) ?? [])
+      .map(dive => (dive.tripId === tripId ? dive : {...dive, tripId})),
+  );
   listed.forEach(dive => unlisted.delete(dive.id));
   return [...listed, ...unlisted.values()];
 };
+
+const isSame = (a: unknown, b: unknown) =>
+  Array.isArray(a) && Array.isArray(b)
+    ? a.length === b.length && a.every((each, index) => each === b[index])
+    : a === b;
+
+/** Without the collections that hold the very records that they did. */
+export const realChanges = (before: Library, changes: Changes): Changes =>
+  Object.fromEntries(
+    Object.entries(changes).filter(
+      ([key, value]) => !isSame(value, before[key as keyof Library]),
+    ),
+  );
 
 /** An edit as it is stored. With no `now`, trips keep the stamps that it gave them. */
 export const completeChanges = (
@@ -43,16 +51,12 @@ export const completeChanges = (
   changes: Changes,
   now: string | null,
 ): Changes => {
-  const {trips: givenTrips, dives: givenDives, ...rest} = changes;
-  if (!givenTrips && !givenDives) {
-    return rest;
-  }
   const after = {...before, ...changes};
-  const trips = now ? stampedTrips(before, after, now) : after.trips;
-  const dives = divesInTripOrder(after);
-  return {
-    ...rest,
-    ...(!isSameList(trips, before.trips) && {trips}),
-    ...(!isSameList(dives, before.dives) && {dives}),
-  };
+  return realChanges(before, {
+    ...changes,
+    ...((changes.trips || changes.dives) && {
+      trips: now ? stampedTrips(before, after, now) : after.trips,
+      dives: divesInTripOrder(after),
+    }),
+  });
 };

@@ -1,4 +1,22 @@
-export {BackupRefused, backupText, readBackup} from './backup/file';
-export type {Backup} from './backup/file';
-export {mergeBackup} from './backup/merge';
-export type {BackupMerge} from './backup/merge';
+export {
+  type Choices,
+  NO_CHOICES,
+  type Offer,
+  TRIP_CHOICES,
+  type TripChoice,
+} from './backup/choices';
+export type {MixOffer, ProfilePart} from './backup/compare-profiles';
+export type {DiveDifference} from './backup/compare-trips';
+export {
+  type Backup,
+  BACKUP_TYPE,
+  BackupRefused,
+  backupText,
+  parseBackup,
+  readBackup,
+} from './backup/file';
+export {withSenderNamed} from './backup/match-divers';
+export {type BackupMerge, mergeBackup} from './backup/merge';
+export type {DiverOutcome} from './backup/merge-divers';
+export type {TripOutcome} from './backup/merge-trips';
+export {someTrips} from './backup/some-trips';

@@ -1,71 +1,92 @@
 import type {Changes, Library} from '../models/library';
+import {USER_COLLECTIONS} from '../models/notices';
 import type {Files} from './device';
-import {type Collection, COLLECTIONS, SCHEMAS} from './storage/collections';
+import type {Collection} from './storage/collections';
 import {dataFolder, type Folder} from './storage/folder';
-import {loadLibrary, type StorageNotice} from './storage/loading';
+import {
+  hasLastGood,
+  type LastGood,
+  lastGoodWriter,
+  readLastGood,
+} from './storage/last-good';
+import {type Loaded, loadLibrary} from './storage/loading';
 import {newQueue} from './storage/queue';
-import {replaceTogether, settle} from './storage/transaction';
-import {wrappedText} from './storage/versioned';
+import {savingTo} from './storage/saving';
+import {keptFiles} from './storage/set-aside';
+import {discardOldFiles, isOldFormat} from './storage/upgrade';
 
-export type {StorageNotice};
+export {ReadFailure} from './storage/reading';
+export {NewerDataError} from './storage/saving';
+export type {Collection, LastGood};
 
 export interface Storage {
   /** As it was on opening. */
   library: Library;
-  notices: StorageNotice[];
+  /** Stored by a newer version of the app. They show empty, and refuse saves. */
+  newer: Collection[];
   /**
    * Has taken effect in full if it resolves, and not at all if it rejects.
    * `onStored` runs as soon as it has, before the files are tidied.
    */
   save(changes: Changes, onStored?: () => void): Promise<void>;
+  /** Does nothing while a loss is unacknowledged. Never rejects. */
+  keepLastGood(library: Library): Promise<void>;
+  readLastGood(): Promise<LastGood | null>;
+  /** The names of all damaged files that have been kept. */
+  listKept(): Promise<string[]>;
+  readKept(name: string): Promise<string>;
 }
 
-export class NewerDataError extends Error {
-  name = 'NewerDataError';
-}
-
-/**
- * Records refer to each other, so one newer file of records locks all four:
- * beside dives that cannot be read, every diver would look free to delete.
- */
-const isLocked = (collection: Collection, notices: StorageNotice[]) =>
-  notices.some(
-    notice =>
-      notice.kind === 'newer' &&
-      (notice.collection === 'settings') === (collection === 'settings'),
-  );
-
-const savingTo = (folder: Folder, notices: StorageNotice[]) => {
+const keepingLastGood = (folder: Folder, loaded: Loaded) => {
+  const {newer} = loaded;
+  let kept = loaded.library;
+  const isUpgrading = loaded.files.some(isOldFormat);
+  const write = lastGoodWriter(folder);
   const inTurn = newQueue();
-  return async (changes: Changes, onStored = () => {}) => {
-    const changed = COLLECTIONS.filter(collection => changes[collection]);
-    if (changed.some(collection => isLocked(collection, notices))) {
-      throw new NewerDataError('A newer version of the app stored this data');
+  const keep = async (library: Library) => {
+    const isGood = library.notices.every(({kind}) => kind === 'rulesChanged');
+    if (!isGood || newer.length > 0 || !library.settings.noticeAccepted) {
+      return;
     }
-    const texts = changed.map(collection => {
-      const data = SCHEMAS[collection].parse(changes[collection]);
-      return {collection, text: wrappedText(data)};
-    });
-    if (texts.length) {
-      await inTurn(() => replaceTogether(folder, texts, onStored));
-    } else {
-      onStored();
+    // The quick plan changes with every keystroke, and goes along with the next copy.
+    const isStale = USER_COLLECTIONS.some(
+      each => each !== 'quickPlan' && library[each] !== kept[each],
+    );
+    if (isStale || !(await hasLastGood(folder))) {
+      await write(library);
+      kept = library;
+    }
+    if (!isUpgrading) {
+      await discardOldFiles(folder);
     }
   };
+  return (library: Library) => inTurn(() => keep(library)).catch(() => {});
 };
 
-/** Rejects where going on could lose data. Opening again is always safe. */
-export const openStorage = async (files: Files): Promise<Storage> => {
+/**
+ * Rejects where going on could lose data, and opening again is always safe.
+ * `givenUp` are the collections of a ReadFailure that the user sets aside.
+ */
+export const openStorage = async (
+  files: Files,
+  givenUp: Collection[] = [],
+): Promise<Storage> => {
   const folder = dataFolder(files);
   await folder.create();
-  await settle(folder);
-  const {library, notices} = await loadLibrary(folder);
-
-  const save = savingTo(folder, notices);
-  const emptied = notices
-    .filter(notice => notice.kind === 'unreadable')
-    .map(({collection}) => [collection, library[collection]]);
-  // Should this fail, the user is only told again at the next start.
-  await save(Object.fromEntries(emptied)).catch(() => {});
-  return {library, notices, save};
+  const loaded = await loadLibrary(folder, givenUp);
+  const save = savingTo(folder, loaded);
+  // A full disk must not keep a diver from their plans.
+  await save({}).catch(() => {});
+  return {
+    library: loaded.library,
+    newer: loaded.newer,
+    save,
+    keepLastGood: keepingLastGood(folder, loaded),
+    readLastGood: () => readLastGood(folder),
+    listKept: async () =>
+      (
+        await Promise.all(USER_COLLECTIONS.map(each => keptFiles(folder, each)))
+      ).flat(),
+    readKept: folder.readText,
+  };
 };

@@ -42,6 +42,7 @@ export const divesState = stored<Library['dives']>('dives');
 export const diversState = stored<Library['divers']>('divers');
 export const gasesState = stored<Library['gases']>('gases');
 export const settingsState = stored<Library['settings']>('settings');
+export const noticesState = stored<Library['notices']>('notices');
 export const quickPlanState = stored<Library['quickPlan']>('quickPlan');
 
 /** The last edit, if it has a label, with the collections that it replaced. */
@@ -57,6 +58,7 @@ export const libraryState = derived<Library>('library', get => ({
   gases: get(gasesState),
   settings: get(settingsState),
   quickPlan: get(quickPlanState),
+  notices: get(noticesState),
 }));
 
 export const divesByIdState = derived('divesById', get =>
@@ -67,11 +69,12 @@ export const applyChanges = (
   set: <T>(state: RecoilState<T>, value: T) => void,
   changes: Changes,
 ): void => {
-  const {trips, dives, divers, gases, settings, quickPlan} = changes;
+  const {trips, dives, divers, gases, settings, quickPlan, notices} = changes;
   trips && set(tripsState, trips);
   dives && set(divesState, dives);
   divers && set(diversState, divers);
   gases && set(gasesState, gases);
   settings && set(settingsState, settings);
   quickPlan && set(quickPlanState, quickPlan);
+  notices && set(noticesState, notices);
 };

@@ -9,6 +9,7 @@ import {
   diversState,
   gasesState,
   libraryState,
+  noticesState,
   settingsState,
   tripsState,
   undoState,
@@ -23,6 +24,7 @@ export const useLibrary = () => useRecoilValue(libraryState);
 export const useTrips = () => useRecoilValue(sortedTripsState);
 export const useDivers = () => useRecoilValue(diversState);
 export const useGases = () => useRecoilValue(gasesState);
+export const useNotices = () => useRecoilValue(noticesState);
 export const useSettings = () => useRecoilValue(settingsState);
 
 /** Reads the library when called, without subscribing to it. */

@@ -3,7 +3,12 @@ import {openCache, type ResultCache} from '../services/cache-service';
 import type {Device} from '../services/device';
 import {type DraftStore, openDraft} from '../services/draft-service';
 import {newQueue} from '../services/storage/queue';
-import {openStorage, type Storage} from '../services/storage-service';
+import {
+  type Collection,
+  openStorage,
+  ReadFailure,
+  type Storage,
+} from '../services/storage-service';
 
 /** The device, and what has been opened on it. */
 export interface Services {
@@ -24,24 +29,42 @@ export const useServices = (): Services => {
   return services;
 };
 
-/** Opens the stored data. `services` is null until that is done. */
+const openServices = async (device: Device, givenUp: Collection[]) => {
+  const [storage, cache, draft] = await Promise.all([
+    openStorage(device.files, givenUp),
+    openCache(device.files),
+    openDraft(device.files),
+  ]);
+  return {device, storage, cache, draft, inTurn: newQueue()};
+};
+
+export interface OpeningFailure {
+  /** What the user may set aside: nothing, until trying again has failed too. */
+  unreadable: Collection[];
+  retry(givenUp: Collection[]): void;
+}
+
+/** Opens the stored data. Both are undefined until that has worked or failed. */
 export const useOpening = (device: Device) => {
-  const [services, setServices] = useState<Services | null>(null);
-  const [failed, setFailed] = useState(false);
+  const [retried, setRetried] = useState<{givenUp: Collection[]}>();
+  const [outcome, setOutcome] = useState<{
+    services?: Services;
+    failure?: OpeningFailure;
+  }>({});
 
   useEffect(() => {
-    if (!failed) {
-      Promise.all([
-        openStorage(device.files),
-        openCache(device.files),
-        openDraft(device.files),
-      ]).then(
-        ([storage, cache, draft]) =>
-          setServices({device, storage, cache, draft, inTurn: newQueue()}),
-        () => setFailed(true),
-      );
-    }
-  }, [device, failed]);
+    openServices(device, retried?.givenUp ?? []).then(
+      services => setOutcome({services}),
+      error =>
+        setOutcome({
+          failure: {
+            unreadable:
+              retried && error instanceof ReadFailure ? error.collections : [],
+            retry: givenUp => setRetried({givenUp}),
+          },
+        }),
+    );
+  }, [device, retried]);
 
-  return {services, failed, retry: () => setFailed(false)};
+  return outcome;
 };

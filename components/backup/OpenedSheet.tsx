@@ -1,68 +1,127 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {type Backup, mergeBackup} from '../../services/backup-service';
+import {
+  type Backup,
+  type BackupMerge,
+  mergeBackup,
+  NO_CHOICES,
+} from '../../services/backup-service';
 import {useLibrary} from '../../state/library';
 import {EditorSheet} from '../generic/EditorSheet';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
+import {momentText} from './difference-text';
+import {DiverOffer} from './DiverOffer';
+import {LacksNote} from './LacksNote';
+import {OfferCheck} from './OfferCheck';
+import {settingsLines} from './settings-text';
+import {ShortList} from './ShortList';
+import {TripOffer} from './TripOffer';
 
 interface Props {
   backup: Backup;
-  onAdded(): void;
+  onTaken(): void;
   onClose(): void;
 }
 
-const Line = ({name, details}: {name: string; details: string[]}) => {
-  const {f} = useLocale();
-  return (
-    <View accessible>
-      <Text bold>{name}</Text>
-      <Text kind="small" tone="muted">
-        {details.join(f.dot)}
-      </Text>
-    </View>
-  );
-};
+/** What needs a decision comes first, so that a long list cannot hide it. */
+const openFirst = <T,>(items: T[], isOpen: (item: T) => unknown) => [
+  ...items.filter(isOpen),
+  ...items.filter(item => !isOpen(item)),
+];
 
-/** Shows what a file holds, and what adding it would do, before anything changes. */
-export const OpenedSheet = ({backup, onAdded, onClose}: Props) => {
-  const {t} = useLocale();
+const hasOffers = ({parts, mixes}: BackupMerge['divers'][number]) =>
+  parts.length + mixes.length > 0;
+
+/** Shows what a file holds, and what taking it would do, before anything changes. */
+export const OpenedSheet = ({backup, onTaken, onClose}: Props) => {
+  const locale = useLocale();
+  const {t} = locale;
   const library = useLibrary();
   const {save, notice} = useSave();
-  const {changes, trips, divers} = useMemo(
-    () => mergeBackup(library, backup),
-    [library, backup],
+  const [choices, onChoose] = useState(NO_CHOICES);
+  const choosing = {choices, onChoose};
+  const {changes, trips, divers, unmatched, settings, quickPlan} = useMemo(
+    () => mergeBackup(library, backup, choices),
+    [library, backup, choices],
   );
-  const addsAnything = Object.keys(changes).length > 0;
+  const changesAnything = Object.keys(changes).length > 0;
+  const differs =
+    changesAnything ||
+    settings ||
+    quickPlan ||
+    trips.some(trip => trip.conflict) ||
+    divers.some(hasOffers);
+  const take = () =>
+    save(
+      current => ({
+        ...mergeBackup(current, backup, choices).changes,
+        keepsStamps: true,
+      }),
+      onTaken,
+      t('handOver.taken'),
+    );
+
   return (
     <EditorSheet
-      title={t('backup.holds')}
+      title={t('handOver.title')}
       isEdited={false}
-      canSave={addsAnything}
-      saveLabel={t('backup.add')}
+      canSave={changesAnything}
+      saveLabel={t('handOver.apply')}
       notice={notice}
-      onSave={() =>
-        save(current => mergeBackup(current, backup).changes, onAdded)
-      }
+      onSave={take}
       onClose={onClose}>
-      {!addsAnything && <Note kind="info" text={t('backup.nothingNew')} />}
+      {backup.savedAt && (
+        <Text kind="small" tone="muted">
+          {t('handOver.savedAt', {time: momentText(locale, backup.savedAt)})}
+        </Text>
+      )}
+      <LacksNote records={backup.library} />
+      {!differs && <Note kind="info" text={t('handOver.nothingNew')} />}
       {trips.length > 0 && <Text kind="heading">{t('trips.title')}</Text>}
-      {trips.map(({name, diveCount, outcome, restoredCount}, index) => (
-        <Line
-          key={index}
-          name={name}
-          details={[
-            t('dive.count', {count: diveCount}),
-            t(`backup.${restoredCount ? 'restored' : outcome}`),
-          ]}
-        />
-      ))}
+      <ShortList items={openFirst(trips, trip => trip.conflict)}>
+        {trip => <TripOffer key={trip.sent.id} outcome={trip} {...choosing} />}
+      </ShortList>
       {divers.length > 0 && <Text kind="heading">{t('divers.title')}</Text>}
-      {divers.map(({name, outcome}, index) => (
-        <Line key={index} name={name} details={[t(`backup.${outcome}`)]} />
-      ))}
+      <ShortList
+        items={openFirst(divers, diver => !diver.isKnown || hasOffers(diver))}>
+        {diver => (
+          <DiverOffer
+            key={diver.sent.id}
+            outcome={diver}
+            unmatched={unmatched}
+            {...choosing}
+          />
+        )}
+      </ShortList>
+      {(settings || quickPlan) && (
+        <Text kind="heading">{t('settings.title')}</Text>
+      )}
+      {settings && (
+        <View>
+          <OfferCheck
+            label={t('handOver.takeSettings')}
+            offer={settings}
+            {...choosing}
+          />
+          {settingsLines(locale, backup.library.settings, library.settings).map(
+            line => (
+              <Text key={line} kind="small" tone="muted">
+                {line}
+              </Text>
+            ),
+          )}
+        </View>
+      )}
+      {quickPlan && (
+        <OfferCheck
+          label={t('handOver.takeQuickPlan')}
+          offer={quickPlan}
+          {...choosing}
+        />
+      )}
     </EditorSheet>
   );
 };

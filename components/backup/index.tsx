@@ -1,90 +1,83 @@
-import {useState} from 'react';
-import {APP_NAME} from '../../assets/Logo';
-import {isoDate, wallClockMin} from '../../models/clock';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {
   type Backup,
   BackupRefused,
-  backupText,
   readBackup,
+  withSenderNamed,
 } from '../../services/backup-service';
-import {fileName} from '../../services/export/file-name';
-import {shareFile} from '../../services/share-service';
-import {useLibrary, useTrips} from '../../state/library';
+import type {PickedFile} from '../../services/device';
+import {useDivers} from '../../state/library';
+import {useOpenedFile, useOpenFile} from '../../state/opened-file';
 import {useServices} from '../../state/services';
 import {Button} from '../generic/Button';
 import {FormScroll} from '../generic/FormScroll';
 import {useLocale} from '../generic/locale';
 import type {Message} from '../generic/Note';
-import {Picker} from '../generic/Picker';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useAction} from '../generic/useAction';
 import type {ScreenProps} from '../routes';
+import {KeptFiles} from './KeptFiles';
 import {OpenedSheet} from './OpenedSheet';
-
-/** No id has a star in it. */
-const EVERYTHING = '*';
+import {SendSection} from './SendSection';
 
 export type BackupParams = {tripId?: string; fileId?: string};
+
+/** A file can arrive on top of these, and must not cost what was typed there. */
+const EDITORS = ['Planner', 'DiverEditor'];
 
 export const BackupScreen = ({route, navigation}: ScreenProps<'Backup'>) => {
   const {t} = useLocale();
   const {device} = useServices();
-  const library = useLibrary();
-  const trips = useTrips();
-  const {run, notice, isBusy} = useAction();
-  const [chosen, setChosen] = useState(route.params.tripId ?? EVERYTHING);
-  const [opened, setOpened] = useState<Backup>();
+  const hasDivers = useDivers().length > 0;
+  const file = useOpenedFile(route.params.fileId);
+  const openFile = useOpenFile();
+  const {run, runEach, notice, isBusy} = useAction(file);
+  const [opened, setOpened] = useState<{file: PickedFile; backup: Backup}>();
 
-  const send = async () => {
-    const trip = trips.find(each => each.id === chosen);
-    await shareFile(device, {
-      name: fileName(
-        `${APP_NAME} ${trip?.name ?? isoDate(wallClockMin())}`,
-        'json',
-      ),
-      mimeType: 'application/json',
-      text: backupText(library, trip?.id),
-    });
+  const refusal = (error: unknown): Message => ({
+    kind: 'danger',
+    title: t('backup.refused'),
+    text: t(
+      `backup.${error instanceof BackupRefused ? error.reason : 'unreadable'}`,
+    ),
+  });
+  const read = useEffectEvent((arrived: PickedFile) =>
+    runEach(async () => {
+      const backup = await readBackup(arrived);
+      const library = hasDivers
+        ? withSenderNamed(backup.library, t('divers.me'))
+        : backup.library;
+      setOpened({file: arrived, backup: {...backup, library}});
+    }, refusal),
+  );
+  useEffect(() => {
+    if (file) {
+      read(file);
+    }
+  }, [file]);
+
+  const pick = async () => {
+    const picked = await device.pickFile();
+    if (picked) {
+      await openFile(picked);
+    }
   };
-  const open = async () => {
-    const file = await device.pickFile();
-    setOpened(file ? await readBackup(file) : undefined);
+  const leave = () => {
+    setOpened(undefined);
+    if (
+      !navigation.getState().routes.some(({name}) => EDITORS.includes(name))
+    ) {
+      navigation.popToTop();
+    }
   };
-  const failure =
-    (title: string, otherwise: string) =>
-    (error: unknown): Message => ({
-      kind: 'danger',
-      title,
-      text:
-        error instanceof BackupRefused
-          ? t(`backup.${error.reason}`)
-          : otherwise,
-    });
 
   return (
     <Screen notice={notice}>
       <FormScroll>
         <Text kind="title">{t('backup.title')}</Text>
         <Text>{t('backup.about')}</Text>
-        <Text kind="heading">{t('backup.sendTitle')}</Text>
-        <Picker
-          label={t('export.scope')}
-          options={[
-            {value: EVERYTHING, label: t('backup.everything')},
-            ...trips.map(({id, name}) => ({value: id, label: name})),
-          ]}
-          value={chosen}
-          onChange={setChosen}
-        />
-        <Button
-          look="primary"
-          label={t('backup.send')}
-          disabled={isBusy || trips.length + library.divers.length === 0}
-          onPress={() =>
-            run(send, failure(t('export.failed'), t('export.failedText')))
-          }
-        />
+        <SendSection tripId={route.params.tripId} />
         <Text kind="heading">{t('backup.openTitle')}</Text>
         <Text kind="small" tone="muted">
           {t('backup.openText')}
@@ -92,18 +85,14 @@ export const BackupScreen = ({route, navigation}: ScreenProps<'Backup'>) => {
         <Button
           label={t('backup.open')}
           disabled={isBusy}
-          onPress={() =>
-            run(open, failure(t('backup.refused'), t('backup.unreadable')))
-          }
+          onPress={() => run(pick, refusal)}
         />
+        <KeptFiles />
       </FormScroll>
-      {opened && (
+      {opened && opened.file === file && (
         <OpenedSheet
-          backup={opened}
-          onAdded={() => {
-            setOpened(undefined);
-            navigation.popToTop();
-          }}
+          backup={opened.backup}
+          onTaken={leave}
           onClose={() => setOpened(undefined)}
         />
       )}

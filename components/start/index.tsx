@@ -12,6 +12,7 @@ import {Presentation} from '../generic/Presentation';
 import {UnitsChoice} from '../settings/UnitsChoice';
 import {ErrorBoundary} from './ErrorBoundary';
 import {Interruption} from './Interruption';
+import {OpeningFailed} from './OpeningFailed';
 
 /** The user can change the phone's language while the app is in the background. */
 const useDeviceTags = (device: Device) => {
@@ -53,12 +54,12 @@ const Opened = ({deviceTags}: {deviceTags: readonly string[]}) => {
 
 /** Opens the stored data, shows the safety notice once, and then the screens. */
 export const Start = ({device}: {device: Device}) => {
-  const {services, failed, retry} = useOpening(device);
+  const {services, failure} = useOpening(device);
   const deviceTags = useDeviceTags(device);
-  if (failed) {
+  if (failure) {
     return (
       <Presentation settings={DEFAULT_SETTINGS} deviceTags={deviceTags}>
-        <Interruption about="openFailed" onPress={retry} />
+        <OpeningFailed {...failure} />
       </Presentation>
     );
   }

@@ -1,65 +1,37 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useState} from 'react';
-import {useUnsavedDive} from '../../state/open-dive';
+import {useNotices} from '../../state/library';
 import {useServices} from '../../state/services';
-import {LinkButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
-import {useRoutes} from '../routes';
 import {FileRouter} from '../start/FileRouter';
-
-/** Only a crash leaves the planner without settling its edits. */
-const UnfinishedDive = () => {
-  const dive = useUnsavedDive();
-  const {t} = useLocale();
-  const navigation = useRoutes();
-  return (
-    dive && (
-      <Note kind="info" text={t('trips.unfinished')}>
-        <LinkButton
-          icon="edit"
-          label={t('leave.keepEditing')}
-          onPress={() =>
-            navigation.navigate('Planner', {
-              tripId: dive.tripId,
-              diveId: dive.id,
-            })
-          }
-        />
-      </Note>
-    )
-  );
-};
+import {LossNotice} from '../start/LossNotice';
+import {RulesChangedNotice} from '../start/RulesChangedNotice';
+import {cannotReadText} from '../start/storage-text';
+import {StrayDives} from '../start/StrayDives';
+import {UnfinishedDive} from '../start/UnfinishedDive';
 
 /** What the user must know about their data before going on. */
 export const StartNotices = () => {
-  const {storage} = useServices();
+  const locale = useLocale();
+  const {newer} = useServices().storage;
+  const notices = useNotices();
   const isFocused = useIsFocused();
-  const {t} = useLocale();
-  const [notices, setNotices] = useState(storage.notices);
+  const damage = notices.filter(notice => notice.kind !== 'rulesChanged');
+  const rulesChanged = notices.find(notice => notice.kind === 'rulesChanged');
   return (
     <>
-      {notices.map(notice => (
+      <FileRouter />
+      {newer.length > 0 && (
         <Note
-          key={notice.collection}
           announce
           kind="danger"
-          title={t('storage.cannotRead', {
-            collection: t(`storage.collections.${notice.collection}`),
-          })}
-          text={
-            notice.kind === 'newer'
-              ? t('storage.newer')
-              : t('storage.unreadable', {file: notice.keptAs})
-          }>
-          <LinkButton
-            icon="check"
-            label={t('common.dismiss')}
-            onPress={() => setNotices(notices.filter(each => each !== notice))}
-          />
-        </Note>
-      ))}
-      <FileRouter />
+          title={cannotReadText(locale, newer)}
+          text={locale.t('storage.newer')}
+        />
+      )}
+      {damage.length > 0 && <LossNotice notices={damage} />}
+      {!newer.includes('trips') && <StrayDives />}
+      {rulesChanged && <RulesChangedNotice notice={rulesChanged} />}
       {isFocused && <UnfinishedDive />}
     </>
   );

@@ -26,6 +26,10 @@ export const capture: Capture = async (view, {widthPx}) => {
     scale: widthPx / element.offsetWidth,
     logging: false,
     onclone: async (_, copy) => {
+      // A phone draws the view alone, however its parents scale it.
+      for (let up = copy.parentElement; up; up = up.parentElement) {
+        up.style.transform = 'none';
+      }
       await Promise.all([...copy.querySelectorAll('svg')].map(embedFonts));
     },
   });

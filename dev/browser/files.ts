@@ -23,6 +23,9 @@ export const browserFiles = (name: string) => {
     exists: async path =>
       (await store('readonly', all => promisifyRequest(all.count(path)))) > 0,
     read: async path => {
+      if (hasFault('fail-reads')) {
+        throw new Error('Input/output error');
+      }
       const content = await contentOf(path);
       return content instanceof Blob ? content.text() : content;
     },

@@ -1,13 +1,30 @@
 import {z} from 'zod';
-import type {Library} from '../../models/library';
+import type {Library, Records} from '../../models/library';
 import {LIMITS} from '../../models/limits';
+import {USER_COLLECTIONS} from '../../models/notices';
 import type {PickedFile} from '../device';
-import {SCHEMAS} from '../storage/collections';
-import {parseJson, unwrap, wrap} from '../storage/versioned';
-import {oneTrip} from './one-trip';
+import {readLibrary} from '../storage/migrations';
+import {
+  envelopeOf,
+  FORMAT_VERSION,
+  parseJson,
+  wrap,
+} from '../storage/versioned';
 
-/** Its `settings` are the sender's: to compare with, never to take over. */
-export type Backup = Library;
+/** Registered in AndroidManifest.xml and Info.plist. */
+export const BACKUP_TYPE = {
+  extension: 'shotline',
+  mimeType: 'application/vnd.shotline+json',
+};
+
+export interface Backup {
+  /** In the current format, as a new phone that took all of it would hold it. */
+  library: Library;
+  /** A handed-over trip comes without. */
+  hasSettings: boolean;
+  /** Null in format 1. */
+  savedAt: string | null;
+}
 
 export class BackupRefused extends Error {
   name = 'BackupRefused';
@@ -24,13 +41,22 @@ const FORMAT = 'shotline-backup';
 const OPENING = new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${FORMAT}"`);
 
 const labelSchema = z.object({format: z.literal(FORMAT)});
-const backupSchema = z.object(SCHEMAS);
+const list = z.custom(Array.isArray);
+const contentsSchema = z.object({
+  savedAt: z.iso.datetime().nullable().catch(null),
+  data: z.looseObject({trips: list, dives: list, divers: list, gases: list}),
+});
 
-const refuseOversize = (sizeBytes: number) => {
-  if (sizeBytes > LIMITS.backupBytes) {
-    throw new BackupRefused('tooLarge');
-  }
+const refuse = (reason: BackupRefused['reason']): never => {
+  throw new BackupRefused(reason);
 };
+
+/**
+ * Our records take ten characters or more for each value. A file of far denser
+ * ones would need hundreds of times its size in memory to be parsed and checked.
+ */
+const isTooDense = (text: string) =>
+  text.replace(/[^,{[]+/g, '').length > 1000 + text.length / 6;
 
 /** encodeURI spells each byte beyond ASCII as three characters. */
 const utf8Bytes = (text: string) => {
@@ -38,29 +64,49 @@ const utf8Bytes = (text: string) => {
   return text.length - wide.length + encodeURI(wide).length / 3;
 };
 
-/** Everything, or one trip. Refuses to make a file too large to open again. */
-export const backupText = (library: Library, tripId?: string): string => {
-  const part = tripId === undefined ? library : oneTrip(library, tripId);
-  const backup = backupSchema.parse(part);
-  const text = JSON.stringify({format: FORMAT, ...wrap(backup)});
-  refuseOversize(utf8Bytes(text));
-  return text;
+export const backupJson = (contents: Records & Partial<Library>): string =>
+  JSON.stringify({
+    format: FORMAT,
+    savedAt: new Date().toISOString(),
+    ...wrap({...contents, notices: undefined}),
+  });
+
+/** The same, unless the file would be too large to open again. */
+export const backupText = (contents: Records & Partial<Library>): string => {
+  const text = backupJson(contents);
+  return utf8Bytes(text) > LIMITS.backupBytes ? refuse('tooLarge') : text;
+};
+
+/** Opens a backup of any format so far. Throws only BackupRefused. */
+export const parseBackup = (text: string): Backup => {
+  const json = isTooDense(text) ? undefined : parseJson(text);
+  if (!labelSchema.safeParse(json).success) {
+    return refuse(OPENING.test(text) ? 'damaged' : 'foreign');
+  }
+  const {version} = envelopeOf(json) ?? refuse('damaged');
+  if (version > FORMAT_VERSION) {
+    return refuse('newer');
+  }
+  const {data, savedAt} =
+    contentsSchema.safeParse(json).data ?? refuse('damaged');
+  const envelopes = USER_COLLECTIONS.filter(each => each in data).map(each => [
+    each,
+    {version, data: data[each]},
+  ]);
+  return {
+    library: readLibrary(Object.fromEntries(envelopes), () =>
+      refuse('damaged'),
+    ),
+    hasSettings: 'settings' in data,
+    savedAt,
+  };
 };
 
 /** Rejects only with BackupRefused. */
 export const readBackup = async (file: PickedFile): Promise<Backup> => {
-  refuseOversize(file.sizeBytes);
+  if (file.sizeBytes > LIMITS.backupBytes) {
+    return refuse('tooLarge');
+  }
   const text = await file.read().catch(() => '');
-  if (!text) {
-    throw new BackupRefused('unreadable');
-  }
-  const json = parseJson(text);
-  if (!labelSchema.safeParse(json).success) {
-    throw new BackupRefused(OPENING.test(text) ? 'damaged' : 'foreign');
-  }
-  const contents = unwrap(json, backupSchema);
-  if (contents.kind !== 'valid') {
-    throw new BackupRefused(contents.kind);
-  }
-  return contents.data;
+  return text ? parseBackup(text) : refuse('unreadable');
 };

@@ -1,97 +1,103 @@
-import {dequal} from 'dequal';
-import type {Dive} from '../../models/dive';
-import {freeName} from '../../models/free-name';
-import {byId, type Library} from '../../models/library';
+import {copyIdOf} from '../../models/copies';
+import {freeNames} from '../../models/free-name';
+import {strayDives} from '../../models/gaps';
+import {byId, type Records} from '../../models/library';
 import type {Trip} from '../../models/trip';
-import {agree, type FullTrip} from './compare';
-import {copyIdOf, originOf} from './copies';
-import type {Backup} from './file';
+import {withAlternatives} from './alternatives';
+import type {Choices} from './choices';
+import type {TripComparison} from './compare-trips';
+import {matchTrips, type TripMatch} from './match-trips';
 
-export interface TripOutcome {
-  /** As it is, or will be, called here. */
-  name: string;
-  diveCount: number;
-  outcome: 'new' | 'present' | 'copy';
-  /** How many lost dives a present trip gets back. */
-  restoredCount: number;
+export interface TripOutcome extends TripMatch {
+  /** The trip of this phone that stands for the file's afterwards. */
+  result: Trip;
+  /** Its dives were here, and only the file still had the trip itself. */
+  isRegrouped: boolean;
 }
 
-type DivesById = Map<string, Dive>;
-
-const inFull = (trip: Trip, dives: DivesById): FullTrip => ({
-  trip,
-  dives: trip.diveIds.map(id => dives.get(id)),
-});
-
-/** The sent dives that this trip lacks, under the ids that it lists. */
-const divesToAdd = (trip: Trip, sent: FullTrip, dives: DivesById): Dive[] =>
-  trip.diveIds.flatMap((id, index) => {
-    const dive = sent.dives[index];
-    return dive && !dives.has(id) ? {...dive, id, tripId: trip.id} : [];
+/** Dives that outlived their trip get it back, and can then be compared like any. */
+const tripsOfStrays = (library: Records, file: Records): Trip[] => {
+  const strays = strayDives(library);
+  library.trips.forEach(trip => strays.delete(trip.id));
+  return file.trips.flatMap(trip => {
+    const diveIds = strays.get(trip.id)?.map(dive => dive.id);
+    return diveIds ? {...trip, diveIds, changedAt: null} : [];
   });
-
-/** The trip itself if it agrees, else the most complete copy that does. */
-const findPresent = (sent: FullTrip, trips: Trip[], dives: DivesById) => {
-  const origin = originOf(sent.trip.id);
-  const rank = (trip: Trip) =>
-    trip.id === sent.trip.id ? -1 : divesToAdd(trip, sent, dives).length;
-  return trips
-    .filter(trip => trip.id.startsWith(origin))
-    .sort((a, b) => rank(a) - rank(b))
-    .find(trip => agree(inFull(trip, dives), sent));
 };
 
-const asCopy = ({trip}: FullTrip, trips: Trip[]): Trip => ({
-  ...trip,
-  id: copyIdOf(trip.id),
-  name: freeName(trip.name, trips),
-  diveIds: trip.diveIds.map(copyIdOf),
-});
-
-/**
- * Dives outlive a lost trips file. The trip takes back those that are as it
- * sent them, and finds new ids where its own belong to anything else.
- */
-const asNew = (sent: FullTrip, listed: Set<string>, dives: DivesById): Trip => {
-  const fits = (here: Dive | undefined, dive = here) =>
-    !here || dequal(here, {...dive, tripId: sent.trip.id});
-  const diveIds = sent.trip.diveIds.map((id, index) =>
-    !listed.has(id) && fits(dives.get(id), sent.dives[index])
-      ? id
-      : copyIdOf(id),
-  );
-  return {...sent.trip, diveIds};
-};
-
-/** The library's trips and dives, followed by those that the backup adds. */
-export const mergeTrips = (library: Library, backup: Backup) => {
-  const trips = byId(library.trips);
+export const mergeTrips = (
+  library: Records,
+  file: Records,
+  choices: Choices,
+) => {
+  const regrouped = byId(tripsOfStrays(library, file));
+  const before = [...library.trips, ...regrouped.values()];
   const dives = byId(library.dives);
-  const listed = new Set(library.trips.flatMap(trip => trip.diveIds));
-  const sentDives = byId(backup.dives);
+  const sentDives = byId(file.dives);
+  const usedIds = new Set([
+    ...dives.keys(),
+    ...before.flatMap(trip => [trip.id, ...trip.diveIds]),
+  ]);
+  const freeId = (id: string) => (usedIds.has(id) ? copyIdOf(id) : id);
+  const freeName = freeNames(before);
+  const takenDiveIds: string[] = [];
 
-  const place = (sent: FullTrip): [TripOutcome['outcome'], Trip] => {
-    const present = findPresent(sent, library.trips, dives);
-    if (present) {
-      return ['present', present];
+  const takeDive = (sentId: string, id: string, tripId: string) => {
+    const dive = sentDives.get(sentId);
+    if (dive) {
+      dives.set(id, {...dive, id, tripId});
+      takenDiveIds.push(id);
     }
-    return trips.has(sent.trip.id)
-      ? ['copy', asCopy(sent, [...trips.values()])]
-      : ['new', asNew(sent, listed, dives)];
+    // A dive that the sender has lost stays listed, and so blocks those after it.
+    return id;
+  };
+  const add = (sent: Trip): Trip => {
+    const id = freeId(sent.id);
+    const diveIds = sent.diveIds.map(each => takeDive(each, freeId(each), id));
+    return {...sent, id, name: freeName(sent.name), diveIds};
+  };
+  const update = (sent: Trip, comparison: TripComparison): Trip => {
+    const {here, hereIds, details} = comparison;
+    const diveIds = sent.diveIds.map(id =>
+      takeDive(id, hereIds.get(id) ?? freeId(id), here.id),
+    );
+    const kept = new Set(diveIds);
+    here.diveIds.filter(id => !kept.has(id)).forEach(id => dives.delete(id));
+    const name = details.includes('name') ? freeName(sent.name) : here.name;
+    return {...sent, id: here.id, name, diveIds};
+  };
+  const resultOf = ({sent, comparison, conflict}: TripMatch): Trip => {
+    if (!comparison) {
+      return add(sent);
+    }
+    if (conflict ? conflict.choice === 'update' : regrouped.has(sent.id)) {
+      return update(sent, comparison);
+    }
+    for (const [sentId, id] of comparison.hereIds) {
+      if (!dives.has(id)) {
+        takeDive(sentId, id, comparison.here.id);
+      }
+    }
+    return conflict?.choice === 'keepBoth' ? add(sent) : comparison.here;
   };
 
-  const outcomes: TripOutcome[] = [];
-  for (const sent of backup.trips.map(trip => inFull(trip, sentDives))) {
-    const [outcome, trip] = place(sent);
-    const added = divesToAdd(trip, sent, dives);
-    trips.set(trip.id, trip);
-    added.forEach(dive => dives.set(dive.id, dive));
-    outcomes.push({
-      name: trip.name,
-      diveCount: sent.dives.filter(Boolean).length,
-      outcome,
-      restoredCount: outcome === 'present' ? added.length : 0,
-    });
+  const outcomes = matchTrips({...library, trips: before}, file, choices).map(
+    (match): TripOutcome => ({
+      ...match,
+      result: resultOf(match),
+      isRegrouped: regrouped.has(match.sent.id),
+    }),
+  );
+  const listedIds = new Set(outcomes.flatMap(({result}) => result.diveIds));
+  for (const {id, tripId} of [...strayDives(file).values()].flat()) {
+    if (!dives.has(id) && !listedIds.has(id)) {
+      takeDive(id, id, tripId);
+    }
   }
-  return {trips: [...trips.values()], dives: [...dives.values()], outcomes};
+  return {
+    trips: withAlternatives(before, outcomes),
+    dives: [...dives.values()],
+    outcomes,
+    takenDiveIds,
+  };
 };

@@ -1,6 +1,4 @@
-import type {z} from 'zod';
 import type {Files} from '../device';
-import {parseJson, unwrap} from './versioned';
 
 /** The one folder that holds everything stored, by file name. */
 export const dataFolder = (files: Files) => {
@@ -9,9 +7,6 @@ export const dataFolder = (files: Files) => {
   return {
     create: () => files.makeDirectory(root),
     has: (name: string) => files.exists(at(name)),
-    /** A file that cannot be read counts as damaged. */
-    read: async <T>(name: string, schema: z.ZodType<T>) =>
-      unwrap(await files.read(at(name)).then(parseJson, () => {}), schema),
     readText: (name: string) => files.read(at(name)),
     write: (name: string, text: string) => files.write(at(name), text),
     rename: (from: string, to: string) => files.move(at(from), at(to)),
@@ -26,3 +21,9 @@ export const dataFolder = (files: Files) => {
 };
 
 export type Folder = ReturnType<typeof dataFolder>;
+
+/** iOS does not move onto an existing file. */
+export const moveOver = async (folder: Folder, from: string, to: string) => {
+  await folder.discard(to);
+  await folder.rename(from, to);
+};

@@ -1,13 +1,17 @@
-import {type Collection, COLLECTIONS, fileOf} from './collections';
-import type {Folder} from './folder';
+import {
+  type Collection,
+  COLLECTIONS,
+  fileOf,
+  stagedFileOf,
+} from './collections';
+import {type Folder, moveOver} from './folder';
+import type {ReadFiles} from './reading';
 
 // A save writes its files beside the current ones while a marker exists.
 // Removing the marker is the one step at which the whole save takes effect:
 // staged files are void with it, and are the data without it.
 
 const MARKER = 'saving';
-
-const stagedFileOf = (collection: Collection) => `${collection}.next.json`;
 
 const rollBack = async (folder: Folder) => {
   for (const collection of COLLECTIONS) {
@@ -18,26 +22,64 @@ const rollBack = async (folder: Folder) => {
 
 const rollForward = async (folder: Folder, staged: Collection[]) => {
   for (const collection of staged) {
-    // iOS does not move onto an existing file.
-    await folder.discard(fileOf(collection));
-    await folder.rename(stagedFileOf(collection), fileOf(collection));
+    await moveOver(folder, stagedFileOf(collection), fileOf(collection));
   }
 };
 
-/** Undoes or finishes a save. Needs no free space, and can be repeated. */
-export const settle = async (folder: Folder): Promise<void> => {
+const findUnsettled = async (folder: Folder) => {
   const [isMarked, ...isStaged] = await Promise.all(
     [MARKER, ...COLLECTIONS.map(stagedFileOf)].map(folder.has),
   );
-  const staged = COLLECTIONS.filter((_, index) => isStaged[index]);
+  return {isMarked, staged: COLLECTIONS.filter((_, index) => isStaged[index])};
+};
+
+/** Undoes or finishes a save of this run. Needs no free space, and can be repeated. */
+const settle = async (folder: Folder) => {
+  const {isMarked, staged} = await findUnsettled(folder);
   return isMarked ? rollBack(folder) : rollForward(folder, staged);
 };
+
+/**
+ * The same for the run before, and says whether its last save was lost. Nothing
+ * is synced, so a power cut can have kept a staged file's name and not its text.
+ */
+export const recover = async (
+  folder: Folder,
+  readFiles: ReadFiles,
+): Promise<boolean> => {
+  const {isMarked, staged} = await findUnsettled(folder);
+  if (isMarked) {
+    await rollBack(folder);
+    return false;
+  }
+  const files = await readFiles(staged, stagedFileOf);
+  const whole = files.filter(file => file.envelope);
+  if (whole.length === files.length) {
+    await rollForward(folder, staged);
+    return false;
+  }
+  // Files are replaced in order, so only the first can have lost its forerunner.
+  if (files[0].envelope && !(await folder.has(fileOf(staged[0])))) {
+    await rollForward(folder, [staged[0]]);
+  }
+  // The broken ones go last, so that a further crash finds the save still void.
+  for (const {name} of [...whole, ...files]) {
+    await folder.discard(name);
+  }
+  return true;
+};
+
+export interface Replacement {
+  texts: {collection: Collection; text: string}[];
+  /** Runs once the new files are written. If it rejects, so does the save. */
+  beforeEffect?(): Promise<void>;
+  onStored(): void;
+}
 
 /** Replaces all of these files and resolves, or none of them and rejects. */
 export const replaceTogether = async (
   folder: Folder,
-  texts: {collection: Collection; text: string}[],
-  onStored: () => void,
+  {texts, beforeEffect, onStored}: Replacement,
 ): Promise<void> => {
   await settle(folder);
   try {
@@ -45,6 +87,7 @@ export const replaceTogether = async (
     for (const {collection, text} of texts) {
       await folder.write(stagedFileOf(collection), text);
     }
+    await beforeEffect?.();
     await folder.discard(MARKER);
     onStored();
   } finally {

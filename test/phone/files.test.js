@@ -47,3 +47,16 @@ test('rejects when a file is missing or the disk is full', async () => {
   disk.isFull = true;
   await expect(files.write(first, 'plan')).rejects.toThrow();
 });
+
+test('a file that cannot be opened rejects, and is not taken for empty', async () => {
+  await files.write(first, 'plan');
+  disk.locked.add(first);
+  await expect(files.read(first)).rejects.toThrow();
+  expect(await files.exists(first)).toBe(true);
+});
+
+test('reads a font from where the build puts it', async () => {
+  const place = Platform.OS === 'ios' ? '/Shotline.app' : 'assets/fonts';
+  disk.files.set(`${place}/Inter-Bold.otf`, Buffer.from([79, 84, 255]));
+  expect([...(await phone.readFont('Inter-Bold'))]).toEqual([79, 84, 255]);
+});

@@ -39,9 +39,8 @@ export const memoryFiles = (platform = 'ios', initial = {}) => {
     },
     exists: async path => contents.has(path) || directories.has(path),
     read: async path => {
-      const unreadable = contents.get(path) === UNREADABLE;
-      need(contents.has(path) && !(unreadable && platform === 'android'), path);
-      return unreadable ? '' : contents.get(path);
+      need(contents.has(path) && contents.get(path) !== UNREADABLE, path);
+      return contents.get(path);
     },
     write: async (path, content) => {
       need(directories.has(parentOf(path)), path);

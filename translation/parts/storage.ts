@@ -13,8 +13,11 @@ const en = {
   openFailed: {
     title: 'Cannot open your data',
     text: 'Your trips are still on this phone.',
-    more: 'The phone’s storage may be full. Free some space, then try again.',
+    more: 'This often passes. Try again; if that does not help, free some space or restart the phone.',
     action: 'Try again',
+    setAsideText:
+      'You can go on without these files. They are kept under another name, and the last good state is offered if it can be read.',
+    setAside: 'Set them aside and go on',
   },
   crash: {
     title: 'Something went wrong',
@@ -28,7 +31,7 @@ const en = {
       'Nothing was changed. Check that the phone has free space, then try again.',
     cannotRead: 'Could not be read: {{collection}}',
     unreadable:
-      'Shotline has started these afresh and kept the damaged file as {{file}}. If you have a backup, open it.',
+      'The damaged file is kept, and Shotline has started afresh without it.',
     newer:
       'A newer version of Shotline saved this data, and it is left as it is. Update the app to use it.',
     collections: {
@@ -38,34 +41,148 @@ const en = {
       divers: 'divers',
       gases: 'gas mixes',
       settings: 'settings',
+      notices: 'notices',
     },
+    partlyRead:
+      'Some entries are damaged. All others are here, and a copy of the file is kept.',
+    missing: 'A file is missing from this phone.',
+    lostSave:
+      'The phone stopped before your last change was stored. Check it, and make it again.',
+    putBack: 'Restore the last good state ({{time}})',
+    beforeUpgrade: 'before the update',
+    putBackDone: 'Restored from the last good state',
+    openBackup: 'Open a backup',
+    shareKept: 'Share {{file}}',
+    goOnWithout: 'Go on without restoring',
+    goneOnWithout: 'The last good state was not restored',
+    unfinished: 'This dive has changes that are not saved.',
   },
   backup: {
     title: 'Backup and hand-over',
     about:
       'Your data lives only on this phone. Keep a copy as a file, or pass a trip to a buddy’s Shotline.',
     sendTitle: 'Send',
-    everything: 'All trips and divers',
+    everything: 'Everything',
     send: 'Share as a file',
     openTitle: 'Receive',
     openText:
-      'You see what a file holds before it is added. Nothing here is overwritten.',
+      'Pick a file here, or tap it in a chat or mail. You see what differs before anything changes.',
     open: 'Open a file',
-    holds: 'In this file',
-    add: 'Add',
-    new: 'will be added',
-    present: 'already here',
-    copy: 'differs from yours, so added as a copy',
-    restored: 'missing dives will be restored',
-    nothingNew: 'Everything in this file is already here.',
-    otherSettings:
-      'The sender plans with ppO₂ limits of {{bottom}} and {{deco}}\u00a0bar and a last stop at {{lastStop}}. Your settings differ, so your plans may too.',
     refused: 'The file was not opened',
     tooLarge: 'The file is over the limit of 20 MB. Send one trip at a time.',
     unreadable: 'It is empty or cannot be read.',
     foreign: 'It is not a Shotline file.',
     damaged: 'It is damaged or incomplete.',
     newer: 'It comes from a newer version of Shotline. Update the app first.',
+    contents: 'What to send',
+    withCounted: 'Include the trips that its plans count: {{names}}',
+    withoutCounted: 'Without them, the other phone can show shorter stops.',
+    save: 'Save to files',
+    saved: 'Saved to your files',
+    lacks: 'This backup lacks: {{collection}}',
+    lacksText:
+      'They were lost or unreadable when it was made. Keep any older backup too.',
+    keptTitle: 'Damaged files',
+    keptText:
+      'These are kept as they were found, so that they can be repaired by hand.',
+    more: 'Show more ({{number}})',
+  },
+  strays: {
+    title: 'These dives have lost their trip',
+    text: 'They are intact and in their order. Tap each group and enter its elevation: until then it has no plans, and no other trip counts it.',
+  },
+  rulesChanged: {
+    title: 'Some planning rules have changed',
+    text: 'Dives from an earlier version of Shotline can show other figures now.',
+    open: 'See what has changed',
+    review: 'Check these deco cylinders',
+    reviewText:
+      'On these dives a deco gas has the same cylinder as the back gas, which used to be the default. You may carry less than the plan assumes.',
+    limits: {
+      title: 'Each dive keeps its limits',
+      text: 'It has the last stop and ppO₂ limits that it was planned with. Settings now apply only to new dives.',
+    },
+    history: {
+      title: 'Earlier trips count',
+      text: 'Tissue loading, oxygen and the time to fly carry over, until a gap of 96\u00a0h. Versions of one trip are alternatives, and do not count for each other.',
+    },
+    days: {
+      title: 'Days keep their times',
+      text: 'A day’s first dive stays at its time when an earlier day changes.',
+    },
+    stops: {
+      title: 'Some dives take longer',
+      text: 'Every level is held to the bottom ppO₂ limit, so it may now be breathed on the bottom gas. A safety stop that is set also applies to dives with stops.',
+    },
+    gas: {
+      title: 'Gas is counted more strictly',
+      text: 'Minimum gas keeps 15\u00a0bar (220\u00a0psi) that a regulator cannot deliver, and a stress factor of 1.5 has become 2. Trimix ends at a lower pressure. A team’s turn pressures are matched.',
+    },
+    stages: {
+      title: 'Deco gases start in a small stage',
+      text: 'A profile’s deco mix that had no cylinder now has 7\u00a0L or an AL40. Saved dives keep theirs.',
+    },
+  },
+  handOver: {
+    title: 'In this file',
+    new: 'will be added',
+    present: 'already here',
+    nothingNew: 'Everything in this file is already here.',
+    restored: 'what was lost will be restored',
+    apply: 'Apply',
+    taken: 'Taken from the file',
+    savedAt: 'Saved {{time}}',
+    newer: 'the file is newer',
+    older: 'the file is older',
+    unknownAge: 'differs, and either may be the newer',
+    inFile: 'Changed in the file',
+    onPhone: 'Changed here',
+    unknownTime: 'unknown',
+    whatToDo: 'What to do with “{{name}}”',
+    update: 'Update',
+    keepBoth: 'Keep both',
+    keepMine: 'Skip',
+    effect: {
+      update: 'The file’s version replaces yours.',
+      keepBoth:
+        'The file’s version is added as “{{name}}”, an alternative to yours.',
+      keepMine: 'Your version stays.',
+    },
+    instead: '{{label}}: {{sent}} instead of {{here}}',
+    insteadOf: '{{sent}} instead of {{here}}',
+    differs: '{{label}}: differs in the file',
+    onlySent: 'only in the file',
+    onlyHere: 'only on this phone',
+    lostHere: 'lost here, and will be restored',
+    trip: {
+      name: 'Name',
+      date: 'Start',
+      site: 'Elevation or arrival',
+      order: 'Order of the dives',
+    },
+    dive: {
+      levels: 'other levels',
+      start: 'another start',
+      team: 'other divers, gases or GFs',
+      options: 'other options',
+      notes: 'another name, note or status',
+      dived: 'differs in what was dived',
+    },
+    whoIs: 'Who is the file’s “{{name}}” on this phone?',
+    someoneNew: 'Someone new',
+    addedAs: 'will be added as “{{name}}”',
+    tickToTake: 'The file’s profile differs. Tick what to take.',
+    profile: {
+      gradients: 'GF',
+      sac: 'SAC',
+      cylinder: 'Cylinder',
+      endLimit: 'END limit',
+      rebreather: 'Rebreather',
+    },
+    notSet: 'none',
+    addMix: 'Add the mix {{gas}}',
+    takeSettings: 'Take the file’s settings',
+    takeQuickPlan: 'Take the file’s quick plan',
   },
 };
 
@@ -82,8 +199,11 @@ const fr: typeof en = {
   openFailed: {
     title: 'Impossible d’ouvrir vos données',
     text: 'Vos voyages sont toujours sur ce téléphone.',
-    more: 'Le stockage du téléphone est peut-être plein. Libérez de l’espace, puis réessayez.',
+    more: 'C’est souvent passager. Réessayez\u00a0; si cela ne suffit pas, libérez de l’espace ou redémarrez le téléphone.',
     action: 'Réessayer',
+    setAsideText:
+      'Vous pouvez continuer sans ces fichiers. Ils sont conservés sous un autre nom, et le dernier état intact est proposé s’il est lisible.',
+    setAside: 'Les mettre de côté et continuer',
   },
   crash: {
     title: 'Un problème est survenu',
@@ -97,7 +217,7 @@ const fr: typeof en = {
       'Rien n’a été modifié. Vérifiez qu’il reste de l’espace sur le téléphone, puis réessayez.',
     cannotRead: 'Lecture impossible\u00a0: {{collection}}',
     unreadable:
-      'Shotline a réinitialisé ces données et conservé le fichier endommagé sous le nom {{file}}. Si vous avez une sauvegarde, ouvrez-la.',
+      'Le fichier endommagé est conservé, et Shotline a redémarré sans lui.',
     newer:
       'Ces données, enregistrées par une version plus récente de Shotline, sont laissées telles quelles. Mettez l’application à jour pour les utiliser.',
     collections: {
@@ -107,28 +227,33 @@ const fr: typeof en = {
       divers: 'plongeurs',
       gases: 'mélanges',
       settings: 'réglages',
+      notices: 'avis',
     },
+    partlyRead:
+      'Certaines entrées sont endommagées. Toutes les autres sont là, et une copie du fichier est conservée.',
+    missing: 'Un fichier a disparu de ce téléphone.',
+    lostSave:
+      'Le téléphone s’est arrêté avant l’enregistrement de votre dernière modification. Vérifiez-la et refaites-la.',
+    putBack: 'Restaurer le dernier état intact ({{time}})',
+    beforeUpgrade: 'avant la mise à jour',
+    putBackDone: 'Restauré depuis le dernier état intact',
+    openBackup: 'Ouvrir une sauvegarde',
+    shareKept: 'Partager {{file}}',
+    goOnWithout: 'Continuer sans restaurer',
+    goneOnWithout: 'Le dernier état intact n’a pas été restauré',
+    unfinished: 'Cette plongée comporte des modifications non enregistrées.',
   },
   backup: {
     title: 'Sauvegarde et transfert',
     about:
       'Vos données ne se trouvent que sur ce téléphone. Gardez-en une copie dans un fichier, ou transmettez un voyage à l’application Shotline d’un binôme.',
     sendTitle: 'Envoyer',
-    everything: 'Tous les voyages et plongeurs',
+    everything: 'Tout',
     send: 'Partager en fichier',
     openTitle: 'Recevoir',
     openText:
-      'Vous voyez le contenu d’un fichier avant son ajout. Rien n’est écrasé ici.',
+      'Choisissez un fichier ici, ou touchez-le dans un message ou un e-mail. Vous voyez les différences avant toute modification.',
     open: 'Ouvrir un fichier',
-    holds: 'Dans ce fichier',
-    add: 'Ajouter',
-    new: 'sera ajouté',
-    present: 'déjà présent',
-    copy: 'diffère du vôtre, donc ajouté comme copie',
-    restored: 'les plongées manquantes seront restaurées',
-    nothingNew: 'Tout le contenu de ce fichier est déjà présent.',
-    otherSettings:
-      'L’expéditeur planifie avec des limites de PpO₂ de {{bottom}} et {{deco}}\u00a0bar et un dernier palier à {{lastStop}}. Vos réglages diffèrent\u00a0: vos plans peuvent donc différer aussi.',
     refused: 'Le fichier n’a pas été ouvert',
     tooLarge:
       'Le fichier dépasse la limite de 20 Mo. Envoyez un voyage à la fois.',
@@ -137,6 +262,117 @@ const fr: typeof en = {
     damaged: 'Il est endommagé ou incomplet.',
     newer:
       'Il provient d’une version plus récente de Shotline. Mettez d’abord l’application à jour.',
+    contents: 'Contenu à envoyer',
+    withCounted:
+      'Inclure les voyages dont ses plans tiennent compte\u00a0: {{names}}',
+    withoutCounted:
+      'Sans eux, l’autre téléphone peut afficher des paliers plus courts.',
+    save: 'Enregistrer le fichier',
+    saved: 'Enregistré dans vos fichiers',
+    lacks: 'Il manque à cette sauvegarde\u00a0: {{collection}}',
+    lacksText:
+      'Ces données étaient perdues ou illisibles à sa création. Gardez aussi vos sauvegardes plus anciennes.',
+    keptTitle: 'Fichiers endommagés',
+    keptText:
+      'Ils sont conservés tels quels, pour pouvoir être réparés à la main.',
+    more: 'Afficher la suite ({{number}})',
+  },
+  strays: {
+    title: 'Ces plongées ont perdu leur voyage',
+    text: 'Elles sont intactes et dans l’ordre. Touchez chaque groupe et saisissez son altitude\u00a0: d’ici là, il n’a aucun plan et aucun autre voyage n’en tient compte.',
+  },
+  rulesChanged: {
+    title: 'Certaines règles de calcul ont changé',
+    text: 'Les plongées d’une version antérieure de Shotline peuvent afficher d’autres valeurs.',
+    open: 'Voir ce qui a changé',
+    review: 'Vérifiez ces blocs de déco',
+    reviewText:
+      'Sur ces plongées, un gaz de déco a le même bloc que le gaz de fond, ce qui était le choix par défaut. Vous emportez peut-être moins que le plan ne le suppose.',
+    limits: {
+      title: 'Chaque plongée garde ses limites',
+      text: 'Elle garde le dernier palier et les limites de PpO₂ de sa planification. Les réglages ne valent plus que pour les nouvelles plongées.',
+    },
+    history: {
+      title: 'Les voyages précédents comptent',
+      text: 'La saturation, l’oxygène et le délai avant l’avion se reportent, jusqu’à une pause de 96\u00a0h. Les versions d’un même voyage sont des alternatives et ne comptent pas l’une pour l’autre.',
+    },
+    days: {
+      title: 'Les journées gardent leurs horaires',
+      text: 'La première plongée d’une journée garde son heure quand un jour précédent change.',
+    },
+    stops: {
+      title: 'Certaines plongées s’allongent',
+      text: 'Chaque niveau respecte la limite de PpO₂ au fond et peut donc se faire au gaz de fond. Un palier de sécurité choisi vaut aussi pour les plongées avec paliers.',
+    },
+    gas: {
+      title: 'Le gaz est compté plus strictement',
+      text: 'Le gaz minimum inclut 15\u00a0bar (220\u00a0psi) qu’un détendeur ne peut fournir, et un facteur de stress de 1,5 passe à 2. Le trimix finit à une pression plus basse. Les pressions de demi-tour de l’équipe sont accordées.',
+    },
+    stages: {
+      title: 'Un petit bloc pour les gaz de déco',
+      text: 'Dans un profil, un mélange de déco sans bloc a désormais un 7\u00a0L ou un AL40. Les plongées enregistrées gardent les leurs.',
+    },
+  },
+  handOver: {
+    title: 'Dans ce fichier',
+    new: 'sera ajouté',
+    present: 'déjà présent',
+    nothingNew: 'Tout le contenu de ce fichier est déjà présent.',
+    restored: 'ce qui était perdu sera restauré',
+    apply: 'Appliquer',
+    taken: 'Repris du fichier',
+    savedAt: 'Enregistré le {{time}}',
+    newer: 'le fichier est plus récent',
+    older: 'le fichier est plus ancien',
+    unknownAge: 'diffère, sans savoir lequel est le plus récent',
+    inFile: 'Modifié dans le fichier',
+    onPhone: 'Modifié ici',
+    unknownTime: 'date inconnue',
+    whatToDo: 'Que faire de «\u00a0{{name}}\u00a0»',
+    update: 'Mettre à jour',
+    keepBoth: 'Garder les deux',
+    keepMine: 'Ignorer',
+    effect: {
+      update: 'La version du fichier remplace la vôtre.',
+      keepBoth:
+        'La version du fichier est ajoutée sous le nom «\u00a0{{name}}\u00a0», comme alternative à la vôtre.',
+      keepMine: 'Votre version est conservée.',
+    },
+    instead: '{{label}}\u00a0: {{sent}} au lieu de {{here}}',
+    insteadOf: '{{sent}} au lieu de {{here}}',
+    differs: '{{label}}\u00a0: diffère dans le fichier',
+    onlySent: 'seulement dans le fichier',
+    onlyHere: 'seulement sur ce téléphone',
+    lostHere: 'perdue ici, sera restaurée',
+    trip: {
+      name: 'Nom',
+      date: 'Début',
+      site: 'Altitude ou arrivée',
+      order: 'Ordre des plongées',
+    },
+    dive: {
+      levels: 'autres niveaux',
+      start: 'autre heure de départ',
+      team: 'autres plongeurs, gaz ou GF',
+      options: 'autres options',
+      notes: 'autre nom, note ou statut',
+      dived: 'plongée réelle différente',
+    },
+    whoIs: 'Qui est «\u00a0{{name}}\u00a0» du fichier sur ce téléphone\u00a0?',
+    someoneNew: 'Une nouvelle personne',
+    addedAs: 'sera ajouté sous le nom «\u00a0{{name}}\u00a0»',
+    tickToTake: 'Le profil du fichier diffère. Cochez ce que vous reprenez.',
+    profile: {
+      gradients: 'GF',
+      sac: 'SAC',
+      cylinder: 'Bloc',
+      endLimit: 'Limite d’END',
+      rebreather: 'Recycleur',
+    },
+    notSet: 'aucun',
+    addMix: 'Ajouter le mélange {{gas}}',
+    takeSettings: 'Reprendre les réglages du fichier',
+    takeQuickPlan: 'Reprendre le plan rapide du fichier',
   },
 };
 
@@ -153,8 +389,11 @@ const de: typeof en = {
   openFailed: {
     title: 'Deine Daten lassen sich nicht öffnen',
     text: 'Deine Reisen sind noch auf diesem Handy.',
-    more: 'Vielleicht ist der Speicher des Handys voll. Gib Speicherplatz frei und versuche es erneut.',
+    more: 'Oft ist das vorübergehend. Versuche es erneut. Hilft das nicht, gib Speicherplatz frei oder starte das Handy neu.',
     action: 'Erneut versuchen',
+    setAsideText:
+      'Du kannst ohne diese Dateien weitermachen. Sie bleiben unter anderem Namen erhalten, und der letzte intakte Stand wird angeboten, sofern er lesbar ist.',
+    setAside: 'Beiseitelegen und weitermachen',
   },
   crash: {
     title: 'Etwas ist schiefgelaufen',
@@ -168,7 +407,7 @@ const de: typeof en = {
       'Es wurde nichts geändert. Prüfe, ob auf dem Handy Speicherplatz frei ist, und versuche es erneut.',
     cannotRead: 'Nicht lesbar: {{collection}}',
     unreadable:
-      'Shotline hat diese Daten zurückgesetzt und die beschädigte Datei als {{file}} aufbewahrt. Falls du ein Backup hast, öffne es.',
+      'Die beschädigte Datei bleibt erhalten, und Shotline hat ohne sie neu begonnen.',
     newer:
       'Diese Daten stammen von einer neueren Shotline-Version und bleiben unverändert. Aktualisiere die App, um sie zu nutzen.',
     collections: {
@@ -178,28 +417,33 @@ const de: typeof en = {
       divers: 'Taucher',
       gases: 'Gasgemische',
       settings: 'Einstellungen',
+      notices: 'Hinweise',
     },
+    partlyRead:
+      'Einige Einträge sind beschädigt. Alle anderen sind da, und eine Kopie der Datei bleibt erhalten.',
+    missing: 'Auf diesem Handy fehlt eine Datei.',
+    lostSave:
+      'Das Handy ging aus, bevor deine letzte Änderung gesichert war. Prüfe sie und wiederhole sie.',
+    putBack: 'Letzten intakten Stand wiederherstellen ({{time}})',
+    beforeUpgrade: 'vor dem Update',
+    putBackDone: 'Aus dem letzten intakten Stand wiederhergestellt',
+    openBackup: 'Backup öffnen',
+    shareKept: '{{file}} teilen',
+    goOnWithout: 'Ohne Wiederherstellen weitermachen',
+    goneOnWithout: 'Der letzte intakte Stand wurde nicht wiederhergestellt',
+    unfinished: 'Dieser Tauchgang hat ungesicherte Änderungen.',
   },
   backup: {
     title: 'Backup und Weitergabe',
     about:
       'Deine Daten liegen nur auf diesem Handy. Bewahre eine Kopie als Datei auf oder gib eine Reise an die Shotline-App eines Buddys weiter.',
     sendTitle: 'Senden',
-    everything: 'Alle Reisen und Taucher',
+    everything: 'Alles',
     send: 'Als Datei teilen',
     openTitle: 'Empfangen',
     openText:
-      'Du siehst den Inhalt einer Datei, bevor er hinzugefügt wird. Hier wird nichts überschrieben.',
+      'Wähle hier eine Datei oder tippe sie in einem Chat oder einer Mail an. Du siehst die Unterschiede, bevor sich etwas ändert.',
     open: 'Datei öffnen',
-    holds: 'In dieser Datei',
-    add: 'Hinzufügen',
-    new: 'wird hinzugefügt',
-    present: 'schon vorhanden',
-    copy: 'weicht von deiner Version ab, wird daher als Kopie hinzugefügt',
-    restored: 'fehlende Tauchgänge werden wiederhergestellt',
-    nothingNew: 'Alles aus dieser Datei ist schon vorhanden.',
-    otherSettings:
-      'Der Absender plant mit ppO₂-Limits von {{bottom}} und {{deco}}\u00a0bar und einem letzten Stopp auf {{lastStop}}. Deine Einstellungen weichen ab, deine Pläne daher möglicherweise auch.',
     refused: 'Die Datei wurde nicht geöffnet',
     tooLarge:
       'Die Datei überschreitet das Limit von 20 MB. Sende die Reisen einzeln.',
@@ -208,6 +452,116 @@ const de: typeof en = {
     damaged: 'Sie ist beschädigt oder unvollständig.',
     newer:
       'Sie stammt von einer neueren Shotline-Version. Aktualisiere zuerst die App.',
+    contents: 'Was gesendet wird',
+    withCounted: 'Reisen mitsenden, die in die Pläne eingehen: {{names}}',
+    withoutCounted: 'Ohne sie kann das andere Handy kürzere Stopps zeigen.',
+    save: 'In Dateien sichern',
+    saved: 'In deinen Dateien gesichert',
+    lacks: 'Diesem Backup fehlen: {{collection}}',
+    lacksText:
+      'Sie waren beim Erstellen verloren oder nicht lesbar. Bewahre auch ältere Backups auf.',
+    keptTitle: 'Beschädigte Dateien',
+    keptText:
+      'Sie bleiben unverändert erhalten, damit sie sich von Hand reparieren lassen.',
+    more: 'Mehr anzeigen ({{number}})',
+  },
+  strays: {
+    title: 'Diese Tauchgänge haben ihre Reise verloren',
+    text: 'Sie sind intakt und in ihrer Reihenfolge. Tippe auf jede Gruppe und gib ihre Höhe ein. Bis dahin hat sie keine Pläne und zählt für keine andere Reise.',
+  },
+  rulesChanged: {
+    title: 'Einige Planungsregeln haben sich geändert',
+    text: 'Tauchgänge aus einer früheren Shotline-Version können jetzt andere Werte zeigen.',
+    open: 'Änderungen ansehen',
+    review: 'Prüfe diese Dekoflaschen',
+    reviewText:
+      'Hier hat ein Dekogas dieselbe Flasche wie das Grundgas, was früher die Vorgabe war. Vielleicht trägst du weniger, als der Plan annimmt.',
+    limits: {
+      title: 'Jeder Tauchgang behält seine Limits',
+      text: 'Letzter Stopp und ppO₂-Limits bleiben wie geplant. Die Einstellungen gelten nur noch für neue Tauchgänge.',
+    },
+    history: {
+      title: 'Frühere Reisen zählen mit',
+      text: 'Sättigung, Sauerstoff und Flugverbotszeit werden übernommen, bis zu einer Pause von 96\u00a0h. Versionen einer Reise sind Alternativen und zählen nicht füreinander.',
+    },
+    days: {
+      title: 'Tage behalten ihre Uhrzeiten',
+      text: 'Der erste Tauchgang eines Tages bleibt bei seiner Uhrzeit, wenn sich ein früherer Tag ändert.',
+    },
+    stops: {
+      title: 'Manche Tauchgänge dauern länger',
+      text: 'Für jede Ebene gilt das ppO₂-Limit am Grund, sie wird also vielleicht mit dem Grundgas geatmet. Ein gesetzter Sicherheitsstopp gilt auch bei Dekotauchgängen.',
+    },
+    gas: {
+      title: 'Gas wird strenger gerechnet',
+      text: 'Das Minimumgas enthält 15\u00a0bar (220\u00a0psi), die kein Atemregler liefert, und aus Stressfaktor 1,5 wurde 2. Trimix endet bei niedrigerem Druck. Umkehrdrücke im Team werden abgeglichen.',
+    },
+    stages: {
+      title: 'Dekogase bekommen eine kleine Stage',
+      text: 'Ein Dekogemisch im Profil ohne eigene Flasche hat jetzt 7\u00a0L oder eine AL40. Gesicherte Tauchgänge behalten ihre.',
+    },
+  },
+  handOver: {
+    title: 'In dieser Datei',
+    new: 'wird hinzugefügt',
+    present: 'schon vorhanden',
+    nothingNew: 'Alles aus dieser Datei ist schon vorhanden.',
+    restored: 'Verlorenes wird wiederhergestellt',
+    apply: 'Übernehmen',
+    taken: 'Aus der Datei übernommen',
+    savedAt: 'Gesichert am {{time}}',
+    newer: 'die Datei ist neuer',
+    older: 'die Datei ist älter',
+    unknownAge: 'weicht ab, Alter unbekannt',
+    inFile: 'In der Datei geändert',
+    onPhone: 'Hier geändert',
+    unknownTime: 'unbekannt',
+    whatToDo: 'Was mit „{{name}}“ geschieht',
+    update: 'Ersetzen',
+    keepBoth: 'Beide behalten',
+    keepMine: 'Auslassen',
+    effect: {
+      update: 'Die Version aus der Datei ersetzt deine.',
+      keepBoth:
+        'Die Version aus der Datei kommt als „{{name}}“ hinzu, als Alternative zu deiner.',
+      keepMine: 'Deine Version bleibt.',
+    },
+    instead: '{{label}}: {{sent}} statt {{here}}',
+    insteadOf: '{{sent}} statt {{here}}',
+    differs: '{{label}}: in der Datei anders',
+    onlySent: 'nur in der Datei',
+    onlyHere: 'nur auf diesem Handy',
+    lostHere: 'hier verloren, wird wiederhergestellt',
+    trip: {
+      name: 'Name',
+      date: 'Beginn',
+      site: 'Höhe oder Ankunft',
+      order: 'Reihenfolge der Tauchgänge',
+    },
+    dive: {
+      levels: 'andere Ebenen',
+      start: 'anderer Beginn',
+      team: 'andere Taucher, Gase oder GF',
+      options: 'andere Optionen',
+      notes: 'Name, Notiz oder Status anders',
+      dived: 'anders getaucht',
+    },
+    whoIs: 'Wer ist „{{name}}“ aus der Datei auf diesem Handy?',
+    someoneNew: 'Jemand Neues',
+    addedAs: 'wird als „{{name}}“ hinzugefügt',
+    tickToTake:
+      'Das Profil in der Datei weicht ab. Hake an, was du übernimmst.',
+    profile: {
+      gradients: 'GF',
+      sac: 'AMV',
+      cylinder: 'Flasche',
+      endLimit: 'END-Limit',
+      rebreather: 'Kreislaufgerät',
+    },
+    notSet: 'ohne',
+    addMix: 'Gemisch {{gas}} hinzufügen',
+    takeSettings: 'Einstellungen aus der Datei übernehmen',
+    takeQuickPlan: 'Schnellplan aus der Datei übernehmen',
   },
 };
 
@@ -224,8 +578,11 @@ const es: typeof en = {
   openFailed: {
     title: 'No se pueden abrir tus datos',
     text: 'Tus viajes siguen en este teléfono.',
-    more: 'Puede que el almacenamiento del teléfono esté lleno. Libera espacio y vuelve a intentarlo.',
+    more: 'Suele ser pasajero. Vuelve a intentarlo; si no basta, libera espacio o reinicia el teléfono.',
     action: 'Reintentar',
+    setAsideText:
+      'Puedes seguir sin estos archivos. Se conservan con otro nombre, y se ofrece el último estado correcto si se puede leer.',
+    setAside: 'Apartarlos y seguir',
   },
   crash: {
     title: 'Algo ha salido mal',
@@ -239,7 +596,7 @@ const es: typeof en = {
       'No se ha cambiado nada. Comprueba que el teléfono tiene espacio libre y vuelve a intentarlo.',
     cannotRead: 'No se ha podido leer: {{collection}}',
     unreadable:
-      'Shotline ha empezado estos datos de cero y ha conservado el archivo dañado como {{file}}. Si tienes una copia de seguridad, ábrela.',
+      'El archivo dañado se conserva, y Shotline ha empezado de cero sin él.',
     newer:
       'Estos datos se guardaron con una versión más reciente de Shotline y se dejan como están. Actualiza la app para usarlos.',
     collections: {
@@ -249,28 +606,33 @@ const es: typeof en = {
       divers: 'buceadores',
       gases: 'mezclas',
       settings: 'ajustes',
+      notices: 'avisos',
     },
+    partlyRead:
+      'Algunas entradas están dañadas. Las demás siguen aquí, y se conserva una copia del archivo.',
+    missing: 'Falta un archivo en este teléfono.',
+    lostSave:
+      'El teléfono se apagó antes de guardar tu último cambio. Compruébalo y repítelo.',
+    putBack: 'Restaurar el último estado correcto ({{time}})',
+    beforeUpgrade: 'antes de la actualización',
+    putBackDone: 'Restaurado desde el último estado correcto',
+    openBackup: 'Abrir una copia de seguridad',
+    shareKept: 'Compartir {{file}}',
+    goOnWithout: 'Seguir sin restaurar',
+    goneOnWithout: 'No se ha restaurado el último estado correcto',
+    unfinished: 'Esta inmersión tiene cambios sin guardar.',
   },
   backup: {
     title: 'Copia de seguridad y envío',
     about:
       'Tus datos solo están en este teléfono. Guarda una copia en un archivo o pasa un viaje al Shotline de un compañero.',
     sendTitle: 'Enviar',
-    everything: 'Todos los viajes y buceadores',
+    everything: 'Todo',
     send: 'Compartir como archivo',
     openTitle: 'Recibir',
     openText:
-      'Verás lo que contiene un archivo antes de añadirlo. Aquí no se sobrescribe nada.',
+      'Elige aquí un archivo, o tócalo en un chat o un correo. Verás las diferencias antes de que cambie nada.',
     open: 'Abrir un archivo',
-    holds: 'En este archivo',
-    add: 'Añadir',
-    new: 'se añadirá',
-    present: 'ya está aquí',
-    copy: 'difiere del tuyo, así que se añade como copia',
-    restored: 'se restaurarán las inmersiones que faltan',
-    nothingNew: 'Todo lo que contiene este archivo ya está aquí.',
-    otherSettings:
-      'Quien lo envía planifica con límites de ppO₂ de {{bottom}} y {{deco}}\u00a0bar y una última parada a {{lastStop}}. Tus ajustes son distintos, así que tus planes también pueden serlo.',
     refused: 'No se ha abierto el archivo',
     tooLarge:
       'El archivo supera el límite de 20 MB. Envía los viajes de uno en uno.',
@@ -279,6 +641,115 @@ const es: typeof en = {
     damaged: 'Está dañado o incompleto.',
     newer:
       'Procede de una versión más reciente de Shotline. Actualiza primero la app.',
+    contents: 'Qué enviar',
+    withCounted: 'Incluir los viajes que cuentan para sus planes: {{names}}',
+    withoutCounted:
+      'Sin ellos, el otro teléfono puede mostrar paradas más cortas.',
+    save: 'Guardar en archivos',
+    saved: 'Guardado en tus archivos',
+    lacks: 'A esta copia le faltan: {{collection}}',
+    lacksText:
+      'Estos datos estaban perdidos o eran ilegibles al crearla. Conserva también las copias anteriores.',
+    keptTitle: 'Archivos dañados',
+    keptText: 'Se conservan tal como estaban, para poder repararlos a mano.',
+    more: 'Mostrar más ({{number}})',
+  },
+  strays: {
+    title: 'Estas inmersiones han perdido su viaje',
+    text: 'Están intactas y en orden. Toca cada grupo e introduce su altitud: hasta entonces no tiene planes y no cuenta para ningún otro viaje.',
+  },
+  rulesChanged: {
+    title: 'Han cambiado algunas reglas de cálculo',
+    text: 'Las inmersiones de una versión anterior de Shotline pueden mostrar ahora otras cifras.',
+    open: 'Ver qué ha cambiado',
+    review: 'Revisa estas botellas de deco',
+    reviewText:
+      'En estas inmersiones, un gas de deco tiene la misma botella que el gas de fondo, que antes era lo predeterminado. Quizá lleves menos de lo que supone el plan.',
+    limits: {
+      title: 'Cada inmersión conserva sus límites',
+      text: 'Mantiene la última parada y los límites de ppO₂ con que se planificó. Los ajustes ya solo se aplican a las inmersiones nuevas.',
+    },
+    history: {
+      title: 'Los viajes anteriores cuentan',
+      text: 'La carga de los tejidos, el oxígeno y la espera para volar se arrastran, hasta una pausa de 96\u00a0h. Las versiones de un viaje son alternativas y no cuentan entre sí.',
+    },
+    days: {
+      title: 'Los días conservan sus horas',
+      text: 'La primera inmersión de un día mantiene su hora aunque cambie un día anterior.',
+    },
+    stops: {
+      title: 'Algunas inmersiones duran más',
+      text: 'Cada nivel respeta el límite de ppO₂ de fondo, así que puede pasar al gas de fondo. La parada de seguridad elegida también se aplica a las inmersiones con paradas.',
+    },
+    gas: {
+      title: 'El gas se calcula con más rigor',
+      text: 'El gas mínimo incluye 15\u00a0bar (220\u00a0psi) que el regulador no puede entregar, y el factor de estrés de 1,5 pasa a 2. El trimix termina con menos presión. Las presiones de retorno del equipo se igualan.',
+    },
+    stages: {
+      title: 'Botella pequeña para los gases de deco',
+      text: 'En un perfil, una mezcla de deco sin botella tiene ahora una de 7\u00a0L o una AL40. Las inmersiones guardadas conservan las suyas.',
+    },
+  },
+  handOver: {
+    title: 'En este archivo',
+    new: 'se añadirá',
+    present: 'ya está aquí',
+    nothingNew: 'Todo lo que contiene este archivo ya está aquí.',
+    restored: 'se restaurará lo perdido',
+    apply: 'Aplicar',
+    taken: 'Tomado del archivo',
+    savedAt: 'Guardado el {{time}}',
+    newer: 'el archivo es más reciente',
+    older: 'el archivo es más antiguo',
+    unknownAge: 'difiere, y no se sabe cuál es más reciente',
+    inFile: 'Modificado en el archivo',
+    onPhone: 'Modificado aquí',
+    unknownTime: 'fecha desconocida',
+    whatToDo: 'Qué hacer con «{{name}}»',
+    update: 'Actualizar',
+    keepBoth: 'Conservar ambos',
+    keepMine: 'Omitir',
+    effect: {
+      update: 'La versión del archivo sustituye a la tuya.',
+      keepBoth:
+        'La versión del archivo se añade como «{{name}}», una alternativa a la tuya.',
+      keepMine: 'Tu versión se conserva.',
+    },
+    instead: '{{label}}: {{sent}} en vez de {{here}}',
+    insteadOf: '{{sent}} en vez de {{here}}',
+    differs: '{{label}}: difiere en el archivo',
+    onlySent: 'solo en el archivo',
+    onlyHere: 'solo en este teléfono',
+    lostHere: 'perdida aquí, se restaurará',
+    trip: {
+      name: 'Nombre',
+      date: 'Inicio',
+      site: 'Altitud o llegada',
+      order: 'Orden de las inmersiones',
+    },
+    dive: {
+      levels: 'otros niveles',
+      start: 'otro inicio',
+      team: 'otros buceadores, gases o GF',
+      options: 'otras opciones',
+      notes: 'otro nombre, nota o estado',
+      dived: 'difiere en lo buceado',
+    },
+    whoIs: '¿Quién es «{{name}}» del archivo en este teléfono?',
+    someoneNew: 'Alguien nuevo',
+    addedAs: 'se añadirá como «{{name}}»',
+    tickToTake: 'El perfil del archivo difiere. Marca lo que quieras tomar.',
+    profile: {
+      gradients: 'GF',
+      sac: 'CAS',
+      cylinder: 'Botella',
+      endLimit: 'Límite de END',
+      rebreather: 'Rebreather',
+    },
+    notSet: 'ninguno',
+    addMix: 'Añadir la mezcla {{gas}}',
+    takeSettings: 'Tomar los ajustes del archivo',
+    takeQuickPlan: 'Tomar el plan rápido del archivo',
   },
 };
 
@@ -295,8 +766,11 @@ const it: typeof en = {
   openFailed: {
     title: 'Impossibile aprire i tuoi dati',
     text: 'I tuoi viaggi sono ancora su questo telefono.',
-    more: 'La memoria del telefono potrebbe essere piena. Libera spazio, poi riprova.',
+    more: 'Spesso è passeggero. Riprova; se non basta, libera spazio o riavvia il telefono.',
     action: 'Riprova',
+    setAsideText:
+      'Puoi proseguire senza questi file. Restano conservati con un altro nome, e viene proposto l’ultimo stato integro, se è leggibile.',
+    setAside: 'Mettili da parte e prosegui',
   },
   crash: {
     title: 'Qualcosa è andato storto',
@@ -310,7 +784,7 @@ const it: typeof en = {
       'Non è stato modificato nulla. Controlla che il telefono abbia spazio libero, poi riprova.',
     cannotRead: 'Impossibile leggere: {{collection}}',
     unreadable:
-      'Shotline ha azzerato questi dati e ha conservato il file danneggiato come {{file}}. Se hai un backup, aprilo.',
+      'Il file danneggiato è conservato, e Shotline è ripartito senza di esso.',
     newer:
       'Questi dati sono stati salvati da una versione più recente di Shotline e restano come sono. Aggiorna l’app per usarli.',
     collections: {
@@ -320,28 +794,33 @@ const it: typeof en = {
       divers: 'subacquei',
       gases: 'miscele',
       settings: 'impostazioni',
+      notices: 'avvisi',
     },
+    partlyRead:
+      'Alcune voci sono danneggiate. Tutte le altre ci sono, e una copia del file è conservata.',
+    missing: 'Su questo telefono manca un file.',
+    lostSave:
+      'Il telefono si è spento prima di salvare l’ultima modifica. Controllala e ripetila.',
+    putBack: 'Ripristina l’ultimo stato integro ({{time}})',
+    beforeUpgrade: 'prima dell’aggiornamento',
+    putBackDone: 'Ripristinato dall’ultimo stato integro',
+    openBackup: 'Apri un backup',
+    shareKept: 'Condividi {{file}}',
+    goOnWithout: 'Prosegui senza ripristinare',
+    goneOnWithout: 'L’ultimo stato integro non è stato ripristinato',
+    unfinished: 'Questa immersione ha modifiche non salvate.',
   },
   backup: {
     title: 'Backup e trasferimento',
     about:
       'I tuoi dati si trovano solo su questo telefono. Conservane una copia in un file, o passa un viaggio all’app Shotline di un compagno.',
     sendTitle: 'Invia',
-    everything: 'Tutti i viaggi e i subacquei',
+    everything: 'Tutto',
     send: 'Condividi come file',
     openTitle: 'Ricevi',
     openText:
-      'Vedi che cosa contiene un file prima che venga aggiunto. Qui nulla viene sovrascritto.',
+      'Scegli qui un file, o toccalo in una chat o in un’e-mail. Vedi le differenze prima che cambi qualcosa.',
     open: 'Apri un file',
-    holds: 'In questo file',
-    add: 'Aggiungi',
-    new: 'sarà aggiunto',
-    present: 'già presente',
-    copy: 'diverso dal tuo, quindi aggiunto come copia',
-    restored: 'le immersioni mancanti saranno ripristinate',
-    nothingNew: 'Tutto il contenuto di questo file è già presente.',
-    otherSettings:
-      'Il mittente pianifica con limiti di ppO₂ di {{bottom}} e {{deco}}\u00a0bar e l’ultima tappa a {{lastStop}}. Le tue impostazioni sono diverse, quindi potrebbero esserlo anche i tuoi piani.',
     refused: 'Il file non è stato aperto',
     tooLarge: 'Il file supera il limite di 20 MB. Invia un viaggio alla volta.',
     unreadable: 'È vuoto o illeggibile.',
@@ -349,6 +828,115 @@ const it: typeof en = {
     damaged: 'È danneggiato o incompleto.',
     newer:
       'Proviene da una versione più recente di Shotline. Prima aggiorna l’app.',
+    contents: 'Che cosa inviare',
+    withCounted:
+      'Includi i viaggi di cui i suoi piani tengono conto: {{names}}',
+    withoutCounted: 'Senza, l’altro telefono può mostrare tappe più brevi.',
+    save: 'Salva nei file',
+    saved: 'Salvato nei tuoi file',
+    lacks: 'In questo backup mancano: {{collection}}',
+    lacksText:
+      'Questi dati erano persi o illeggibili alla sua creazione. Conserva anche i backup precedenti.',
+    keptTitle: 'File danneggiati',
+    keptText: 'Sono conservati così com’erano, per poterli riparare a mano.',
+    more: 'Mostra altri ({{number}})',
+  },
+  strays: {
+    title: 'Queste immersioni hanno perso il loro viaggio',
+    text: 'Sono integre e in ordine. Tocca ogni gruppo e inserisci l’altitudine: fino ad allora non ha piani e non conta per nessun altro viaggio.',
+  },
+  rulesChanged: {
+    title: 'Alcune regole di calcolo sono cambiate',
+    text: 'Le immersioni di una versione precedente di Shotline possono ora mostrare altri valori.',
+    open: 'Guarda che cosa è cambiato',
+    review: 'Controlla queste bombole deco',
+    reviewText:
+      'In queste immersioni una miscela deco ha la stessa bombola di quella di fondo, come era predefinito. Potresti portare meno gas di quanto il piano presume.',
+    limits: {
+      title: 'Ogni immersione mantiene i suoi limiti',
+      text: 'Conserva l’ultima tappa e i limiti di ppO₂ con cui è stata pianificata. Le impostazioni valgono ora solo per le nuove immersioni.',
+    },
+    history: {
+      title: 'I viaggi precedenti contano',
+      text: 'Saturazione, ossigeno e attesa per il volo si riportano, fino a una pausa di 96\u00a0h. Le versioni di uno stesso viaggio sono alternative e non contano l’una per l’altra.',
+    },
+    days: {
+      title: 'I giorni mantengono i loro orari',
+      text: 'La prima immersione di un giorno resta al suo orario quando cambia un giorno precedente.',
+    },
+    stops: {
+      title: 'Alcune immersioni durano di più',
+      text: 'Ogni livello rispetta il limite di ppO₂ di fondo, quindi può passare alla miscela di fondo. La sosta di sicurezza impostata vale anche per le immersioni con tappe.',
+    },
+    gas: {
+      title: 'Il gas è calcolato con più rigore',
+      text: 'Il gas minimo comprende 15\u00a0bar (220\u00a0psi) che l’erogatore non può fornire, e il fattore di stress 1,5 è diventato 2. Il trimix termina a una pressione più bassa. Le pressioni di rientro del team sono allineate.',
+    },
+    stages: {
+      title: 'Una stage piccola per le miscele deco',
+      text: 'In un profilo, una miscela deco senza bombola ha ora una 7\u00a0L o una AL40. Le immersioni salvate mantengono le loro.',
+    },
+  },
+  handOver: {
+    title: 'In questo file',
+    new: 'sarà aggiunto',
+    present: 'già presente',
+    nothingNew: 'Tutto il contenuto di questo file è già presente.',
+    restored: 'ciò che era perso sarà ripristinato',
+    apply: 'Applica',
+    taken: 'Importato dal file',
+    savedAt: 'Salvato il {{time}}',
+    newer: 'il file è più recente',
+    older: 'il file è più vecchio',
+    unknownAge: 'diverso, e non si sa quale sia più recente',
+    inFile: 'Modificato nel file',
+    onPhone: 'Modificato qui',
+    unknownTime: 'data sconosciuta',
+    whatToDo: 'Che cosa fare con «{{name}}»',
+    update: 'Aggiorna',
+    keepBoth: 'Tieni entrambi',
+    keepMine: 'Salta',
+    effect: {
+      update: 'La versione del file sostituisce la tua.',
+      keepBoth:
+        'La versione del file viene aggiunta come «{{name}}», in alternativa alla tua.',
+      keepMine: 'La tua versione resta.',
+    },
+    instead: '{{label}}: {{sent}} invece di {{here}}',
+    insteadOf: '{{sent}} invece di {{here}}',
+    differs: '{{label}}: differisce nel file',
+    onlySent: 'solo nel file',
+    onlyHere: 'solo su questo telefono',
+    lostHere: 'persa qui, sarà ripristinata',
+    trip: {
+      name: 'Nome',
+      date: 'Inizio',
+      site: 'Altitudine o arrivo',
+      order: 'Ordine delle immersioni',
+    },
+    dive: {
+      levels: 'altri livelli',
+      start: 'altro inizio',
+      team: 'altri subacquei, gas o GF',
+      options: 'altre opzioni',
+      notes: 'altro nome, nota o stato',
+      dived: 'diversa in ciò che è stato svolto',
+    },
+    whoIs: 'Chi è «{{name}}» del file su questo telefono?',
+    someoneNew: 'Una persona nuova',
+    addedAs: 'sarà aggiunto come «{{name}}»',
+    tickToTake: 'Il profilo nel file è diverso. Spunta ciò che vuoi prendere.',
+    profile: {
+      gradients: 'GF',
+      sac: 'SAC',
+      cylinder: 'Bombola',
+      endLimit: 'Limite END',
+      rebreather: 'Rebreather',
+    },
+    notSet: 'nessuno',
+    addMix: 'Aggiungi la miscela {{gas}}',
+    takeSettings: 'Usa le impostazioni del file',
+    takeQuickPlan: 'Usa il piano rapido del file',
   },
 };
 
@@ -365,8 +953,11 @@ const ja: WithoutSingulars<typeof en> = {
   openFailed: {
     title: 'データを開けません',
     text: 'ツアーはこの端末に残っています。',
-    more: '端末の空き容量が不足している可能性があります。容量を空けてから、もう一度お試しください。',
+    more: '一時的な問題であることがほとんどです。再試行しても直らない場合は、容量を空けるか端末を再起動してください。',
     action: '再試行',
+    setAsideText:
+      'これらのファイルなしで続行できます。ファイルは別の名前で残り、最後の正常な状態を読み込める場合は復元できます。',
+    setAside: '退避して続行',
   },
   crash: {
     title: '問題が発生しました',
@@ -379,8 +970,7 @@ const ja: WithoutSingulars<typeof en> = {
     saveFailedText:
       '何も変更されていません。端末の空き容量を確認してから、もう一度お試しください。',
     cannotRead: '読み込めませんでした：{{collection}}',
-    unreadable:
-      'Shotlineはこのデータを初期状態に戻し、破損したファイルを{{file}}として残しました。バックアップがあれば開いてください。',
+    unreadable: '破損したファイルは残したまま、そのデータなしで起動しました。',
     newer:
       'このデータは新しいバージョンのShotlineで保存されたもので、そのまま残してあります。使うにはアプリを更新してください。',
     collections: {
@@ -390,28 +980,33 @@ const ja: WithoutSingulars<typeof en> = {
       divers: 'ダイバー',
       gases: 'ガス',
       settings: '設定',
+      notices: 'お知らせ',
     },
+    partlyRead:
+      '一部の項目が破損しています。ほかの項目は無事で、ファイルのコピーも残してあります。',
+    missing: 'この端末にあるはずのファイルが見つかりません。',
+    lostSave:
+      '最後の変更が保存される前に端末が停止しました。内容を確認して、もう一度変更してください。',
+    putBack: '最後の正常な状態を復元（{{time}}）',
+    beforeUpgrade: 'アップデート前',
+    putBackDone: '最後の正常な状態から復元しました',
+    openBackup: 'バックアップを開く',
+    shareKept: '{{file}}を共有',
+    goOnWithout: '復元せずに続ける',
+    goneOnWithout: '最後の正常な状態は復元されていません',
+    unfinished: 'このダイブには保存されていない変更があります。',
   },
   backup: {
     title: 'バックアップと受け渡し',
     about:
       'データはこの端末にのみ保存されています。コピーをファイルとして保管したり、バディのShotlineにツアーを渡したりできます。',
     sendTitle: '送る',
-    everything: 'すべてのツアーとダイバー',
+    everything: 'すべて',
     send: 'ファイルで共有',
     openTitle: '受け取る',
     openText:
-      '追加する前にファイルの内容を確認できます。この端末のデータは上書きされません。',
+      'ここでファイルを選ぶか、チャットやメールでファイルをタップします。変更の前に違いを確認できます。',
     open: 'ファイルを開く',
-    holds: 'このファイルの内容',
-    add: '追加',
-    new: '追加されます',
-    present: 'すでにあります',
-    copy: '手元の内容と異なるため、コピーとして追加されます',
-    restored: '欠けているダイブが復元されます',
-    nothingNew: 'このファイルの内容は、すべてこの端末にあります。',
-    otherSettings:
-      '送信者はppO2上限{{bottom}} barと{{deco}}\u00a0bar、最終停止{{lastStop}}で計画しています。この端末の設定は異なるため、プランも異なる場合があります。',
     refused: 'ファイルを開けませんでした',
     tooLarge:
       'ファイルが上限の20 MBを超えています。ツアーを1件ずつ送ってください。',
@@ -420,6 +1015,115 @@ const ja: WithoutSingulars<typeof en> = {
     damaged: '破損しているか、不完全なファイルです。',
     newer:
       '新しいバージョンのShotlineで作成されています。先にアプリを更新してください。',
+    contents: '送る内容',
+    withCounted: 'プランに反映されているツアーも含める：{{names}}',
+    withoutCounted:
+      '含めない場合、相手の端末では停止時間が短く表示されることがあります。',
+    save: '端末に保存',
+    saved: 'ファイルを保存しました',
+    lacks: 'このバックアップに欠けているもの：{{collection}}',
+    lacksText:
+      '作成時点で失われていたか、読み込めなかったデータです。以前のバックアップも残しておいてください。',
+    keptTitle: '破損したファイル',
+    keptText: '手作業で修復できるよう、そのままの状態で残してあります。',
+    more: 'さらに表示（{{number}}）',
+  },
+  strays: {
+    title: 'ツアーの情報が失われたダイブがあります',
+    text: 'ダイブの内容と順序は無事です。各グループをタップして標高を入力してください。入力するまでプランは計算されず、ほかのツアーにも反映されません。',
+  },
+  rulesChanged: {
+    title: '計画のルールが一部変わりました',
+    text: '以前のバージョンのShotlineで作成したダイブは、数値が変わる場合があります。',
+    open: '変更点を見る',
+    review: '減圧用タンクを確認してください',
+    reviewText:
+      '次のダイブでは、減圧ガスのタンクがボトムガスと同じです（以前の初期設定）。実際に携行するガスがプランの想定より少ない可能性があります。',
+    limits: {
+      title: '上限値はダイブごとに保存',
+      text: '最終停止とppO2上限は計画したときのままです。設定は新しいダイブにのみ適用されます。',
+    },
+    history: {
+      title: '前のツアーも計算に反映',
+      text: '96時間の間隔が空くまで、組織の負荷、酸素曝露、搭乗までの時間を引き継ぎます。同じツアーの別バージョンは代替案として扱い、互いに影響しません。',
+    },
+    days: {
+      title: '各日の開始時刻を固定',
+      text: '前の日を変更しても、その日の最初のダイブの時刻は動きません。',
+    },
+    stops: {
+      title: '一部のダイブは時間が延長',
+      text: 'すべてのレベルにボトムのppO2上限が適用されるため、ボトムガスに変わる場合があります。安全停止の設定は減圧停止のあるダイブにも適用されます。',
+    },
+    gas: {
+      title: 'ガス計算を厳密化',
+      text: 'ミニマムガスにはレギュレーターで吸えない15\u00a0bar（220\u00a0psi）を含め、ストレス係数1.5は2になりました。トライミックスの終了圧は低くなります。チームの折り返し圧は互いに合わせます。',
+    },
+    stages: {
+      title: '減圧ガスは小型ステージが標準',
+      text: 'プロフィールでタンク未指定だった減圧ガスは、7\u00a0LまたはAL40になりました。保存済みのダイブは変わりません。',
+    },
+  },
+  handOver: {
+    title: 'このファイルの内容',
+    new: '追加されます',
+    present: 'すでにあります',
+    nothingNew: 'このファイルの内容は、すべてこの端末にあります。',
+    restored: '失われた内容が復元されます',
+    apply: '適用',
+    taken: 'ファイルから取り込みました',
+    savedAt: '{{time}}に保存',
+    newer: 'ファイルのほうが新しい内容です',
+    older: 'ファイルのほうが古い内容です',
+    unknownAge: '内容が異なり、どちらが新しいかは不明です',
+    inFile: 'ファイルの更新日時',
+    onPhone: 'この端末の更新日時',
+    unknownTime: '不明',
+    whatToDo: '「{{name}}」の扱い',
+    update: '更新',
+    keepBoth: '両方残す',
+    keepMine: 'スキップ',
+    effect: {
+      update: 'この端末のツアーをファイルの内容に置き換えます。',
+      keepBoth: 'ファイルの内容を代替案「{{name}}」として追加します。',
+      keepMine: 'この端末のツアーをそのまま残します。',
+    },
+    instead: '{{label}}：{{sent}}（現在は{{here}}）',
+    insteadOf: '{{sent}}（現在は{{here}}）',
+    differs: '{{label}}：ファイルでは異なります',
+    onlySent: 'ファイルにのみあります',
+    onlyHere: 'この端末にのみあります',
+    lostHere: 'この端末では失われており、復元されます',
+    trip: {
+      name: '名前',
+      date: '開始',
+      site: '標高・到着',
+      order: 'ダイブの順序',
+    },
+    dive: {
+      levels: 'レベルが異なります',
+      start: '開始時刻が異なります',
+      team: 'ダイバー、ガス、GFのいずれかが異なります',
+      options: 'オプションが異なります',
+      notes: '名前、メモ、状態のいずれかが異なります',
+      dived: '実際の記録が異なります',
+    },
+    whoIs: 'ファイルの「{{name}}」は、この端末のどのダイバーですか？',
+    someoneNew: '新しいダイバー',
+    addedAs: '「{{name}}」として追加されます',
+    tickToTake:
+      'ファイルのプロフィールは異なります。取り込む項目を選んでください。',
+    profile: {
+      gradients: 'GF',
+      sac: '水面空気消費量',
+      cylinder: 'タンク',
+      endLimit: 'END上限',
+      rebreather: 'リブリーザー',
+    },
+    notSet: 'なし',
+    addMix: 'ガス{{gas}}を追加',
+    takeSettings: 'ファイルの設定を取り込む',
+    takeQuickPlan: 'ファイルのクイックプランを取り込む',
   },
 };
 

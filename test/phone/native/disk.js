@@ -27,10 +27,24 @@ const ReactNativeFs = {
   getConstants: () => ({
     DocumentDirectoryPath: DOCUMENTS,
     CachesDirectoryPath: CACHE,
+    MainBundlePath: isIos ? '/Shotline.app' : undefined,
   }),
   exists: async path => disk.files.has(path) || disk.directories.has(path),
   stat: async path => ({size: read(path).length, ctime: 0, mtime: 0}),
-  readFile: async path => read(path).toString('base64'),
+  read: async (path, length, position) =>
+    read(path).toString('base64', position, position + length),
+  readFileAssets: async path => read(`assets/${path}`).toString('base64'),
+
+  async readFile(path) {
+    if (!disk.locked.has(path)) {
+      return read(path).toString('base64');
+    }
+    if (!isIos) {
+      throw noSuchFile(path);
+    }
+    // iOS encodes the nil that it got for the content.
+    return undefined;
+  },
 
   async mkdir(path, options) {
     for (let each = path; each !== '/'; each = posix.dirname(each)) {
@@ -79,6 +93,8 @@ export const disk = standIn(
     files: new Map(),
     directories: new Set([DOCUMENTS, CACHE]),
     excludedFromICloud: new Set(),
+    /** The paths of files that are there and cannot be opened. */
+    locked: new Set(),
     isFull: false,
   }),
   {ReactNativeFs},

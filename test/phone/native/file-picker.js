@@ -1,7 +1,7 @@
 import {disk, fileAt} from './disk';
 import {isIos, nativeError, standIn} from './stand-in';
 
-const urlOf = path => `file://${encodeURI(path)}`;
+const urlOf = path => `file://${encodeURI(path).replaceAll('#', '%23')}`;
 
 /** iOS gives up its temporary copy. Android streams from the provider. */
 const take = uri => {
@@ -25,23 +25,50 @@ const keep = ({uri, fileName}, destination) => {
   return {status: 'success', sourceUri: uri, localUri: urlOf(path)};
 };
 
+const askWhere = () => {
+  if (!filePicker.choice) {
+    throw nativeError('OPERATION_CANCELED', 'user canceled');
+  }
+};
+
+/** The URL under which the system hands the app another app's file. */
+export const urlForApp = ({name, content}) => {
+  if (!isIos) {
+    return 'content://downloads/document/7';
+  }
+  const path = `/tmp/Inbox/${name}`;
+  disk.files.set(path, Buffer.from(content));
+  return urlOf(path);
+};
+
 const RNDocumentPicker = {
   async pick() {
     if (filePicker.isOpen) {
       throw nativeError('ASYNC_OP_IN_PROGRESS', 'A picker is already open');
     }
-    if (!filePicker.choice) {
-      throw nativeError('OPERATION_CANCELED', 'user canceled');
-    }
+    askWhere();
     const {name, content, hidesSize} = filePicker.choice;
     const size = hidesSize ? null : Buffer.byteLength(content);
-    if (!isIos) {
-      const nativeType = 'application/octet-stream';
-      return [{uri: 'content://downloads/document/7', name, size, nativeType}];
+    const nativeType = isIos ? 'public.data' : 'application/octet-stream';
+    return [{uri: urlForApp(filePicker.choice), name, size, nativeType}];
+  },
+  /** Android asks where first, and writes in a second call. */
+  async saveDocument({sourceUris, fileName, mimeType}) {
+    askWhere();
+    filePicker.pending = {url: sourceUris[0], name: fileName, mimeType};
+    return {uri: 'content://downloads/document/8'};
+  },
+  async writeDocuments({sourceUris, uri}) {
+    if (isIos) {
+      askWhere();
     }
-    const path = `/tmp/Inbox/${name}`;
-    disk.files.set(path, Buffer.from(content));
-    return [{uri: urlOf(path), name, size, nativeType: 'public.data'}];
+    const source = fileAt(isIos ? sourceUris[0] : filePicker.pending.url);
+    const {name} = isIos ? source : filePicker.pending;
+    if (disk.isFull) {
+      return [{uri, name, error: 'No data was copied to the destination file'}];
+    }
+    filePicker.saved.push({name, content: String(source.bytes)});
+    return [{uri, name, error: null}];
   },
   keepLocalCopy: async ({files, destination}) =>
     files.map(file => keep(file, destination)),
@@ -52,6 +79,8 @@ export const filePicker = standIn(
     /** `{name, content, hidesSize?}`, or null for a user who cancels. */
     choice: null,
     isOpen: false,
+    /** Each `{name, content}` that was saved to the phone's files. */
+    saved: [],
   }),
   {RNDocumentPicker},
 );

@@ -1,16 +1,30 @@
+import {gapsIn} from '../../../models/gaps';
 import {LIMITS} from '../../../models/limits';
 import {
   BackupRefused,
   backupText,
+  parseBackup,
   readBackup,
+  someTrips,
 } from '../../../services/backup-service';
-import {aDive, aLibrary, edited, EMPTY, idsOf} from '../storage/records';
+import {
+  aDive,
+  aLibrary,
+  atDepth,
+  edited,
+  EMPTY,
+  idsOf,
+} from '../storage/records';
 import {picked} from './picked';
 
 const library = aLibrary();
 const text = backupText(library);
+const EMPTIES = Array(100_000).fill({});
 const withFields = fields => JSON.stringify({...JSON.parse(text), ...fields});
 const withEdit = (...edit) => withFields({data: edited(library, ...edit)});
+
+const sending = (...tripIds) =>
+  parseBackup(backupText(someTrips(library, tripIds)));
 
 const reasonFor = async file => {
   const error = await readBackup(file).catch(thrown => thrown);
@@ -26,37 +40,41 @@ test.each([
     JSON.stringify({data: null, ...JSON.parse(text)}, null, '\r\t'),
   ],
 ])('a full backup opens whole %s', async (_how, variant) => {
-  expect(await readBackup(picked(variant))).toEqual(library);
+  expect((await readBackup(picked(variant))).library).toEqual(library);
 });
 
-test('one trip takes its dives, divers and their mixes, and no more', async () => {
-  const backup = await readBackup(picked(backupText(library, 'lake')));
+test('one trip takes its dives, divers and their mixes, and no more', () => {
+  const {library: backup, hasSettings} = sending('lake');
   expect(idsOf(backup.trips)).toEqual(['lake']);
   expect(idsOf(backup.dives)).toEqual(['l1']);
   expect(idsOf(backup.divers)).toEqual(['me']);
   expect(idsOf(backup.gases)).toEqual(['me-air', 'me-50']);
-  expect(backup.settings).toEqual(library.settings);
+  expect(hasSettings).toBe(false);
 });
 
-test('one trip takes its buddies and those who sat out', async () => {
-  const backup = await readBackup(picked(backupText(library, 'reef')));
+test('one trip takes its buddies and those who sat out', () => {
+  const backup = sending('reef').library;
   expect(idsOf(backup.divers)).toEqual(['me', 'buddy', 'guide']);
   expect(backup.gases).toEqual(library.gases);
 });
 
-test('results are neither written nor read', async () => {
-  const edit = ['dives', 'r1', {stops: []}];
-  expect(backupText(edited(library, ...edit))).toBe(text);
-  expect(await readBackup(picked(withEdit(...edit)))).toEqual(library);
+test('a dive outside the limits opens, to be corrected', () => {
+  const beyond = edited(library, 'dives', 'r1', atDepth(151));
+  expect(parseBackup(backupText(beyond)).library).toEqual(beyond);
 });
 
-test.each(['trips', 'dives', 'divers', 'gases'])(
-  'a backup made after losing the %s opens',
-  async collection => {
+test.each([
+  ['trips', 2],
+  ['dives', 3],
+  ['divers', 2],
+  ['gases', 4],
+])(
+  'a backup made after losing the %s opens, and lacks %d',
+  (collection, count) => {
     const rest = {...library, [collection]: []};
-    expect(await readBackup(picked(backupText(rest)))).toEqual(rest);
-    const reef = await readBackup(picked(backupText(rest, 'reef')));
-    expect(reef[collection]).toEqual([]);
+    const opened = parseBackup(backupText(rest)).library;
+    expect(opened).toEqual(rest);
+    expect(gapsIn(opened)).toEqual({...gapsIn(library), [collection]: count});
   },
 );
 
@@ -66,7 +84,7 @@ test.each([
   ['foreign', 'null', 'null'],
   ['foreign', 'other JSON', '{"version":7,"data":{}}'],
   ['foreign', 'another format', withFields({format: 'logbook'})],
-  ['newer', 'a later version', withFields({version: 2, data: undefined})],
+  ['newer', 'a later version', withFields({version: 99, data: undefined})],
   ['damaged', 'no version', withFields({version: undefined})],
   ['damaged', 'half a backup', text.slice(0, text.length / 2)],
   ['damaged', 'half a backup after a BOM', `\uFEFF${text.slice(0, 99)}`],
@@ -75,7 +93,22 @@ test.each([
     'no list of dives',
     withFields({data: {...library, dives: undefined}}),
   ],
-  ['damaged', 'an invalid dive', withEdit('dives', 'r1', {gfLow: 90})],
+  ['damaged', 'a dive with no levels', withEdit('dives', 'r1', {levels: []})],
+  [
+    'damaged',
+    '100,000 empty dives',
+    withFields({data: {...library, dives: EMPTIES}}),
+  ],
+  [
+    'damaged',
+    'the same in format 1',
+    withFields({version: 1, data: {...EMPTY, dives: EMPTIES}}),
+  ],
+  [
+    'damaged',
+    '100,000 empty levels',
+    withEdit('dives', 'r1', {levels: EMPTIES}),
+  ],
   ['damaged', 'a trip id twice', withEdit('trips', 'lake', {id: 'reef'})],
   ['damaged', 'a dive id twice', withEdit('dives', 'r1', {id: 'r2'})],
   ['damaged', 'a diver id twice', withEdit('divers', 'me', {id: 'buddy'})],
@@ -104,16 +137,16 @@ test('a file over the limit is refused unread', async () => {
   const sizeBytes = LIMITS.backupBytes;
   expect(await reasonFor({sizeBytes: sizeBytes + 1, read})).toBe('tooLarge');
   expect(read).not.toHaveBeenCalled();
-  expect(await readBackup({sizeBytes, read})).toEqual(library);
+  expect(await readBackup({sizeBytes, read})).toMatchObject({library});
 });
 
 test('a backup is not made if its bytes are over the limit', () => {
   const notes = '海'.repeat(LIMITS.notesLength);
   const withDives = length => ({
     ...EMPTY,
-    dives: Array.from({length}, (_, n) => aDive(`d${n}`, 'reef', 0, {notes})),
+    dives: Array.from({length}, (_, n) => aDive(`d${n}`, 'reef', {notes})),
   });
-  const {sizeBytes} = picked(backupText(withDives(2900)));
+  const {sizeBytes} = picked(backupText(withDives(2800)));
   expect(sizeBytes).toBeLessThan(LIMITS.backupBytes);
   expect(() => backupText(withDives(3100))).toThrow('tooLarge');
 });

@@ -1,118 +1,150 @@
-import {backupText, mergeBackup} from '../../../services/backup-service';
+import {backupText, parseBackup} from '../../../services/backup-service';
+import {fixturesOf} from '../storage/fixtures';
 import {
-  aDiver,
+  aDive,
   aLibrary,
+  atDepth,
   edited,
   EMPTY,
   idsOf,
   without,
 } from '../storage/records';
+import {open} from './opening';
 
-const library = aLibrary();
-const deeper = edited(library, 'dives', 'r2', {maxDepthM: 30});
+const onDay = (base, day) =>
+  edited(base, 'trips', 'reef', {changedAt: `2027-05-0${day}T12:00:00.000Z`});
+const library = onDay(aLibrary(), 2);
+const deeper = onDay(edited(library, 'dives', 'r2', atDepth(30)), 3);
+const BOTH = {trips: {reef: 'keepBoth'}};
 
-const open = (here, backup) => {
-  const merge = mergeBackup(here, backup);
-  const outcomes = merge.trips.map(trip => `${trip.name}: ${trip.outcome}`);
-  return {...merge, outcomes, after: {...here, ...merge.changes}};
-};
-
-test('an empty phone gets everything but the settings', () => {
-  const {after, trips, divers} = open(EMPTY, library);
-  expect(after).toEqual({...library, settings: EMPTY.settings});
-  expect(trips).toEqual([
-    {name: 'Reef', diveCount: 2, outcome: 'new', restoredCount: 0},
-    {name: 'Lake', diveCount: 1, outcome: 'new', restoredCount: 0},
-  ]);
-  expect(divers).toEqual(
-    ['Me', 'Buddy', 'Guide'].map(name => ({name, outcome: 'new'})),
-  );
+test('a new phone gets everything, settings and quick plan too', () => {
+  const {library: whole} = parseBackup(fixturesOf(2).backup);
+  const accepted = {...EMPTY.settings, noticeAccepted: true};
+  const {after} = open({...EMPTY, settings: accepted}, whole);
+  expect(after).toEqual(whole);
+  expect(open(after, whole).changes).toEqual({});
 });
 
-test('what is here already adds nothing, whatever its key order', () => {
+test('a phone in use is only offered the settings', () => {
+  const sent = {...library, settings: {...library.settings, lastStopM: 6}};
+  expect(open(library, sent)).toMatchObject({
+    after: library,
+    settings: {isTaken: false},
+  });
+  expect(open(library, sent, {offers: {settings: true}}).after).toEqual(sent);
+});
+
+test('what is here already changes nothing, whatever its key order', () => {
   const reversed = record =>
     Object.fromEntries(Object.entries(record).reverse());
   const merge = open(library, {...library, dives: library.dives.map(reversed)});
   expect(merge.changes).toEqual({});
   expect(merge.outcomes).toEqual(['Reef: present', 'Lake: present']);
-  expect(merge.divers[0]).toEqual({name: 'Me', outcome: 'present'});
 });
 
 describe('a revised trip', () => {
   test.each([
-    ['a deeper dive', deeper],
-    ['a buddy fewer', edited(library, 'dives', 'r1', {buddies: []})],
-    ['another elevation', edited(library, 'trips', 'reef', {elevationM: 900})],
+    ['Reef: newer, update', library, deeper],
+    ['Reef: older, keepMine', deeper, library],
+    ['Reef (2): unknownAge, keepBoth', deeper, aLibrary()],
+    ['Reef (2): unknownAge, keepBoth', aLibrary(), deeper],
     [
-      'another order',
-      edited(library, 'trips', 'reef', {diveIds: ['r2', 'r1']}),
+      'Reef (2): newer, keepBoth',
+      edited(library, 'dives', 'r1', {dived: [{diverId: 'me', levels: []}]}),
+      deeper,
     ],
-    ['a dive fewer', edited(library, 'trips', 'reef', {diveIds: ['r1']})],
-  ])('with %s is added as a copy, once', (_what, revised) => {
-    const first = open(library, revised);
-    expect(first.outcomes).toEqual(['Reef (2): copy', 'Lake: present']);
-    const second = open(first.after, revised);
-    expect(second.outcomes).toEqual(['Reef (2): present', 'Lake: present']);
-    expect(second.changes).toEqual({});
+  ])('is met with “%s”', (outcome, here, sent) => {
+    expect(open(here, sent).outcomes).toEqual([outcome, 'Lake: present']);
   });
 
-  test('gets dives of its own, and leaves the original alone', () => {
-    const {trips, dives} = open(library, deeper).after;
-    const {id: tripId, diveIds} = trips[2];
-    expect(trips.slice(0, 2)).toEqual(library.trips);
-    expect(dives).toEqual([
+  test('names what differs, and updating makes it the same trip', () => {
+    const sent = edited(
+      {
+        ...deeper,
+        dives: [deeper.dives[1], aDive('r3', 'reef'), deeper.dives[2]],
+      },
+      'trips',
+      'reef',
+      {name: 'Wall', elevationM: 900, diveIds: ['r2', 'r3']},
+    );
+    const {trips, after} = open(library, sent);
+    expect(trips[0].comparison).toMatchObject({
+      details: ['name', 'site'],
+      dives: [
+        {kind: 'changed', sent: {id: 'r2'}},
+        {kind: 'onlySent', sent: {id: 'r3'}},
+        {kind: 'onlyHere', here: {id: 'r1'}},
+      ],
+    });
+    expect(after).toEqual(sent);
+  });
+
+  test('differs by its order alone', () => {
+    const sent = edited(library, 'trips', 'reef', {diveIds: ['r2', 'r1']});
+    expect(open(library, sent).trips[0].comparison.details).toEqual(['order']);
+  });
+
+  test('kept beside its original has dives of its own, and is its alternative', () => {
+    const {after} = open(library, deeper, BOTH);
+    const {id: tripId, diveIds, alternativeIds} = after.trips[2];
+    expect(after.trips.slice(0, 2)).toEqual(library.trips);
+    expect(alternativeIds).toEqual(['reef']);
+    expect(after.dives).toEqual([
       ...library.dives,
       {...deeper.dives[0], id: diveIds[0], tripId},
       {...deeper.dives[1], id: diveIds[1], tripId},
     ]);
+    expect(open(after, deeper).outcomes[0]).toBe('Reef (2): present');
   });
 
-  test('keeps a new name, and numbers each further revision', () => {
-    const renamed = edited(library, 'trips', 'reef', {name: 'Wall'});
-    expect(open(library, renamed).outcomes[0]).toBe('Wall: copy');
-    const third = edited(library, 'dives', 'r2', {maxDepthM: 33});
-    expect(open(open(library, deeper).after, third).outcomes[0]).toBe(
-      'Reef (3): copy',
+  test('is known as a copy after a rename, and when handed back', () => {
+    const {after} = open(library, deeper, BOTH);
+    const {id} = after.trips[2];
+    const final = {name: 'Final', changedAt: '2027-05-09T12:00:00.000Z'};
+    const alone = without(without(after, 'trips', 'reef'), 'dives', 'r1', 'r2');
+    expect(open(edited(alone, 'trips', id, final), deeper).outcomes[0]).toBe(
+      'Final: older, keepMine',
     );
-  });
-
-  test('is known after a rename, and when handed back', () => {
-    const {after} = open(library, deeper);
-    const renamed = edited(after, 'trips', after.trips[2].id, {name: 'Final'});
-    expect(open(renamed, deeper).outcomes[0]).toBe('Final: present');
-    expect(open(deeper, without(renamed, 'trips', 'reef')).changes).toEqual({});
+    expect(open(deeper, alone).changes).toEqual({});
   });
 
   test('stays valid with the longest name and id', () => {
-    const long = {id: 'x'.repeat(64), name: '🤿'.repeat(80)};
-    const revised = edited(deeper, 'trips', 'reef', long);
-    const {after} = open(edited(library, 'trips', 'reef', long), revised);
-    expect(backupText(after)).toContain(`"${'🤿'.repeat(76)} (2)"`);
-    expect(open(after, revised).changes).toEqual({});
+    const withLong = base =>
+      parseBackup(
+        backupText(
+          edited(base, 'trips', 'reef', {
+            id: 'x'.repeat(64),
+            name: '🤿'.repeat(80),
+          }),
+        ),
+      ).library;
+    const {after} = open(withLong(aLibrary()), withLong(deeper));
+    expect(parseBackup(backupText(after)).library.trips[2].name).toBe(
+      `${'🤿'.repeat(76)} (2)`,
+    );
+    expect(open(after, withLong(deeper)).changes).toEqual({});
   });
 });
 
 describe('after a loss', () => {
   test.each(['trips', 'dives', 'divers', 'gases'])(
-    'a backup restores the %s and nothing else',
+    'a backup restores the %s, and the notice goes',
     collection => {
-      const {changes} = open({...library, [collection]: []}, library);
-      expect(changes).toEqual({[collection]: library[collection]});
+      const notices = [{id: 'n', kind: 'missing', collection, keptAs: null}];
+      const here = {...library, [collection]: [], notices};
+      expect(open(here, library).after).toEqual(library);
     },
   );
 
-  test('the dives that come back are counted', () => {
-    const {trips} = open(without(library, 'dives', 'r2'), library);
-    expect(trips[0]).toMatchObject({outcome: 'present', restoredCount: 1});
+  test('an older backup puts a lost dive back into its own trip', () => {
+    expect(open(without(deeper, 'dives', 'r1'), library).after).toEqual(deeper);
   });
 
   test("a copy's dives return to the copy, not to its original", () => {
-    const {after} = open(library, deeper);
-    const {changes} = open(
-      {...after, dives: []},
-      without(after, 'trips', 'reef', 'lake'),
-    );
-    expect(changes).toEqual({dives: after.dives.slice(-2)});
+    const {after} = open(library, deeper, BOTH);
+    const dives = after.dives.slice(-2);
+    const sent = {...after, trips: after.trips.slice(-1), dives};
+    expect(open({...after, dives: []}, sent).changes).toEqual({dives});
   });
 
   test('a new trip takes no id that another trip still lists', () => {
@@ -122,48 +154,29 @@ describe('after a loss', () => {
     expect(idsOf(after.dives)).not.toContain('l1');
   });
 
-  test('two revisions are never blended into one trip', () => {
-    const {after, outcomes} = open(without(deeper, 'dives', 'r1'), library);
-    expect(outcomes[0]).toBe('Reef (2): copy');
-    expect(idsOf(after.dives)).not.toContain('r1');
+  test('dives that outlived their trip get it back, with their later edits', () => {
+    const {after, outcomes} = open({...deeper, trips: []}, library);
+    expect(outcomes[0]).toBe('Reef (2): unknownAge, keepBoth');
+    expect(after.trips[0]).toMatchObject({name: 'Reef', diveIds: ['r1', 'r2']});
+    expect(after.dives.slice(0, 3)).toEqual(deeper.dives);
   });
 
-  test('a restored trip is as the file says, and a surviving edit stays', () => {
-    const {after} = open({...deeper, trips: []}, library);
-    const id = after.trips[0].diveIds[1];
-    expect(after.dives).toEqual([...deeper.dives, {...library.dives[1], id}]);
-    expect(open(after, library).changes).toEqual({});
-  });
-
-  test('a dive that the sender lost stays listed, so later ones stay blocked', () => {
-    const sent = without(library, 'dives', 'r1');
+  test('a dive that the sender lost stays listed, and deletes none here', () => {
+    const sent = without(deeper, 'dives', 'r1');
     expect(open(EMPTY, sent).after.trips[0].diveIds).toEqual(['r1', 'r2']);
-    expect(open(library, sent).changes).toEqual({});
+    expect(open(library, sent).after).toEqual(deeper);
+  });
+
+  test('dives whose trip the sender lost come along', () => {
+    expect(open(EMPTY, {...library, trips: []}).after.dives).toEqual(
+      library.dives,
+    );
   });
 });
 
-describe('divers', () => {
-  test('a profile and its mixes stay as they are here', () => {
-    const me = edited(library, 'divers', 'me', {gfLow: 50, gasIds: ['me-air']});
-    const here = edited(without(me, 'gases', 'me-50'), 'gases', 'me-air', {
-      o2Pct: 32,
-    });
-    expect(open(here, library).changes).toEqual({});
-  });
-
-  test('another diver of the same name is numbered, once', () => {
-    const first = open(
-      {...EMPTY, divers: [aDiver('other', 'Me', [])]},
-      library,
-    );
-    expect(first.after.divers.map(({name}) => name)).toEqual([
-      'Me',
-      'Me (2)',
-      'Buddy',
-      'Guide',
-    ]);
-    const second = open(first.after, library);
-    expect(second.divers[0]).toEqual({name: 'Me (2)', outcome: 'present'});
-    expect(second.changes).toEqual({});
-  });
+test('dives from format 1 bring the notice about changed rules, once', () => {
+  const {library: old} = parseBackup(fixturesOf(1).backup);
+  const {after} = open(EMPTY, old);
+  expect(after.notices).toMatchObject([{diveIds: ['r1', 'r2', 'l1']}]);
+  expect(open({...after, notices: []}, old).changes).toEqual({});
 });

@@ -1,10 +1,17 @@
 import {
   backupText,
-  mergeBackup,
-  readBackup,
+  parseBackup,
+  someTrips,
 } from '../../../services/backup-service';
-import {aDive, aLibrary, edited, EMPTY, without} from '../storage/records';
-import {picked} from './picked';
+import {
+  aDive,
+  aLibrary,
+  atDepth,
+  edited,
+  EMPTY,
+  without,
+} from '../storage/records';
+import {open} from './opening';
 
 const RECORDS = ['trips', 'dives', 'divers', 'gases'];
 
@@ -16,14 +23,14 @@ const picker = seed => items => {
 /** What can happen to a phone between two backups. */
 const EVENTS = [
   (phone, trip, pick) =>
-    edited(phone, 'dives', pick(trip.diveIds), {maxDepthM: pick([18, 30])}),
+    edited(phone, 'dives', pick(trip.diveIds), atDepth(pick([18, 30]))),
   (phone, trip, pick) =>
     edited(phone, 'trips', trip.id, {name: pick(['Reef', 'Wall'])}),
   (phone, trip) =>
     edited(phone, 'trips', trip.id, {diveIds: [...trip.diveIds].reverse()}),
   (phone, trip, _pick, id) => ({
     ...edited(phone, 'trips', trip.id, {diveIds: [...trip.diveIds, id]}),
-    dives: [...phone.dives, aDive(id, trip.id, trip.diveIds.length)],
+    dives: [...phone.dives, aDive(id, trip.id)],
   }),
   (phone, trip) =>
     without(without(phone, 'trips', trip.id), 'dives', ...trip.diveIds),
@@ -33,7 +40,8 @@ const EVENTS = [
 const depthsOf = (trip, {dives}) =>
   trip.diveIds.map(
     id =>
-      dives.find(dive => dive.id === id && dive.tripId === trip.id)?.maxDepthM,
+      dives.find(dive => dive.id === id && dive.tripId === trip.id)?.levels[0]
+        .depthM,
   );
 
 const holdsPlan = (phone, depths) =>
@@ -45,19 +53,18 @@ const holdsPlan = (phone, depths) =>
         depths.every((depth, index) => !depth || depth === held[index]),
     );
 
-const openChecked = (phone, backup) => {
-  const after = {...phone, ...mergeBackup(phone, backup).changes};
-  const isUntouched = name =>
-    phone[name].every((record, index) => record === after[name][index]);
-  expect(RECORDS.filter(isUntouched)).toEqual(RECORDS);
-  expect(
-    backup.trips.filter(trip => !holdsPlan(after, depthsOf(trip, backup))),
-  ).toEqual([]);
-  expect(mergeBackup(after, backup).changes).toEqual({});
+const openChecked = (phone, backup, choice) => {
+  const trips = Object.fromEntries(backup.trips.map(({id}) => [id, choice]));
+  const {after} = open(phone, backup, {trips});
+  const lacked = sender =>
+    sender.trips.filter(trip => !holdsPlan(after, depthsOf(trip, sender)));
+  expect(lacked(backup)).toEqual([]);
+  expect(choice === 'keepBoth' ? lacked(phone) : []).toEqual([]);
+  expect(open(after, backup, {trips}).changes).toEqual({});
   return after;
 };
 
-test('phones that edit, lose and swap files overwrite, drop and double nothing', async () => {
+test('phones that edit, lose and swap files drop and double nothing', () => {
   const pick = picker(1);
   for (let walk = 0; walk < 60; walk++) {
     const phones = [aLibrary(), EMPTY];
@@ -68,8 +75,15 @@ test('phones that edit, lose and swap files overwrite, drop and double nothing',
       phones[who] =
         trip && pick([true, false])
           ? pick(EVENTS)(phones[who], trip, pick, `dive-${step}`)
-          : openChecked(phones[who], await readBackup(picked(pick(texts))));
-      texts.push(backupText(phones[who]), backupText(phones[who], trip?.id));
+          : openChecked(
+              phones[who],
+              parseBackup(pick(texts)).library,
+              pick(['update', 'keepBoth']),
+            );
+      texts.push(
+        backupText(phones[who]),
+        backupText(someTrips(phones[who], [trip?.id])),
+      );
     }
   }
 });

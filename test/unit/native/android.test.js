@@ -1,5 +1,6 @@
 import {name} from '../../../app.json';
 import {dependencies, version} from '../../../package.json';
+import {BACKUP_TYPE} from '../../../services/backup-service';
 import {LANGUAGES} from '../../../translation/languages';
 import {childrenOf, exists, FONTS, list, text, xml} from './project';
 
@@ -77,4 +78,43 @@ test('starts the registered component, at the version of the package', () => {
     text('android/app/src/main/java/com/shotline/planner/MainActivity.kt'),
   ).toContain(`getMainComponentName(): String = "${name}"`);
   expect(gradle).toContain(`versionName "${version}"`);
+});
+
+const [activity] = childrenOf(application, 'activity');
+
+test('a change of text size, display size or language does not restart it', () => {
+  expect(activity['android:configChanges'].split('|')).toEqual(
+    expect.arrayContaining([
+      'fontScale',
+      'density',
+      'locale',
+      'layoutDirection',
+    ]),
+  );
+});
+
+test('stores its fonts uncompressed', () => {
+  expect(gradle).toMatch(/androidResources \{[^}]*noCompress "otf"/);
+});
+
+test('opens backups and logs, by type and by name, in its one running copy', () => {
+  const declared = attribute =>
+    childrenOf(activity, 'intent-filter')
+      .filter(({children}) => children[0]['android:name'].endsWith('.VIEW'))
+      .flatMap(filter => childrenOf(filter, 'data'))
+      .flatMap(data => data[`android:${attribute}`] ?? []);
+  expect(declared('mimeType')).toEqual(
+    expect.arrayContaining([
+      BACKUP_TYPE.mimeType,
+      'application/json',
+      'application/octet-stream',
+    ]),
+  );
+  expect(declared('pathPattern').map(path => path.split('.').pop())).toEqual([
+    BACKUP_TYPE.extension,
+    'json',
+    'uddf',
+    'fit',
+  ]);
+  expect(activity['android:launchMode']).toBe('singleTask');
 });

@@ -1,5 +1,6 @@
 import {name} from '../../../app.json';
 import {version} from '../../../package.json';
+import {BACKUP_TYPE} from '../../../services/backup-service';
 import {LANGUAGES} from '../../../translation/languages';
 import {bytes, FONTS, plist, text} from './project';
 
@@ -90,4 +91,20 @@ test('starts the registered component, at the version of the package', () => {
     version,
     version,
   ]);
+});
+
+test('opens backups and logs, and gets a copy that it may move', () => {
+  const declared = [
+    ...info.UTExportedTypeDeclarations,
+    ...info.UTImportedTypeDeclarations,
+  ];
+  const extensionOf = type =>
+    declared.find(each => each.UTTypeIdentifier === type)
+      ?.UTTypeTagSpecification['public.filename-extension'] ?? type;
+  expect(
+    info.CFBundleDocumentTypes.flatMap(each => each.LSItemContentTypes).flatMap(
+      extensionOf,
+    ),
+  ).toEqual([BACKUP_TYPE.extension, 'public.json', 'uddf', 'fit']);
+  expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
 });

@@ -1,8 +1,10 @@
-import {faultyFiles, memoryFiles} from '../../support/memory-files';
+import {FORMAT_VERSION} from '../../../services/storage/versioned';
+import {openStorage} from '../../../services/storage-service';
+import {FAULTS, faultyFiles, memoryFiles} from '../../support/memory-files';
 
 export const pathOf = name => `/documents/shotline/${name}`;
 
-export const storedText = (data, version = 1) =>
+export const storedText = (data, version = FORMAT_VERSION) =>
   JSON.stringify({version, data});
 
 /** Files that hold `library`, and any other texts by file name. */
@@ -24,7 +26,7 @@ export const textsOn = files =>
   );
 
 /** Runs the job that `prepare` gives once with the fault at each operation. */
-export const atEveryOperation = async (fault, prepare) => {
+const atEveryOperation = async (fault, prepare) => {
   const runs = [];
   for (let at = 0; ; at++) {
     const scene = await prepare();
@@ -36,3 +38,32 @@ export const atEveryOperation = async (fault, prepare) => {
     runs.push({...scene, ...run});
   }
 };
+
+/** Many faults end alike, so this gives one run for each distinct ending. */
+export const underEveryFault = async prepare => {
+  const runs = await Promise.all(
+    FAULTS.map(fault => atEveryOperation(fault, prepare)),
+  );
+  const endingOf = ({files, outcome, value, onStored}) =>
+    JSON.stringify([
+      textsOn(files),
+      outcome,
+      value?.library,
+      onStored?.mock.calls,
+    ]);
+  return [...new Map(runs.flat().map(run => [endingOf(run), run])).values()];
+};
+
+/** A scene for `underEveryFault`: opening these files. */
+export const opening = (platform, texts) => () => {
+  const files = diskWith(platform, {}, texts);
+  return {files, job: () => openStorage(files)};
+};
+
+/** Each as a line, such as `unreadable dives dives.unreadable-1.json`. */
+export const told = ({notices}) =>
+  notices.map(({kind, collection, keptAs}) =>
+    [kind, collection, keptAs].filter(Boolean).join(' '),
+  );
+
+export const untold = library => ({...library, notices: []});

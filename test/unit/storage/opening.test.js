@@ -1,90 +1,153 @@
 import {NewerDataError, openStorage} from '../../../services/storage-service';
 import {memoryFiles, PLATFORMS, UNREADABLE} from '../../support/memory-files';
-import {diskWith, pathOf, storedText, textsOn} from './disk';
-import {aLibrary, EMPTY} from './records';
+import {diskWith, pathOf, storedText, textsOn, told, untold} from './disk';
+import {aLibrary, edited, EMPTY, without} from './records';
 
 const library = aLibrary();
-const [dive] = library.dives;
+const FIVE = ['trips', 'dives', 'divers', 'gases', 'settings'];
+const failing = () => Promise.reject(new Error('EIO'));
 
 describe.each(PLATFORMS)('on %s', platform => {
+  const open = async texts => {
+    const files = diskWith(platform, library, texts);
+    return {files, ...(await openStorage(files))};
+  };
+
   test('a fresh install is empty and writes nothing', async () => {
     const files = memoryFiles(platform);
-    expect(await openStorage(files)).toMatchObject({
-      library: EMPTY,
-      notices: [],
-    });
+    expect((await openStorage(files)).library).toEqual(EMPTY);
     expect(files.contents.size).toBe(0);
   });
 
   test('a byte order mark is no damage', async () => {
     const text = `\uFEFF${storedText(library.dives)}`;
-    const files = diskWith(platform, library, {'dives.json': text});
+    expect((await open({'dives.json': text})).library).toEqual(library);
+  });
+
+  test('a start on which reads fail changes nothing', async () => {
+    const files = diskWith(platform, library);
+    await expect(openStorage({...files, read: failing})).rejects.toMatchObject({
+      collections: expect.arrayContaining(FIVE),
+    });
+    expect((await openStorage(files)).library).toEqual(library);
+  });
+
+  test('only the user has a file set aside that cannot be read', async () => {
+    const files = diskWith(platform, library, {'gases.json': UNREADABLE});
+    await expect(openStorage(files, ['dives'])).rejects.toThrow('gases');
+    const opened = (await openStorage(files, ['dives', 'gases'])).library;
+    expect(untold(opened)).toEqual({...library, gases: []});
+    expect(textsOn(files)['gases.unreadable-1.json']).toBe(UNREADABLE);
+  });
+
+  test('a file that seemed to be missing at the start is never written over', async () => {
+    const files = diskWith(platform, library);
+    const texts = new Map(files.contents);
+    files.contents.clear();
+    const {save} = await openStorage(files);
+    texts.forEach((text, path) => files.contents.set(path, text));
+    await expect(save({trips: []})).rejects.toThrow('hidden');
     expect((await openStorage(files)).library).toEqual(library);
   });
 
   test.each([
-    ['cannot be read', UNREADABLE],
     ['is empty', ''],
     ['is cut short', storedText(library.dives).slice(0, -1)],
     ['is zeroed', '\0'.repeat(64)],
     ['is null', 'null'],
     ['has no version', JSON.stringify({data: library.dives})],
     ['has version 0', storedText(library.dives, 0)],
-    ['has no data', '{"version":1}'],
+    ['has no data', storedText(undefined)],
     ['holds other records', storedText(library.trips)],
-    ['holds a null', storedText([dive, null])],
-    ['holds an invalid dive', storedText([{...dive, maxDepthM: 151}])],
-    ['repeats an id', storedText([dive, dive])],
   ])('a file that %s is kept, and the rest opens', async (_what, text) => {
-    const files = diskWith(platform, library, {'dives.json': text});
-    const keptAs = 'dives.unreadable-1.json';
-    const storage = await openStorage(files);
-    expect(storage.library).toEqual({...library, dives: []});
-    expect(storage.notices).toEqual([
-      {kind: 'unreadable', collection: 'dives', keptAs},
-    ]);
-    expect(textsOn(files)[keptAs]).toBe(text);
+    const {files, library: opened} = await open({'dives.json': text});
+    expect(untold(opened)).toEqual({...library, dives: []});
+    expect(textsOn(files)[opened.notices[0].keptAs]).toBe(text);
   });
 
-  test.each(Object.keys(library))(
-    'losing %s deletes nothing else, and is told once',
-    async collection => {
-      const files = diskWith(platform, library, {[`${collection}.json`]: '{'});
-      expect((await openStorage(files)).notices).toHaveLength(1);
+  test.each([
+    [
+      'dives',
+      edited(library, 'dives', 'r2', {levels: 7}),
+      without(library, 'dives', 'r2'),
+    ],
+    ['dives', {dives: [null, ...library.dives, library.dives[0]]}, library],
+    [
+      'trips',
+      edited(library, 'trips', 'lake', {startDate: ''}),
+      without(library, 'trips', 'lake'),
+    ],
+    [
+      'trips',
+      edited(library, 'trips', 'lake', {diveIds: ['r1', 'l1']}),
+      library,
+    ],
+    [
+      'gases',
+      edited(library, 'gases', 'me-50', {o2Pct: '50'}),
+      without(library, 'gases', 'me-50'),
+    ],
+    ['settings', {settings: {...library.settings, units: 'cubits'}}, library],
+  ])(
+    'one bad value among the %s costs nothing else',
+    async (name, stored, left) => {
+      const text = storedText(stored[name]);
+      const {files, library: opened} = await open({[`${name}.json`]: text});
+      expect(untold(opened)).toEqual(left);
+      expect(told(opened)).toEqual([
+        `partlyRead ${name} ${name}.unreadable-1.json`,
+      ]);
+      expect(textsOn(files)[`${name}.unreadable-1.json`]).toBe(text);
+    },
+  );
+
+  test.each(FIVE)(
+    'missing %s are told until that is acknowledged',
+    async name => {
+      const files = diskWith(platform, library);
+      files.contents.delete(pathOf(`${name}.json`));
+      await openStorage(files);
       const next = await openStorage(files);
-      expect(next.notices).toEqual([]);
-      expect(next.library).toEqual({
+      expect(told(next.library)).toEqual([`missing ${name}`]);
+      await next.save({notices: []});
+      expect((await openStorage(files)).library).toEqual({
         ...library,
-        [collection]: EMPTY[collection],
+        [name]: EMPTY[name],
       });
     },
   );
 
-  test('a kept file never replaces an earlier one', async () => {
+  test.each([
+    [{'dives.next.json': ''}],
+    [{'trips.next.json': storedText([]), 'dives.next.json': '\0\0'}],
+    [{'trips.next.json': '{"vers', 'dives.next.json': storedText([])}],
+  ])('a power cut that leaves %j costs only that save', async staged => {
+    const {library: opened} = await open(staged);
+    expect(untold(opened)).toEqual(library);
+    expect(told(opened)).toEqual(['lostSave']);
+  });
+
+  test('a kept file never replaces an earlier one, and all can be read', async () => {
     const files = diskWith(platform, {}, {'trips.unreadable-2.json': 'old'});
-    const kept = {'trips.unreadable-2.json': 'old'};
     for (const text of ['a', 'b', 'c']) {
       files.contents.set(pathOf('trips.json'), text);
-      kept[(await openStorage(files)).notices[0].keptAs] = text;
+      await openStorage(files);
     }
-    expect(Object.keys(kept)).toHaveLength(4);
-    expect(textsOn(files)).toMatchObject(kept);
+    const {listKept, readKept} = await openStorage(files);
+    const texts = await Promise.all((await listKept()).map(readKept));
+    expect(texts).toEqual(['a', 'old', 'b', 'c']);
   });
 
   test('newer records lock all records, but not the settings', async () => {
-    const files = diskWith(platform, library, {'dives.json': '{"version":2}'});
+    const {files, ...storage} = await open({'dives.json': '{"version":99}'});
     const before = textsOn(files);
-    const storage = await openStorage(files);
     expect(storage.library).toEqual({...library, dives: []});
-    expect(storage.notices).toEqual([{kind: 'newer', collection: 'dives'}]);
+    expect(storage.newer).toEqual(['dives']);
 
     const {settings} = EMPTY;
     for (const changes of [{dives: []}, {divers: []}, {dives: [], settings}]) {
-      await expect(storage.save(changes)).rejects.toBeInstanceOf(
-        NewerDataError,
-      );
+      await expect(storage.save(changes)).rejects.toThrow(NewerDataError);
     }
-    expect(textsOn(files)).toEqual(before);
     await storage.save({settings});
     expect(textsOn(files)).toEqual({
       ...before,
@@ -93,12 +156,9 @@ describe.each(PLATFORMS)('on %s', platform => {
   });
 
   test('newer settings lock only the settings', async () => {
-    const files = diskWith(platform, library, {
-      'settings.json': '{"version":2}',
-    });
+    const {files, save} = await open({'settings.json': '{"version":99}'});
     const before = textsOn(files);
-    const {save} = await openStorage(files);
-    await expect(save({settings: EMPTY.settings})).rejects.toBeInstanceOf(
+    await expect(save({settings: EMPTY.settings})).rejects.toThrow(
       NewerDataError,
     );
     await save({trips: []});
@@ -107,18 +167,24 @@ describe.each(PLATFORMS)('on %s', platform => {
 
   test('opening rejects if a damaged file cannot be put out of the way', async () => {
     const files = diskWith(platform, {}, {'trips.json': '{'});
-    const move = () => Promise.reject(new Error('EACCES'));
-    await expect(openStorage({...files, move})).rejects.toThrow('EACCES');
+    await expect(openStorage({...files, move: failing})).rejects.toThrow('EIO');
     expect(textsOn(files)).toEqual({'trips.json': '{'});
   });
 
-  test('a full disk still opens', async () => {
+  test('a full disk still opens, and the first save that works makes the copy', async () => {
+    const text = storedText([...library.dives, {}]);
     const texts = {saving: '', 'trips.next.json': '{', 'gases.json': '{'};
-    const write = () => Promise.reject(new Error('ENOSPC'));
-    const storage = await openStorage({
-      ...diskWith(platform, library, texts),
-      write,
+    const files = diskWith(platform, library, {...texts, 'dives.json': text});
+    const full = {...files, write: failing};
+    const storage = await openStorage(full);
+    expect(untold(storage.library)).toEqual({...library, gases: []});
+
+    full.write = files.write;
+    await storage.save({dives: []});
+    expect(textsOn(files)['dives.unreadable-1.json']).toBe(text);
+    expect((await openStorage(files)).library).toEqual({
+      ...storage.library,
+      dives: [],
     });
-    expect(storage.library).toEqual({...library, gases: []});
   });
 });

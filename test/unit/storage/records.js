@@ -1,8 +1,12 @@
-import {newDive} from '../../../models/dive';
+import {afterInterval, newDive} from '../../../models/dive';
 import {newAir, newDiver} from '../../../models/diver';
+import {newLevel} from '../../../models/levels';
+import {kitFromProfile} from '../../../models/profile-fill';
 import {DEFAULT_SETTINGS} from '../../../models/settings';
-import {carrying} from '../../../models/team';
 import {newTrip} from '../../../models/trip';
+import {EMPTY_LIBRARY} from '../../../services/storage/collections';
+
+export const EMPTY = EMPTY_LIBRARY;
 
 export const aMix = (id, more) => ({...newAir(), id, ...more});
 
@@ -13,31 +17,18 @@ export const aDiver = (id, name, gasIds) => ({
   createdAt: '2027-01-01T00:00:00.000Z',
 });
 
-export const aGas = (id, o2Pct, more) => ({
-  id,
-  name: '',
-  o2Pct,
-  hePct: 0,
-  cylinder: {volumeL: 12, workingPressureBar: 200, reserveBar: 50},
-  startPressureBar: null,
-  switchDepthM: null,
-  ...more,
-});
+export const aKit = diverId => {
+  const air = aMix(`${diverId}-air`);
+  return kitFromProfile(aDiver(diverId, '', [air.id]), [air]);
+};
 
-export const aKit = diverId => ({
-  diverId,
-  sacBottom: 20,
-  sacDeco: 15,
-  gfLow: 30,
-  gfHigh: 70,
-  ...carrying([aGas(`${diverId}-air`, 21)], null),
-});
-
-export const aDive = (id, tripId, order, more) => ({
-  ...newDive({tripId, order}, aKit('me'), DEFAULT_SETTINGS),
+export const aDive = (id, tripId, more) => ({
+  ...newDive({tripId, start: afterInterval()}, [aKit('me')], DEFAULT_SETTINGS),
   id,
   ...more,
 });
+
+export const atDepth = depthM => ({levels: [newLevel(depthM, 25)]});
 
 export const aTrip = (id, name, diveIds) => ({
   ...newTrip(name, '2027-06-12'),
@@ -47,11 +38,15 @@ export const aTrip = (id, name, diveIds) => ({
 
 /** On the reef, Buddy joins one dive and Guide sits one out. The lake is solo. */
 export const aLibrary = () => ({
+  ...EMPTY,
   trips: [aTrip('reef', 'Reef', ['r1', 'r2']), aTrip('lake', 'Lake', ['l1'])],
   dives: [
-    aDive('r1', 'reef', 0, {buddies: [aKit('buddy')]}),
-    aDive('r2', 'reef', 1, {satOutIds: ['guide'], notes: 'Épave 沈船 🤿\n"B"'}),
-    aDive('l1', 'lake', 0),
+    aDive('r1', 'reef', {team: [aKit('me'), aKit('buddy')]}),
+    aDive('r2', 'reef', {
+      offTeam: [{diverId: 'guide', part: 'satOut', kit: null}],
+      notes: 'Épave 沈船 🤿\n"B"',
+    }),
+    aDive('l1', 'lake'),
   ],
   divers: [
     aDiver('me', 'Me', ['me-air', 'me-50']),
@@ -80,11 +75,3 @@ export const without = (library, collection, ...ids) => ({
 });
 
 export const idsOf = records => records.map(({id}) => id);
-
-export const EMPTY = {
-  trips: [],
-  dives: [],
-  divers: [],
-  gases: [],
-  settings: DEFAULT_SETTINGS,
-};

@@ -1,4 +1,4 @@
-import {newId} from '../../models/ids';
+import {newId} from './ids';
 
 // A copy's id starts with its original's. That is how the copy is found when
 // the same file is opened again, with no list of opened files to keep.

@@ -1,0 +1,85 @@
+import {realChanges} from '../../models/changes';
+import {isoDate, midnightOf, wallClockMin} from '../../models/clock';
+import {copyIdOf} from '../../models/copies';
+import type {Dive} from '../../models/dive';
+import {freeNames} from '../../models/free-name';
+import {lackedIds, uncuredNotices} from '../../models/gaps';
+import {byId, type Changes, type Library} from '../../models/library';
+import {lostCollections, type Notice} from '../../models/notices';
+import {newTrip, type Trip} from '../../models/trip';
+import type {Edit} from '../library';
+
+/** The records here, and then those of `good` that `ids` ask for and are not here. */
+const filled = <T extends {id: string}>(
+  here: T[],
+  good: T[],
+  ids: string[],
+) => {
+  const lacked = lackedIds(ids, here);
+  return [...here, ...good.filter(record => lacked.has(record.id))];
+};
+
+/** Puts back what was lost, and leaves everything that is here as it is. */
+export const putBack =
+  (good: Library) =>
+  (library: Library): Changes => {
+    const lost = lostCollections(library.notices);
+    const lostOf = <C extends 'trips' | 'divers'>(collection: C) => {
+      const here = byId<{id: string}>(library[collection]);
+      const freeName = freeNames(library[collection]);
+      const records: Library[C][number][] = good[collection];
+      return records
+        .filter(record => lost.has(collection) && !here.has(record.id))
+        .map(record => ({...record, name: freeName(record.name)}));
+    };
+    const listed = new Set(library.trips.flatMap(trip => trip.diveIds));
+    const trips = library.trips.concat(
+      lostOf('trips').map(trip => ({
+        ...trip,
+        diveIds: trip.diveIds.filter(id => !listed.has(id)),
+      })),
+    );
+    const divers = library.divers.concat(lostOf('divers'));
+    const diveIds = trips.flatMap(trip => trip.diveIds);
+    const gasIds = divers.flatMap(diver => diver.gasIds);
+    const changes = realChanges(library, {
+      trips,
+      dives: filled(library.dives, good.dives, diveIds),
+      divers,
+      gases: filled(library.gases, good.gases, gasIds),
+      ...(lost.has('settings') && {settings: good.settings}),
+      ...(lost.has('quickPlan') && {quickPlan: good.quickPlan}),
+    });
+    const notices = uncuredNotices(library, {...library, ...changes});
+    return realChanges(library, {...changes, notices});
+  };
+
+export const acknowledge =
+  (told: Notice[]): Edit =>
+  ({notices}) => ({
+    notices: notices.filter(notice => told.every(({id}) => id !== notice.id)),
+  });
+
+export const deleteStrays =
+  (strays: Dive[]): Edit =>
+  ({dives}) => {
+    const gone = byId(strays);
+    return {dives: dives.filter(dive => !gone.has(dive.id))};
+  };
+
+/** A trip for dives that have lost theirs. Nothing says where it was, so the user must. */
+export const tripForStrays = (
+  strays: Dive[],
+  name: string,
+  trips: Trip[],
+): Trip => {
+  const [{tripId, start}] = strays;
+  const startMin = start.kind === 'clock' ? start.clockMin : null;
+  return {
+    ...newTrip(name, isoDate(startMin ?? wallClockMin())),
+    ...(startMin !== null && {dayStartMin: startMin - midnightOf(startMin)}),
+    id: trips.some(trip => trip.id === tripId) ? copyIdOf(tripId) : tripId,
+    elevationM: NaN,
+    diveIds: strays.map(dive => dive.id),
+  };
+};

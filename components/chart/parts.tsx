@@ -1,10 +1,10 @@
-import {memo, type ReactNode, useId, useState} from 'react';
+import {type ReactNode, useId, useState} from 'react';
 import {View} from 'react-native';
-import Svg, {Defs, LinearGradient, Path, Stop, Text} from 'react-native-svg';
+import {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import type {Tone} from '../../stylesheets/colors';
-import {svgFont, useTheme} from '../../stylesheets/theme';
+import {useTheme} from '../../stylesheets/theme';
 
-interface CanvasProps {
+interface PictureProps {
   /** What a screen reader says in place of the picture. */
   label: string;
   height: number;
@@ -16,7 +16,7 @@ let lastWidth = 0;
 const remember = (width: number) => (lastWidth = width);
 
 /** A picture as wide as its place, made of drawings and the captions over them. */
-export const Picture = ({label, height, children}: CanvasProps) => {
+export const Picture = ({label, height, children}: PictureProps) => {
   const [width, setWidth] = useState(lastWidth);
   return (
     <View
@@ -32,42 +32,6 @@ export const Picture = ({label, height, children}: CanvasProps) => {
     </View>
   );
 };
-
-/** A picture that is one drawing. */
-export const Canvas = ({label, height, children}: CanvasProps) => (
-  <Picture label={label} height={height}>
-    {width => (
-      <Svg width={width} height={height}>
-        {children(width)}
-      </Svg>
-    )}
-  </Picture>
-);
-
-interface LabelProps {
-  x: number;
-  y: number;
-  anchor?: 'start' | 'middle' | 'end';
-  tone?: Tone;
-  children: string;
-}
-
-export const Label = memo(
-  ({x, y, anchor = 'middle', tone, children}: LabelProps) => {
-    const {colors, fonts} = useTheme();
-    return (
-      <Text
-        x={x}
-        y={y + 4}
-        textAnchor={anchor}
-        fontSize={11}
-        {...svgFont(tone ? fonts.medium : fonts.regular)}
-        fill={colors[tone ?? 'muted']}>
-        {children}
-      </Text>
-    );
-  },
-);
 
 interface LineProps {
   d: string;

@@ -138,9 +138,11 @@ export const Variants = ({tripDive, member}: Props) => {
           totals={totals}
         />
         <Text kind="small" tone="muted">
-          {`${t('sideBySide.key')} ${t(
-            isFull ? 'compare.full' : 'compare.about',
-          )}`}
+          {[
+            t('sideBySide.key'),
+            t('compare.gasKey'),
+            t(isFull ? 'compare.full' : 'compare.about'),
+          ].join(' ')}
         </Text>
         <Terms />
       </FormScroll>

@@ -1,3 +1,4 @@
+import {UNIT_SPACE} from '../../format';
 import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
 import {type CarriedGas, startBarOf} from '../../models/gas';
@@ -55,7 +56,7 @@ const kitFacts = (locale: Locale, kit: Kit): Fact[] => {
     .join('/');
   const bailoutGf = gradientsName(loop?.bailoutGf ?? kit);
   return [
-    {key: 'gf', text: `${t('plan.gf')} ${gradientsName(kit)}`},
+    {key: 'gf', text: t('plan.gf') + UNIT_SPACE + gradientsName(kit)},
     {
       key: 'loop',
       text: loop

@@ -45,7 +45,7 @@ const totalsOf = (locale: Locale, plans: (Surfaced | null)[]): Total[] => {
     }),
   });
   return [
-    total(t('compare.noStopLimit'), plan =>
+    total(t('plan.noStopLimit'), plan =>
       plan.kind === 'noStop' ? limitText(locale, plan.noStopLimitMin) : null,
     ),
     total(t('whatIf.bailoutTable'), ({bailout}) =>

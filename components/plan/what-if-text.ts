@@ -65,7 +65,7 @@ export const concernTitles = (
     ? [
         ...new Set(
           dangersFor(tripDive, member).map(
-            danger => wordWarning(locale, danger, result.segments).title,
+            danger => wordWarning(locale, danger).title,
           ),
         ),
       ]

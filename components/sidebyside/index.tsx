@@ -18,7 +18,7 @@ export interface Total {
 }
 
 /** The depth's share of a row, where each plan has 1. */
-export const depthFlexFor = (columns: number) => 0.4 + 0.3 * columns;
+const depthFlexFor = (columns: number) => 0.4 + 0.3 * columns;
 
 interface Props {
   /** The table's name, for screen readers. */
@@ -30,7 +30,7 @@ interface Props {
 /** Up to four plans, a row a depth: the minutes at each stop, and then its run time. */
 export const SideBySide = ({label, columns, totals = []}: Props) => {
   const locale = useLocale();
-  const {t} = locale;
+  const {t, f} = locale;
   const {heads, rows, runTimes, concerns} = sideBySideText(locale, columns);
   const depthFlex = depthFlexFor(columns.length);
   const isTight = columns.length >= MOST_COLUMNS;
@@ -40,7 +40,10 @@ export const SideBySide = ({label, columns, totals = []}: Props) => {
     <View style={layout.tightStack}>
       <Table
         label={label}
-        heads={[t('table.depth'), ...heads]}
+        heads={[
+          t('table.depth'),
+          ...heads.map(head => head.replaceAll(f.dot, '\n')),
+        ]}
         widths={[depthFlex, ...heads.map(() => 1)]}>
         {rows.map((row, index) => (
           <DepthRow

@@ -6,11 +6,10 @@ import {useDiveIds, usePlannedDive} from '../../state/open-dive';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {OpenerRow} from '../generic/Opener';
-import {Sheet} from '../generic/Sheet';
 import type {Editing} from '../planner/editing';
 import {useRoutes} from '../routes';
-import {LongestBottomTime} from './LongestBottomTime';
-import {ShortestInterval} from './ShortestInterval';
+import type {SolverName} from './solver-text';
+import {SolverSheet} from './SolverSheet';
 import {areValidExtras, WhatIfs} from './WhatIfs';
 
 /** The planner's questions about other dives than the one entered. */
@@ -21,7 +20,7 @@ export const Explore = (editing: Editing) => {
   const ids = useDiveIds();
   const tripDive = usePlannedDive();
   const {lineup, isPinned} = useLineup(dive);
-  const [sheet, setSheet] = useState<'whatIf' | 'longest' | 'shortest'>();
+  const [sheet, setSheet] = useState<'whatIf' | SolverName>();
   const close = () => setSheet(undefined);
 
   const cannotAsk = !tripDive || tripDive.blockedBy !== null;
@@ -65,15 +64,8 @@ export const Explore = (editing: Editing) => {
       )}
 
       {sheet === 'whatIf' && <WhatIfs {...editing} onClose={close} />}
-      {sheet === 'longest' && (
-        <Sheet title={t('longest.title')} onClose={close}>
-          <LongestBottomTime {...editing} />
-        </Sheet>
-      )}
-      {sheet === 'shortest' && (
-        <Sheet title={t('shortest.title')} onClose={close}>
-          <ShortestInterval {...editing} />
-        </Sheet>
+      {(sheet === 'longest' || sheet === 'shortest') && (
+        <SolverSheet solver={sheet} member={member} onClose={close} />
       )}
     </View>
   );

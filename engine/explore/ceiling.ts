@@ -54,18 +54,20 @@ const SAMPLES = 32;
 export const ceilingLine = (segments: Segment[], water: Water) => {
   const sliceMin = endMin(segments[segments.length - 1]) / SAMPLES;
   const points: [number, number][] = [[0, 0]];
+  let fromM = 0;
   for (const segment of segments) {
-    const slices = Math.ceil(segment.durationMin / sliceMin);
-    for (let slice = 1; slice <= slices; slice++) {
-      const loading =
-        slice < slices
-          ? partWay(segment, water, slice / slices).loading
-          : segment.after;
+    const {startMin, durationMin, after, line} = segment;
+    const toM = ceilingOf(after, line, water);
+    const slices = fromM || toM ? Math.ceil(durationMin / sliceMin) : 1;
+    for (let slice = 1; slice < slices; slice++) {
+      const {loading} = partWay(segment, water, slice / slices);
       points.push([
-        segment.startMin + (segment.durationMin * slice) / slices,
-        ceilingOf(loading, segment.line, water),
+        startMin + (durationMin * slice) / slices,
+        ceilingOf(loading, line, water),
       ]);
     }
+    points.push([startMin + durationMin, toM]);
+    fromM = toM;
   }
   return points;
 };

@@ -3,22 +3,24 @@ import type {AnyResult, PlannedDive} from '../trip/trip-dive';
 import {isDanger, type Warning} from '../warning';
 
 /** The same for two plans' warnings if they are about the same thing, whatever their figures. */
-export const warningKey = (warning: Warning): string =>
+const warningKey = (warning: Warning): string =>
   'gas' in warning
     ? `${warning.code} ${warning.gas.o2Pct}/${warning.gas.hePct}`
     : warning.code;
 
-/** The results of one diver and of all who hold the same stops. */
-export const onScheduleOf = <R extends AnyResult>(
-  {dive, results}: PlannedDive<R>,
-  member: number,
-) => (dive.options.sharedSchedule ? results : [results[member]]);
+/** Whether a plan has a danger about the same thing. */
+export const hasDangerLike = ({warnings}: PlanResult, danger: Warning) =>
+  warnings.some(
+    each => isDanger(each) && warningKey(each) === warningKey(danger),
+  );
+
+export const dangersAdded = (before: PlanResult, after: PlanResult) =>
+  after.warnings.filter(each => isDanger(each) && !hasDangerLike(before, each));
 
 /** Each danger to a diver or to anyone on their schedule, once. */
-export const dangersFor = (tripDive: PlannedDive, member: number) => {
-  const dangers = onScheduleOf(tripDive, member).flatMap(result =>
-    result.warnings.filter(isDanger),
-  );
+export const dangersFor = ({dive, results}: PlannedDive, member: number) => {
+  const together = dive.options.sharedSchedule ? results : [results[member]];
+  const dangers = together.flatMap(result => result.warnings.filter(isDanger));
   return [...new Map(dangers.map(each => [warningKey(each), each])).values()];
 };
 

@@ -1,10 +1,7 @@
 export {ceilingLine} from './ceiling';
 export {dangersFor, stopsGained} from './concerns';
-export {
-  concernsOf,
-  type LongestBottomTime,
-  longestBottomTime,
-} from './longest-bottom-time';
+export type {Obstacle, Solution, Solutions} from './goal';
+export {longestBottomTime} from './longest-bottom-time';
 export {
   HEAT_COLUMNS,
   heatColumns,

@@ -1,72 +1,85 @@
 import {withLevel} from '../../models/levels';
 import {RANGES} from '../../models/limits';
-import {profileProblems} from '../../models/rules';
-import {hasPlan, type PlanResult} from '../results';
 import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
 import {isDanger, type Warning} from '../warning';
 import type {Work} from '../work';
+import {
+  dangersInBoth,
+  type Goal,
+  obstacleTo,
+  type Reach,
+  type Solution,
+  type Solutions,
+  type SolverOptions,
+} from './goal';
+import {sparingLaterDives} from './later-dives';
 
-type Concern = 'range' | 'gas' | 'minimumGas' | 'ppO2' | 'cns' | 'otu';
-const CONCERNS: Partial<Record<Warning['code'], Concern>> = {
-  gasShort: 'gas',
-  underReserve: 'gas',
-  minimumGas: 'minimumGas',
-  ppO2High: 'ppO2',
-  hypoxic: 'ppO2',
-  hypoxicAtSurface: 'ppO2',
-  cns: 'cns',
-  otu: 'otu',
-};
-export const concernsOf = (result: PlanResult): Concern[] =>
-  hasPlan(result)
-    ? result.warnings
-        .filter(isDanger)
-        .map(each => CONCERNS[each.code] ?? 'range')
-    : ['range'];
-
-export interface LongestBottomTime {
-  /** Null when even the shortest dive to this depth fails. */
-  bottomTimeMin: number | null;
-  limit: Exclude<Concern, 'ppO2'> | 'runTime';
-  diverId: string;
-}
-
-export const isWithin = (plan: {totalRunTimeMin: number}, capMin: number) =>
-  plan.totalRunTimeMin <= capMin + 1e-9;
-
-const limitOf = (result: PlanResult, capMin: number) =>
-  // ppO2 depends on depth alone, so no bottom time cures or causes it.
-  concernsOf(result).find(concern => concern !== 'ppO2') ??
-  (hasPlan(result) && !isWithin(result, capMin) ? 'runTime' : null);
+const limitsTime = (warning: Warning) =>
+  isDanger(warning) || warning.code === 'pastTurn';
 
 /**
- * The longest time at the first level that suits every diver. Counts up to the
- * first failure, because a longer bottom time can give a shorter run time.
+ * The longest time at the first level that suits every diver, without stops and with.
+ * Counts up to the first failure, because a longer bottom time can give a shorter run
+ * time, and a diver may always leave early.
  */
 export function* longestBottomTime(
   tripDive: PlannedDive,
-  runTimeCapMin = Infinity,
-): Work<LongestBottomTime> {
+  {runTimeCapMin, save}: SolverOptions = {},
+): Work<Solutions> {
+  const {dive, results} = tripDive;
   const {min, max} = RANGES.bottomTimeMin;
-  let bottomTimeMin = null;
-  for (let minutes: number = min; minutes <= max; minutes++) {
-    const dive = withLevel(tripDive.dive, 0, {timeMin: minutes});
-    if (profileProblems(dive).length) {
-      continue;
-    }
-    for (const result of planAt(tripDive, dive).results) {
-      const limit = limitOf(result, runTimeCapMin);
-      if (limit) {
-        return {bottomTimeMin, limit, diverId: result.diverId};
+  const [{depthM, timeMin: plannedMin}] = dive.levels;
+  const shortestMin = Math.max(
+    min,
+    Math.ceil(depthM / dive.options.descentRate - 1e-9),
+  );
+  const diveWith = (timeMin: number) => withLevel(dive, 0, {timeMin});
+  const resultsAt = (timeMin: number) =>
+    planAt(tripDive, diveWith(timeMin)).results;
+  const standing = dangersInBoth(
+    results,
+    resultsAt(shortestMin + (plannedMin === shortestMin ? 1 : 0)),
+  );
+
+  function* countUp(goal: Goal, passedMin: number | null): Work<Reach> {
+    let minutes = passedMin;
+    for (let atMin = minutes ? minutes + 1 : shortestMin; ; minutes = atMin++) {
+      const obstacle =
+        atMin > max
+          ? ({kind: 'outOfRange', member: 0} as const)
+          : obstacleTo(goal, resultsAt(atMin), standing, limitsTime);
+      if (obstacle) {
+        return {minutes, obstacle: {...obstacle, atMin}};
       }
+      yield;
     }
-    bottomTimeMin = minutes;
-    yield;
   }
+
+  function* settle(goal: Goal, reach: Reach): Work<Solution> {
+    const longestMin = reach.minutes ?? 0;
+    const answer = yield* sparingLaterDives(reach, {
+      ...goal,
+      tripDive,
+      save,
+      diveWith,
+      fallbacksMin: [Math.floor(plannedMin), shortestMin].filter(
+        minutes => minutes >= shortestMin && minutes < longestMin,
+      ),
+    });
+    const planPassesBeyond =
+      plannedMin >= longestMin + 1 &&
+      !obstacleTo(goal, results, standing, limitsTime);
+    return {...answer, planPassesBeyond};
+  }
+
+  const direct = {allowsStops: false, runTimeCapMin};
+  const staged = {allowsStops: true, runTimeCapMin};
+  const noStops = yield* countUp(direct, null);
+  const withStops = yield* countUp(staged, noStops.minutes);
   return {
-    bottomTimeMin,
-    limit: 'range',
-    diverId: tripDive.dive.team[0].diverId,
+    noStops: yield* settle(direct, noStops),
+    withStops: yield* settle(staged, withStops),
+    standing,
   };
 }

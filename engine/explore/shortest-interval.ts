@@ -1,69 +1,108 @@
-import {afterInterval} from '../../models/dive';
-import {RANGES} from '../../models/limits';
-import {hasPlan} from '../results';
+import {DAY_MIN} from '../../models/clock';
+import {afterInterval, atClock} from '../../models/dive';
+import {arrivalOf} from '../../models/trip';
+import {planDive} from '../plan-dive';
+import {type DecoEngine, hasPlan} from '../results';
 import {scheduleDive} from '../schedule';
-import {followWith} from '../trip/place';
+import {historyAt, startAfter, surfacedMin} from '../trip/history';
 import type {AnyResult, PlannedDive} from '../trip/trip-dive';
 import type {Work} from '../work';
-import {isWithin} from './longest-bottom-time';
+import {hasDangerLike} from './concerns';
+import {
+  dangersInBoth,
+  type Goal,
+  obstacleTo,
+  type Solution,
+  type Solutions,
+  type SolverOptions,
+} from './goal';
+import {comeDown, LONGEST_MIN} from './interval-search';
+import {sparingLaterDives} from './later-dives';
 
-/** Each look is this share of the one before, going down from the longest. */
-const STRIDE = 0.94;
-
-interface Trial {
-  intervalMin: number;
-  passes: boolean;
-  stops: string;
-}
+/** Each look is this share of the one before. Dangers fade more evenly than stops do. */
+const STRIDES = {stops: 0.94, dangers: 0.75};
 
 /**
- * The shortest surface interval from which every longer one also makes the
- * dive no-stop, or keeps it within `runTimeCapMin`; null if none does.
- *
- * A short interval can pass where a longer one fails, so this comes down from
- * the longest. Wherever two looks differ in any stop, it looks between them.
+ * The shortest surface interval from which every longer one also makes the dive
+ * no-stop, and with a cap also the shortest that keeps its stops within that run time.
+ * A dive that keeps a clock time gets another clock time.
  */
 export function* shortestInterval(
-  {site, previous, dive}: PlannedDive,
-  runTimeCapMin?: number,
-): Work<number | null> {
-  const attempt = (intervalMin: number): Trial => {
-    const {results} = followWith<AnyResult, typeof dive>(
-      scheduleDive,
-      site,
-      previous,
-      dive.id,
-      {...dive, start: afterInterval(intervalMin)},
-    );
-    const passes = results.every(result =>
-      runTimeCapMin === undefined
-        ? result.kind === 'noStop'
-        : hasPlan(result) && isWithin(result, runTimeCapMin),
-    );
-    const stops = results
-      .filter(hasPlan)
-      .map(plan => plan.stops.map(stop => stop.timeMin))
-      .join(';');
-    return {intervalMin, passes, stops};
+  tripDive: PlannedDive,
+  {runTimeCapMin, save}: SolverOptions = {},
+): Work<Solutions> {
+  const {site, previous, dive, results, blockedBy} = tripDive;
+  // Fixed here, so that a look weeks ahead does not run into another trip's dives.
+  const histories = dive.team.map(kit =>
+    historyAt(tripDive, kit.diverId, tripDive.orderMin),
+  );
+  const surfaced = histories.flatMap(last => (last ? surfacedMin(last) : []));
+  const afterMin =
+    previous?.endMin ??
+    (surfaced.length ? Math.max(...surfaced) : tripDive.startMin);
+  const arrivalMin = arrivalOf(site.trip)?.clockMin ?? afterMin;
+  const earliest = {
+    minutes: Math.max(0, Math.ceil(arrivalMin - afterMin)),
+    obstacle: null,
   };
+  const plannedMin = Math.ceil(tripDive.startMin - afterMin);
 
-  let passing = attempt(RANGES.intervalMin.max);
-  if (!passing.passes) {
-    return null;
+  const diveWith = (minutes: number) => ({
+    ...dive,
+    start:
+      dive.start.kind === 'clock'
+        ? atClock(afterMin + minutes)
+        : afterInterval(minutes),
+  });
+  const resultsAt = <R>(engine: DecoEngine<R>, minutes: number) =>
+    blockedBy
+      ? results
+      : engine(
+          dive,
+          site.surfaceBar,
+          histories.map(last => startAfter(last, site, afterMin + minutes)),
+        );
+  const standing = dangersInBoth(
+    resultsAt(planDive, DAY_MIN),
+    resultsAt(planDive, LONGEST_MIN),
+  ).map((dangers, member) =>
+    dangers.filter(danger => hasDangerLike(results[member], danger)),
+  );
+
+  function* solve(goal: Goal): Work<Solution> {
+    const tryStops = (atMin: number) => {
+      const tried: AnyResult[] = resultsAt(scheduleDive, atMin);
+      const stops = tried
+        .filter(hasPlan)
+        .map(plan => plan.stops.map(stop => stop.timeMin))
+        .join(';');
+      return {atMin, stops, obstacle: obstacleTo(goal, tried, standing)};
+    };
+    const tryDangers = (atMin: number) => ({
+      atMin,
+      obstacle: obstacleTo(goal, resultsAt(planDive, atMin), standing),
+    });
+    const byStops = yield* comeDown(tryStops, STRIDES.stops, earliest);
+    const reach = yield* comeDown(tryDangers, STRIDES.dangers, byStops);
+    const shortestMin = reach.minutes ?? Infinity;
+    const answer = yield* sparingLaterDives(reach, {
+      ...goal,
+      tripDive,
+      save,
+      diveWith,
+      fallbacksMin: plannedMin > shortestMin ? [plannedMin] : [],
+    });
+    const planPassesBeyond =
+      plannedMin < shortestMin && !obstacleTo(goal, results, standing);
+    return {...answer, planPassesBeyond};
   }
-  const ahead: Trial[] = [];
-  while (passing.intervalMin > 0) {
-    const next =
-      ahead.pop() ?? attempt(Math.floor(passing.intervalMin * STRIDE));
-    const gapMin = passing.intervalMin - next.intervalMin;
-    if (gapMin > 1 && !(next.passes && next.stops === passing.stops)) {
-      ahead.push(next, attempt(next.intervalMin + Math.floor(gapMin / 2)));
-    } else if (next.passes) {
-      passing = next;
-    } else {
-      break;
-    }
-    yield;
-  }
-  return passing.intervalMin;
+
+  return {
+    noStops: yield* solve({allowsStops: false}),
+    withStops:
+      runTimeCapMin === undefined
+        ? null
+        : yield* solve({allowsStops: true, runTimeCapMin}),
+    standing,
+  };
 }

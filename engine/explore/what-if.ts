@@ -1,9 +1,9 @@
 import type {Dive} from '../../models/dive';
 import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
-import {dangersFirst, isDanger} from '../warning';
+import {dangersFirst} from '../warning';
 import type {Work} from '../work';
-import {warningKey} from './concerns';
+import {dangersAdded} from './concerns';
 import {afterFailure, type Failure, failuresOf} from './failures';
 import {stretched} from './stretch';
 
@@ -48,11 +48,9 @@ const planFailure = (
   const planned = planAt(tripDive, {...dive, team: [...team, ...spared]});
 
   const results = planned.results.slice(0, team.length).map(result => {
-    const known = result.warnings.filter(isDanger).map(warningKey);
     const whenSpared = planned.results
-      .filter(other => other !== result && other.diverId === result.diverId)
-      .flatMap(other => other.warnings)
-      .filter(each => isDanger(each) && !known.includes(warningKey(each)));
+      .filter(other => other.diverId === result.diverId)
+      .flatMap(other => dangersAdded(result, other));
     return {
       ...result,
       warnings: dangersFirst([...result.warnings, ...whenSpared]),

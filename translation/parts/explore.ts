@@ -12,23 +12,12 @@ const en = {
       text: 'Short for a rebreather’s setpoint, in bar.',
     },
   },
-  concerns: {
-    otu: 'Over 850 OTU a day',
-    range: 'Outside supported range',
-    gas: 'Not enough gas',
-    minimumGas: 'Under minimum gas',
-    ppO2: 'ppO₂ out of limits',
-    cns: 'CNS over 100\u00a0%',
-  },
   chart: {
     ceiling: 'Ceiling',
     profile:
       'Dive profile to {{depth}}, surfacing after {{time}}. The deepest ceiling is {{ceiling}}.',
     heat: 'Heat map of the 16 compartments through the dive. Compartment {{first}} is the first to give off gas, from {{from}}. The highest gradient is {{peak}}, in compartment {{number}} at {{time}}.',
     bars: 'Inert gas in the 16 compartments at {{time}}, at an ambient pressure of {{ambient}}. Compartment {{number}} is nearest its limit of {{limit}}, with {{nitrogen}} of nitrogen and {{helium}} of helium. The table below lists them all.',
-    trip: 'Dives, tissue loading and CNS through the trip. Loading peaks at {{loading}} and CNS at {{cns}}.',
-    tripKey:
-      'Solid: tissue loading, from rested (0\u00a0%) to the model’s limit (100\u00a0%). Dashed: CNS. Nights are shaded.',
     toSurface: 'To surface',
     profiles: 'The profiles of these plans, one over another: {{names}}.',
   },
@@ -79,27 +68,24 @@ const en = {
   },
   longest: {
     title: 'Longest bottom time',
-    about: 'The most that every diver’s gas, minimum gas and CNS allow.',
+    about:
+      'The most that adds no danger for any diver, on this dive or a later one, and keeps to the turn rule.',
     aboutLevels:
-      'The most at level 1 that every diver’s gas, minimum gas and CNS allow.',
+      'It is the time at level 1; the other levels stay as they are.',
     cap: 'Also cap the run time',
-    limitedBy: 'Limited by {{limit}}.',
     none: 'No bottom time fits',
-    gas: 'gas',
-    minimumGas: 'minimum gas',
-    otu: 'the day’s OTU',
-    cns: 'CNS',
-    runTime: 'the run time',
-    range: 'the supported range',
+    noLonger: 'Stops would give no more time',
+    planPasses:
+      'The plan passes as it is, but leaving the bottom earlier might not, since stops come in whole minutes.',
   },
   shortest: {
     title: 'Shortest surface interval',
     about:
-      'The interval from which this dive needs no stops, and stays so with any longer one.',
+      'The interval from which this dive meets the goal, also if it starts later. It adds no danger to this dive or a later one.',
     cap: 'Allow stops, within a run time',
-    none: 'No interval is enough',
-    noneText:
-      'Even fully rested, this dive misses the goal. Make it shorter or shallower.',
+    none: 'No interval fits',
+    planPasses:
+      'The plan passes as it is, but a delay might not: after a rich gas, tissues take on nitrogen at the surface.',
   },
   sideBySide: {
     key: 'Minutes at the stop, then run time.',
@@ -128,9 +114,9 @@ const en = {
     shared: 'One schedule',
     separate: 'Own schedules',
     numbered: 'Variant {{number}}',
-    noStopLimit: 'No-stop limit',
     reserve: 'reserve {{pressure}}',
     pdf: 'PDF',
+    gasKey: 'Each gas shows what is used of it.',
   },
   range: {
     title: 'Range table',
@@ -140,6 +126,25 @@ const en = {
     sharedKey: 'It holds for the whole team, on one schedule.',
     ownKey: 'It holds only for “{{name}}”.',
     hint: 'Tap a cell for its stops.',
+  },
+  solver: {
+    noStops: 'Without stops',
+    withStops: 'With stops',
+    use: {
+      noStops: 'Use {{value}}, without stops',
+      withStops: 'Use {{value}}, with stops',
+    },
+    at: 'At {{value}}',
+    rested: 'Even fully rested',
+    later: 'Later dive “{{name}}”',
+    obstacles: {
+      stops: 'Stops are needed',
+      runTime: 'The run time is over the cap',
+      order: 'The dives would change order',
+    },
+    laterStops_one: '{{count}} later dive then needs stops',
+    laterStops_other: '{{count}} later dives then need stops',
+    standing: 'The plan has this danger, and neither answer cures it.',
   },
 };
 
@@ -155,23 +160,12 @@ const fr: typeof en = {
       text: 'Abréviation du setpoint d’un recycleur, en bar.',
     },
   },
-  concerns: {
-    otu: 'Plus de 850 OTU par jour',
-    range: 'Hors du domaine pris en charge',
-    gas: 'Gaz insuffisant',
-    minimumGas: 'Sous le gaz minimum',
-    ppO2: 'PpO₂ hors limites',
-    cns: 'SNC supérieur à 100\u00a0%',
-  },
   chart: {
     ceiling: 'Plafond',
     profile:
       'Profil de plongée jusqu’à {{depth}}, avec sortie après {{time}}. Le plafond le plus profond est à {{ceiling}}.',
     heat: 'Carte de chaleur des 16 compartiments au cours de la plongée. Le compartiment {{first}} désature le premier, à partir de {{from}}. Le gradient le plus élevé est de {{peak}}, dans le compartiment {{number}} à {{time}}.',
     bars: 'Gaz inerte dans les 16 compartiments à {{time}}, pour une pression ambiante de {{ambient}}. Le compartiment {{number}} est le plus proche de sa limite de {{limit}}, avec {{nitrogen}} d’azote et {{helium}} d’hélium. Le tableau ci-dessous les donne tous.',
-    trip: 'Plongées, charge des tissus et SNC au cours du voyage. La charge culmine à {{loading}} et le SNC à {{cns}}.',
-    tripKey:
-      'Trait plein\u00a0: charge des tissus, de l’état désaturé (0\u00a0%) à la limite du modèle (100\u00a0%). Tirets\u00a0: SNC. Les nuits sont grisées.',
     toSurface: 'Remontée',
     profiles: 'Les profils de ces plans, superposés\u00a0: {{names}}.',
   },
@@ -224,27 +218,23 @@ const fr: typeof en = {
   longest: {
     title: 'Temps de fond maximal',
     about:
-      'Le maximum que permettent le gaz, le gaz minimum et le SNC de chaque plongeur.',
+      'Le maximum qui n’ajoute aucun danger pour personne, sur cette plongée ou une suivante, et respecte la règle de demi-tour.',
     aboutLevels:
-      'Le maximum au niveau 1 que permettent le gaz, le gaz minimum et le SNC de chaque plongeur.',
+      'C’est le temps au niveau 1\u00a0; les autres niveaux ne changent pas.',
     cap: 'Limiter aussi le runtime',
-    limitedBy: 'Limité par {{limit}}.',
     none: 'Aucun temps de fond ne convient',
-    gas: 'le gaz',
-    minimumGas: 'le gaz minimum',
-    otu: 'les OTU du jour',
-    cns: 'le SNC',
-    runTime: 'le runtime',
-    range: 'le domaine pris en charge',
+    noLonger: 'Des paliers ne donneraient pas plus de temps',
+    planPasses:
+      'Le plan convient tel quel, mais quitter le fond plus tôt pourrait ne pas convenir, car les paliers se comptent en minutes entières.',
   },
   shortest: {
     title: 'Intervalle de surface minimal',
     about:
-      'L’intervalle à partir duquel cette plongée est sans palier, et le reste avec tout intervalle plus long.',
+      'L’intervalle à partir duquel cette plongée atteint l’objectif, même si elle commence plus tard. Il n’ajoute aucun danger, ni à cette plongée ni à une suivante.',
     cap: 'Autoriser des paliers, avec un runtime limité',
-    none: 'Aucun intervalle ne suffit',
-    noneText:
-      'Même après une désaturation complète, cette plongée n’atteint pas l’objectif. Réduisez sa durée ou sa profondeur.',
+    none: 'Aucun intervalle ne convient',
+    planPasses:
+      'Le plan convient tel quel, mais un retard pourrait ne pas convenir\u00a0: après un gaz riche, les tissus reprennent de l’azote en surface.',
   },
   sideBySide: {
     key: 'Minutes au palier, puis runtime.',
@@ -273,9 +263,9 @@ const fr: typeof en = {
     shared: 'Plan commun',
     separate: 'Plans séparés',
     numbered: 'Variante {{number}}',
-    noStopLimit: 'Limite sans déco',
     reserve: 'réserve {{pressure}}',
     pdf: 'PDF',
+    gasKey: 'Chaque gaz indique sa consommation.',
   },
   range: {
     title: 'Table de plages',
@@ -285,6 +275,26 @@ const fr: typeof en = {
     sharedKey: 'Elle vaut pour toute l’équipe, sur un plan commun.',
     ownKey: 'Elle ne vaut que pour «\u00a0{{name}}\u00a0».',
     hint: 'Touchez une case pour voir ses paliers.',
+  },
+  solver: {
+    noStops: 'Sans palier',
+    withStops: 'Avec paliers',
+    use: {
+      noStops: 'Utiliser {{value}}, sans palier',
+      withStops: 'Utiliser {{value}}, avec paliers',
+    },
+    at: 'À {{value}}',
+    rested: 'Même après désaturation complète',
+    later: 'Plongée ultérieure «\u00a0{{name}}\u00a0»',
+    obstacles: {
+      stops: 'Des paliers sont nécessaires',
+      runTime: 'Le runtime dépasse la limite',
+      order: 'L’ordre des plongées changerait',
+    },
+    laterStops_one: '{{count}} plongée ultérieure exige alors des paliers',
+    laterStops_other:
+      '{{count}} plongées ultérieures exigent alors des paliers',
+    standing: 'Le plan présente ce danger, et aucune réponse ne le supprime.',
   },
 };
 
@@ -300,23 +310,12 @@ const de: typeof en = {
       text: 'Kurz für den Setpoint eines Kreislaufgeräts, in bar.',
     },
   },
-  concerns: {
-    otu: 'Über 850 OTU am Tag',
-    range: 'Außerhalb des unterstützten Bereichs',
-    gas: 'Zu wenig Gas',
-    minimumGas: 'Unter Mindestgas',
-    ppO2: 'ppO₂ außerhalb der Limits',
-    cns: 'CNS über 100\u00a0%',
-  },
   chart: {
     ceiling: 'Ceiling',
     profile:
       'Tauchprofil bis {{depth}}, Auftauchen nach {{time}}. Das tiefste Ceiling liegt bei {{ceiling}}.',
     heat: 'Heatmap der 16 Kompartimente im Verlauf des Tauchgangs. Kompartiment {{first}} entsättigt als erstes, ab {{from}}. Der höchste Gradient beträgt {{peak}}, in Kompartiment {{number}} bei {{time}}.',
     bars: 'Inertgas in den 16 Kompartimenten bei {{time}} und einem Umgebungsdruck von {{ambient}}. Kompartiment {{number}} ist seinem Limit von {{limit}} am nächsten, mit {{nitrogen}} Stickstoff und {{helium}} Helium. Die Tabelle darunter nennt alle.',
-    trip: 'Tauchgänge, Gewebesättigung und CNS im Verlauf der Reise. Die Sättigung erreicht in der Spitze {{loading}}, der CNS-Wert {{cns}}.',
-    tripKey:
-      'Durchgezogen: Gewebesättigung, von entsättigt (0\u00a0%) bis zur Modellgrenze (100\u00a0%). Gestrichelt: CNS. Nächte sind schattiert.',
     toSurface: 'Bis oben',
     profiles: 'Die Profile dieser Pläne, übereinandergelegt: {{names}}.',
   },
@@ -369,27 +368,22 @@ const de: typeof en = {
   longest: {
     title: 'Längste Grundzeit',
     about:
-      'Das Maximum, das Gas, Mindestgas und CNS bei jedem Taucher zulassen.',
-    aboutLevels:
-      'Das Maximum auf Level 1, das Gas, Mindestgas und CNS bei jedem Taucher zulassen.',
+      'Das Maximum, das für niemanden eine Gefahr hinzufügt, weder bei diesem noch bei einem späteren Tauchgang, und die Umkehrregel einhält.',
+    aboutLevels: 'Gemeint ist die Zeit auf Level 1; die anderen Level bleiben.',
     cap: 'Auch die Laufzeit begrenzen',
-    limitedBy: 'Begrenzt durch {{limit}}.',
     none: 'Keine Grundzeit passt',
-    gas: 'den Gasvorrat',
-    minimumGas: 'das Mindestgas',
-    otu: 'die OTU des Tages',
-    cns: 'den CNS-Wert',
-    runTime: 'die Laufzeit',
-    range: 'den unterstützten Bereich',
+    noLonger: 'Stopps brächten keine weitere Zeit',
+    planPasses:
+      'Der Plan passt so, wie er ist. Ein früherer Aufstieg vielleicht nicht, denn Stopps zählen in ganzen Minuten.',
   },
   shortest: {
     title: 'Kürzeste Oberflächenpause',
     about:
-      'Die Pause, ab der dieser Tauchgang ohne Dekostopps auskommt. Das gilt auch für jede längere Pause.',
+      'Die Pause, ab der dieser Tauchgang das Ziel erreicht, auch bei späterem Start. Sie fügt weder ihm noch einem späteren Tauchgang eine Gefahr hinzu.',
     cap: 'Stopps zulassen, mit begrenzter Laufzeit',
-    none: 'Keine Pause reicht aus',
-    noneText:
-      'Selbst nach völliger Entsättigung verfehlt dieser Tauchgang das Ziel. Plane ihn kürzer oder flacher.',
+    none: 'Keine Pause passt',
+    planPasses:
+      'Der Plan passt so, wie er ist. Eine Verspätung vielleicht nicht: Nach sauerstoffreichem Gas nehmen Gewebe an der Oberfläche Stickstoff auf.',
   },
   sideBySide: {
     key: 'Minuten am Stopp, dann Laufzeit.',
@@ -418,9 +412,9 @@ const de: typeof en = {
     shared: 'Ein Plan für alle',
     separate: 'Eigene Pläne',
     numbered: 'Variante {{number}}',
-    noStopLimit: 'Nullzeit',
     reserve: 'Reserve {{pressure}}',
     pdf: 'PDF',
+    gasKey: 'Bei jedem Gas steht sein Verbrauch.',
   },
   range: {
     title: 'Bereichstabelle',
@@ -430,6 +424,25 @@ const de: typeof en = {
     sharedKey: 'Sie gilt für das ganze Team mit einem gemeinsamen Plan.',
     ownKey: 'Sie gilt nur für „{{name}}“.',
     hint: 'Tippe auf eine Zelle, um ihre Stopps zu sehen.',
+  },
+  solver: {
+    noStops: 'Ohne Stopps',
+    withStops: 'Mit Stopps',
+    use: {
+      noStops: '{{value}} ohne Stopps übernehmen',
+      withStops: '{{value}} mit Stopps übernehmen',
+    },
+    at: 'Bei {{value}}',
+    rested: 'Selbst völlig entsättigt',
+    later: 'Späterer Tauchgang „{{name}}“',
+    obstacles: {
+      stops: 'Dekostopps sind nötig',
+      runTime: 'Die Laufzeit liegt über der Grenze',
+      order: 'Die Reihenfolge der Tauchgänge würde sich ändern',
+    },
+    laterStops_one: '{{count}} späterer Tauchgang braucht dann Stopps',
+    laterStops_other: '{{count}} spätere Tauchgänge brauchen dann Stopps',
+    standing: 'Der Plan hat diese Gefahr, und keine Antwort behebt sie.',
   },
 };
 
@@ -445,23 +458,12 @@ const es: typeof en = {
       text: 'Abreviatura del setpoint de un rebreather, en bar.',
     },
   },
-  concerns: {
-    otu: 'Más de 850 OTU al día',
-    range: 'Fuera del rango admitido',
-    gas: 'Gas insuficiente',
-    minimumGas: 'Bajo el gas mínimo',
-    ppO2: 'ppO₂ fuera de límites',
-    cns: 'SNC superior al 100\u00a0%',
-  },
   chart: {
     ceiling: 'Techo',
     profile:
       'Perfil de inmersión hasta {{depth}}, con llegada a superficie tras {{time}}. El techo más profundo está a {{ceiling}}.',
     heat: 'Mapa de calor de los 16 compartimentos durante la inmersión. El compartimento {{first}} es el primero en liberar gas, desde {{from}}. El gradiente más alto es del {{peak}}, en el compartimento {{number}} a los {{time}}.',
     bars: 'Gas inerte en los 16 compartimentos a los {{time}}, con una presión ambiente de {{ambient}}. El compartimento {{number}} es el más cercano a su límite de {{limit}}, con {{nitrogen}} de nitrógeno y {{helium}} de helio. La tabla de abajo los muestra todos.',
-    trip: 'Inmersiones, carga de tejidos y SNC durante el viaje. La carga alcanza un máximo del {{loading}} y el SNC, del {{cns}}.',
-    tripKey:
-      'Línea continua: carga de tejidos, desde desaturados (0\u00a0%) hasta el límite del modelo (100\u00a0%). Discontinua: SNC. Las noches están sombreadas.',
     toSurface: 'A superficie',
     profiles: 'Los perfiles de estos planes, superpuestos: {{names}}.',
   },
@@ -514,27 +516,22 @@ const es: typeof en = {
   longest: {
     title: 'Tiempo de fondo máximo',
     about:
-      'El máximo que permiten el gas, el gas mínimo y el SNC de cada buceador.',
-    aboutLevels:
-      'El máximo en el nivel 1 que permiten el gas, el gas mínimo y el SNC de cada buceador.',
+      'El máximo que no añade ningún peligro para nadie, en esta inmersión ni en otra posterior, y respeta la regla de retorno.',
+    aboutLevels: 'Es el tiempo en el nivel 1; los demás niveles no cambian.',
     cap: 'Limitar también el tiempo acumulado',
-    limitedBy: 'Limitado por {{limit}}.',
     none: 'Ningún tiempo de fondo sirve',
-    gas: 'el gas',
-    minimumGas: 'el gas mínimo',
-    otu: 'las OTU del día',
-    cns: 'el SNC',
-    runTime: 'el tiempo acumulado',
-    range: 'el rango admitido',
+    noLonger: 'Las paradas no darían más tiempo',
+    planPasses:
+      'El plan cumple tal como está, pero dejar el fondo antes podría no cumplir, porque las paradas van en minutos enteros.',
   },
   shortest: {
     title: 'Intervalo de superficie mínimo',
     about:
-      'El intervalo a partir del cual esta inmersión no necesita paradas, tampoco con ninguno más largo.',
+      'El intervalo a partir del cual esta inmersión cumple el objetivo, aunque empiece más tarde. No añade peligros a esta inmersión ni a otra posterior.',
     cap: 'Permitir paradas, con un tiempo acumulado máximo',
-    none: 'Ningún intervalo es suficiente',
-    noneText:
-      'Ni siquiera tras una desaturación completa cumple esta inmersión el objetivo. Hazla más corta o menos profunda.',
+    none: 'Ningún intervalo sirve',
+    planPasses:
+      'El plan cumple tal como está, pero con un retraso podría no cumplir: tras un gas rico, los tejidos absorben nitrógeno en superficie.',
   },
   sideBySide: {
     key: 'Minutos en la parada y, después, tiempo acumulado.',
@@ -563,9 +560,9 @@ const es: typeof en = {
     shared: 'Un solo plan',
     separate: 'Planes propios',
     numbered: 'Variante {{number}}',
-    noStopLimit: 'Límite sin deco',
     reserve: 'reserva {{pressure}}',
     pdf: 'PDF',
+    gasKey: 'Cada gas indica su consumo.',
   },
   range: {
     title: 'Tabla de rangos',
@@ -575,6 +572,25 @@ const es: typeof en = {
     sharedKey: 'Vale para todo el equipo, con un solo plan.',
     ownKey: 'Solo vale para «{{name}}».',
     hint: 'Toca una celda para ver sus paradas.',
+  },
+  solver: {
+    noStops: 'Sin paradas',
+    withStops: 'Con paradas',
+    use: {
+      noStops: 'Usar {{value}}, sin paradas',
+      withStops: 'Usar {{value}}, con paradas',
+    },
+    at: 'Con {{value}}',
+    rested: 'Incluso con desaturación completa',
+    later: 'Inmersión posterior «{{name}}»',
+    obstacles: {
+      stops: 'Hacen falta paradas',
+      runTime: 'El tiempo acumulado supera el límite',
+      order: 'Cambiaría el orden de las inmersiones',
+    },
+    laterStops_one: '{{count}} inmersión posterior necesitaría paradas',
+    laterStops_other: '{{count}} inmersiones posteriores necesitarían paradas',
+    standing: 'El plan tiene este peligro y ninguna respuesta lo elimina.',
   },
 };
 
@@ -590,23 +606,12 @@ const it: typeof en = {
       text: 'Abbreviazione del setpoint di un rebreather, in bar.',
     },
   },
-  concerns: {
-    otu: 'Oltre 850 OTU al giorno',
-    range: 'Fuori dai limiti supportati',
-    gas: 'Gas insufficiente',
-    minimumGas: 'Sotto il gas minimo',
-    ppO2: 'ppO₂ fuori dai limiti',
-    cns: 'CNS oltre il 100\u00a0%',
-  },
   chart: {
     ceiling: 'Ceiling',
     profile:
       'Profilo dell’immersione fino a {{depth}}, con emersione dopo {{time}}. Il ceiling più profondo è a {{ceiling}}.',
     heat: 'Mappa di calore dei 16 compartimenti durante l’immersione. Il compartimento {{first}} è il primo a cedere gas, da {{from}}. Il gradiente più alto è {{peak}}, nel compartimento {{number}} a {{time}}.',
     bars: 'Gas inerte nei 16 compartimenti a {{time}}, con una pressione ambiente di {{ambient}}. Il compartimento {{number}} è il più vicino al suo limite di {{limit}}, con {{nitrogen}} di azoto e {{helium}} di elio. La tabella sotto li elenca tutti.',
-    trip: 'Immersioni, carico dei tessuti e CNS durante il viaggio. Il carico massimo è {{loading}} e il CNS massimo è {{cns}}.',
-    tripKey:
-      'Linea continua: carico dei tessuti, da desaturati (0\u00a0%) al limite del modello (100\u00a0%). Tratteggiata: CNS. Le notti sono ombreggiate.',
     toSurface: 'In superficie',
     profiles: 'I profili di questi piani, sovrapposti: {{names}}.',
   },
@@ -658,27 +663,24 @@ const it: typeof en = {
   },
   longest: {
     title: 'Tempo di fondo massimo',
-    about: 'Il massimo consentito da gas, gas minimo e CNS di ogni subacqueo.',
+    about:
+      'Il massimo che non aggiunge pericoli per nessuno, in questa immersione o in una successiva, e rispetta la regola di ritorno.',
     aboutLevels:
-      'Il massimo al livello 1 consentito da gas, gas minimo e CNS di ogni subacqueo.',
+      'È il tempo al livello 1; gli altri livelli restano invariati.',
     cap: 'Limita anche il runtime',
-    limitedBy: 'Fattore limitante: {{limit}}.',
     none: 'Nessun tempo di fondo è adatto',
-    gas: 'il gas',
-    minimumGas: 'il gas minimo',
-    otu: 'le OTU del giorno',
-    cns: 'il CNS',
-    runTime: 'il runtime',
-    range: 'i limiti supportati',
+    noLonger: 'Le tappe non darebbero altro tempo',
+    planPasses:
+      'Il piano va bene così, ma lasciare il fondo prima potrebbe non andare, perché le tappe sono in minuti interi.',
   },
   shortest: {
     title: 'Intervallo di superficie minimo',
     about:
-      'L’intervallo a partire dal quale questa immersione non richiede tappe, nemmeno con qualsiasi intervallo più lungo.',
+      'L’intervallo a partire dal quale questa immersione raggiunge l’obiettivo, anche se inizia più tardi. Non aggiunge pericoli né a questa né a un’immersione successiva.',
     cap: 'Consenti tappe, entro un runtime',
-    none: 'Nessun intervallo è sufficiente',
-    noneText:
-      'Anche dopo una desaturazione completa, questa immersione non raggiunge l’obiettivo. Rendila più breve o meno profonda.',
+    none: 'Nessun intervallo è adatto',
+    planPasses:
+      'Il piano va bene così, ma con un ritardo potrebbe non andare: dopo un gas ricco, i tessuti assorbono azoto in superficie.',
   },
   sideBySide: {
     key: 'Minuti alla tappa, poi runtime.',
@@ -707,9 +709,9 @@ const it: typeof en = {
     shared: 'Un solo piano',
     separate: 'Piani separati',
     numbered: 'Variante {{number}}',
-    noStopLimit: 'Curva di sicurezza',
     reserve: 'riserva {{pressure}}',
     pdf: 'PDF',
+    gasKey: 'Per ogni gas è indicato il consumo.',
   },
   range: {
     title: 'Tabella di intervalli',
@@ -719,6 +721,25 @@ const it: typeof en = {
     sharedKey: 'Vale per tutto il team, con un solo piano.',
     ownKey: 'Vale solo per “{{name}}”.',
     hint: 'Tocca una cella per vederne le tappe.',
+  },
+  solver: {
+    noStops: 'Senza tappe',
+    withStops: 'Con tappe',
+    use: {
+      noStops: 'Usa {{value}}, senza tappe',
+      withStops: 'Usa {{value}}, con tappe',
+    },
+    at: 'Con {{value}}',
+    rested: 'Anche dopo desaturazione completa',
+    later: 'Immersione successiva “{{name}}”',
+    obstacles: {
+      stops: 'Servono tappe',
+      runTime: 'Il runtime supera il limite',
+      order: 'L’ordine delle immersioni cambierebbe',
+    },
+    laterStops_one: '{{count}} immersione successiva richiederebbe tappe',
+    laterStops_other: '{{count}} immersioni successive richiederebbero tappe',
+    standing: 'Il piano ha questo pericolo e nessuna risposta lo elimina.',
   },
 };
 
@@ -734,23 +755,12 @@ const ja: WithoutSingulars<typeof en> = {
       text: 'リブリーザーのセットポイントの略です。単位はbarです。',
     },
   },
-  concerns: {
-    otu: '1日850 OTU超',
-    range: '対応範囲外',
-    gas: 'ガス不足',
-    minimumGas: 'ミニマムガス未満',
-    ppO2: 'ppO2が許容範囲外',
-    cns: 'CNSが100\u00a0%超',
-  },
   chart: {
     ceiling: 'シーリング',
     profile:
       '{{depth}}まで潜り、{{time}}後に水面に到達するプロファイルです。最も深いシーリングは{{ceiling}}です。',
     heat: 'ダイブ中の16コンパートメントのヒートマップです。コンパートメント{{first}}が最初に、{{from}}からガスを排出します。最大のグラディエントは{{peak}}で、{{time}}時点のコンパートメント{{number}}です。',
     bars: '{{time}}時点、環境圧{{ambient}}での16コンパートメントの不活性ガスです。上限に最も近いのはコンパートメント{{number}}（上限{{limit}}）で、窒素{{nitrogen}}、ヘリウム{{helium}}です。すべての値は下の表にあります。',
-    trip: 'ツアー全体のダイブ、組織のガス蓄積、CNSです。最大値はガス蓄積が{{loading}}、CNSが{{cns}}です。',
-    tripKey:
-      '実線：組織のガス蓄積。残留なし（0\u00a0%）からモデルの限界（100\u00a0%）まで。破線：CNS。影の部分は夜間です。',
     toSurface: '水面まで',
     profiles: '次のプランのプロファイルを重ねた図です：{{names}}。',
   },
@@ -800,26 +810,23 @@ const ja: WithoutSingulars<typeof en> = {
   },
   longest: {
     title: '最長ボトムタイム',
-    about: '全員のガス量、ミニマムガス、CNSが許容する最長の時間です。',
-    aboutLevels:
-      '全員のガス量、ミニマムガス、CNSが許容する、レベル1での最長の時間です。',
+    about:
+      'このダイブでも後のダイブでも誰にも危険を増やさず、折り返しのルールを守れる最長の時間です。',
+    aboutLevels: 'レベル1での時間です。他のレベルは変わりません。',
     cap: 'ランタイムにも上限を設ける',
-    limitedBy: '{{limit}}により制限されます。',
     none: '条件に合うボトムタイムがありません',
-    gas: 'ガス量',
-    minimumGas: 'ミニマムガス',
-    otu: '1日のOTU',
-    cns: 'CNS',
-    runTime: 'ランタイム',
-    range: '対応範囲',
+    noLonger: '減圧停止をしても時間は延ばせません',
+    planPasses:
+      '今のプランは条件を満たしますが、停止は1分単位のため、早めに浮上を始めると満たさない場合があります。',
   },
   shortest: {
     title: '最短の水面休息時間',
-    about: 'これ以上休息すれば、このダイブで常に減圧停止が不要になる時間です。',
+    about:
+      'これ以上休息すれば、開始が遅れても条件を満たす時間です。このダイブにも後のダイブにも危険を増やしません。',
     cap: 'ランタイム上限内で停止を許可',
-    none: 'どれだけ休息しても足りません',
-    noneText:
-      '完全に休息しても、このダイブは条件を満たしません。時間を短くするか、深度を浅くしてください。',
+    none: '条件に合う水面休息時間がありません',
+    planPasses:
+      '今のプランは条件を満たしますが、開始が遅れると満たさない場合があります。高酸素のガスの後は、水面で組織が窒素を吸収するためです。',
   },
   sideBySide: {
     key: '停止時間（分）、ランタイムの順です。',
@@ -847,9 +854,9 @@ const ja: WithoutSingulars<typeof en> = {
     shared: '共通スケジュール',
     separate: '個別スケジュール',
     numbered: '案{{number}}',
-    noStopLimit: '無減圧限界',
     reserve: '予備{{pressure}}',
     pdf: 'PDF',
+    gasKey: '各ガスの値は使用量です。',
   },
   range: {
     title: 'レンジテーブル',
@@ -859,6 +866,24 @@ const ja: WithoutSingulars<typeof en> = {
     sharedKey: '共通スケジュールのチーム全員に有効です。',
     ownKey: '「{{name}}」だけに有効です。',
     hint: 'セルをタップすると停止を確認できます。',
+  },
+  solver: {
+    noStops: '減圧停止なし',
+    withStops: '減圧停止あり',
+    use: {
+      noStops: '{{value}}にする（減圧停止なし）',
+      withStops: '{{value}}にする（減圧停止あり）',
+    },
+    at: '{{value}}の場合',
+    rested: '完全に休息した場合でも',
+    later: '後のダイブ「{{name}}」',
+    obstacles: {
+      stops: '減圧停止が必要です',
+      runTime: 'ランタイムが上限を超えます',
+      order: 'ダイブの順序が変わります',
+    },
+    laterStops_other: '後の{{count}}本のダイブで減圧停止が必要になります',
+    standing: 'このプランにはこの危険があり、どの答えでも解消されません。',
   },
 };
 

@@ -3,61 +3,17 @@ import {Button} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Sheet} from '../generic/Sheet';
-import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';
-import {gasTone} from '../plan/gas-names';
 import {Banner} from '../share/Banner';
 import {spacing} from '../share/parts';
 import {Picture} from '../share/Picture';
 import {useSharing} from '../share/useSharing';
-import {type FillFacts, fillHeads, fillText} from './fill-text';
+import {DiverTable} from './DiverTable';
+import {type FillFacts, fillText} from './fill-text';
 import {Totals} from './Totals';
 
 /** A phone draws the whole picture in memory, and a chat app shrinks a longer one past reading. */
-const MOST_LINES = 120;
-const WIDTHS = [11, 8, 6, 7, 8];
-
-const DiverTable = ({name, dives}: FillFacts['divers'][number]) => {
-  const locale = useLocale();
-  return (
-    <View>
-      <Text kind="heading">{name}</Text>
-      <Table label={name} heads={fillHeads(locale)} widths={WIDTHS}>
-        {dives.flatMap(dive =>
-          dive.lines.map((line, index) => (
-            <TableRow key={dive.id + index}>
-              <Cell isFirst kind="caption" flex={WIDTHS[0]}>
-                {index === 0 && dive.name}
-                {index === 0 && (
-                  <Text kind="caption" tone="muted">{`\n${dive.start}`}</Text>
-                )}
-              </Cell>
-              <Cell kind="caption" flex={WIDTHS[1]}>
-                {line.size}
-              </Cell>
-              <Cell
-                kind="small"
-                bold
-                tone={gasTone(line.fill.wanted.mix)}
-                flex={WIDTHS[2]}>
-                {line.gas}
-              </Cell>
-              <Cell kind="small" bold flex={WIDTHS[3]}>
-                {line.pressure}
-              </Cell>
-              <Cell
-                kind="caption"
-                tone={line.problem ? 'danger' : 'text'}
-                flex={WIDTHS[4]}>
-                {line.least}
-              </Cell>
-            </TableRow>
-          )),
-        )}
-      </Table>
-    </View>
-  );
-};
+const MOST_ROWS = 160;
 
 interface Props {
   facts: FillFacts;
@@ -73,8 +29,11 @@ export const PictureSheet = ({facts, fileTitle, onClose}: Props) => {
     fileTitle,
     () => fillText(locale, facts),
   );
+  const rows = facts.divers
+    .flatMap(diver => diver.dives)
+    .reduce((sum, dive) => sum + 1 + dive.lines.length, 0);
   const frame = {title: t('fills.asPicture'), notice, onClose};
-  return facts.count > MOST_LINES ? (
+  return rows > MOST_ROWS ? (
     <Sheet {...frame} footer={<Button look="primary" {...asText} />}>
       <Note
         kind="info"

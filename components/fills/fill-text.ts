@@ -111,7 +111,6 @@ export const fillFacts = (
       midnightOf(startMin) === midnightOf(lastMin)
         ? f.date(startMin)
         : f.dates(startMin, lastMin),
-    count: fills.length,
     omissions: list
       .filter(({team}) => !team.length)
       .map(each =>
@@ -129,7 +128,6 @@ export const fillFacts = (
 export type FillFacts = ReturnType<typeof fillFacts>;
 
 export const fillHeads = ({t}: Locale) => [
-  t('fills.dive'),
   t('cylinder.title'),
   t('table.gas'),
   t('blender.pressure'),

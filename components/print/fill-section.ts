@@ -22,11 +22,13 @@ const diverPanel = (
 ): Panel => ({
   title: name,
   table: {
-    columns: fillHeads(locale).map((head, index) => ({
-      head,
-      share: SHARES[index],
-      isFigure: index >= FIRST_FIGURE,
-    })),
+    columns: [locale.t('fills.dive'), ...fillHeads(locale)].map(
+      (head, index) => ({
+        head,
+        share: SHARES[index],
+        isFigure: index >= FIRST_FIGURE,
+      }),
+    ),
     rows: dives.flatMap(dive =>
       dive.lines.map((line, index) => [
         index ? {text: ''} : {text: dive.name, note: dive.start},

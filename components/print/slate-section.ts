@@ -1,17 +1,14 @@
 import type {RangeTable} from '../../engine';
+import {UNIT_SPACE} from '../../format';
 import type {DiverProfile} from '../../models/diver';
 import type {Line, Panel, Section} from '../../services/pdf/printout';
 import {comparisonOf} from '../compare/text';
 import type {Locale} from '../generic/locale';
-import {diveName} from '../plan/names';
+import {diveName, gradientsName} from '../plan/names';
 import {contingencyTables} from '../plan/what-if-text';
 import {rangeKey, rangeText} from '../range/text';
-import {
-  assumptionsFor,
-  type Facts,
-  slateFacts,
-  type Subject,
-} from '../share/facts';
+import {assumptionsFor} from '../share/assumptions';
+import {type Facts, slateFacts, type Subject} from '../share/facts';
 import {gasLines, messageLines, pairLine, pairsText} from '../share/plain-text';
 import {inTables} from '../sidebyside/text';
 import type {DiveContents} from './contents';
@@ -100,11 +97,14 @@ const panelsOf = (
       ...stopsTable(locale, columns, totals),
     });
   }
+  const gradients = `${t('plan.gf')}${UNIT_SPACE}${gradientsName(
+    tripDive.dive.team[member],
+  )}`;
   // Once cut out, each must still say whose it is.
   const [first, ...rest] = panels.map(panel => ({
     ...panel,
     title: facts.name + f.dot + panel.title,
-    subtitle: facts.date + f.dot + facts.subtitle,
+    subtitle: [facts.date, facts.subtitle, gradients].join(f.dot),
   }));
   return [withBriefing(locale, facts, first), ...rest];
 };
@@ -119,7 +119,8 @@ export const slateSection = (
   const {tripDive, slates} = contents;
   const assumptions = assumptionsFor(
     locale,
-    {tripDive, divers},
+    divers,
+    tripDive,
     slates.map(slate => slate.member),
   );
   return {

@@ -30,6 +30,9 @@ export const Card = ({subject}: {subject: Subject}) => {
           ))}
         </Figures>
         <Gases gases={facts.gases} />
+        {facts.kits.map(({name, gases}, index) => (
+          <Gases key={index} name={name} gases={gases} />
+        ))}
         {facts.pairs.length > 0 && <Pairs pairs={facts.pairs} />}
         <Notes messages={facts.messages} />
         <ProfileChart tripDive={tripDive} plan={plan} height={130} />
@@ -42,11 +45,8 @@ export const Card = ({subject}: {subject: Subject}) => {
         <Cautions cautions={facts.cautions} />
         {facts.divers.length > 0 && (
           <View style={layout.tightStack}>
-            {facts.divers.map(({name, pairs, gases}, index) => (
-              <View key={index} style={layout.tightStack}>
-                <Pairs name={name} pairs={pairs} />
-                <Gases gases={gases} />
-              </View>
+            {facts.divers.map((diver, index) => (
+              <Pairs key={index} {...diver} />
             ))}
           </View>
         )}

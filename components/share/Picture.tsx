@@ -12,12 +12,19 @@ import {ThemeContext, themeOf} from '../../stylesheets/theme';
 import {useLocale} from '../generic/locale';
 import {TextScale} from '../generic/Text';
 
-const WIDTH = 432;
+const NARROWEST = 432;
+const WIDEST = 720;
 const WIDTH_PX = 1080;
 
 export interface Capturable {
   /** A PNG in base64. */
   capture(): Promise<string>;
+}
+
+interface Props {
+  ref: Ref<Capturable>;
+  /** A picture that would be taller is laid out wider, so in smaller type. */
+  mostHeightPx?: number;
 }
 
 /**
@@ -26,27 +33,33 @@ export interface Capturable {
  */
 export const Picture = ({
   ref,
+  mostHeightPx = Infinity,
   children,
-}: PropsWithChildren<{ref: Ref<Capturable>}>) => {
+}: PropsWithChildren<Props>) => {
   const {language} = useLocale();
   const {device} = useServices();
   const view = useRef<View>(null);
-  const [scale, setScale] = useState(1);
+  const [room, setRoom] = useState(NARROWEST);
+  const [width, setWidth] = useState(NARROWEST);
   const [height, setHeight] = useState(0);
   useImperativeHandle(ref, () => ({
     capture: () =>
       device.capture(view.current!, {
         widthPx: WIDTH_PX,
-        heightPx: Math.round((height * WIDTH_PX) / WIDTH),
+        heightPx: Math.round((height * WIDTH_PX) / width),
       }),
   }));
+  const fit = (measured: number) => {
+    const needed = Math.ceil((measured * WIDTH_PX) / mostHeightPx);
+    setHeight(measured);
+    setWidth(Math.min(WIDEST, Math.max(width, needed)));
+  };
+  const scale = Math.min(1, room / width);
 
   return (
     <View
       style={styles.window}
-      onLayout={({nativeEvent: {layout}}) =>
-        setScale(Math.min(1, layout.width / WIDTH))
-      }>
+      onLayout={event => setRoom(event.nativeEvent.layout.width)}>
       <View
         style={{
           transform: [{scale}],
@@ -56,8 +69,8 @@ export const Picture = ({
           ref={view}
           testID="card"
           collapsable={false}
-          style={styles.picture}
-          onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+          style={[styles.picture, {width}]}
+          onLayout={event => fit(event.nativeEvent.layout.height)}>
           <ThemeContext value={themeOf('light', language)}>
             <TextScale value={1}>{children}</TextScale>
           </ThemeContext>
@@ -69,5 +82,5 @@ export const Picture = ({
 
 const styles = StyleSheet.create({
   window: {alignItems: 'center', overflow: 'hidden'},
-  picture: {width: WIDTH, backgroundColor: PALETTES.light.page},
+  picture: {backgroundColor: PALETTES.light.page},
 });

@@ -22,6 +22,8 @@ import {Slate} from './Slate';
 import {useSharing} from './useSharing';
 
 const CARDS = ['plan', 'slate'] as const;
+/** Chat apps shrink a taller picture until it cannot be read. */
+const CARD_HEIGHT_PX = 3000;
 
 interface Props {
   subject: Subject;
@@ -94,7 +96,10 @@ export const Preview = ({subject, first, onMember}: Props) => {
           )}
           {isSlate && !cases && <Calculating />}
         </View>
-        <Picture ref={pictureRef}>
+        <Picture
+          key={card + member}
+          ref={pictureRef}
+          mostHeightPx={isSlate ? undefined : CARD_HEIGHT_PX}>
           {isSlate ? (
             cases && <Slate subject={subject} cases={cases} />
           ) : (

@@ -33,9 +33,14 @@ export const Pairs = ({
   </View>
 );
 
-export const Gases = ({gases}: {gases: GasFact[]}) =>
+export const Gases = ({name, gases}: {name?: string; gases: GasFact[]}) =>
   gases.length > 0 && (
     <View style={[layout.pairs, spacing.gases]}>
+      {name !== undefined && (
+        <Text kind="caption" bold style={spacing.cylinders}>
+          {name}
+        </Text>
+      )}
       {gases.map(({label, tone, cylinders}, index) => (
         <View key={index} style={spacing.gas}>
           <Tag label={label} tone={tone} />

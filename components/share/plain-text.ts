@@ -51,13 +51,13 @@ const textAround = (locale: Locale, facts: Facts, tables: string[][]) => {
     [facts.name, facts.date + locale.f.dot + facts.subtitle],
     facts.figures.map(line),
     [...gasLines(locale, facts.gases), ...facts.pairs.map(line)],
+    ...facts.kits.map(({name, gases}) => [name, ...gasLines(locale, gases)]),
     ...facts.messages.map(messageLines),
     ...tables,
     facts.cautions,
-    ...facts.divers.map(({name, pairs, gases}) => [
+    facts.divers.map(({name, pairs}) =>
       pairs.length ? line([name, pairsText(locale, pairs)]) : name,
-      ...gasLines(locale, gases),
-    ]),
+    ),
     [...facts.settings.map(line), facts.remarks],
     [locale.t('safety.text')],
   ]);

@@ -47,8 +47,15 @@ const isSameRole = (kept: Kept, draw: Draw) => kept.role === draw.role;
 const isSameGas = (kept: Kept, draw: Draw) =>
   isSameMix(kept.wanted.mix, draw.gas);
 
+/** Nobody empties a full bailout cylinder to change its mix. */
+const isReblended = (kept: Kept) => kept.role !== 'bailout';
+
 /** Cylinders have no ids. One of the same size is taken for the same, the most alike first. */
-const LIKENESSES = [[isSameRole, isSameGas], [isSameRole], [isSameGas]];
+const LIKENESSES = [
+  [isSameRole, isSameGas],
+  [isSameRole, isReblended],
+  [isSameGas],
+];
 
 const recognise = (draws: Draw[], rack: Kept[]) => {
   const found: (Kept | undefined)[] = [];

@@ -3,7 +3,7 @@ import type {Style, Typeface} from './typeface';
 /** In points, from the top left. A text's `y` is the top of its line. */
 export type Mark = {x: number; y: number} & (
   | {kind: 'text'; text: string; style: Style}
-  | {kind: 'rule'; width: number; thickness: number}
+  | {kind: 'rule'; width: number; height: number; thickness: number}
   | {kind: 'box' | 'cut'; width: number; height: number}
 );
 
@@ -22,7 +22,7 @@ export const space = (height: number): Strip => ({height, marks: []});
 
 export const rule = (width: number, thickness: number): Strip => ({
   height: thickness,
-  marks: [{kind: 'rule', x: 0, y: thickness / 2, width, thickness}],
+  marks: [{kind: 'rule', x: 0, y: thickness / 2, width, height: 0, thickness}],
 });
 
 export const moved = ({marks}: Strip, x: number, y: number): Mark[] =>

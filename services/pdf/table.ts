@@ -10,7 +10,8 @@ import {
 } from './strip';
 import {lineHeight, paragraph, SIZES} from './text';
 
-const GAP = 3;
+const GAP = 3.5;
+const HAIRLINE = 0.3;
 const TAG = {size: SIZES.note, isBold: true};
 const TAG_PADDING = 1.5;
 const ASIDE = {size: SIZES.text};
@@ -68,13 +69,26 @@ export const tableStrips = (whole: Column, table: Grid) => {
       return aside ? Math.max(most, whole.widthOf(aside, ASIDE) + GAP) : most;
     }, 0),
   );
-  const ruled = (cells: Strip[], thickness: number) =>
-    stacked([
+  const edges = lefts.filter((_, index) => table.columns[index].isFigure);
+  const ruled = (cells: Strip[], thickness: number): Strip => {
+    const {height, marks} = stacked([
       space(0.5),
       abreast(cells, lefts),
       space(0.5),
       rule(whole.width, thickness),
     ]);
+    const divider = {
+      kind: 'rule',
+      y: 0,
+      width: 0,
+      height,
+      thickness: HAIRLINE,
+    } as const;
+    return {
+      height,
+      marks: [...marks, ...edges.map(left => ({...divider, x: left - 1}))],
+    };
+  };
   const heads = table.columns.map(({head, isFigure}, index) =>
     paragraph(columns[index], head, {size: SIZES.text, isBold: true}, isFigure),
   );
@@ -90,7 +104,7 @@ export const tableStrips = (whole: Column, table: Grid) => {
             asideWidths[index],
           ),
         ),
-        0.3,
+        HAIRLINE,
       ),
     ),
   };

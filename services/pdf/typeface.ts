@@ -42,7 +42,11 @@ const embedWeight = async (
   for (const family of families) {
     if ([...wanted].some(character => !fonts.has(character))) {
       const bytes = await readFont(`${family}-${weight}`);
-      const font = await pdf.embedFont(bytes, {subset: true});
+      const font = await pdf.embedFont(bytes, {
+        subset: true,
+        // Six capitals and a plus mark a font as a subset.
+        customName: `SUBSET+${family}-${weight}`,
+      });
       for (const codePoint of font.getCharacterSet()) {
         const character = String.fromCodePoint(codePoint);
         fonts.set(character, fonts.get(character) ?? font);

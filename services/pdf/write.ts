@@ -60,7 +60,7 @@ const draw = (page: PDFPage, marks: Mark[], {glyphsOf}: Typeface) => {
         setDashPattern(mark.kind === 'cut' ? [4, 3] : [], 0),
         setLineWidth(mark.kind === 'rule' ? mark.thickness : 0.6),
         ...(mark.kind === 'rule'
-          ? [moveTo(x, y), lineTo(x + mark.width, y)]
+          ? [moveTo(x, y), lineTo(x + mark.width, y - mark.height)]
           : [rectangle(x, y - mark.height, mark.width, mark.height)]),
         stroke(),
       );

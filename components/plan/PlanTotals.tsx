@@ -1,15 +1,9 @@
-import type {PlannedDive, Surfaced} from '../../engine';
+import type {Surfaced} from '../../engine';
 import {Figure, Figures} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {limitFigure} from './plan-text';
 
-interface Props {
-  plan: Surfaced;
-  tripDive?: PlannedDive;
-  member?: number;
-}
-
-export const PlanTotals = ({plan}: Props) => {
+export const PlanTotals = ({plan}: {plan: Surfaced}) => {
   const locale = useLocale();
   const {t, f} = locale;
   return (

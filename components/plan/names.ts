@@ -44,16 +44,6 @@ export const stopName = ({f}: Locale, segments: Segment[], depthM: number) =>
     ? f.stopDepth(depthM)
     : f.depth(depthM);
 
-/** A depth as the stop table writes it: a level as entered, or else as a stop. */
-export const depthName = (
-  locale: Locale,
-  segments: Segment[],
-  depthM: number,
-) =>
-  segments.some(({kind, toM}) => kind === 'level' && toM === depthM)
-    ? locale.f.depth(depthM)
-    : stopName(locale, segments, depthM);
-
 /** Its true depth, on the stops of `units`. */
 export const lastStopName = (
   {f}: Locale,

@@ -1,6 +1,6 @@
 import type {Ref} from 'react';
 import {StyleSheet, type View} from 'react-native';
-import type {PlannedDive, Surfaced} from '../../engine';
+import {isDanger, type PlannedDive, type Surfaced} from '../../engine';
 import {isQuickPlan} from '../../models/quick-plan';
 import {useDivers} from '../../state/library';
 import {useOpenPlan} from '../../state/open-dive';
@@ -27,12 +27,15 @@ interface PlanProps {
 
 const NoStopVerdict = ({tripDive, plan}: PlanProps) => {
   const message = noStopMessage(useLocale(), useDivers(), tripDive, plan);
+  // Green must not pass for an all-clear.
+  const hasDanger = tripDive.results.some(({warnings}) =>
+    warnings.some(isDanger),
+  );
+  const good = hasDanger ? 'text' : 'good';
   return (
     message && (
       <>
-        <Text
-          kind="heading"
-          tone={message.kind === 'good' ? 'good' : 'caution'}>
+        <Text kind="heading" tone={message.kind === 'good' ? good : 'caution'}>
           {message.title}
         </Text>
         {tripDive.dive.levels.length > 1 && (

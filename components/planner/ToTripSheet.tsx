@@ -1,19 +1,25 @@
 import {useState} from 'react';
+import type {Dive} from '../../models/dive';
+import {NO_PROFILE_ID} from '../../models/diver';
 import {freeName} from '../../models/free-name';
 import {newId} from '../../models/ids';
 import {LIMITS} from '../../models/limits';
-import {type Trip, tripSchema} from '../../models/trip';
+import {withDiverId} from '../../models/team';
+import {isFull, type Trip, tripSchema} from '../../models/trip';
 import {addToTrip, startTripWith} from '../../state/edits/quick-plan';
 import {useTrips} from '../../state/library';
-import {useDiveIds, useDiveTrip, useDraft} from '../../state/open-dive';
+import {useDiveIds, useDiveTrip} from '../../state/open-dive';
 import {EditorSheet} from '../generic/EditorSheet';
 import {useLocale} from '../generic/locale';
+import {Overlay} from '../generic/Overlay';
 import {Picker} from '../generic/Picker';
 import {Text} from '../generic/Text';
 import {TextField} from '../generic/TextField';
 import {useForm} from '../generic/useForm';
 import {useSave} from '../generic/useSave';
 import {useRoutes} from '../routes';
+import {SaveToProfileSheet} from '../team/ProfileSheets';
+import {useEditing} from './editing';
 
 /** `next` goes on to a second dive. */
 export type Purpose = 'keep' | 'next';
@@ -23,13 +29,11 @@ interface Props {
   onClose(): void;
 }
 
-/** Copies the quick plan into a new or an existing trip, and opens that. */
-export const ToTripSheet = ({purpose, onClose}: Props) => {
+const TripChoice = ({dive, purpose, onClose}: Props & {dive: Dive}) => {
   const {t, f} = useLocale();
   const navigation = useRoutes();
   const trips = useTrips();
   const {nowMin = 0} = useDiveIds();
-  const dive = useDraft()?.dive;
   const standIn = useDiveTrip()?.trip;
   const {save, notice} = useSave();
   const [newTripId] = useState(newId);
@@ -37,7 +41,7 @@ export const ToTripSheet = ({purpose, onClose}: Props) => {
   const form = useForm(() => ({
     name: freeName(t('quickPlan.tripName', {day: f.shortDay(nowMin)}), trips),
   }));
-  if (!dive || !standIn) {
+  if (!standIn) {
     return null;
   }
   const chosen = trips.find(trip => trip.id === tripId);
@@ -46,7 +50,6 @@ export const ToTripSheet = ({purpose, onClose}: Props) => {
     id: newTripId,
     name: form.value.name.trim(),
   };
-  const isFull = (chosen?.diveIds.length ?? 0) >= LIMITS.divesInTrip;
 
   const openTrip = () => {
     onClose();
@@ -60,7 +63,7 @@ export const ToTripSheet = ({purpose, onClose}: Props) => {
     <EditorSheet
       title={t(purpose === 'next' ? 'quickPlan.next' : 'quickPlan.keep')}
       isEdited={form.isEdited}
-      canSave={chosen ? !isFull : tripSchema.safeParse(created).success}
+      canSave={chosen ? !isFull(chosen) : tripSchema.safeParse(created).success}
       saveLabel={chosen ? t('trip.addDive') : t('trips.create')}
       notice={notice}
       onSave={() =>
@@ -79,7 +82,7 @@ export const ToTripSheet = ({purpose, onClose}: Props) => {
           ]}
           value={tripId}
           error={
-            isFull
+            chosen && isFull(chosen)
               ? t('errors.tooManyDives', {most: LIMITS.divesInTrip})
               : undefined
           }
@@ -102,5 +105,32 @@ export const ToTripSheet = ({purpose, onClose}: Props) => {
           : t('quickPlan.intoNew', {time: f.clock(nowMin)})}
       </Text>
     </EditorSheet>
+  );
+};
+
+/** Copies the quick plan into a new or an existing trip, after asking for a profile if there is none. */
+export const ToTripSheet = (props: Props) => {
+  const {t} = useLocale();
+  const editing = useEditing();
+  if (!editing) {
+    return null;
+  }
+  const {dive, edit} = editing;
+  const unnamed = dive.team.find(kit => kit.diverId === NO_PROFILE_ID);
+  return (
+    <Overlay label={t('quickPlan.keep')}>
+      {unnamed ? (
+        <SaveToProfileSheet
+          kit={unnamed}
+          reason={t('quickPlan.needsProfile')}
+          onSaved={diverId =>
+            edit(each => withDiverId(each, NO_PROFILE_ID, diverId))
+          }
+          onClose={props.onClose}
+        />
+      ) : (
+        <TripChoice dive={dive} {...props} />
+      )}
+    </Overlay>
   );
 };

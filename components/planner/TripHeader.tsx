@@ -109,7 +109,7 @@ export const TripHeader = ({onStep}: Props) => {
       <TitleLine
         title={diveName(locale, {dive, index})}
         subtitle={
-          isTimed
+          isTimed && !previous
             ? `${position}${f.dot}${f.weekday(startMin)} ${f.clock(startMin)}`
             : position
         }

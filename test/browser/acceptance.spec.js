@@ -74,8 +74,7 @@ test('Altitude', async ({app}) => {
 test('Gas switch', async ({app}) => {
   await app.firstDive(45, 15);
   await app.tap('Add gas');
-  await app.choose('EAN50');
-  await app.tap('Save');
+  await app.tap(/^EAN50/);
   await app.runsFor(32);
   expect((await app.table()).slice(0, 2)).toEqual([
     '45 m – 15 Air',
@@ -85,7 +84,8 @@ test('Gas switch', async ({app}) => {
 
 test('Invalid mix', async ({app}) => {
   await app.firstDive(30, 20);
-  await app.tap('Add gas');
+  await app.tap(/^Bottom gas,/);
+  await app.tap('Edit mix and cylinder');
   await app.enter({'O₂': 60, He: 50});
   await expect(app.text('O₂ and He add up to more than 100 %.')).toHaveCount(2);
   await expect(app.field('O₂')).toHaveAttribute('aria-invalid', 'true');
@@ -112,22 +112,24 @@ test('Profile fill', async ({app}) => {
   await app.tap('Back');
   await app.createTrip();
   await app.tap('Add dive');
-  await app.sees('12 L · 200 bar');
+  await app.sees('Air 12 L');
 
   await app.pick('Diver', 'Buddy');
   await expect(app.field('GF low')).toHaveValue('45');
   await expect(app.field('GF high')).toHaveValue('85');
-  await expect(app.control('button', 'Bottom gas, EAN32')).toBeVisible();
+  await expect(app.control('button', /^Bottom gas, EAN32/)).toBeVisible();
   await expect(app.control('button', /^Deco gas, EAN50/)).toBeVisible();
-  await app.sees('15 L · 200 bar');
-  await app.lacks('12 L · 200 bar');
+  await app.sees('EAN32 15 L');
+  await app.lacks('12 L');
 });
 
 test('Gas warning', async ({app}) => {
   await app.firstDive(50, 25);
-  await app.tap(/^More options/);
+  await app.tap(/^Options/);
   await app.enter({'Bottom SAC': 25});
-  await app.tap('Bottom gas, Air');
+  await app.tap('Done');
+  await app.tap(/^Bottom gas, Air/);
+  await app.tap('Edit mix and cylinder');
   await app.pick('Cylinder', /^10 L/);
   await app.tap('Save');
   await app.sees('Not enough gas: Air');
@@ -185,7 +187,7 @@ test('Language', async ({app, page}) => {
   await app.tap('Back');
   await app.tap('Settings');
   await app.choose('日本語');
-  await app.sees(ja.settings.allDives);
+  await app.sees(ja.settings.newDives);
   await isJapanese();
   const back = ja.common.back;
   for (const name of [

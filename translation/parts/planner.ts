@@ -35,10 +35,7 @@ const en = {
     levelTime: 'Level {{number}} time',
     addLevel: 'Add a level',
     removeLevel: 'Remove level {{number}}',
-    gases: 'Gases',
     notes: 'Notes',
-    differs: 'Differs from the profile “{{name}}”',
-    refill: 'Use profile',
     saltAtAltitude: 'Salt water at {{elevation}}',
     useFresh: 'Use fresh',
     moveUp: 'Move up',
@@ -184,6 +181,8 @@ const en = {
       'This plan becomes the trip’s first dive, today at {{time}}. Later dives carry its tissue loading.',
     intoExisting:
       'It goes after the trip’s last dive, and is planned again on the earlier dives and the trip’s elevation of {{elevation}}.',
+    needsProfile:
+      'A trip follows each diver from dive to dive, so it needs a profile. This one starts from the plan on screen.',
   },
   levels: {
     title: 'Levels',
@@ -233,7 +232,7 @@ const en = {
   },
   noStop: {
     title: 'No-stop table',
-    head: 'No-stop limit, min',
+    head: 'No-stop, min',
     tissues: 'Tissues',
     clean: 'Clean tissues',
     after: 'After dive',
@@ -279,10 +278,7 @@ const fr: typeof en = {
     levelTime: 'Durée niveau {{number}}',
     addLevel: 'Ajouter un niveau',
     removeLevel: 'Retirer le niveau {{number}}',
-    gases: 'Gaz',
     notes: 'Notes',
-    differs: 'Diffère du profil «\u00a0{{name}}\u00a0»',
-    refill: 'Réappliquer',
     saltAtAltitude: 'Eau de mer à {{elevation}}',
     useFresh: 'Passer en eau douce',
     moveUp: 'Déplacer vers le haut',
@@ -432,6 +428,8 @@ const fr: typeof en = {
       'Ce plan devient la première plongée du voyage, aujourd’hui à {{time}}. Les suivantes tiennent compte de sa charge des tissus.',
     intoExisting:
       'Elle se place après la dernière plongée du voyage et sera replanifiée selon les plongées précédentes et l’altitude du voyage, {{elevation}}.',
+    needsProfile:
+      'Un voyage suit chaque plongeur d’une plongée à l’autre et demande donc un profil. Celui-ci reprend le plan affiché.',
   },
   levels: {
     title: 'Niveaux',
@@ -527,10 +525,7 @@ const de: typeof en = {
     levelTime: 'Zeit Level {{number}}',
     addLevel: 'Level hinzufügen',
     removeLevel: 'Level {{number}} entfernen',
-    gases: 'Gase',
     notes: 'Notizen',
-    differs: 'Weicht vom Profil „{{name}}“ ab',
-    refill: 'Profil laden',
     saltAtAltitude: 'Salzwasser auf {{elevation}}',
     useFresh: 'Zu Süßwasser',
     moveUp: 'Nach oben',
@@ -679,6 +674,8 @@ const de: typeof en = {
       'Dieser Plan wird der erste Tauchgang der Reise, heute um {{time}}. Spätere übernehmen seine Gewebesättigung.',
     intoExisting:
       'Er kommt hinter den letzten Tauchgang der Reise und wird mit den früheren Tauchgängen und ihrer Höhe von {{elevation}} neu geplant.',
+    needsProfile:
+      'Eine Reise begleitet jeden Taucher von Tauchgang zu Tauchgang und braucht dafür ein Profil. Dieses übernimmt den angezeigten Plan.',
   },
   levels: {
     title: 'Level',
@@ -776,10 +773,7 @@ const es: typeof en = {
     levelTime: 'Tiempo del nivel {{number}}',
     addLevel: 'Añadir un nivel',
     removeLevel: 'Quitar el nivel {{number}}',
-    gases: 'Gases',
     notes: 'Notas',
-    differs: 'Difiere del perfil «{{name}}»',
-    refill: 'Aplicar perfil',
     saltAtAltitude: 'Agua salada a {{elevation}}',
     useFresh: 'Usar agua dulce',
     moveUp: 'Mover arriba',
@@ -928,6 +922,8 @@ const es: typeof en = {
       'Este plan será la primera inmersión del viaje, hoy a las {{time}}. Las siguientes arrastran su carga de los tejidos.',
     intoExisting:
       'Va tras la última inmersión del viaje y se planifica de nuevo con las anteriores y la altitud del viaje, {{elevation}}.',
+    needsProfile:
+      'Un viaje sigue a cada buceador de una inmersión a otra, así que necesita un perfil. Este parte del plan en pantalla.',
   },
   levels: {
     title: 'Niveles',
@@ -1024,10 +1020,7 @@ const it: typeof en = {
     levelTime: 'Tempo livello {{number}}',
     addLevel: 'Aggiungi un livello',
     removeLevel: 'Rimuovi il livello {{number}}',
-    gases: 'Gas',
     notes: 'Note',
-    differs: 'Differisce dal profilo «{{name}}»',
-    refill: 'Riapplica',
     saltAtAltitude: 'Acqua salata a {{elevation}}',
     useFresh: 'Usa acqua dolce',
     moveUp: 'Sposta su',
@@ -1177,6 +1170,8 @@ const it: typeof en = {
       'Questo piano diventa la prima immersione del viaggio, oggi alle {{time}}. Le successive ne ereditano il carico dei tessuti.',
     intoExisting:
       'Va dopo l’ultima immersione del viaggio ed è ripianificata con le precedenti e con la quota del viaggio, {{elevation}}.',
+    needsProfile:
+      'Un viaggio segue ogni subacqueo da un’immersione all’altra, quindi richiede un profilo. Questo parte dal piano sullo schermo.',
   },
   levels: {
     title: 'Livelli',
@@ -1271,10 +1266,7 @@ const ja: WithoutSingulars<typeof en> = {
     levelTime: 'レベル{{number}}の時間',
     addLevel: 'レベルを追加',
     removeLevel: 'レベル{{number}}を削除',
-    gases: 'ガス',
     notes: 'メモ',
-    differs: 'プロフィール「{{name}}」と異なります',
-    refill: '再適用',
     saltAtAltitude: '標高{{elevation}}で海水の設定です',
     useFresh: '淡水にする',
     moveUp: '上へ移動',
@@ -1400,7 +1392,7 @@ const ja: WithoutSingulars<typeof en> = {
     title: 'クイックプラン',
     noTrip: 'ツアーの作成は不要です',
     site: '潜水地',
-    seaLevel: '海面',
+    seaLevel: '海抜ゼロ',
     noEarlier: '直近のダイブなしと想定',
     counts_other: '先行ダイブ{{count}}本を計算に含みます（{{time}}終了）',
     leavesOut_other: '先行ダイブ{{count}}本を除外しています',
@@ -1416,6 +1408,8 @@ const ja: WithoutSingulars<typeof en> = {
       'このプランが今日{{time}}開始の1本目になります。以降のダイブは、その組織のガス蓄積を引き継ぎます。',
     intoExisting:
       'ツアーの最後に追加し、先行ダイブとツアーの標高{{elevation}}で計算し直します。',
+    needsProfile:
+      'ツアーはダイバーごとにダイブを引き継ぐため、プロフィールが必要です。表示中のプランをもとに作成します。',
   },
   levels: {
     title: 'レベル',
@@ -1466,7 +1460,7 @@ const ja: WithoutSingulars<typeof en> = {
   },
   noStop: {
     title: '無減圧限界表',
-    head: '無減圧限界（分）',
+    head: '限界（分）',
     tissues: '組織の状態',
     clean: '残留ガスなし',
     after: '直前のダイブ',

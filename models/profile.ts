@@ -25,6 +25,12 @@ export const profileOf = (diver: DiverProfile, gases: GasMix[]): Profile => ({
 export const defaultMix = (mixes: GasMix[]) =>
   mixes.find(mix => mix.role === 'bottom');
 
+/** A bottom mix that is first is the default. */
+export const withFirst = (mixes: GasMix[], id: string | undefined) => [
+  ...mixes.filter(mix => mix.id === id),
+  ...mixes.filter(mix => mix.id !== id),
+];
+
 /** The back gas, and then its stages. */
 export const bottomCylinders = ({diver, mixes}: Profile): Cylinder[] => [
   diver.cylinder,

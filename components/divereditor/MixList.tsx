@@ -1,7 +1,12 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import type {GasMix} from '../../models/gas';
-import {bottomCylinders, defaultMix, type Profile} from '../../models/profile';
+import {
+  bottomCylinders,
+  defaultMix,
+  type Profile,
+  withFirst,
+} from '../../models/profile';
 import {carry} from '../../models/profile-fill';
 import {GasRow} from '../gas/GasRow';
 import {LinkButton} from '../generic/Button';
@@ -10,7 +15,7 @@ import {Overlay} from '../generic/Overlay';
 import {Picker} from '../generic/Picker';
 import {Text} from '../generic/Text';
 import {gasName, roleName} from '../plan/gas-names';
-import {MixSheets, withFirst} from './MixSheets';
+import {MixSheets} from './MixSheets';
 
 interface Props {
   profile: Profile;

@@ -11,23 +11,21 @@ import {
   withMix,
 } from '../../models/gas';
 import {bottomOffers} from '../../models/mix-offers';
-import {asProfileMix, defaultMix, type Profile} from '../../models/profile';
+import {
+  asProfileMix,
+  defaultMix,
+  type Profile,
+  withFirst,
+} from '../../models/profile';
 import {carry} from '../../models/profile-fill';
 import {AIR, smallStage} from '../../models/standards';
 import {useSettings} from '../../state/library';
 import {AddGasSheet} from '../gas/AddGasSheet';
 import type {GasSetting} from '../gas/gas-setting';
 import {GasSheet} from '../gas/GasSheet';
-import {Button} from '../generic/Button';
 import {useLocale} from '../generic/locale';
-import {Sheet} from '../generic/Sheet';
-import {Text} from '../generic/Text';
-import {fractionsName, roleName} from '../plan/gas-names';
-
-export const withFirst = (mixes: GasMix[], id: string) => [
-  ...mixes.filter(mix => mix.id === id),
-  ...mixes.filter(mix => mix.id !== id),
-];
+import {roleName} from '../plan/gas-names';
+import {DefaultMixSheet} from './DefaultMixSheet';
 
 interface Props {
   profile: Profile;
@@ -41,7 +39,7 @@ interface Props {
 export const MixSheets = ({profile, firstStep, onChange, onClose}: Props) => {
   const {diver, mixes} = profile;
   const locale = useLocale();
-  const {t, f} = locale;
+  const {f} = locale;
   const options = defaultOptions(useSettings());
   const [step, setStep] = useState(firstStep);
   const [newBottom, setNewBottom] = useState<GasMix>();
@@ -61,37 +59,24 @@ export const MixSheets = ({profile, firstStep, onChange, onClose}: Props) => {
   const hostOf = (gas: Mix & {id: string}) =>
     deco.find(mix => mix.id !== gas.id && isSameMix(mix, gas));
   const store = (mix: GasMix) => {
-    const isDeco = mix.role === 'deco';
-    const isNewBottom = !isDeco && bottoms.every(({id}) => id !== mix.id);
-    const listed = withGasListed(mixes, mix, isDeco ? hostOf(mix) : undefined);
-    onChange(bottom ? withFirst(listed, bottom.id) : listed);
-    bottom && isNewBottom ? setNewBottom(mix) : onClose();
+    const isNewBottom =
+      mix.role === 'bottom' && bottoms.every(({id}) => id !== mix.id);
+    const same = isNewBottom
+      ? bottoms.find(each => isSameMix(each, mix))
+      : undefined;
+    const host = mix.role === 'deco' ? hostOf(mix) : same;
+    onChange(withFirst(withGasListed(mixes, mix, host), bottom?.id));
+    isNewBottom && same !== bottom ? setNewBottom(same ?? mix) : onClose();
   };
 
   if (newBottom && bottom) {
-    const gas = fractionsName(locale, newBottom);
     return (
-      <Sheet
-        title={t('divers.startOn', {gas})}
+      <DefaultMixSheet
+        current={bottom}
+        added={newBottom}
+        onUse={() => onChange(withFirst(mixes, newBottom.id))}
         onClose={onClose}
-        footer={
-          <>
-            <Button
-              label={t('divers.keepGas', {gas: fractionsName(locale, bottom)})}
-              onPress={onClose}
-            />
-            <Button
-              look="primary"
-              label={t('common.use', {value: gas})}
-              onPress={() => {
-                onClose();
-                onChange(withFirst(mixes, newBottom.id));
-              }}
-            />
-          </>
-        }>
-        <Text>{t('divers.startOnText')}</Text>
-      </Sheet>
+      />
     );
   }
   if (step === 'add') {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {type PropsWithChildren, useState} from 'react';
 import {View} from 'react-native';
 import {onLoop, onOpenCircuit} from '../../models/circuit';
 import {type Profile, profileWithKit} from '../../models/profile';
@@ -12,7 +12,6 @@ import {
 } from '../gas/LoopFields';
 import {Check} from '../generic/Choice';
 import {useLocale} from '../generic/locale';
-import {useTapGuard} from '../generic/TapGuard';
 import {Text} from '../generic/Text';
 
 interface Props {
@@ -20,13 +19,19 @@ interface Props {
   onChange(profile: Profile): void;
 }
 
-/** One tick box for an open-circuit diver. Ticking and unticking it loses nothing. */
-export const RebreatherSection = ({profile, onChange}: Props) => {
+/**
+ * Stands around the cylinders and mixes. For an open-circuit diver it is one tick
+ * box, and ticking and unticking that loses nothing.
+ */
+export const RebreatherSection = ({
+  profile,
+  onChange,
+  children,
+}: PropsWithChildren<Props>) => {
   const {t, f} = useLocale();
   const {diver} = profile;
   const {rebreather} = diver;
   const [before, setBefore] = useState<Profile>();
-  useTapGuard(rebreather === null);
 
   const toggle = () => {
     const kit = kitOf(profile);
@@ -68,6 +73,12 @@ export const RebreatherSection = ({profile, onChange}: Props) => {
               onChange={change}
             />
           </View>
+          <Text kind="heading">{t('loop.diluentCylinder')}</Text>
+        </>
+      )}
+      {children}
+      {rebreather && (
+        <>
           <Text kind="heading">{t('loop.bailout')}</Text>
           <BailoutFields
             value={rebreather}

@@ -113,23 +113,21 @@ export const DiverEditorScreen = ({
         <GradientFields value={diver} onChange={changeDiver} />
         <GradientPairs value={diver} onChange={changeDiver} />
         <SacFields value={diver} onChange={changeDiver} />
+        <RebreatherSection profile={profile} onChange={change}>
+          <CylinderList
+            cylinders={bottomCylinders(profile).map(filled)}
+            isBottomGas={!diver.rebreather}
+            asksFill={false}
+            onChange={cylinders =>
+              change(withBottomCylinders(profile, cylinders.map(unfilled)))
+            }
+          />
+          <MixList
+            profile={profile}
+            onChange={next => change(withMixes(profile, next))}
+          />
+        </RebreatherSection>
         <EndLimitField value={diver} onChange={changeDiver} />
-        {diver.rebreather && (
-          <Text kind="heading">{t('loop.diluentCylinder')}</Text>
-        )}
-        <CylinderList
-          cylinders={bottomCylinders(profile).map(filled)}
-          isBottomGas={!diver.rebreather}
-          asksFill={false}
-          onChange={cylinders =>
-            change(withBottomCylinders(profile, cylinders.map(unfilled)))
-          }
-        />
-        <MixList
-          profile={profile}
-          onChange={next => change(withMixes(profile, next))}
-        />
-        <RebreatherSection profile={profile} onChange={change} />
         <Terms />
       </FormScroll>
       <LeaveSheet

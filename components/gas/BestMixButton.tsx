@@ -1,7 +1,7 @@
 import {bestMix} from '../../engine';
 import type {Mix} from '../../models/gas';
 import {isInRange, RANGES} from '../../models/limits';
-import {Button} from '../generic/Button';
+import {Chip} from '../generic/Chip';
 import {useLocale} from '../generic/locale';
 import {fractionsName} from '../plan/gas-names';
 import type {GasSetting} from './gas-setting';
@@ -20,7 +20,8 @@ export const BestMixButton = ({setting, limitBar, onChoose}: Props) => {
   }
   const best = bestMix(water, depthM, limitBar, maxEndM);
   return (
-    <Button
+    <Chip
+      icon="star"
       label={locale.t('gas.best', {
         depth: locale.f.depth(depthM),
         mix: fractionsName(locale, best),

@@ -5,14 +5,14 @@ import {isInRange, RANGES} from '../../models/limits';
 import {faultsOf, type Rebreather} from '../../models/rebreather';
 import {LinkButton} from '../generic/Button';
 import {EditorSheet} from '../generic/EditorSheet';
-import {Pair} from '../generic/Figures';
+import {Field} from '../generic/Field';
 import {useLocale} from '../generic/locale';
 import {useForm} from '../generic/useForm';
-import {gasAndSize} from '../plan/gas-names';
 import {CylinderFold} from './CylinderFold';
 import {CylinderList} from './CylinderList';
 import {gasNotice} from './gas-notice';
 import type {GasSetting} from './gas-setting';
+import {GasPairs} from './GasPairs';
 import {LoopSupplyFolds, SetpointFields} from './LoopFields';
 import {MixFields} from './MixFields';
 import {MixFigures} from './MixFigures';
@@ -73,10 +73,9 @@ export const LoopSheet = ({
         setting={setting}
       />
       {bailoutFor && isValidMix(diluent) && (
-        <Pair
-          label={t('loop.bailout')}
-          value={bailout.map(gas => gasAndSize(locale, gas)).join(', ')}
-        />
+        <Field isGroup label={t('loop.bailout')}>
+          <GasPairs gases={bailout} />
+        </Field>
       )}
       <SetpointFields value={rebreather} onChange={changeLoop} />
       <View>

@@ -2,7 +2,6 @@ import {lastLevelIndex, type Segment, switchesOf} from '../../engine';
 import type {Kit} from '../../models/kit';
 import type {Locale} from '../generic/locale';
 import {gasName, gasTone} from './gas-names';
-import {stopName} from './names';
 
 /** Each carried gas, with the depth at which this plan first switches to it. */
 export const gasLabels = (locale: Locale, kit: Kit, segments: Segment[]) => {
@@ -13,13 +12,11 @@ export const gasLabels = (locale: Locale, kit: Kit, segments: Segment[]) => {
     const at = switches.find(each => each.gas.id === gas.id);
     const parts = [
       gasName(locale, gas),
-      at && (index > 0 || !isFirst) && stopName(locale, segments, at.fromM),
+      at && (index > 0 || !isFirst) && f.stopDepth(at.fromM),
       index > 0 &&
         isFirst &&
         t('gas.travelTo', {
-          depth: stopName(
-            locale,
-            segments,
+          depth: f.stopDepth(
             (switches[0] ?? segments[lastLevelIndex(segments)]).fromM,
           ),
         }),

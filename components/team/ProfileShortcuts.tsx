@@ -4,6 +4,7 @@ import {hasMoreThanProfile} from '../../models/profile';
 import {refilledKit} from '../../models/refill';
 import {hasMixesOf} from '../../models/same-mixes';
 import {withDiverId} from '../../models/team';
+import {layout} from '../../stylesheets/layout';
 import {LinkButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
@@ -24,6 +25,7 @@ const Shortcuts = (editing: Editing) => {
     ? refilledKit(kit, profile.diver, profile.mixes)
     : kit;
   const differs = refilled !== kit;
+  const isUnread = Object.values(kit).some(Number.isNaN);
 
   return (
     <View>
@@ -35,25 +37,28 @@ const Shortcuts = (editing: Editing) => {
         />
       )}
       {differs && (
-        <>
-          <Text kind="small" tone="muted">
-            {t('refill.differs', {name})}
-          </Text>
+        <Text kind="small" tone="muted">
+          {t('refill.differs', {name})}
+        </Text>
+      )}
+      <View style={[layout.pairs, layout.spread]}>
+        {differs && (
           <LinkButton
             icon="undo"
             label={t('refill.use')}
+            disabled={isUnread}
             onPress={() => setOpen('use')}
           />
-        </>
-      )}
-      {(!profile || differs || hasMoreThanProfile(kit, profile)) && (
-        <LinkButton
-          icon="diver"
-          label={t('refill.save')}
-          disabled={!editing.isValid}
-          onPress={() => setOpen('save')}
-        />
-      )}
+        )}
+        {(!profile || differs || hasMoreThanProfile(kit, profile)) && (
+          <LinkButton
+            icon="diver"
+            label={t('refill.save')}
+            disabled={!editing.isValid}
+            onPress={() => setOpen('save')}
+          />
+        )}
+      </View>
       {open === 'use' && (
         <UseProfileSheet
           kit={kit}

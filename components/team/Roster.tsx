@@ -1,69 +1,16 @@
-import type {PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {CylinderPicture} from '../../assets/CylinderPicture';
+import {View} from 'react-native';
 import type {OffTeam} from '../../models/dive';
-import type {Kit} from '../../models/kit';
 import {LIMITS} from '../../models/limits';
 import {kitFromProfile} from '../../models/profile-fill';
 import {hasMixesOf} from '../../models/same-mixes';
 import {withBuddy, withLead, withPart} from '../../models/team';
 import {useDivers, useGases} from '../../state/library';
-import {layout, useRules} from '../../stylesheets/layout';
-import {GAP} from '../../stylesheets/metrics';
 import {TextButton} from '../generic/Button';
-import {Tag} from '../generic/Chip';
 import {useLocale} from '../generic/locale';
-import {Text} from '../generic/Text';
-import {gasAndSize} from '../plan/gas-names';
-import {diverName, gradientsName} from '../plan/names';
+import {diverName} from '../plan/names';
 import type {Editing} from '../planner/editing';
+import {DiverRow} from './DiverRow';
 import {useSameMixes} from './useSameMixes';
-
-interface RowProps {
-  name: string;
-  tag?: string;
-  /** For someone on the team. */
-  kit?: Kit;
-}
-
-/** Its children are the words to tap. */
-const DiverRow = ({name, tag, kit, children}: PropsWithChildren<RowProps>) => {
-  const locale = useLocale();
-  const {t} = locale;
-  const rules = useRules();
-  const cylinder = kit?.gases[0].cylinders[0];
-  return (
-    <View style={[styles.row, rules.below]}>
-      {cylinder && (
-        <CylinderPicture
-          tone="label"
-          volumeL={cylinder.volumeL}
-          rig={cylinder.rig}
-        />
-      )}
-      <View style={layout.fill}>
-        <View style={layout.wrap}>
-          <Text bold style={layout.shrink}>
-            {name}
-          </Text>
-          {tag !== undefined && <Tag label={tag} />}
-          {kit?.rebreather && <Tag label={t('loop.title')} />}
-          {kit && (
-            <Text kind="small" tone="muted">
-              {`${t('plan.gf')} ${gradientsName(kit)}`}
-            </Text>
-          )}
-        </View>
-        {kit && (
-          <Text kind="small">
-            {kit.gases.map(gas => gasAndSize(locale, gas)).join(', ')}
-          </Text>
-        )}
-        <View style={styles.actions}>{children}</View>
-      </View>
-    </View>
-  );
-};
 
 /** Those on the dive, and then those who sit it out. */
 export const Roster = (editing: Editing) => {
@@ -130,8 +77,3 @@ export const Roster = (editing: Editing) => {
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: GAP, minHeight: 74, paddingTop: 8},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 20},
-});

@@ -1,4 +1,4 @@
-import {type CarriedCylinder, startBarOf} from '../../models/gas';
+import type {CarriedCylinder, CarriedGas} from '../../models/gas';
 import type {Kit} from '../../models/kit';
 import type {Rebreather} from '../../models/rebreather';
 import type {LabelledText} from '../generic/Figures';
@@ -37,46 +37,52 @@ const loopFacts = (locale: Locale, loop: Rebreather): LabelledText[] => {
   ];
 };
 
-/** All that a kit holds, each fact under a label of its own. */
-const factsOf = (locale: Locale, kit: Kit): LabelledText[] => {
+const gasFacts = (locale: Locale, gas: CarriedGas): LabelledText[] => {
+  const {t, f} = locale;
+  const pressures = (barOf: (cylinder: CarriedCylinder) => number | null) =>
+    gas.cylinders
+      .flatMap(each => barOf(each) ?? [])
+      .map(f.pressure)
+      .join(' + ');
+  return [
+    [t('cylinder.workingPressure'), pressures(each => each.workingPressureBar)],
+    [t('cylinder.startPressure'), pressures(each => each.startPressureBar)],
+    [t('cylinder.reserve'), pressures(each => each.reserveBar)],
+    [
+      t('gas.switchDepth'),
+      gas.switchDepthM ? f.depth(gas.switchDepthM) : t('gas.deepestAllowed'),
+    ],
+  ];
+};
+
+/** All that a kit holds, each fact under a label of its own. `isLoop` chooses the labels. */
+const factsOf = (locale: Locale, kit: Kit, isLoop: boolean) => {
   const {t, f} = locale;
   const {gases, rebreather} = kit;
   const none = t('refill.none');
-  const listed = (some: Kit['gases']) =>
+  const listed = (some: CarriedGas[]) =>
     some.map(gas => gasAndSize(locale, gas)).join(', ') || none;
   const travel = gases.find(gas => gas.isTravel);
-
-  const gasFacts = gases.flatMap((gas, index): LabelledText[] => {
-    const of =
-      (index ? fractionsName(locale, gas) : t('gas.bottomGas')) + f.dot;
-    const pressures = (barOf: (cylinder: CarriedCylinder) => number) =>
-      gas.cylinders.map(each => f.pressure(barOf(each))).join(' + ');
-    return [
-      [of + t('cylinder.startPressure'), pressures(startBarOf)],
-      [
-        of + t('cylinder.workingPressure'),
-        pressures(each => each.workingPressureBar),
-      ],
-      [of + t('cylinder.reserve'), pressures(each => each.reserveBar)],
-      [
-        of + t('gas.switchDepth'),
-        gas.switchDepthM ? f.depth(gas.switchDepthM) : t('gas.deepestAllowed'),
-      ],
-    ];
-  });
-
-  return [
+  const bottom = roleName(locale, 'bottom', isLoop);
+  return new Map([
     [t('plan.gf'), gradientsName(kit)],
     [t('fields.sacBottom'), f.amount('sac', kit.sacBottom)],
     [t('fields.sacDeco'), f.amount('sac', kit.sacDeco)],
     [t('divers.ownEndLimit'), kit.maxEndM ? f.depth(kit.maxEndM) : none],
     [t('loop.title'), rebreather ? setpointsName(locale, rebreather) : none],
-    [t('gas.bottomGas'), listed(gases.slice(0, 1))],
-    [t('gas.decoGas'), listed(gases.slice(1))],
+    [bottom, listed(gases.slice(0, 1))],
+    [roleName(locale, 'deco', isLoop), listed(gases.slice(1))],
     [t('gas.travelGas'), travel ? fractionsName(locale, travel) : none],
-    ...gasFacts,
+    ...gases.flatMap((gas, index) =>
+      gasFacts(locale, gas).map(
+        ([label, value]): LabelledText => [
+          (index ? fractionsName(locale, gas) : bottom) + f.dot + label,
+          value,
+        ],
+      ),
+    ),
     ...(rebreather ? loopFacts(locale, rebreather) : []),
-  ];
+  ]);
 };
 
 export interface KitChange {
@@ -91,15 +97,10 @@ export const kitChanges = (
   before: Kit,
   after: Kit,
 ): KitChange[] => {
-  const {t} = locale;
-  const was = new Map(factsOf(locale, before));
   const isLoop = after.rebreather !== null;
-  const worded = (label: string) =>
-    label
-      .replace(t('gas.bottomGas'), roleName(locale, 'bottom', isLoop))
-      .replace(t('gas.decoGas'), roleName(locale, 'deco', isLoop));
-  return [...new Map(factsOf(locale, after))].flatMap(([label, to]) => {
-    const from = was.get(label) ?? to;
-    return from === to ? [] : {label: worded(label), from, to};
+  const was = factsOf(locale, before, isLoop);
+  return [...factsOf(locale, after, isLoop)].flatMap(([label, to]) => {
+    const from = was.get(label);
+    return from && to && from !== to ? {label, from, to} : [];
   });
 };

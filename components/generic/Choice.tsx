@@ -60,22 +60,25 @@ export const Choice = <T extends string | number>({
 
 interface CheckProps {
   label: string;
+  /** Must name the box if its label is empty. */
+  spoken?: string;
   value: boolean;
   onChange(value: boolean): void;
 }
 
-export const Check = ({label, value, onChange}: CheckProps) => {
+export const Check = ({label, spoken, value, onChange}: CheckProps) => {
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-checked={value}
+      aria-label={spoken}
       style={styles.check}
       onPress={() => onChange(!value)}>
       <View style={[styles.tickBox, value && styles.chosen]}>
         {value && <Icon name="check" tone="onBrand" size={18} />}
       </View>
-      <Text style={layout.fill}>{label}</Text>
+      {label !== '' && <Text style={layout.fill}>{label}</Text>}
     </Touchable>
   );
 };
@@ -95,7 +98,9 @@ const useStyles = themedStyles(colors => ({
   check: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 10,
+    minWidth: TARGET,
     minHeight: TARGET,
   },
   tickBox: {

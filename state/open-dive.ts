@@ -72,7 +72,6 @@ export const useEarlierDives = () => {
 
 /** A trip's dive that has unsaved edits, whichever screen is open. */
 export const useUnsaved = () => useRecoilValue(unsavedState);
-export const useUnsavedDive = () => useUnsaved()?.dive;
 export const resumeEdits = (set: SetRecoilState, {ids, dive}: UnsavedDive) =>
   set(editsState, [{ids, dive}]);
 

@@ -15,7 +15,9 @@ const Quantity = ({text, isStop}: {text: string; isStop: boolean}) => {
   const {number, unit} = partsOf(text);
   return isStop ? (
     <>
-      <Text bold>{number}</Text>
+      <Text bold style={styles.tight}>
+        {number}
+      </Text>
       {UNIT_SPACE + unit}
     </>
   ) : (
@@ -37,7 +39,7 @@ const StopRow = memo(
         <Cell flex={WIDTHS[1]} tone={ink} style={styles.stop}>
           <Quantity text={stop} isStop={isStop} />
         </Cell>
-        <Cell flex={WIDTHS[2]} tone={ink}>
+        <Cell flex={WIDTHS[2]} tone={ink} style={styles.tight}>
           {runTime}
         </Cell>
         {isSwitch ? (
@@ -45,7 +47,7 @@ const StopRow = memo(
             <Tag label={gas} tone={tone} />
           </View>
         ) : (
-          <Cell flex={WIDTHS[3]} tone={ink}>
+          <Cell flex={WIDTHS[3]} tone={ink} style={styles.tight}>
             {gas}
           </Cell>
         )}
@@ -75,9 +77,13 @@ export const StopTable = ({segments}: {segments: Segment[]}) => {
   );
 };
 
+/** Lets six stops fit under the inputs. */
+const TIGHT = {lineHeight: 20};
+
 const styles = StyleSheet.create({
+  tight: TIGHT,
   // These two overlap, since no row has both a long word and a long stop.
-  depth: {flexBasis: 16, marginRight: -16},
-  stop: {flexBasis: 16, marginLeft: -16},
+  depth: {...TIGHT, flexBasis: 16, marginRight: -16},
+  stop: {...TIGHT, flexBasis: 16, marginLeft: -16},
   switch: {flex: WIDTHS[3], alignItems: 'flex-end'},
 });

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {defaultOptions, type DiveOptions} from '../../models/dive-options';
 import type {Kit} from '../../models/kit';
 import type {Level} from '../../models/levels';
@@ -81,23 +81,31 @@ export const OpenerLine = ({onOpen}: {onOpen(sheet: SheetName): void}) => {
   const locale = useLocale();
   const {t, f} = locale;
   const rules = useRules();
+  const {fontScale} = useWindowDimensions();
   const editing = useEditing();
   const elevationM = useDiveTrip()?.trip.elevationM ?? 0;
   if (!editing) {
     return null;
   }
   const {dive, kit, changeOptions} = editing;
+  const levels = levelsText(locale, dive.levels, kit);
+  // Otherwise long options take a second line of text, which fits the same height.
+  const isCrowded = fontScale > 1 || levels !== '1';
   const isSaltLake =
     elevationM > ALTITUDE_FROM_M && dive.options.waterType === 'salt';
   return (
     <View style={[styles.block, rules.below]}>
-      <View style={styles.line}>
-        <Opener
-          label={t('levels.title')}
-          value={levelsText(locale, dive.levels, kit)}
-          onPress={() => onOpen('levels')}
-        />
-        <TeamOpener />
+      <View style={[styles.line, isCrowded && styles.wrapping]}>
+        <View style={styles.levels}>
+          <Opener
+            label={t('levels.title')}
+            value={levels}
+            onPress={() => onOpen('levels')}
+          />
+        </View>
+        <View>
+          <TeamOpener />
+        </View>
         <OptionsOpener
           options={dive.options}
           diverId={kit.diverId}
@@ -126,9 +134,12 @@ const styles = StyleSheet.create({
   block: {marginHorizontal: -GUTTER, paddingHorizontal: GUTTER},
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 8,
+    columnGap: 10,
+    alignItems: 'center',
+    marginBottom: -4,
   },
+  wrapping: {flexWrap: 'wrap'},
+  levels: {maxWidth: '100%'},
   aside: {paddingVertical: GAP},
 });

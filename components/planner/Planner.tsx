@@ -145,5 +145,5 @@ export const Planner = ({
 
 const styles = StyleSheet.create({
   header: {gap: 4, paddingTop: 4},
-  body: {gap: 8},
+  body: {gap: 6},
 });

@@ -5,6 +5,7 @@ import {isQuickPlan} from '../../models/quick-plan';
 import {useDivers} from '../../state/library';
 import {useOpenPlan} from '../../state/open-dive';
 import {ReadableChart} from '../chart/ReadableChart';
+import {DivedNote} from '../dived/DivedNote';
 import {KeepHeight} from '../generic/KeepHeight';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
@@ -17,7 +18,7 @@ import {FaultNote} from './FaultNote';
 import {History} from './History';
 import {LaterDives} from './LaterDives';
 
-const CHART_HEIGHT = 104;
+const CHART_HEIGHT = 98;
 
 interface PlanProps {
   tripDive: PlannedDive;
@@ -75,6 +76,7 @@ export const Results = ({member, warningsRef, onShowFault}: Props) => {
   const isNoStop = shown?.plan.kind === 'noStop';
   return (
     <KeepHeight isWaiting={false} style={styles.results}>
+      <DivedNote tripDive={tripDive} member={member} />
       {isNoStop && <NoStopVerdict {...shown} />}
       {shown && <PlanTotals plan={shown.plan} />}
       {shown && <ReadableChart {...shown} height={CHART_HEIGHT} />}

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../assets/icons';
 import {partsOf} from '../../format';
 import {useDivers} from '../../state/library';
 import {usePlannedDive} from '../../state/open-dive';
 import {layout} from '../../stylesheets/layout';
 import {useLocale} from '../generic/locale';
-import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {type StatusText, statusText} from './status-text';
 
@@ -20,14 +20,18 @@ export const Status = ({figure, meaning, kind, title}: StatusText) => {
         <Text kind="figure">{number}</Text>
         {` ${unit} ${meaning}`}
       </Text>
-      <View style={layout.shrink}>
-        <Flag kind={kind} title={title} />
+      <View style={statusStyles.verdict}>
+        <Icon name={kind === 'good' ? 'check' : kind} tone={kind} size={16} />
+        <Text kind="caption" bold tone={kind} style={layout.shrink}>
+          {title}
+        </Text>
       </View>
     </>
   );
 };
 
 export const statusStyles = StyleSheet.create({
+  verdict: {flexDirection: 'row', gap: 4},
   status: {
     flexGrow: 8,
     flexShrink: 1,

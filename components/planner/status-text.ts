@@ -1,7 +1,6 @@
 import {type PlannedDive, planOf, type Warning} from '../../engine';
 import type {DiverProfile} from '../../models/diver';
 import type {Locale} from '../generic/locale';
-import type {Message} from '../generic/Note';
 import {limitFigure} from '../plan/plan-text';
 import {groupWarnings, wordGroup} from '../plan/team-warnings';
 
@@ -22,7 +21,7 @@ const rankOf = ({warning}: {warning: Warning}) =>
   WORST_FIRST.indexOf(warning.code) + 1 || WORST_FIRST.length + 1;
 
 interface Verdict {
-  kind: Message['kind'];
+  kind: 'danger' | 'caution' | 'good';
   title: string;
   /** How many there are of its kind, in words. */
   count?: string;

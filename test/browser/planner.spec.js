@@ -89,11 +89,13 @@ test('no frame of a burst of edits shows the table of another', async ({
   const frames = await app.field('Bottom time').evaluate(async input => {
     const shown = [];
     for (const minutes of ['30', '17', '25', '20']) {
-      input.select();
       input.focus();
+      input.select();
       document.execCommand('insertText', false, minutes);
       await new Promise(requestAnimationFrame);
-      const [, level] = document.querySelectorAll('[role=table] [role=row]');
+      const [, level] = document.querySelectorAll(
+        '[aria-label="Stop table"] [role=row]',
+      );
       shown.push(level.children[2].textContent);
     }
     return shown;
@@ -225,7 +227,7 @@ test('leaving offers to keep a draft, to discard or to save', async ({app}) => {
   await app.tap('Keep draft');
   await expect(app.row('Dive 1')).toContainText('Draft');
   await app.tap('Add dive');
-  await app.sees('without earlier dives');
+  await app.sees('Dive 2 of 2');
   await app.tap('Previous dive');
   await app.tap('Discard');
   await app.tap(/Dive 1 of 1/);

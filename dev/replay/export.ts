@@ -4,6 +4,7 @@ import {
   type ExportFormat,
   type ExportTrip,
 } from '../../services/export-service';
+import {finish} from './finish';
 import {REPLAY_TEAM, type ReplayTrip} from './read-trips';
 import {tripDivesOf} from './replay';
 
@@ -12,12 +13,8 @@ export const planned = (each: ReplayTrip): ExportTrip => ({
   tripDives: tripDivesOf(each, planDive),
 });
 
-/** The app's export, without its pauses. */
-export const exportText = (format: ExportFormat, trips: ExportTrip[]) => {
-  const work = exportFile(format, trips, REPLAY_TEAM);
-  let step = work.next();
-  while (!step.done) {
-    step = work.next();
-  }
-  return step.value.text;
-};
+export const exportText = (
+  format: ExportFormat,
+  trips: ExportTrip[],
+  divers = REPLAY_TEAM,
+) => finish(exportFile(format, trips, divers)).text;

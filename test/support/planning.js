@@ -134,13 +134,7 @@ export const tripDiveOf = (levels, fields, site) =>
 
 export const planOf = (...inputs) => tripDiveOf(...inputs).results[0];
 
-export const finish = work => {
-  let step = work.next();
-  while (!step.done) {
-    step = work.next();
-  }
-  return step.value;
-};
+export {finish} from '../../dev/replay/finish';
 
 export const nameOf = gas => mixName(gas, {air: 'air', oxygen: 'O2'});
 

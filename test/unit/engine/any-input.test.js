@@ -50,7 +50,7 @@ test.each([
   const tripDives = tripDivesOf([dive, dive], {elevationM: 5000, arrival});
   const solved = tripDives.map(tripDive => [
     finish(longestBottomTime(tripDive)),
-    finish(shortestInterval(tripDive, 200)),
+    finish(shortestInterval(tripDive, {runTimeCapMin: 200})),
   ]);
   expect(nonFiniteIn([everythingShown(tripDives, ['me']), solved])).toBeNull();
 });

@@ -2,6 +2,7 @@ import {spawnSync} from 'node:child_process';
 import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import backup from '../../fixtures/format-1/backup.json';
 import {readCsv, readUddf} from '../export/read-back';
 import {tripWith} from './trips';
 
@@ -55,7 +56,38 @@ test('--uddf and --csv print the export', () => {
   ]);
 });
 
+test('a format 1 backup is planned with its times, warnings and gauges', () => {
+  const [reef, lake] = JSON.parse(run(JSON.stringify(backup)).text);
+  expect(reef[0]).toMatchObject({
+    kind: 'deco',
+    start: '2027-06-12T09:00',
+    flyFrom: expect.stringMatching(/^2027-06-14T1/),
+    dangers: expect.arrayContaining(['gasShort']),
+    cylinders: [{endBar: 0}, {minimumBar: null, turnBar: null}, {}],
+    team: [{start: '2027-06-12T09:00'}],
+  });
+  expect(lake).toMatchObject([{start: '2027-08-07T10:30'}]);
+});
+
+test('--blend prints the pressures to reach', () => {
+  const blend = {
+    startBar: 0,
+    startMix: [21, 0],
+    bar: 232,
+    mix: [18, 45],
+    topUp: [21, 0],
+  };
+  expect(JSON.parse(run(JSON.stringify([blend]), '--blend').text)).toEqual([
+    {
+      heliumToBar: expect.closeTo(96.8, 0),
+      oxygenToBar: expect.closeTo(116.6, 0),
+      drainToBar: null,
+    },
+  ]);
+});
+
 test.each([
+  ['a log that is none', ONE_TRIP, ['--log'], /neither a FIT file nor UDDF/],
   ['broken JSON', '[{', [], /my trips\.json\nSyntaxError/],
   [
     'a bad value, also under --jitless',

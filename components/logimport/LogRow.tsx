@@ -35,9 +35,7 @@ export const LogRow = ({row, onOpen, onTick}: Props) => {
         !knownIn && (
           <Check
             label=""
-            {...{
-              spoken: t('logs.include', {time: dateAndTime(locale, startMin)}),
-            }}
+            spoken={t('logs.include', {time: dateAndTime(locale, startMin)})}
             value={row.isTicked}
             onChange={onTick}
           />

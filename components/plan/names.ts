@@ -1,4 +1,4 @@
-import {namedStopM, type Segment, type TripDive} from '../../engine';
+import {namedStopM, type TripDive} from '../../engine';
 import type {UnitSystem} from '../../format/units';
 import type {Dive} from '../../models/dive';
 import {type DiverProfile, NO_PROFILE_ID} from '../../models/diver';
@@ -34,15 +34,6 @@ export const diverName = ({t}: Locale, divers: DiverProfile[], id: string) =>
 
 export const gradientsName = (pair: {gfLow: number; gfHigh: number}) =>
   `${pair.gfLow}/${pair.gfHigh}`;
-
-/** As dive tables label it, unless that would put it below the dive's bottom. */
-export const stopName = ({f}: Locale, segments: Segment[], depthM: number) =>
-  segments.some(
-    ({kind, toM}) =>
-      kind === 'level' && f.shown('depth', toM) >= f.shown('stopDepth', depthM),
-  )
-    ? f.stopDepth(depthM)
-    : f.depth(depthM);
 
 /** Its true depth, on the stops of `units`. */
 export const lastStopName = (

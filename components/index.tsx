@@ -19,6 +19,7 @@ import {RangeScreen} from './range';
 import type {Routes} from './routes';
 import {SettingsScreen} from './settings';
 import {ShareScreen} from './share';
+import {FileRouter} from './start/FileRouter';
 import {TissuesScreen} from './tissues';
 import {TripDetailScreen} from './tripdetail';
 import {TripsScreen} from './trips';
@@ -71,6 +72,7 @@ export const Screens = () => {
         <Stack.Screen name="Blender" component={BlenderScreen} />
         <Stack.Screen name="LogImport" component={LogImportScreen} />
       </Stack.Navigator>
+      <FileRouter />
     </NavigationContainer>
   );
 };

@@ -1,8 +1,14 @@
-import {stopTimeMin} from '../../../engine/results';
-import {chainFrom, planAtOnce, planGradually} from '../../../engine/trip/chain';
-import {exposureTrack, oxygenByDay} from '../../../engine/trip/exposure';
-import {earliestFlight} from '../../../engine/trip/flying';
-import {residualCost} from '../../../engine/trip/residual-cost';
+import {
+  chainFrom,
+  earliestFlight,
+  exposureTrack,
+  oxygenByDay,
+  planAtOnce,
+  planGradually,
+  residualCost,
+  siteOf,
+  stopTimeMin,
+} from '../../../engine';
 import {isoDate, isoDateTime} from '../../../models/clock';
 import {
   AIR,
@@ -26,6 +32,7 @@ const TOO_LONG = after(60, '70/60');
 test.each([
   ['outside the range', TOO_LONG],
   ['that storage has lost', null],
+  ['outside the limits', {...REEF, levels: [{...REEF.levels[0], depthM: 400}]}],
   [
     'with no plan for one buddy',
     after(60, '40/30', {buddies: [kitOf('buddy', {gf: [10, 10]})]}),
@@ -38,6 +45,14 @@ test.each([
   ).toEqual(['blocked dive2', 'blocked dive2']),
 );
 
+test('a trip whose elevation is outside the limits has no plans', () => {
+  const [first] = tripDivesOf([REEF]);
+  const site = siteOf({...first.site.trip, elevationM: 99_999});
+  expect(
+    chainFrom({site, previous: null}, [first]).diveAt(0).results[0].kind,
+  ).toBe('invalid');
+});
+
 test('the clock runs on the run times as shown', () =>
   expect(
     tripDivesOf([WRECK, WRECK])
@@ -48,7 +63,10 @@ test('the clock runs on the run times as shown', () =>
 describe('a chain', () => {
   const slots = tripDivesOf([REEF, WRECK, REEF]);
   const [first, second, third] = slots;
-  const longer = {...second, dive: {...second.dive, bottomTimeMin: 40}};
+  const longer = {
+    ...second,
+    dive: {...second.dive, levels: after(60, '30/40').levels},
+  };
 
   test('plans no further than it is asked to', () => {
     const chain = chainFrom(first, slots);
@@ -63,14 +81,20 @@ describe('a chain', () => {
     ['deleting the last dive', first, [first, second], 2],
     ['a new elevation', tripDivesOf([REEF], {elevationM: 900})[0], slots, 0],
   ])('after %s keeps only the plans before it', (_, place, next, kept) => {
-    const earlier = chainFrom(first, slots);
-    const known = planAtOnce(earlier);
-    const tripDives = planAtOnce(chainFrom(place, next, earlier));
-    expect(tripDives.filter(tripDive => known.includes(tripDive))).toHaveLength(
-      kept,
+    const known = planAtOnce(chainFrom(first, slots)).map(
+      each => each.results[0],
     );
+    const tripDives = planAtOnce(chainFrom(place, next));
+    expect(
+      tripDives.filter(tripDive => known.includes(tripDive.results[0])),
+    ).toHaveLength(kept);
     expect(tripDives.at(-1).results).toEqual(
-      planAtOnce(chainFrom(place, next)).at(-1).results,
+      planAtOnce(
+        chainFrom(
+          place,
+          next.map(({id, dive}) => ({id, dive: {...dive}})),
+        ),
+      ).at(-1).results,
     );
   });
 });

@@ -11,7 +11,7 @@ interface Props {
   trip: Trip;
   /** Undefined until the whole trip is planned. */
   last?: TripDive;
-  onOpen(): void;
+  onOpen(sheet: 'flying' | 'goingUp'): void;
 }
 
 /** The times to fly and to go up, at the top of a trip. */
@@ -33,7 +33,7 @@ export const AfterDiving = ({
         label={t('flying.title')}
         value={flight ? dayAndTime(locale, flight.clockMin) : unknown}
         tone="text"
-        onPress={onOpen}
+        onPress={() => onOpen('flying')}
       />
       {(goesUp || elevationM > ALTITUDE_FROM_M) && (
         <OpenerRow
@@ -44,7 +44,7 @@ export const AfterDiving = ({
           }
           value={departure ? departureText(locale, departure) : undefined}
           tone="text"
-          onPress={onOpen}
+          onPress={() => onOpen('goingUp')}
         />
       )}
     </View>

@@ -21,14 +21,23 @@ import {GoingUp} from './GoingUp';
 interface Props {
   trip: Trip;
   tripDives: TripDive[];
+  /** Opens with the highest point asked for. */
+  goesUp: boolean;
   onClose(): void;
 }
 
 /** When the team may fly, and when it may leave for a higher place. */
-export const AfterDivingSheet = ({trip, tripDives, onClose}: Props) => {
+export const AfterDivingSheet = ({trip, tripDives, goesUp, onClose}: Props) => {
   const {t, f} = useLocale();
   const {save, notice} = useSave();
-  const {value, change, isEdited} = useForm(trip);
+  const firstGuessM = Math.min(
+    RANGES.elevationM.max,
+    trip.elevationM + GUIDELINE_CLIMB_M,
+  );
+  const {value, change, isEdited} = useForm({
+    ...trip,
+    highestPointM: trip.highestPointM ?? (goesUp ? firstGuessM : null),
+  });
   const {highestPointM, elevationM} = value;
   const lastOfDays = tripDives.filter(
     (_, index) =>
@@ -43,17 +52,13 @@ export const AfterDivingSheet = ({trip, tripDives, onClose}: Props) => {
     highestPointM > elevationM &&
     isInRange(highestPointM, RANGES.elevationM);
   const departure = isHigher && departureAfter(after, highestPointM);
-  const firstGuessM = Math.min(
-    RANGES.elevationM.max,
-    elevationM + GUIDELINE_CLIMB_M,
-  );
   return (
     <EditorSheet
       title={t('flying.after')}
       isEdited={isEdited}
       canSave={highestPointM === null || isHigher}
       notice={notice}
-      onSave={() => (isEdited ? save(saveTrip(value), onClose) : onClose())}
+      onSave={() => save(saveTrip(value), onClose)}
       onClose={onClose}>
       <Flying tripDives={tripDives} />
       <Check

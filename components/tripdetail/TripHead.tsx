@@ -14,7 +14,7 @@ import {acclimatisationText} from '../plan/history-text';
 import {AfterDiving} from './AfterDiving';
 import {OtherTrips} from './OtherTrips';
 
-export type TripSheetName = 'edit' | 'menu' | 'afterDiving';
+export type TripSheetName = 'edit' | 'menu' | 'flying' | 'goingUp';
 
 interface Props extends OpenTrip {
   /** Undefined until the whole trip is planned. */
@@ -62,11 +62,7 @@ export const TripHead = ({trip, site, chain, tripDives, onOpen}: Props) => {
       </Touchable>
       {trip.diveIds.length > 0 && (
         <>
-          <AfterDiving
-            trip={trip}
-            last={tripDives?.at(-1)}
-            onOpen={() => onOpen('afterDiving')}
-          />
+          <AfterDiving trip={trip} last={tripDives?.at(-1)} onOpen={onOpen} />
           <OtherTrips trip={trip} tripDives={tripDives ?? [chain.diveAt(0)]} />
         </>
       )}

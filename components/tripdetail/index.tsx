@@ -126,8 +126,13 @@ const TripDetail = (open: OpenTrip) => {
           onClose={close}
         />
       )}
-      {sheet.name === 'afterDiving' && tripDives && (
-        <AfterDivingSheet trip={trip} tripDives={tripDives} onClose={close} />
+      {(sheet.name === 'flying' || sheet.name === 'goingUp') && tripDives && (
+        <AfterDivingSheet
+          goesUp={sheet.name === 'goingUp'}
+          trip={trip}
+          tripDives={tripDives}
+          onClose={close}
+        />
       )}
       {sheet.tripDive && (
         <DiveMenu {...open} tripDive={sheet.tripDive} onClose={close} />

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {freeName} from '../../models/free-name';
-import {refillsOf} from '../../models/profile-fill';
+import {refillsOf} from '../../models/refill';
 import type {Trip} from '../../models/trip';
 import {deleteTrip} from '../../state/edits/trips';
 import {useLibrary} from '../../state/library';
@@ -49,7 +49,7 @@ export const TripMenu = ({trip, onListChanged, onClose}: Props) => {
             {refills.length > 0 && (
               <LinkButton
                 icon="diver"
-                label={t('trips.refill')}
+                label={t('refill.title')}
                 onPress={() => setStep('refill')}
               />
             )}

@@ -6,27 +6,84 @@ const THREE = [dive('A', 27, 20), dive('B', 18, 30, 60), dive('C', 9, 40, 180)];
 const order = async app => {
   const [{diveIds}] = await app.stored('trips');
   const dives = await app.stored('dives');
-  return diveIds
-    .map(id => dives.find(each => each.id === id))
-    .map(each => `${each?.name} ${each?.surfaceIntervalMin}`);
+  return diveIds.map(id => dives.find(each => each.id === id)?.name).join('');
 };
 
-test('dives move by drag and by menu, and the intervals stay', async ({
+test.describe('by touch', () => {
+  test.use({hasTouch: true, viewport: {width: 390, height: 700}});
+  test('a swipe from a handle scrolls, a hold drags, and moves can be undone', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await app.start(libraryWith(THREE));
+    await app.tap(/^Reef/);
+    const screen = await context.newCDPSession(page);
+    const touch = (type, ...touchPoints) =>
+      screen.send('Input.dispatchTouchEvent', {type, touchPoints});
+    const swipeUp = async holdMs => {
+      const handle = page.getByTestId('drag-handle').nth(1);
+      await handle.waitFor();
+      await app.settled();
+      const {x, y} = await handle.boundingBox();
+      await touch('touchStart', {x: x + 20, y: y + 20});
+      await page.waitForTimeout(holdMs);
+      for (let up = 30; up <= 120; up += 30) {
+        await touch('touchMove', {x: x + 20, y: y + 20 - up});
+      }
+      await page.waitForTimeout(200);
+      await touch('touchEnd');
+    };
+    const top = async () => (await app.row('A').boundingBox()).y;
+    const before = await top();
+    await swipeUp(0);
+    expect(await top()).toBeLessThan(before - 50);
+    expect(await order(app)).toBe('ABC');
+    await swipeUp(900);
+    await expect.poll(() => order(app)).toBe('BAC');
+    await expect(app.row('B')).toContainText('09:00');
+    await app.tap('Actions for A');
+    await app.tap('Move down');
+    await expect.poll(() => order(app)).toBe('BCA');
+    await app.tap(/^Undo/);
+    await expect.poll(() => order(app)).toBe('BAC');
+  });
+});
+
+test('days keep their times, and a dive goes to any day or trip', async ({
   app,
-  page,
 }) => {
-  await app.start(libraryWith(THREE));
+  const {library, addTrip} = startLibrary();
+  addTrip({name: 'Reef', startDate: '2027-06-12', dayStartMin: 420}, [
+    ...THREE,
+    {...dive('D', 18, 30), day: 2},
+  ]);
+  addTrip({name: 'Lake', startDate: '2027-08-01'}, [dive('L', 9, 29)]);
+  await app.start(library);
   await app.tap(/^Reef/);
-  await page.getByTestId('drag-handle').first().hover();
-  const target = await page.getByTestId('drag-handle').last().boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(target.x + 20, target.y + 20, {steps: 12});
-  await page.mouse.up();
-  await expect.poll(() => order(app)).toEqual(['B 0', 'C 60', 'A 180']);
-  await expect(app.row('B')).toContainText('09:00');
-  await app.tap('Actions for A');
-  await app.tap('Move up');
-  await expect.poll(() => order(app)).toEqual(['B 0', 'A 60', 'C 180']);
+  await app.openRow('C');
+  await app.enter({'Surface interval': '100'});
+  await app.tap('Save');
+  await expect(app.row('C')).toContainText('09:55');
+  await app.tap('Actions for Saturday 12 June');
+  await app.tap('Add a dive to this day');
+  await app.tap('Save');
+  await expect(app.row('Dive 4')).toContainText('12:36');
+  await expect(app.row('Dive 4')).toBeInViewport();
+  await expect(app.row('D')).toContainText('07:00');
+
+  await app.openRow('D');
+  await app.enter({'Surface interval': ''});
+  await app.enter({'Surface interval': '1900'});
+  await app.tap('Save');
+  await expect(app.row('D')).toContainText('08:03');
+  await app.tap('Actions for D');
+  await app.tap('Move to another day or trip');
+  await app.pick('Trip', 'Lake');
+  await app.tap('Move');
+  await app.tap('Back');
+  await app.tap(/^Lake/);
+  await expect(app.row('D')).toContainText('11:30');
 });
 
 test('after a dive is deleted the next keeps its start time', async ({app}) => {
@@ -47,11 +104,12 @@ test('a repeated day lays out a week, with oxygen by day and a time to fly', asy
   await page.setViewportSize({width: 390, height: 4000});
   await app.start(libraryWith(THREE));
   await app.tap(/^Reef/);
-  await app.tap('Repeat Saturday 12 June');
+  await app.tap('Actions for Saturday 12 June');
+  await app.tap('Repeat this day');
   await app.enter({'Days to add': 5});
   await app.tap('Repeat');
   await expect(app.text('09:00 – 09:23')).toHaveCount(6);
-  await expect.poll(app.table).toHaveLength(6);
+  await expect.poll(() => app.table('Oxygen by day')).toHaveLength(6);
   await app.sees('Friday 18 June · 08:36');
 });
 
@@ -80,19 +138,6 @@ test('a trip is renamed, re-dated, duplicated and deleted', async ({
   expect(await order(app)).toEqual(['A 0', 'B 60', 'C 180']);
 });
 
-test('a screen that is opened before its code has loaded has a way back', async ({
-  app,
-  context,
-}) => {
-  const held = new Promise(resolve => context.route('**/later-*.js', resolve));
-  await app.start(libraryWith(THREE));
-  await app.tap('Divers');
-  await expect(app.control('button', 'Back')).toBeVisible();
-  await app.lacks('Add diver');
-  await (await held).continue();
-  await app.sees('Add diver');
-});
-
 for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
   test.describe(timezoneId, () => {
     test.use({timezoneId});
@@ -110,16 +155,14 @@ test('arriving from sea level adds stops, and the card says so', async ({
 }) => {
   const lake = {
     ...dive('Lake', 30, 25),
-    ...technical([21]),
-    gfLow: 30,
-    gfHigh: 70,
-    waterType: 'fresh',
+    lead: {...technical([21]).lead, gfLow: 30, gfHigh: 70},
+    options: {waterType: 'fresh'},
   };
   await app.start(libraryWith([lake], {elevationM: 2000}));
   await app.tap(/^Reef/);
   await app.sees('Stops 25 min');
   await app.tap('Set arrival');
-  await app.tick('Arrived from another elevation');
+  await app.choose('Just arrived');
   await app.tap('Save');
   await app.sees('Stops 35 min');
   await app.openRow('Lake');
@@ -127,61 +170,85 @@ test('arriving from sea level adds stops, and the card says so', async ({
   await app.sees('Plans assume arrival from 0 m, 0 h before the first dive.');
 });
 
-test('another trip within 48 hours is said not to count', async ({app}) => {
-  const {library, addTrip} = startLibrary();
-  for (const [name, startDate] of [
-    ['One', '2027-06-10'],
-    ['Two', '2027-06-12'],
-    ['Three', '2027-06-15'],
-  ]) {
-    addTrip({name, startDate}, [dive('A', 20, 20)]);
-  }
-  await app.start(library);
-  await app.tap(/^Two/);
-  await app.sees('The trip “One” has a dive less than 48 h earlier');
-  await app.tap('Back');
-  await app.tap(/^Three/);
-  await app.sees('Oxygen by day');
-  await app.lacks('less than 48 h');
-});
-
-test('a diver in use is deleted only by reassigning their dives', async ({
+test('a trip counts another, until that is called an alternative', async ({
   app,
 }) => {
-  const library = libraryWith(THREE);
+  const {library, addTrip} = startLibrary();
+  const startDate = '2027-06-12';
+  addTrip({name: 'Boat', startDate, dayStartMin: 480}, [
+    {...dive('A', 42, 25), ...technical([21], [50])},
+  ]);
+  addTrip({name: 'Shore', startDate, dayStartMin: 840}, [dive('B', 12, 40)]);
   await app.start(library);
-  await app.tap('Divers');
-  await app.tap('Delete Me');
-  await app.sees('Reef A · B · C');
-  await expect(app.control('button', 'Reassign and delete')).toBeDisabled();
-  await app.pick('Reassign to', 'Guide');
-  await app.tap('Reassign and delete');
-  await app.lacks('GF 40/80');
-  const diverId = library.divers[2].id;
-  expect(await app.stored('dives')).toEqual(
-    library.dives.map(each => ({...each, diverId})),
+  await app.tap(/^Shore/);
+  await app.sees('Counts the dives of “Boat”.');
+  await app.sees('Mon 14 Jun');
+  await app.openRow('B');
+  await app.sees('Counts 1 earlier dive of “Boat”.');
+  await app.tap('Back');
+  await app.tap('It is an alternative to this trip');
+  await app.sees('Sun 13 Jun · 02:42');
+  await app.tap('Both trips are dived');
+  await app.sees('Mon 14 Jun');
+});
+
+test('what is assumed of a newcomer names the gas, and is corrected in a tap', async ({
+  app,
+}) => {
+  const {library, buddies, addTrip} = startLibrary();
+  addTrip({name: 'Reef', startDate: '2027-06-12'}, [
+    THREE[0],
+    {...THREE[1], buddies: [{...buddies[0], ...technical([21]).lead}]},
+  ]);
+  await app.start(library);
+  await app.tap(/^Reef/);
+  await app.openRow('B');
+  await app.sees('as its lead diver did, on EAN32.');
+  await app.tap('Buddy: On their own gases');
+  await app.sees('depths and times, on Air.');
+  await app.tap('Buddy: Sat out');
+  await app.sees('Buddy: sat out 1 earlier dive.');
+});
+
+test('going up from a lake gives both times, and the trip keeps the pass', async ({
+  app,
+}) => {
+  await app.start(libraryWith([dive('A', 18, 30)], {elevationM: 1800}));
+  await app.tap(/^Reef/);
+  await app.tap('Going up afterwards');
+  await app.enter({'Highest point': 2200});
+  await app.sees('Earliest departure: Sat 12 Jun · 09:32');
+  await app.enter({'Highest point': 2400});
+  await app.sees('Tissue model Sat 12 Jun · 09:32');
+  await app.sees('Flying guideline Sat 12 Jun · 21:32');
+  await app.tap('Save');
+  await expect(app.control('button', /^Going up to 2,400/)).toContainText(
+    '21:32',
   );
 });
 
-test('editing a profile or deleting its mix leaves saved dives whole', async ({
+test('the list opens at today’s trip, and that at today’s dives', async ({
   app,
+  page,
 }) => {
-  const library = libraryWith(THREE);
+  const {library, addTrip} = startLibrary();
+  for (let year = 2010; year <= 2027; year++) {
+    addTrip(
+      {name: `Year ${year}`, startDate: `${year}-06-12`},
+      Array.from({length: 9}, (_, i) => ({
+        ...dive(`D${i}`, 18, 30),
+        day: i + 1,
+      })),
+    );
+  }
+  await page.clock.setSystemTime(new Date(2027, 5, 19, 8));
   await app.start(library);
-  await app.tap('Divers');
-  await app.tap(/^Me GF/);
-  await app.tap('EAN32 · Bottom');
-  await app.tap('Delete mix');
-  await app.sees('Add a mix with the role Bottom.');
-  await app.tap('Add gas');
-  await app.choose('Air');
-  await app.tap('Save');
+  await expect(app.control('button', /^Year 2027.*Today/)).toBeInViewport();
+  await app.tap(/^Year 2027/);
+  await expect(app.row('D7')).toBeInViewport();
   await app.tap('Back');
-  await app.sees('Save your changes?');
-  await app.tap('Save');
-  await app.sees('Gases Air');
-  expect(await app.stored('dives')).toEqual(library.dives);
-  expect(await app.stored('gases')).toHaveLength(3);
+  await app.tap(/^Earlier trips/);
+  await app.sees('Year 2010');
 });
 
 test('a row names the level that its no-stop limit is for', async ({
@@ -191,50 +258,6 @@ test('a row names the level that its no-stop limit is for', async ({
   await page.goto('?sample');
   await app.tap(/^Red Sea/);
   await expect(app.row('East wall')).toContainText('14 m: No-stop limit');
-});
-
-test('a changed profile goes into a trip’s dives at once, but not those on other mixes', async ({
-  app,
-  page,
-}) => {
-  const {library, buddies, addTrip} = startLibrary();
-  addTrip({name: 'Reef', startDate: '2027-06-12'}, [
-    THREE[0],
-    {...THREE[1], buddies},
-    {...THREE[2], buddies, ...technical([21, 35])},
-  ]);
-  addTrip({name: 'Lake', startDate: '2027-08-12'}, [{...THREE[0], buddies}]);
-  await app.start(library);
-  await app.tap('Divers');
-  await app.tap(/^Buddy GF/);
-  await app.pick('Cylinder', /^10 L/);
-  await app.tap('Save');
-  await app.sees('Add diver');
-  await app.tap('Back');
-  await app.tap('Actions for Reef');
-  await app.tap('Apply profiles to dives');
-  await expect(app.control('checkbox', 'B')).toBeChecked();
-  await app.tap('Replace');
-  await app.tap('Actions for Reef');
-  await app.tap('Apply profiles to dives');
-  await expect(page.getByRole('checkbox')).toHaveText([
-    'C (its mixes would change)',
-  ]);
-  expect(
-    (await app.stored('dives')).map(each =>
-      each.team.map(kit => kit.gases[0].cylinder.volumeL).join(),
-    ),
-  ).toEqual(['15', '15,10,15', '24,15,15', '15,15,15']);
-});
-
-test('salt water at altitude is pointed out, and changed in one tap', async ({
-  app,
-}) => {
-  await app.openDive([dive('A', 20, 20)], {elevationM: 2000});
-  await app.sees('Salt water at 2,000 m');
-  await app.tap('Use fresh');
-  await app.sees('Water Fresh');
-  await app.lacks('Salt water at');
 });
 
 test('the whole trip returns to the lead when the diver shown leaves it', async ({

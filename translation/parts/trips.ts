@@ -13,11 +13,6 @@ const en = {
     new: 'New trip',
     edit: 'Edit trip',
     duplicate: 'Duplicate trip',
-    refill: 'Apply profiles to dives',
-    refillText:
-      'Replaces the gases, cylinders, SAC and gradient factors of the ticked dives with those in their divers’ profiles. This cannot be undone.',
-    replace: 'Replace',
-    otherMixes: '{{name}} (its mixes would change)',
     handOver: 'Send to another phone',
     delete: 'Delete trip',
     deleteText: 'This deletes the trip with all that it holds ({{dives}}).',
@@ -144,11 +139,6 @@ const fr: typeof en = {
     new: 'Nouveau voyage',
     edit: 'Modifier le voyage',
     duplicate: 'Dupliquer le voyage',
-    refill: 'Réappliquer les profils aux plongées',
-    refillText:
-      'Remplace les gaz, les blocs, le SAC et les facteurs de gradient des plongées cochées par ceux des profils de leurs plongeurs. Cette action est irréversible.',
-    replace: 'Remplacer',
-    otherMixes: '{{name}} (ses mélanges changeraient)',
     handOver: 'Envoyer à un autre téléphone',
     delete: 'Supprimer le voyage',
     deleteText: 'Le voyage sera supprimé avec tout son contenu ({{dives}}).',
@@ -282,11 +272,6 @@ const de: typeof en = {
     new: 'Neue Reise',
     edit: 'Reise bearbeiten',
     duplicate: 'Reise duplizieren',
-    refill: 'Profile in Tauchgänge laden',
-    refillText:
-      'Ersetzt Gase, Flaschen, AMV und Gradientenfaktoren der angehakten Tauchgänge durch die Werte aus den Profilen ihrer Taucher. Das lässt sich nicht rückgängig machen.',
-    replace: 'Ersetzen',
-    otherMixes: '{{name}} (Gemische würden sich ändern)',
     handOver: 'An anderes Handy senden',
     delete: 'Reise löschen',
     deleteText:
@@ -416,11 +401,6 @@ const es: typeof en = {
     new: 'Nuevo viaje',
     edit: 'Editar viaje',
     duplicate: 'Duplicar viaje',
-    refill: 'Aplicar perfiles a las inmersiones',
-    refillText:
-      'Sustituye los gases, las botellas, el CAS y los factores de gradiente de las inmersiones marcadas por los de los perfiles de sus buceadores. No se puede deshacer.',
-    replace: 'Sustituir',
-    otherMixes: '{{name}} (sus mezclas cambiarían)',
     handOver: 'Enviar a otro teléfono',
     delete: 'Eliminar viaje',
     deleteText: 'Se elimina el viaje con todo su contenido ({{dives}}).',
@@ -548,11 +528,6 @@ const it: typeof en = {
     new: 'Nuovo viaggio',
     edit: 'Modifica viaggio',
     duplicate: 'Duplica viaggio',
-    refill: 'Riapplica i profili alle immersioni',
-    refillText:
-      'Sostituisce gas, bombole, SAC e gradient factor delle immersioni selezionate con quelli dei profili dei loro subacquei. L’operazione non si può annullare.',
-    replace: 'Sostituisci',
-    otherMixes: '{{name}} (le miscele cambierebbero)',
     handOver: 'Invia a un altro telefono',
     delete: 'Elimina viaggio',
     deleteText:
@@ -681,11 +656,6 @@ const ja: WithoutSingulars<typeof en> = {
     new: '新しいツアー',
     edit: 'ツアーを編集',
     duplicate: 'ツアーを複製',
-    refill: 'プロフィールを一括再適用',
-    refillText:
-      '選択したダイブのガス、タンク、SAC、グラディエントファクターを、各ダイバーのプロフィールの値に置き換えます。元に戻すことはできません。',
-    replace: '置き換える',
-    otherMixes: '{{name}}（ガスの組成が変わります)',
     handOver: '別の端末に送る',
     delete: 'ツアーを削除',
     deleteText: 'ツアーとその内容（{{dives}}）をすべて削除します。',

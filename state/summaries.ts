@@ -76,8 +76,3 @@ function* summarising(
   keep(summary);
   return summary;
 }
-
-export const useUncountedTrip = (
-  _tripId: string,
-  _fromMin: number,
-): Trip | null => null;

@@ -45,7 +45,8 @@ export const dayAndTime = ({f}: Locale, clockMin: number): string =>
 
 /** What is taken for granted about earlier dives that do not list a diver. */
 export interface Assumption {
-  kit: Kit;
+  /** Everyone of whom it is the same. */
+  kits: Kit[];
   part: OffTeam['part'];
   diveIds: string[];
   text: string;
@@ -64,33 +65,42 @@ const gasesTaken = (
       );
 };
 
+const PARTS = ['assumed', 'ownGases', 'satOut'] as const;
+
 export const assumptionsAbout = (
   locale: Locale,
   divers: DiverProfile[],
   tripDive: PlannedDive,
-): Assumption[] =>
-  tripDive.dive.team.flatMap(kit => {
+): Assumption[] => {
+  const {t, f} = locale;
+  const alike = new Map<string, Omit<Assumption, 'text'> & {gases: string}>();
+  for (const kit of tripDive.dive.team) {
     const {diverId} = kit;
     const earlier = earlierDivesOf(tripDive, diverId);
-    return (['assumed', 'ownGases', 'satOut'] as const).flatMap(part => {
+    for (const part of PARTS) {
       const dives = (
         part === 'satOut' ? divesBefore(tripDive) : earlier
       ).filter(({dive}) => dive && partIn(dive, diverId) === part);
-      const gases = dives.flatMap(each => gasesTaken(locale, each, diverId));
-      return dives.length
-        ? {
-            kit,
-            part,
-            diveIds: dives.map(each => each.id),
-            text: locale.t(`history.${part}`, {
-              name: diverName(locale, divers, diverId),
-              count: dives.length,
-              gases: [...new Set(gases)].join(locale.f.dot),
-            }),
-          }
-        : [];
-    });
-  });
+      const diveIds = dives.map(each => each.id);
+      const gases = [
+        ...new Set(dives.flatMap(each => gasesTaken(locale, each, diverId))),
+      ].join(f.dot);
+      const key = [part, gases, ...diveIds].join();
+      const kits = [...(alike.get(key)?.kits ?? []), kit];
+      dives.length && alike.set(key, {kits, part, diveIds, gases});
+    }
+  }
+  return [...alike.values()].map(({gases, ...assumption}) => ({
+    ...assumption,
+    text: t(`history.${assumption.part}`, {
+      name: assumption.kits
+        .map(kit => diverName(locale, divers, kit.diverId))
+        .join(f.dot),
+      count: assumption.diveIds.length,
+      gases,
+    }),
+  }));
+};
 
 /** A line for each other trip whose dives count for this one. */
 export const countedLines = ({t}: Locale, tripDive: TripDive): string[] => {
@@ -112,7 +122,6 @@ export const historyLines = (
   ...countedLines(locale, tripDive),
   ...assumptionsAbout(locale, divers, tripDive).map(each => each.text),
 ];
-export const assumptionsOf = historyLines;
 
 export const acclimatisationText = ({t, f}: Locale, trip: Trip): string =>
   trip.arrival

@@ -6,6 +6,7 @@ import {layout} from '../../stylesheets/layout';
 import {TextButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
+import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
 import {
   type Assumption,
@@ -20,24 +21,35 @@ const CORRECTIONS = [
 ] as const;
 
 /** A correction belongs to the earlier dives, so it is saved at once. */
-const AssumptionNote = ({kit, part, diveIds, text}: Assumption) => {
+const AssumptionNote = ({kits, part, diveIds, text}: Assumption) => {
   const locale = useLocale();
   const {t} = locale;
-  const name = diverName(locale, useDivers(), kit.diverId);
+  const divers = useDivers();
   const {save, notice} = useSave();
   return (
     <>
       <Note kind="info" text={text}>
-        <View style={[layout.pairs, layout.spread]}>
-          {CORRECTIONS.filter(each => each.part !== part).map(each => (
-            <TextButton
-              key={each.part}
-              label={t(each.key)}
-              spoken={t('common.labelled', {label: name, value: t(each.key)})}
-              onPress={() => save(setPartIn(diveIds, each.part, kit))}
-            />
-          ))}
-        </View>
+        {kits.map(kit => {
+          const name = diverName(locale, divers, kit.diverId);
+          return (
+            <View
+              key={kit.diverId}
+              style={[layout.pairs, layout.spread, layout.middle]}>
+              {kits.length > 1 && <Text kind="small">{name}</Text>}
+              {CORRECTIONS.filter(each => each.part !== part).map(each => (
+                <TextButton
+                  key={each.part}
+                  label={t(each.key)}
+                  spoken={t('common.labelled', {
+                    label: name,
+                    value: t(each.key),
+                  })}
+                  onPress={() => save(setPartIn(diveIds, each.part, kit))}
+                />
+              ))}
+            </View>
+          );
+        })}
       </Note>
       {notice && <Note announce {...notice} />}
     </>
@@ -53,7 +65,7 @@ export const History = ({tripDive}: {tripDive: PlannedDive}) => {
     <>
       {counted !== '' && <Note kind="info" text={counted} />}
       {assumptionsAbout(locale, divers, tripDive).map(each => (
-        <AssumptionNote key={each.kit.diverId + each.part} {...each} />
+        <AssumptionNote key={each.kits[0].diverId + each.part} {...each} />
       ))}
     </>
   );

@@ -60,18 +60,7 @@ export const StartSheet = ({
 };
 
 /** The surface interval, and the start time as a second way to enter it. A trip's first dive has neither. */
-export const IntervalFields = (
-  given:
-    | Props
-    | (Omit<Props, 'place'> & {previous: NonNullable<Place['previous']>}),
-) => {
-  const props =
-    'place' in given
-      ? given
-      : {
-          ...given,
-          place: {site: given.previous.site, previous: given.previous},
-        };
+export const IntervalFields = (props: Props) => {
   const {place, start, onChange} = props;
   const {t, f} = useLocale();
   const [isOpen, setOpen] = useState(false);

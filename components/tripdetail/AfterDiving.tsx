@@ -1,8 +1,14 @@
-import {View} from 'react-native';
-import {departureAfter, flightAfter, type TripDive} from '../../engine';
+import {StyleSheet, View} from 'react-native';
+import {
+  departureAfter,
+  flightAfter,
+  type TripDive,
+  tripsDivedBy,
+} from '../../engine';
 import {ALTITUDE_FROM_M, type Trip} from '../../models/trip';
 import {useRules} from '../../stylesheets/layout';
 import {useLocale} from '../generic/locale';
+import {Flag} from '../generic/Note';
 import {OpenerRow} from '../generic/Opener';
 import {dayAndTime} from '../plan/history-text';
 import {departureText} from './GoingUp';
@@ -35,6 +41,12 @@ export const AfterDiving = ({
         tone="text"
         onPress={() => onOpen('flying')}
       />
+      {flight &&
+        tripsDivedBy(last, flight.clockMin).map(({id, name}) => (
+          <View key={id} style={styles.flag}>
+            <Flag kind="caution" title={t('flying.divesAgain', {name})} />
+          </View>
+        ))}
       {(goesUp || elevationM > ALTITUDE_FROM_M) && (
         <OpenerRow
           label={
@@ -50,3 +62,5 @@ export const AfterDiving = ({
     </View>
   );
 };
+
+const styles = StyleSheet.create({flag: {paddingBottom: 8}});

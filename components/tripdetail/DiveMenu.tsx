@@ -4,6 +4,7 @@ import {hasDive, hasOutcome, type TripDive} from '../../engine';
 import {isFull} from '../../models/trip';
 import {canMove, deleteDive, duplicateDive} from '../../state/edits/dives';
 import type {OpenTrip} from '../../state/open-trip';
+import {DivedSheet} from '../dived/DivedSheet';
 import {LinkButton} from '../generic/Button';
 import {DeleteSheet} from '../generic/DeleteSheet';
 import {useLocale} from '../generic/locale';
@@ -16,18 +17,22 @@ import {useLeaveFor} from '../trips/useLeaveFor';
 import {TransferSheet} from './TransferSheet';
 import {useMoveDive} from './useMoveDive';
 
+export type DiveStep = 'dived' | 'transfer' | 'delete';
+
 interface Props extends OpenTrip {
   tripDive: TripDive;
+  /** Skips the menu. */
+  first?: DiveStep;
   onClose(): void;
 }
 
-export const DiveMenu = ({trip, chain, tripDive, onClose}: Props) => {
+export const DiveMenu = ({trip, chain, tripDive, first, onClose}: Props) => {
   const locale = useLocale();
   const {t} = locale;
   const {save, notice} = useSave();
   const moving = useMoveDive(chain, onClose);
   const leaveFor = useLeaveFor(onClose);
-  const [step, setStep] = useState<'transfer' | 'delete'>();
+  const [step, setStep] = useState(first);
   const {id, index, dive} = tripDive;
   const name = diveName(locale, tripDive);
   const moveTo = (to: number) => ({
@@ -41,6 +46,11 @@ export const DiveMenu = ({trip, chain, tripDive, onClose}: Props) => {
           <View>
             {dive && (
               <>
+                <LinkButton
+                  icon="check"
+                  label={t('dived.open')}
+                  onPress={() => setStep('dived')}
+                />
                 <LinkButton
                   icon="table"
                   label={t('trip.noStopAfter')}
@@ -80,6 +90,9 @@ export const DiveMenu = ({trip, chain, tripDive, onClose}: Props) => {
             />
           </View>
         </Sheet>
+      )}
+      {step === 'dived' && hasDive(tripDive) && (
+        <DivedSheet tripDive={tripDive} onClose={onClose} />
       )}
       {step === 'transfer' && hasDive(tripDive) && (
         <TransferSheet tripDive={tripDive} onClose={onClose} />

@@ -8,25 +8,29 @@ import {
   planOf,
   type TripDive,
 } from '../../engine';
-import {midnightOf} from '../../models/clock';
+import {DAY_MIN, midnightOf} from '../../models/clock';
 import {isDived} from '../../models/dived';
+import {layout} from '../../stylesheets/layout';
 import {themedStyles} from '../../stylesheets/theme';
 import {Thumbnail} from '../chart/Thumbnail';
+import {DivedSummary, DivedThumbnail} from '../dived/DivedSummary';
+import {Aside} from '../generic/Aside';
 import {IconButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Row} from '../generic/Row';
-import {Text} from '../generic/Text';
 import {diveName} from '../plan/names';
 import {DayHeading} from './DayHeading';
 import {DiveSummary} from './DiveSummary';
 import {DragHandle} from './DragHandle';
 import {Scrubbers} from './Scrubbers';
+import {SurfaceInterval} from './SurfaceInterval';
 import type {Grip} from './useReorder';
 
 export interface EntryActions {
   onOpen(tripDive: TripDive): void;
   onMenu(tripDive: TripDive): void;
+  onDived(tripDive: TripDive): void;
   onDayMenu(midnightMin: number): void;
 }
 
@@ -41,19 +45,6 @@ interface Props {
   onHeight(index: number, height: number): void;
 }
 
-const Interval = ({minutes}: {minutes: number}) => {
-  const styles = useStyles();
-  const {t, f} = useLocale();
-  return (
-    <Text kind="small" tone="muted" style={styles.interval}>
-      {`${t('dive.interval')} `}
-      <Text kind="small" bold>
-        {f.interval(Math.max(0, Math.round(minutes)))}
-      </Text>
-    </Text>
-  );
-};
-
 /** A dive, under the interval before it and the heading of a day that it opens. */
 export const TimelineEntry = memo(
   ({tripDive, nowMin, actions, grip, isLifted, dropSide, onHeight}: Props) => {
@@ -62,11 +53,17 @@ export const TimelineEntry = memo(
     const {t} = locale;
     const {dive, previous, index, startMin} = tripDive;
     const plan = planOf(tripDive);
+    const isAsDived = hasDive(tripDive) && isDived(tripDive.dive);
+    const isJustOver =
+      nowMin >= tripDive.endMin && nowMin < tripDive.endMin + DAY_MIN;
+    const name = diveName(locale, tripDive);
 
     return (
       <View
         onLayout={event => onHeight(index, event.nativeEvent.layout.height)}>
-        {previous && dive && <Interval minutes={startMin - previous.endMin} />}
+        {previous && dive && (
+          <SurfaceInterval minutes={startMin - previous.endMin} />
+        )}
         {hasKnownStart(tripDive) && opensDay(tripDive) && (
           <DayHeading
             midnightMin={midnightOf(startMin)}
@@ -77,30 +74,34 @@ export const TimelineEntry = memo(
         <View style={isLifted && styles.lifted}>
           <Row
             picture={
-              <Thumbnail
-                outline={plan ? outlineOf(plan.segments) : []}
-                number={index + 1}
-              />
+              isAsDived ? (
+                <DivedThumbnail tripDive={tripDive} />
+              ) : (
+                <Thumbnail
+                  outline={plan ? outlineOf(plan.segments) : []}
+                  number={index + 1}
+                />
+              )
             }
             actions={
               <>
                 <IconButton
                   icon="more"
                   tone="muted"
-                  label={t('common.actionsFor', {
-                    name: diveName(locale, tripDive),
-                  })}
+                  label={t('common.actionsFor', {name})}
                   onPress={() => actions.onMenu(tripDive)}
                 />
-                {dive && !isDived(dive) && (
-                  <DragHandle index={index} grip={grip} />
-                )}
+                {dive && !isAsDived && <DragHandle index={index} grip={grip} />}
               </>
             }
             onPress={() => actions.onOpen(tripDive)}>
             {hasDive(tripDive) ? (
               <>
-                <DiveSummary tripDive={tripDive} />
+                {isAsDived ? (
+                  <DivedSummary tripDive={tripDive} />
+                ) : (
+                  <DiveSummary tripDive={tripDive} />
+                )}
                 <Scrubbers tripDive={tripDive} />
               </>
             ) : (
@@ -111,6 +112,19 @@ export const TimelineEntry = memo(
               />
             )}
           </Row>
+          {plan && !isAsDived && isJustOver && (
+            <View style={layout.padded}>
+              <Aside
+                text={t('trip.isOver')}
+                label={t('dived.open')}
+                spoken={t('common.labelled', {
+                  label: name,
+                  value: t('dived.open'),
+                })}
+                onPress={() => actions.onDived(tripDive)}
+              />
+            </View>
+          )}
           {dropSide !== 0 && (
             <View
               style={[styles.drop, dropSide > 0 ? styles.below : styles.above]}
@@ -123,7 +137,6 @@ export const TimelineEntry = memo(
 );
 
 const useStyles = themedStyles(colors => ({
-  interval: {padding: 6, textAlign: 'center', backgroundColor: colors.badge},
   lifted: {opacity: 0.35},
   drop: {
     position: 'absolute',

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   type DiverOxygen,
   divesWithPlans,
@@ -10,6 +10,7 @@ import {
 import {useDivers} from '../../state/library';
 import {useWork} from '../../state/work';
 import {layout} from '../../stylesheets/layout';
+import {GUTTER} from '../../stylesheets/metrics';
 import {Fold} from '../generic/Fold';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
@@ -41,7 +42,13 @@ const OxygenWarnings = ({oxygen}: {oxygen: DiverOxygen[]}) => {
         },
     ),
   );
-  return <Notes messages={messages} />;
+  return (
+    messages.some(Boolean) && (
+      <View style={[layout.stack, styles.warnings]}>
+        <Notes messages={messages} />
+      </View>
+    )
+  );
 };
 
 const OneDiver = ({
@@ -82,7 +89,7 @@ export const TripTotals = ({tripDives}: {tripDives?: TripDive[]}) => {
     ),
   );
   return (
-    <View style={layout.padded}>
+    <View style={[layout.padded, styles.totals]}>
       <Pending>
         {tripDives && oxygen && (
           <>
@@ -104,3 +111,9 @@ export const TripTotals = ({tripDives}: {tripDives?: TripDive[]}) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // The fold's hairline lies on that of the last row.
+  totals: {paddingTop: 0, marginTop: -1},
+  warnings: {paddingTop: GUTTER},
+});

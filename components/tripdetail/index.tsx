@@ -19,12 +19,20 @@ import {TripMenu} from '../trips/TripMenu';
 import {TripSheet} from '../trips/TripSheet';
 import {AfterDivingSheet} from './AfterDivingSheet';
 import {DayMenu} from './DayMenu';
-import {DiveMenu} from './DiveMenu';
+import {DiveMenu, type DiveStep} from './DiveMenu';
 import {Timeline} from './Timeline';
 import type {EntryActions} from './TimelineEntry';
 import {TripHead, type TripSheetName} from './TripHead';
 import {TripTotals} from './TripTotals';
 import {useMoveDive} from './useMoveDive';
+
+/** The trip's, a dive's or a day's. */
+interface OpenSheet {
+  name?: TripSheetName;
+  tripDive?: TripDive;
+  step?: DiveStep;
+  midnightMin?: number;
+}
 
 const TripDetail = (open: OpenTrip) => {
   const {trip, chain} = open;
@@ -43,11 +51,7 @@ const TripDetail = (open: OpenTrip) => {
   const navigation = useRoutes();
   const needsDiver = useDivers().length === 0 && trip.diveIds.length === 0;
   const {move, notice} = useMoveDive(chain);
-  const [sheet, setSheet] = useState<{
-    name?: TripSheetName;
-    tripDive?: TripDive;
-    midnightMin?: number;
-  }>({});
+  const [sheet, setSheet] = useState<OpenSheet>({});
   const close = () => setSheet({});
   const isValid = hasValidSite(trip);
 
@@ -64,6 +68,7 @@ const TripDetail = (open: OpenTrip) => {
           ? navigation.navigate('Planner', {tripId, diveId: tripDive.id})
           : setSheet(isValid ? {tripDive} : {name: 'edit'}),
       onMenu: tripDive => setSheet({tripDive}),
+      onDived: tripDive => setSheet({tripDive, step: 'dived'}),
       onDayMenu: midnightMin => setSheet({midnightMin}),
     }),
     [tripId, isValid, navigation],
@@ -135,7 +140,12 @@ const TripDetail = (open: OpenTrip) => {
         />
       )}
       {sheet.tripDive && (
-        <DiveMenu {...open} tripDive={sheet.tripDive} onClose={close} />
+        <DiveMenu
+          {...open}
+          tripDive={sheet.tripDive}
+          first={sheet.step}
+          onClose={close}
+        />
       )}
       {sheet.midnightMin !== undefined && (
         <DayMenu {...open} midnightMin={sheet.midnightMin} onClose={close} />

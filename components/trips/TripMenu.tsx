@@ -61,6 +61,11 @@ export const TripMenu = ({trip, onListChanged, onClose}: Props) => {
               />
             )}
             <LinkButton
+              icon="import"
+              label={t('logs.open')}
+              onPress={() => leaveFor('LogImport', {tripId})}
+            />
+            <LinkButton
               icon="export"
               label={t('export.title')}
               onPress={() => leaveFor('Export', {scope: 'trip', tripId})}

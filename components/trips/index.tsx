@@ -127,6 +127,11 @@ export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
                 />
               )}
               <LinkButton
+                icon="import"
+                label={t('logs.open')}
+                onPress={() => navigation.navigate('LogImport', {})}
+              />
+              <LinkButton
                 icon="file"
                 label={t('backup.title')}
                 onPress={() => navigation.navigate('Backup', {})}

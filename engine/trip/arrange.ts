@@ -8,6 +8,7 @@ import {
   newDive,
 } from '../../models/dive';
 import {divedStartMin} from '../../models/dived';
+import {byId} from '../../models/library';
 import {DEFAULT_SETTINGS} from '../../models/settings';
 import type {Trip} from '../../models/trip';
 import {chainOf, chainWith, type Trips} from './calendar';
@@ -100,6 +101,27 @@ export const slotsWith = (
   }
   slots.splice(index, 0, slotOf(dive));
   return slots;
+};
+
+/** The same for many dives at once. One that gets another before it keeps its time. */
+export const slotsWithAll = (chain: Chain, dives: Dive[]): Slot[] => {
+  const given = byId(dives);
+  const saved = byId(planAtOnce(chain));
+  let atMin = -Infinity;
+  return [...new Set([...saved.keys(), ...given.keys()])]
+    .map(id => {
+      const was = saved.get(id);
+      const dive = given.get(id) ?? was?.dive ?? null;
+      atMin =
+        (dive && fixedMinOf(dive)) ?? Math.max(atMin, was?.startMin ?? atMin);
+      return {slot: {id, dive}, was, atMin};
+    })
+    .sort((a, b) => a.atMin - b.atMin || 0)
+    .map(({slot, was}, index, all) =>
+      was && follows(slot) && was.previous?.id !== all[index - 1]?.slot.id
+        ? withStart(slot, atClock(was.startMin))
+        : slot,
+    );
 };
 
 /** The place that a dive, saved or not, will have once it is saved with this start. */

@@ -100,12 +100,9 @@ export const quickPlace = (
     itineraryOf(trip, []),
     countsEarlier ? itineraries : [],
     chainFor,
+    tripStartMin(trip),
   );
-  const nowMin = tripStartMin(trip);
-  const site = siteOf(trip, (...question) =>
-    otherDives(...question).filter(({endMin}) => endMin <= nowMin),
-  );
-  return {site, previous: null};
+  return {site: siteOf(trip, otherDives), previous: null};
 };
 
 /** The trips that this one would count, or count for, if they were not its alternatives. */

@@ -1,10 +1,10 @@
-import {dequal} from 'dequal';
-import {type Dive, isValidDive} from '../../models/dive';
+import {isValidDive} from '../../models/dive';
 import {hasValidSite} from '../../models/trip';
 import {planDive} from '../plan-dive';
-import type {DecoEngine, DiverStart, PlanResult} from '../results';
+import type {DecoEngine} from '../results';
 import type {Work} from '../work';
 import type {Slot} from './itinerary';
+import {memoised} from './memoised';
 import {followWith, timesAt} from './place';
 import type {Site} from './site';
 import type {Place, TripDive} from './trip-dive';
@@ -32,25 +32,10 @@ const refuse: DecoEngine = ({id, team}) =>
     warnings: [],
   }));
 
-const lastPlans = new WeakMap<
-  Dive,
-  {surfaceBar: number; starts: DiverStart[]; results: PlanResult[]}
->();
-
-/**
- * Memoised, so that a save plans only the dives that it changes. Storage
- * checks only a dive's shape, so it may be outside the limits.
- */
-const planStored: DecoEngine = (dive, surfaceBar, starts) => {
-  const last = lastPlans.get(dive);
-  if (last?.surfaceBar === surfaceBar && dequal(last.starts, starts)) {
-    return last.results;
-  }
-  const engine = isValidDive(dive) ? planDive : refuse;
-  const results = engine(dive, surfaceBar, starts);
-  lastPlans.set(dive, {surfaceBar, starts, results});
-  return results;
-};
+/** Storage checks only a dive's shape, so it may be outside the limits. */
+const planStored = memoised((dive, surfaceBar, starts) =>
+  (isValidDive(dive) ? planDive : refuse)(dive, surfaceBar, starts),
+);
 
 export const chainFrom = (
   {site, previous}: Place,

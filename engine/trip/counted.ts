@@ -1,4 +1,5 @@
 import type {Trip} from '../../models/trip';
+import {kitsUpTo} from './flying';
 import {historyAt, surfacedMin} from './history';
 import {HISTORY_GAP_MIN} from './site';
 import type {AnyResult, TripDive} from './trip-dive';
@@ -39,5 +40,16 @@ export const countedTrips = (tripDives: TripDive[]): Trip[] => [
         .filter(other => orderMin - other.endMin < HISTORY_GAP_MIN)
         .map(other => other.site.trip),
     ),
+  ),
+];
+
+/** The other trips in which anyone of this dive's trip dives again before `untilMin`. */
+export const tripsDivedBy = (last: TripDive, untilMin: number): Trip[] => [
+  ...new Set(
+    kitsUpTo(last)
+      .flatMap(kit =>
+        last.site.otherDives(kit.diverId, last.orderMin, untilMin),
+      )
+      .map(other => other.site.trip),
   ),
 ];

@@ -4,6 +4,7 @@ export {
   placeOf,
   type Position,
   slotsWith,
+  slotsWithAll,
   slotsWithout,
   withStart,
 } from './arrange';
@@ -16,7 +17,12 @@ export {
   tripsReaching,
 } from './calendar';
 export {type Chain, chainFrom, planAtOnce, planGradually} from './chain';
-export {countedDives, countedTrips, earlierDivesOf} from './counted';
+export {
+  countedDives,
+  countedTrips,
+  earlierDivesOf,
+  tripsDivedBy,
+} from './counted';
 export {
   type DiverOxygen,
   divesWithPlans,

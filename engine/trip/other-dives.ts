@@ -48,11 +48,13 @@ export const otherDivesFor =
     own: Itinerary,
     others: Itinerary[],
     chainFor: (itinerary: Itinerary) => Chain,
+    endedByMin = Infinity,
   ): OtherDives =>
   (diverId, afterMin, beforeMin) => {
     const counts = (itinerary: Itinerary, tripDive: TripDive) => {
-      const {dive, orderMin} = tripDive;
+      const {dive, orderMin, endMin} = tripDive;
       if (
+        endMin > endedByMin ||
         !goesFirst(itinerary, orderMin, own, beforeMin) ||
         (afterMin !== null && goesFirst(itinerary, orderMin, own, afterMin)) ||
         (dive && partIn(dive, diverId) === 'satOut')
@@ -88,8 +90,10 @@ export const otherDivesFor =
     }
     return withoutLighter(candidates, loadingAfter)
       .flatMap(each => each.tripDives)
-      .sort((a, b) =>
-        a.orderMin - b.orderMin ||
-        Number(a.site.trip.id > b.site.trip.id) - Number(a.site.trip.id < b.site.trip.id),
+      .sort(
+        (a, b) =>
+          a.orderMin - b.orderMin ||
+          Number(a.site.trip.id > b.site.trip.id) -
+            Number(a.site.trip.id < b.site.trip.id),
       );
   };

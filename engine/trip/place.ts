@@ -1,8 +1,8 @@
 import {surfacingMin} from '../../models/clock';
 import type {Dive, DiveStart} from '../../models/dive';
-import {divedStartMin, isDived} from '../../models/dived';
+import {divedStartMin, entryFor, isDived} from '../../models/dived';
 import {totalBottomMin} from '../../models/levels';
-import {followDived} from '../dived';
+import {type DivedResult, followDived} from '../dived';
 import {planDive} from '../plan-dive';
 import {type DecoEngine, hasPlan} from '../results';
 import {danger} from '../warning';
@@ -12,6 +12,7 @@ import {
   historyAt,
   startAfter,
 } from './history';
+import {memoised} from './memoised';
 import type {Site} from './site';
 import {
   type AnyResult,
@@ -41,7 +42,7 @@ export const timesAt = (
   return {plannedMin, startMin, orderMin};
 };
 
-const withPassedMValue = <R extends AnyResult | TripDive['dived'][number]>(
+const withPassedMValue = <R extends AnyResult | DivedResult>(
   result: R,
   last: Aftermath | null,
   startMin: number,
@@ -60,6 +61,12 @@ const withPassedMValue = <R extends AnyResult | TripDive['dived'][number]>(
       }
     : result;
 };
+
+const followTeam = memoised((dive, surfaceBar, starts) =>
+  dive.team.map((kit, member) =>
+    followDived(dive, kit, surfaceBar, () => starts[member]),
+  ),
+);
 
 /** Puts a dive, or the gap that a lost one leaves, after `previous`. */
 export const followWith = <R extends AnyResult, D extends Dive | null>(
@@ -108,19 +115,18 @@ export const followWith = <R extends AnyResult, D extends Dive | null>(
       }),
     );
   } else {
+    const warned = <T extends R | DivedResult>(result: T, member: number) =>
+      withPassedMValue(result, histories[member], startMin);
     tripDive.starts = histories.map(last => startAfter(last, site, plannedMin));
     tripDive.results = engine(dive, site.surfaceBar, tripDive.starts).map(
-      (result, member) => withPassedMValue(result, histories[member], startMin),
+      warned,
     );
-    tripDive.dived = (isDived(dive) ? histories : []).map((last, member) =>
-      withPassedMValue(
-        followDived(dive, dive.team[member], site.surfaceBar, clockMin =>
-          startAfter(last, site, clockMin),
-        ),
-        last,
-        startMin,
-      ),
-    );
+    if (isDived(dive)) {
+      const starts = histories.map((last, member) =>
+        startAfter(last, site, entryFor(dive, member).startMin),
+      );
+      tripDive.dived = followTeam(dive, site.surfaceBar, starts).map(warned);
+    }
   }
   const lead: AnyResult = tripDive.results[0];
   tripDive.endMin =

@@ -9,6 +9,7 @@ import {
   type Slot,
   slotOf,
   slotsWith,
+  slotsWithAll,
   slotsWithout,
   type TripDive,
   type Trips,
@@ -40,13 +41,13 @@ export const saveDive = (dive: Dive, position?: Position) =>
   rearranging(dive.tripId, chain => slotsWith(chain, dive, position));
 
 /** Each goes where its time puts it. */
-export const saveDivesIn =
-  (tripId: string, dives: Dive[]) =>
-  (library: Trips): Trips =>
-    dives.reduce<Trips>((before, dive) => saveDive({...dive, tripId})(before), {
-      trips: library.trips,
-      dives: library.dives,
-    });
+export const saveDivesIn = (tripId: string, dives: Dive[]) =>
+  rearranging(tripId, chain =>
+    slotsWithAll(
+      chain,
+      dives.map(dive => ({...dive, tripId})),
+    ),
+  );
 
 /** For dives that keep their places. */
 export const saveDives =

@@ -73,6 +73,7 @@ const en = {
     repack: 'Repack the scrubber before this dive',
     addToDay: 'Add a dive to this day',
     repeatDay: 'Repeat this day',
+    isOver: 'How did this dive go?',
   },
   flying: {
     title: 'Earliest time to fly',
@@ -84,6 +85,8 @@ const en = {
     source:
       'From the published guidelines of Divers Alert Network (DAN), not from the tissue model.',
     after: 'After diving',
+    divesAgain:
+      '“{{name}}” has a dive before then, so see its time to fly too.',
   },
   history: {
     countsTrip: 'Counts the dives of “{{name}}”.',
@@ -200,6 +203,7 @@ const fr: typeof en = {
     repack: 'Changez la chaux avant cette plongée',
     addToDay: 'Ajouter une plongée à cette journée',
     repeatDay: 'Répéter cette journée',
+    isOver: 'Comment s’est passée cette plongée\u00a0?',
   },
   flying: {
     title: 'Pas d’avion avant',
@@ -212,6 +216,8 @@ const fr: typeof en = {
     source:
       'D’après les recommandations publiées par Divers Alert Network (DAN), et non d’après le modèle des tissus.',
     after: 'Après la plongée',
+    divesAgain:
+      '«\u00a0{{name}}\u00a0» comporte une plongée d’ici là\u00a0: voyez aussi son délai avant l’avion.',
   },
   history: {
     countsTrip: 'Compte les plongées de «\u00a0{{name}}\u00a0».',
@@ -334,6 +340,7 @@ const de: typeof en = {
     repack: 'Atemkalk vor diesem Tauchgang wechseln',
     addToDay: 'Tauchgang an diesem Tag hinzufügen',
     repeatDay: 'Diesen Tag wiederholen',
+    isOver: 'Wie lief dieser Tauchgang?',
   },
   flying: {
     title: 'Frühester Abflug',
@@ -346,6 +353,8 @@ const de: typeof en = {
     source:
       'Nach den veröffentlichten Richtlinien des Divers Alert Network (DAN), nicht nach dem Gewebemodell.',
     after: 'Nach dem Tauchen',
+    divesAgain:
+      '„{{name}}“ hat vorher noch einen Tauchgang. Beachte auch die Flugzeit dort.',
   },
   history: {
     countsTrip: 'Rechnet die Tauchgänge von „{{name}}“ mit.',
@@ -461,6 +470,7 @@ const es: typeof en = {
     repack: 'Cambia el absorbente antes de esta inmersión',
     addToDay: 'Añadir una inmersión a este día',
     repeatDay: 'Repetir este día',
+    isOver: '¿Cómo fue esta inmersión?',
   },
   flying: {
     title: 'No volar antes de',
@@ -472,6 +482,8 @@ const es: typeof en = {
     source:
       'Según las recomendaciones publicadas por Divers Alert Network (DAN), no según el modelo de tejidos.',
     after: 'Después de bucear',
+    divesAgain:
+      '«{{name}}» tiene una inmersión antes: mira también su hora para volar.',
   },
   history: {
     countsTrip: 'Cuenta las inmersiones de «{{name}}».',
@@ -589,6 +601,7 @@ const it: typeof en = {
     repack: 'Cambia la calce sodata prima di questa immersione',
     addToDay: 'Aggiungi un’immersione a questo giorno',
     repeatDay: 'Ripeti questo giorno',
+    isOver: 'Com’è andata questa immersione?',
   },
   flying: {
     title: 'Non volare prima di',
@@ -600,6 +613,8 @@ const it: typeof en = {
     source:
       'Dalle linee guida pubblicate da Divers Alert Network (DAN), non dal modello dei tessuti.',
     after: 'Dopo le immersioni',
+    divesAgain:
+      '«{{name}}» ha un’immersione prima di allora: guarda anche la sua ora per volare.',
   },
   history: {
     countsTrip: 'Conta le immersioni di «{{name}}».',
@@ -714,6 +729,7 @@ const ja: WithoutSingulars<typeof en> = {
     repack: 'このダイブの前にスクラバーを詰め替えてください',
     addToDay: 'この日にダイブを追加',
     repeatDay: 'この日を繰り返す',
+    isOver: '実際のダイブはどうでしたか？',
   },
   flying: {
     title: '飛行機に乗れる最も早い日時',
@@ -725,6 +741,8 @@ const ja: WithoutSingulars<typeof en> = {
     source:
       'Divers Alert Network（DAN）の公表ガイドラインに基づくもので、組織モデルによる計算ではありません。',
     after: 'ダイビングの後',
+    divesAgain:
+      'それまでに「{{name}}」のダイブがあります。そちらの搭乗可能時刻も確認してください。',
   },
   history: {
     countsTrip: '「{{name}}」のダイブを計算に含めています。',

@@ -7,6 +7,7 @@ import {
   moveDive,
   repeatDay,
   saveDive,
+  saveDivesIn,
   transferDive,
 } from '../../../state/edits/dives';
 import {saveTrip, saveTripCopy} from '../../../state/edits/trips';
@@ -103,6 +104,14 @@ test.each([
     'a new date',
     saveTrip({...TRIP, startDate: '2027-06-20'}),
     'a 20 07:00, b 20 08:30, c 20 12:00, d 21 07:00, e 21 08:30',
+  ],
+  [
+    'saving several',
+    saveDivesIn('week', [
+      {...NEW, start: atClock(at('12 10:00'))},
+      {...D, start: atClock(at('13 09:00'))},
+    ]),
+    'a 12 07:00, b 12 08:30, x 12 10:00, c 12 12:00, d 13 09:00, e 13 10:30',
   ],
 ])('days keep their times after %s', (_, edit, expected) => {
   const library = edited(WEEK, edit);

@@ -28,10 +28,10 @@ export const StartSheet = ({
 }: Props & {onClose(): void}) => {
   const {t} = useLocale();
   const afterMin = surfacedMinAt(place);
-  const startMin = Math.floor(startMinOf(start, afterMin) || afterMin);
+  const startMin = startMinOf(start, afterMin) || afterMin;
   const form = useForm({
     dayMin: midnightOf(startMin),
-    timeMin: startMin - midnightOf(startMin),
+    timeMin: Math.floor(startMin) - midnightOf(startMin),
   });
   const {dayMin, timeMin} = form.value;
   return (

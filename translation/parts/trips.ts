@@ -24,6 +24,7 @@ const en = {
     unfinished: 'A dive has changes that are not saved.',
     today: 'Today',
     earlier: 'Earlier trips',
+    refill: 'Apply profiles to dives',
   },
   trip: {
     startDate: 'Start date',
@@ -153,6 +154,7 @@ const fr: typeof en = {
     unfinished: 'Une plongée a des modifications non enregistrées.',
     today: 'Aujourd’hui',
     earlier: 'Voyages précédents',
+    refill: 'Appliquer les profils aux plongées',
   },
   trip: {
     startDate: 'Date de début',
@@ -290,6 +292,7 @@ const de: typeof en = {
     unfinished: 'Ein Tauchgang hat ungespeicherte Änderungen.',
     today: 'Heute',
     earlier: 'Frühere Reisen',
+    refill: 'Profile auf Tauchgänge anwenden',
   },
   trip: {
     startDate: 'Startdatum',
@@ -421,6 +424,7 @@ const es: typeof en = {
     unfinished: 'Una inmersión tiene cambios sin guardar.',
     today: 'Hoy',
     earlier: 'Viajes anteriores',
+    refill: 'Aplicar perfiles a las inmersiones',
   },
   trip: {
     startDate: 'Fecha de inicio',
@@ -552,6 +556,7 @@ const it: typeof en = {
     unfinished: 'Un’immersione ha modifiche non salvate.',
     today: 'Oggi',
     earlier: 'Viaggi precedenti',
+    refill: 'Applica i profili alle immersioni',
   },
   trip: {
     startDate: 'Data di inizio',
@@ -681,6 +686,7 @@ const ja: WithoutSingulars<typeof en> = {
     unfinished: '変更が保存されていないダイブがあります。',
     today: '今日',
     earlier: '過去のツアー',
+    refill: 'プロフィールをダイブに適用',
   },
   trip: {
     startDate: '開始日',

@@ -32,9 +32,7 @@ export const noStopMessage = (
   return {
     kind: isForAll && !proviso ? 'good' : 'caution',
     title: isForAll ? value : t('common.labelled', {label, value}),
-    text: proviso
-      ? `${text}\n${wordWarning(locale, proviso, plan.segments).text}`
-      : text,
+    text: proviso ? `${text}\n${wordWarning(locale, proviso).text}` : text,
   };
 };
 

@@ -1,5 +1,5 @@
 import {withOptions} from '../../models/dive';
-import {ceilingM} from '../gf-line';
+import {ceilingOf} from '../explore/ceiling';
 import {hasPlan, type Stop, stopTimeMin, type Surfaced} from '../results';
 import {type PlannedDive, waterAt} from '../trip';
 import {scheduleFor} from './limit';
@@ -17,9 +17,7 @@ const deepestCeilingM = (tripDive: PlannedDive, {segments}: Surfaced) =>
   Math.max(
     ...segments
       .filter(({kind}) => kind === 'level')
-      .map(({after, line, toM}) =>
-        ceilingM(after, line, waterAt(tripDive), toM),
-      ),
+      .map(({after, line}) => ceilingOf(after, line, waterAt(tripDive))),
   );
 
 const minutesAt = (stops: Stop[], depthM: number) =>

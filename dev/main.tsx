@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import App from '../App';
 import {browserDevice} from './browser';
+import {letTouchesStopScrolling} from './stop-scrolling';
 
 /** `?sample` has a store of its own, so it never touches the user's data. */
 const isSample = new URLSearchParams(location.search).has('sample');
@@ -11,4 +12,5 @@ if (isSample) {
   await storeSampleOnce(device.files);
 }
 
+letTouchesStopScrolling();
 createRoot(document.getElementById('root')!).render(<App device={device} />);

@@ -1,5 +1,6 @@
 import {dequal} from 'dequal';
 import type {Dive} from './dive';
+import {uncuredNotices} from './gaps';
 import {byId, type Changes, type Library} from './library';
 import type {Trip} from './trip';
 
@@ -38,12 +39,19 @@ const isSame = (a: unknown, b: unknown) =>
     : a === b;
 
 /** Without the collections that hold the very records that they did. */
-export const realChanges = (before: Library, changes: Changes): Changes =>
+const realChanges = (before: Library, changes: Changes): Changes =>
   Object.fromEntries(
     Object.entries(changes).filter(
       ([key, value]) => !isSame(value, before[key as keyof Library]),
     ),
   );
+
+/** What is really changed by putting records back, with the notices that this cures. */
+export const restoring = (before: Library, changes: Changes): Changes => {
+  const restored = realChanges(before, changes);
+  const notices = uncuredNotices(before, {...before, ...restored}, restored);
+  return realChanges(before, {...restored, notices});
+};
 
 /** An edit as it is stored. With no `now`, trips keep the stamps that it gave them. */
 export const completeChanges = (
@@ -53,6 +61,7 @@ export const completeChanges = (
 ): Changes => {
   const after = {...before, ...changes};
   return realChanges(before, {
+    notices: uncuredNotices(before, after),
     ...changes,
     ...((changes.trips || changes.dives) && {
       trips: now ? stampedTrips(before, after, now) : after.trips,

@@ -1,6 +1,12 @@
 import type {Dive} from './dive';
 import {NO_PROFILE_ID} from './diver';
-import {byId, groupedBy, type Library, type Records} from './library';
+import {
+  byId,
+  type Changes,
+  groupedBy,
+  type Library,
+  type Records,
+} from './library';
 import {isLoss, type Notice, type UserCollection} from './notices';
 
 type TripsAndDives = Pick<Library, 'trips' | 'dives'>;
@@ -45,11 +51,18 @@ export const gapsIn = ({
   };
 };
 
-/** The notices that still hold once records have been put back. */
-export const uncuredNotices = (before: Library, after: Library): Notice[] => {
-  const gaps = gapsIn(after);
+/**
+ * The notices that still hold. A loss is cured once nothing refers to what is
+ * missing, if something did before, or if its collection has been `restored`.
+ */
+export const uncuredNotices = (
+  before: Library,
+  after: Library,
+  restored: Changes = {},
+): Notice[] => {
   const isCured = (collection: UserCollection) =>
-    after[collection] !== before[collection] && !gaps[collection];
+    (collection in restored || gapsIn(before)[collection] > 0) &&
+    gapsIn(after)[collection] === 0;
   return after.notices.filter(
     notice => !(isLoss(notice) && isCured(notice.collection)),
   );

@@ -6,7 +6,7 @@ export const FileRouter = () => {
   const navigation = useRoutes();
   useShowOpenedFile(({kind, fileId, tripId}) =>
     kind === 'log'
-      ? navigation.navigate('LogImport', {...{fileId}, tripId})
+      ? navigation.navigate('LogImport', {fileId, tripId})
       : navigation.navigate('Backup', {fileId}),
   );
   return null;

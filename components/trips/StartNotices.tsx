@@ -3,7 +3,6 @@ import {useNotices} from '../../state/library';
 import {useServices} from '../../state/services';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
-import {FileRouter} from '../start/FileRouter';
 import {LossNotice} from '../start/LossNotice';
 import {RulesChangedNotice} from '../start/RulesChangedNotice';
 import {cannotReadText} from '../start/storage-text';
@@ -20,7 +19,6 @@ export const StartNotices = () => {
   const rulesChanged = notices.find(notice => notice.kind === 'rulesChanged');
   return (
     <>
-      <FileRouter />
       {newer.length > 0 && (
         <Note
           announce

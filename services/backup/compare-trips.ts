@@ -58,7 +58,7 @@ export const compareTrips = (
   const inFile = sent.diveIds.flatMap((id, index): DiveDifference[] => {
     const hereId = hereIds.get(id);
     const pair = {here: hereDives.get(hereId ?? ''), sent: sentDives.get(id)};
-    if (!pair.sent) {
+    if (hereId && !pair.sent) {
       return [];
     }
     if (!pair.here) {

@@ -57,14 +57,12 @@ export const matchTrips = (
 
   const closestTo = (sent: Trip): TripComparison | undefined => {
     const others = copies.get(originOf(sent.id))?.slice(-MOST_COPIES) ?? [];
-    return [...new Set([trips.get(sent.id) ?? [], others].flat())]
+    return [
+      trips.get(sent.id) ?? [],
+      others.filter(({id}) => !claimedIds.has(id)),
+    ]
+      .flat()
       .map(here => compareTrips([here, hereDives], [sent, sentDives]))
-      .filter(
-        ({here, details, dives}) =>
-          here.id === sent.id ||
-          !claimedIds.has(here.id) ||
-          (!trips.has(sent.id) && details.length + dives.length === 0),
-      )
       .sort((a, b) => disagreements(a) - disagreements(b))[0];
   };
 

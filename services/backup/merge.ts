@@ -1,8 +1,7 @@
 import {dequal} from 'dequal';
-import {divesInTripOrder, realChanges} from '../../models/changes';
+import {divesInTripOrder, restoring} from '../../models/changes';
 import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
-import {uncuredNotices} from '../../models/gaps';
 import type {Changes, Library} from '../../models/library';
 import {lostCollections, withRulesChanged} from '../../models/notices';
 import {withDiverIds} from '../../models/team';
@@ -71,12 +70,8 @@ export const mergeBackup = (
         ? withRulesChanged(library.notices, plans.takenDiveIds)
         : library.notices,
   };
-  const changed = {...library, ...realChanges(library, after)};
   return {
-    changes: realChanges(library, {
-      ...changed,
-      notices: uncuredNotices(library, changed),
-    }),
+    changes: restoring(library, after),
     trips: plans.outcomes,
     divers: people.outcomes,
     unmatched: matched.unmatched,

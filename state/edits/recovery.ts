@@ -1,9 +1,9 @@
-import {realChanges} from '../../models/changes';
+import {restoring} from '../../models/changes';
 import {isoDate, midnightOf, wallClockMin} from '../../models/clock';
 import {copyIdOf} from '../../models/copies';
 import type {Dive} from '../../models/dive';
 import {freeNames} from '../../models/free-name';
-import {lackedIds, uncuredNotices} from '../../models/gaps';
+import {lackedIds} from '../../models/gaps';
 import {byId, type Changes, type Library} from '../../models/library';
 import {lostCollections, type Notice} from '../../models/notices';
 import {newTrip, type Trip} from '../../models/trip';
@@ -42,7 +42,7 @@ export const putBack =
     const divers = library.divers.concat(lostOf('divers'));
     const diveIds = trips.flatMap(trip => trip.diveIds);
     const gasIds = divers.flatMap(diver => diver.gasIds);
-    const changes = realChanges(library, {
+    return restoring(library, {
       trips,
       dives: filled(library.dives, good.dives, diveIds),
       divers,
@@ -50,8 +50,6 @@ export const putBack =
       ...(lost.has('settings') && {settings: good.settings}),
       ...(lost.has('quickPlan') && {quickPlan: good.quickPlan}),
     });
-    const notices = uncuredNotices(library, {...library, ...changes});
-    return realChanges(library, {...changes, notices});
   };
 
 export const acknowledge =

@@ -89,17 +89,17 @@ export const faultyFiles = files => {
 
   /**
    * Runs `job` with the fault at its operation number `at`, from 0. Gives
-   * whether the job got that far, how it ended, and its value if any.
+   * the names of its operations, how it ended, and its value if any.
    */
   const during = (job, {ending, done}, at) =>
     new Promise(resolve => {
-      let count = 0;
+      const names = [];
       const end = (outcome, value) => {
         intercept = null;
-        resolve({reached: count > at, outcome, value});
+        resolve({names, outcome, value});
       };
       intercept = async (name, args) => {
-        const index = count++;
+        const index = names.push(name) - 1;
         if (index < at || (index > at && ending === 'fails')) {
           return files[name](...args);
         }

@@ -25,25 +25,29 @@ export const textsOn = files =>
     [...files.contents].map(([path, text]) => [path.split('/').pop(), text]),
   );
 
-/** Runs the job that `prepare` gives once with the fault at each operation. */
-const atEveryOperation = async (fault, prepare) => {
-  const runs = [];
-  for (let at = 0; ; at++) {
-    const scene = await prepare();
-    const run = await scene.files.during(scene.job, fault, at);
-    if (!run.reached) {
-      expect(runs).not.toHaveLength(0);
-      return runs;
-    }
-    runs.push({...scene, ...run});
-  }
-};
+/** A look at the disk can only fail, and only a write can be half done. */
+const canBefall = (operation, {ending, done}) =>
+  ['read', 'exists'].includes(operation)
+    ? ending === 'fails' && done === 'none'
+    : done !== 'half' || operation === 'write';
 
-/** Many faults end alike, so this gives one run for each distinct ending. */
+/**
+ * Runs the job that `prepare` gives with each fault at each of its operations.
+ * Many end alike, so this gives one run for each distinct ending.
+ */
 export const underEveryFault = async prepare => {
-  const runs = await Promise.all(
-    FAULTS.map(fault => atEveryOperation(fault, prepare)),
-  );
+  const runWith = async (fault, at) => {
+    const scene = await prepare();
+    return {...scene, ...(await scene.files.during(scene.job, fault, at))};
+  };
+  const runs = [];
+  const {names} = await runWith(FAULTS[0], Infinity);
+  for (const [at, name] of names.entries()) {
+    for (const fault of FAULTS.filter(each => canBefall(name, each))) {
+      runs.push(await runWith(fault, at));
+    }
+  }
+  expect(runs).not.toHaveLength(0);
   const endingOf = ({files, outcome, value, onStored}) =>
     JSON.stringify([
       textsOn(files),
@@ -51,7 +55,7 @@ export const underEveryFault = async prepare => {
       value?.library,
       onStored?.mock.calls,
     ]);
-  return [...new Map(runs.flat().map(run => [endingOf(run), run])).values()];
+  return [...new Map(runs.map(run => [endingOf(run), run])).values()];
 };
 
 /** A scene for `underEveryFault`: opening these files. */

@@ -22,28 +22,3 @@ export const isUnderLine = (
   depthM: number,
 ): boolean =>
   tolerates(loading, pressureAt(water, depthM), gfAt(line, depthM) + 1e-9);
-
-const CEILING_PRECISION_M = 0.05;
-
-/** The shallowest depth tolerated on the line, looking up from `depthM`. */
-export const ceilingM = (
-  loading: Loading,
-  line: GfLine,
-  water: Water,
-  depthM: number,
-): number => {
-  if (isUnderLine(loading, line, water, 0)) {
-    return 0;
-  }
-  let forbiddenM = 0;
-  let allowedM = depthM;
-  while (allowedM - forbiddenM > CEILING_PRECISION_M) {
-    const middleM = (forbiddenM + allowedM) / 2;
-    if (isUnderLine(loading, line, water, middleM)) {
-      allowedM = middleM;
-    } else {
-      forbiddenM = middleM;
-    }
-  }
-  return allowedM;
-};

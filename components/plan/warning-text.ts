@@ -1,4 +1,4 @@
-import {MAX_DENSITY, type Segment, type Warning} from '../../engine';
+import {MAX_DENSITY, type Warning} from '../../engine';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
 import {gasName} from './gas-names';
@@ -155,7 +155,6 @@ const explain = (
 export const wordWarning = (
   locale: Locale,
   warning: Warning,
-  _segments?: Segment[],
 ): Required<Message> => {
   const gas = 'gas' in warning ? gasName(locale, warning.gas) : '';
   const depth = 'depthM' in warning ? locale.f.depth(warning.depthM) : '';

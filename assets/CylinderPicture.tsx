@@ -24,7 +24,8 @@ interface Props {
 export const CylinderPicture = ({tone, volumeL, rig = 'single'}: Props) => {
   const {colors} = useTheme();
   const {width, centres} = RIGS[rig];
-  const top = volumeL < FULL_HEIGHT_L ? 2 * (FULL_HEIGHT_L - volumeL) : 0;
+  const top =
+    volumeL < FULL_HEIGHT_L ? 2 * (FULL_HEIGHT_L - Math.max(0, volumeL)) : 0;
   return (
     <Svg width={WIDTH} height={HEIGHT} fill={colors.outline} aria-hidden>
       {rig === 'twin' && <Rect x={9} y={top + 1} width={18} height={3} />}

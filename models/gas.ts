@@ -72,6 +72,12 @@ export const isValidMix = (mix: Mix): boolean =>
   isInRange(mix.hePct, RANGES.hePct) &&
   !mixProblems(mix).length;
 
+export const isValidCylinder = (cylinder: CarriedCylinder): boolean =>
+  carriedCylinderSchema.safeParse(cylinder).success;
+
+export const isValidGas = (gas: CarriedGas): boolean =>
+  carriedGasSchema.safeParse(gas).success;
+
 export const totalVolumeL = ({
   volumeL,
   rig,

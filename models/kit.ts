@@ -31,6 +31,9 @@ export const kitSchema = z
 
 export type Kit = z.infer<typeof kitSchema>;
 
+export const isValidKit = (kit: Kit): boolean =>
+  kitSchema.safeParse(kit).success;
+
 export const withoutGas = (kit: Kit, gasId: string): Kit => ({
   ...kit,
   gases: kit.gases.filter(gas => gas.id !== gasId),

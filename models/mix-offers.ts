@@ -72,6 +72,7 @@ export const decoOffers = (
   const deep = bottomOffers(ownMixes)
     .filter(mix => isLoop || (bottom.hePct > 0 && mix.o2Pct > bottom.o2Pct))
     .map(mix => newDecoMix(mix, units, isLoop ? largeStage(units) : undefined));
+  const hasTravel = had.some(gas => gas.isTravel);
   const again = had.map(({o2Pct, hePct, cylinders}) =>
     newDecoMix(
       {o2Pct, hePct},
@@ -80,6 +81,10 @@ export const decoOffers = (
     ),
   );
   return distinctMixes([...deco, ...deep, ...again]).map(
-    mix => again.find(each => isSameMix(each, mix)) ?? mix,
+    mix =>
+      again.find(each => isSameMix(each, mix)) ?? {
+        ...mix,
+        isTravel: mix.isTravel && !hasTravel,
+      },
   );
 };

@@ -1,5 +1,6 @@
 import {dequal} from 'dequal';
 import type {Dive} from './dive';
+import {isDived} from './dived';
 import {type DiverProfile, mixesOf} from './diver';
 import {
   type CarriedCylinder,
@@ -10,7 +11,7 @@ import {
   withMix,
 } from './gas';
 import {newId} from './ids';
-import type {Kit} from './kit';
+import {isValidKit, type Kit} from './kit';
 import {byId, type Library} from './library';
 import {LIMITS} from './limits';
 import {kitFromProfile} from './profile-fill';
@@ -76,6 +77,16 @@ export const refilledKit = (
   return dequal(refilled, kit) ? kit : refilled;
 };
 
+const hasEntries = ({levels}: Dive, {diverId, gases, rebreather}: Kit) =>
+  levels.some(level => diverId in level.gasIds) ||
+  Boolean(rebreather?.oxygenCylinder.startPressureBar) ||
+  gases.some(
+    gas =>
+      gas.isTravel ||
+      gas.switchDepthM !== null ||
+      gas.cylinders.some(cylinder => cylinder.startPressureBar !== null),
+  );
+
 /** Fills a place in the team from a profile. Whoever leaves it gets their entries back on return. */
 export const withDiverInPlace = (
   dive: Dive,
@@ -87,8 +98,11 @@ export const withDiverInPlace = (
   const kit = left
     ? refilledKit(left, diver, gases)
     : kitFromProfile(diver, gases);
+  const leaving = dive.team[member];
+  // Off the team, a field that is wrong could not be corrected.
+  const isKept = hasEntries(dive, leaving) && isValidKit(leaving);
   return withTeam(
-    withPart(dive, dive.team[member].diverId, 'assumed'),
+    isKept ? withPart(dive, leaving.diverId, 'assumed') : dive,
     dive.team.map((each, index) => (index === member ? kit : each)),
   );
 };
@@ -130,7 +144,7 @@ export const refillsOf = (
   const profiles = byId(divers);
   return trip.diveIds.flatMap((id, index) => {
     const saved = known.get(id);
-    if (!saved || saved.dived.length) {
+    if (!saved || isDived(saved)) {
       return [];
     }
     const team = saved.team.map(kit => {

@@ -43,7 +43,11 @@ const american = (model: string, volumeL: number, ratedPsi: number) => ({
   workingPressureBar: psi(ratedPsi),
 });
 
-/** The sources of the water volumes are in docs/model.md. */
+/**
+ * Water volumes as Luxfer (AL), Faber (HP80, HP100, LP85, LP108), Worthington (HP120,
+ * HP130) and PST (LP104) make them, by way of the Dive Kit open data's cylinders.json
+ * (github.com/majani-plus/divekit-open-data, version 2026.10.30.3).
+ */
 export const STANDARD_CYLINDERS: StandardCylinder[] = [
   ...metric(3, 200, 232),
   ...metric(7, 200, 232, 300),
@@ -51,7 +55,7 @@ export const STANDARD_CYLINDERS: StandardCylinder[] = [
   ...metric(10, 200, 232, 300),
   ...metric(12, 200, 232, 300),
   ...metric(15, 200, 232),
-  american('AL19', 2.7, 3000),
+  american('AL19', 2.87, 3000),
   american('AL40', 5.7, 3000),
   american('AL63', 9, 3000),
   american('AL80', 11.1, 3000),
@@ -61,7 +65,7 @@ export const STANDARD_CYLINDERS: StandardCylinder[] = [
   american('HP130', 16, 3442),
   // Stamped 2,400 psi, and rated with the 10 % that the plus mark allows.
   american('LP85', 13, 2640),
-  american('LP104', 16.4, 2640),
+  american('LP104', 16.6, 2640),
   american('LP108', 17, 2640),
 ];
 
@@ -104,4 +108,4 @@ export const bottomStage = (units: UnitSystem): Cylinder => ({
 
 /** For a rebreather's diluent or oxygen: 3 L or an AL19. */
 export const loopCylinder = (units: UnitSystem): Cylinder =>
-  single(units, units === 'metric' ? 3 : 2.7);
+  single(units, units === 'metric' ? 3 : 2.87);

@@ -37,13 +37,6 @@ export const withKit = (dive: Dive, member: number, change: Partial<Kit>) =>
 export const withBuddy = (dive: Dive, kit: Kit): Dive =>
   withTeam(dive, [...dive.team, kit]);
 
-/** Without the lead, the first buddy leads. */
-export const withoutMember = (dive: Dive, member: number): Dive =>
-  withTeam(
-    dive,
-    dive.team.filter((_, index) => index !== member),
-  );
-
 /** What a diver had entered when they left the team. */
 export const kitLeftBy = (dive: Dive, diverId: string): Kit | null =>
   dive.offTeam.find(each => each.diverId === diverId)?.kit ?? null;
@@ -68,7 +61,10 @@ export const withPart = (
 };
 
 export const withLead = (dive: Dive, member: number): Dive =>
-  withTeam(dive, [dive.team[member], ...withoutMember(dive, member).team]);
+  withTeam(dive, [
+    dive.team[member],
+    ...dive.team.filter((_, index) => index !== member),
+  ]);
 
 /** The dive with each diver's id replaced wherever it occurs. No two may get the same. */
 export const withDiverIds = (

@@ -5,11 +5,8 @@ import {type Profile, profileWithKit} from '../../models/profile';
 import {kitOf} from '../../models/profile-fill';
 import type {Rebreather} from '../../models/rebreather';
 import {defaultCylinder} from '../../models/standards';
-import {
-  BailoutFields,
-  LoopSupplyFolds,
-  SetpointFields,
-} from '../gas/LoopFields';
+import {BailoutFields} from '../gas/BailoutFields';
+import {LoopSupplyFolds, SetpointFields} from '../gas/LoopFields';
 import {Check} from '../generic/Choice';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';

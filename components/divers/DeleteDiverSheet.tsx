@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import type {DiverProfile} from '../../models/diver';
 import {isOnTeam} from '../../models/team';
 import {deleteDiver} from '../../state/edits/divers';
@@ -27,13 +27,10 @@ export const DeleteDiverSheet = ({
   const isInUse = used.length > 0;
   const heir = heirs.find(each => each.id === heirId);
   const [bringsOwnKit, setBringsOwnKit] = useState(true);
-  const edit = useMemo(
-    () =>
-      isInUse && !heir
-        ? null
-        : deleteDiver(diver.id, heir && {diver: heir, bringsOwnKit}),
-    [isInUse, diver.id, heir, bringsOwnKit],
-  );
+  const edit =
+    isInUse && !heir
+      ? null
+      : deleteDiver(diver.id, heir && {diver: heir, bringsOwnKit});
 
   return (
     <DeleteSheet

@@ -10,10 +10,10 @@ import {EditorSheet} from '../generic/EditorSheet';
 import {useLocale} from '../generic/locale';
 import {useForm} from '../generic/useForm';
 import {AddGasSheet} from './AddGasSheet';
+import {BailoutFields} from './BailoutFields';
 import {DiveGasSheet, type SaveKit} from './DiveGasSheet';
 import type {GasSetting} from './gas-setting';
 import {GasRow} from './GasRow';
-import {BailoutFields} from './LoopFields';
 
 interface Props {
   kit: LoopKit;

@@ -1,11 +1,8 @@
 import type {PropsWithChildren} from 'react';
-import {type CarriedCylinder, carriedCylinderSchema} from '../../models/gas';
+import {type CarriedCylinder, isValidCylinder} from '../../models/gas';
 import {Fold} from '../generic/Fold';
 import {useLocale} from '../generic/locale';
 import {filledName} from '../plan/gas-names';
-
-export const isValidCylinder = (cylinder: CarriedCylinder) =>
-  carriedCylinderSchema.safeParse(cylinder).success;
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {CylinderPicture} from '../../assets/CylinderPicture';
 import {Icon} from '../../assets/icons';
-import {type CarriedGas, carriedGasSchema} from '../../models/gas';
+import {type CarriedGas, isValidGas} from '../../models/gas';
 import {layout, useRules} from '../../stylesheets/layout';
 import {GAP} from '../../stylesheets/metrics';
 import {useLocale} from '../generic/locale';
@@ -32,7 +32,7 @@ export const GasRow = ({gas, note, onPress}: Props) => {
             <Text kind="small" tone="label">{`  ${note}`}</Text>
           )}
         </Text>
-        {carriedGasSchema.safeParse(gas).success ? (
+        {isValidGas(gas) ? (
           <Text kind="small">
             {gas.cylinders.map(each => filledName(locale, each)).join('\n')}
           </Text>

@@ -2,8 +2,8 @@ import type {DiveOptions} from '../../models/dive-options';
 import {
   type CarriedCylinder,
   type CarriedGas,
-  carriedGasSchema,
   type GasRole,
+  isValidGas,
 } from '../../models/gas';
 import {isInRange, LIMITS, RANGES} from '../../models/limits';
 import {LinkButton} from '../generic/Button';
@@ -62,11 +62,7 @@ export const GasSheet = (props: Props) => {
     <EditorSheet
       title={roleName(locale, role, isLoop)}
       isEdited={isEdited}
-      canSave={
-        hasLimit &&
-        count <= LIMITS.cylindersOfMix &&
-        carriedGasSchema.safeParse(gas).success
-      }
+      canSave={hasLimit && count <= LIMITS.cylindersOfMix && isValidGas(gas)}
       notice={gasNotice(locale, gas.cylinders, host)}
       onSave={() => props.onSave(gas, role, limit)}
       onClose={props.onClose}>

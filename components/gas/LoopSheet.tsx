@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {LoopKit} from '../../models/circuit';
-import {type CarriedGas, carriedGasSchema, isValidMix} from '../../models/gas';
+import {type CarriedGas, isValidGas, isValidMix} from '../../models/gas';
 import {isInRange, RANGES} from '../../models/limits';
 import {faultsOf, type Rebreather} from '../../models/rebreather';
 import {LinkButton} from '../generic/Button';
@@ -53,10 +53,7 @@ export const LoopSheet = ({
     <EditorSheet
       title={t('loop.title')}
       isEdited={isEdited}
-      canSave={
-        !faultsOf(rebreather).loop &&
-        carriedGasSchema.safeParse(diluent).success
-      }
+      canSave={!faultsOf(rebreather).loop && isValidGas(diluent)}
       notice={gasNotice(locale, [...diluent.cylinders, oxygenCylinder])}
       onSave={() => onSave(value)}
       onClose={onClose}>

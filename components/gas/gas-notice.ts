@@ -1,9 +1,13 @@
-import type {CarriedCylinder, Cylinder, NamedMix} from '../../models/gas';
+import {
+  type CarriedCylinder,
+  type Cylinder,
+  isValidCylinder,
+  type NamedMix,
+} from '../../models/gas';
 import {LIMITS} from '../../models/limits';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
 import {gasName} from '../plan/gas-names';
-import {isValidCylinder} from './CylinderFold';
 
 export type Host = NamedMix & {cylinders: Cylinder[]};
 

@@ -1,6 +1,6 @@
 import {bailoutGases, type Segment} from '../../engine';
 import {isOnLoop, type LoopKit} from '../../models/circuit';
-import {type CarriedGas, carriedGasSchema} from '../../models/gas';
+import {isValidGas} from '../../models/gas';
 import type {Kit} from '../../models/kit';
 import {faultsOf} from '../../models/rebreather';
 import type {Tone} from '../../stylesheets/colors';
@@ -23,9 +23,6 @@ export interface KitChip {
   isFaulty: boolean;
 }
 
-const isOutOfLimits = (gas: CarriedGas) =>
-  !carriedGasSchema.safeParse(gas).success;
-
 const loopChips = (
   locale: Locale,
   kit: LoopKit,
@@ -43,7 +40,7 @@ const loopChips = (
         t('loop.chip', {mix: fractionsName(locale, diluent)}) +
         f.dot +
         setpointsName(locale, kit.rebreather),
-      isFaulty: faults !== null && (faults.loop || isOutOfLimits(diluent)),
+      isFaulty: faults !== null && (faults.loop || !isValidGas(diluent)),
     },
     {
       opens: 'bailout',
@@ -59,7 +56,7 @@ const loopChips = (
           : undefined,
       isFaulty:
         cylinders.length === 0 ||
-        (faults !== null && (faults.bailout || others.some(isOutOfLimits))),
+        (faults !== null && (faults.bailout || !others.every(isValidGas))),
     },
   ];
 };
@@ -82,7 +79,7 @@ export const kitChips = (
       ...(kit.gases.length > 1 ? {label, detail: sizes} : {label: whole}),
       spoken: `${roleName(locale, index ? 'deco' : 'bottom', false)}, ${whole}`,
       tone,
-      isFaulty: !isValid && isOutOfLimits(gas),
+      isFaulty: !isValid && !isValidGas(gas),
     };
   });
 };

@@ -1,12 +1,13 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CylinderPicture} from '../../assets/CylinderPicture';
-import type {Kit} from '../../models/kit';
+import {isValidKit, type Kit} from '../../models/kit';
 import {layout, useRules} from '../../stylesheets/layout';
 import {GAP} from '../../stylesheets/metrics';
 import {GasPairs} from '../gas/GasPairs';
 import {Tag} from '../generic/Chip';
 import {useLocale} from '../generic/locale';
+import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {gradientsName} from '../plan/names';
 
@@ -27,6 +28,7 @@ export const DiverRow = ({
   const locale = useLocale();
   const {t} = locale;
   const rules = useRules();
+  const hasError = kit !== undefined && !isValidKit(kit);
   const cylinder = kit?.gases[0].cylinders[0];
   return (
     <View style={[styles.row, rules.below]}>
@@ -44,13 +46,14 @@ export const DiverRow = ({
           </Text>
           {tag !== undefined && <Tag label={tag} />}
           {kit?.rebreather && <Tag label={t('loop.title')} />}
-          {kit && (
+          {kit && !hasError && (
             <Text kind="small" tone="muted">
               {`${t('plan.gf')} ${gradientsName(kit)}`}
             </Text>
           )}
         </View>
         {kit && <GasPairs gases={kit.gases} />}
+        {hasError && <Flag kind="danger" title={t('plan.checkInput')} />}
         <View style={styles.actions}>{children}</View>
       </View>
     </View>

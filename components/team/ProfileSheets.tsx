@@ -1,6 +1,6 @@
 import {newDiver} from '../../models/diver';
 import {freeName} from '../../models/free-name';
-import {type Kit, kitSchema} from '../../models/kit';
+import {isValidKit, type Kit} from '../../models/kit';
 import {type Profile, profileWithKit} from '../../models/profile';
 import {kitOf} from '../../models/profile-fill';
 import {saveDiver} from '../../state/edits/divers';
@@ -70,7 +70,7 @@ export const SaveToProfileSheet = ({
     <EditorSheet
       title={profile ? t('refill.saveTo', {name}) : t('refill.create', {name})}
       isEdited={false}
-      canSave={kitSchema.safeParse(kit).success}
+      canSave={isValidKit(kit)}
       notice={notice}
       onSave={() =>
         save(

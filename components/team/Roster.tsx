@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import type {OffTeam} from '../../models/dive';
+import {isValidKit} from '../../models/kit';
 import {LIMITS} from '../../models/limits';
 import {kitFromProfile} from '../../models/profile-fill';
 import {hasMixesOf} from '../../models/same-mixes';
@@ -52,7 +53,9 @@ export const Roster = (editing: Editing) => {
             action(kit.diverId, t('team.makeLead'), () =>
               edit(current => withLead(current, member)),
             )}
-          {dive.team.length > 1 && setPart(kit.diverId, 'satOut')}
+          {dive.team.length > 1 &&
+            isValidKit(kit) &&
+            setPart(kit.diverId, 'satOut')}
         </DiverRow>
       ))}
       {dive.offTeam

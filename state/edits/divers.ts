@@ -1,4 +1,5 @@
 import type {Dive} from '../../models/dive';
+import {isDived} from '../../models/dived';
 import {type DiverProfile, mixesOf, NO_PROFILE_ID} from '../../models/diver';
 import type {GasMix} from '../../models/gas';
 import {type Library, upsert} from '../../models/library';
@@ -60,7 +61,7 @@ const handedOver = (
     return withoutDiver(dive, diverId);
   }
   const handed = withDiverId(dive, diverId, diver.id);
-  if (!bringsOwnKit || dive.dived.length) {
+  if (!bringsOwnKit || isDived(dive)) {
     return handed;
   }
   const member = memberOf(handed, diver.id);

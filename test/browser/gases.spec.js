@@ -131,7 +131,7 @@ test('a new imperial diver has an AL80, whose water volume outlasts its working 
   await expect(app.field('Reserve')).toHaveValue('500');
   await expect(app.field('Bottom SAC')).toHaveValue('0.7');
   await expect(app.field('Deco SAC')).toHaveValue('0.5');
-  await app.pick('Cylinder', /^HP100 · (99|100)/);
+  await app.pick('Cylinder', /^HP100 · 101/);
   await app.enter({'Working pressure': 3000, Capacity: 77.4});
   await app.sees(/^AL80/);
   await app.field('Working pressure').fill('');

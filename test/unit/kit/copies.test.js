@@ -1,5 +1,5 @@
 import {diverNamed, newDiver, NO_PROFILE_ID} from '../../../models/diver';
-import {nextDive} from '../../../models/profile-fill';
+import {diveAfter} from '../../../models/profile-fill';
 import {refillsOf} from '../../../models/refill';
 import {withMixesOf} from '../../../models/same-mixes';
 import {withPart} from '../../../models/team';
@@ -84,7 +84,7 @@ test('the next dive has the gases and fills of the one before, and the profileâ€
     waterType: 'fresh',
   });
   const library = libraryOf(before, [kitOf('me')]);
-  expect(nextDive(library.trips[0], library)).toMatchObject({
+  expect(diveAfter(before, {}, library)).toMatchObject({
     team: [{gases: before.team[0].gases, gfLow: 30, gfHigh: 70}],
     options: {waterType: 'fresh'},
   });

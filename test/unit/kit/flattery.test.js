@@ -1,7 +1,7 @@
 import {isDanger} from '../../../engine';
 import {diveSchema} from '../../../models/dive';
 import {filled} from '../../../models/gas';
-import {nextDive} from '../../../models/profile-fill';
+import {diveAfter} from '../../../models/profile-fill';
 import {refillsOf, withBuddies, withDiverInPlace} from '../../../models/refill';
 import {hasMixesOf, withMixesOf} from '../../../models/same-mixes';
 import {smallStage} from '../../../models/standards';
@@ -162,7 +162,7 @@ test.each([
     'carrying the kit on to the next dive',
     (dive, library) => ({
       ...dive,
-      team: nextDive(library.trips[0], library).team,
+      team: diveAfter(dive, {}, library).team,
     }),
   ],
 ])('%s keeps every danger', (_, shortcut) => {

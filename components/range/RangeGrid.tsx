@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {PlannedDive} from '../../engine';
-import {UNIT_SPACE} from '../../format';
+import {partsOf} from '../../format';
 import {layout, useRules} from '../../stylesheets/layout';
 import {RADIUS, TARGET} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
@@ -65,14 +65,19 @@ export const RangeGrid = ({times, rows, onOpen}: Props) => {
       <View>
         {/* Each cell says its own depth and time. */}
         <View aria-hidden style={[styles.row, rules.below]}>
-          <View style={styles.depth} />
+          <Text
+            kind="caption"
+            tone="label"
+            style={[styles.depth, layout.right]}>
+            {f.unit('minutes')}
+          </Text>
           {times.map((time, column) => (
             <Text
               key={column}
               kind="caption"
               tone="label"
               style={[layout.fill, layout.centred]}>
-              {time.replace(UNIT_SPACE, ' ')}
+              {partsOf(time).number}
             </Text>
           ))}
         </View>

@@ -1,6 +1,6 @@
 import {
+  bailoutOf,
   deepestLevel,
-  hasPlan,
   type PlannedDive,
   planOf,
   type RangeTable,
@@ -13,12 +13,11 @@ import {concernTitles} from '../plan/what-if-text';
 
 const figuresOf = ({f}: Locale, tripDive: PlannedDive, member: number) => {
   const plan = planOf(tripDive, member);
-  const bailout = plan?.bailout;
+  const bailout = bailoutOf(tripDive, member);
   return {
     runTime: plan ? f.runTime(plan.totalRunTimeMin) : '–',
     /** The run time on bailout; empty on open circuit. */
-    bailout:
-      bailout && hasPlan(bailout) ? f.runTime(bailout.totalRunTimeMin) : '',
+    bailout: bailout ? f.runTime(bailout.totalRunTimeMin) : '',
     hasStops: plan?.kind === 'deco',
   };
 };

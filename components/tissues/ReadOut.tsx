@@ -4,7 +4,7 @@ import {readingText} from '../chart/reading-text';
 import {Figure, type LabelledText, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {useAnnounceChange} from '../generic/useAnnounce';
-import {breathingName} from '../sidebyside/text';
+import {fractionsName} from '../plan/gas-names';
 
 export const ReadOut = ({reading}: {reading: Reading}) => {
   const locale = useLocale();
@@ -14,7 +14,9 @@ export const ReadOut = ({reading}: {reading: Reading}) => {
     [t('tissues.at'), f.time(reading.timeMin)],
     [t('table.depth'), f.depthFelt(reading.depthM)],
     toSurface,
-    [t('table.gas'), breathingName(locale, reading)],
+    reading.setpoint === null
+      ? [t('table.gas'), fractionsName(locale, reading.gas)]
+      : [t('tissues.setpoint'), f.plain(reading.setpoint)],
   ];
   const pairs: LabelledText[] = [
     ceiling,

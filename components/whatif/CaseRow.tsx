@@ -1,7 +1,7 @@
 import {type PropsWithChildren, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
-import {type PlannedDive, planOf} from '../../engine';
+import {bailoutOf, type PlannedDive, planOf} from '../../engine';
 import {layout, useRules} from '../../stylesheets/layout';
 import {Amount, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
@@ -21,6 +21,8 @@ interface Props {
   baseMin?: number;
   /** What it costs that is no danger, such as stops that the plan has none of. */
   caution?: string;
+  /** The case changes only the bailout, so its figures are the bailout's. */
+  isBailout?: boolean;
 }
 
 /** An alternative plan in a few lines. A tap unfolds its full table. */
@@ -30,13 +32,16 @@ export const CaseRow = ({
   member,
   baseMin,
   caution,
+  isBailout,
   children,
 }: PropsWithChildren<Props>) => {
   const rules = useRules();
   const locale = useLocale();
   const {t, f} = locale;
   const [isOpen, setOpen] = useState(false);
-  const plan = tripDive && planOf(tripDive, member);
+  const planned = tripDive && planOf(tripDive, member);
+  const bailout = tripDive && bailoutOf(tripDive, member);
+  const plan = isBailout ? bailout : planned;
   const concerns = concernTitles(locale, tripDive, member);
   return (
     <>
@@ -47,12 +52,18 @@ export const CaseRow = ({
         onPress={() => setOpen(!isOpen)}>
         <View style={layout.fill}>
           <Text bold>{name}</Text>
-          {plan && (
+          {planned && !isBailout && (
             <View style={layout.pairs}>
               <Pair
                 label={t('plan.firstStop')}
-                value={firstStopText(locale, plan)}
+                value={firstStopText(locale, planned)}
               />
+              {bailout && (
+                <Pair
+                  label={t('whatIf.bailoutTable')}
+                  value={f.time(bailout.totalRunTimeMin)}
+                />
+              )}
               {children}
             </View>
           )}

@@ -1,6 +1,7 @@
 import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {
+  bailoutOf,
   type PlannedDive,
   planOf,
   stopsGained,
@@ -46,13 +47,17 @@ const Cases = ({base, member, cases}: CasesProps) => {
         const gain =
           tripDive &&
           stopsGained(base.results[member], tripDive.results[member]);
+        const isBailout = variation.kind === 'bailoutLost';
         return (
           <CaseRow
             key={index}
             name={variationName(locale, base.dive, variation)}
             tripDive={tripDive}
             member={member}
-            baseMin={planOf(base, member)?.totalRunTimeMin}
+            isBailout={isBailout}
+            baseMin={
+              (isBailout ? bailoutOf : planOf)(base, member)?.totalRunTimeMin
+            }
             caution={gain ? locale.t(`whatIf.gains.${gain}`) : undefined}
           />
         );

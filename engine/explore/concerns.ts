@@ -1,5 +1,5 @@
 import {hasPlan, type PlanResult} from '../results';
-import type {AnyResult, PlannedDive} from '../trip/trip-dive';
+import {type AnyResult, type PlannedDive, planOf} from '../trip/trip-dive';
 import {isDanger, type Warning} from '../warning';
 
 /** The same for two plans' warnings if they are about the same thing, whatever their figures. */
@@ -22,6 +22,12 @@ export const dangersFor = ({dive, results}: PlannedDive, member: number) => {
   const together = dive.options.sharedSchedule ? results : [results[member]];
   const dangers = together.flatMap(result => result.warnings.filter(isDanger));
   return [...new Map(dangers.map(each => [warningKey(each), each])).values()];
+};
+
+/** A diver's bailout, if they are on the loop and it has a way up. */
+export const bailoutOf = (tripDive: PlannedDive, member: number) => {
+  const bailout = planOf(tripDive, member)?.bailout;
+  return bailout && hasPlan(bailout) ? bailout : null;
 };
 
 /** No stops, and none that a shallow level stands in for. */

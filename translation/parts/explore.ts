@@ -38,6 +38,7 @@ const en = {
     table: 'Compartments as a table',
     tableKey: 'Pressures in bar at {{time}}. Ambient pressure is {{ambient}}.',
     number: 'No.',
+    setpoint: 'Setpoint',
   },
   whatIf: {
     title: 'What if',
@@ -64,7 +65,7 @@ const en = {
       bailoutStops: 'Bailout now needs stops',
     },
     forWhoever:
-      'On one schedule, each case holds for whichever diver it happens to.',
+      'Each case holds for whichever diver it happens to. The others hold the same stops, on their own gases.',
   },
   longest: {
     title: 'Longest bottom time',
@@ -74,9 +75,9 @@ const en = {
       'It is the time at level 1; the other levels stay as they are.',
     cap: 'Also cap the run time',
     none: 'No bottom time fits',
-    noLonger: 'Stops would give no more time',
     planPasses:
       'The plan passes as it is, but leaving the bottom earlier might not, since stops come in whole minutes.',
+    noGain: 'Stops would give no more time',
   },
   shortest: {
     title: 'Shortest surface interval',
@@ -86,6 +87,7 @@ const en = {
     none: 'No interval fits',
     planPasses:
       'The plan passes as it is, but a delay might not: after a rich gas, tissues take on nitrogen at the surface.',
+    noGain: 'Stops would not shorten the wait',
   },
   sideBySide: {
     key: 'Minutes at the stop, then run time.',
@@ -187,6 +189,7 @@ const fr: typeof en = {
     tableKey:
       'Pressions en bar à {{time}}. La pression ambiante est de {{ambient}}.',
     number: 'N°',
+    setpoint: 'Setpoint',
   },
   whatIf: {
     title: 'Et si…',
@@ -213,7 +216,7 @@ const fr: typeof en = {
       bailoutStops: 'Le bailout exige désormais des paliers',
     },
     forWhoever:
-      'Sur un plan commun, chaque cas vaut quel que soit le plongeur concerné.',
+      'Chaque cas vaut quel que soit le plongeur concerné. Les autres font les mêmes paliers, sur leurs propres gaz.',
   },
   longest: {
     title: 'Temps de fond maximal',
@@ -223,9 +226,9 @@ const fr: typeof en = {
       'C’est le temps au niveau 1\u00a0; les autres niveaux ne changent pas.',
     cap: 'Limiter aussi le runtime',
     none: 'Aucun temps de fond ne convient',
-    noLonger: 'Des paliers ne donneraient pas plus de temps',
     planPasses:
       'Le plan convient tel quel, mais quitter le fond plus tôt pourrait ne pas convenir, car les paliers se comptent en minutes entières.',
+    noGain: 'Des paliers ne donneraient pas plus de temps',
   },
   shortest: {
     title: 'Intervalle de surface minimal',
@@ -235,6 +238,7 @@ const fr: typeof en = {
     none: 'Aucun intervalle ne convient',
     planPasses:
       'Le plan convient tel quel, mais un retard pourrait ne pas convenir\u00a0: après un gaz riche, les tissus reprennent de l’azote en surface.',
+    noGain: 'Des paliers ne réduiraient pas l’attente',
   },
   sideBySide: {
     key: 'Minutes au palier, puis runtime.',
@@ -337,6 +341,7 @@ const de: typeof en = {
     tableKey:
       'Drücke in bar bei {{time}}. Der Umgebungsdruck beträgt {{ambient}}.',
     number: 'Nr.',
+    setpoint: 'Setpoint',
   },
   whatIf: {
     title: 'Was wäre, wenn',
@@ -363,7 +368,7 @@ const de: typeof en = {
       bailoutStops: 'Bailout jetzt mit Dekostopps',
     },
     forWhoever:
-      'Bei einem gemeinsamen Plan gilt jeder Fall, egal wen es trifft.',
+      'Jeder Fall gilt, egal wen es trifft. Die anderen halten dieselben Stopps, mit ihren eigenen Gasen.',
   },
   longest: {
     title: 'Längste Grundzeit',
@@ -372,9 +377,9 @@ const de: typeof en = {
     aboutLevels: 'Gemeint ist die Zeit auf Level 1; die anderen Level bleiben.',
     cap: 'Auch die Laufzeit begrenzen',
     none: 'Keine Grundzeit passt',
-    noLonger: 'Stopps brächten keine weitere Zeit',
     planPasses:
       'Der Plan passt so, wie er ist. Ein früherer Aufstieg vielleicht nicht, denn Stopps zählen in ganzen Minuten.',
+    noGain: 'Stopps brächten keine weitere Zeit',
   },
   shortest: {
     title: 'Kürzeste Oberflächenpause',
@@ -384,6 +389,7 @@ const de: typeof en = {
     none: 'Keine Pause passt',
     planPasses:
       'Der Plan passt so, wie er ist. Eine Verspätung vielleicht nicht: Nach sauerstoffreichem Gas nehmen Gewebe an der Oberfläche Stickstoff auf.',
+    noGain: 'Stopps würden die Pause nicht verkürzen',
   },
   sideBySide: {
     key: 'Minuten am Stopp, dann Laufzeit.',
@@ -485,6 +491,7 @@ const es: typeof en = {
     tableKey:
       'Presiones en bar a los {{time}}. La presión ambiente es de {{ambient}}.',
     number: 'N.º',
+    setpoint: 'Setpoint',
   },
   whatIf: {
     title: '¿Y si…?',
@@ -511,7 +518,7 @@ const es: typeof en = {
       bailoutStops: 'El bailout ahora necesita paradas',
     },
     forWhoever:
-      'Con un solo plan, cada caso vale sea quien sea el buceador afectado.',
+      'Cada caso vale sea quien sea el buceador afectado. Los demás hacen las mismas paradas, con sus propios gases.',
   },
   longest: {
     title: 'Tiempo de fondo máximo',
@@ -520,9 +527,9 @@ const es: typeof en = {
     aboutLevels: 'Es el tiempo en el nivel 1; los demás niveles no cambian.',
     cap: 'Limitar también el tiempo acumulado',
     none: 'Ningún tiempo de fondo sirve',
-    noLonger: 'Las paradas no darían más tiempo',
     planPasses:
       'El plan cumple tal como está, pero dejar el fondo antes podría no cumplir, porque las paradas van en minutos enteros.',
+    noGain: 'Las paradas no darían más tiempo',
   },
   shortest: {
     title: 'Intervalo de superficie mínimo',
@@ -532,6 +539,7 @@ const es: typeof en = {
     none: 'Ningún intervalo sirve',
     planPasses:
       'El plan cumple tal como está, pero con un retraso podría no cumplir: tras un gas rico, los tejidos absorben nitrógeno en superficie.',
+    noGain: 'Las paradas no acortarían la espera',
   },
   sideBySide: {
     key: 'Minutos en la parada y, después, tiempo acumulado.',
@@ -633,6 +641,7 @@ const it: typeof en = {
     tableKey:
       'Pressioni in bar a {{time}}. La pressione ambiente è {{ambient}}.',
     number: 'N.',
+    setpoint: 'Setpoint',
   },
   whatIf: {
     title: 'E se…',
@@ -659,7 +668,7 @@ const it: typeof en = {
       bailoutStops: 'Ora il bailout richiede tappe',
     },
     forWhoever:
-      'Con un solo piano, ogni caso vale per qualunque subacqueo ne sia colpito.',
+      'Ogni caso vale per qualunque subacqueo ne sia colpito. Gli altri fanno le stesse tappe, con i propri gas.',
   },
   longest: {
     title: 'Tempo di fondo massimo',
@@ -669,9 +678,9 @@ const it: typeof en = {
       'È il tempo al livello 1; gli altri livelli restano invariati.',
     cap: 'Limita anche il runtime',
     none: 'Nessun tempo di fondo è adatto',
-    noLonger: 'Le tappe non darebbero altro tempo',
     planPasses:
       'Il piano va bene così, ma lasciare il fondo prima potrebbe non andare, perché le tappe sono in minuti interi.',
+    noGain: 'Le tappe non darebbero altro tempo',
   },
   shortest: {
     title: 'Intervallo di superficie minimo',
@@ -681,6 +690,7 @@ const it: typeof en = {
     none: 'Nessun intervallo è adatto',
     planPasses:
       'Il piano va bene così, ma con un ritardo potrebbe non andare: dopo un gas ricco, i tessuti assorbono azoto in superficie.',
+    noGain: 'Le tappe non ridurrebbero l’attesa',
   },
   sideBySide: {
     key: 'Minuti alla tappa, poi runtime.',
@@ -781,6 +791,7 @@ const ja: WithoutSingulars<typeof en> = {
     table: 'コンパートメントを表で見る',
     tableKey: '{{time}}時点の圧力（bar）です。環境圧は{{ambient}}です。',
     number: '番号',
+    setpoint: 'SP',
   },
   whatIf: {
     title: 'もしもの場合',
@@ -806,7 +817,7 @@ const ja: WithoutSingulars<typeof en> = {
       bailoutStops: 'ベイルアウト時に減圧停止が必要になります',
     },
     forWhoever:
-      '共通スケジュールでは、どのケースも誰に起きた場合でも有効です。',
+      'どのケースも、誰に起きた場合でも有効です。他のダイバーは自分のガスで同じ停止を行います。',
   },
   longest: {
     title: '最長ボトムタイム',
@@ -815,9 +826,9 @@ const ja: WithoutSingulars<typeof en> = {
     aboutLevels: 'レベル1での時間です。他のレベルは変わりません。',
     cap: 'ランタイムにも上限を設ける',
     none: '条件に合うボトムタイムがありません',
-    noLonger: '減圧停止をしても時間は延ばせません',
     planPasses:
       '今のプランは条件を満たしますが、停止は1分単位のため、早めに浮上を始めると満たさない場合があります。',
+    noGain: '減圧停止をしても時間は延ばせません',
   },
   shortest: {
     title: '最短の水面休息時間',
@@ -827,6 +838,7 @@ const ja: WithoutSingulars<typeof en> = {
     none: '条件に合う水面休息時間がありません',
     planPasses:
       '今のプランは条件を満たしますが、開始が遅れると満たさない場合があります。高酸素のガスの後は、水面で組織が窒素を吸収するためです。',
+    noGain: '減圧停止をしても休息時間は短くできません',
   },
   sideBySide: {
     key: '停止時間（分）、ランタイムの順です。',

@@ -6,6 +6,7 @@ import {
   type Breathing,
   hasPlan,
   type PlanResult,
+  type TableRow,
 } from '../../engine';
 import {roundNearest} from '../../format/rounding';
 import type {Tone} from '../../stylesheets/colors';
@@ -49,7 +50,7 @@ export const breathingName = (locale: Locale, {gas, setpoint}: Breathing) =>
 export const breathingTone = ({gas, setpoint}: Breathing): Tone =>
   setpoint === null ? gasTone(gas) : 'label';
 
-const remarkOn = ({t}: Locale, {kind}: AlignedCell) =>
+export const remarkOn = ({t}: Locale, {kind}: TableRow) =>
   kind === 'safety' ||
   kind === 'break' ||
   kind === 'passing' ||

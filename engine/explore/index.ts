@@ -1,5 +1,5 @@
 export {ceilingLine} from './ceiling';
-export {bailoutOf, dangersFor, stopsGained} from './concerns';
+export {bailoutOf, dangersAdded, dangersFor, stopsGained} from './concerns';
 export type {Obstacle, Solution, Solutions} from './goal';
 export {longestBottomTime} from './longest-bottom-time';
 export {

@@ -1,6 +1,5 @@
 import type {UnitSystem} from '../format/units';
-import {tripStartMin} from './clock';
-import {afterInterval, atClock, type Dive, newDive, withOptions} from './dive';
+import {type Dive, newDive, withOptions} from './dive';
 import {type DiverProfile, newAir, newDiver, NO_PROFILE_ID} from './diver';
 import {type CarriedGas, type Cylinder, filled, type GasMix} from './gas';
 import type {Kit} from './kit';
@@ -8,7 +7,6 @@ import type {Library} from './library';
 import {LIMITS} from './limits';
 import {defaultMix, type Profile, profileOf} from './profile';
 import {smallStage} from './standards';
-import type {Trip} from './trip';
 
 /** A dive's own copy of a mix, in full cylinders. */
 export const carry = (
@@ -88,18 +86,3 @@ export const diveAfter = (
     oxygenBreaks,
   });
 };
-
-/** A new dive at the end of a trip. */
-export const nextDive = (trip: Trip, library: Library): Dive =>
-  diveAfter(
-    library.dives.find(dive => dive.id === trip.diveIds.at(-1)),
-    {
-      tripId: trip.id,
-      start: trip.diveIds.length
-        ? afterInterval()
-        : atClock(tripStartMin(trip)),
-    },
-    library,
-  );
-
-export {refillsOf} from './refill';

@@ -12,7 +12,7 @@ import {roundDown} from '../../format/rounding';
 import {toStored} from '../../format/units';
 import {isValidMix, type Mix} from '../../models/gas';
 import {layout} from '../../stylesheets/layout';
-import {Figure, Figures} from '../generic/Figures';
+import {Figure, Figures, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
 import type {GasSetting} from './gas-setting';
@@ -55,8 +55,8 @@ export const MixFigures = ({mix, limitBar, use, setting}: Props) => {
 
   return (
     <View style={layout.tightStack}>
+      <Pair label={t('gas.n2')} value={known(f.share(n2Pct(mix)))} />
       <Figures badge>
-        <Figure label={t('gas.n2')} value={known(f.share(n2Pct(mix)))} />
         <Figure label={t('gas.mod')} value={known(f.depthLimit(limitM))} />
         <Figure
           label={t('gas.endAt', {depth})}

@@ -73,7 +73,8 @@ export const SizeFields = ({value, group, onChange, onPick}: Props) => {
   ];
   const standard = standardCylinder(value);
   const measure = t(isMetric ? 'cylinder.volume' : 'cylinder.capacity');
-  const label = rig === 'single' ? measure : t('cylinder.each', {measure});
+  const isPair = rig !== 'single';
+  const label = isPair ? t('cylinder.each', {measure}) : measure;
   return (
     <>
       <Picker
@@ -81,7 +82,7 @@ export const SizeFields = ({value, group, onChange, onPick}: Props) => {
         group={group}
         options={sizes.map((size, index) => ({
           value: String(index),
-          label: cylinderName(locale, {...size, rig}),
+          label: cylinderName(locale, {...size, rig: isPair ? 'twin' : rig}),
         }))}
         value={standard && String(sizes.indexOf(standard))}
         placeholder={t('cylinder.other')}

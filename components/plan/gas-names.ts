@@ -60,13 +60,11 @@ const singleName = (locale: Locale, size: Size) => {
     : measureOf(locale, size);
 };
 
-const counted = (name: string, {rig = 'single'}: Size) =>
-  rig === 'single' ? name : `2 × ${name}`;
-
 /** As divers say it: 12 L, AL40, 2 × LP85 sidemount. */
 export const cylinderSize = (locale: Locale, cylinder: Size): string => {
-  const size = counted(singleName(locale, cylinder), cylinder);
-  return cylinder.rig === 'sidemount'
+  const {rig = 'single'} = cylinder;
+  const size = (rig === 'single' ? '' : '2 × ') + singleName(locale, cylinder);
+  return rig === 'sidemount'
     ? locale.t('cylinder.sidemountPair', {size})
     : size;
 };
@@ -75,12 +73,13 @@ export const cylinderSize = (locale: Locale, cylinder: Size): string => {
 export const cylinderSizes = (locale: Locale, cylinders: Size[]): string =>
   cylinders.map(cylinder => cylinderSize(locale, cylinder)).join(' + ');
 
-/** In full: AL80 · 11.1 L · 207 bar. */
+/** In full: AL80 · 11.1 L · 207 bar, or 2 × AL80 · 207 bar. */
 export const cylinderName = (locale: Locale, cylinder: Size): string => {
   const measure = measureOf(locale, cylinder);
+  const size = cylinderSize(locale, cylinder);
   return [
-    cylinderSize(locale, cylinder),
-    measure !== singleName(locale, cylinder) && counted(measure, cylinder),
+    size,
+    size === singleName(locale, cylinder) && measure !== size && measure,
     locale.f.pressure(cylinder.workingPressureBar),
   ]
     .filter(Boolean)

@@ -1,6 +1,11 @@
 import {type Bailout, type Segment, type Surfaced, tableOf} from '../../engine';
 import type {Locale} from '../generic/locale';
-import {breathingName, breathingTone, type Column} from '../sidebyside/text';
+import {
+  breathingName,
+  breathingTone,
+  type Column,
+  remarkOn,
+} from '../sidebyside/text';
 
 /** The stop table's rows in words, for screens, cards and shared text. */
 export const tableText = (locale: Locale, segments: Segment[]) => {
@@ -9,17 +14,12 @@ export const tableText = (locale: Locale, segments: Segment[]) => {
     const {kind, depthM, timeMin, setpoint} = row;
     const isStop = kind !== 'level' && timeMin > 0;
     const depth = kind === 'level' ? f.depth(depthM) : f.stopDepth(depthM);
-    const isNamed =
-      kind === 'safety' ||
-      kind === 'break' ||
-      kind === 'passing' ||
-      kind === 'travel';
     return {
       depth: kind === 'surface' ? t('table.surface') : depth,
       stop: isStop ? f.time(timeMin) : '–',
       runTime: f.runTime(row.runTimeMin),
       gas: kind === 'surface' ? '' : breathingName(locale, row),
-      remark: isNamed ? t(`table.${kind}`) : '',
+      remark: remarkOn(locale, row),
       tone: breathingTone(row),
       isStop,
       isSwitch: row.isSwitch || setpoint !== (rows[index - 1] ?? row).setpoint,

@@ -100,12 +100,12 @@ test('Profile fill', async ({app}) => {
   await app.tap('Save');
   await app.tap('Add diver');
   await app.enter({Name: 'Buddy', 'GF low': 45, 'GF high': 85});
-  await app.pick('Cylinder', /^15 L/);
-  await app.tap('Air · Bottom');
-  await app.choose('EAN32');
-  await app.tap('Save');
+  await app.pick('Cylinder', '15 L · 200 bar');
   await app.tap('Add gas');
-  await app.tap('Save');
+  await app.tap('EAN32');
+  await app.tap('Use EAN32');
+  await app.tap('Add gas');
+  await app.tap(/^EAN50/);
   await app.tap('Save');
   await app.sees('GF 45/85');
   await app.sees('Cylinder 15 L · 200 bar');
@@ -130,7 +130,7 @@ test('Gas warning', async ({app}) => {
   await app.tap('Done');
   await app.tap(/^Bottom gas, Air/);
   await app.tap('Edit mix and cylinder');
-  await app.pick('Cylinder', /^10 L/);
+  await app.pick('Cylinder', '10 L · 200 bar');
   await app.tap('Save');
   await app.sees('Not enough gas: Air');
   await app.sees(/Needs [\d,]+\sL, and 1,500\sL is available/);
@@ -164,7 +164,7 @@ test('Share card', async ({app, page}) => {
   await app.tap('Share card');
   const card = page.getByTestId('card');
   await expect(card).toContainText(
-    /Max depth40\sm.*Run time54\sminAir.*18\sm1\smin24Air.*3\sm16\smin54Air/,
+    /Max depth40\sm.*Run time54\smin.*Air.*18\sm1\smin24Air.*3\sm16\smin54Air/,
   );
   const {name, bytes} = await app.shared('Share');
   expect(name).toMatch(/\.png$/);

@@ -69,7 +69,7 @@ export const pagesOf = (
 ): Mark[][] => {
   const title = paragraph(area, section.title, {size: 13, isBold: true});
   const footer = stacked([
-    rule(area.width, 0.5),
+    rule(area.width, 'rule'),
     space(3),
     ...paragraphs(area, section.footer),
   ]);

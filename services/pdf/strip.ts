@@ -1,10 +1,12 @@
 import type {Style, Typeface} from './typeface';
 
+export type Pen = 'hairline' | 'rule' | 'cut';
+
 /** In points, from the top left. A text's `y` is the top of its line. */
 export type Mark = {x: number; y: number} & (
   | {kind: 'text'; text: string; style: Style}
-  | {kind: 'rule'; width: number; height: number; thickness: number}
-  | {kind: 'box' | 'cut'; width: number; height: number}
+  /** A line if it has no width or no height, and otherwise a box. */
+  | {kind: Pen; width: number; height: number}
 );
 
 /** A band across a column, which no page break may split. */
@@ -20,9 +22,9 @@ export interface Column {
 
 export const space = (height: number): Strip => ({height, marks: []});
 
-export const rule = (width: number, thickness: number): Strip => ({
-  height: thickness,
-  marks: [{kind: 'rule', x: 0, y: thickness / 2, width, height: 0, thickness}],
+export const rule = (width: number, kind: Pen): Strip => ({
+  height: 0.4,
+  marks: [{kind, x: 0, y: 0.2, width, height: 0}],
 });
 
 export const moved = ({marks}: Strip, x: number, y: number): Mark[] =>

@@ -3,6 +3,7 @@ import {
   abreast,
   type Column,
   divided,
+  type Pen,
   rule,
   space,
   stacked,
@@ -11,7 +12,6 @@ import {
 import {lineHeight, paragraph, SIZES} from './text';
 
 const GAP = 3.5;
-const HAIRLINE = 0.3;
 const TAG = {size: SIZES.note, isBold: true};
 const TAG_PADDING = 1.5;
 const ASIDE = {size: SIZES.text};
@@ -21,7 +21,7 @@ const DROP = 2;
 const tagged = (text: string, width: number): Strip => ({
   height: lineHeight(SIZES.cell),
   marks: [
-    {kind: 'box', x: 0, y: DROP, width, height: lineHeight(TAG.size)},
+    {kind: 'rule', x: 0, y: DROP, width, height: lineHeight(TAG.size)},
     {kind: 'text', x: TAG_PADDING, y: DROP, text, style: TAG},
   ],
 });
@@ -70,20 +70,14 @@ export const tableStrips = (whole: Column, table: Grid) => {
     }, 0),
   );
   const edges = lefts.filter((_, index) => table.columns[index].isFigure);
-  const ruled = (cells: Strip[], thickness: number): Strip => {
+  const ruled = (cells: Strip[], pen: Pen): Strip => {
     const {height, marks} = stacked([
       space(0.5),
       abreast(cells, lefts),
       space(0.5),
-      rule(whole.width, thickness),
+      rule(whole.width, pen),
     ]);
-    const divider = {
-      kind: 'rule',
-      y: 0,
-      width: 0,
-      height,
-      thickness: HAIRLINE,
-    } as const;
+    const divider = {kind: 'hairline', y: 0, width: 0, height} as const;
     return {
       height,
       marks: [...marks, ...edges.map(left => ({...divider, x: left - 1}))],
@@ -93,7 +87,7 @@ export const tableStrips = (whole: Column, table: Grid) => {
     paragraph(columns[index], head, {size: SIZES.text, isBold: true}, isFigure),
   );
   return {
-    head: ruled(heads, 1),
+    head: ruled(heads, 'rule'),
     rows: table.rows.map(row =>
       ruled(
         row.map((cell, index) =>
@@ -104,7 +98,7 @@ export const tableStrips = (whole: Column, table: Grid) => {
             asideWidths[index],
           ),
         ),
-        HAIRLINE,
+        'hairline',
       ),
     ),
   };

@@ -1,34 +1,37 @@
 import {tripStartMin} from '../../models/clock';
 import {byId, type Library} from '../../models/library';
 import type {Trip} from '../../models/trip';
-import {type Chain, chainFrom} from './chain';
+import {type Chain, chainFrom, planWhile} from './chain';
 import {
   areAlternatives,
   type Itinerary,
   itineraryOf,
   reaches,
+  sharesDiver,
   type Slot,
   slotsOf,
-  startTogether,
 } from './itinerary';
 import {goesFirst, otherDivesFor} from './other-dives';
 import {siteOf} from './site';
-import type {Place} from './trip-dive';
+import type {Place, TripDive} from './trip-dive';
 
 export type Trips = Pick<Library, 'trips' | 'dives'>;
 
-const sharesDiver = (a: Itinerary, b: Itinerary) =>
-  [...a.diverIds].some(id => b.diverIds.has(id));
-
-const canCountFor = (own: Itinerary, other: Itinerary) =>
-  reaches(other, own.fromMin, own.untilMin) && sharesDiver(own, other);
-
 /** All trips on one clock. Nothing is planned until a dive that it can reach is asked for. */
-const newCalendar = (itineraries: Itinerary[]) => {
+const newCalendar = (
+  itineraries: Itinerary[],
+  knownDivesOf: (itinerary: Itinerary) => TripDive[] = () => [],
+) => {
   const chains = new Map<Itinerary, Chain>();
   const newChain = (own: Itinerary): Chain => {
-    const others = itineraries.filter(other => !areAlternatives(own, other));
-    const near = others.filter(other => canCountFor(own, other));
+    const othersFor = (earliestMin: number, latestMin: number) =>
+      itineraries.filter(
+        other =>
+          reaches(other, earliestMin, latestMin) &&
+          !areAlternatives(own, other),
+      );
+    const around = othersFor(own.fromMin, own.untilMin);
+    const near = around.filter(other => sharesDiver(own, other));
     const waitsFor = () => {
       const nextMin = near.length ? chain.nextMin() : Infinity;
       const earlier =
@@ -38,8 +41,21 @@ const newCalendar = (itineraries: Itinerary[]) => {
         );
       return earlier ? chainFor(earlier) : undefined;
     };
-    const site = siteOf(own.trip, otherDivesFor(own, others, chainFor));
-    const chain = chainFrom({site, previous: null}, own.slots, waitsFor);
+    const otherDives = otherDivesFor(
+      own,
+      (earliestMin, latestMin) =>
+        earliestMin >= own.fromMin && latestMin <= own.untilMin
+          ? around
+          : othersFor(earliestMin, latestMin),
+      chainFor,
+    );
+    const site = siteOf(own.trip, otherDives);
+    const chain = chainFrom(
+      {site, previous: null},
+      own.slots,
+      waitsFor,
+      knownDivesOf(own),
+    );
     chains.set(own, chain);
     return chain;
   };
@@ -53,7 +69,7 @@ const calendars = new WeakMap<
 >();
 
 /** Memoised, so that all who read one state of the library share its plans. */
-const calendarOf = ({trips, dives}: Trips) => {
+export const calendarOf = ({trips, dives}: Trips) => {
   const known = calendars.get(dives);
   if (known?.trips === trips) {
     return known;
@@ -65,9 +81,6 @@ const calendarOf = ({trips, dives}: Trips) => {
   return calendar;
 };
 
-const itinerariesBut = ({id}: Trip, library: Trips) =>
-  calendarOf(library).itineraries.filter(other => other.trip.id !== id);
-
 /** A trip as it would be with these dives. Other trips see only the first `count` of them. */
 export const chainWith = (
   trip: Trip,
@@ -76,10 +89,20 @@ export const chainWith = (
   count = slots.length,
 ): Chain => {
   const own = {...itineraryOf(trip, slots), slots: slots.slice(0, count)};
-  return newCalendar([...itinerariesBut(trip, library), own]).chainFor(own);
+  const {itineraries, chainFor} = calendarOf(library);
+  const stored = itineraries.find(each => each.trip.id === trip.id) ?? own;
+  // Whatever starts before the trip, as it is and as it would be, keeps its plans.
+  const sameUntilMin = Math.min(own.fromMin, stored.fromMin);
+  return newCalendar(
+    [...itineraries.filter(each => each !== stored), own],
+    other =>
+      other === own
+        ? []
+        : planWhile(chainFor(other), orderMin => orderMin < sameUntilMin),
+  ).chainFor(own);
 };
 
-const itineraryIn = (library: Trips, trip: Trip) =>
+export const itineraryIn = (library: Trips, trip: Trip) =>
   calendarOf(library).itineraries.find(each => each.trip === trip);
 
 export const chainOf = (trip: Trip, library: Trips): Chain => {
@@ -98,23 +121,11 @@ export const quickPlace = (
   const {itineraries, chainFor} = calendarOf(library);
   const otherDives = otherDivesFor(
     itineraryOf(trip, []),
-    countsEarlier ? itineraries : [],
+    () => (countsEarlier ? itineraries : []),
     chainFor,
     tripStartMin(trip),
   );
   return {site: siteOf(trip, otherDives), previous: null};
-};
-
-/** The trips that this one would count, or count for, if they were not its alternatives. */
-export const alternativesOf = (trip: Trip, library: Trips) => {
-  const own = itineraryIn(library, trip);
-  return itinerariesBut(trip, library).flatMap(other =>
-    own &&
-    areAlternatives(own, other) &&
-    (canCountFor(own, other) || canCountFor(other, own))
-      ? {trip: other.trip, startsTogether: startTogether(own, other)}
-      : [],
-  );
 };
 
 /** At least all the trips that this one's plans can depend on, and itself. */

@@ -41,8 +41,9 @@ export const chainFrom = (
   {site, previous}: Place,
   slots: Slot[],
   waitsFor: Chain['waitsFor'] = () => undefined,
+  known: TripDive[] = [],
 ): Chain => {
-  const planned: TripDive[] = [];
+  const planned = [...known];
   const engine = hasValidSite(site.trip) ? planStored : refuse;
   const last = () => planned.at(-1) ?? previous;
   // A list and not recursion, since a season's trips can all wait for each other.
@@ -76,6 +77,17 @@ export const chainFrom = (
 
 export const planAtOnce = ({slots, diveAt}: Chain): TripDive[] =>
   slots.map((_, index) => diveAt(index));
+
+/** Its dives for as long as their `orderMin` passes a test. */
+export const planWhile = (
+  chain: Chain,
+  isEarly: (orderMin: number) => boolean,
+): TripDive[] => {
+  while (isEarly(chain.nextMin())) {
+    chain.step();
+  }
+  return chain.planned.filter(({orderMin}) => isEarly(orderMin));
+};
 
 /** Its first `count` dives, with a pause after each that is planned. */
 export function* planGradually(

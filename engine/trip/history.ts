@@ -23,7 +23,11 @@ export const surfacedMin = ({outcome, tripDive}: Aftermath): number =>
 /** A diver's dives that ended after `sinceMin`, the latest first. */
 export const aftermathsSince = (last: Aftermath | null, sinceMin: number) => {
   const recent = [];
-  for (let each = last; each && surfacedMin(each) > sinceMin; each = each.before) {
+  for (
+    let each = last;
+    each && surfacedMin(each) > sinceMin;
+    each = each.before
+  ) {
     recent.push(each);
   }
   return recent;
@@ -52,7 +56,7 @@ export const startAfter = (
   const {tissues, cnsPct} = last.outcome;
   const intervalMin = clockMin - tissues.timestampMin;
   const onArrival =
-    last.tripDive.site === site
+    last.tripDive.site.trip === site.trip
       ? tissues
       : restOnTheWay(tissues, site, clockMin);
   return {
@@ -66,7 +70,8 @@ export const startAfter = (
 /** Within a trip everything carries, however long ago. */
 const carriedTo = (last: Aftermath | null, site: Site, clockMin: number) =>
   last &&
-  (last.tripDive.site === site || clockMin - surfacedMin(last) < HISTORY_GAP_MIN)
+  (last.tripDive.site.trip === site.trip ||
+    clockMin - surfacedMin(last) < HISTORY_GAP_MIN)
     ? last
     : null;
 
@@ -95,7 +100,11 @@ export const historyAt = (
   diverId: string,
   orderMin: number,
 ): Aftermath | null => {
-  const others = site.otherDives(diverId, previous && previous.orderMin, orderMin);
+  const others = site.otherDives(
+    diverId,
+    previous && previous.orderMin,
+    orderMin,
+  );
   let last = previous && aftermathOf(previous, diverId);
   for (const other of others) {
     const own = aftermathOf(other, diverId);

@@ -1,3 +1,4 @@
+export {alternativesOf} from './alternatives';
 export {
   fixedMinOf,
   newStartIn,
@@ -9,7 +10,6 @@ export {
   withStart,
 } from './arrange';
 export {
-  alternativesOf,
   chainOf,
   chainWith,
   quickPlace,
@@ -36,7 +36,7 @@ export {
 export {earliestFlight, type Flight, flightAfter} from './flying';
 export {planFollowed} from './followed';
 export {type Departure, departureAfter, GUIDELINE_CLIMB_M} from './going-up';
-export {type Slot, slotOf, slotsOf} from './itinerary';
+export {type Slot, slotOf} from './itinerary';
 export {followWith, planAt, startMinOf} from './place';
 export {type ResidualCost, residualCost} from './residual-cost';
 export {scrubbersOn} from './scrubber';

@@ -81,3 +81,6 @@ export const reaches = (
   earliestMin: number,
   latestMin: number,
 ): boolean => fromMin <= latestMin && untilMin + HISTORY_GAP_MIN > earliestMin;
+
+export const sharesDiver = (a: Itinerary, b: Itinerary) =>
+  [...a.diverIds].some(id => b.diverIds.has(id));

@@ -1,7 +1,7 @@
 import {partIn} from '../../models/team';
 import {surfacePressureBar} from '../pressure';
 import {restUntil} from '../tissues';
-import type {Chain} from './chain';
+import {type Chain, planWhile} from './chain';
 import {aftermathOf, surfacedMin} from './history';
 import {areAlternatives, type Itinerary, reaches} from './itinerary';
 import {HISTORY_GAP_MIN, loadingScaleAt, type OtherDives} from './site';
@@ -42,11 +42,11 @@ const withoutLighter = (
     );
 };
 
-/** What `own` counts of the `others`. It plans them no further than it needs to. */
+/** What `own` counts of other trips. It plans them no further than it needs to. */
 export const otherDivesFor =
   (
     own: Itinerary,
-    others: Itinerary[],
+    othersFor: (earliestMin: number, latestMin: number) => Itinerary[],
     chainFor: (itinerary: Itinerary) => Chain,
     endedByMin = Infinity,
   ): OtherDives =>
@@ -55,7 +55,6 @@ export const otherDivesFor =
       const {dive, orderMin, endMin} = tripDive;
       if (
         endMin > endedByMin ||
-        !goesFirst(itinerary, orderMin, own, beforeMin) ||
         (afterMin !== null && goesFirst(itinerary, orderMin, own, afterMin)) ||
         (dive && partIn(dive, diverId) === 'satOut')
       ) {
@@ -74,17 +73,15 @@ export const otherDivesFor =
     };
 
     const candidates: Candidate[] = [];
-    for (const itinerary of others) {
+    for (const itinerary of othersFor(afterMin ?? beforeMin, beforeMin)) {
       if (
         reaches(itinerary, afterMin ?? beforeMin, beforeMin) &&
         itinerary.untilMin >= (afterMin ?? -Infinity) &&
         itinerary.diverIds.has(diverId)
       ) {
-        const chain = chainFor(itinerary);
-        while (goesFirst(itinerary, chain.nextMin(), own, beforeMin)) {
-          chain.step();
-        }
-        const tripDives = chain.planned.filter(each => counts(itinerary, each));
+        const tripDives = planWhile(chainFor(itinerary), orderMin =>
+          goesFirst(itinerary, orderMin, own, beforeMin),
+        ).filter(each => counts(itinerary, each));
         tripDives.length && candidates.push({itinerary, tripDives});
       }
     }

@@ -5,6 +5,7 @@ import {
   planOf,
   type Surfaced,
 } from '../../engine';
+import {partsOf} from '../../format';
 import type {DiverProfile} from '../../models/diver';
 import {memberOf} from '../../models/team';
 import type {Locale} from '../generic/locale';
@@ -25,12 +26,15 @@ const gasTotals = (locale: Locale, plans: (Surfaced | null)[]): Total[] => {
     fractionsName(locale, gas);
   const labels = plans.flatMap(plan => plan?.cylinders.map(labelOf) ?? []);
   return [...new Set(labels)].map(label => ({
-    label,
+    // Three amounts in cubic feet would not fit a narrow phone.
+    label: `${label} (${locale.f.unit('gas')})`,
     values: plans.map(plan => {
       const uses = plan?.cylinders.filter(use => labelOf(use) === label) ?? [];
       const usedL = uses.reduce((sum, use) => sum + use.usedL, 0);
       const tone = uses.some(use => use.hasDanger) ? 'danger' : 'text';
-      return uses.length ? {text: locale.f.gasUsed(usedL), tone} : NOTHING;
+      return uses.length
+        ? {text: partsOf(locale.f.gasUsed(usedL)).number, tone}
+        : NOTHING;
     }),
   }));
 };

@@ -101,17 +101,15 @@ export const sideBySideText = (locale: Locale, columns: Column[]) => {
   };
 };
 
-/** Each different set of dangers once, after the heads of the columns that have it. */
+/** Each different set of dangers once, after the heads that have it unless all do. */
 export const concernLines = ({t}: Locale, columns: Column[]): string[] =>
-  [...new Set(columns.flatMap(column => column.concerns || []))].map(value =>
-    t('common.labelled', {
-      label: columns
-        .filter(column => column.concerns === value)
-        .map(column => column.head)
-        .join(' | '),
-      value,
-    }),
-  );
+  [...new Set(columns.flatMap(column => column.concerns || []))].map(value => {
+    const having = columns.filter(column => column.concerns === value);
+    const label = having.map(column => column.head).join(' | ');
+    return having.length > 1 && having.length === columns.length
+      ? value
+      : t('common.labelled', {label, value});
+  });
 
 /** At most `most` columns to a table, in tables as equal as can be. */
 export const inTables = <T>(columns: T[], most: number): T[][] => {

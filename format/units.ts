@@ -25,10 +25,6 @@ const UNITS = {
     metric: unit('m', 1, 1, 1),
     imperial: unit('ft', FEET_PER_METRE, 0, 5),
   },
-  stopDepth: {
-    metric: unit('m', 1, 1, 1),
-    imperial: unit('ft', FEET_PER_METRE, 0, 5),
-  },
   elevation: {
     metric: unit('m', 1, 0, 100),
     imperial: unit('ft', FEET_PER_METRE, 0, 500),

@@ -1,11 +1,11 @@
 import {
   chainOf,
+  dangersAdded,
   isDanger,
   planGradually,
   planOf,
   type PlanResult,
   type TripDive,
-  type Warning,
   type Work,
 } from '../engine';
 import {roundUp} from '../format/rounding';
@@ -21,9 +21,6 @@ export interface PlanChange {
   lost: PlanResult[];
 }
 
-const keyOf = (warning: Warning) =>
-  warning.code + ('gas' in warning ? warning.gas.id : '');
-
 /** Where a diver of one dive is in the other's team, or else who has their place. */
 export const memberIn = (other: TripDive, one: TripDive, member: number) => {
   const id = one.results[member]?.diverId;
@@ -33,14 +30,12 @@ export const memberIn = (other: TripDive, one: TripDive, member: number) => {
 
 const dangersOnlyIn = (one: TripDive, other: TripDive): PlanResult[] =>
   one.results.map((result, member) => {
-    const known = other.results[memberIn(other, one, member)]?.warnings
-      .filter(isDanger)
-      .map(keyOf);
+    const known = other.results[memberIn(other, one, member)];
     return {
       ...result,
-      warnings: result.warnings.filter(
-        warning => isDanger(warning) && !known?.includes(keyOf(warning)),
-      ),
+      warnings: known
+        ? dangersAdded(known, result)
+        : result.warnings.filter(isDanger),
     };
   });
 

@@ -37,7 +37,7 @@ export const tour = async (
     'refill',
     close,
     named(t.common.actionsFor, 'Red Sea liveaboard'),
-    t.trips.refill,
+    t.refill.title,
   );
   await at('divers', close, t.divers.title);
   await at('delete-diver', named(t.common.deleteNamed, 'Guide'));

@@ -44,8 +44,6 @@ const en = {
     shorterThanDescent: 'Descent takes {{minimum}}.',
     shorterThanTravel: 'Reaching this level needs at least {{minimum}}.',
     decoRateFaster: 'This must not be faster than the ascent rate.',
-    beforePrevious: 'The previous dive ends later: {{time}}.',
-    intervalTooLong: 'A surface interval is at most {{most}}.',
     noBottomGas: 'Add a mix with the role Bottom.',
     tooManyGases: 'A diver carries at most {{most}} deco gases.',
     tooManyDives: 'A trip holds at most {{most}} dives.',
@@ -93,7 +91,7 @@ const en = {
     },
     minimumGas: {
       term: 'Minimum gas',
-      text: 'What two divers need to share from the worst point to the next gas or the surface, at bottom SAC times the stress factor.',
+      text: 'What two divers need to share on a direct ascent from the worst point to the next gas or the surface. It allows for time at depth, for stress, and for gas that a regulator cannot deliver.',
     },
     turn: {
       term: 'Turn',
@@ -257,9 +255,6 @@ const fr: typeof en = {
     shorterThanTravel: 'Atteindre ce niveau demande au moins {{minimum}}.',
     decoRateFaster:
       'Cette vitesse ne doit pas dépasser la vitesse de remontée.',
-    beforePrevious:
-      'La plongée précédente se termine plus tard\u00a0: {{time}}.',
-    intervalTooLong: 'Un intervalle de surface dure au plus {{most}}.',
     noBottomGas: 'Ajoutez un mélange ayant le rôle «\u00a0Fond\u00a0».',
     tooManyGases: 'Un plongeur emporte au plus {{most}} gaz de déco.',
     tooManyDives: 'Un voyage compte au plus {{most}} plongées.',
@@ -307,7 +302,7 @@ const fr: typeof en = {
     },
     minimumGas: {
       term: 'Gaz minimum',
-      text: 'Le gaz que deux plongeurs doivent se partager depuis le point le plus défavorable jusqu’au gaz suivant ou à la surface, avec la SAC au fond multipliée par le facteur de stress.',
+      text: 'Le gaz que deux plongeurs doivent se partager pour remonter directement du point le plus défavorable au gaz suivant ou à la surface. Il compte un temps au fond, le stress et le gaz qu’un détendeur ne peut pas fournir.',
     },
     turn: {
       term: 'Demi-tour',
@@ -473,8 +468,6 @@ const de: typeof en = {
     shorterThanDescent: 'Abstieg dauert {{minimum}}.',
     shorterThanTravel: 'Der Weg zu diesem Level dauert mindestens {{minimum}}.',
     decoRateFaster: 'Das darf nicht schneller als das Aufstiegstempo sein.',
-    beforePrevious: 'Der vorherige Tauchgang endet später: {{time}}.',
-    intervalTooLong: 'Eine Oberflächenpause dauert höchstens {{most}}.',
     noBottomGas: 'Füge ein Gemisch mit der Verwendung „Grund“ hinzu.',
     tooManyGases: 'Ein Taucher führt höchstens {{most}} Dekogase mit.',
     tooManyDives: 'Eine Reise umfasst höchstens {{most}} Tauchgänge.',
@@ -522,7 +515,7 @@ const de: typeof en = {
     },
     minimumGas: {
       term: 'Mindestgas',
-      text: 'Was zwei Taucher gemeinsam vom ungünstigsten Punkt bis zum nächsten Gas oder zur Oberfläche brauchen, bei AMV Grund mal Stressfaktor.',
+      text: 'Was zwei Taucher bei einem direkten Aufstieg vom ungünstigsten Punkt bis zum nächsten Gas oder zur Oberfläche teilen müssen. Eingerechnet sind Zeit in der Tiefe, Stress und Gas, das der Atemregler nicht mehr liefert.',
     },
     turn: {
       term: 'Umkehr',
@@ -688,8 +681,6 @@ const es: typeof en = {
     shorterThanDescent: 'El descenso dura {{minimum}}.',
     shorterThanTravel: 'Llegar a este nivel requiere al menos {{minimum}}.',
     decoRateFaster: 'No debe superar la velocidad de ascenso.',
-    beforePrevious: 'La inmersión anterior termina más tarde: {{time}}.',
-    intervalTooLong: 'Un intervalo de superficie dura {{most}} como máximo.',
     noBottomGas: 'Añade una mezcla con el uso «Fondo».',
     tooManyGases: 'Un buceador lleva {{most}} gases de deco como máximo.',
     tooManyDives: 'Un viaje admite {{most}} inmersiones como máximo.',
@@ -737,7 +728,7 @@ const es: typeof en = {
     },
     minimumGas: {
       term: 'Gas mínimo',
-      text: 'Lo que dos buceadores necesitan compartir desde el peor punto hasta el siguiente gas o la superficie, con el CAS de fondo multiplicado por el factor de estrés.',
+      text: 'El gas que dos buceadores deben compartir en un ascenso directo desde el peor punto hasta el siguiente gas o la superficie. Cuenta un tiempo en el fondo, el estrés y el gas que el regulador no puede entregar.',
     },
     turn: {
       term: 'Retorno',
@@ -904,8 +895,6 @@ const it: typeof en = {
     shorterThanTravel:
       'Raggiungere questo livello richiede almeno {{minimum}}.',
     decoRateFaster: 'Non deve superare la velocità di risalita.',
-    beforePrevious: 'L’immersione precedente finisce più tardi: {{time}}.',
-    intervalTooLong: 'Un intervallo di superficie dura al massimo {{most}}.',
     noBottomGas: 'Aggiungi una miscela con il ruolo «Fondo».',
     tooManyGases: 'Un subacqueo porta al massimo {{most}} miscele deco.',
     tooManyDives: 'Un viaggio contiene al massimo {{most}} immersioni.',
@@ -953,7 +942,7 @@ const it: typeof en = {
     },
     minimumGas: {
       term: 'Gas minimo',
-      text: 'Quanto serve a due subacquei che condividono il gas dal punto peggiore fino al gas successivo o alla superficie, con il SAC sul fondo moltiplicato per il fattore di stress.',
+      text: 'Il gas che due subacquei devono condividere in una risalita diretta dal punto peggiore al gas successivo o alla superficie. Conta un tempo sul fondo, lo stress e il gas che l’erogatore non può fornire.',
     },
     turn: {
       term: 'Rientro',
@@ -1119,8 +1108,6 @@ const ja: WithoutSingulars<typeof en> = {
     shorterThanDescent: '潜降に{{minimum}}かかります。',
     shorterThanTravel: 'このレベルへの移動に{{minimum}}以上かかります。',
     decoRateFaster: '浮上速度以下にしてください。',
-    beforePrevious: '前のダイブの終了はこれより後です（{{time}}）。',
-    intervalTooLong: '水面休息時間は最長{{most}}です。',
     noBottomGas: '用途が「ボトム」のガスを追加してください。',
     tooManyGases: '携行できる減圧ガスは1人{{most}}種類までです。',
     tooManyDives: '1つのツアーのダイブは{{most}}本までです。',
@@ -1168,7 +1155,7 @@ const ja: WithoutSingulars<typeof en> = {
     },
     minimumGas: {
       term: 'ミニマムガス',
-      text: '最も条件の悪い地点から次のガスまたは水面まで、2人で分け合うのに必要なガス量です。ボトムSAC×ストレス係数で計算します。',
+      text: '最も不利な地点から次のガスまたは水面まで、2人で分け合って直接浮上するのに必要なガス。水底での対処時間、ストレス、レギュレーターから吸えない残りのガスを含みます。',
     },
     turn: {
       term: '折り返し',

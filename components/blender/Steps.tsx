@@ -50,10 +50,10 @@ const Recipe = ({order, result}: {order: Order; result: Possible}) => {
         <Flag kind="caution" title={t('blender.nearest', {mix})} />
       )}
       <Figures>
-        {steps.map(({label, tone, gauge}) => (
+        {steps.map(({label, tone, gauge}, index) => (
           <View key={tone} accessible>
             <Text kind="caption" bold tone={tone}>
-              {label}
+              {`${index + 1}. ${label}`}
             </Text>
             <Amount kind="figure">{gauge}</Amount>
           </View>

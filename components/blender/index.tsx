@@ -6,6 +6,7 @@ import {mixProblems} from '../../models/rules';
 import {AIR, defaultCylinder} from '../../models/standards';
 import {layout} from '../../stylesheets/layout';
 import {FormScroll} from '../generic/FormScroll';
+import {KeepHeight} from '../generic/KeepHeight';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Screen} from '../generic/Screen';
@@ -43,6 +44,7 @@ export const BlenderScreen = ({route: {params}}: ScreenProps<'Blender'>) => {
     [start.mix, wanted.mix, topUp].every(isValidMix) &&
     isInRange(start.bar, FROM_EMPTY) &&
     isInRange(wanted.bar, RANGES.pressureBar);
+  const result = isValid ? blend(order) : null;
   const plain = isValid && toppedUp(order);
 
   return (
@@ -53,7 +55,11 @@ export const BlenderScreen = ({route: {params}}: ScreenProps<'Blender'>) => {
             {t('blender.open')}
           </Text>
         }
-        pinned={<Steps order={order} result={isValid ? blend(order) : null} />}>
+        pinned={
+          <KeepHeight isWaiting={result?.kind !== 'steps'}>
+            <Steps order={order} result={result} />
+          </KeepHeight>
+        }>
         <ContentsFields
           title={t('blender.wanted')}
           range={RANGES.pressureBar}

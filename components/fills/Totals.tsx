@@ -3,7 +3,7 @@ import {Flag} from '../generic/Note';
 import {Cell, Table, TableRow} from '../generic/Table';
 import type {FillFacts} from './fill-text';
 
-const WIDTHS = [5, 3, 3];
+const WIDTHS = [4, 3, 3];
 
 /** The oxygen and helium that the fills take, and any dive that they leave out. */
 export const Totals = ({facts}: {facts: FillFacts}) => {

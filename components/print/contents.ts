@@ -16,6 +16,7 @@ import {
 } from '../../engine';
 import {midnightOf} from '../../models/clock';
 import type {Dive} from '../../models/dive';
+import {wasPlanned} from '../../models/dived';
 
 /** What the user asked to have printed. */
 export interface Request {
@@ -50,12 +51,14 @@ export const onDayOf = (tripDives: TripDive[], clockMin: number) =>
 
 /** Those who get a slate: the chosen divers who are on the dive and have a plan. */
 export const slatedOn = (tripDive: TripDive, diverId: string | null) =>
-  tripDive.results.flatMap((result, member) => {
-    const plan = planOf(tripDive, member);
-    return plan && [null, result.diverId].includes(diverId)
-      ? {member, plan}
-      : [];
-  });
+  (tripDive.dive && wasPlanned(tripDive.dive) ? tripDive.results : []).flatMap(
+    (result, member) => {
+      const plan = planOf(tripDive, member);
+      return plan && [null, result.diverId].includes(diverId)
+        ? {member, plan}
+        : [];
+    },
+  );
 
 function* diveContents(
   tripDive: PlannedDive,

@@ -150,7 +150,9 @@ test('a line of the fill list brings the blender what the dive before leaves', a
   await expect(app.field('In the cylinder He')).toHaveValue('35');
   await app.sees(/^Air alone, to 232.bar, gives 21.% oxygen and 1\d.*helium/);
   await app.enter({'Wanted O₂': 32, 'Wanted He': 0});
-  await expect(steps).toHaveText(/Drain to0 barOxygen to\d.*Air to232 bar$/);
+  await expect(steps).toHaveText(
+    /1. Drain to0 bar2. Oxygen to[\d.]+ bar3. Air to232 bar$/,
+  );
   await app.enter({'Wanted O₂': 15});
   await expect(steps).toHaveText(/^\D*brings too much oxygen\D*$/);
   await app.enter({'Wanted O₂': ''});

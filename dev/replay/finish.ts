@@ -1,7 +1,5 @@
-import type {Work} from '../../engine';
-
 /** Runs work without its pauses. */
-export const finish = <T>(work: Work<T>): T => {
+export const finish = <T>(work: Generator<unknown, T, void>): T => {
   let step = work.next();
   while (!step.done) {
     step = work.next();

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {PlannedDive} from '../../engine';
 import {setPartIn} from '../../state/edits/trips';
 import {useDivers} from '../../state/library';
@@ -32,21 +32,25 @@ const AssumptionNote = ({kits, part, diveIds, text}: Assumption) => {
         {kits.map(kit => {
           const name = diverName(locale, divers, kit.diverId);
           return (
-            <View
-              key={kit.diverId}
-              style={[layout.pairs, layout.spread, layout.middle]}>
-              {kits.length > 1 && <Text kind="small">{name}</Text>}
-              {CORRECTIONS.filter(each => each.part !== part).map(each => (
-                <TextButton
-                  key={each.part}
-                  label={t(each.key)}
-                  spoken={t('common.labelled', {
-                    label: name,
-                    value: t(each.key),
-                  })}
-                  onPress={() => save(setPartIn(diveIds, each.part, kit))}
-                />
-              ))}
+            <View key={kit.diverId}>
+              {kits.length > 1 && (
+                <Text kind="small" bold style={styles.name}>
+                  {name}
+                </Text>
+              )}
+              <View style={[layout.pairs, styles.corrections]}>
+                {CORRECTIONS.filter(each => each.part !== part).map(each => (
+                  <TextButton
+                    key={each.part}
+                    label={t(each.key)}
+                    spoken={t('common.labelled', {
+                      label: name,
+                      value: t(each.key),
+                    })}
+                    onPress={() => save(setPartIn(diveIds, each.part, kit))}
+                  />
+                ))}
+              </View>
             </View>
           );
         })}
@@ -70,3 +74,8 @@ export const History = ({tripDive}: {tripDive: PlannedDive}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  name: {marginTop: 6, marginBottom: -8},
+  corrections: {columnGap: 20},
+});

@@ -5,6 +5,8 @@ import {
   opensDay,
   type TripDive,
 } from '../../engine';
+import {roundUp} from '../../format/rounding';
+import {toStored} from '../../format/units';
 import {isInRange, RANGES} from '../../models/limits';
 import type {Trip} from '../../models/trip';
 import {saveTrip} from '../../state/edits/trips';
@@ -30,9 +32,12 @@ interface Props {
 export const AfterDivingSheet = ({trip, tripDives, goesUp, onClose}: Props) => {
   const {t, f} = useLocale();
   const {save, notice} = useSave();
+  const roundGuess =
+    roundUp(f.shown('elevation', trip.elevationM + GUIDELINE_CLIMB_M) / 100) *
+    100;
   const firstGuessM = Math.min(
     RANGES.elevationM.max,
-    trip.elevationM + GUIDELINE_CLIMB_M,
+    toStored('elevation', f.units, roundGuess),
   );
   const {value, change, isEdited} = useForm({
     ...trip,

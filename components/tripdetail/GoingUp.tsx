@@ -29,12 +29,10 @@ export const GoingUp = ({departure}: {departure: Departure}) => {
           text={t('goingUp.neverText')}
         />
       ) : (
-        <Text bold>
-          {t('common.labelled', {
-            label: t('goingUp.departure'),
-            value: departureText(locale, departure),
-          })}
-        </Text>
+        <>
+          <Text kind="heading">{t('goingUp.departure')}</Text>
+          <Text bold>{departureText(locale, departure)}</Text>
+        </>
       )}
       <Pair
         label={t('goingUp.model')}

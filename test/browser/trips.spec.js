@@ -186,7 +186,7 @@ test('a trip counts another, until that is called an alternative', async ({
   await app.openRow('B');
   await app.sees('Counts 1 earlier dive of “Boat”.');
   await app.tap('Back');
-  await app.tap('It is an alternative to this trip');
+  await app.tap('Alternatives: only one is dived');
   await app.sees('Sun 13 Jun · 02:42');
   await app.tap('Both trips are dived');
   await app.sees('Mon 14 Jun');

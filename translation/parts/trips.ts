@@ -24,7 +24,6 @@ const en = {
     unfinished: 'A dive has changes that are not saved.',
     today: 'Today',
     earlier: 'Earlier trips',
-    refill: 'Apply profiles to dives',
   },
   trip: {
     startDate: 'Start date',
@@ -91,7 +90,7 @@ const en = {
   },
   history: {
     countsTrip: 'Counts the dives of “{{name}}”.',
-    markAlternative: 'It is an alternative to this trip',
+    markAlternative: 'Alternatives: only one is dived',
     alternative: '“{{name}}” is an alternative, so its dives are not counted.',
     startsTogether:
       '“{{name}}” starts at the same minute, so it is an alternative and is not counted.',
@@ -154,7 +153,6 @@ const fr: typeof en = {
     unfinished: 'Une plongée a des modifications non enregistrées.',
     today: 'Aujourd’hui',
     earlier: 'Voyages précédents',
-    refill: 'Appliquer les profils aux plongées',
   },
   trip: {
     startDate: 'Date de début',
@@ -223,7 +221,7 @@ const fr: typeof en = {
   },
   history: {
     countsTrip: 'Compte les plongées de «\u00a0{{name}}\u00a0».',
-    markAlternative: 'C’est une alternative à ce voyage',
+    markAlternative: 'Alternatives\u00a0: un seul a lieu',
     alternative:
       '«\u00a0{{name}}\u00a0» est une alternative\u00a0: ses plongées ne sont pas comptées.',
     startsTogether:
@@ -292,7 +290,6 @@ const de: typeof en = {
     unfinished: 'Ein Tauchgang hat ungespeicherte Änderungen.',
     today: 'Heute',
     earlier: 'Frühere Reisen',
-    refill: 'Profile auf Tauchgänge anwenden',
   },
   trip: {
     startDate: 'Startdatum',
@@ -361,7 +358,7 @@ const de: typeof en = {
   },
   history: {
     countsTrip: 'Rechnet die Tauchgänge von „{{name}}“ mit.',
-    markAlternative: 'Das ist eine Alternative zu dieser Reise',
+    markAlternative: 'Alternativen: nur eine findet statt',
     alternative: '„{{name}}“ ist eine Alternative und wird nicht mitgerechnet.',
     startsTogether:
       '„{{name}}“ beginnt zur selben Minute, gilt daher als Alternative und wird nicht mitgerechnet.',
@@ -384,7 +381,7 @@ const de: typeof en = {
   goingUp: {
     title: 'Danach in die Höhe',
     highest: 'Höchster Punkt',
-    highestHint: 'Der Heimfahrt oder der Unterkunft für die Nacht.',
+    highestHint: 'Auf der Heimfahrt oder bei der Übernachtung.',
     after: 'Nach den Tauchgängen am',
     departure: 'Früheste Abfahrt',
     to: 'Hinauf auf {{elevation}}',
@@ -424,7 +421,6 @@ const es: typeof en = {
     unfinished: 'Una inmersión tiene cambios sin guardar.',
     today: 'Hoy',
     earlier: 'Viajes anteriores',
-    refill: 'Aplicar perfiles a las inmersiones',
   },
   trip: {
     startDate: 'Fecha de inicio',
@@ -491,7 +487,7 @@ const es: typeof en = {
   },
   history: {
     countsTrip: 'Cuenta las inmersiones de «{{name}}».',
-    markAlternative: 'Es una alternativa a este viaje',
+    markAlternative: 'Alternativas: solo se hace uno',
     alternative:
       '«{{name}}» es una alternativa: sus inmersiones no se cuentan.',
     startsTogether:
@@ -556,7 +552,6 @@ const it: typeof en = {
     unfinished: 'Un’immersione ha modifiche non salvate.',
     today: 'Oggi',
     earlier: 'Viaggi precedenti',
-    refill: 'Applica i profili alle immersioni',
   },
   trip: {
     startDate: 'Data di inizio',
@@ -623,7 +618,7 @@ const it: typeof en = {
   },
   history: {
     countsTrip: 'Conta le immersioni di «{{name}}».',
-    markAlternative: 'È un’alternativa a questo viaggio',
+    markAlternative: 'Alternative: se ne fa uno solo',
     alternative:
       '«{{name}}» è un’alternativa: le sue immersioni non vengono contate.',
     startsTogether:
@@ -686,7 +681,6 @@ const ja: WithoutSingulars<typeof en> = {
     unfinished: '変更が保存されていないダイブがあります。',
     today: '今日',
     earlier: '過去のツアー',
-    refill: 'プロフィールをダイブに適用',
   },
   trip: {
     startDate: '開始日',
@@ -752,7 +746,7 @@ const ja: WithoutSingulars<typeof en> = {
   },
   history: {
     countsTrip: '「{{name}}」のダイブを計算に含めています。',
-    markAlternative: 'このツアーの代替案にする',
+    markAlternative: '代替案にする（潜るのは一方のみ）',
     alternative: '「{{name}}」は代替案のため、そのダイブは計算に含めません。',
     startsTogether:
       '「{{name}}」は開始時刻が同じため代替案とみなし、計算に含めません。',

@@ -5,7 +5,7 @@ import type {LogWork} from './log/logged-dive';
 import {FileError} from './log/problems';
 import {readUddf} from './log/uddf';
 
-export const MOST_LOG_BYTES = 20_000_000;
+export const MAX_LOG_BYTES = 20_000_000;
 
 const FIT_HEADER_BYTES = 12;
 
@@ -13,7 +13,7 @@ const FIT_HEADER_BYTES = 12;
 export type LogContent = Uint8Array | string;
 
 export const loadLog = async (file: PickedFile): Promise<LogContent> => {
-  if (file.sizeBytes > MOST_LOG_BYTES) {
+  if (file.sizeBytes > MAX_LOG_BYTES) {
     throw new FileError('tooLarge');
   }
   try {

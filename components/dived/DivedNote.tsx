@@ -11,6 +11,7 @@ import {useDivers} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
+import {Text} from '../generic/Text';
 import {Notes} from '../plan/Notes';
 import {divedWarnings, loggedDepth} from './dived-text';
 import {DivedProfile} from './DivedProfile';
@@ -49,6 +50,7 @@ export const DivedNote = ({tripDive, member = 0}: Props) => {
       {!tripDive.blockedBy && (
         <Notes messages={divedWarnings(locale, divers, tripDive)} />
       )}
+      <Text kind="heading">{t('dived.plan')}</Text>
     </View>
   );
 };

@@ -41,12 +41,12 @@ export const DivedProfile = ({tripDive, member}: Props) => {
           value={f.load(dived.surfacingGfPct)}
         />
         <Pair label={t('plan.cns')} value={f.load(dived.cnsPct)} />
-        {plan && (
-          <Text kind="small" tone="muted">
-            {t('dived.key')}
-          </Text>
-        )}
       </View>
+      {plan && (
+        <Text kind="small" tone="muted">
+          {t('dived.key')}
+        </Text>
+      )}
     </View>
   );
 };

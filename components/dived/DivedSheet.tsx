@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {chainFrom, hasDive, type PlannedDive, slotOf} from '../../engine';
 import type {Dive} from '../../models/dive';
-import {isDived, runTimeMinOf, wasPlanned} from '../../models/dived';
+import {isDived, runTimeMinOf} from '../../models/dived';
 import {saveDive} from '../../state/edits/dives';
 import {useDivers} from '../../state/library';
-import {LinkButton} from '../generic/Button';
+import {layout} from '../../stylesheets/layout';
 import {EditorSheet} from '../generic/EditorSheet';
 import {KeepHeight} from '../generic/KeepHeight';
 import {type Locale, useLocale} from '../generic/locale';
@@ -14,6 +14,7 @@ import {useSave} from '../generic/useSave';
 import {diveName} from '../plan/names';
 import {Notes} from '../plan/Notes';
 import {divedWarnings} from './dived-text';
+import {DivedActions} from './DivedActions';
 import {DivedFields} from './DivedFields';
 import {DivedProfile} from './DivedProfile';
 import {
@@ -24,8 +25,11 @@ import {
   type Scope,
   storedForm,
 } from './form';
-import {hasUsableKit, outcomeOf, withoutEntry} from './outcome';
+import {hasUsableKit, outcomeOf} from './outcome';
 import {ScopeChips} from './ScopeChips';
+
+/** The head and foot. The rest fills the screen, so that no stepper moves when a warning comes. */
+const SHEET_FRAME = 150;
 
 interface Props {
   tripDive: PlannedDive;
@@ -51,6 +55,7 @@ export const DivedSheet = ({tripDive, onClose}: Props) => {
   const {t} = locale;
   const divers = useDivers();
   const {save, notice} = useSave();
+  const {height} = useWindowDimensions();
   const {dive} = tripDive;
   const name = diveName(locale, tripDive);
   const [scope, setScope] = useState<Scope>(hasOwnEntry(dive, 0) ? 0 : null);
@@ -64,7 +69,6 @@ export const DivedSheet = ({tripDive, onClose}: Props) => {
     outcome && chainFrom(tripDive, [slotOf(outcome.dive)]).diveAt(0);
   const preview = followed && hasDive(followed) ? followed : null;
   const [member] = membersIn(dive, scope);
-  const isApart = scope !== null && hasOwnEntry(dive, scope);
 
   const store = (changed: Dive) =>
     save(saveDive(changed), onClose, t('dived.saved', {name}));
@@ -82,59 +86,45 @@ export const DivedSheet = ({tripDive, onClose}: Props) => {
       notice={notice}
       onSave={() => outcome && store(outcome.dive)}
       onClose={onClose}>
-      <ScopeChips
-        dive={dive}
-        scope={scope}
-        isLocked={edits !== null}
-        onChange={setScope}
-      />
-      <KeepHeight isWaiting={!preview}>
-        {preview ? (
-          <DivedProfile tripDive={preview} member={member} />
-        ) : (
-          <Note
-            kind="info"
-            text={t(
-              hasUsableKit(dive) ? 'dived.incomplete' : 'dived.unusableKit',
-            )}
-          />
-        )}
-      </KeepHeight>
-      <DivedFields
-        form={form}
-        neededMin={outcome ? runTimeMinOf(outcome.entry.steps) : undefined}
-        onChange={change => setEdits({...edits, ...change})}
-      />
-      {outcome && preview && (
-        <Notes
-          messages={[
-            ...divedWarnings(locale, divers, preview),
-            fitMessage(locale, outcome),
-          ]}
+      <View style={[layout.stack, {minHeight: height - SHEET_FRAME}]}>
+        <ScopeChips
+          dive={dive}
+          scope={scope}
+          isLocked={edits !== null}
+          onChange={setScope}
         />
-      )}
-      {isDived(dive) && wasPlanned(dive) && (
-        <View>
-          <LinkButton
-            icon="undo"
-            label={t('dived.fromPlan')}
-            onPress={() => setEdits(plannedForm(tripDive))}
-          />
-          {isApart && (
-            <LinkButton
-              icon="diver"
-              label={t('dived.followTeam')}
-              onPress={() => store(withoutEntry(tripDive, scope))}
+        <KeepHeight isWaiting={!preview}>
+          {preview ? (
+            <DivedProfile tripDive={preview} member={member} />
+          ) : (
+            <Note
+              kind="info"
+              text={t(
+                hasUsableKit(dive) ? 'dived.incomplete' : 'dived.unusableKit',
+              )}
             />
           )}
-          <LinkButton
-            icon="trash"
-            tone="danger"
-            label={t('dived.remove')}
-            onPress={() => store(withoutEntry(tripDive, null))}
+        </KeepHeight>
+        <DivedFields
+          form={form}
+          neededMin={outcome ? runTimeMinOf(outcome.entry.steps) : undefined}
+          onChange={change => setEdits({...edits, ...change})}
+        />
+        {outcome && preview && (
+          <Notes
+            messages={[
+              ...divedWarnings(locale, divers, preview),
+              fitMessage(locale, outcome),
+            ]}
           />
-        </View>
-      )}
+        )}
+        <DivedActions
+          tripDive={tripDive}
+          scope={scope}
+          onRestart={() => setEdits(plannedForm(tripDive))}
+          onSave={store}
+        />
+      </View>
     </EditorSheet>
   );
 };

@@ -7,7 +7,7 @@ import {Chip} from '../generic/Chip';
 import {useLocale} from '../generic/locale';
 import {fractionsName} from '../plan/gas-names';
 
-const MOST_OFFERED = 8;
+const MAX_OFFERED = 8;
 
 interface Props {
   /** Those that the file defines. */
@@ -26,7 +26,7 @@ export const GasQuestion = ({mixes, value, onChange}: Props) => {
   return (
     <View role="radiogroup" aria-label={label} style={layout.wrap}>
       {mixesBreathed([...usual, ...mixes])
-        .slice(0, MOST_OFFERED)
+        .slice(0, MAX_OFFERED)
         .map(mix => (
           <Chip
             key={`${mix.o2Pct}/${mix.hePct}`}

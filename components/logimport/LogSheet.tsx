@@ -2,6 +2,7 @@ import type {PlannedDive} from '../../engine';
 import {isInRange, RANGES} from '../../models/limits';
 import {DEFAULT_REBREATHER} from '../../models/rebreather';
 import {mixProblems} from '../../models/rules';
+import {AIR} from '../../models/standards';
 import {
   isAnswered,
   mixesNamed,
@@ -10,6 +11,7 @@ import {
 } from '../../services/log/gas-answer';
 import type {Log} from '../../services/log/logged-dive';
 import type {Decision, ImportRow} from '../../services/log/rows';
+import {LinkButton} from '../generic/Button';
 import {Check} from '../generic/Choice';
 import {EditorSheet} from '../generic/EditorSheet';
 import {Field} from '../generic/Field';
@@ -92,6 +94,13 @@ export const LogSheet = ({row, targets, mixes, onSave, onClose}: Props) => {
               onChange={chosen => change({mix: chosen})}
             />
           </Field>
+          {!mix && (
+            <LinkButton
+              icon="edit"
+              label={t('logs.otherMix')}
+              onPress={() => change({mix: AIR})}
+            />
+          )}
           {mix && (
             <NumberFields
               ranges={{o2Pct: RANGES.o2Pct, hePct: RANGES.hePct}}

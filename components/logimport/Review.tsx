@@ -69,12 +69,20 @@ export const Review = ({log, tripId}: {log: Log; tripId?: string}) => {
       undo={null}
       notice={notice ?? hindrance(locale, state)}
       footer={
-        <Button
-          look="primary"
-          label={t('logs.add', {count: ticked.length})}
-          disabled={!state.canAdd}
-          onPress={add}
-        />
+        state.candidates.every(each => each.knownIn) ? (
+          <Button
+            look="primary"
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
+        ) : (
+          <Button
+            look="primary"
+            label={t('logs.add', {count: ticked.length})}
+            disabled={!state.canAdd}
+            onPress={add}
+          />
+        )
       }>
       <FlatList
         data={rows}

@@ -2,7 +2,7 @@ import {answeredSteps} from '../../services/log/gas-answer';
 import type {SkippedDive} from '../../services/log/logged-dive';
 import type {FileProblem} from '../../services/log/problems';
 import type {ImportRow} from '../../services/log/rows';
-import {MOST_LOG_BYTES} from '../../services/log-service';
+import {MAX_LOG_BYTES} from '../../services/log-service';
 import {breathedText} from '../dived/dived-text';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
@@ -13,7 +13,7 @@ const NUMBERS_LISTED = 8;
 export const refusal = ({t}: Locale, problem: FileProblem): Message => ({
   kind: 'danger',
   title: t('logs.refused'),
-  text: t(`logs.file.${problem}`, {most: MOST_LOG_BYTES / 1e6}),
+  text: t(`logs.file.${problem}`, {most: MAX_LOG_BYTES / 1e6}),
 });
 
 /** A line for each cause, with the dives' places in the file. */

@@ -1,5 +1,5 @@
 import {mixesBreathed, planAt, simplified, siteOf} from '../../engine';
-import {isoDate, isoDateTime} from '../../models/clock';
+import {isoDate} from '../../models/clock';
 import {atClock, newDive, withOptions} from '../../models/dive';
 import {defaultKit} from '../../models/profile-fill';
 import {DEFAULT_SETTINGS} from '../../models/settings';
@@ -8,11 +8,13 @@ import {isFit} from '../../services/log/fit-messages';
 import {answeredSteps} from '../../services/log/gas-answer';
 import {isSkipped, type LoggedDive} from '../../services/log/logged-dive';
 import {FileError, type FileProblem} from '../../services/log/problems';
-import {MOST_LOG_BYTES, readLog} from '../../services/log-service';
+import {MAX_LOG_BYTES, readLog} from '../../services/log-service';
+import {localTime} from './backup';
+import {finish} from './finish';
 import {rounded} from './rows';
 
 const CAUSES: Record<FileProblem, string> = {
-  tooLarge: `It is larger than ${MOST_LOG_BYTES / 1e6} MB.`,
+  tooLarge: `It is larger than ${MAX_LOG_BYTES / 1e6} MB.`,
   unreadable: 'It cannot be read.',
   foreign: 'It is neither a FIT file nor UDDF in UTF-8.',
   damaged: 'It is damaged or incomplete.',
@@ -53,15 +55,12 @@ const figuresOf = (logged: LoggedDive) => {
 };
 
 const logIn = (bytes: Uint8Array) => {
-  if (bytes.length > MOST_LOG_BYTES) {
+  if (bytes.length > MAX_LOG_BYTES) {
     throw new FileError('tooLarge');
   }
-  const work = readLog(isFit(bytes) ? bytes : new TextDecoder().decode(bytes));
-  let step = work.next();
-  while (!step.done) {
-    step = work.next();
-  }
-  return step.value;
+  return finish(
+    readLog(isFit(bytes) ? bytes : new TextDecoder().decode(bytes)),
+  );
 };
 
 /**
@@ -71,8 +70,7 @@ const logIn = (bytes: Uint8Array) => {
 export const logRows = (bytes: Uint8Array) => {
   try {
     return logIn(bytes).dives.map(dive => ({
-      start:
-        dive.startMin === null ? null : isoDateTime(dive.startMin).slice(0, 16),
+      start: dive.startMin === null ? null : localTime(dive.startMin),
       ...(isSkipped(dive)
         ? {problem: dive.problem, ...(dive.detail && {detail: dive.detail})}
         : figuresOf(dive)),

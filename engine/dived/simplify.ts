@@ -12,7 +12,7 @@ const TOLERANCES_M = [0.6, 0.3, 0.15, 0.05];
 /** How far a loop's ppO2 may wander within one piece, for each metre of that. */
 const LOOP_BAR_PER_M = 0.2;
 /** The most that surfacing GF or CNS may change, in points. */
-const MOST_CHANGE = 0.25;
+const MAX_CHANGE = 0.25;
 
 const isSameBreathing = (a: Step, b: Step, toleranceBar: number) =>
   isSameMix(a, b) &&
@@ -80,7 +80,7 @@ export const simplified = (steps: Step[], kit: Kit): Step[] => {
   for (const toleranceM of TOLERANCES_M) {
     const fewer = thinned(steps, toleranceM);
     const isFaithful = figuresOf(fewer, kit).every(
-      (figure, index) => Math.abs(figure - exact[index]) <= MOST_CHANGE,
+      (figure, index) => Math.abs(figure - exact[index]) <= MAX_CHANGE,
     );
     if (isFaithful) {
       return fewer;

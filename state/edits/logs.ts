@@ -1,20 +1,6 @@
-import {
-  chainOf,
-  planAtOnce,
-  simplified,
-  type Slot,
-  slotOf,
-  type TripDive,
-  withStart,
-  withTeamAlong,
-} from '../../engine';
-import {atClock, type Dive} from '../../models/dive';
-import {
-  type DivedEntry,
-  divedStartMin,
-  wasPlanned,
-  withEntries,
-} from '../../models/dived';
+import {simplified, withTeamAlong} from '../../engine';
+import type {Dive} from '../../models/dive';
+import {type DivedEntry, wasPlanned, withEntries} from '../../models/dived';
 import type {Kit} from '../../models/kit';
 import {byId, type Library, upsert} from '../../models/library';
 import {defaultKit, kitFromProfile} from '../../models/profile-fill';
@@ -23,7 +9,7 @@ import {answeredSteps} from '../../services/log/gas-answer';
 import type {ImportRow} from '../../services/log/rows';
 import {unplannedDive} from '../../services/log/stand-in';
 import type {Edit} from '../library';
-import {arranged} from './arranged';
+import {saveDivesIn} from './dives';
 
 const usualKit = (diverId: string, {divers, gases, settings}: Library): Kit => {
   const diver = byId(divers).get(diverId);
@@ -66,37 +52,8 @@ export function* divesFromLogs(
   return dives;
 }
 
-/** All in order of time. A dive that no longer follows the one that it did keeps its time. */
-const merged = (tripDives: TripDive[], dives: Dive[]): Slot[] => {
-  const changed = byId(dives);
-  const before = byId(tripDives);
-  let earliestMin = -Infinity;
-  const kept = tripDives.map(({id, dive: saved, orderMin}) => {
-    const dive = changed.get(id) ?? saved;
-    // A plan that follows a late dive is late too.
-    earliestMin =
-      (dive && divedStartMin(dive)) ?? Math.max(earliestMin, orderMin);
-    return {id, dive, atMin: earliestMin};
-  });
-  const added = dives
-    .filter(dive => !before.has(dive.id))
-    .map(dive => ({...slotOf(dive), atMin: divedStartMin(dive) ?? 0}));
-  return [...kept, ...added]
-    .sort((a, b) => a.atMin - b.atMin)
-    .map(({id, dive}, index, all) => {
-      const was = before.get(id);
-      const isParted = was && was.previous?.id !== all[index - 1]?.id;
-      return isParted && dive?.start.kind === 'interval'
-        ? withStart({id, dive}, atClock(was.startMin))
-        : {id, dive};
-    });
-};
-
 /** The trip may be a new one. */
 export const saveLoggedDives =
-  (trip: Trip, dives: Dive[]): Edit =>
-  stored => {
-    const library = {trips: upsert(stored.trips, [trip]), dives: stored.dives};
-    const tripDives = planAtOnce(chainOf(trip, library));
-    return arranged(trip, library, merged(tripDives, dives));
-  };
+  (trip: Trip, logged: Dive[]): Edit =>
+  ({trips, dives}) =>
+    saveDivesIn(trip.id, logged)({trips: upsert(trips, [trip]), dives});

@@ -41,8 +41,13 @@ test('a dive as dived changes the next one, and keeps its plan', async ({
   await expect(app.row('Wall')).toContainText(
     /32.m.*09:20 – 09:58.*Plan: 09:00 · 28.m.*GF line crossed.*By \d+/,
   );
-  await app.sees(/Arch: starts at 10:58, not 10:24.*no-stop limit/);
-  await app.sees(/Fly from .*09:58, not/);
+  for (const change of [
+    'Starts at: 10:58, not 10:24',
+    /^No-stop limit: /,
+    /^Fly from: Mon 09:58/,
+  ]) {
+    await expect(app.control('group', change)).toBeVisible();
+  }
 
   await app.openRow('Wall');
   await expect(app.field('Max depth')).toHaveValue('28');

@@ -71,14 +71,10 @@ const en = {
       'Later dives follow the log. This dive had no plan: the one here is only a rough likeness of it.',
     changed: {
       title: 'Changed by what was dived',
-      start: 'starts at {{now}}, not {{was}}',
-      runTime: 'run time {{now}}, not {{was}}',
-      stops: 'stops {{now}}, not {{was}}',
-      limit: 'no-stop limit {{now}}, not {{was}}',
-      cns: 'CNS {{now}}, not {{was}}',
       more_one: 'And {{count}} more dive',
       more_other: 'And {{count}} more dives',
-      flying: 'Fly from {{now}}, not {{was}}',
+      flying: 'Fly from',
+      spoken: '{{label}}: {{now}}, not {{was}}',
     },
   },
   logs: {
@@ -162,6 +158,7 @@ const en = {
     added_one: 'Added {{count, number}} dive from a log',
     added_other: 'Added {{count, number}} dives from a log',
     shiftedFrom: 'Times are shifted. The computer had {{logged}}.',
+    otherMix: 'Type another mix',
   },
 };
 
@@ -238,14 +235,10 @@ const fr: typeof en = {
       'Les plongées suivantes tiennent compte de l’enregistrement. Cette plongée n’avait pas de plan\u00a0: celui-ci n’en est qu’une approximation.',
     changed: {
       title: 'Modifié par les plongées réelles',
-      start: 'départ à {{now}} au lieu de {{was}}',
-      runTime: 'runtime {{now}} au lieu de {{was}}',
-      stops: 'paliers {{now}} au lieu de {{was}}',
-      limit: 'limite sans déco {{now}} au lieu de {{was}}',
-      cns: 'SNC {{now}} au lieu de {{was}}',
       more_one: 'Et {{count}} autre plongée',
       more_other: 'Et {{count}} autres plongées',
-      flying: 'Avion à partir de {{now}} au lieu de {{was}}',
+      flying: 'Avion dès',
+      spoken: '{{label}}\u00a0: {{now}} au lieu de {{was}}',
     },
   },
   logs: {
@@ -332,6 +325,7 @@ const fr: typeof en = {
     added_one: '{{count, number}} plongée ajoutée depuis un carnet',
     added_other: '{{count, number}} plongées ajoutées depuis un carnet',
     shiftedFrom: 'Heures décalées. L’ordinateur indiquait {{logged}}.',
+    otherMix: 'Saisir un autre mélange',
   },
 };
 
@@ -408,14 +402,10 @@ const de: typeof en = {
       'Spätere Tauchgänge folgen dem Log. Dieser Tauchgang hatte keinen Plan: Der hier ist nur eine grobe Nachbildung.',
     changed: {
       title: 'Geändert durch das, was getaucht wurde',
-      start: 'Beginn {{now}} statt {{was}}',
-      runTime: 'Laufzeit {{now}} statt {{was}}',
-      stops: 'Stopps {{now}} statt {{was}}',
-      limit: 'Nullzeit {{now}} statt {{was}}',
-      cns: 'CNS {{now}} statt {{was}}',
       more_one: 'Und {{count}} weiterer Tauchgang',
       more_other: 'Und {{count}} weitere Tauchgänge',
-      flying: 'Fliegen ab {{now}} statt {{was}}',
+      flying: 'Fliegen ab',
+      spoken: '{{label}}: {{now}} statt {{was}}',
     },
   },
   logs: {
@@ -502,6 +492,7 @@ const de: typeof en = {
     added_one: '{{count, number}} Tauchgang aus einem Log hinzugefügt',
     added_other: '{{count, number}} Tauchgänge aus einem Log hinzugefügt',
     shiftedFrom: 'Uhrzeiten verschoben. Der Computer hatte {{logged}}.',
+    otherMix: 'Anderes Gemisch eingeben',
   },
 };
 
@@ -578,14 +569,10 @@ const es: typeof en = {
       'Las inmersiones siguientes parten del registro. Esta no tenía plan: el de aquí es solo una aproximación.',
     changed: {
       title: 'Cambios por las inmersiones reales',
-      start: 'empieza a las {{now}} en vez de {{was}}',
-      runTime: 'tiempo acumulado {{now}} en vez de {{was}}',
-      stops: 'paradas {{now}} en vez de {{was}}',
-      limit: 'límite sin descompresión {{now}} en vez de {{was}}',
-      cns: 'SNC {{now}} en vez de {{was}}',
       more_one: 'Y {{count}} inmersión más',
       more_other: 'Y {{count}} inmersiones más',
-      flying: 'Volar desde {{now}} en vez de {{was}}',
+      flying: 'Volar desde',
+      spoken: '{{label}}: {{now}} en vez de {{was}}',
     },
   },
   logs: {
@@ -669,6 +656,7 @@ const es: typeof en = {
     added_one: '{{count, number}} inmersión añadida desde un registro',
     added_other: '{{count, number}} inmersiones añadidas desde un registro',
     shiftedFrom: 'Horas desplazadas. El ordenador indicaba {{logged}}.',
+    otherMix: 'Escribir otra mezcla',
   },
 };
 
@@ -743,14 +731,10 @@ const it: typeof en = {
       'Le immersioni successive seguono il log. Questa non aveva un piano: quello qui è solo un’approssimazione.',
     changed: {
       title: 'Cambiato dalle immersioni reali',
-      start: 'inizio alle {{now}} anziché {{was}}',
-      runTime: 'runtime {{now}} anziché {{was}}',
-      stops: 'tappe {{now}} anziché {{was}}',
-      limit: 'curva di sicurezza {{now}} anziché {{was}}',
-      cns: 'CNS {{now}} anziché {{was}}',
       more_one: 'E {{count}} altra immersione',
       more_other: 'E altre {{count}} immersioni',
-      flying: 'Volo da {{now}} anziché {{was}}',
+      flying: 'Volo da',
+      spoken: '{{label}}: {{now}} anziché {{was}}',
     },
   },
   logs: {
@@ -835,6 +819,7 @@ const it: typeof en = {
     added_one: '{{count, number}} immersione aggiunta da un log',
     added_other: '{{count, number}} immersioni aggiunte da un log',
     shiftedFrom: 'Orari spostati. Il computer indicava {{logged}}.',
+    otherMix: 'Inserisci un’altra miscela',
   },
 };
 
@@ -908,13 +893,9 @@ const ja: WithoutSingulars<typeof en> = {
       '以降のダイブはログに基づきます。このダイブにプランはなく、ここに表示されるのはおおまかな近似です。',
     changed: {
       title: '実際のダイブによる変更',
-      start: '開始 {{now}}（計画時 {{was}}）',
-      runTime: 'ランタイム {{now}}（計画時 {{was}}）',
-      stops: '停止 {{now}}（計画時 {{was}}）',
-      limit: '無減圧潜水可能時間 {{now}}（計画時 {{was}}）',
-      cns: 'CNS {{now}}（計画時 {{was}}）',
       more_other: 'ほか{{count}}ダイブ',
-      flying: '搭乗可能 {{now}}（計画時 {{was}}）',
+      flying: '搭乗可能',
+      spoken: '{{label}}：{{was}}から{{now}}に変更',
     },
   },
   logs: {
@@ -996,6 +977,7 @@ const ja: WithoutSingulars<typeof en> = {
     add_other: '{{count, number}}ダイブを追加',
     added_other: 'ログから{{count, number}}ダイブを追加しました',
     shiftedFrom: '時刻をずらしています。コンピューターの記録は{{logged}}です。',
+    otherMix: 'ほかのミックスを入力',
   },
 };
 

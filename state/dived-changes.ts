@@ -11,7 +11,7 @@ import {byId} from '../models/library';
 import type {Trip} from '../models/trip';
 import {changeOf, type PlanChange} from './plan-changes';
 
-interface DivedChanges {
+export interface TripChanges {
   /** One for each dive that is still to come. */
   dives: PlanChange[];
   flying: {wasMin: number; nowMin: number} | null;
@@ -36,7 +36,7 @@ const onlyPlans = ({trips, dives}: Trips): Trips => {
 };
 
 /** A trip as it stands, against the same trip if everything had gone to plan. */
-export function* divedChanges(trip: Trip, library: Trips): Work<DivedChanges> {
+export function* divedChanges(trip: Trip, library: Trips): Work<TripChanges> {
   const plans = onlyPlans(library);
   const asPlanned = byId(plans.trips).get(trip.id) ?? trip;
   const before = yield* planGradually(chainOf(asPlanned, plans));

@@ -2,11 +2,16 @@ import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
 import type {Trip} from '../../models/trip';
-import {divedChanges, restsOnDived} from '../../state/dived-changes';
+import {
+  divedChanges,
+  restsOnDived,
+  type TripChanges,
+} from '../../state/dived-changes';
 import {useDivers} from '../../state/library';
 import {useTripsAndDives} from '../../state/open-trip';
 import {useWork} from '../../state/work';
 import {layout} from '../../stylesheets/layout';
+import {KeepHeight} from '../generic/KeepHeight';
 import {useLocale} from '../generic/locale';
 import {Flag, Note} from '../generic/Note';
 import {Text} from '../generic/Text';
@@ -36,23 +41,14 @@ const WasAndNow = (difference: Difference) => {
   );
 };
 
-/** What the dives as dived have changed for those still to come, and for flying. */
-export const DivedChanges = ({trip}: {trip: Trip}) => {
+const Changes = ({changes}: {changes: TripChanges}) => {
   const locale = useLocale();
   const {t, f} = locale;
   const divers = useDivers();
-  const library = useTripsAndDives();
-  const changes = useWork(
-    useMemo(
-      () =>
-        restsOnDived(trip, library) ? () => divedChanges(trip, library) : null,
-      [trip, library],
-    ),
-  );
-  const dives = (changes?.dives ?? [])
+  const dives = changes.dives
     .map(change => diveDifferences(locale, divers, change))
     .filter(({figures, dangers}) => figures.length + dangers.length > 0);
-  const flying = changes?.flying;
+  const {flying} = changes;
   if (dives.length === 0 && !flying) {
     return null;
   }
@@ -94,6 +90,24 @@ export const DivedChanges = ({trip}: {trip: Trip}) => {
         )}
       </View>
     </Note>
+  );
+};
+
+/** What the dives as dived have changed for those still to come, and for flying. */
+export const DivedChanges = ({trip}: {trip: Trip}) => {
+  const library = useTripsAndDives();
+  const work = useMemo(
+    () =>
+      restsOnDived(trip, library) ? () => divedChanges(trip, library) : null,
+    [trip, library],
+  );
+  const changes = useWork(work);
+  return (
+    work && (
+      <KeepHeight isWaiting={!changes}>
+        {changes && <Changes changes={changes} />}
+      </KeepHeight>
+    )
   );
 };
 

@@ -68,7 +68,7 @@ export const outcomeOf = (
         );
   const dived = withEntries(
     {...dive, dived: others},
-    made.map(({entry}) => ({...entry, isOwn: scope !== null})),
+    made.map(({entry}) => ({...entry, isOwn: entry.isOwn || scope !== null})),
   );
   return dived.dived.every(entry => divedEntrySchema.safeParse(entry).success)
     ? {...made[0], dive: dived}

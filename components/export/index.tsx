@@ -3,9 +3,10 @@ import {
   chainOf,
   planGradually,
   type PlannedDive,
-  type TripDive,
+  type Trips,
   type Work,
 } from '../../engine';
+import type {Trip} from '../../models/trip';
 import {
   type ExportFile,
   exportFile,
@@ -23,27 +24,22 @@ import {Choice} from '../generic/Choice';
 import {FormScroll} from '../generic/FormScroll';
 import {useLocale} from '../generic/locale';
 import {Pending} from '../generic/Pending';
-import {Picker} from '../generic/Picker';
 import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useAction} from '../generic/useAction';
-import {diverName} from '../plan/names';
 import type {Routes, ScreenProps} from '../routes';
 import {Contents} from './Contents';
+import {DiverChoice} from './DiverChoice';
 
 const FORMATS: ExportFormat[] = ['uddf', 'csv'];
 const SCOPES = ['dive', 'trip', 'all'] as const;
-/** No diver's id has a space. */
-const EACH_LEAD = 'each lead';
-
-/** The one who is chosen stays in the list, so that no other's plan is written unasked. */
-const diversOn = (tripDives: TripDive[], chosenId: string | null) => [
-  ...new Set(
-    tripDives
-      .flatMap(({dive}) => dive?.team.map(kit => kit.diverId) ?? [])
-      .concat(chosenId ?? []),
-  ),
-];
+function* planned(trips: Trip[], library: Trips): Work<ExportTrip[]> {
+  const all = [];
+  for (const trip of trips) {
+    all.push({trip, tripDives: yield* planGradually(chainOf(trip, library))});
+  }
+  return all;
+}
 
 const Export = ({
   params,
@@ -52,8 +48,7 @@ const Export = ({
   params: Routes['Export'];
   plannedDive?: PlannedDive | null;
 }) => {
-  const locale = useLocale();
-  const {t, f} = locale;
+  const {t, f} = useLocale();
   const {device} = useServices();
   const library = useLibrary();
   const allTrips = useTrips();
@@ -66,26 +61,26 @@ const Export = ({
   );
   const [written, setWritten] = useState(0);
 
-  const trips = useWork(
+  const {tripId} = params;
+  const saved = useWork(
     useCallback(
-      function* (): Work<ExportTrip[]> {
-        const planned = [];
-        for (const trip of allTrips) {
-          if (scope === 'all' || trip.id === params.tripId) {
-            const included =
-              scope === 'dive' && plannedDive
-                ? [plannedDive]
-                : yield* planGradually(chainOf(trip, library));
-            planned.push({trip, tripDives: included});
-          }
-        }
-        return planned;
-      },
-      [library, allTrips, plannedDive, scope, params.tripId],
+      () =>
+        planned(
+          allTrips.filter(trip => scope === 'all' || trip.id === tripId),
+          library,
+        ),
+      [library, allTrips, scope, tripId],
     ),
+    scope !== 'dive',
   );
+  const open = plannedDive
+    ? [{trip: plannedDive.site.trip, tripDives: [plannedDive]}]
+    : [];
+  const trips = scope === 'dive' ? open : saved;
+  const openHint = plannedDive?.dived.length
+    ? 'export.asDived'
+    : 'export.withEdits';
   const tripDives = trips?.flatMap(each => each.tripDives) ?? [];
-  const diverIds = diversOn(tripDives, diverId);
   const count = tripDives.filter(each => isExportable(each, diverId)).length;
   const {run, notice, isBusy} = useAction(`${format} ${scope} ${diverId}`);
 
@@ -139,7 +134,7 @@ const Export = ({
           label={t('export.scope')}
           hint={
             params.scope === 'dive'
-              ? t(scope === 'dive' ? 'export.withEdits' : 'export.savedOnly')
+              ? t(scope === 'dive' ? openHint : 'export.savedOnly')
               : undefined
           }
           options={SCOPES.slice(SCOPES.indexOf(params.scope)).map(value => ({
@@ -149,20 +144,11 @@ const Export = ({
           value={scope}
           onChange={setScope}
         />
-        {diverIds.length > 1 && (
-          <Picker
-            label={t('export.diver')}
-            options={[
-              {value: EACH_LEAD, label: t('export.eachLead')},
-              ...diverIds.map(value => ({
-                value,
-                label: diverName(locale, library.divers, value),
-              })),
-            ].slice(scope === 'dive' ? 1 : 0)}
-            value={diverId ?? (scope === 'dive' ? diverIds[0] : EACH_LEAD)}
-            onChange={value => setDiverId(value === EACH_LEAD ? null : value)}
-          />
-        )}
+        <DiverChoice
+          tripDives={tripDives}
+          value={diverId}
+          onChange={setDiverId}
+        />
         <Pending>
           {trips && <Contents trips={trips} diverId={diverId} count={count} />}
         </Pending>

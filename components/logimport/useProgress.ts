@@ -7,6 +7,20 @@ interface Handlers<T> {
   onError(error: unknown): void;
 }
 
+type Progressing<T> = Generator<number, T, void>;
+
+function* watched<T>(
+  work: Progressing<T>,
+  onShare: (share: number) => void,
+): Work<T> {
+  let step = work.next();
+  for (; !step.done; step = work.next()) {
+    onShare(step.value);
+    yield;
+  }
+  return step.value;
+}
+
 /** Runs work that tells how far it is. It ends with its component, or on `cancel`. */
 export const useProgress = () => {
   const [percent, setPercent] = useState<number | null>(null);
@@ -14,23 +28,17 @@ export const useProgress = () => {
   useEffect(() => () => stop.current?.(), []);
 
   const [controls] = useState(() => ({
-    start<T>(work: Generator<number, T, void>, handlers: Handlers<T>) {
+    start<T>(work: Progressing<T>, handlers: Handlers<T>) {
       let share = 0;
-      function* watched(): Work<T> {
-        for (let step = work.next(); ; step = work.next()) {
-          if (step.done) {
-            return step.value;
-          }
-          share = step.value;
-          yield;
-        }
-      }
       stop.current?.();
       setPercent(0);
-      stop.current = runWork(watched(), {
-        ...handlers,
-        onProgress: () => setPercent(Math.floor(100 * share)),
-      });
+      stop.current = runWork(
+        watched(work, done => (share = done)),
+        {
+          ...handlers,
+          onProgress: () => setPercent(Math.floor(100 * share)),
+        },
+      );
     },
     cancel() {
       stop.current?.();

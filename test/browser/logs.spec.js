@@ -138,3 +138,12 @@ test("export from a buddy's view writes the buddy's plan", async ({app}) => {
   await app.choose('This trip');
   await app.sees('Reef: Arch');
 });
+
+test('a quick plan can be exported', async ({app}) => {
+  await app.install();
+  await app.tap(/^Quick plan/);
+  await app.tap('Export');
+  expect((await app.shared('Export file')).text).toContain(
+    'Trip: Quick plan. Diver: Me.',
+  );
+});

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {FlatList, View} from 'react-native';
 import {CylinderPicture} from '../../assets/CylinderPicture';
 import {type DiverProfile, mixesOf} from '../../models/diver';
+import {distinctMixes} from '../../models/same-mixes';
 import {useDivers, useGases} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {Button, IconButton} from '../generic/Button';
@@ -71,7 +72,7 @@ export const DiversScreen = ({navigation}: ScreenProps<'Divers'>) => {
             </View>
             <Pair
               label={t('gas.gases')}
-              value={mixesOf(diver, gases)
+              value={distinctMixes(mixesOf(diver, gases))
                 .map(mix => fractionsName(locale, mix))
                 .join(locale.f.dot)}
             />

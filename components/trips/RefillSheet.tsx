@@ -78,7 +78,7 @@ export const RefillSheet = ({refills: offered, onClose}: Props) => {
         save(saveRefills(ticked ?? []), onClose, t('refill.applied'))
       }
       onClose={onClose}>
-      <Text kind="small">{`${t('refill.text')} ${t('refill.kept')}`}</Text>
+      <Text kind="small">{`${t('refill.text')}\n${t('refill.kept')}`}</Text>
       {refills.length > 1 && (
         <Check
           label={t('refill.all')}

@@ -59,10 +59,13 @@ body {
   }
 }
 
-/* As on a phone, text neither gives way in a row nor holds room for its longest word. */
+/* As on a phone, text and icons neither give way in a row nor hold room for a long word. */
 :where([dir='auto']:not(input)) {
   min-width: 0;
   max-width: 100%;
+  flex-shrink: 0;
+}
+svg {
   flex-shrink: 0;
 }
 

@@ -138,5 +138,6 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 10,
     minHeight: TARGET,
+    paddingVertical: 4,
   },
 }));

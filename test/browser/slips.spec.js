@@ -55,6 +55,7 @@ test('a second tap reaches nothing that a sheet, a list or a screen has uncovere
   await app.enter({'Max depth': 19});
   const save = centreOf(await app.control('button', 'Save').boundingBox());
   await app.tap(/^Bottom gas/);
+  await app.tap('Edit mix and cylinder');
   const cylinder = app.control('button', /^Cylinder,/);
   await cylinder.scrollIntoViewIfNeeded();
   const before = await cylinder.textContent();

@@ -3,7 +3,7 @@ import {planAt} from '../engine';
 import {type Dive, isValidDive} from '../models/dive';
 import {isQuickPlan} from '../models/quick-plan';
 import {memberOf} from '../models/team';
-import {derived, derivedFamily, stored} from './atoms';
+import {derived, derivedFamily, divesByIdState, stored} from './atoms';
 import {type DiveIds, originalState, placeFor} from './dive-source';
 
 export interface UnsavedDive {
@@ -29,6 +29,14 @@ export interface Draft extends Edits {
 export const editsState = stored<Edits[]>('edits', []);
 export const shownDiverState = stored('shownDiver', '');
 
+/** Edits can outlive the app, and their dive be moved or marked as dived meanwhile. */
+const caughtUp = (dive: Dive, {tripId, start, dived}: Dive): Dive => {
+  if (dive.tripId !== tripId) {
+    return {...dive, tripId, start, dived};
+  }
+  return dequal(dive.dived, dived) ? dive : {...dive, dived};
+};
+
 export const draftState = derivedFamily(
   'draft',
   (ids: DiveIds, get): Draft | null => {
@@ -36,15 +44,15 @@ export const draftState = derivedFamily(
     if (!original) {
       return null;
     }
-    const edits = get(editsState).find(each => each.dive.id === ids.diveId) ?? {
-      ids,
-      dive: original,
-    };
+    const edits = get(editsState).find(each => each.dive.id === ids.diveId);
+    const dive = edits ? caughtUp(edits.dive, original) : original;
     return {
-      ...edits,
+      ids,
+      dive,
+      undo: edits?.undo,
       original,
-      isValid: isValidDive(edits.dive),
-      member: Math.max(0, memberOf(edits.dive, get(shownDiverState))),
+      isValid: isValidDive(dive),
+      member: Math.max(0, memberOf(dive, get(shownDiverState))),
     };
   },
 );
@@ -74,8 +82,15 @@ export const plannedDiveState = derivedFamily(
   },
 );
 
-export const unsavedState = derived<UnsavedDive | undefined>('unsaved', get =>
-  get(editsState).find(({ids}) => !isQuickPlan(ids)),
+export const unsavedState = derived(
+  'unsaved',
+  (get): UnsavedDive | undefined => {
+    const unsaved = get(editsState).find(({ids}) => !isQuickPlan(ids));
+    const tripId = unsaved && get(divesByIdState).get(unsaved.dive.id)?.tripId;
+    return unsaved && tripId && tripId !== unsaved.ids.tripId
+      ? {...unsaved, ids: {tripId, diveId: unsaved.dive.id}}
+      : unsaved;
+  },
 );
 
 export const withEdit =
@@ -88,7 +103,7 @@ export const withEdit =
   (all: Edits[]): Edits[] => {
     const own = all.find(({dive}) => dive.id === ids.diveId);
     const others = all.filter(each => each !== own);
-    const before = own?.dive ?? original;
+    const before = own ? caughtUp(own.dive, original) : original;
     const next = edit(before);
     const dive = dequal(next, original) ? original : next;
     if (undoLabel) {

@@ -157,9 +157,11 @@ export const Limits = ({diverId, onDiver}: Props) => {
         <View style={layout.snug}>
           <Opener
             label={t('quickPlan.site')}
-            value={
-              siteName(locale, trip) + locale.f.dot + t('quickPlan.noEarlier')
-            }
+            value={[
+              siteName(locale, trip),
+              t(`options.waterWord.${dive.options.waterType}`),
+              t('quickPlan.noEarlier'),
+            ].join(locale.f.dot)}
             onPress={() => setSiteOpen(true)}
           />
         </View>

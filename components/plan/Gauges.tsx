@@ -43,7 +43,13 @@ const CylinderRow = ({use, all, isFirst}: RowProps) => {
             {name}
             <Text kind="small" tone="muted">{` ${about}`}</Text>
           </Text>
-          <View style={styles.pressures}>
+          <View
+            accessible
+            role="group"
+            aria-label={`${t('supply.start')} ${start}, ${t(
+              'supply.end',
+            )} ${end}`}
+            style={styles.pressures}>
             {hasDanger && <Icon name="danger" tone="danger" size={16} />}
             <Amount>{start}</Amount>
             <Icon name="arrowRight" tone="text" size={16} />

@@ -1,10 +1,13 @@
+import {View} from 'react-native';
 import {
   type Bailout,
   cnsLimitPassed,
   hasPlan,
   type Surfaced,
 } from '../../engine';
+import {layout} from '../../stylesheets/layout';
 import {useLocale} from '../generic/locale';
+import {Text} from '../generic/Text';
 import {SideBySide} from '../sidebyside';
 import {loopColumns} from './table-text';
 
@@ -22,10 +25,15 @@ export const LoopTable = ({
     tone: cnsLimitPassed(each.cnsPct) ? ('caution' as const) : undefined,
   });
   return (
-    <SideBySide
-      label={t('table.title')}
-      columns={loopColumns(locale, plan, bailout)}
-      totals={[{label: t('plan.cns'), values: [plan, bailout].map(cnsOf)}]}
-    />
+    <View style={layout.tightStack}>
+      <SideBySide
+        label={t('table.title')}
+        columns={loopColumns(locale, plan, bailout)}
+        totals={[{label: t('plan.cns'), values: [plan, bailout].map(cnsOf)}]}
+      />
+      <Text kind="caption" tone="muted">
+        {t('sideBySide.key')}
+      </Text>
+    </View>
   );
 };

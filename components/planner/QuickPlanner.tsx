@@ -40,21 +40,23 @@ const useAutosave = ({dive, original, isValid}: Draft) => {
   return notice;
 };
 
+/** Sharing a card leaves the app too, and must not change the plan. */
+const STALE_AFTER_MIN = 10;
+
 /** A plan that was left open during a dive must count that dive afterwards. */
-const useStartingNow = () => {
+const useStartingNow = (startMin = 0) => {
   const navigation = useRoutes();
   const edit = useEditDive();
-  useEffect(
-    () =>
-      AppState.addEventListener('change', state => {
-        if (state === 'active') {
-          const {nowMin} = quickPlanIds();
-          navigation.setParams({nowMin});
-          edit(dive => ({...dive, start: atClock(nowMin)}));
-        }
-      }).remove,
-    [navigation, edit],
-  );
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', state => {
+      const {nowMin} = quickPlanIds();
+      if (state === 'active' && Math.abs(nowMin - startMin) > STALE_AFTER_MIN) {
+        navigation.setParams({nowMin});
+        edit(dive => ({...dive, start: atClock(nowMin)}));
+      }
+    });
+    return () => listener.remove();
+  }, [navigation, edit, startMin]);
 };
 
 /** The planner with no trip, which needs no saving. */
@@ -63,7 +65,7 @@ export const QuickPlanner = ({draft}: {draft: Draft}) => {
   const {t} = useLocale();
   const notice = useAutosave(draft);
   const [purpose, setPurpose] = useState<Purpose>();
-  useStartingNow();
+  useStartingNow(draft.ids.nowMin);
   return (
     <Planner
       draft={draft}

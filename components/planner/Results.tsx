@@ -6,6 +6,7 @@ import {useDivers} from '../../state/library';
 import {useOpenPlan} from '../../state/open-dive';
 import {ReadableChart} from '../chart/ReadableChart';
 import {DivedNote} from '../dived/DivedNote';
+import {Pair} from '../generic/Figures';
 import {KeepHeight} from '../generic/KeepHeight';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
@@ -63,6 +64,7 @@ interface Props {
 
 /** All that follows from the inputs, drawn with them so that none of it can be stale. */
 export const Results = ({member, warningsRef, onShowFault}: Props) => {
+  const {t} = useLocale();
   const {tripDive, plan} = useOpenPlan(member);
   if (!tripDive) {
     return (
@@ -92,7 +94,10 @@ export const Results = ({member, warningsRef, onShowFault}: Props) => {
         <History tripDive={tripDive} />
         <LaterDives tripDive={tripDive} />
       </PlanDetails>
-      <Scrubbers tripDive={tripDive} />{' '}
+      <Scrubbers tripDive={tripDive} />
+      {dive.notes.trim() !== '' && (
+        <Pair label={t('dive.notes')} value={dive.notes} />
+      )}{' '}
     </KeepHeight>
   );
 };

@@ -2,14 +2,15 @@ import {themedStyles} from '../../stylesheets/theme';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
 
-export const SurfaceInterval = ({minutes}: {minutes: number}) => {
+/** `minutes` is null before a fixed time, if the dive before has no plan. */
+export const SurfaceInterval = ({minutes}: {minutes: number | null}) => {
   const styles = useStyles();
   const {t, f} = useLocale();
   return (
     <Text kind="small" tone="muted" style={styles.band}>
       {`${t('dive.interval')} `}
       <Text kind="small" bold>
-        {f.interval(Math.max(0, Math.round(minutes)))}
+        {minutes === null ? '–' : f.interval(Math.max(0, Math.round(minutes)))}
       </Text>
     </Text>
   );

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {
   hasDive,
   hasKnownStart,
+  hasOutcome,
   opensDay,
   outlineOf,
   planOf,
@@ -62,7 +63,13 @@ export const TimelineEntry = memo(
       <View
         onLayout={event => onHeight(index, event.nativeEvent.layout.height)}>
         {previous && dive && (
-          <SurfaceInterval minutes={startMin - previous.endMin} />
+          <SurfaceInterval
+            minutes={
+              !hasOutcome(previous) && hasKnownStart(tripDive)
+                ? null
+                : startMin - previous.endMin
+            }
+          />
         )}
         {hasKnownStart(tripDive) && opensDay(tripDive) && (
           <DayHeading

@@ -1,5 +1,6 @@
 import {midnightOf} from '../../models/clock';
 import type {Dive} from '../../models/dive';
+import {isDived} from '../../models/dived';
 import type {DivedResult} from '../dived';
 import {type Water, waterOf} from '../pressure';
 import {
@@ -79,4 +80,4 @@ export const opensDay = ({previous, startMin}: TripDive): boolean =>
 
 /** An interval after a dive that has no plan gives no time. */
 export const hasKnownStart = ({dive, blockedBy}: TripDive): boolean =>
-  dive !== null && (!blockedBy || dive.start.kind === 'clock');
+  dive !== null && (!blockedBy || dive.start.kind === 'clock' || isDived(dive));

@@ -1,12 +1,15 @@
+import {StyleSheet, View} from 'react-native';
 import {isLoss, lostCollections, type Notice} from '../../models/notices';
 import {acknowledge, putBack} from '../../state/edits/recovery';
 import {useLastGood} from '../../state/last-good';
 import {useLibrary} from '../../state/library';
+import {layout} from '../../stylesheets/layout';
 import {momentText} from '../backup/difference-text';
 import {KeptFileLink} from '../backup/KeptFiles';
-import {LinkButton} from '../generic/Button';
+import {Button, LinkButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
+import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
 import {useRoutes} from '../routes';
 import {cannotReadText} from './storage-text';
@@ -38,21 +41,26 @@ export const LossNotice = ({notices}: {notices: Damage[]}) => {
         }
         text={kinds.map(kind => t(`storage.${kind}`)).join(' ')}>
         {canRestore && (
-          <LinkButton
-            icon="undo"
-            label={t('storage.putBack', {
-              time: lastGood.savedAt
-                ? momentText(locale, lastGood.savedAt)
-                : t('storage.beforeUpgrade'),
-            })}
-            onPress={() =>
-              save(
-                current => ({...restore(current), keepsStamps: true}),
-                undefined,
-                t('storage.putBackDone'),
-              )
-            }
-          />
+          <View style={[layout.tightStack, styles.restore]}>
+            <Button
+              look="primary"
+              label={t('storage.putBack')}
+              onPress={() =>
+                save(
+                  current => ({...restore(current), keepsStamps: true}),
+                  undefined,
+                  t('storage.putBackDone'),
+                )
+              }
+            />
+            <Text kind="small" tone="muted">
+              {t('storage.putBackText', {
+                time: lastGood.savedAt
+                  ? momentText(locale, lastGood.savedAt)
+                  : t('storage.beforeUpgrade'),
+              })}
+            </Text>
+          </View>
         )}
         <LinkButton
           icon="file"
@@ -80,3 +88,5 @@ export const LossNotice = ({notices}: {notices: Damage[]}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({restore: {paddingTop: 8}});

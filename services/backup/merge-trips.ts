@@ -39,7 +39,11 @@ export const mergeTrips = (
     ...before.flatMap(trip => [trip.id, ...trip.diveIds]),
   ]);
   const freeId = (id: string) => (usedIds.has(id) ? copyIdOf(id) : id);
-  const freeName = freeNames(before);
+  const namesHere = new Set(before.map(trip => trip.name));
+  const freeName = freeNames([...before, ...file.trips]);
+  // Trips that shared a name on the other phone still do here.
+  const nameFor = ({name}: Trip) =>
+    namesHere.has(name) ? freeName(name) : name;
   const takenDiveIds: string[] = [];
 
   const takeDive = (sentId: string, id: string, tripId: string) => {
@@ -54,7 +58,7 @@ export const mergeTrips = (
   const add = (sent: Trip): Trip => {
     const id = freeId(sent.id);
     const diveIds = sent.diveIds.map(each => takeDive(each, freeId(each), id));
-    return {...sent, id, name: freeName(sent.name), diveIds};
+    return {...sent, id, name: nameFor(sent), diveIds};
   };
   const update = (sent: Trip, comparison: TripComparison): Trip => {
     const {here, hereIds, details} = comparison;
@@ -63,7 +67,7 @@ export const mergeTrips = (
     );
     const kept = new Set(diveIds);
     here.diveIds.filter(id => !kept.has(id)).forEach(id => dives.delete(id));
-    const name = details.includes('name') ? freeName(sent.name) : here.name;
+    const name = details.includes('name') ? nameFor(sent) : here.name;
     return {...sent, id: here.id, name, diveIds};
   };
   const resultOf = ({sent, comparison, conflict}: TripMatch): Trip => {

@@ -9,14 +9,14 @@ import {lostCollections, type Notice} from '../../models/notices';
 import {newTrip, type Trip} from '../../models/trip';
 import type {Edit} from '../library';
 
-/** The records here, and then those of `good` that `ids` ask for and are not here. */
-const filled = <T extends {id: string}>(
+/** Those records of `good` that `ids` ask for and are not here. */
+const lacked = <T extends {id: string}>(
   here: T[],
   good: T[],
   ids: string[],
 ) => {
-  const lacked = lackedIds(ids, here);
-  return [...here, ...good.filter(record => lacked.has(record.id))];
+  const wanted = lackedIds(ids, here);
+  return good.filter(record => wanted.has(record.id));
 };
 
 /** Puts back what was lost, and leaves everything that is here as it is. */
@@ -24,29 +24,29 @@ export const putBack =
   (good: Library) =>
   (library: Library): Changes => {
     const lost = lostCollections(library.notices);
-    const lostOf = <C extends 'trips' | 'divers'>(collection: C) => {
-      const here = byId<{id: string}>(library[collection]);
-      const freeName = freeNames(library[collection]);
-      const records: Library[C][number][] = good[collection];
-      return records
-        .filter(record => lost.has(collection) && !here.has(record.id))
-        .map(record => ({...record, name: freeName(record.name)}));
-    };
+    const lostIds = (collection: 'trips' | 'divers') =>
+      lost.has(collection) ? good[collection].map(({id}) => id) : [];
     const listed = new Set(library.trips.flatMap(trip => trip.diveIds));
     const trips = library.trips.concat(
-      lostOf('trips').map(trip => ({
+      lacked(library.trips, good.trips, lostIds('trips')).map(trip => ({
         ...trip,
         diveIds: trip.diveIds.filter(id => !listed.has(id)),
       })),
     );
-    const divers = library.divers.concat(lostOf('divers'));
+    const freeName = freeNames(library.divers);
+    const divers = library.divers.concat(
+      lacked(library.divers, good.divers, lostIds('divers')).map(diver => ({
+        ...diver,
+        name: freeName(diver.name),
+      })),
+    );
     const diveIds = trips.flatMap(trip => trip.diveIds);
     const gasIds = divers.flatMap(diver => diver.gasIds);
     return restoring(library, {
       trips,
-      dives: filled(library.dives, good.dives, diveIds),
+      dives: library.dives.concat(lacked(library.dives, good.dives, diveIds)),
       divers,
-      gases: filled(library.gases, good.gases, gasIds),
+      gases: library.gases.concat(lacked(library.gases, good.gases, gasIds)),
       ...(lost.has('settings') && {settings: good.settings}),
       ...(lost.has('quickPlan') && {quickPlan: good.quickPlan}),
     });

@@ -48,7 +48,8 @@ const en = {
     missing: 'A file is missing from this phone.',
     lostSave:
       'The phone stopped before your last change was stored. Check it, and make it again.',
-    putBack: 'Restore the last good state ({{time}})',
+    putBack: 'Restore the last good state',
+    putBackText: 'Only what was lost comes back, as it was then: {{time}}.',
     beforeUpgrade: 'before the update',
     putBackDone: 'Restored from the last good state',
     openBackup: 'Open a backup',
@@ -234,7 +235,9 @@ const fr: typeof en = {
     missing: 'Un fichier a disparu de ce téléphone.',
     lostSave:
       'Le téléphone s’est arrêté avant l’enregistrement de votre dernière modification. Vérifiez-la et refaites-la.',
-    putBack: 'Restaurer le dernier état intact ({{time}})',
+    putBack: 'Restaurer le dernier état intact',
+    putBackText:
+      'Seul ce qui a été perdu revient, tel qu’il était alors\u00a0: {{time}}.',
     beforeUpgrade: 'avant la mise à jour',
     putBackDone: 'Restauré depuis le dernier état intact',
     openBackup: 'Ouvrir une sauvegarde',
@@ -424,7 +427,8 @@ const de: typeof en = {
     missing: 'Auf diesem Handy fehlt eine Datei.',
     lostSave:
       'Das Handy ging aus, bevor deine letzte Änderung gesichert war. Prüfe sie und wiederhole sie.',
-    putBack: 'Letzten intakten Stand wiederherstellen ({{time}})',
+    putBack: 'Letzten intakten Stand wiederherstellen',
+    putBackText: 'Nur Verlorenes kommt zurück, mit diesem Stand: {{time}}.',
     beforeUpgrade: 'vor dem Update',
     putBackDone: 'Aus dem letzten intakten Stand wiederhergestellt',
     openBackup: 'Backup öffnen',
@@ -613,7 +617,8 @@ const es: typeof en = {
     missing: 'Falta un archivo en este teléfono.',
     lostSave:
       'El teléfono se apagó antes de guardar tu último cambio. Compruébalo y repítelo.',
-    putBack: 'Restaurar el último estado correcto ({{time}})',
+    putBack: 'Restaurar el último estado correcto',
+    putBackText: 'Solo vuelve lo perdido, tal como estaba entonces: {{time}}.',
     beforeUpgrade: 'antes de la actualización',
     putBackDone: 'Restaurado desde el último estado correcto',
     openBackup: 'Abrir una copia de seguridad',
@@ -801,7 +806,8 @@ const it: typeof en = {
     missing: 'Su questo telefono manca un file.',
     lostSave:
       'Il telefono si è spento prima di salvare l’ultima modifica. Controllala e ripetila.',
-    putBack: 'Ripristina l’ultimo stato integro ({{time}})',
+    putBack: 'Ripristina l’ultimo stato integro',
+    putBackText: 'Torna solo ciò che era perso, com’era allora: {{time}}.',
     beforeUpgrade: 'prima dell’aggiornamento',
     putBackDone: 'Ripristinato dall’ultimo stato integro',
     openBackup: 'Apri un backup',
@@ -987,7 +993,8 @@ const ja: WithoutSingulars<typeof en> = {
     missing: 'この端末にあるはずのファイルが見つかりません。',
     lostSave:
       '最後の変更が保存される前に端末が停止しました。内容を確認して、もう一度変更してください。',
-    putBack: '最後の正常な状態を復元（{{time}}）',
+    putBack: '最後の正常な状態を復元',
+    putBackText: '失われたデータだけを、{{time}}の状態で戻します。',
     beforeUpgrade: 'アップデート前',
     putBackDone: '最後の正常な状態から復元しました',
     openBackup: 'バックアップを開く',

@@ -25,6 +25,11 @@ test('a new phone gets everything, settings and quick plan too', () => {
   expect(open(after, whole).changes).toEqual({});
 });
 
+test('two trips of one name keep it on a new phone', () => {
+  const sent = edited(library, 'trips', 'lake', {name: 'Reef'});
+  expect(open(EMPTY, sent).after.trips).toEqual(sent.trips);
+});
+
 test('a phone in use is only offered the settings', () => {
   const sent = {...library, settings: {...library.settings, lastStopM: 6}};
   expect(open(library, sent)).toMatchObject({

@@ -44,7 +44,7 @@ export const optionPairs = (
       `${f.depth(safetyStop.depthM)} / ${f.minutes(safetyStop.timeMin)}`,
     ],
     options.turnRule !== usual.turnRule && [
-      t('supply.turn'),
+      t('options.turnRule'),
       t(`options.${options.turnRule}`),
     ],
     options.stressFactor !== usual.stressFactor && [

@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {defaultOptions, type DiveOptions} from '../../models/dive-options';
 import type {Kit} from '../../models/kit';
 import type {Level} from '../../models/levels';
@@ -35,6 +35,8 @@ const levelsText = (locale: Locale, levels: Level[], kit: Kit) => {
   return [levels.length, ...details].filter(Boolean).join(f.dot);
 };
 
+const TWO_LINE_WIDTH = {base: 60, perLetter: 4.5};
+
 type OptionsProps = Pick<
   Kit,
   'diverId' | 'sacBottom' | 'sacDeco' | 'maxEndM'
@@ -64,15 +66,17 @@ const OptionsOpener = ({
   ).map(pair => pair.join(' '));
   const changed = optionPairs(locale, {options}, {sacBottom, sacDeco, maxEndM})
     .map(pair => pair.join(' '))
-    .filter(text => !usual.includes(text));
+    .filter(text => !usual.includes(text) && !text.includes('NaN'));
+  const value = [t(`options.waterWord.${waterType}`), ...changed].join(f.dot);
+  // Two lines of text fit beside the others. More take a line of their own.
+  const room = {
+    flexGrow: 1,
+    flexBasis: TWO_LINE_WIDTH.base + TWO_LINE_WIDTH.perLetter * value.length,
+  };
   return (
-    <Opener
-      label={t('options.title')}
-      value={[t(`options.waterWord.${waterType}`), ...changed]
-        .join(f.dot)
-        .replace(/NaN/g, '?')}
-      onPress={onPress}
-    />
+    <View style={[styles.opener, changed.length > 0 && room]}>
+      <Opener label={t('options.title')} value={value} onPress={onPress} />
+    </View>
   );
 };
 
@@ -81,7 +85,7 @@ export const OpenerLine = ({onOpen}: {onOpen(sheet: SheetName): void}) => {
   const locale = useLocale();
   const {t, f} = locale;
   const rules = useRules();
-  const {fontScale} = useWindowDimensions();
+
   const editing = useEditing();
   const elevationM = useDiveTrip()?.trip.elevationM ?? 0;
   if (!editing) {
@@ -89,23 +93,19 @@ export const OpenerLine = ({onOpen}: {onOpen(sheet: SheetName): void}) => {
   }
   const {dive, kit, changeOptions} = editing;
   const levels = levelsText(locale, dive.levels, kit);
-  // Otherwise long options take a second line of text, which fits the same height.
-  const isCrowded = fontScale > 1 || levels !== '1';
   const isSaltLake =
     elevationM > ALTITUDE_FROM_M && dive.options.waterType === 'salt';
   return (
     <View style={[styles.block, rules.below]}>
-      <View style={[styles.line, isCrowded && styles.wrapping]}>
-        <View style={styles.levels}>
+      <View style={styles.line}>
+        <View style={styles.opener}>
           <Opener
             label={t('levels.title')}
             value={levels}
             onPress={() => onOpen('levels')}
           />
         </View>
-        <View>
-          <TeamOpener />
-        </View>
+        <TeamOpener />
         <OptionsOpener
           options={dive.options}
           diverId={kit.diverId}
@@ -135,11 +135,12 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    columnGap: 10,
+    flexWrap: 'wrap',
+    columnGap: 8,
     alignItems: 'center',
     marginBottom: -4,
   },
-  wrapping: {flexWrap: 'wrap'},
-  levels: {maxWidth: '100%'},
+
+  opener: {maxWidth: '100%'},
   aside: {paddingVertical: GAP},
 });

@@ -97,7 +97,7 @@ export const Results = ({member, warningsRef, onShowFault}: Props) => {
       <Scrubbers tripDive={tripDive} />
       {dive.notes.trim() !== '' && (
         <Pair label={t('dive.notes')} value={dive.notes} />
-      )}{' '}
+      )}
     </KeepHeight>
   );
 };

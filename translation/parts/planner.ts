@@ -56,7 +56,7 @@ const en = {
     water: 'Water',
     salt: 'Salt',
     fresh: 'Fresh',
-    turnRule: 'Turn pressure by',
+    turnRule: 'Turn rule',
     thirds: 'Thirds',
     halves: 'Halves',
     slowerAscent: 'Slower ascent from the first stop',
@@ -98,7 +98,6 @@ const en = {
     blockedText:
       'The tissue loading after that dive is not known. Change or delete it first.',
     checkInput: 'Check input',
-    checkInputText: 'The plan appears once the marked fields are corrected.',
     noWarnings: 'No warnings',
     dangers_one: '{{count}} danger',
     dangers_other: '{{count}} dangers',
@@ -135,7 +134,6 @@ const en = {
     start: 'Start',
     turn: 'Turn',
     end: 'End',
-    minimum: 'Minimum gas',
     marks: {
       reserve: 'reserve',
       drop: 'drop',
@@ -183,6 +181,7 @@ const en = {
       'It goes after the trip’s last dive, and is planned again on the earlier dives and the trip’s elevation of {{elevation}}.',
     needsProfile:
       'A trip follows each diver from dive to dive, so it needs a profile. This one starts from the plan on screen.',
+    assumesRested: 'This plan assumes no recent diving.',
   },
   levels: {
     title: 'Levels',
@@ -288,7 +287,7 @@ const fr: typeof en = {
     deleteText:
       'La plongée suivante garde son heure de départ, et les plongées ultérieures sont planifiées sans celle-ci.',
     nameAndNotes: 'Détails de la plongée',
-    bottomTimeWithDescent: 'Temps de fond, descente incl.',
+    bottomTimeWithDescent: 'Temps fond, desc. incl.',
   },
   options: {
     none: 'Aucune',
@@ -299,7 +298,7 @@ const fr: typeof en = {
     water: 'Eau',
     salt: 'De mer',
     fresh: 'Douce',
-    turnRule: 'Règle de la pression de demi-tour',
+    turnRule: 'Règle de demi-tour',
     thirds: 'Tiers',
     halves: 'Moitiés',
     slowerAscent: 'Remontée plus lente dès le premier palier',
@@ -342,7 +341,6 @@ const fr: typeof en = {
     blockedText:
       'La charge des tissus après cette plongée-là est inconnue. Modifiez-la ou supprimez-la d’abord.',
     checkInput: 'À corriger',
-    checkInputText: 'Le plan s’affiche une fois les champs signalés corrigés.',
     noWarnings: '0 alerte',
     dangers_one: '{{count}} danger',
     dangers_other: '{{count}} dangers',
@@ -381,7 +379,6 @@ const fr: typeof en = {
     start: 'Départ',
     turn: 'Demi-tour',
     end: 'Fin',
-    minimum: 'Gaz minimum',
     marks: {
       reserve: 'réserve',
       drop: 'dépose',
@@ -430,6 +427,7 @@ const fr: typeof en = {
       'Elle se place après la dernière plongée du voyage et sera replanifiée selon les plongées précédentes et l’altitude du voyage, {{elevation}}.',
     needsProfile:
       'Un voyage suit chaque plongeur d’une plongée à l’autre et demande donc un profil. Celui-ci reprend le plan affiché.',
+    assumesRested: 'Ce plan suppose qu’il n’y a pas eu de plongée récente.',
   },
   levels: {
     title: 'Niveaux',
@@ -546,7 +544,7 @@ const de: typeof en = {
     water: 'Wasser',
     salt: 'Salzwasser',
     fresh: 'Süßwasser',
-    turnRule: 'Regel für den Umkehrdruck',
+    turnRule: 'Umkehrregel',
     thirds: 'Drittel',
     halves: 'Hälften',
     slowerAscent: 'Langsamerer Aufstieg ab dem ersten Stopp',
@@ -588,8 +586,6 @@ const de: typeof en = {
     blockedText:
       'Die Gewebesättigung nach jenem Tauchgang ist unbekannt. Ändere oder lösche ihn zuerst.',
     checkInput: 'Werte prüfen',
-    checkInputText:
-      'Der Plan erscheint, sobald die markierten Felder korrigiert sind.',
     noWarnings: '0 Warnungen',
     dangers_one: '{{count}} Gefahr',
     dangers_other: '{{count}} Gefahren',
@@ -627,7 +623,6 @@ const de: typeof en = {
     start: 'Start',
     turn: 'Umkehr',
     end: 'Ende',
-    minimum: 'Mindestgas',
     marks: {
       reserve: 'Reserve',
       drop: 'Ablegen',
@@ -676,6 +671,7 @@ const de: typeof en = {
       'Er kommt hinter den letzten Tauchgang der Reise und wird mit den früheren Tauchgängen und ihrer Höhe von {{elevation}} neu geplant.',
     needsProfile:
       'Eine Reise begleitet jeden Taucher von Tauchgang zu Tauchgang und braucht dafür ein Profil. Dieses übernimmt den angezeigten Plan.',
+    assumesRested: 'Dieser Plan nimmt an, dass es keinen Vortauchgang gab.',
   },
   levels: {
     title: 'Level',
@@ -783,7 +779,7 @@ const es: typeof en = {
     deleteText:
       'La inmersión siguiente conserva su hora de inicio, y las posteriores se planifican sin esta.',
     nameAndNotes: 'Datos de la inmersión',
-    bottomTimeWithDescent: 'Tiempo de fondo, con desc.',
+    bottomTimeWithDescent: 'T. de fondo, con desc.',
   },
   options: {
     none: 'Ninguna',
@@ -794,7 +790,7 @@ const es: typeof en = {
     water: 'Agua',
     salt: 'Salada',
     fresh: 'Dulce',
-    turnRule: 'Presión de retorno por',
+    turnRule: 'Regla de retorno',
     thirds: 'Tercios',
     halves: 'Mitades',
     slowerAscent: 'Ascenso más lento desde la primera parada',
@@ -837,7 +833,6 @@ const es: typeof en = {
     blockedText:
       'No se conoce la carga de los tejidos tras esa inmersión. Modifícala o elimínala primero.',
     checkInput: 'Revisa datos',
-    checkInputText: 'El plan aparece al corregir los campos marcados.',
     noWarnings: 'Sin avisos',
     dangers_one: '{{count}} peligro',
     dangers_other: '{{count}} peligros',
@@ -875,7 +870,6 @@ const es: typeof en = {
     start: 'Inicio',
     turn: 'Retorno',
     end: 'Final',
-    minimum: 'Gas mínimo',
     marks: {
       reserve: 'reserva',
       drop: 'dejar',
@@ -924,6 +918,7 @@ const es: typeof en = {
       'Va tras la última inmersión del viaje y se planifica de nuevo con las anteriores y la altitud del viaje, {{elevation}}.',
     needsProfile:
       'Un viaje sigue a cada buceador de una inmersión a otra, así que necesita un perfil. Este parte del plan en pantalla.',
+    assumesRested: 'Este plan supone que no hubo inmersiones recientes.',
   },
   levels: {
     title: 'Niveles',
@@ -1030,7 +1025,7 @@ const it: typeof en = {
     deleteText:
       'L’immersione seguente mantiene la sua ora di inizio, e le successive sono pianificate senza questa.',
     nameAndNotes: 'Dati dell’immersione',
-    bottomTimeWithDescent: 'Tempo di fondo, con disc.',
+    bottomTimeWithDescent: 'T. di fondo, con discesa',
   },
   options: {
     none: 'Nessuna',
@@ -1041,7 +1036,7 @@ const it: typeof en = {
     water: 'Acqua',
     salt: 'Salata',
     fresh: 'Dolce',
-    turnRule: 'Regola per la pressione di rientro',
+    turnRule: 'Regola di rientro',
     thirds: 'Terzi',
     halves: 'Metà',
     slowerAscent: 'Risalita più lenta dalla prima tappa',
@@ -1084,7 +1079,6 @@ const it: typeof en = {
     blockedText:
       'Il carico dei tessuti dopo quell’immersione non è noto. Prima modificala o eliminala.',
     checkInput: 'Verifica i dati',
-    checkInputText: 'Il piano compare una volta corretti i campi segnalati.',
     noWarnings: 'Nessun avviso',
     dangers_one: '{{count}} pericolo',
     dangers_other: '{{count}} pericoli',
@@ -1123,7 +1117,6 @@ const it: typeof en = {
     start: 'Inizio',
     turn: 'Rientro',
     end: 'Fine',
-    minimum: 'Gas minimo',
     marks: {
       reserve: 'riserva',
       drop: 'rilascio',
@@ -1172,6 +1165,8 @@ const it: typeof en = {
       'Va dopo l’ultima immersione del viaggio ed è ripianificata con le precedenti e con la quota del viaggio, {{elevation}}.',
     needsProfile:
       'Un viaggio segue ogni subacqueo da un’immersione all’altra, quindi richiede un profilo. Questo parte dal piano sullo schermo.',
+    assumesRested:
+      'Questo piano presume che non ci siano state immersioni recenti.',
   },
   levels: {
     title: 'Livelli',
@@ -1287,7 +1282,7 @@ const ja: WithoutSingulars<typeof en> = {
     water: '水の種類',
     salt: '海水',
     fresh: '淡水',
-    turnRule: '折り返し残圧の基準',
+    turnRule: '折り返し',
     thirds: '1/3ルール',
     halves: '1/2ルール',
     slowerAscent: '最初の停止から浮上を遅くする',
@@ -1329,7 +1324,6 @@ const ja: WithoutSingulars<typeof en> = {
     blockedText:
       'そのダイブ後の組織のガス蓄積が不明です。先にそのダイブを変更または削除してください。',
     checkInput: '入力を確認',
-    checkInputText: '印の付いた項目を修正すると、プランが表示されます。',
     noWarnings: '警告なし',
     dangers_other: '危険{{count}}件',
     cautions_other: '注意{{count}}件',
@@ -1364,7 +1358,6 @@ const ja: WithoutSingulars<typeof en> = {
     start: '開始',
     turn: '折り返し',
     end: '終了',
-    minimum: 'ミニマムガス',
     marks: {
       reserve: '予備',
       drop: 'ドロップ',
@@ -1410,6 +1403,7 @@ const ja: WithoutSingulars<typeof en> = {
       'ツアーの最後に追加し、先行ダイブとツアーの標高{{elevation}}で計算し直します。',
     needsProfile:
       'ツアーはダイバーごとにダイブを引き継ぐため、プロフィールが必要です。表示中のプランをもとに作成します。',
+    assumesRested: 'このプランは、直近のダイブがないものと想定しています。',
   },
   levels: {
     title: 'レベル',

@@ -86,7 +86,11 @@ export const DivedSheet = ({tripDive, onClose}: Props) => {
       notice={notice}
       onSave={() => outcome && store(outcome.dive)}
       onClose={onClose}>
-      <View style={[layout.stack, {minHeight: height - SHEET_FRAME}]}>
+      <View
+        style={[
+          layout.stack,
+          form.levels.length > 0 && {minHeight: height - SHEET_FRAME},
+        ]}>
         <ScopeChips
           dive={dive}
           scope={scope}

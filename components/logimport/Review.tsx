@@ -46,7 +46,11 @@ export const Review = ({log, tripId}: {log: Log; tripId?: string}) => {
   const [openNumber, setOpenNumber] = useState<number>();
   const open = rows.find(row => row.logged.number === openNumber);
 
-  const showTrip = (id: string) => navigation.popTo('TripDetail', {tripId: id});
+  // A tapped file may have opened over an editor, which stays as it is.
+  const showTrip = (id: string) =>
+    navigation.getState().routes.at(-2)?.name === 'TripDetail'
+      ? navigation.popTo('TripDetail', {tripId: id})
+      : navigation.replace('TripDetail', {tripId: id});
   const add = () =>
     start(divesFromLogs(ticked, {trip, diverId}, library), {
       onDone: dives =>

@@ -62,8 +62,9 @@ const gradientWarnings = (crossing: Crossing | null, peakGfPct: number) => {
   return found;
 };
 
+/** Starts are rounded down and surfacings up, so one minute is no overlap. */
 const overlapWarnings = ({intervalMin}: DiverStart) =>
-  intervalMin !== null && intervalMin < 0
+  intervalMin !== null && intervalMin < -1
     ? [danger({code: 'overlap', overlapMin: -intervalMin})]
     : [];
 

@@ -62,7 +62,7 @@ export const candidatesOf = (
       if (twin?.knownIn) {
         return {logged, startMin, knownIn: twin.knownIn, overlaps: false};
       }
-      const overlaps = startMin < Math.floor(surfacedMin);
+      const overlaps = startMin + 1 < surfacedMin;
       surfacedMin = Math.max(surfacedMin, startMin + logged.runTimeMin);
       at(logged.startMin).push({...logged, knownIn: 'file'});
       return {logged, startMin, knownIn: null, overlaps};

@@ -5,13 +5,11 @@ import {useLibrary, useTrips} from '../../state/library';
 import {planChanges} from '../../state/plan-changes';
 import {useWork} from '../../state/work';
 import {useRules} from '../../stylesheets/layout';
-import {Button} from '../generic/Button';
 import {Check} from '../generic/Choice';
+import {ConfirmSheet} from '../generic/ConfirmSheet';
 import {useLocale} from '../generic/locale';
 import {Pending} from '../generic/Pending';
-import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
-import {useSave} from '../generic/useSave';
 import {PlanChanges} from './PlanChanges';
 
 /** The trips with a dive that `replan` would change. */
@@ -45,7 +43,6 @@ export const ReplanSheet = ({
   const rules = useRules();
   const library = useLibrary();
   const trips = useTrips();
-  const {save, notice} = useSave();
   const offered = useTripsToReplan(replan);
   const [chosen, setChosen] = useState(offered);
   const edit = useMemo(() => replanTrips(replan, chosen), [replan, chosen]);
@@ -57,21 +54,14 @@ export const ReplanSheet = ({
   );
 
   return (
-    <Sheet
+    <ConfirmSheet
       title={title}
-      onClose={onClose}
-      notice={notice}
-      footer={
-        <>
-          <Button label={t('common.cancel')} onPress={onClose} />
-          <Button
-            look="primary"
-            label={t('replan.apply')}
-            disabled={!changes || chosen.length === 0}
-            onPress={() => save(edit, onClose, undoLabel)}
-          />
-        </>
-      }>
+      label={t('replan.apply')}
+      look="primary"
+      edit={changes && chosen.length > 0 ? edit : null}
+      undoLabel={undoLabel}
+      onSaved={onClose}
+      onClose={onClose}>
       {children}
       {offered.length > 1 && (
         <Check
@@ -108,6 +98,6 @@ export const ReplanSheet = ({
             </View>
           );
         })}
-    </Sheet>
+    </ConfirmSheet>
   );
 };

@@ -11,7 +11,11 @@ test('imperial shows no metric unit, and saving in it changes no stored value', 
   const library = sampleLibrary();
   const isImperial = async () => {
     await app.settled();
-    const text = await page.locator('body').innerText();
+    // A metric cylinder keeps its name, and a metric dive says that it is one.
+    const text = (await page.locator('body').innerText()).replace(
+      /×\s12\sL|Stops every\s3\sm/g,
+      '',
+    );
     expect(text.match(/\d\s(m|L|m\/min|L\/min)\b|\d\d+\sbar/g)).toBeNull();
   };
   await app.start(library);

@@ -61,7 +61,7 @@ test('a second tap reaches nothing that a sheet, a list or a screen has uncovere
   const before = await cylinder.textContent();
   await app.settled();
   await tapTwice(page, cylinder, app.control('radio', /^10 L/));
-  await app.choose(/^15 L/);
+  await app.choose(/^15 L · 200/);
   await expect(cylinder).toHaveText(before);
 
   await app.settled();

@@ -4,7 +4,8 @@ import {useLocale} from '../generic/locale';
 import {Cell, Table, TableRow} from '../generic/Table';
 import {Text} from '../generic/Text';
 import {gasTone} from '../plan/gas-names';
-import {type FillFacts, fillHeads, type FillLine} from './fill-text';
+import type {FillLine} from './fill-line';
+import {type FillFacts, fillHeads} from './fill-text';
 
 const WIDTHS = [9, 4, 5, 6];
 

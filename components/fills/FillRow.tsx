@@ -13,7 +13,7 @@ import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
 import {gasTone} from '../plan/gas-names';
 import {useRoutes} from '../routes';
-import type {FillLine} from './fill-text';
+import type {FillLine} from './fill-line';
 
 /** One cylinder. It opens the blender with the figures that it shows. */
 export const FillRow = ({line}: {line: FillLine}) => {

@@ -1,14 +1,13 @@
 import {View} from 'react-native';
 import {layout} from '../../stylesheets/layout';
 import {ProfileChart} from '../chart/ProfileChart';
-import {Figure, Figures} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
 import {Notes} from '../plan/Notes';
 import {PlanTable} from '../plan/PlanDetails';
 import {Banner, SafetyBand} from './Banner';
 import {cardFacts, type Subject} from './facts';
-import {Cautions, Gases, Pairs, SmallPrint, spacing} from './parts';
+import {Cautions, Gases, Headline, Pairs, SmallPrint, spacing} from './parts';
 
 /** The plan for a chat or the photo library: one diver's table, and the whole team's kit. */
 export const Card = ({subject}: {subject: Subject}) => {
@@ -24,11 +23,7 @@ export const Card = ({subject}: {subject: Subject}) => {
           <Text kind="title">{facts.name}</Text>
           <Text kind="small">{facts.subtitle}</Text>
         </View>
-        <Figures>
-          {facts.figures.map(([label, value]) => (
-            <Figure key={label} label={label} value={value} />
-          ))}
-        </Figures>
+        <Headline figures={facts.figures} />
         <Gases gases={facts.gases} />
         {facts.kits.map(({name, gases}, index) => (
           <Gases key={index} name={name} gases={gases} />

@@ -1,7 +1,6 @@
 import {View} from 'react-native';
 import type {WhatIf} from '../../engine';
 import {layout} from '../../stylesheets/layout';
-import {Figure, Figures} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
 import {Notes} from '../plan/Notes';
@@ -9,7 +8,7 @@ import {contingencyTables} from '../plan/what-if-text';
 import {SideBySideTables} from '../sidebyside';
 import {SafetyBand} from './Banner';
 import {slateFacts, type Subject} from './facts';
-import {Cautions, Gases, SmallPrint, spacing} from './parts';
+import {Cautions, Gases, Headline, SmallPrint, spacing} from './parts';
 
 /** What one diver takes under water: the pressures to watch, and the plan beside its contingencies. */
 export const Slate = ({
@@ -32,11 +31,7 @@ export const Slate = ({
           </Text>
           <Text kind="small">{facts.date + f.dot + facts.subtitle}</Text>
         </View>
-        <Figures>
-          {facts.figures.map(([label, value]) => (
-            <Figure key={label} label={label} value={value} />
-          ))}
-        </Figures>
+        <Headline figures={facts.figures} />
         <Gases gases={facts.gases} />
         <Notes messages={facts.messages} />
         {contingencyTables(locale, tripDive, member, cases).map(

@@ -52,6 +52,12 @@ export const gasFacts = (locale: Locale, kit: Kit, result: PlanResult) => {
 
 export type GasFact = ReturnType<typeof gasFacts>[number];
 
+/** A minimum under the reserve must not pass for the lowest pressure to plan on. */
+const reserveText = ({f}: Locale, {cylinder, minimum}: CylinderUse) =>
+  minimum && minimum.neededBar < cylinder.reserveBar
+    ? f.pressure(cylinder.reserveBar)
+    : null;
+
 /** The pressures to watch for. Any but the back gas's names its mix. */
 export const gaugePairs = (locale: Locale, result: PlanResult) =>
   (isAssessed(result) ? result.cylinders : []).flatMap(use => {
@@ -60,6 +66,7 @@ export const gaugePairs = (locale: Locale, result: PlanResult) =>
     return [
       [t('supply.turn'), turnText(locale, use)],
       [t('card.minimum') + gas, minimumText(locale, use)],
+      [t('cylinder.reserve') + gas, reserveText(locale, use)],
     ].filter((pair): pair is LabelledText => pair[1] !== null);
   });
 

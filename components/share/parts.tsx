@@ -2,11 +2,19 @@ import {StyleSheet, View} from 'react-native';
 import {layout} from '../../stylesheets/layout';
 import {GAP, GUTTER} from '../../stylesheets/metrics';
 import {Tag} from '../generic/Chip';
-import type {LabelledText} from '../generic/Figures';
+import {Figure, Figures, type LabelledText} from '../generic/Figures';
 import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
 import type {Facts} from './facts';
 import type {GasFact} from './kit-facts';
+
+export const Headline = ({figures}: Pick<Facts, 'figures'>) => (
+  <Figures>
+    {figures.map(([label, value], index) => (
+      <Figure key={index} label={label} value={value} />
+    ))}
+  </Figures>
+);
 
 /** Labels and values that run on like a sentence, perhaps after a name. */
 export const Pairs = ({

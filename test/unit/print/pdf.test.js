@@ -188,6 +188,21 @@ test('a loop has its setpoints and bailout, and a stage its drop pressure', asyn
   );
 });
 
+test('variants stand side by side, and a reserve over the minimum is named', async () => {
+  const [tripDive] = tripDivesOf([diveOf('15/70', {gases: [[21, 0, TWINS]]})]);
+  const variants = [tripDive.dive, withKit(tripDive.dive, 0, {gfHigh: 50})];
+  const [{text}] = await readBack(
+    await printed([tripDive], DIVERS, {variants}),
+  );
+  const runTimes = variants.map(dive =>
+    minutes(planAt(tripDive, dive).results[0].totalRunTimeMin),
+  );
+  expect(text.split('Dive 1 · Compare')[1].replaceAll('▲', '')).toContain(
+    `Run time ${runTimes.join(' ')} Surfacing GF`,
+  );
+  expect(text).toMatch(/Minimum Reserve 15 m 70 min 4\d bar 50 bar/);
+});
+
 test('a table longer than a page goes on with its heads, under a name of any length', async () => {
   const dive = diveOf('120/12 30/12 100/8', {
     name: `${'W'.repeat(39)}🐙${'沈'.repeat(40)}`,

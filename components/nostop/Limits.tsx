@@ -1,26 +1,19 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {noStopDepths, noStopDive, planAt, type PlannedDive} from '../../engine';
+import {planAt} from '../../engine';
 import {
   afterInterval,
   DEFAULT_INTERVAL_MIN,
   type Dive,
   isValidDive,
 } from '../../models/dive';
-import {newId} from '../../models/ids';
 import type {Kit} from '../../models/kit';
 import {newLevel} from '../../models/levels';
 import {kitFromProfile} from '../../models/profile-fill';
 import {isQuickPlan} from '../../models/quick-plan';
 import {memberOf, withKit, withTeam} from '../../models/team';
 import {useDivers, useGases} from '../../state/library';
-import {
-  useDiveIds,
-  useDiveTrip,
-  useDraft,
-  usePlace,
-  useShowDiver,
-} from '../../state/open-dive';
+import {useDiveTrip, useDraft, usePlace} from '../../state/open-dive';
 import {layout} from '../../stylesheets/layout';
 import {GradientFields} from '../divereditor/PersonalFields';
 import {Fields} from '../generic/Field';
@@ -28,67 +21,9 @@ import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Opener} from '../generic/Opener';
 import {Picker} from '../generic/Picker';
-import {Text} from '../generic/Text';
 import {TimeField} from '../generic/TimeField';
-import {Notes} from '../plan/Notes';
-import {dangersOf} from '../plan/team-warnings';
-import {History} from '../planner/History';
 import {siteName, SiteSheet} from '../planner/SiteSheet';
-import {useRoutes} from '../routes';
-import {inTables} from '../sidebyside/text';
-import {LimitTable, type OnPick} from './LimitTable';
-import {useTableMixes} from './mixes';
-
-/** What fits a screen of 320 points. */
-const MOST_COLUMNS = 4;
-
-const Tables = ({
-  tripDive,
-  member,
-}: {
-  tripDive: PlannedDive;
-  member: number;
-}) => {
-  const locale = useLocale();
-  const {t, f} = locale;
-  const navigation = useRoutes();
-  const ids = useDiveIds();
-  const divers = useDivers();
-  const showDiver = useShowDiver();
-  const {dive} = tripDive;
-  const {options, team} = dive;
-  const mixes = useTableMixes(team[member]);
-  if (tripDive.blockedBy) {
-    return <Notes messages={dangersOf(locale, divers, tripDive)} />;
-  }
-  const open: OnPick = (...cell) => {
-    const diveId = isQuickPlan(ids) ? ids.diveId : newId();
-    const preset = {...noStopDive(dive, member, ...cell), id: diveId};
-    showDiver(team[member].diverId);
-    navigation.navigate('Planner', {...ids, diveId, preset});
-  };
-  return (
-    <>
-      <Text kind="small" tone="muted">
-        {t('noStop.about', {
-          ppO2: f.amount('ppO2', options.ppO2Bottom),
-        })}
-        {options.sharedSchedule && team.length > 1 && ` ${t('noStop.forTeam')}`}
-      </Text>
-      {inTables(mixes, MOST_COLUMNS).map((some, index) => (
-        <LimitTable
-          key={index}
-          tripDive={tripDive}
-          member={member}
-          mixes={some}
-          depthsM={noStopDepths(f.units)}
-          onPick={open}
-        />
-      ))}
-      <History tripDive={tripDive} />
-    </>
-  );
-};
+import {Tables} from './Tables';
 
 /** The table ignores the levels, so these need only be valid. */
 const ANY_LEVELS = [newLevel(1, 10)];

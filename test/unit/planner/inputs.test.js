@@ -5,6 +5,7 @@ import {NO_PROFILE_ID} from '../../../models/diver';
 import {withLevel} from '../../../models/levels';
 import {changedDefaults, quickDive} from '../../../models/quick-plan';
 import {withKit} from '../../../models/team';
+import {withEdit} from '../../../state/draft';
 import {rememberQuickDive} from '../../../state/edits/quick-plan';
 import {cylinder, diveOf, kitOf} from '../../support/planning';
 
@@ -56,4 +57,16 @@ describe('an entry outside the limits is found', () => {
     [withKit(dive, 1, {gfLow: 90}), {part: 'main', diverId: 'buddy'}],
     [withKit(dive, 1, {gases}), {part: 'gases', diverId: 'buddy'}],
   ])('case %#', (wrong, fault) => expect(faultOf(wrong)).toEqual(fault));
+});
+
+test('waiting edits do not undo a move, or an as-dived entry', () => {
+  const edited = diveOf('33/20');
+  const stored = {
+    ...withLevel(edited, 0, {depthM: 30}),
+    tripId: 'other',
+    dived: [{source: 'plan'}],
+  };
+  const ids = {tripId: 'other', diveId: edited.id};
+  const [{dive}] = withEdit(ids, stored, same => same)([{ids, dive: edited}]);
+  expect(dive).toEqual({...stored, levels: edited.levels});
 });

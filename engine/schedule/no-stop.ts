@@ -1,11 +1,19 @@
 import {RANGES} from '../../models/limits';
+import {inspired} from '../breathing';
 import {isHypoxic} from '../breathing/mix';
 import {isUnderLine} from '../gf-line';
+import {pressureAt} from '../pressure';
 import {breathe} from '../segments';
 import {snapToGrid, stopAbove} from '../stop-grid';
 import {tolerates} from '../tolerance';
 import {safetyOwedMin} from './safety-stop';
-import {advance, type Simulation, switchGases, travelUp} from './simulation';
+import {
+  advance,
+  type DiverState,
+  type Simulation,
+  switchGases,
+  travelUp,
+} from './simulation';
 
 /** After `extraMin` more here, could everyone go straight up within GF high? */
 const passesNoStop = (sim: Simulation, extraMin = 0): boolean => {
@@ -28,11 +36,16 @@ const passesNoStop = (sim: Simulation, extraMin = 0): boolean => {
 export const mayGoUpFreely = (sim: Simulation): boolean =>
   !sim.isPastFirstStop && passesNoStop(sim);
 
+const swapsGases = (diver: DiverState, {water, depthM}: Simulation) => {
+  const {n2Bar, heBar} = inspired(diver, pressureAt(water, depthM));
+  return heBar > 0 && diver.loading.pN2.some(bar => bar > n2Bar);
+};
+
 /** The longest whole time at this level that passes, counting up from `timeMin`. */
 export const noStopLimitMin = (sim: Simulation, timeMin: number): number => {
   // Helium going in while nitrogen comes out can fail the test and pass it again
-  // later, so each minute is tried. On other gases a failure is final.
-  const growth = sim.team.some(diver => diver.gas.hePct > 0) ? 1 : 3;
+  // later, so each minute is tried. Otherwise a failure is final.
+  const growth = sim.team.some(diver => swapsGases(diver, sim)) ? 1 : 3;
   let step = 1;
   let limitMin = Math.floor(timeMin);
   let failsAtMin = RANGES.bottomTimeMin.max + 1;

@@ -3,7 +3,6 @@ export {
   NO_CHOICES,
   type Offer,
   TRIP_CHOICES,
-  type TripChoice,
 } from './backup/choices';
 export type {MixOffer, ProfilePart} from './backup/compare-profiles';
 export type {DiveDifference} from './backup/compare-trips';

@@ -64,6 +64,27 @@ export const OpenedSheet = ({backup, onTaken, onClose}: Props) => {
       t('handOver.taken'),
     );
 
+  // Who is who comes first, since it decides whether the trips differ.
+  const asksWho = divers.some(
+    ({isKnown, here}) => !isKnown && (here || unmatched.length > 0),
+  );
+  const diverOffers = (
+    <>
+      {divers.length > 0 && <Text kind="heading">{t('divers.title')}</Text>}
+      <ShortList
+        items={openFirst(divers, diver => !diver.isKnown || hasOffers(diver))}>
+        {diver => (
+          <DiverOffer
+            key={diver.sent.id}
+            outcome={diver}
+            unmatched={unmatched}
+            {...choosing}
+          />
+        )}
+      </ShortList>
+    </>
+  );
+
   return (
     <EditorSheet
       title={t('handOver.title')}
@@ -80,22 +101,12 @@ export const OpenedSheet = ({backup, onTaken, onClose}: Props) => {
       )}
       <LacksNote records={backup.library} />
       {!differs && <Note kind="info" text={t('handOver.nothingNew')} />}
+      {asksWho && diverOffers}
       {trips.length > 0 && <Text kind="heading">{t('trips.title')}</Text>}
       <ShortList items={openFirst(trips, trip => trip.conflict)}>
         {trip => <TripOffer key={trip.sent.id} outcome={trip} {...choosing} />}
       </ShortList>
-      {divers.length > 0 && <Text kind="heading">{t('divers.title')}</Text>}
-      <ShortList
-        items={openFirst(divers, diver => !diver.isKnown || hasOffers(diver))}>
-        {diver => (
-          <DiverOffer
-            key={diver.sent.id}
-            outcome={diver}
-            unmatched={unmatched}
-            {...choosing}
-          />
-        )}
-      </ShortList>
+      {!asksWho && diverOffers}
       {(settings || quickPlan) && (
         <Text kind="heading">{t('settings.title')}</Text>
       )}

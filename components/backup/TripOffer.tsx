@@ -1,6 +1,7 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TRIP_CHOICES, type TripOutcome} from '../../services/backup-service';
-import {layout} from '../../stylesheets/layout';
+import {layout, useRules} from '../../stylesheets/layout';
+import {GAP} from '../../stylesheets/metrics';
 import {Choice} from '../generic/Choice';
 import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
@@ -24,12 +25,13 @@ export const TripOffer = ({
 }: Choosing & {outcome: TripOutcome}) => {
   const locale = useLocale();
   const {t, f} = locale;
+  const rules = useRules();
   const {sent, comparison, conflict, result} = outcome;
   const {name, changedAt} = comparison?.here ?? result;
   const changed = (at: string | null) =>
     at ? momentText(locale, at) : t('handOver.unknownTime');
   return (
-    <View style={layout.tightStack}>
+    <View style={[layout.tightStack, rules.below, styles.trip]}>
       <View accessible>
         <Text bold>{name}</Text>
         <Text
@@ -40,7 +42,7 @@ export const TripOffer = ({
             f.dot +
             t(`handOver.${statusOf(outcome)}`)}
         </Text>
-        {conflict && (
+        {conflict && (sent.changedAt || changedAt) && (
           <>
             <Pair
               label={t('handOver.inFile')}
@@ -77,3 +79,5 @@ export const TripOffer = ({
     </View>
   );
 };
+
+const styles = StyleSheet.create({trip: {paddingBottom: GAP}});

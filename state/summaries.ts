@@ -51,9 +51,17 @@ export const useTripDays = () => useRecoilValue(tripDaysState);
 export const useTripSummary = (trip: Trip, isWanted: boolean) => {
   const {cache} = useServices();
   const library = useTripsAndDives();
-  // A trip's `changedAt` stands for its dives.
+  const dives = useRecoilValue(divesByIdState);
+  // An earlier trip's `changedAt` stands for its dives, but for any that were lost.
   const key = hash(
-    JSON.stringify([ENGINE_VERSION, tripsReaching(trip, library)]),
+    JSON.stringify([
+      ENGINE_VERSION,
+      dives.get(trip.diveIds[0]),
+      tripsReaching(trip, library).map(({diveIds, ...rest}) => [
+        rest,
+        diveIds.filter(id => dives.has(id)).length,
+      ]),
+    ]),
   );
   const cached = cache.get(trip.id, key);
   const summarise = useCallback(

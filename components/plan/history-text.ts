@@ -12,6 +12,7 @@ import {tripStartMin} from '../../models/clock';
 import type {Dive, OffTeam} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
 import type {Kit} from '../../models/kit';
+import {isQuickPlan} from '../../models/quick-plan';
 import {partIn} from '../../models/team';
 import type {Trip} from '../../models/trip';
 import type {Locale} from '../generic/locale';
@@ -119,7 +120,9 @@ export const historyLines = (
   divers: DiverProfile[],
   tripDive: PlannedDive,
 ): string[] => [
-  ...countedLines(locale, tripDive),
+  ...(isQuickPlan(tripDive.dive) && countedDives(tripDive).length === 0
+    ? [locale.t('quickPlan.assumesRested')]
+    : countedLines(locale, tripDive)),
   ...assumptionsAbout(locale, divers, tripDive).map(each => each.text),
 ];
 

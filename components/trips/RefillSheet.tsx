@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {DiverProfile} from '../../models/diver';
 import type {Refill} from '../../models/refill';
 import {useLibrary} from '../../state/library';
+import {hasWarnings} from '../../state/plan-changes';
 import {refillChanges, safeRefills, saveRefills} from '../../state/refills';
 import {useWork} from '../../state/work';
 import {useRules} from '../../stylesheets/layout';
@@ -66,6 +67,7 @@ export const RefillSheet = ({refills: offered, onClose}: Props) => {
       [library, ticked],
     ),
   );
+  const addsDanger = plans?.some(({gained}) => hasWarnings(gained));
 
   return (
     <EditorSheet
@@ -73,7 +75,12 @@ export const RefillSheet = ({refills: offered, onClose}: Props) => {
       isEdited={false}
       canSave={Boolean(plans && ticked?.length)}
       saveLabel={t('refill.replace')}
-      notice={notice}
+      notice={
+        notice ??
+        (addsDanger
+          ? {kind: 'danger', title: t('refill.addsDanger')}
+          : undefined)
+      }
       onSave={() =>
         save(saveRefills(ticked ?? []), onClose, t('refill.applied'))
       }

@@ -108,6 +108,7 @@ test('an edited profile leaves dives whole until it is applied, which ticks noth
   await app.tap('Back');
   await app.tap('Actions for Reef');
   await app.tap('Apply profiles to dives');
+  await app.sees('This adds dangers, listed at the end');
   await app.sees(/New danger: Buddy: Not enough gas/);
   await expect(
     app.control('group', /^Bottom SAC: from 30.* to 16/),

@@ -229,6 +229,7 @@ const en = {
     none: 'none',
     yes: 'yes',
     no: 'no',
+    addsDanger: 'This adds dangers, listed at the end',
   },
 };
 
@@ -468,6 +469,7 @@ const fr: typeof en = {
     none: 'aucun',
     yes: 'oui',
     no: 'non',
+    addsDanger: 'Cela ajoute des dangers, listés à la fin',
   },
 };
 
@@ -706,6 +708,7 @@ const de: typeof en = {
     none: 'ohne',
     yes: 'ja',
     no: 'nein',
+    addsDanger: 'Das bringt neue Gefahren, siehe unten',
   },
 };
 
@@ -944,6 +947,7 @@ const es: typeof en = {
     none: 'ninguno',
     yes: 'sí',
     no: 'no',
+    addsDanger: 'Esto añade peligros, indicados al final',
   },
 };
 
@@ -1184,6 +1188,7 @@ const it: typeof en = {
     none: 'nessuno',
     yes: 'sì',
     no: 'no',
+    addsDanger: 'Questo aggiunge pericoli, elencati in fondo',
   },
 };
 
@@ -1417,6 +1422,7 @@ const ja: WithoutSingulars<typeof en> = {
     none: 'なし',
     yes: 'はい',
     no: 'いいえ',
+    addsDanger: '新たな危険が生じます（末尾に表示）',
   },
 };
 

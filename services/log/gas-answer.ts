@@ -12,7 +12,7 @@ export interface GasAnswer {
 export const mixesNamed = ({steps}: LoggedDive): Mix[] =>
   mixesBreathed(steps.flatMap(step => step.mix ?? []));
 
-export const hasLoop = ({steps}: LoggedDive): boolean =>
+const hasLoop = ({steps}: LoggedDive): boolean =>
   steps.some(step => step.isLoop);
 
 /** A computer is easily left on yesterday's gas. With several, the switches say that it was set. */

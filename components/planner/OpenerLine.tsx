@@ -71,6 +71,7 @@ const OptionsOpener = ({
   // Two lines of text fit beside the others. More take a line of their own.
   const room = {
     flexGrow: 1,
+    paddingVertical: 3,
     flexBasis: TWO_LINE_WIDTH.base + TWO_LINE_WIDTH.perLetter * value.length,
   };
   return (

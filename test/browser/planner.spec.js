@@ -145,7 +145,7 @@ test('options change the plan at once, and their line names them', async ({
   await app.enter({'Bottom ppO₂ limit': 1.2});
   await app.tap('Done');
   await app.sees(
-    'Options fresh · Last stop 6.1 m · ppO₂ limits 1.2 / 1.6 bar · Stops every 10 ft · Turn Thirds',
+    'Options fresh · Last stop 6.1 m · ppO₂ limits 1.2 / 1.6 bar · Stops every 10 ft · Turn rule Thirds',
   );
   expect((await app.table()).slice(-3, -1).join()).toMatch(/^9.1 m .*,6.1 m /);
   await app.sees(/^\d+\sturn$/);

@@ -9,7 +9,7 @@ export interface OpenTrip {
   chain: Chain;
 }
 
-const tripsAndDivesState = derived('tripsAndDives', get => ({
+export const tripsAndDivesState = derived('tripsAndDives', get => ({
   trips: get(tripsState),
   dives: get(divesState),
 }));

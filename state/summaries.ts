@@ -1,6 +1,5 @@
 import hash from '@emotion/hash';
-import {useCallback} from 'react';
-import {useRecoilValue} from 'recoil';
+import {useRecoilCallback, useRecoilValue} from 'recoil';
 import {
   chainOf,
   ENGINE_VERSION,
@@ -15,8 +14,8 @@ import {
 import {midnightOf, tripStartMin} from '../models/clock';
 import type {Trip} from '../models/trip';
 import type {TripSummary} from '../services/cache-service';
-import {derived, divesByIdState, tripsState} from './atoms';
-import {useTripsAndDives} from './open-trip';
+import {derived, derivedFamily, divesByIdState, tripsState} from './atoms';
+import {tripsAndDivesState} from './open-trip';
 import {useServices} from './services';
 import {useWork} from './work';
 
@@ -47,27 +46,35 @@ const tripDaysState = derived('tripDays', get => {
 
 export const useTripDays = () => useRecoilValue(tripDaysState);
 
+/** Stands for all that a trip's first plan rests on: `changedAt` for the earlier dives that are there. */
+const summaryKeyState = derivedFamily('summaryKey', (tripId: string, get) => {
+  const library = get(tripsAndDivesState);
+  const dives = get(divesByIdState);
+  const trip = library.trips.find(({id}) => id === tripId);
+  const inputs = trip && [
+    dives.get(trip.diveIds[0]),
+    tripsReaching(trip, library).map(({diveIds, ...rest}) => [
+      rest,
+      diveIds.filter(id => dives.has(id)).length,
+    ]),
+  ];
+  return hash(JSON.stringify([ENGINE_VERSION, inputs]));
+});
+
 /** A trip's first profile, from the result cache where it can be. */
 export const useTripSummary = (trip: Trip, isWanted: boolean) => {
   const {cache} = useServices();
-  const library = useTripsAndDives();
-  const dives = useRecoilValue(divesByIdState);
-  // An earlier trip's `changedAt` stands for its dives, but for any that were lost.
-  const key = hash(
-    JSON.stringify([
-      ENGINE_VERSION,
-      dives.get(trip.diveIds[0]),
-      tripsReaching(trip, library).map(({diveIds, ...rest}) => [
-        rest,
-        diveIds.filter(id => dives.has(id)).length,
-      ]),
-    ]),
-  );
+  const key = useRecoilValue(summaryKeyState(trip.id));
   const cached = cache.get(trip.id, key);
-  const summarise = useCallback(
-    () =>
-      summarising(trip, library, summary => cache.put(trip.id, key, summary)),
-    [trip, library, cache, key],
+  const summarise = useRecoilCallback(
+    ({snapshot}) =>
+      () =>
+        summarising(
+          trip,
+          snapshot.getLoadable(tripsAndDivesState).getValue(),
+          summary => cache.put(trip.id, key, summary),
+        ),
+    [trip, cache, key],
   );
   return useWork(summarise, isWanted && !cached) ?? cached;
 };

@@ -78,6 +78,7 @@ export const Timeline = ({chain, head, foot, actions, onMove}: Props) => {
         testID="scroller"
         data={chain.slots}
         initialNumToRender={4}
+        maxToRenderPerBatch={4}
         // A lifted dive's own row holds the gesture, and must stay mounted and attached.
         windowSize={drag ? 7 : 3}
         removeClippedSubviews={false}

@@ -16,22 +16,21 @@ import {themedStyles} from '../../stylesheets/theme';
 import {Thumbnail} from '../chart/Thumbnail';
 import {DivedSummary, DivedThumbnail} from '../dived/DivedSummary';
 import {Aside} from '../generic/Aside';
-import {IconButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Row} from '../generic/Row';
 import {diveName} from '../plan/names';
 import {DayHeading} from './DayHeading';
+import {DiveActions} from './DiveActions';
 import {DiveSummary} from './DiveSummary';
-import {DragHandle} from './DragHandle';
 import {Scrubbers} from './Scrubbers';
 import {SurfaceInterval} from './SurfaceInterval';
 import type {Grip} from './useReorder';
 
 export interface EntryActions {
   onOpen(tripDive: TripDive): void;
-  onMenu(tripDive: TripDive): void;
-  onDived(tripDive: TripDive): void;
+  onMenu(diveId: string): void;
+  onDived(diveId: string): void;
   onDayMenu(midnightMin: number): void;
 }
 
@@ -91,15 +90,13 @@ export const TimelineEntry = memo(
               )
             }
             actions={
-              <>
-                <IconButton
-                  icon="more"
-                  tone="muted"
-                  label={t('common.actionsFor', {name})}
-                  onPress={() => actions.onMenu(tripDive)}
-                />
-                {dive && !isAsDived && <DragHandle index={index} grip={grip} />}
-              </>
+              <DiveActions
+                id={tripDive.id}
+                name={name}
+                index={index}
+                grip={dive && !isAsDived ? grip : null}
+                onMenu={actions.onMenu}
+              />
             }
             onPress={() => actions.onOpen(tripDive)}>
             {hasDive(tripDive) ? (
@@ -128,7 +125,7 @@ export const TimelineEntry = memo(
                   label: name,
                   value: t('dived.open'),
                 })}
-                onPress={() => actions.onDived(tripDive)}
+                onPress={() => actions.onDived(tripDive.id)}
               />
             </View>
           )}

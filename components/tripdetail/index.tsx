@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {planGradually, type TripDive} from '../../engine';
+import {planGradually} from '../../engine';
 import {newId} from '../../models/ids';
 import {LIMITS} from '../../models/limits';
 import {hasValidSite, isFull} from '../../models/trip';
@@ -29,7 +29,7 @@ import {useMoveDive} from './useMoveDive';
 /** The trip's, a dive's or a day's. */
 interface OpenSheet {
   name?: TripSheetName;
-  tripDive?: TripDive;
+  diveId?: string;
   step?: DiveStep;
   midnightMin?: number;
 }
@@ -53,6 +53,7 @@ const TripDetail = (open: OpenTrip) => {
   const {move, notice} = useMoveDive(chain);
   const [sheet, setSheet] = useState<OpenSheet>({});
   const close = () => setSheet({});
+  const inMenu = chain.slots.findIndex(({id}) => id === sheet.diveId);
   const isValid = hasValidSite(trip);
 
   const add = () => {
@@ -66,9 +67,9 @@ const TripDetail = (open: OpenTrip) => {
       onOpen: tripDive =>
         isValid && tripDive.dive
           ? navigation.navigate('Planner', {tripId, diveId: tripDive.id})
-          : setSheet(isValid ? {tripDive} : {name: 'edit'}),
-      onMenu: tripDive => setSheet({tripDive}),
-      onDived: tripDive => setSheet({tripDive, step: 'dived'}),
+          : setSheet(isValid ? {diveId: tripDive.id} : {name: 'edit'}),
+      onMenu: diveId => setSheet({diveId}),
+      onDived: diveId => setSheet({diveId, step: 'dived'}),
       onDayMenu: midnightMin => setSheet({midnightMin}),
     }),
     [tripId, isValid, navigation],
@@ -139,10 +140,10 @@ const TripDetail = (open: OpenTrip) => {
           onClose={close}
         />
       )}
-      {sheet.tripDive && (
+      {inMenu >= 0 && (
         <DiveMenu
           {...open}
-          tripDive={sheet.tripDive}
+          tripDive={chain.diveAt(inMenu)}
           first={sheet.step}
           onClose={close}
         />

@@ -1,4 +1,4 @@
-import {dive} from '../../dev/library-builder';
+import {dive, startLibrary} from '../../dev/library-builder';
 import {sampleLibrary} from '../../dev/sample';
 import {backupText} from '../../services/backup-service';
 import {EMPTY_LIBRARY} from '../../services/storage/collections';
@@ -108,4 +108,24 @@ test('a trip that is sent twice is recognised and updated, and that can be undon
   await app.tap('Undo');
   await app.tap(/^Reef/);
   await expect(app.row('B')).toContainText('18 m');
+});
+
+test('a trip is sent with the earlier trips that its plans count', async ({
+  app,
+}) => {
+  const {library, addTrip} = startLibrary();
+  addTrip({name: 'Spring', startDate: '2027-03-01'}, TWO);
+  addTrip({name: 'Eve', startDate: '2027-06-11'}, TWO);
+  addTrip({name: 'Reef', startDate: '2027-06-12'}, TWO);
+  await app.start(library);
+  await app.tap('Actions for Reef');
+  await app.tap('Send to another phone');
+  const sentNames = async () =>
+    JSON.parse((await app.shared('Share as a file')).text).data.trips.map(
+      trip => trip.name,
+    );
+  expect(await sentNames()).toEqual(['Eve', 'Reef']);
+  await app.tick(/^Include the trips that its plans count: Eve$/);
+  await app.sees('the other phone can show shorter stops');
+  expect(await sentNames()).toEqual(['Reef']);
 });

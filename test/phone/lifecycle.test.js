@@ -1,0 +1,77 @@
+import {act, renderHook, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {backupText} from '../../services/backup-service';
+import {phone} from '../../services/phone';
+import {openStorage} from '../../services/storage-service';
+import {useCommit, useLibrary} from '../../state/library';
+import {useOpening} from '../../state/services';
+import {StateProvider} from '../../state/StateProvider';
+import {useUndo} from '../../state/undo';
+import {useWriteWhenIdle} from '../../state/when-idle';
+import {launch, settle, tap} from '../screens/phone';
+import {aLibrary, edited} from '../unit/storage/records';
+import {otherApps} from './native';
+
+test('a backup that launches a new install opens after the safety notice', async () => {
+  otherApps.launchWith({name: 'All.shotline', content: backupText(aLibrary())});
+  await launch();
+  await tap('I understand');
+  await settle();
+  await tap('Apply');
+  expect(screen.getByText('2 trips · 3 dives')).toBeOnTheScreen();
+});
+
+test('what waits to be written is written on leaving the screen', () => {
+  const written = [];
+  renderHook(() => useWriteWhenIdle(() => written.push('draft'), 1000));
+  AppState.addEventListener.mock.lastCall[1]('background');
+  expect(written).toEqual(['draft']);
+});
+
+describe('undo', () => {
+  const Opened = ({children}) => {
+    const {services} = useOpening(phone);
+    return (
+      services && <StateProvider services={services}>{children}</StateProvider>
+    );
+  };
+  const naming = (id, name) => library => edited(library, 'trips', id, {name});
+
+  const afterRenaming = async () => {
+    await (await openStorage(phone.files)).save(aLibrary());
+    const {result} = renderHook(
+      () => ({
+        commit: useCommit(),
+        offer: useUndo(),
+        names: useLibrary().trips.map(trip => trip.name),
+      }),
+      {wrapper: Opened},
+    );
+    await settle();
+    await act(() =>
+      result.current.commit(naming('reef', 'Wall'), undefined, 'Renamed'),
+    );
+    return result;
+  };
+
+  test('takes the last edit back', async () => {
+    const result = await afterRenaming();
+    await act(result.current.offer.undo);
+    expect(result.current).toMatchObject({
+      names: ['Reef', 'Lake'],
+      offer: null,
+    });
+  });
+
+  test('never wipes a later edit, even one that is still being stored', async () => {
+    const result = await afterRenaming();
+    const {commit, offer} = result.current;
+    await act(() =>
+      Promise.all([commit(naming('lake', 'Tarn')), offer.undo()]),
+    );
+    expect(result.current).toMatchObject({
+      names: ['Wall', 'Tarn'],
+      offer: null,
+    });
+  });
+});

@@ -5,7 +5,7 @@ import {isSameButForNumber} from '../../models/free-name';
 import {groupedBy} from '../../models/library';
 import type {Trip} from '../../models/trip';
 
-export type DivesById = Map<string, Dive>;
+type DivesById = Map<string, Dive>;
 
 export interface DiveDifference {
   /** `lostHere` is no disagreement: the trip lists it, and storage has lost it. */

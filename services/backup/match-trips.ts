@@ -13,7 +13,7 @@ import {
 const MOST_COPIES = 20;
 
 /** The file's trip, beside this phone's. */
-export type Age = 'newer' | 'older' | 'unknownAge';
+type Age = 'newer' | 'older' | 'unknownAge';
 
 export interface TripMatch {
   sent: Trip;

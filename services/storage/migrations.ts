@@ -12,7 +12,7 @@ const MIGRATIONS: Record<number, Migration> = {
 };
 
 /** None of them newer than this app. */
-export type Envelopes = Partial<Record<Collection, Envelope>>;
+type Envelopes = Partial<Record<Collection, Envelope>>;
 
 /** Reads data of any format so far. Each file joins the ladder at its own version. */
 export const readLibrary = (files: Envelopes, onDamage: OnDamage): Library => {

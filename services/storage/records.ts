@@ -44,7 +44,7 @@ export const listReader = <T extends {id: string}>(
 };
 
 /** For a file of one record, where a field that cannot be read takes its default. */
-export const fieldsReader =
+const fieldsReader =
   <Schema extends z.ZodObject>(
     schema: Schema,
     defaults: z.infer<Schema>,

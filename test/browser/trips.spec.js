@@ -130,12 +130,16 @@ test('a trip is renamed, re-dated, duplicated and deleted', async ({
   await expect(page.getByRole('main')).toContainText(
     /Quarry3 May 2027.*Reef12 June 2027.*2 trips · 6 dives/,
   );
+  await app.tap(/^Reef/);
+  await app.sees('Add dive');
   await app.tap('Actions for Reef');
   await app.tap('Delete trip');
   await app.sees('Delete “Reef”?');
   await app.tap('Delete');
   await app.sees('1 trip · 3 dives');
   expect(await order(app)).toBe('ABC');
+  await app.tap(/^Undo/);
+  await app.sees('2 trips · 6 dives');
 });
 
 for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
@@ -220,7 +224,7 @@ test('going up from a lake gives both times, and the trip keeps the pass', async
   await app.tap(/^Reef/);
   await app.tap('Going up afterwards');
   await app.enter({'Highest point': 2200});
-  await app.sees('Earliest departure: Sat 12 Jun · 09:32');
+  await app.sees(/Earliest departure\s*Sat 12 Jun · 09:32/);
   await app.enter({'Highest point': 2400});
   await app.sees('Tissue model Sat 12 Jun · 09:32');
   await app.sees('Flying guideline Sat 12 Jun · 21:32');

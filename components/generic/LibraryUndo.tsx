@@ -10,10 +10,10 @@ import {useAction} from './useAction';
 import {saveFailure} from './useSave';
 
 /** Offers to undo the last stored edit, unless that is older than the screen. */
-export const LibraryUndo = () => {
+export const LibraryUndo = ({showsLastEdit}: {showsLastEdit?: boolean}) => {
   const locale = useLocale();
   const edit = useUndo();
-  const [earlier] = useState(edit);
+  const [earlier] = useState(showsLastEdit ? null : edit);
   const {run, notice} = useAction(edit);
   const isFocused = useIsFocused();
   if (!edit || !isFocused || edit === earlier) {

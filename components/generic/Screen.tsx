@@ -23,6 +23,8 @@ interface Props {
   notice?: Message;
   /** The screen's own change to undo, or null for none. Left out, the library's. */
   undo?: UndoBarProps | null;
+  /** It opens together with an edit, such as an import, and so offers to undo that too. */
+  showsLastEdit?: boolean;
 }
 
 const BackButton = () => {
@@ -45,6 +47,7 @@ export const Screen = ({
   footer,
   notice,
   undo,
+  showsLastEdit,
   children,
 }: PropsWithChildren<Props>) => {
   const styles = useStyles();
@@ -72,7 +75,9 @@ export const Screen = ({
         <View style={styles.content}>
           <View style={styles.page}>{children}</View>
           <View style={isTyping && layout.hidden}>
-            {undo === undefined && <LibraryUndo />}
+            {undo === undefined && (
+              <LibraryUndo showsLastEdit={showsLastEdit} />
+            )}
             {undo && <UndoBar {...undo} />}
           </View>
           <Footer notice={notice}>{footer}</Footer>

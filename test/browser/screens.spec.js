@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import {tour} from '../../dev/drive/tour';
+import {tour, TOUR_PARTS} from '../../dev/drive/tour';
 import {dive, technical} from '../../dev/library-builder';
 import {de} from '../../translation/resources/de';
 import {en} from '../../translation/resources/en';
@@ -55,28 +55,30 @@ const splitWords = () => {
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({colorScheme});
-    test('every screen passes the accessibility check', async ({page}) => {
-      test.slow();
-      await tour(page, en, async name => {
-        // What lies under a sheet is out of reach, and has had its own check.
-        const top = (await page.getByRole('dialog').count())
-          ? '[role=dialog]'
-          : 'html';
-        const {violations} = await new AxeBuilder({page})
-          .include(top)
-          .setLegacyMode()
-          .withTags(WCAG)
-          .analyze();
-        expect
-          .soft(
-            violations.flatMap(({id, nodes}) =>
-              nodes.map(({html}) => `${id}: ${html.slice(0, 160)}`),
-            ),
-            name,
-          )
-          .toEqual([]);
+    for (const part of TOUR_PARTS) {
+      test(`${part} passes the accessibility check`, async ({page}) => {
+        test.slow();
+        await tour(part, page, en, async name => {
+          // What lies under a sheet is out of reach, and has had its own check.
+          const top = (await page.getByRole('dialog').count())
+            ? '[role=dialog]'
+            : 'html';
+          const {violations} = await new AxeBuilder({page})
+            .include(top)
+            .setLegacyMode()
+            .withTags(WCAG)
+            .analyze();
+          expect
+            .soft(
+              violations.flatMap(({id, nodes}) =>
+                nodes.map(({html}) => `${id}: ${html.slice(0, 160)}`),
+              ),
+              name,
+            )
+            .toEqual([]);
+        });
       });
-    });
+    }
   });
 }
 
@@ -90,12 +92,14 @@ for (const [locale, words] of Object.entries({
 })) {
   test.describe(locale, () => {
     test.use({locale, viewport: {width: 320, height: 568}});
-    test('every screen fits 320 px, with targets of 44', async ({page}) => {
-      await tour(page, words, async name => {
-        expect.soft(await page.evaluate(misfits), name).toEqual([]);
-        expect.soft(await page.evaluate(splitWords), name).toEqual([]);
+    for (const part of TOUR_PARTS) {
+      test(`${part} fits 320 px, with targets of 44`, async ({page}) => {
+        await tour(part, page, words, async name => {
+          expect.soft(await page.evaluate(misfits), name).toEqual([]);
+          expect.soft(await page.evaluate(splitWords), name).toEqual([]);
+        });
       });
-    });
+    }
   });
 }
 

@@ -71,6 +71,7 @@ export const differenceLines = (
     date: (trip: Trip) => f.date(midnightOfDate(trip.startDate)),
     site: (trip: Trip) => f.elevation(trip.elevationM),
     order: () => '',
+    alternatives: () => '',
   };
   return [
     ...comparison.details.map(detail =>

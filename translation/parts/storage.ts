@@ -160,6 +160,7 @@ const en = {
       date: 'Start',
       site: 'Elevation or arrival',
       order: 'Order of the dives',
+      alternatives: 'Which trips count',
     },
     dive: {
       levels: 'other levels',
@@ -352,6 +353,7 @@ const fr: typeof en = {
       date: 'Début',
       site: 'Altitude ou arrivée',
       order: 'Ordre des plongées',
+      alternatives: 'Voyages pris en compte',
     },
     dive: {
       levels: 'autres niveaux',
@@ -541,6 +543,7 @@ const de: typeof en = {
       date: 'Beginn',
       site: 'Höhe oder Ankunft',
       order: 'Reihenfolge der Tauchgänge',
+      alternatives: 'Welche Reisen zählen',
     },
     dive: {
       levels: 'andere Ebenen',
@@ -731,6 +734,7 @@ const es: typeof en = {
       date: 'Inicio',
       site: 'Altitud o llegada',
       order: 'Orden de las inmersiones',
+      alternatives: 'Qué viajes cuentan',
     },
     dive: {
       levels: 'otros niveles',
@@ -919,6 +923,7 @@ const it: typeof en = {
       date: 'Inizio',
       site: 'Altitudine o arrivo',
       order: 'Ordine delle immersioni',
+      alternatives: 'Quali viaggi contano',
     },
     dive: {
       levels: 'altri livelli',
@@ -1106,6 +1111,7 @@ const ja: WithoutSingulars<typeof en> = {
       date: '開始',
       site: '標高・到着',
       order: 'ダイブの順序',
+      alternatives: '計算に含めるツアー',
     },
     dive: {
       levels: 'レベルが異なります',

@@ -1,5 +1,6 @@
 // Bühlmann's ZH-L16C, published in his Tauchmedizin (Springer), with compartment 1b
-// in place of 1. Half-times are minutes and a is bar.
+// in place of 1, as Subsurface's core/deco.cpp has it too. Half-times are minutes
+// and a is bar.
 // prettier-ignore
 const TABLE = [
   // N2: half-time, a, b    He: half-time, a, b

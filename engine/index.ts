@@ -1,6 +1,6 @@
 // The engine's one entry. ESLint keeps the other layers from reaching past it.
 
-export {cnsLimitPassed, otuLimitPassed} from './assess/warnings';
+export {cnsLimitPassed} from './assess/warnings';
 export {type Breathing, breathedMix, breathedPpO2} from './breathing';
 export {
   bestMix,
@@ -19,6 +19,7 @@ export {bailoutGases, suitsLevel} from './breathing/gas-choice';
 export {type CylinderRole, gasUse, gaugesAt} from './breathing/gas-use';
 export {COMPARTMENTS} from './coefficients';
 export * from './dived';
+export {type Explanation, explanationsOf} from './explanations';
 export * from './explore';
 export * from './fills';
 export * from './nostop';

@@ -63,7 +63,7 @@ export const planDive: DecoEngine = (dive, surfaceBar, starts) => {
       bailout: worstBailout(bailouts),
       warnings: dangersFirst([
         ...scheduleWarnings(schedule, kit, options),
-        ...startWarnings(start, kit, surfaceBar),
+        ...startWarnings(starts, member, kit, surfaceBar),
         ...breakWarnings(options, schedule),
         ...ppO2Warnings(segments, kit, dive, water),
         ...mixWarnings(schedule, kit, options, water),

@@ -6,16 +6,17 @@ import {SEA_LEVEL_BAR} from './pressure';
 
 /**
  * For each pair of gases, Z - 1 as a cubic in hundreds of bar. A least-squares fit
- * to Z at 20 °C from CoolProp 8.0 (Bell, Wronski, Quoilin and Lemort), as listed in
- * test/fixtures/gas.json. Mixing the pure gases' Z by fraction is 5 % off for trimix.
+ * to Z and the blends at 20 °C from CoolProp 8.0 (Bell, Wronski, Quoilin and Lemort)
+ * in test/fixtures/gas.json, with most weight on a full AL80 and on blending 18/45.
+ * Mixing the pure gases' Z by fraction is 5 % off for trimix.
  */
 const PAIRS = [
-  [-0.077591, 0.024714, -0.000372], // O2 with O2
-  [-0.030417, 0.032217, -0.002275], // N2 with N2
-  [0.047108, 0.000034, 0.000015], // He with He
-  [-0.100846, 0.05872, -0.003415], // O2 with N2
-  [0.200196, 0.000503, -0.00106], // O2 with He
-  [0.183684, -0.008349, 0.000686], // N2 with He
+  [-0.076313, 0.024494, -0.000402], // O2 with O2
+  [-0.029847, 0.030841, -0.001909], // N2 with N2
+  [0.0486, -0.000476, 0.000013], // He with He
+  [-0.095954, 0.051863, -0.001786], // O2 with N2
+  [0.16195, 0.031126, -0.006712], // O2 with He
+  [0.191632, -0.013551, 0.001438], // N2 with He
 ];
 
 /** A mix's Z at any absolute pressure. Beyond the fullest fill it is held level. */

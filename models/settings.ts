@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {UNIT_SYSTEMS} from '../format/units';
+import {roundDepthM, UNIT_SYSTEMS, type UnitSystem} from '../format/units';
 import {LANGUAGES} from '../translation/languages';
 import {numberIn} from './fields';
 import {RANGES} from './limits';
@@ -31,4 +31,23 @@ export const DEFAULT_SETTINGS: Settings = {
   ascentRate: 9,
   waterType: 'salt',
   noticeAccepted: false,
+};
+
+const FEET_PER_MIN = {descentRate: 60, ascentRate: 30};
+
+/** A rate that is still the default becomes the round default of the new units. */
+export const withUnits = (settings: Settings, units: UnitSystem): Settings => {
+  const rate = (key: keyof typeof FEET_PER_MIN) => {
+    const defaultIn = (system: UnitSystem) =>
+      roundDepthM(system, DEFAULT_SETTINGS[key], FEET_PER_MIN[key]);
+    return settings[key] === defaultIn(settings.units)
+      ? defaultIn(units)
+      : settings[key];
+  };
+  return {
+    ...settings,
+    units,
+    descentRate: rate('descentRate'),
+    ascentRate: rate('ascentRate'),
+  };
 };

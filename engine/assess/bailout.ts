@@ -40,10 +40,10 @@ export const bailoutsOf = (
       breathing: openCircuit(gas),
       stressedSac: rebreather.sacBailout,
     };
-    const [ascent] = emergencyAscent(
+    const ascent = emergencyAscent(
       options,
       water,
-      [diver],
+      diver,
       start.tissues.timestampMin,
     );
     const segments = before.concat(ascent.segments);

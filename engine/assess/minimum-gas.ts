@@ -16,15 +16,16 @@ import {isHypoxic} from '../breathing/mix';
 import type {Water} from '../pressure';
 import type {Minimum, Schedule} from '../results';
 import {type Segment, untilEachLevel} from '../segments';
-import {namedStopM} from '../stop-grid';
-import {litresUntilSwitch, sharedAscents} from './shared-ascent';
+import {
+  litresUntilSwitch,
+  ownMinimumBelowM,
+  sharedAscents,
+} from './shared-ascent';
 
 /** A regulator delivers nothing under this. */
 const UNUSABLE_BAR = 15;
 /** Less than this is too little to read on a gauge. */
 const LEAST_BACK_GAS_BAR = 40;
-/** A deco gas breathed deeper than this stop has a minimum of its own. */
-const OWN_MINIMUM_BELOW_M = 21;
 
 export const isShort = (minimum: Minimum) =>
   minimum.plannedBar < minimum.neededBar;
@@ -73,7 +74,7 @@ export const minimumGas = (
   const {team, options} = dive;
   const exits = schedules.map(({segments}) => untilEachLevel(segments));
   const ascentsOn = sharedAscents(dive, schedules, exits, water);
-  const deepM = namedStopM(options.units, OWN_MINIMUM_BELOW_M);
+  const deepM = ownMinimumBelowM(dive);
   const openCircuit = team.flatMap((kit, member) =>
     kit.rebreather ? [] : member,
   );

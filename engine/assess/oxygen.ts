@@ -3,7 +3,10 @@ import type {Water} from '../pressure';
 import type {Segment} from '../segments';
 
 const HARMLESS_BAR = 0.5;
+/** The figure that dive computers and Subsurface use. */
 const CNS_HALF_TIME_MIN = 90;
+/** Of the pulmonary dose, which Subsurface credits to Erik Baker's "Oxygen Toxicity Calculations". */
+const OTU_EXPONENT = 0.83;
 /** The NOAA Diving Manual's single-exposure limits from 0.6 to 1.6 bar, after our own for 0.5. */
 const LIMITS_MIN = [900, 720, 570, 450, 360, 300, 240, 210, 180, 150, 120, 45];
 /** Travel is summed in slices of this much ppO2. */
@@ -28,7 +31,7 @@ export const oxygenDose = (segments: Segment[], water: Water) => {
   for (const segment of segments) {
     const {fromM, toM, durationMin} = segment;
     const fromBar = breathedPpO2(segment, water, fromM);
-    const toBar = breathedPpO2(segment, water, toM);
+    const toBar = toM === fromM ? fromBar : breathedPpO2(segment, water, toM);
     // A loop's ppO2 does not change evenly with depth, so it is summed by the metre.
     const isEven = segment.setpoint === null || fromBar === toBar;
     const slices =
@@ -43,7 +46,7 @@ export const oxygenDose = (segments: Segment[], water: Water) => {
         : breathedPpO2(segment, water, fromM + (toM - fromM) * share);
       if (bar > HARMLESS_BAR) {
         cnsPct += (100 * minutes) / exposureLimitMin(bar);
-        otu += minutes * ((bar - HARMLESS_BAR) / 0.5) ** 0.83;
+        otu += minutes * ((bar - HARMLESS_BAR) / 0.5) ** OTU_EXPONENT;
       }
     }
     maxPpO2 = Math.max(maxPpO2, fromBar, toBar);

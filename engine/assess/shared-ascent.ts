@@ -4,8 +4,23 @@ import {openCircuit} from '../breathing';
 import {surfaceMinutes} from '../breathing/gas-use';
 import type {Water} from '../pressure';
 import {hasPlan, type Schedule} from '../results';
-import {emergencyAscent} from '../schedule/early-ascent';
+import {emergencyAscentUntil} from '../schedule/early-ascent';
 import {isStop, type Segment} from '../segments';
+import {namedStopM} from '../stop-grid';
+
+/** A deco gas breathed deeper than this stop has a minimum of its own. */
+export const ownMinimumBelowM = ({options}: Dive): number =>
+  namedStopM(options.units, 21);
+
+/** After a switch at `deepM` or above, a diver draws on no gas that has a minimum. */
+const isPastSharing = (segments: Segment[], deepM: number) => {
+  const {gas, setpoint} = segments[segments.length - 1];
+  return (
+    setpoint !== null ||
+    (gas !== segments[0].gas &&
+      gas !== segments.findLast(each => each.fromM > deepM)?.gas)
+  );
+};
 
 /** Litres from one segment on, up to the next change of gas or the surface. */
 export const litresUntilSwitch = (
@@ -41,14 +56,17 @@ const asPlanned = (
 /**
  * Gives the team's emergency ascent from a level, in which all on open circuit start
  * on one gas and breathe like the heaviest of them. `exits` holds each diver's dive
- * up to the end of each level. A diver for whom there is no way up has no segments.
+ * up to the end of each level. The segments may end once nobody needs shared gas, and
+ * a diver for whom there is no way up has none.
  */
 export const sharedAscents = (
-  {team, options}: Dive,
+  dive: Dive,
   schedules: Schedule[],
   exits: Segment[][][],
   water: Water,
 ) => {
+  const {team, options} = dive;
+  const deepM = ownMinimumBelowM(dive);
   const sacBottom = Math.max(
     ...team.map(kit => (kit.rebreather ? 0 : kit.sacBottom)),
   );
@@ -68,15 +86,21 @@ export const sharedAscents = (
           }
         : [];
     });
+    const {ascents, isSound} = emergencyAscentUntil(
+      options,
+      water,
+      divers,
+      segments => isPastSharing(segments, deepM),
+    );
     const byMember: (Segment[] | undefined)[] = [];
-    emergencyAscent(options, water, divers).forEach((ascent, index) => {
+    ascents.forEach((ascent, index) => {
       const {member, before} = divers[index];
       const planned = schedules[member];
-      if (hasPlan(ascent)) {
-        byMember[member] = ascent.segments;
+      if (isSound) {
+        byMember[member] = ascent;
       } else if (hasPlan(planned)) {
         const [end, ...rest] = planned.segments.slice(before.length - 1);
-        byMember[member] = asPlanned(ascent.segments[0], end, rest, sacBottom);
+        byMember[member] = asPlanned(ascent[0], end, rest, sacBottom);
       }
     });
     return byMember;

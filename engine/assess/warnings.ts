@@ -45,18 +45,20 @@ export const scheduleWarnings = (
   return found;
 };
 
+/** While one of the team is still under water, the dive cannot start for any of them. */
 export const startWarnings = (
-  {tissues, intervalMin}: DiverStart,
+  starts: DiverStart[],
+  member: number,
   {gfHigh}: Kit,
   surfaceBar: number,
 ): Warning[] => {
+  const {tissues, intervalMin} = starts[member];
+  const overlapMin = -Math.min(...starts.map(each => each.intervalMin ?? 0));
   const found: Warning[] = [];
-  if (intervalMin !== null && intervalMin <= 0) {
-    found.push(
-      intervalMin
-        ? danger({code: 'overlap', overlapMin: -intervalMin})
-        : caution({code: 'zeroInterval'}),
-    );
+  if (overlapMin > 0) {
+    found.push(danger({code: 'overlap', overlapMin}));
+  } else if (intervalMin === 0) {
+    found.push(caution({code: 'zeroInterval'}));
   }
   // After a lower GF high for a repeat dive, or a quick way up to altitude.
   if (!tolerates(tissues, surfaceBar, gfHigh / 100)) {

@@ -10,7 +10,7 @@ const DECO_ALLOWANCE_BAR = {metric: 0.02, imperial: 0.04};
 
 /** 30 m and 100 ft. */
 const MAX_END_M = {metric: 30, imperial: 30.48};
-// Grams a litre, as Anthony and Mitchell proposed in 2016.
+// Grams a litre, as Gavin Anthony and Simon Mitchell proposed in 2016.
 const RECOMMENDED_DENSITY = 5.2;
 export const MAX_DENSITY = 6.2;
 /** Less helium than this is not worth blending. */
@@ -50,7 +50,7 @@ export const narcoticDepthM = (
   depthM: number,
 ): number => depthAt(water, pressureAt(water, depthM) * (1 - mix.hePct / 100));
 
-/** Grams a litre, from the pure gases' densities at 0 °C and one atmosphere. */
+/** Grams a litre, from the pure gases' densities at 0 °C and one atmosphere: CoolProp's, to 0.1 %. */
 export const density = (mix: Mix, water: Water, depthM: number): number =>
   (((mix.o2Pct * 1.429 + n2Pct(mix) * 1.2506 + mix.hePct * 0.1786) / 100) *
     pressureAt(water, depthM)) /

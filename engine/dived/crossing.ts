@@ -36,7 +36,8 @@ export const checkAgainstLine = (
   water: Water,
 ) => {
   const noStopLine = segments[0].line;
-  const gfLow = noStopLine.gfLow / 100;
+  // What was dived is followed even with GFs outside the limits, and under 0 no stop would do.
+  const gfLow = Math.max(0, noStopLine.gfLow) / 100;
   const stopBar = (count: number) =>
     pressureAt(water, stopDepthM(options.units, count));
   let line: GfLine = noStopLine;

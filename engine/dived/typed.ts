@@ -3,7 +3,7 @@ import type {DivedEntry, Step} from '../../models/dived';
 import {newLevel, totalBottomMin, withLevel} from '../../models/levels';
 import {waterOf} from '../pressure';
 import {type DiverStart, hasPlan} from '../results';
-import {scheduleDive} from '../schedule';
+import {scheduleDiver} from '../schedule';
 import {namedStopM} from '../stop-grid';
 import {fitToRunTime} from './fit-time';
 import {onOwnGases, type Outline} from './own-gases';
@@ -71,11 +71,7 @@ export const typedProfile = (
   const dive = withTypedLevels(planned, typed);
   const {options, levels, team} = dive;
   const planOf = (variant: Dive) => {
-    const schedule = options.sharedSchedule
-      ? scheduleDive(variant, surfaceBar, starts)[member]
-      : scheduleDive({...variant, team: [variant.team[member]]}, surfaceBar, [
-          starts[member],
-        ])[0];
+    const schedule = scheduleDiver(variant, surfaceBar, starts, member);
     return hasPlan(schedule) ? schedule : null;
   };
   const last = levels.length - 1;

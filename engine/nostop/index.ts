@@ -1,3 +1,8 @@
-export {type PassedLimit, passedLimit} from './limit';
-export {noStopDepths, type NoStopRow, noStopRow, noStopDive} from './table';
-export {type Explanation, explanationsOf} from './explanations';
+export {passedLimit} from './limit';
+export {
+  noStopDepths,
+  type NoStopRow,
+  noStopRow,
+  noStopDive,
+  noStopTable,
+} from './table';

@@ -1,26 +1,11 @@
 import type {Dive} from '../../models/dive';
 import {withLevel} from '../../models/levels';
-import {scheduleDive} from '../schedule';
+import {scheduleDiver} from '../schedule';
 import type {PlannedDive} from '../trip';
-
-/** Where a dive is made, and how each of its divers enters the water. */
-export type Conditions = Pick<PlannedDive, 'site' | 'starts'>;
-
-/** One diver's schedule. Buddies on schedules of their own are not worked out. */
-export const scheduleFor = (
-  {site, starts}: Conditions,
-  dive: Dive,
-  member: number,
-) =>
-  dive.options.sharedSchedule
-    ? scheduleDive(dive, site.surfaceBar, starts)[member]
-    : scheduleDive({...dive, team: [dive.team[member]]}, site.surfaceBar, [
-        starts[member],
-      ])[0];
 
 /** Whatever time the last level has; 0 if stops are due on arriving there. */
 export const lastLevelLimitMin = (
-  conditions: Conditions,
+  {site, starts}: PlannedDive,
   dive: Dive,
   member: number,
 ): number => {
@@ -30,11 +15,11 @@ export const lastLevelLimitMin = (
   const travelMin =
     Math.abs(dropM) / (dropM > 0 ? options.descentRate : options.ascentRate);
   const shortest = withLevel(dive, last, {timeMin: Math.ceil(travelMin) || 1});
-  const schedule = scheduleFor(conditions, shortest, member);
+  const schedule = scheduleDiver(shortest, site.surfaceBar, starts, member);
   return schedule.kind === 'noStop' ? schedule.noStopLimitMin : 0;
 };
 
-export interface PassedLimit {
+interface PassedLimit {
   depthM: number;
   limitMin: number;
 }

@@ -8,9 +8,10 @@ import {stopDepthM} from '../stop-grid';
 import {type PlannedDive, waterAt} from '../trip';
 import {lastLevelLimitMin} from './limit';
 
-/** In stop steps: 9 to 42 m, or 30 to 140 ft. */
+/** In stop steps: from 9 m (30 ft) to 42 m (140 ft), and with helium to 66 m (220 ft). */
 const SHALLOWEST = 3;
 const DEEPEST = 14;
+const DEEPEST_WITH_HELIUM = 22;
 
 export const noStopDepths = (units: DiveOptions['units']): number[] =>
   Array.from({length: DEEPEST - SHALLOWEST + 1}, (_, index) =>
@@ -64,3 +65,21 @@ export const noStopRow = (
     limitsMin: mixes.map(mix => (isBreathable(mix) && limitOn(mix)) || null),
   };
 };
+
+/** Every depth at which one of the mixes has time without stops. */
+export const noStopTable = (
+  tripDive: PlannedDive,
+  member: number,
+  mixes: Mix[],
+  units: DiveOptions['units'],
+): NoStopRow[] =>
+  Array.from({length: DEEPEST_WITH_HELIUM - SHALLOWEST + 1}, (_, index) => {
+    const steps = SHALLOWEST + index;
+    const depthM = stopDepthM(units, steps);
+    const limitsMin = mixes.map(mix =>
+      steps <= DEEPEST || mix.hePct > 0
+        ? noStopRow(tripDive, member, [mix], depthM).limitsMin[0]
+        : null,
+    );
+    return {depthM, limitsMin};
+  }).filter(row => row.limitsMin.some(Boolean));

@@ -11,6 +11,7 @@ import {
   type Segment,
   segmentsUntil,
 } from '../segments';
+import {staysUnderLine} from './line-check';
 import {mayGoUpFreely, surfaceFreely} from './no-stop';
 import {outcomeOf} from './outcome';
 import {
@@ -46,13 +47,17 @@ const resume = (
 };
 
 /** Says whether the way up was free of stops. */
-const surface = (sim: Simulation, before: Segment[]) => {
+const surface = (
+  sim: Simulation,
+  before: Segment[],
+  isEnough?: () => boolean,
+) => {
   const isFree = mayGoUpFreely(sim);
   const levels = before.filter(segment => segment.kind === 'level').length;
   if (isFree) {
     surfaceFreely(sim);
   } else {
-    ascendByStops(sim, 0, levels > 1 || sim.isPastFirstStop);
+    ascendByStops(sim, 0, levels > 1 || sim.isPastFirstStop, isEnough);
   }
   return isFree;
 };
@@ -63,17 +68,12 @@ export interface Emergency extends Departure {
   stressedSac: number;
 }
 
-/**
- * An ascent planned afresh after some time at depth to sort out a problem. Divers
- * breathe at the stressed rate until its first row and at bottom SAC from there,
- * and make no safety stop. Its segments begin with the problem.
- */
-export const emergencyAscent = (
+/** The team after its time at depth to sort out the problem. */
+const afterProblem = (
   options: DiveOptions,
   water: Water,
   divers: Emergency[],
-  startMin = 0,
-): Ascent[] => {
+) => {
   const sim = resume({...options, safetyStop: null}, water, divers);
   sim.team.forEach((diver, index) => {
     const {kit, breathing, stressedSac} = divers[index];
@@ -83,7 +83,40 @@ export const emergencyAscent = (
     diver.sac = stressedSac;
   });
   advance(sim, 'level', sim.depthM, options.problemMin);
-  return outcomeOf(sim, startMin, surface(sim, divers[0].before));
+  return sim;
+};
+
+/**
+ * An ascent planned afresh after some time at depth to sort out a problem. The diver
+ * breathes at the stressed rate until its first row and at bottom SAC from there,
+ * and makes no safety stop. Its segments begin with the problem.
+ */
+export const emergencyAscent = (
+  options: DiveOptions,
+  water: Water,
+  diver: Emergency,
+  startMin: number,
+): Ascent => {
+  const sim = afterProblem(options, water, [diver]);
+  return outcomeOf(sim, startMin, surface(sim, diver.before))[0];
+};
+
+/** The same for divers who stay together, only until `isEnough` holds for each one's segments. */
+export const emergencyAscentUntil = (
+  options: DiveOptions,
+  water: Water,
+  divers: Emergency[],
+  isEnough: (segments: Segment[]) => boolean,
+) => {
+  const sim = afterProblem(options, water, divers);
+  const ascents = sim.team.map(diver => diver.segments);
+  surface(sim, divers[0].before, () => ascents.every(isEnough));
+  return {
+    ascents,
+    isSound:
+      !sim.failure &&
+      ascents.every(segments => staysUnderLine(segments, water)),
+  };
 };
 
 /**

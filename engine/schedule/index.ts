@@ -47,11 +47,26 @@ const scheduleTogether = (
   );
 };
 
+/** One diver's schedule. Buddies on schedules of their own are not worked out. */
+export const scheduleDiver = (
+  dive: Dive,
+  surfaceBar: number,
+  starts: DiverStart[],
+  member: number,
+): Schedule =>
+  dive.options.sharedSchedule
+    ? scheduleTogether(dive, surfaceBar, dive.team, starts)[member]
+    : scheduleTogether(
+        dive,
+        surfaceBar,
+        [dive.team[member]],
+        [starts[member]],
+      )[0];
+
 /** Tissues, stops, run time and no-stop limit. A solo dive is a team of one. */
 export const scheduleDive: DecoEngine<Schedule> = (dive, surfaceBar, starts) =>
   dive.options.sharedSchedule
     ? scheduleTogether(dive, surfaceBar, dive.team, starts)
-    : dive.team.map(
-        (kit, index) =>
-          scheduleTogether(dive, surfaceBar, [kit], [starts[index]])[0],
+    : dive.team.map((_, member) =>
+        scheduleDiver(dive, surfaceBar, starts, member),
       );

@@ -108,16 +108,22 @@ const startDecoSetpoints = ({team, options, depthM}: Simulation) => {
 /**
  * Ascends through every stop depth, switching and holding. From a later
  * level (`isAtLevel`) the team also waits where it is until it may go up; the
- * first level is left at once unless it is itself a stop depth.
+ * first level is left at once unless it is itself a stop depth. `isEnough` ends the
+ * ascent early, for a caller who needs only its first part.
  */
 export const ascendByStops = (
   sim: Simulation,
   targetM: number,
   isAtLevel: boolean,
+  isEnough?: () => boolean,
 ): void => {
   const {units} = sim.options;
   const lastStopM = namedStopM(units, sim.options.lastStopM);
-  for (; sim.depthM > targetM && !sim.failure; isAtLevel = false) {
+  for (
+    ;
+    sim.depthM > targetM && !sim.failure && !isEnough?.();
+    isAtLevel = false
+  ) {
     const {depthM} = sim;
     const steps = stepsTo(units, depthM);
     const isOnGrid = Number.isInteger(steps);

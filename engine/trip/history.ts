@@ -75,6 +75,15 @@ const carriedTo = (last: Aftermath | null, site: Site, clockMin: number) =>
     ? last
     : null;
 
+/** A short dive that falls inside a longer one must not start the rest any sooner. */
+const notBefore = (outcome: Outcome, before: Aftermath | null): Outcome =>
+  before && surfacedMin(before) > outcome.tissues.timestampMin
+    ? {
+        ...outcome,
+        tissues: {...outcome.tissues, timestampMin: surfacedMin(before)},
+      }
+    : outcome;
+
 /** `isAsPlanned` if the dive's own results hold for this diver. */
 const after = (
   before: Aftermath | null,
@@ -91,8 +100,12 @@ const after = (
     (isAsPlanned
       ? outcomeOf(followed)
       : followAlong(dive, followed, diverId, site.surfaceBar, startAt));
-  return {tripDive, before, outcome};
+  return {tripDive, before, outcome: outcome && notBefore(outcome, before)};
 };
+
+/** What came before a dive, without the dives that ended after `sinceMin`. */
+const olderThan = (last: Aftermath | null, sinceMin: number) =>
+  (aftermathsSince(last, sinceMin).at(-1) ?? last)?.before ?? null;
 
 /** How a diver last left the water, in any trip, before a dive at this place. */
 export const historyAt = (
@@ -108,12 +121,11 @@ export const historyAt = (
   let last = previous && aftermathOf(previous, diverId);
   for (const other of others) {
     const own = aftermathOf(other, diverId);
-    const before = carriedTo(last, other.site, other.orderMin);
+    const before =
+      carriedTo(last, other.site, other.orderMin) ??
+      olderThan(own, orderMin - HISTORY_GAP_MIN);
     // Its own history differs if that counts an alternative to this trip.
-    last =
-      !before || before === own?.before
-        ? own
-        : after(before, other, diverId, false);
+    last = before === own?.before ? own : after(before, other, diverId, false);
   }
   return carriedTo(last, site, orderMin);
 };

@@ -37,7 +37,7 @@ export {earliestFlight, type Flight, flightAfter} from './flying';
 export {planFollowed} from './followed';
 export {type Departure, departureAfter, GUIDELINE_CLIMB_M} from './going-up';
 export {type Slot, slotOf} from './itinerary';
-export {followWith, planAt, startMinOf} from './place';
+export {followWith, planAt, startMinOf, timesAt} from './place';
 export {type ResidualCost, residualCost} from './residual-cost';
 export {scrubbersOn} from './scrubber';
 export {type Site, siteOf} from './site';

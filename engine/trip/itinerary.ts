@@ -66,8 +66,13 @@ export const itineraryOf = (trip: Trip, slots: Slot[]): Itinerary => {
   return {trip, slots, diverIds, plannedMin, fromMin, untilMin};
 };
 
+const hasBegun = ({slots}: Itinerary) =>
+  Boolean(slots.at(0)?.dive?.dived.length);
+
+/** Going in late does not part a trip from its copy, but two that were dived both happened. */
 export const startTogether = (a: Itinerary, b: Itinerary): boolean =>
-  a.plannedMin === b.plannedMin || a.fromMin === b.fromMin;
+  a.fromMin === b.fromMin ||
+  (a.plannedMin === b.plannedMin && !(hasBegun(a) && hasBegun(b)));
 
 /** Only one of two alternatives is dived, so neither counts for the other. */
 export const areAlternatives = (a: Itinerary, b: Itinerary): boolean =>

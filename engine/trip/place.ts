@@ -1,7 +1,8 @@
-import {surfacingMin} from '../../models/clock';
+import {surfacingMin, tripStartMin} from '../../models/clock';
 import type {Dive, DiveStart} from '../../models/dive';
 import {divedStartMin, entryFor, isDived} from '../../models/dived';
 import {totalBottomMin} from '../../models/levels';
+import {hasValidSite} from '../../models/trip';
 import {type DivedResult, followDived} from '../dived';
 import {planDive} from '../plan-dive';
 import {type DecoEngine, hasPlan} from '../results';
@@ -35,7 +36,7 @@ export const timesAt = (
   {site, previous}: Place<AnyResult>,
   dive: Dive | null,
 ) => {
-  const afterMin = previous?.endMin ?? site.rested.timestampMin;
+  const afterMin = previous?.endMin ?? tripStartMin(site.trip);
   const plannedMin = dive ? startMinOf(dive.start, afterMin) : afterMin;
   const startMin = (dive && divedStartMin(dive)) ?? plannedMin;
   const orderMin = Math.max(startMin, previous?.orderMin ?? startMin);
@@ -121,7 +122,7 @@ export const followWith = <R extends AnyResult, D extends Dive | null>(
     tripDive.results = engine(dive, site.surfaceBar, tripDive.starts).map(
       warned,
     );
-    if (isDived(dive)) {
+    if (isDived(dive) && hasValidSite(site.trip)) {
       const starts = histories.map((last, member) =>
         startAfter(last, site, entryFor(dive, member).startMin),
       );

@@ -4,7 +4,7 @@ import {
   chainWith,
   opensDay,
   type Slot,
-  startMinOf,
+  timesAt,
   type Trips,
   withStart,
 } from '../../engine';
@@ -24,7 +24,7 @@ export const tripIn = ({trips}: Trips, tripId: string): Trip => {
 /** Whichever dive has become a day's first stores its time. Days after the change are not planned. */
 const withDaysPinned = (trip: Trip, library: Trips, slots: Slot[]): Slot[] => {
   const saved = new Set(chainOf(trip, library).slots.map(slot => slot.dive));
-  const {diveAt, site} = chainWith(trip, library, slots);
+  const {diveAt} = chainWith(trip, library, slots);
   let hasMoved = false;
   return slots.map((slot, index) => {
     const start = slot.dive?.start;
@@ -33,9 +33,8 @@ const withDaysPinned = (trip: Trip, library: Trips, slots: Slot[]): Slot[] => {
       return slot;
     }
     const tripDive = diveAt(index);
-    const afterMin = tripDive.previous?.endMin ?? site.rested.timestampMin;
     return opensDay(tripDive) && !tripDive.blockedBy
-      ? withStart(slot, atClock(startMinOf(start, afterMin)))
+      ? withStart(slot, atClock(timesAt(tripDive, slot.dive).plannedMin))
       : slot;
   });
 };

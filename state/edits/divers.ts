@@ -50,6 +50,12 @@ export interface Heir {
   bringsOwnKit: boolean;
 }
 
+/** Their record as dived stays if a buddy has no other. */
+const leftBy = (dive: Dive, diverId: string): Dive => {
+  const left = withoutDiver(dive, diverId);
+  return isDived(left) ? left : {...left, dived: dive.dived};
+};
+
 /** An heir who is on the dive already keeps their own place. What was dived stays as it was. */
 const handedOver = (
   dive: Dive,
@@ -58,7 +64,7 @@ const handedOver = (
   gases: GasMix[],
 ) => {
   if (isOnTeam(dive, diver.id)) {
-    return withoutDiver(dive, diverId);
+    return leftBy(dive, diverId);
   }
   const handed = withDiverId(dive, diverId, diver.id);
   if (!bringsOwnKit || isDived(dive)) {
@@ -83,7 +89,7 @@ export const deleteDiver =
     gases: othersGases(library, diverId),
     dives: library.dives.map(dive => {
       if (!isOnTeam(dive, diverId)) {
-        return mentions(dive, diverId) ? withoutDiver(dive, diverId) : dive;
+        return mentions(dive, diverId) ? leftBy(dive, diverId) : dive;
       }
       if (!heir) {
         throw new Error('The diver is in use');

@@ -30,6 +30,4 @@ test.each([0, 0.5, 50, 232, 350])('%d bar comes back from its litres', bar =>
 );
 
 test('11.1 L at 3,000 psi holds 77.5 cu ft', () =>
-  expect(
-    Math.abs(capacityL(11.1, 3000 / PSI_PER_BAR) / 28.3168 - 77.5),
-  ).toBeLessThan(0.15));
+  expect(capacityL(11.1, 3000 / PSI_PER_BAR) / 28.3168).toBeCloseTo(77.5, 1));

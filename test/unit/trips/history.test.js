@@ -110,17 +110,28 @@ test('starting while a buddy is under water is a danger, and gives no rest', () 
     }),
   );
   const {timestampMin, pN2} = first.results[1].tissuesAtSurface;
+  const danger = {
+    code: 'overlap',
+    severity: 'danger',
+    overlapMin: timestampMin - second.startMin,
+  };
   expect(second.results.map(result => warningsOf(result, 'overlap'))).toEqual([
-    [],
-    [
-      {
-        code: 'overlap',
-        severity: 'danger',
-        overlapMin: timestampMin - second.startMin,
-      },
-    ],
+    [danger],
+    [danger],
   ]);
   expect(second.starts[1].tissues.pN2).toEqual(pN2);
+});
+
+test('a short dive inside a long one does not start the rest any sooner', () => {
+  const long = dive('long', '12 08:00', '12/180');
+  const next = dive('next', '12 10:00');
+  const [{intervalMin}] = startsOf({
+    a: [long],
+    b: [dive('short', '12 08:30')],
+    c: [next],
+  });
+  expect(intervalMin).toBeLessThan(-60);
+  expect(intervalMin).toBe(startsOf({a: [long], c: [next]})[0].intervalMin);
 });
 
 describe('alternatives', () => {
@@ -165,6 +176,13 @@ describe('alternatives', () => {
       easy: [SHALLOW, night],
     });
     expect(tissues).toEqual(startsOf({all: [SHALLOW, REEF, night]})[0].tissues);
+    expect(
+      startsOf({
+        deep: [WRECK],
+        shore: [REEF],
+        late: {dives: [night], alternativeIds: ['deep']},
+      })[0].tissues,
+    ).toEqual(startsOf({both: [REEF, night]})[0].tissues);
   });
 });
 
@@ -240,6 +258,17 @@ describe('a dive as dived', () => {
     expect(flight(first)).toBe('12 21:50');
     expect(timeOf(second.startMin)).toBe('12 10:50');
     expect(second.results[0].kind).toBe('noStop');
+  });
+
+  test('counts for a trip planned for the same minute only once both were dived', () => {
+    const at9 = (id, time) => {
+      const plan = dive(id, '12 09:00');
+      return [time ? divedAs(plan, time, step(1, 12), step(30, 0)) : plan];
+    };
+    const countedWith = time =>
+      counted(lastOf(libraryOf({a: at9('a', time), b: at9('b', '12 14:00')})));
+    expect(countedWith(null)).toEqual([]);
+    expect(countedWith('12 09:05')).toEqual(['a']);
   });
 
   test('that passed an M-value is a danger for 48 h, in any trip', () => {

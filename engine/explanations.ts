@@ -1,8 +1,8 @@
-import {withOptions} from '../../models/dive';
-import {ceilingOf} from '../explore/ceiling';
-import {hasPlan, type Stop, stopTimeMin, type Surfaced} from '../results';
-import {type PlannedDive, waterAt} from '../trip';
-import {scheduleFor} from './limit';
+import {withOptions} from '../models/dive';
+import {ceilingOf} from './explore/ceiling';
+import {hasPlan, type Stop, stopTimeMin, type Surfaced} from './results';
+import {scheduleDiver} from './schedule';
+import {type PlannedDive, waterAt} from './trip';
 
 /** Something in a plan that is right, and looks like a contradiction. */
 export type Explanation =
@@ -25,16 +25,15 @@ const minutesAt = (stops: Stop[], depthM: number) =>
 
 /** The shallowest stop that the team's schedule makes shorter than the diver's own would. */
 const shortenedStop = (
-  tripDive: PlannedDive,
+  {dive, site, starts}: PlannedDive,
   member: number,
   {stops}: Surfaced,
 ) => {
-  const {dive} = tripDive;
   if (!dive.options.sharedSchedule || dive.team.length === 1) {
     return undefined;
   }
   const alone = withOptions(dive, {sharedSchedule: false});
-  const own = scheduleFor(tripDive, alone, member);
+  const own = scheduleDiver(alone, site.surfaceBar, starts, member);
   const ownStops = hasPlan(own) ? own.stops : [];
   return ownStops
     .filter(

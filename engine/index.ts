@@ -15,7 +15,11 @@ export {
   n2Pct,
   narcoticDepthM,
 } from './breathing/mix';
-export {bailoutGases, suitsLevel} from './breathing/gas-choice';
+export {
+  bailoutGases,
+  leanestBreathable,
+  suitsLevel,
+} from './breathing/gas-choice';
 export {type CylinderRole, gasUse, gaugesAt} from './breathing/gas-use';
 export {COMPARTMENTS} from './coefficients';
 export * from './dived';

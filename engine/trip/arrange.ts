@@ -1,20 +1,16 @@
 import {dequal} from 'dequal';
-import {DAY_MIN, midnightOf, tripStartMin} from '../../models/clock';
+import {DAY_MIN, midnightOf} from '../../models/clock';
 import {
   afterInterval,
   atClock,
   type Dive,
   type DiveStart,
-  newDive,
 } from '../../models/dive';
 import {divedStartMin} from '../../models/dived';
 import {byId} from '../../models/library';
-import {DEFAULT_SETTINGS} from '../../models/settings';
-import type {Trip} from '../../models/trip';
-import {chainOf, chainWith, type Trips} from './calendar';
-import {type Chain, planAtOnce} from './chain';
+import {type Chain, countWhile, planAtOnce} from './chain';
 import {type Slot, slotOf} from './itinerary';
-import {opensDay, type Place, type TripDive} from './trip-dive';
+import {opensDay, type TripDive} from './trip-dive';
 
 /** Where a new dive goes that has an interval: after a day's dives, after one dive, or else last. */
 export interface Position {
@@ -38,7 +34,7 @@ export const fixedMinOf = (dive: Dive): number | null =>
 const follows = (slot?: Slot) => slot?.dive && fixedMinOf(slot.dive) === null;
 
 const countUpTo = (tripDives: TripDive[], clockMin: number) =>
-  tripDives.filter(({orderMin}) => orderMin <= clockMin).length;
+  countWhile(tripDives, orderMin => orderMin <= clockMin);
 
 /** A trip's dives without one of them. The next keeps its time. */
 export const slotsWithout = (chain: Chain, index: number): Slot[] => {
@@ -58,7 +54,7 @@ export const slotsWithout = (chain: Chain, index: number): Slot[] => {
   return slots;
 };
 
-const indexFor = (chain: Chain, {dayMin, afterDiveId}: Position) =>
+export const indexFor = (chain: Chain, {dayMin, afterDiveId}: Position) =>
   chain.slots.findIndex(slot => slot.id === afterDiveId) + 1 ||
   (dayMin === undefined
     ? chain.slots.length
@@ -122,43 +118,4 @@ export const slotsWithAll = (chain: Chain, dives: Dive[]): Slot[] => {
         ? withStart(slot, atClock(was.startMin))
         : slot,
     );
-};
-
-/** The place that a dive, saved or not, will have once it is saved with this start. */
-export const placeOf = (
-  trip: Trip,
-  library: Trips,
-  {id, start}: Pick<Dive, 'id' | 'start'>,
-  position?: Position,
-): Place => {
-  const chain = chainOf(trip, library);
-  const saved = chain.slots.find(slot => slot.id === id)?.dive;
-  // Only its time matters here, since it is not planned.
-  const dive = saved ?? newDive({tripId: trip.id, start}, [], DEFAULT_SETTINGS);
-  const slots = slotsWith(chain, {...dive, id, start}, position);
-  const index = slots.findIndex(slot => slot.id === id);
-  const {site, diveAt} = chainWith(trip, library, slots, index);
-  return {site, previous: index ? diveAt(index - 1) : null};
-};
-
-/** A day's first dive starts when that of the day before did. */
-export const newStartIn = (
-  trip: Trip,
-  library: Trips,
-  position: Position = {},
-): DiveStart => {
-  const chain = chainOf(trip, library);
-  const {dayMin} = position;
-  if (dayMin === undefined) {
-    return chain.slots.length ? afterInterval() : atClock(tripStartMin(trip));
-  }
-  const first = planAtOnce(chain)
-    .slice(0, indexFor(chain, position))
-    .filter(opensDay)
-    .at(-1);
-  if (first && first.startMin >= dayMin) {
-    return afterInterval();
-  }
-  const usualMin = first?.startMin ?? tripStartMin(trip);
-  return atClock(dayMin + usualMin - midnightOf(usualMin));
 };

@@ -1,3 +1,4 @@
+import {dequal} from 'dequal';
 import {tripStartMin} from '../../models/clock';
 import {byId, type Library} from '../../models/library';
 import type {Trip} from '../../models/trip';
@@ -81,6 +82,23 @@ export const calendarOf = ({trips, dives}: Trips) => {
   return calendar;
 };
 
+/** The first dives of a trip that have been planned, and that a change leaves as they are. */
+const untouchedDives = (
+  stored: Itinerary,
+  {planned}: Chain,
+  next: Itinerary,
+) => {
+  // Whoever joins a trip is taken to have made its earlier dives too.
+  if (next.trip !== stored.trip || !dequal(next.diverIds, stored.diverIds)) {
+    return [];
+  }
+  const changed = planned.findIndex(
+    ({id, dive}, index) =>
+      id !== next.slots[index]?.id || dive !== next.slots[index].dive,
+  );
+  return planned.slice(0, changed < 0 ? planned.length : changed);
+};
+
 /** A trip as it would be with these dives. Other trips see only the first `count` of them. */
 export const chainWith = (
   trip: Trip,
@@ -90,14 +108,17 @@ export const chainWith = (
 ): Chain => {
   const own = {...itineraryOf(trip, slots), slots: slots.slice(0, count)};
   const {itineraries, chainFor} = calendarOf(library);
-  const stored = itineraries.find(each => each.trip.id === trip.id) ?? own;
-  // Whatever starts before the trip, as it is and as it would be, keeps its plans.
-  const sameUntilMin = Math.min(own.fromMin, stored.fromMin);
+  const stored = itineraries.find(each => each.trip.id === trip.id);
+  const untouched = stored ? untouchedDives(stored, chainFor(stored), own) : [];
+  // Whatever starts before the change keeps its plans.
+  const sameUntilMin =
+    untouched.at(-1)?.orderMin ??
+    Math.min(own.fromMin, (stored ?? own).fromMin);
   return newCalendar(
     [...itineraries.filter(each => each !== stored), own],
     other =>
       other === own
-        ? []
+        ? untouched
         : planWhile(chainFor(other), orderMin => orderMin < sameUntilMin),
   ).chainFor(own);
 };

@@ -78,6 +78,23 @@ export const chainFrom = (
 export const planAtOnce = ({slots, diveAt}: Chain): TripDive[] =>
   slots.map((_, index) => diveAt(index));
 
+/** How many of a trip's dives come before the first whose `orderMin` fails a test. */
+export const countWhile = (
+  tripDives: readonly TripDive[],
+  isEarly: (orderMin: number) => boolean,
+): number => {
+  let count = 0;
+  for (let end = tripDives.length; count < end; ) {
+    const middle = Math.floor((count + end) / 2);
+    if (isEarly(tripDives[middle].orderMin)) {
+      count = middle + 1;
+    } else {
+      end = middle;
+    }
+  }
+  return count;
+};
+
 /** Its dives for as long as their `orderMin` passes a test. */
 export const planWhile = (
   chain: Chain,
@@ -86,7 +103,7 @@ export const planWhile = (
   while (isEarly(chain.nextMin())) {
     chain.step();
   }
-  return chain.planned.filter(({orderMin}) => isEarly(orderMin));
+  return chain.planned.slice(0, countWhile(chain.planned, isEarly));
 };
 
 /** Its first `count` dives, with a pause after each that is planned. */

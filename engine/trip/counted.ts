@@ -11,7 +11,8 @@ export const earlierDivesOf = (tripDive: TripDive, diverId: string) => {
   const earlier: TripDive<AnyResult>[] = [];
   for (
     let each = historyAt(tripDive, diverId, orderMin);
-    each && (each.tripDive.site === site || surfacedMin(each) > sinceMin);
+    each &&
+    (each.tripDive.site.trip === site.trip || surfacedMin(each) > sinceMin);
     each = each.before
   ) {
     earlier.push(each.tripDive);
@@ -26,7 +27,7 @@ export const countedDives = (tripDive: TripDive): TripDive<AnyResult>[] =>
       tripDive.dive?.team.flatMap(kit => earlierDivesOf(tripDive, kit.diverId)),
     ),
   ]
-    .filter(each => each.site !== tripDive.site)
+    .filter(each => each.site.trip !== tripDive.site.trip)
     .sort((a, b) => a.orderMin - b.orderMin);
 
 /** The other trips that have a dive shortly before, or between, these. */

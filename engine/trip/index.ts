@@ -1,8 +1,6 @@
 export {alternativesOf} from './alternatives';
 export {
   fixedMinOf,
-  newStartIn,
-  placeOf,
   type Position,
   slotsWith,
   slotsWithAll,
@@ -23,6 +21,7 @@ export {
   earlierDivesOf,
   tripsDivedBy,
 } from './counted';
+export {newStartIn, placeOf} from './draft-place';
 export {
   type DiverOxygen,
   divesWithPlans,

@@ -1,7 +1,7 @@
 import {partIn} from '../../models/team';
 import {surfacePressureBar} from '../pressure';
 import {restUntil} from '../tissues';
-import {type Chain, planWhile} from './chain';
+import {type Chain, countWhile, planWhile} from './chain';
 import {aftermathOf, surfacedMin} from './history';
 import {areAlternatives, type Itinerary, reaches} from './itinerary';
 import {HISTORY_GAP_MIN, loadingScaleAt, type OtherDives} from './site';
@@ -51,13 +51,9 @@ export const otherDivesFor =
     endedByMin = Infinity,
   ): OtherDives =>
   (diverId, afterMin, beforeMin) => {
-    const counts = (itinerary: Itinerary, tripDive: TripDive) => {
-      const {dive, orderMin, endMin} = tripDive;
-      if (
-        endMin > endedByMin ||
-        (afterMin !== null && goesFirst(itinerary, orderMin, own, afterMin)) ||
-        (dive && partIn(dive, diverId) === 'satOut')
-      ) {
+    const counts = (tripDive: TripDive) => {
+      const {dive, endMin} = tripDive;
+      if (endMin > endedByMin || (dive && partIn(dive, diverId) === 'satOut')) {
         return false;
       }
       const last = afterMin === null && aftermathOf(tripDive, diverId);
@@ -79,9 +75,12 @@ export const otherDivesFor =
         itinerary.untilMin >= (afterMin ?? -Infinity) &&
         itinerary.diverIds.has(diverId)
       ) {
-        const tripDives = planWhile(chainFor(itinerary), orderMin =>
-          goesFirst(itinerary, orderMin, own, beforeMin),
-        ).filter(each => counts(itinerary, each));
+        const isBefore = (ownMin: number) => (orderMin: number) =>
+          goesFirst(itinerary, orderMin, own, ownMin);
+        const earlier = planWhile(chainFor(itinerary), isBefore(beforeMin));
+        const tripDives = earlier
+          .slice(countWhile(earlier, isBefore(afterMin ?? -Infinity)))
+          .filter(counts);
         tripDives.length && candidates.push({itinerary, tripDives});
       }
     }

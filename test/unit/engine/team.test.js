@@ -145,7 +145,7 @@ describe('a buddy who joins the second dive', () => {
     );
   });
 
-  test('has a danger if their own schedule keeps them under water', () => {
+  test('is a danger to the dive if their own schedule keeps them under water', () => {
     const first = diveOf('45/25', {
       gases: [AIR, EAN50],
       ...withBuddy({}, false),
@@ -155,7 +155,7 @@ describe('a buddy who joins the second dive', () => {
       {...second, start: afterInterval(20)},
     ])[1];
     expect(results.map(plan => warningsOf(plan, 'overlap').length)).toEqual([
-      0, 1,
+      1, 1,
     ]);
   });
 });

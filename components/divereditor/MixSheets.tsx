@@ -105,6 +105,8 @@ export const MixSheets = ({profile, firstStep, onChange, onClose}: Props) => {
       role={step.role}
       setting={setting}
       otherRole={{cylinders: [filled(smallStage(f.units))]}}
+      // At altitude, any mix leaner than air can be hypoxic.
+      asksTravel={bottoms.some(mix => mix.o2Pct < AIR.o2Pct)}
       hostOf={hostOf}
       onSave={(gas, role) => store(asProfileMix(gas, role))}
       onRemove={

@@ -116,7 +116,7 @@ export const DiverEditorScreen = ({
         <RebreatherSection profile={profile} onChange={change}>
           <CylinderList
             cylinders={bottomCylinders(profile).map(filled)}
-            isBottomGas={!diver.rebreather}
+            use={diver.rebreather ? 'diluent' : 'bottom'}
             asksFill={false}
             onChange={cylinders =>
               change(withBottomCylinders(profile, cylinders.map(unfilled)))

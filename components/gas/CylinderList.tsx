@@ -1,38 +1,45 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {type CarriedCylinder, filled} from '../../models/gas';
-import {LIMITS} from '../../models/limits';
-import {bottomStage} from '../../models/standards';
+import type {CarriedCylinder} from '../../models/gas';
 import {LinkButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
+import {AddCylinder} from './AddCylinder';
 import {CylinderFields} from './CylinderFields';
 import {CylinderFold} from './CylinderFold';
+import type {GasUse} from './gas-setting';
 
 interface Props {
   cylinders: CarriedCylinder[];
-  /** The first is the back gas, and the rest are its stages. */
-  isBottomGas: boolean;
+  /** A bottom gas's first is the back gas, and the rest are its stages. More diluent is bailout. */
+  use: GasUse;
   asksFill: boolean;
   onChange(cylinders: CarriedCylinder[]): void;
 }
 
 /** All that hold one mix. A diver with a single cylinder sees only a link to the rest. */
-export const CylinderList = ({
-  cylinders,
-  isBottomGas,
-  asksFill,
-  onChange,
-}: Props) => {
+export const CylinderList = ({cylinders, use, asksFill, onChange}: Props) => {
   const {t} = useLocale();
+  const isBottomGas = use === 'bottom';
   const count = cylinders.length;
   const [wantsMore, setWantsMore] = useState(false);
-  const [openIndex, setOpenIndex] = useState(0);
+  // Cylinders have no ids, so all are mounted anew when their places change.
+  const [folds, setFolds] = useState({key: 0, openIndex: 0});
   const showsMore = wantsMore || count > 1 || cylinders[0].rig !== 'single';
   const change = (next: CarriedCylinder[]) => {
     setWantsMore(showsMore);
     onChange(next);
   };
+  const rearrange = (next: CarriedCylinder[], openIndex = -1) => {
+    setFolds({key: folds.key + 1, openIndex});
+    change(next);
+  };
+  const moveUp = (index: number) => {
+    const next = [...cylinders];
+    next.splice(index - 1, 2, cylinders[index], cylinders[index - 1]);
+    rearrange(next);
+  };
+  const firstMovable = use === 'deco' ? 0 : 1;
 
   const titleOf = (index: number) => {
     if (!isBottomGas) {
@@ -58,71 +65,54 @@ export const CylinderList = ({
       {count === 1 ? (
         fieldsOf(0)
       ) : (
-        // Cylinders have no ids, so all are mounted anew when one comes or goes.
-        <View key={count}>
+        <View key={folds.key}>
           {cylinders.map((cylinder, index) => (
             <CylinderFold
               key={index}
               title={titleOf(index)}
               cylinders={[cylinder]}
-              startsOpen={index === openIndex}>
+              startsOpen={index === folds.openIndex}>
               {fieldsOf(index)}
-              {(index > 0 || !isBottomGas) && (
+              {index > firstMovable && (
+                <LinkButton
+                  icon="up"
+                  label={t('cylinder.moveUp', {name: titleOf(index - 1)})}
+                  onPress={() => moveUp(index)}
+                />
+              )}
+              {index >= firstMovable && (
                 <LinkButton
                   icon="trash"
                   tone="danger"
                   label={t('cylinder.remove', {name: titleOf(index)})}
                   onPress={() =>
-                    change(cylinders.filter((_, i) => i !== index))
+                    rearrange(cylinders.filter((_, i) => i !== index))
                   }
                 />
               )}
             </CylinderFold>
           ))}
-          <Text kind="small" tone="muted">
-            {t(isBottomGas ? 'cylinder.stageOrder' : 'cylinder.order')}
-          </Text>
+          {use !== 'diluent' && (
+            <Text kind="small" tone="muted">
+              {t(isBottomGas ? 'cylinder.stageOrder' : 'cylinder.order')}
+            </Text>
+          )}
         </View>
       )}
-      {showsMore ? (
-        <AddCylinder
-          cylinders={cylinders}
-          isStage={isBottomGas}
-          onAdd={cylinder => {
-            setOpenIndex(count);
-            change([...cylinders, cylinder]);
-          }}
-        />
-      ) : (
-        <LinkButton
-          icon="cylinder"
-          label={t(isBottomGas ? 'cylinder.moreBottom' : 'cylinder.more')}
-          onPress={() => setWantsMore(true)}
-        />
-      )}
+      {use !== 'diluent' &&
+        (showsMore ? (
+          <AddCylinder
+            cylinders={cylinders}
+            isStage={isBottomGas}
+            onAdd={cylinder => rearrange([...cylinders, cylinder], count)}
+          />
+        ) : (
+          <LinkButton
+            icon="cylinder"
+            label={t(isBottomGas ? 'cylinder.moreBottom' : 'cylinder.more')}
+            onPress={() => setWantsMore(true)}
+          />
+        ))}
     </>
-  );
-};
-
-interface AddProps {
-  cylinders: CarriedCylinder[];
-  isStage: boolean;
-  onAdd(cylinder: CarriedCylinder): void;
-}
-
-const AddCylinder = ({cylinders, isStage, onAdd}: AddProps) => {
-  const {t, f} = useLocale();
-  const last = cylinders[cylinders.length - 1];
-  const isFirstStage = isStage && cylinders.length === 1;
-  return (
-    cylinders.length < LIMITS.cylindersOfMix && (
-      <LinkButton
-        icon="plus"
-        label={t(isStage ? 'cylinder.addStage' : 'cylinder.add')}
-        onPress={() =>
-          onAdd(isFirstStage ? filled(bottomStage(f.units)) : last)
-        }
-      />
-    )
   );
 };

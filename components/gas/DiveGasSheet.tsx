@@ -1,3 +1,4 @@
+import {isHypoxic} from '../../engine';
 import type {DiveOptions} from '../../models/dive-options';
 import type {CarriedGas} from '../../models/gas';
 import {hostOf, type Kit, withGas, withoutGas} from '../../models/kit';
@@ -40,6 +41,7 @@ export const DiveGasSheet = ({gas, kit, setting, onSave, onClose}: Props) => {
               hint: t('gas.replaces', {gas: gasName(locale, bottom)}),
             }
       }
+      asksTravel={isHypoxic(bottom, setting.water, 0)}
       hostOf={edited => hostOf(kit, edited)}
       onSave={(edited, role, limits) =>
         onSave(withGas(kit, edited, role), {

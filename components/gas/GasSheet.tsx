@@ -30,6 +30,8 @@ interface Props {
   setting: GasSetting;
   /** What it would be in with the other role, and what that means. Left out, the role is fixed. */
   otherRole?: {cylinders: CarriedCylinder[]; hint?: string};
+  /** Whether a bottom mix beside it is one that needs a travel gas. */
+  asksTravel: boolean;
   /** The gas that already holds a deco gas's mix, and would gain its cylinders. */
   hostOf(gas: CarriedGas): Host | undefined;
   /** `limit` is the ppO2 limit of that role, as it was entered. */
@@ -119,7 +121,7 @@ export const GasSheet = (props: Props) => {
         <CylinderList
           key={role}
           cylinders={gas.cylinders}
-          isBottomGas={!isDeco}
+          use={role}
           asksFill={!isProfile}
           onChange={cylinders => change({cylinders})}
         />
@@ -132,7 +134,7 @@ export const GasSheet = (props: Props) => {
           onChange={switchDepthM => change({switchDepthM})}
         />
       )}
-      {isDeco && !isLoop && (
+      {isDeco && !isLoop && (props.asksTravel || props.gas.isTravel) && (
         <Check
           label={t('gas.travel')}
           value={gas.isTravel}

@@ -81,7 +81,7 @@ export const LoopSheet = ({
           cylinders={diluent.cylinders}>
           <CylinderList
             cylinders={diluent.cylinders}
-            isBottomGas={false}
+            use="diluent"
             asksFill
             onChange={cylinders => changeDiluent({cylinders})}
           />

@@ -15,7 +15,7 @@ import {layout} from '../../stylesheets/layout';
 import {Figure, Figures, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
-import type {GasSetting} from './gas-setting';
+import type {GasSetting, GasUse} from './gas-setting';
 
 /** A millimetre: a depth that is exactly at its limit does not pass it. */
 const NOISE_M = 1e-3;
@@ -24,7 +24,7 @@ interface Props {
   mix: Mix;
   /** NaN while it cannot be read. For a diluent, the high setpoint. */
   limitBar: number;
-  use: 'bottom' | 'deco' | 'diluent';
+  use: GasUse;
   setting: GasSetting;
 }
 

@@ -1,4 +1,4 @@
-import {deepestDecoM, stopDepthsFrom, type Water} from '../../engine';
+import {deepestDecoM, modM, stopDepthsFrom, type Water} from '../../engine';
 import type {DiveOptions} from '../../models/dive-options';
 import type {CarriedGas} from '../../models/gas';
 import {RANGES} from '../../models/limits';
@@ -25,11 +25,23 @@ export const SwitchDepthPicker = ({gas, options, water, onChange}: Props) => {
   // One chosen in other units or for a leaner mix takes effect at the next stop up.
   const {switchDepthM} = gas;
   const chosenM = switchDepthM && depths.find(depthM => depthM <= switchDepthM);
+  const deepest = t('gas.deepestAllowed');
+  const isPastMod =
+    (chosenM || depths[0]) > modM(gas, options.ppO2Deco, water.surfaceBar);
   return (
     <Picker
       label={t('gas.switchDepth')}
+      hint={isPastMod ? t('gas.justPastMod') : undefined}
       options={[
-        {value: DEEPEST, label: t('gas.deepestAllowed')},
+        {
+          value: DEEPEST,
+          label: depths.length
+            ? t('common.labelled', {
+                label: deepest,
+                value: f.stopDepth(depths[0]),
+              })
+            : deepest,
+        },
         ...depths.map(depthM => ({
           value: String(depthM),
           label: f.stopDepth(depthM),

@@ -1,6 +1,8 @@
 import type {Water} from '../../engine';
 import type {DiveOptions} from '../../models/dive-options';
-import type {GasMix} from '../../models/gas';
+import type {GasMix, GasRole} from '../../models/gas';
+
+export type GasUse = GasRole | 'diluent';
 
 /** Where a gas is edited: on a dive, or in a profile for a dive at sea level. */
 export interface GasSetting {

@@ -71,15 +71,25 @@ export const kitChips = (
   if (isOnLoop(kit)) {
     return loopChips(locale, kit, isValid);
   }
-  return gasLabels(locale, kit, segments).map(({gas, label, tone}, index) => {
-    const sizes = cylinderSizes(locale, gas.cylinders);
-    const whole = label + locale.f.dot + sizes;
-    return {
-      opens: index || 'bottom',
-      ...(kit.gases.length > 1 ? {label, detail: sizes} : {label: whole}),
-      spoken: `${roleName(locale, index ? 'deco' : 'bottom', false)}, ${whole}`,
-      tone,
-      isFaulty: !isValid && !isValidGas(gas),
-    };
-  });
+  return gasLabels(locale, kit, segments).map(
+    ({gas, head, label, tone}, index) => {
+      const sizes = cylinderSizes(locale, gas.cylinders);
+      const whole = label + locale.f.dot + sizes;
+      const detail =
+        head === label
+          ? sizes
+          : sizes + locale.f.dot + locale.t('gas.travelGas');
+      return {
+        opens: index || 'bottom',
+        ...(kit.gases.length > 1 ? {label: head, detail} : {label: whole}),
+        spoken: `${roleName(
+          locale,
+          index ? 'deco' : 'bottom',
+          false,
+        )}, ${whole}`,
+        tone,
+        isFaulty: !isValid && !isValidGas(gas),
+      };
+    },
+  );
 };

@@ -59,7 +59,9 @@ const CylinderRow = ({use, all, isFirst}: RowProps) => {
         <Gauge share={shareLeft} tone={tone} marks={marks} />
         <View style={layout.pairs}>
           <Pair label={t('supply.uses')} value={uses} />
-          <Pair label={t('supply.available')} value={available} />
+          {available !== null && (
+            <Pair label={t('supply.available')} value={available} />
+          )}
         </View>
         {remarks !== '' && (
           <Text kind="caption" tone="muted">

@@ -4,6 +4,7 @@ import {type PlannedDive, planOf, type Surfaced} from '../../engine';
 import {useDivers} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
 import {useLocale} from '../generic/locale';
+import {Cautions} from './Cautions';
 import {LoopTable} from './LoopTable';
 import {Notes} from './Notes';
 import {PlanFacts} from './PlanFacts';
@@ -44,12 +45,12 @@ export const PlanDetails = ({
       <View ref={warningsRef} collapsable={false} style={layout.stack}>
         <Notes messages={dangersOf(locale, divers, tripDive)} />
         {plan && <PlanFacts tripDive={tripDive} member={member} plan={plan} />}
-        <Notes
-          messages={[
-            ...warningsOf(locale, divers, tripDive.results, 'caution'),
-            plan && whoseMessage(locale, divers, tripDive, member),
-          ]}
+        <Cautions
+          messages={warningsOf(locale, divers, tripDive.results, 'caution')}
         />
+        {plan && (
+          <Notes messages={[whoseMessage(locale, divers, tripDive, member)]} />
+        )}
       </View>
       {children}
       {plan && <PlanGas tripDive={tripDive} member={member} plan={plan} />}

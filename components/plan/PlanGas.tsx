@@ -1,8 +1,10 @@
 import {View} from 'react-native';
 import type {PlannedDive, Surfaced} from '../../engine';
+import {useDivers} from '../../state/library';
 import {useLocale} from '../generic/locale';
 import {bailoutPairs, loopPairs} from './fact-pairs';
 import {Gauges} from './Gauges';
+import {diverName} from './names';
 import {Pairs} from './Pairs';
 
 interface Props {
@@ -18,8 +20,13 @@ export const PlanGas = ({tripDive, member, plan}: Props) => {
   const kit = tripDive.dive.team[member];
   const {rebreather} = kit;
   const {cylinders: all, bailout} = plan;
+  const label = diverName(locale, useDivers(), kit.diverId);
+  const whose = (value: string) =>
+    tripDive.dive.team.length > 1
+      ? t('common.labelled', {label, value})
+      : value;
   if (!rebreather) {
-    return <Gauges title={t('table.gas')} cylinders={all} all={all} />;
+    return <Gauges title={whose(t('table.gas'))} cylinders={all} all={all} />;
   }
   const forBailout = all.filter(
     ({role}) =>
@@ -30,7 +37,7 @@ export const PlanGas = ({tripDive, member, plan}: Props) => {
       {bailout && (
         <View>
           <Gauges
-            title={t('onLoop.bailoutGas')}
+            title={whose(t('onLoop.bailoutGas'))}
             cylinders={forBailout}
             all={all}
           />
@@ -39,7 +46,7 @@ export const PlanGas = ({tripDive, member, plan}: Props) => {
       )}
       <View>
         <Gauges
-          title={t('onLoop.loopGas')}
+          title={whose(t('onLoop.loopGas'))}
           cylinders={all.filter(each => !forBailout.includes(each))}
           all={all}
         />

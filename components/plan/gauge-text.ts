@@ -68,13 +68,16 @@ const remarksOn = ({t, f}: Locale, use: CylinderUse): string[] => {
   }
   if (minimum) {
     const depth = f.depth(minimum.depthM);
+    // A diver on the loop stays on it, and hands over their bailout.
+    const whose =
+      use.role === 'bailout' || use.role === 'diluent' ? 'buddy' : 'two';
     remarks.push(
       holdsMinimum(use)
-        ? t('supply.minimumFor', {
+        ? t(`supply.minimumFor.${whose}`, {
             depth,
             left: f.pressureLeft(minimum.plannedBar),
           })
-        : t('supply.minimumOverFill', {depth}),
+        : t(`supply.minimumOverFill.${whose}`, {depth}),
     );
   }
   if (use.turnBar !== null && !allowsTurn(use)) {
@@ -116,7 +119,8 @@ export const gaugeText = (
     tone: use.hasDanger ? 'danger' : gasTone(gas),
     marks: marksOf(locale, use),
     uses: f.gasUsed(use.usedL),
-    available: f.gasLeft(use.availableL),
+    // Its ideal-gas figure would read as gas left in a cylinder that is done.
+    available: use.doneAtMin === null ? f.gasLeft(use.availableL) : null,
     remarks: remarksOn(locale, use).join('\n'),
   };
 };

@@ -7,50 +7,62 @@ import {wordWarning} from './warning-text';
 
 type Warned = Pick<PlanResult, 'diverId' | 'warnings'>;
 
-/** A team's warnings of one severity, each once, with the divers who have it. */
-export const groupWarnings = (
-  results: Warned[],
-  severity: Warning['severity'],
-) => {
-  const alike = new Map<string, {warning: Warning; ids: Set<string>}>();
-  for (const {warnings, diverId} of results) {
-    for (const warning of warnings.filter(each => each.severity === severity)) {
-      const gas = 'gas' in warning && {...warning.gas, id: ''};
-      const key = JSON.stringify({...warning, gas});
-      alike.set(key, {warning, ids: new Set(alike.get(key)?.ids).add(diverId)});
-    }
-  }
-  return [...alike.values()];
-};
+/** What harms soonest comes first. The rest keep the engine's order. */
+const WORST_FIRST: Warning['code'][] = [
+  'outOfRange',
+  'hypoxic',
+  'hypoxicAtSurface',
+  'ppO2High',
+  'gasShort',
+  'noBailout',
+  'bailoutUnbreathable',
+  'bailoutShort',
+  'cns',
+];
 
-/** One of those in words. In a team, it names whom it concerns. */
-export const wordGroup = (
-  locale: Locale,
-  divers: DiverProfile[],
-  results: Warned[],
-  {warning, ids}: ReturnType<typeof groupWarnings>[number],
-) => {
-  const message = wordWarning(locale, warning);
-  const label = [...ids]
-    .map(id => diverName(locale, divers, id))
-    .join(locale.f.dot);
-  return results.length > 1
-    ? {
-        ...message,
-        title: locale.t('common.labelled', {label, value: message.title}),
-      }
-    : message;
-};
+const rankOf = ({code}: Warning) =>
+  WORST_FIRST.indexOf(code) + 1 || WORST_FIRST.length + 1;
 
+type Worded = Required<Message> & {diverId: string};
+
+const groupedBy = (part: 'title' | 'text', all: Worded[]) =>
+  [...new Set(all.map(each => each[part]))].map(words =>
+    all.filter(each => each[part] === words),
+  );
+
+/** The warnings of one severity, the worst first. In a team, each is said once and names whom it concerns. */
 export const warningsOf = (
   locale: Locale,
   divers: DiverProfile[],
   results: Warned[],
   severity: Warning['severity'],
-) =>
-  groupWarnings(results, severity).map(group =>
-    wordGroup(locale, divers, results, group),
-  );
+): Required<Message>[] => {
+  const worded = results
+    .flatMap(({diverId, warnings}) =>
+      warnings.map(warning => ({diverId, warning})),
+    )
+    .filter(({warning}) => warning.severity === severity)
+    .sort((a, b) => rankOf(a.warning) - rankOf(b.warning))
+    .map(({diverId, warning}) => ({...wordWarning(locale, warning), diverId}));
+  const namesIn = (group: Worded[]) =>
+    [...new Set(group.map(each => each.diverId))]
+      .map(id => diverName(locale, divers, id))
+      .join(locale.f.dot);
+  const named = (group: Worded[], value: string) =>
+    locale.t('common.labelled', {label: namesIn(group), value});
+
+  return groupedBy('title', worded).map(group => ({
+    kind: severity,
+    title: results.length > 1 ? named(group, group[0].title) : group[0].title,
+    text: groupedBy('text', group)
+      .map(some =>
+        namesIn(some) === namesIn(group)
+          ? some[0].text
+          : named(some, some[0].text),
+      )
+      .join('\n'),
+  }));
+};
 
 const blockedMessage = (
   locale: Locale,

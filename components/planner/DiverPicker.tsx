@@ -1,4 +1,5 @@
 import {refilledKit, withDiverInPlace} from '../../models/refill';
+import {isOnTeam} from '../../models/team';
 import {useDivers, useGases} from '../../state/library';
 import {useShowDiver} from '../../state/open-dive';
 import {useLocale} from '../generic/locale';
@@ -16,26 +17,35 @@ interface Props {
 
 const PlacePicker = ({diverId, teamIds, onChange}: Props) => {
   const locale = useLocale();
+  const {t} = locale;
   const divers = useDivers();
-  const taken = teamIds.split(',');
+  const team = teamIds.split(',');
+  const others = divers.filter(({id}) => !team.includes(id));
+  const isSolo = team.length === 1;
+  const other = diverName(locale, divers, diverId);
   return (
-    <ChipPicker
-      label={locale.t('team.diver')}
-      options={divers
-        .filter(({id}) => id === diverId || !taken.includes(id))
-        .map(({id, name}) => ({value: id, label: name}))
-        .concat(
-          divers.some(({id}) => id === diverId)
-            ? []
-            : {value: diverId, label: diverName(locale, divers, diverId)},
-        )}
-      value={diverId}
-      onChange={onChange}
-    />
+    // With nobody to bring in, a team's chips already do all that this would.
+    (isSolo || others.length > 0) && (
+      <ChipPicker
+        label={t('team.diver')}
+        options={[
+          ...team.map(id => ({
+            value: id,
+            label: diverName(locale, divers, id),
+          })),
+          ...others.map(({id, name}) => ({
+            value: id,
+            label: isSolo ? name : t('team.instead', {name, other}),
+          })),
+        ]}
+        value={diverId}
+        onChange={onChange}
+      />
+    )
   );
 };
 
-/** Fills the shown diver's place from the profile of someone who is not yet on the team. */
+/** Shows someone on the team, or fills the shown diver's place from another's profile. */
 export const DiverPicker = () => {
   const {t} = useLocale();
   const editing = useEditing();
@@ -44,18 +54,20 @@ export const DiverPicker = () => {
   const showDiver = useShowDiver();
   const latest = useLatest(editing);
   const choose = (diverId: string) => {
+    showDiver(diverId);
     const diver = divers.find(({id}) => id === diverId);
-    if (!latest.current || !diver) {
+    if (!latest.current || !diver || isOnTeam(latest.current.dive, diverId)) {
       return;
     }
-    const {kit, member, edit} = latest.current;
+    const {dive, kit, member, edit} = latest.current;
     const leaving = divers.find(({id}) => id === kit.diverId);
     const hasOverrides = !leaving || refilledKit(kit, leaving, gases) !== kit;
     edit(
-      dive => withDiverInPlace(dive, member, diver, gases),
-      hasOverrides ? t('refill.used', {name: diver.name}) : undefined,
+      current => withDiverInPlace(current, member, diver, gases),
+      hasOverrides || dive.team.length > 1
+        ? t('refill.used', {name: diver.name})
+        : undefined,
     );
-    showDiver(diverId);
   };
   return (
     editing && (

@@ -5,6 +5,7 @@ import {usePlace, usePlannedDive} from '../../state/open-dive';
 import {layout} from '../../stylesheets/layout';
 import {type KitChip, kitChips} from '../gas/kit-chips';
 import {KitSheets} from '../gas/KitSheets';
+import {TravelOffer} from '../gas/TravelOffer';
 import {Chip} from '../generic/Chip';
 import {useLocale} from '../generic/locale';
 import {Overlay} from '../generic/Overlay';
@@ -52,6 +53,7 @@ export const GasChips = () => {
         tone="muted"
         onPress={() => setOpen('add')}
       />
+      {tripDive && <TravelOffer tripDive={tripDive} member={member} />}
       {open !== undefined && (
         <Overlay label={t('gas.gases')}>
           <KitSheets

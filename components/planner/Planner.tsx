@@ -1,5 +1,5 @@
 import {type PropsWithChildren, type ReactNode, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {isOnTeam} from '../../models/team';
 import {
   type Draft,
@@ -27,6 +27,9 @@ import {NameSheet} from './NameSheet';
 import {OpenerLine} from './OpenerLine';
 import {OptionsSheet} from './OptionsSheet';
 import {Results} from './Results';
+
+/** From here on, there is room to keep a team's chips in view with the numbers. */
+const PINS_TEAM_FROM_HEIGHT = 760;
 
 const SHEETS = {name: NameSheet, levels: LevelsSheet, options: OptionsSheet};
 
@@ -68,6 +71,8 @@ export const Planner = ({
   const showDiver = useShowDiver();
   const latest = useLatest(dive);
   const [sheet, setSheet] = useState<SheetName>();
+  const {height, fontScale} = useWindowDimensions();
+  const pinsTeam = height / fontScale >= PINS_TEAM_FROM_HEIGHT;
   const form = useRef<Form>(null);
   const inputs = useRef<View>(null);
   const warnings = useRef<View>(null);
@@ -116,10 +121,15 @@ export const Planner = ({
         header={
           <View style={styles.header}>
             {header}
-            <ShownDiver />
+            {!pinsTeam && <ShownDiver />}
           </View>
         }
-        pinned={<MainFields />}
+        pinned={
+          <>
+            {pinsTeam && <ShownDiver />}
+            <MainFields />
+          </>
+        }
         bodyStyle={styles.body}>
         <View ref={inputs} collapsable={false}>
           <GasChips />

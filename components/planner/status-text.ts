@@ -1,24 +1,8 @@
-import {type PlannedDive, planOf, type Warning} from '../../engine';
+import {type PlannedDive, planOf} from '../../engine';
 import type {DiverProfile} from '../../models/diver';
 import type {Locale} from '../generic/locale';
 import {limitFigure} from '../plan/plan-text';
-import {groupWarnings, wordGroup} from '../plan/team-warnings';
-
-/** What harms soonest comes first. The rest keep the engine's order. */
-const WORST_FIRST: Warning['code'][] = [
-  'outOfRange',
-  'hypoxic',
-  'hypoxicAtSurface',
-  'ppO2High',
-  'gasShort',
-  'noBailout',
-  'bailoutUnbreathable',
-  'bailoutShort',
-  'cns',
-];
-
-const rankOf = ({warning}: {warning: Warning}) =>
-  WORST_FIRST.indexOf(warning.code) + 1 || WORST_FIRST.length + 1;
+import {warningsOf} from '../plan/team-warnings';
 
 interface Verdict {
   kind: 'danger' | 'caution' | 'good';
@@ -43,15 +27,13 @@ const verdictText = (
   const {results} = tripDive;
   const isLoop = Boolean(planOf(tripDive, member)?.bailout);
   for (const kind of ['danger', 'caution'] as const) {
-    const [worst, ...more] = groupWarnings(results, kind).sort(
-      (a, b) => rankOf(a) - rankOf(b),
-    );
+    const [worst, ...more] = warningsOf(locale, divers, results, kind);
     if (worst) {
       const count = t(`plan.${kind}s`, {count: more.length + 1});
       if (isLoop && kind === 'caution') {
         return {kind, title: t('onLoop.bailoutHolds') + locale.f.dot + count};
       }
-      const {title} = wordGroup(locale, divers, results, worst);
+      const {title} = worst;
       return {
         kind,
         title: more.length ? `${title}\u00a0+${more.length}` : title,

@@ -12,7 +12,7 @@ import {
 } from '../plan/gas-names';
 import {gradientsName} from '../plan/names';
 
-const loopFacts = (locale: Locale, loop: Rebreather): LabelledText[] => {
+export const loopFacts = (locale: Locale, loop: Rebreather): LabelledText[] => {
   const {t, f} = locale;
   const none = t('refill.none');
   return [

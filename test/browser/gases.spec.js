@@ -125,3 +125,45 @@ test('a first rebreather has real bailout, and leaving it can be undone', async 
   await app.tap('Undo');
   await hasChip(app, 'Bailout: 3');
 });
+
+test('a cave team turns on matched thirds, after stages in the order chosen', async ({
+  app,
+}) => {
+  const caveFill = async (size, rig) => {
+    await editBottomGas(app);
+    await app.pick('Cylinder', size);
+    await app.tap('Twins, sidemount or stages');
+    await app.choose(rig);
+    await app.enter({'Start pressure': 3600});
+  };
+  const {library, addTrip, buddies} = startLibrary();
+  library.settings.units = 'imperial';
+  addTrip({name: 'Springs', startDate: '2027-06-12'}, [
+    {
+      ...dive('Cave', 30.48, 30),
+      buddies: buddies.slice(0, 1),
+      options: {turnRule: 'thirds', sharedSchedule: true},
+    },
+  ]);
+  await app.start(library);
+  await app.tap(/^Springs/);
+  await app.openRow('Cave');
+  await caveFill(/^LP104/, 'Twins');
+  await app.tap('Add a stage');
+  await app.tap('Add a stage');
+  await app.pick('Stage 2 Cylinder', /^AL40/);
+  await app.tap('Breathe before “Stage 1”');
+  await app.tap('Save');
+  await hasChip(app, 'Bottom gas, EAN32 · 2 × LP104 + AL40 + AL80');
+  await expect(app.text(/^Done at run time/)).toHaveText([
+    / 8\smin/,
+    / 22\smin/,
+  ]);
+  await app.choose('Buddy');
+  await caveFill(/^LP85/, 'Sidemount');
+  await app.tap('Save');
+  await app.sees(/^2,400\sturn$/);
+  await app.sees('Me · Buddy: Overfilled cylinder');
+  await app.choose('Me');
+  await app.sees(/^2,6\d\d\sturn$/);
+});

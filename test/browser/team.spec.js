@@ -69,6 +69,88 @@ test('one schedule waits for the most cautious, and apart a buddy’s stops are 
   await expect(app.row('Wall')).toContainText(/Buddy: Stops \d+\smin/);
 });
 
+test('the fields and the plan stay with the chosen diver as others come and go', async ({
+  app,
+}) => {
+  await app.openDive([{...dive('Wall', 45, 20), ...technical([21, 35], [50])}]);
+  const mine = await app.table();
+  await addBuddies(app, ['Buddy', 'Guide']);
+  await app.tap('Done');
+  await app.choose('Guide');
+  await app.tap('Same mixes as “Me”');
+  const guides = await app.table();
+  expect(guides).not.toEqual(mine);
+  for (const [actions, name, gfHigh, table] of [
+    [['Buddy: Sits out'], 'Guide', '85', guides],
+    [['Buddy: Joins', 'Buddy: Make lead'], 'Guide', '85', guides],
+    [['Guide: Sits out', 'Me: Make lead'], 'Me', '80', mine],
+  ]) {
+    for (const button of [/^Team/, ...actions, 'Done']) {
+      await app.tap(button);
+    }
+    await expect(app.field('GF high')).toHaveValue(gfHigh);
+    await app.sees(`${name}: Gas`);
+    expect(await app.table()).toEqual(table);
+  }
+
+  await app.pick('Diver', 'Buddy');
+  await app.sees('Team 2 apart');
+  await app.pick('Diver', 'Guide, instead of Buddy');
+  await expect(app.control('radio', 'Guide')).toBeChecked();
+  await app.tap('Undo');
+  await expect(app.control('radio', 'Buddy')).toBeVisible();
+});
+
+test('showing another diver hides no wrong field, and brings no plan back', async ({
+  app,
+}) => {
+  await app.openDive([dive('Wall', 30, 22)]);
+  await addBuddies(app, ['Buddy']);
+  await app.tap('Done');
+  await app.enter({'Bottom time': ''});
+  await app.choose('Buddy');
+  await expect(app.field('GF high')).toHaveValue('70');
+  await app.sees('Enter a number.');
+  await app.enter({'Bottom time': 22});
+  for (const [typed, message] of [
+    ['75', 'GF low must not exceed GF high.'],
+    ['3o', 'This is not a number.'],
+  ]) {
+    await app.enter({'GF low': typed});
+    await app.choose('Me');
+    await expect(app.field('GF low')).toHaveValue('40');
+    await app.sees('Buddy: Check input');
+    await expect(app.control('table', 'Stop table')).toHaveCount(0);
+    await expect(app.control('button', 'Save')).toBeDisabled();
+    await app.press(app.status);
+    await expect(app.field('GF low')).toHaveValue(typed);
+    await app.sees(message);
+  }
+});
+
+test('a team’s warning is said once, with the figures of each diver', async ({
+  app,
+}) => {
+  const {library, addTrip, asTeam} = startLibrary();
+  addTrip({name: 'Reef', startDate: '2027-06-12'}, [
+    {...dive('Liner', 70, 25), ...asTeam(technical([15, 55], [35, 25], [50]))},
+  ]);
+  await app.start(library);
+  await app.tap(/^Reef/);
+  await app.openRow('Liner');
+  await expect(app.status).toContainText(
+    'Me · Buddy · Guide: 15/55 is hypoxic',
+  );
+  await app.tap('Use 35/25 as travel gas');
+  await expect(app.status).toContainText(/stopsBuddy · Guide: 15\/55 is hyp/);
+  expect((await app.table())[0]).toBe('0 m Travel gas – 0 35/25');
+  await expect(app.text(/Too little to share: 15\/55/)).toHaveCount(1);
+  await app.sees(/^Me: A direct ascent.*Buddy: A direct ascent/s);
+  await app.sees('Me · Buddy · Guide: 15/55 is dense');
+  await app.tap(/^\d cautions/);
+  await expect(app.text(/over the recommended/)).toHaveCount(1);
+});
+
 test('a quick plan with no profile gains a buddy, after asking for the user’s own', async ({
   app,
 }) => {

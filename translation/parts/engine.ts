@@ -20,7 +20,7 @@ const en = {
     },
     overlap: {
       title: 'Still under water',
-      text: 'The dive before ends {{time}} after this one starts. Start later.',
+      text: 'A diver is still on the dive before for another {{time}}. Start later.',
     },
     overfill: {
       title: 'Overfilled cylinder: {{gas}}',
@@ -30,7 +30,9 @@ const en = {
       title: 'Too long for the turn rule',
       text: 'The bottom phase takes {{used}} of back gas, and the rule allows {{allowed}} for the way out and back.',
     },
-    setpointHigh: {title: 'Setpoint over the ppO₂ limit'},
+    setpointHigh: {
+      title: 'Setpoint over the ppO₂ limit',
+    },
     diluentRich: {
       title: 'Diluent richer than the setpoint',
       text: 'The diluent alone gives {{ppO2}}\u00a0bar at {{depth}}, so the loop cannot hold {{setpoint}}\u00a0bar there.',
@@ -39,18 +41,26 @@ const en = {
       title: 'No bailout gas',
       text: 'Add a cylinder that you can breathe on open circuit if the loop fails.',
     },
-    bailoutShort: {title: 'Not enough bailout: {{gas}}'},
-    bailoutUnderReserve: {title: '{{gas}} ends under the reserve on bailout'},
+    bailoutShort: {
+      title: 'Not enough bailout: {{gas}}',
+    },
+    bailoutUnderReserve: {
+      title: '{{gas}} ends under the reserve on bailout',
+    },
     bailoutUnbreathable: {
       title: 'No breathable bailout gas at {{depth}}',
       text: '{{gas}} gives a ppO₂ of {{ppO2}}\u00a0bar there. Add a bailout gas for that depth.',
     },
-    bailoutOutOfRange: {title: 'No bailout plan from {{depth}}'},
+    bailoutOutOfRange: {
+      title: 'No bailout plan from {{depth}}',
+    },
     bailoutStops: {
       title: 'Stops on bailout',
       text: 'The dive needs no stops on the loop, but a bailout from {{depth}} does.',
     },
-    bailoutCns: {title: 'High oxygen exposure on bailout'},
+    bailoutCns: {
+      title: 'High oxygen exposure on bailout',
+    },
     scrubber: {
       title: 'Longer than the scrubber lasts',
       text: 'The dive takes {{time}}, and one fill lasts {{limit}}.',
@@ -165,7 +175,7 @@ const fr: typeof en = {
     },
     overlap: {
       title: 'Encore sous l’eau',
-      text: 'La plongée précédente finit {{time}} après le début de celle-ci. Partez plus tard.',
+      text: 'Un plongeur est encore sur la plongée précédente pendant {{time}}. Partez plus tard.',
     },
     overfill: {
       title: 'Bloc surgonflé\u00a0: {{gas}}',
@@ -175,7 +185,9 @@ const fr: typeof en = {
       title: 'Trop long pour la règle de demi-tour',
       text: 'La phase au fond consomme {{used}} du bloc principal, et la règle autorise {{allowed}} pour l’aller et le retour.',
     },
-    setpointHigh: {title: 'Setpoint au-delà de la limite de PpO₂'},
+    setpointHigh: {
+      title: 'Setpoint au-delà de la limite de PpO₂',
+    },
     diluentRich: {
       title: 'Diluant plus riche que le setpoint',
       text: 'Le diluant seul donne {{ppO2}}\u00a0bar à {{depth}}\u00a0: la boucle ne peut pas y tenir {{setpoint}}\u00a0bar.',
@@ -184,7 +196,9 @@ const fr: typeof en = {
       title: 'Aucun gaz de bailout',
       text: 'Ajoutez un bloc respirable en circuit ouvert en cas de panne de la boucle.',
     },
-    bailoutShort: {title: 'Bailout insuffisant\u00a0: {{gas}}'},
+    bailoutShort: {
+      title: 'Bailout insuffisant\u00a0: {{gas}}',
+    },
     bailoutUnderReserve: {
       title: '{{gas}}\u00a0: finit sous la réserve en bailout',
     },
@@ -192,12 +206,16 @@ const fr: typeof en = {
       title: 'Aucun bailout respirable à {{depth}}',
       text: '{{gas}} y donne une PpO₂ de {{ppO2}}\u00a0bar. Ajoutez un gaz de bailout pour cette profondeur.',
     },
-    bailoutOutOfRange: {title: 'Aucun plan de bailout depuis {{depth}}'},
+    bailoutOutOfRange: {
+      title: 'Aucun plan de bailout depuis {{depth}}',
+    },
     bailoutStops: {
       title: 'Paliers en bailout',
       text: 'La plongée est sans palier sur la boucle, mais un bailout depuis {{depth}} en exige.',
     },
-    bailoutCns: {title: 'Forte exposition à l’oxygène en bailout'},
+    bailoutCns: {
+      title: 'Forte exposition à l’oxygène en bailout',
+    },
     scrubber: {
       title: 'Plus long que l’autonomie de la chaux',
       text: 'La plongée dure {{time}}, et une charge de chaux tient {{limit}}.',
@@ -315,7 +333,7 @@ const de: typeof en = {
     },
     overlap: {
       title: 'Noch unter Wasser',
-      text: 'Der vorige Tauchgang endet erst {{time}} nach dem Start dieses Tauchgangs. Starte später.',
+      text: 'Ein Taucher ist noch {{time}} lang im vorigen Tauchgang. Beginne später.',
     },
     overfill: {
       title: 'Überfüllte Flasche: {{gas}}',
@@ -325,7 +343,9 @@ const de: typeof en = {
       title: 'Zu lang für die Umkehrregel',
       text: 'Die Grundphase braucht {{used}} Rückengas; die Regel erlaubt {{allowed}} für Hin- und Rückweg.',
     },
-    setpointHigh: {title: 'Setpoint über dem ppO₂-Limit'},
+    setpointHigh: {
+      title: 'Setpoint über dem ppO₂-Limit',
+    },
     diluentRich: {
       title: 'Diluent reicher als der Setpoint',
       text: 'Das Diluent allein ergibt auf {{depth}} schon {{ppO2}}\u00a0bar. Der Kreislauf kann dort {{setpoint}}\u00a0bar nicht halten.',
@@ -334,18 +354,26 @@ const de: typeof en = {
       title: 'Kein Bailout-Gas',
       text: 'Füge eine Flasche hinzu, die du offen atmen kannst, wenn der Kreislauf ausfällt.',
     },
-    bailoutShort: {title: 'Zu wenig Bailout: {{gas}}'},
-    bailoutUnderReserve: {title: '{{gas}} endet im Bailout unter der Reserve'},
+    bailoutShort: {
+      title: 'Zu wenig Bailout: {{gas}}',
+    },
+    bailoutUnderReserve: {
+      title: '{{gas}} endet im Bailout unter der Reserve',
+    },
     bailoutUnbreathable: {
       title: 'Kein atembares Bailout-Gas auf {{depth}}',
       text: '{{gas}} ergibt dort einen ppO₂ von {{ppO2}}\u00a0bar. Füge ein Bailout-Gas für diese Tiefe hinzu.',
     },
-    bailoutOutOfRange: {title: 'Kein Bailout-Plan ab {{depth}}'},
+    bailoutOutOfRange: {
+      title: 'Kein Bailout-Plan ab {{depth}}',
+    },
     bailoutStops: {
       title: 'Stopps im Bailout',
       text: 'Im Kreislauf braucht der Tauchgang keine Stopps, ein Bailout ab {{depth}} aber schon.',
     },
-    bailoutCns: {title: 'Hohe Sauerstoffbelastung im Bailout'},
+    bailoutCns: {
+      title: 'Hohe Sauerstoffbelastung im Bailout',
+    },
     scrubber: {
       title: 'Länger als der Atemkalk hält',
       text: 'Der Tauchgang dauert {{time}}, eine Füllung hält {{limit}}.',
@@ -464,7 +492,7 @@ const es: typeof en = {
     },
     overlap: {
       title: 'Todavía bajo el agua',
-      text: 'La inmersión anterior termina {{time}} después de que empiece esta. Empieza más tarde.',
+      text: 'Un buceador sigue {{time}} más en la inmersión anterior. Empieza más tarde.',
     },
     overfill: {
       title: 'Botella sobrecargada: {{gas}}',
@@ -474,7 +502,9 @@ const es: typeof en = {
       title: 'Demasiado larga para la regla de retorno',
       text: 'La fase de fondo gasta {{used}} de la botella principal, y la regla permite {{allowed}} para la ida y la vuelta.',
     },
-    setpointHigh: {title: 'Setpoint por encima del límite de ppO₂'},
+    setpointHigh: {
+      title: 'Setpoint por encima del límite de ppO₂',
+    },
     diluentRich: {
       title: 'Diluyente más rico que el setpoint',
       text: 'El diluyente por sí solo da {{ppO2}}\u00a0bar a {{depth}}, así que el circuito no puede mantener {{setpoint}}\u00a0bar allí.',
@@ -483,7 +513,9 @@ const es: typeof en = {
       title: 'Sin gas de bailout',
       text: 'Añade una botella que puedas respirar en circuito abierto si falla el rebreather.',
     },
-    bailoutShort: {title: 'Bailout insuficiente: {{gas}}'},
+    bailoutShort: {
+      title: 'Bailout insuficiente: {{gas}}',
+    },
     bailoutUnderReserve: {
       title: '{{gas}} acaba por debajo de la reserva en bailout',
     },
@@ -491,12 +523,16 @@ const es: typeof en = {
       title: 'Sin bailout respirable a {{depth}}',
       text: '{{gas}} da allí una ppO₂ de {{ppO2}}\u00a0bar. Añade un gas de bailout para esa profundidad.',
     },
-    bailoutOutOfRange: {title: 'Sin plan de bailout desde {{depth}}'},
+    bailoutOutOfRange: {
+      title: 'Sin plan de bailout desde {{depth}}',
+    },
     bailoutStops: {
       title: 'Paradas en bailout',
       text: 'La inmersión no necesita paradas en circuito cerrado, pero un bailout desde {{depth}} sí.',
     },
-    bailoutCns: {title: 'Alta exposición al oxígeno en bailout'},
+    bailoutCns: {
+      title: 'Alta exposición al oxígeno en bailout',
+    },
     scrubber: {
       title: 'Más larga de lo que dura el absorbente',
       text: 'La inmersión dura {{time}}, y una carga dura {{limit}}.',
@@ -613,7 +649,7 @@ const it: typeof en = {
     },
     overlap: {
       title: 'Ancora sott’acqua',
-      text: 'L’immersione precedente finisce {{time}} dopo l’inizio di questa. Parti più tardi.',
+      text: 'Un subacqueo è ancora nell’immersione precedente per altri {{time}}. Inizia più tardi.',
     },
     overfill: {
       title: 'Bombola sovraccarica: {{gas}}',
@@ -623,7 +659,9 @@ const it: typeof en = {
       title: 'Troppo lunga per la regola di ritorno',
       text: 'La fase di fondo consuma {{used}} dalla bombola principale, e la regola consente {{allowed}} per andata e ritorno.',
     },
-    setpointHigh: {title: 'Setpoint oltre il limite di ppO₂'},
+    setpointHigh: {
+      title: 'Setpoint oltre il limite di ppO₂',
+    },
     diluentRich: {
       title: 'Diluente più ricco del setpoint',
       text: 'Il solo diluente dà {{ppO2}}\u00a0bar a {{depth}}, quindi lì il circuito non può mantenere {{setpoint}}\u00a0bar.',
@@ -632,18 +670,26 @@ const it: typeof en = {
       title: 'Nessun gas di bailout',
       text: 'Aggiungi una bombola da respirare in circuito aperto se il rebreather si guasta.',
     },
-    bailoutShort: {title: 'Bailout insufficiente: {{gas}}'},
-    bailoutUnderReserve: {title: '{{gas}} finisce sotto la riserva in bailout'},
+    bailoutShort: {
+      title: 'Bailout insufficiente: {{gas}}',
+    },
+    bailoutUnderReserve: {
+      title: '{{gas}} finisce sotto la riserva in bailout',
+    },
     bailoutUnbreathable: {
       title: 'Nessun bailout respirabile a {{depth}}',
       text: 'Lì {{gas}} dà una ppO₂ di {{ppO2}}\u00a0bar. Aggiungi un gas di bailout per quella profondità.',
     },
-    bailoutOutOfRange: {title: 'Nessun piano di bailout da {{depth}}'},
+    bailoutOutOfRange: {
+      title: 'Nessun piano di bailout da {{depth}}',
+    },
     bailoutStops: {
       title: 'Tappe in bailout',
       text: 'In circuito chiuso l’immersione non richiede tappe, ma un bailout da {{depth}} sì.',
     },
-    bailoutCns: {title: 'Alta esposizione all’ossigeno in bailout'},
+    bailoutCns: {
+      title: 'Alta esposizione all’ossigeno in bailout',
+    },
     scrubber: {
       title: 'Più lunga della durata della calce',
       text: 'L’immersione dura {{time}}, e una carica dura {{limit}}.',
@@ -760,7 +806,7 @@ const ja: WithoutSingulars<typeof en> = {
     },
     overlap: {
       title: 'まだ潜水中です',
-      text: '前のダイブは、このダイブの開始から{{time}}後に終わります。開始を遅らせてください。',
+      text: '前のダイブがあと{{time}}続くダイバーがいます。開始を遅らせてください。',
     },
     overfill: {
       title: 'タンクの過充填：{{gas}}',
@@ -770,7 +816,9 @@ const ja: WithoutSingulars<typeof en> = {
       title: '引き返しルールに対して長すぎます',
       text: 'ボトムでメインタンクのガスを{{used}}使いますが、ルールで往復に使えるのは{{allowed}}です。',
     },
-    setpointHigh: {title: 'セットポイントがppO2上限を超えています'},
+    setpointHigh: {
+      title: 'セットポイントがppO2上限を超えています',
+    },
     diluentRich: {
       title: 'ディルエントがセットポイントより高酸素です',
       text: '{{depth}}ではディルエントだけで{{ppO2}}\u00a0barになるため、{{setpoint}}\u00a0barを保てません。',
@@ -779,18 +827,26 @@ const ja: WithoutSingulars<typeof en> = {
       title: 'ベイルアウトガスがありません',
       text: 'ループが故障したときにオープンサーキットで呼吸できるタンクを追加してください。',
     },
-    bailoutShort: {title: 'ベイルアウト不足：{{gas}}'},
-    bailoutUnderReserve: {title: 'ベイルアウト時に{{gas}}が予備圧を下回ります'},
+    bailoutShort: {
+      title: 'ベイルアウト不足：{{gas}}',
+    },
+    bailoutUnderReserve: {
+      title: 'ベイルアウト時に{{gas}}が予備圧を下回ります',
+    },
     bailoutUnbreathable: {
       title: '{{depth}}で呼吸できるベイルアウトガスがありません',
       text: 'その深度で{{gas}}のppO2は{{ppO2}}\u00a0barです。この深度用のベイルアウトガスを追加してください。',
     },
-    bailoutOutOfRange: {title: '{{depth}}からのベイルアウトを計画できません'},
+    bailoutOutOfRange: {
+      title: '{{depth}}からのベイルアウトを計画できません',
+    },
     bailoutStops: {
       title: 'ベイルアウト時は減圧停止が必要です',
       text: 'ループでは停止不要ですが、{{depth}}からのベイルアウトには停止が必要です。',
     },
-    bailoutCns: {title: 'ベイルアウト時の酸素曝露が高くなります'},
+    bailoutCns: {
+      title: 'ベイルアウト時の酸素曝露が高くなります',
+    },
     scrubber: {
       title: 'スクラバーの使用時間を超えます',
       text: 'ダイブは{{time}}かかりますが、1回の充填で使えるのは{{limit}}です。',

@@ -46,6 +46,18 @@ const en = {
       term: 'Scrubber',
       text: 'What takes carbon dioxide out of a rebreather’s loop. One fill lasts a limited time.',
     },
+    travelGas: {
+      term: 'Travel gas',
+      text: 'Breathed from the surface down to where a hypoxic bottom gas, one with too little oxygen, becomes safe.',
+    },
+    backGas: {
+      term: 'Back gas',
+      text: 'The main supply of bottom gas: one cylinder, twins on the back, or a sidemount pair at the sides.',
+    },
+    loop: {
+      term: 'Loop',
+      text: 'A rebreather’s breathing circuit, which reuses your gas. On open circuit, each breath is lost.',
+    },
   },
   team: {
     title: 'Team',
@@ -83,6 +95,7 @@ const en = {
     full: 'A dive has at most {{most}} buddies.',
     needsProfile:
       'Everyone on a team has a profile. Yours starts from this plan.',
+    instead: '{{name}}, instead of {{other}}',
   },
   gas: {
     air: 'Air',
@@ -122,6 +135,8 @@ const en = {
     narcotic: 'The END is over {{limit}}.',
     dense: 'The density is over {{limit}}.',
     travelGas: 'Travel gas',
+    useForTravel: 'Use {{gas}} as travel gas',
+    justPastMod: 'A switch may be just deeper than the MOD, to fall on a stop',
   },
   cylinder: {
     sidemountPair: '{{size}} sidemount',
@@ -151,6 +166,7 @@ const en = {
     order: 'Breathed in this order, each down to its reserve.',
     stageOrder: 'Stages are breathed first, each down to its drop pressure.',
     check: 'Check the cylinder’s size and pressures',
+    moveUp: 'Breathe before “{{name}}”',
   },
   divers: {
     commonGradients: 'Common GF pairs',
@@ -280,6 +296,18 @@ const fr: typeof en = {
       term: 'Chaux',
       text: 'Ce qui retire le dioxyde de carbone de la boucle d’un recycleur. Une charge a une durée limitée.',
     },
+    travelGas: {
+      term: 'Gaz de transit',
+      text: 'Respiré depuis la surface jusqu’à la profondeur où un gaz de fond hypoxique, trop pauvre en oxygène, devient sûr.',
+    },
+    backGas: {
+      term: 'Bloc principal',
+      text: 'La réserve principale de gaz de fond\u00a0: un bloc, un bi sur le dos ou une paire en sidemount sur les côtés.',
+    },
+    loop: {
+      term: 'Boucle',
+      text: 'Le circuit respiratoire d’un recycleur, qui réutilise votre gaz. En circuit ouvert, chaque expiration est perdue.',
+    },
   },
   team: {
     title: 'Équipe',
@@ -317,6 +345,7 @@ const fr: typeof en = {
     full: 'Une plongée compte au plus {{most}} binômes.',
     needsProfile:
       'Chaque membre d’une équipe a un profil. Le vôtre part de ce plan.',
+    instead: '{{name}}, à la place de {{other}}',
   },
   gas: {
     air: 'Air',
@@ -357,6 +386,9 @@ const fr: typeof en = {
     narcotic: 'L’END dépasse {{limit}}.',
     dense: 'La densité dépasse {{limit}}.',
     travelGas: 'Gaz de transit',
+    useForTravel: 'Prendre {{gas}} comme gaz de transit',
+    justPastMod:
+      'Un changement peut se faire juste sous la MOD, pour tomber sur un palier',
   },
   cylinder: {
     sidemountPair: '{{size}} sidemount',
@@ -387,6 +419,7 @@ const fr: typeof en = {
     stageOrder:
       'Les blocs relais sont respirés en premier, chacun jusqu’à sa pression de dépose.',
     check: 'Vérifiez la taille et les pressions du bloc',
+    moveUp: 'Respirer avant «\u00a0{{name}}\u00a0»',
   },
   divers: {
     commonGradients: 'GF courants',
@@ -519,6 +552,18 @@ const de: typeof en = {
       term: 'Atemkalk',
       text: 'Bindet das Kohlendioxid im Kreislaufgerät. Eine Füllung hält nur begrenzt.',
     },
+    travelGas: {
+      term: 'Reisegas',
+      text: 'Wird von der Oberfläche bis dorthin geatmet, wo ein hypoxisches, also zu sauerstoffarmes Grundgas sicher wird.',
+    },
+    backGas: {
+      term: 'Rückengas',
+      text: 'Der Hauptvorrat an Grundgas: eine Flasche, ein Doppelgerät oder ein seitlich getragenes Sidemount-Paar.',
+    },
+    loop: {
+      term: 'Loop',
+      text: 'Der Atemkreislauf eines Kreislaufgeräts, der dein Gas wiederverwendet. Im offenen System geht jeder Atemzug verloren.',
+    },
   },
   team: {
     title: 'Team',
@@ -556,6 +601,7 @@ const de: typeof en = {
     full: 'Ein Tauchgang hat höchstens {{most}} Buddys.',
     needsProfile:
       'Jeder im Team hat ein Profil. Deines entsteht aus diesem Plan.',
+    instead: '{{name}} statt {{other}}',
   },
   gas: {
     air: 'Luft',
@@ -596,6 +642,9 @@ const de: typeof en = {
     narcotic: 'Die END liegt über {{limit}}.',
     dense: 'Die Dichte liegt über {{limit}}.',
     travelGas: 'Reisegas',
+    useForTravel: '{{gas}} als Reisegas nutzen',
+    justPastMod:
+      'Ein Wechsel darf knapp tiefer als die MOD liegen, um auf einen Stopp zu fallen',
   },
   cylinder: {
     sidemountPair: '{{size}} Sidemount',
@@ -614,7 +663,7 @@ const de: typeof en = {
     single: 'Mono',
     twin: 'Doppel',
     sidemount: 'Sidemount',
-    back: 'Hauptflasche',
+    back: 'Rückengas',
     stage: 'Stage {{number}}',
     numbered: 'Flasche {{number}}',
     remove: '„{{name}}“ entfernen',
@@ -626,6 +675,7 @@ const de: typeof en = {
       'Sie werden in dieser Reihenfolge geatmet, jede bis zu ihrer Reserve.',
     stageOrder: 'Stages werden zuerst geatmet, jede bis zu ihrem Ablegedruck.',
     check: 'Prüfe Größe und Drücke der Flasche',
+    moveUp: 'Vor „{{name}}“ atmen',
   },
   divers: {
     commonGradients: 'Gängige GF-Paare',
@@ -666,7 +716,7 @@ const de: typeof en = {
   },
   loop: {
     title: 'Kreislaufgerät',
-    chip: 'Kreislauf {{mix}}',
+    chip: 'Loop {{mix}}',
     fromTo: '{{from}} → {{to}}',
     diluent: 'Diluent',
     bailout: 'Bailout',
@@ -679,7 +729,7 @@ const de: typeof en = {
     hasDecoSetpoint: 'Anderer Setpoint für die Deko',
     diluentCylinder: 'Diluent-Flasche',
     oxygenCylinder: 'Sauerstoffflasche',
-    gasUse: 'Verbrauch im Kreislauf',
+    gasUse: 'Verbrauch im Loop',
     diluentIsBailout: 'Das Diluent ist auch Bailout',
     sacBailout: 'AMV im Bailout',
     sacBailoutHint:
@@ -758,6 +808,18 @@ const es: typeof en = {
       term: 'Absorbente',
       text: 'Lo que retira el dióxido de carbono del circuito de un rebreather. Una carga dura un tiempo limitado.',
     },
+    travelGas: {
+      term: 'Gas de viaje',
+      text: 'Se respira desde la superficie hasta donde un gas de fondo hipóxico, con muy poco oxígeno, pasa a ser seguro.',
+    },
+    backGas: {
+      term: 'Botella principal',
+      text: 'El suministro principal de gas de fondo: una botella, un bibotella a la espalda o un par en sidemount a los lados.',
+    },
+    loop: {
+      term: 'Circuito',
+      text: 'El circuito respiratorio de un rebreather, que reutiliza tu gas. En circuito abierto se pierde cada respiración.',
+    },
   },
   team: {
     title: 'Equipo',
@@ -795,6 +857,7 @@ const es: typeof en = {
     full: 'Una inmersión tiene como máximo {{most}} compañeros.',
     needsProfile:
       'Todos los miembros de un equipo tienen un perfil. El tuyo parte de este plan.',
+    instead: '{{name}}, en lugar de {{other}}',
   },
   gas: {
     air: 'Aire',
@@ -835,6 +898,9 @@ const es: typeof en = {
     narcotic: 'La END supera {{limit}}.',
     dense: 'La densidad supera {{limit}}.',
     travelGas: 'Gas de viaje',
+    useForTravel: 'Usar {{gas}} como gas de viaje',
+    justPastMod:
+      'El cambio puede ser algo más hondo que la MOD, para caer en una parada',
   },
   cylinder: {
     sidemountPair: '{{size}} sidemount',
@@ -865,6 +931,7 @@ const es: typeof en = {
     stageOrder:
       'Las botellas de etapa se respiran primero, cada una hasta su presión de abandono.',
     check: 'Revisa el tamaño y las presiones de la botella',
+    moveUp: 'Respirar antes de «{{name}}»',
   },
   divers: {
     commonGradients: 'Pares de GF habituales',
@@ -998,6 +1065,18 @@ const it: typeof en = {
       term: 'Calce sodata',
       text: 'Ciò che toglie l’anidride carbonica dal circuito di un rebreather. Una carica dura un tempo limitato.',
     },
+    travelGas: {
+      term: 'Gas di viaggio',
+      text: 'Si respira dalla superficie fino a dove una miscela di fondo ipossica, troppo povera di ossigeno, diventa sicura.',
+    },
+    backGas: {
+      term: 'Bombola principale',
+      text: 'La scorta principale di miscela di fondo: una bombola, un bibo sulla schiena o una coppia in sidemount ai fianchi.',
+    },
+    loop: {
+      term: 'Loop',
+      text: 'Il circuito respiratorio di un rebreather, che riusa il tuo gas. In circuito aperto ogni respiro va perso.',
+    },
   },
   team: {
     title: 'Team',
@@ -1035,6 +1114,7 @@ const it: typeof en = {
     full: 'Un’immersione ha al massimo {{most}} compagni.',
     needsProfile:
       'Ogni membro di un team ha un profilo. Il tuo parte da questo piano.',
+    instead: '{{name}}, al posto di {{other}}',
   },
   gas: {
     air: 'Aria',
@@ -1076,6 +1156,9 @@ const it: typeof en = {
     narcotic: 'L’END supera {{limit}}.',
     dense: 'La densità supera {{limit}}.',
     travelGas: 'Gas di viaggio',
+    useForTravel: 'Usa {{gas}} come gas di viaggio',
+    justPastMod:
+      'Il cambio può essere poco più profondo della MOD, per cadere su una tappa',
   },
   cylinder: {
     sidemountPair: '{{size}} sidemount',
@@ -1106,6 +1189,7 @@ const it: typeof en = {
     stageOrder:
       'Le stage si respirano per prime, ciascuna fino alla pressione di rilascio.',
     check: 'Controlla misura e pressioni della bombola',
+    moveUp: 'Respira prima di «{{name}}»',
   },
   divers: {
     commonGradients: 'Coppie di GF comuni',
@@ -1146,7 +1230,7 @@ const it: typeof en = {
   },
   loop: {
     title: 'Rebreather',
-    chip: 'Circuito {{mix}}',
+    chip: 'Loop {{mix}}',
     fromTo: '{{from}} → {{to}}',
     diluent: 'Diluente',
     bailout: 'Bailout',
@@ -1159,7 +1243,7 @@ const it: typeof en = {
     hasDecoSetpoint: 'Altro setpoint per la deco',
     diluentCylinder: 'Bombola del diluente',
     oxygenCylinder: 'Bombola dell’ossigeno',
-    gasUse: 'Consumo nel circuito',
+    gasUse: 'Consumo nel loop',
     diluentIsBailout: 'Il diluente fa anche da bailout',
     sacBailout: 'SAC in bailout',
     sacBailoutHint:
@@ -1238,6 +1322,18 @@ const ja: WithoutSingulars<typeof en> = {
       term: 'スクラバー',
       text: 'ループ内の二酸化炭素を取り除く吸収剤です。1回の充填で使える時間には限りがあります。',
     },
+    travelGas: {
+      term: 'トラベルガス',
+      text: '酸素の少ないボトムガスを安全に吸える深度まで、水面から使うガスです。',
+    },
+    backGas: {
+      term: 'バックガス',
+      text: 'ボトムガスのメインタンクです。シングル、背中のダブル、両脇のサイドマウントがあります。',
+    },
+    loop: {
+      term: 'ループ',
+      text: 'ガスを再利用するリブリーザーの呼吸回路です。オープンサーキットでは吐いた息は排出されます。',
+    },
   },
   team: {
     title: 'チーム',
@@ -1275,6 +1371,7 @@ const ja: WithoutSingulars<typeof en> = {
     full: 'バディは1ダイブにつき{{most}}人までです。',
     needsProfile:
       'チームでは全員にプロフィールが必要です。自分のプロフィールをこのプランから作成します。',
+    instead: '{{name}}（{{other}}と交代）',
   },
   gas: {
     air: '空気',
@@ -1314,6 +1411,9 @@ const ja: WithoutSingulars<typeof en> = {
     narcotic: 'ENDが{{limit}}を超えています。',
     dense: 'ガス密度が{{limit}}を超えています。',
     travelGas: 'トラベルガス',
+    useForTravel: '{{gas}}をトラベルガスにする',
+    justPastMod:
+      '停止深度に合わせるため、MODよりわずかに深く切り替えることがあります',
   },
   cylinder: {
     sidemountPair: '{{size}} サイドマウント',
@@ -1332,7 +1432,7 @@ const ja: WithoutSingulars<typeof en> = {
     single: 'シングル',
     twin: 'ダブル',
     sidemount: 'サイドマウント',
-    back: 'メインタンク',
+    back: 'バックガス',
     stage: 'ステージ{{number}}',
     numbered: 'タンク{{number}}',
     remove: '「{{name}}」を外す',
@@ -1343,6 +1443,7 @@ const ja: WithoutSingulars<typeof en> = {
     order: 'この順番で、それぞれ予備ガスの圧力まで使います。',
     stageOrder: 'ステージを先に、それぞれドロップ圧力まで使います。',
     check: 'タンクのサイズと圧力を確認してください',
+    moveUp: '「{{name}}」より先に使う',
   },
   divers: {
     commonGradients: 'よく使われるGF',

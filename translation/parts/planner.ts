@@ -14,6 +14,14 @@ const en = {
       term: 'Level',
       text: 'A depth at which you stay for a time. A plain dive has one.',
     },
+    turnRule: {
+      term: 'Turn rule',
+      text: 'The share of the back gas that you may use on the way in. In a team, nobody uses more than the smallest such amount.',
+    },
+    oxygenBreak: {
+      term: 'O₂ break',
+      text: 'A few minutes on a leaner gas during a long stop on oxygen.',
+    },
   },
   dive: {
     count_one: '{{count, number}} dive',
@@ -151,11 +159,17 @@ const en = {
     overFill: 'over the fill',
     noneToSpend: 'no gas to spend',
     doneAt: 'Done at run time {{time}}: change to the next cylinder.',
-    minimumFor:
-      'Minimum gas is for two divers on a direct ascent from {{depth}}, where the plan leaves {{left}}.',
-    minimumOverFill:
-      'Two divers on a direct ascent from {{depth}} need more than the whole fill as minimum gas.',
     noTurn: 'The turn rule leaves no gas to spend before turning.',
+    minimumFor: {
+      two: 'Minimum gas is for two divers on a direct ascent from {{depth}}, where the plan leaves {{left}}.',
+      buddy:
+        'Minimum gas is what a buddy on open circuit would need from it for a direct ascent from {{depth}}, where it holds {{left}}.',
+    },
+    minimumOverFill: {
+      two: 'Two divers on a direct ascent from {{depth}} need more than the whole fill as minimum gas.',
+      buddy:
+        'A buddy on open circuit would need more than its whole fill for a direct ascent from {{depth}}.',
+    },
   },
   quickPlan: {
     title: 'Quick plan',
@@ -255,6 +269,14 @@ const fr: typeof en = {
     level: {
       term: 'Niveau',
       text: 'Une profondeur à laquelle vous restez un certain temps. Une plongée simple n’en a qu’un.',
+    },
+    turnRule: {
+      term: 'Règle de demi-tour',
+      text: 'La part du bloc principal que vous pouvez consommer à l’aller. En équipe, personne ne dépasse la plus petite de ces quantités.',
+    },
+    oxygenBreak: {
+      term: 'Pause d’oxygène',
+      text: 'Quelques minutes sur un gaz plus pauvre pendant un long palier à l’oxygène.',
     },
   },
   dive: {
@@ -396,11 +418,17 @@ const fr: typeof en = {
     overFill: 'dépasse le gonflage',
     noneToSpend: 'aucune marge',
     doneAt: 'Terminé à {{time}} de runtime\u00a0: passez au bloc suivant.',
-    minimumFor:
-      'Le gaz minimum vaut pour deux plongeurs en remontée directe depuis {{depth}}, où le plan laisse {{left}}.',
-    minimumOverFill:
-      'Pour deux plongeurs en remontée directe depuis {{depth}}, le gaz minimum dépasse tout le gonflage.',
     noTurn: 'La règle de demi-tour ne laisse aucun gaz pour l’aller.',
+    minimumFor: {
+      two: 'Le gaz minimum vaut pour deux plongeurs en remontée directe depuis {{depth}}, où le plan laisse {{left}}.',
+      buddy:
+        'Le gaz minimum est ce qu’un binôme en circuit ouvert y prendrait pour une remontée directe depuis {{depth}}, où il contient {{left}}.',
+    },
+    minimumOverFill: {
+      two: 'Pour deux plongeurs en remontée directe depuis {{depth}}, le gaz minimum dépasse tout le gonflage.',
+      buddy:
+        'Un binôme en circuit ouvert aurait besoin de plus que tout son contenu pour une remontée directe depuis {{depth}}.',
+    },
   },
   quickPlan: {
     title: 'Plan rapide',
@@ -502,6 +530,14 @@ const de: typeof en = {
       term: 'Level',
       text: 'Eine Tiefe, auf der du eine Zeit lang bleibst. Ein einfacher Tauchgang hat eines.',
     },
+    turnRule: {
+      term: 'Umkehrregel',
+      text: 'Der Anteil des Rückengases, den du auf dem Hinweg verbrauchen darfst. Im Team gilt für alle die kleinste dieser Mengen.',
+    },
+    oxygenBreak: {
+      term: 'O₂-Pause',
+      text: 'Einige Minuten mit einem ärmeren Gas während eines langen Stopps mit Sauerstoff.',
+    },
   },
   dive: {
     count_one: '{{count, number}} Tauchgang',
@@ -556,9 +592,9 @@ const de: typeof en = {
     },
     stops: 'Stopps',
     stopStep: 'Stopps alle',
-    ppO2: 'ppO₂-Grenzen',
+    ppO2: 'ppO₂-Limits',
     whose:
-      'GF, AMV und END-Grenze gelten für {{name}}, der Rest für das ganze Team.',
+      'GF, AMV und END-Limit gelten für {{name}}, der Rest für das ganze Team.',
     emergency:
       'Ein Notaufstieg beginnt nach der Problemzeit in der Tiefe. Bis zum ersten Stopp rechnet das Mindestgas mit dem AMV am Grund mal Stressfaktor.',
   },
@@ -640,11 +676,17 @@ const de: typeof en = {
     overFill: 'über der Füllung',
     noneToSpend: 'kein Spielraum',
     doneAt: 'Aufgebraucht bei Laufzeit {{time}}: Wechsle zur nächsten Flasche.',
-    minimumFor:
-      'Das Mindestgas gilt für zwei Taucher beim direkten Aufstieg aus {{depth}}; der Plan lässt dort {{left}}.',
-    minimumOverFill:
-      'Zwei Taucher brauchen beim direkten Aufstieg aus {{depth}} mehr Mindestgas als die ganze Füllung.',
     noTurn: 'Die Umkehrregel lässt kein Gas für den Hinweg.',
+    minimumFor: {
+      two: 'Das Mindestgas gilt für zwei Taucher beim direkten Aufstieg aus {{depth}}; der Plan lässt dort {{left}}.',
+      buddy:
+        'Das Mindestgas bräuchte ein Buddy mit offenem System daraus beim direkten Aufstieg aus {{depth}}; die Flasche hat dort {{left}}.',
+    },
+    minimumOverFill: {
+      two: 'Zwei Taucher brauchen beim direkten Aufstieg aus {{depth}} mehr Mindestgas als die ganze Füllung.',
+      buddy:
+        'Ein Buddy mit offenem System bräuchte beim direkten Aufstieg aus {{depth}} mehr als die ganze Füllung.',
+    },
   },
   quickPlan: {
     title: 'Schnellplan',
@@ -683,7 +725,7 @@ const de: typeof en = {
     removed: 'Level {{number}} entfernt',
     tooMany: 'Ein Tauchgang hat höchstens {{most}} Level.',
     about:
-      'Die Zeit eines Levels enthält den Weg dorthin; Stopps kommen hinzu. In Ruhe gelten die ppO₂-Grenze und das AMV für die Deko.',
+      'Die Zeit eines Levels enthält den Weg dorthin; Stopps kommen hinzu. In Ruhe gelten das ppO₂-Limit und das AMV für die Deko.',
   },
   explained: {
     ceilingWithoutStops:
@@ -747,6 +789,14 @@ const es: typeof en = {
     level: {
       term: 'Nivel',
       text: 'Una profundidad a la que permaneces un tiempo. Una inmersión sencilla tiene uno.',
+    },
+    turnRule: {
+      term: 'Regla de retorno',
+      text: 'La parte de la botella principal que puedes gastar a la ida. En equipo, nadie gasta más que la menor de esas cantidades.',
+    },
+    oxygenBreak: {
+      term: 'Pausa del oxígeno',
+      text: 'Unos minutos con un gas más pobre durante una parada larga con oxígeno.',
     },
   },
   dive: {
@@ -887,11 +937,17 @@ const es: typeof en = {
     overFill: 'supera la carga',
     noneToSpend: 'sin margen',
     doneAt: 'Se termina a los {{time}}: pasa a la siguiente botella.',
-    minimumFor:
-      'El gas mínimo es para dos buceadores en ascenso directo desde {{depth}}, donde el plan deja {{left}}.',
-    minimumOverFill:
-      'Para dos buceadores en ascenso directo desde {{depth}}, el gas mínimo supera toda la carga.',
     noTurn: 'La regla de retorno no deja gas para la ida.',
+    minimumFor: {
+      two: 'El gas mínimo es para dos buceadores en ascenso directo desde {{depth}}, donde el plan deja {{left}}.',
+      buddy:
+        'El gas mínimo es lo que un compañero en circuito abierto necesitaría de ella en un ascenso directo desde {{depth}}, donde tiene {{left}}.',
+    },
+    minimumOverFill: {
+      two: 'Para dos buceadores en ascenso directo desde {{depth}}, el gas mínimo supera toda la carga.',
+      buddy:
+        'Un compañero en circuito abierto necesitaría más que toda su carga en un ascenso directo desde {{depth}}.',
+    },
   },
   quickPlan: {
     title: 'Plan rápido',
@@ -993,6 +1049,14 @@ const it: typeof en = {
     level: {
       term: 'Livello',
       text: 'Una profondità a cui resti per un certo tempo. Un’immersione semplice ne ha uno.',
+    },
+    turnRule: {
+      term: 'Regola di rientro',
+      text: 'La parte della bombola principale che puoi usare all’andata. In squadra nessuno supera la più piccola di queste quantità.',
+    },
+    oxygenBreak: {
+      term: 'Pausa dall’ossigeno',
+      text: 'Qualche minuto con un gas più povero durante una lunga tappa in ossigeno.',
     },
   },
   dive: {
@@ -1134,11 +1198,17 @@ const it: typeof en = {
     overFill: 'oltre la carica',
     noneToSpend: 'nessun margine',
     doneAt: 'Finita al runtime {{time}}: passa alla bombola successiva.',
-    minimumFor:
-      'Il gas minimo vale per due subacquei in risalita diretta da {{depth}}, dove il piano lascia {{left}}.',
-    minimumOverFill:
-      'Per due subacquei in risalita diretta da {{depth}}, il gas minimo supera l’intera carica.',
     noTurn: 'La regola di rientro non lascia gas per l’andata.',
+    minimumFor: {
+      two: 'Il gas minimo vale per due subacquei in risalita diretta da {{depth}}, dove il piano lascia {{left}}.',
+      buddy:
+        'Il gas minimo è quanto ne servirebbe a un compagno in circuito aperto per una risalita diretta da {{depth}}, dove ha {{left}}.',
+    },
+    minimumOverFill: {
+      two: 'Per due subacquei in risalita diretta da {{depth}}, il gas minimo supera l’intera carica.',
+      buddy:
+        'A un compagno in circuito aperto servirebbe più dell’intera carica per una risalita diretta da {{depth}}.',
+    },
   },
   quickPlan: {
     title: 'Piano rapido',
@@ -1240,6 +1310,14 @@ const ja: WithoutSingulars<typeof en> = {
     level: {
       term: 'レベル',
       text: '一定時間とどまる深度です。単純なダイブではひとつです。',
+    },
+    turnRule: {
+      term: '折り返しルール',
+      text: '往路で使ってよいバックガスの割合です。チームでは、全員が最も少ない人の量に合わせます。',
+    },
+    oxygenBreak: {
+      term: '酸素ブレイク',
+      text: '酸素での長い停止の途中に、酸素の少ないガスを数分間吸うことです。',
     },
   },
   dive: {
@@ -1375,11 +1453,17 @@ const ja: WithoutSingulars<typeof en> = {
     overFill: '充填量を超過',
     noneToSpend: '余裕なし',
     doneAt: 'ランタイム{{time}}で使い終わります。次のタンクに替えてください。',
-    minimumFor:
-      'ミニマムガスは{{depth}}から2人で直接浮上するための量です。計画ではその時点の残圧は{{left}}です。',
-    minimumOverFill:
-      '{{depth}}から2人で直接浮上するためのミニマムガスが、充填量全体を超えています。',
     noTurn: '折り返しルールでは、折り返すまでに使えるガスがありません。',
+    minimumFor: {
+      two: 'ミニマムガスは{{depth}}から2人で直接浮上するための量です。計画ではその時点の残圧は{{left}}です。',
+      buddy:
+        'ミニマムガスは、オープンサーキットのバディが{{depth}}から直接浮上するのに必要な量です。その時点の残圧は{{left}}です。',
+    },
+    minimumOverFill: {
+      two: '{{depth}}から2人で直接浮上するためのミニマムガスが、充填量全体を超えています。',
+      buddy:
+        'オープンサーキットのバディが{{depth}}から直接浮上するには、充填量を超えるガスが必要です。',
+    },
   },
   quickPlan: {
     title: 'クイックプラン',

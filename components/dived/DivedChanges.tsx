@@ -1,15 +1,7 @@
-import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
-import type {Trip} from '../../models/trip';
-import {
-  divedChanges,
-  restsOnDived,
-  type TripChanges,
-} from '../../state/dived-changes';
+import type {TripChanges} from '../../state/dived-changes';
 import {useDivers} from '../../state/library';
-import {useTripsAndDives} from '../../state/open-trip';
-import {useWork} from '../../state/work';
 import {layout} from '../../stylesheets/layout';
 import {KeepHeight} from '../generic/KeepHeight';
 import {useLocale} from '../generic/locale';
@@ -59,57 +51,48 @@ const Changes = ({changes}: {changes: TripChanges}) => {
   const time = (clockMin: number) =>
     `${f.weekday(clockMin)} ${f.clock(clockMin)}`;
   return (
-    <Note kind="info" title={t('dived.changed.title')}>
-      <View style={layout.tightStack}>
-        {flying && (
-          <WasAndNow
-            label={t('dived.changed.flying')}
-            was={time(flying.wasMin)}
-            now={time(flying.nowMin)}
-          />
-        )}
-        {shown.map(({id, name, figures, dangers}) => (
-          <View key={id}>
-            <View style={layout.pairs}>
-              <Text kind="small" bold>
-                {name}
-              </Text>
-              {figures.map(figure => (
-                <WasAndNow key={figure.label} {...figure} />
+    <View style={layout.padded}>
+      <Note kind="info" title={t('dived.changed.title')}>
+        <View style={layout.tightStack}>
+          {flying && (
+            <WasAndNow
+              label={t('dived.changed.flying')}
+              was={time(flying.wasMin)}
+              now={time(flying.nowMin)}
+            />
+          )}
+          {shown.map(({id, name, figures, dangers}) => (
+            <View key={id}>
+              <View style={layout.pairs}>
+                <Text kind="small" bold>
+                  {name}
+                </Text>
+                {figures.map(figure => (
+                  <WasAndNow key={figure.label} {...figure} />
+                ))}
+              </View>
+              {dangers.map((title, index) => (
+                <Flag key={index} kind="danger" title={title} />
               ))}
             </View>
-            {dangers.map((title, index) => (
-              <Flag key={index} kind="danger" title={title} />
-            ))}
-          </View>
-        ))}
-        {shown.length < dives.length && (
-          <Text kind="small" tone="muted">
-            {t('dived.changed.more', {count: dives.length - shown.length})}
-          </Text>
-        )}
-      </View>
-    </Note>
+          ))}
+          {shown.length < dives.length && (
+            <Text kind="small" tone="muted">
+              {t('dived.changed.more', {count: dives.length - shown.length})}
+            </Text>
+          )}
+        </View>
+      </Note>
+    </View>
   );
 };
 
 /** What the dives as dived have changed for those still to come, and for flying. */
-export const DivedChanges = ({trip}: {trip: Trip}) => {
-  const library = useTripsAndDives();
-  const work = useMemo(
-    () =>
-      restsOnDived(trip, library) ? () => divedChanges(trip, library) : null,
-    [trip, library],
-  );
-  const changes = useWork(work);
-  return (
-    work && (
-      <KeepHeight isWaiting={!changes}>
-        {changes && <Changes changes={changes} />}
-      </KeepHeight>
-    )
-  );
-};
+export const DivedChanges = ({changes}: {changes?: TripChanges}) => (
+  <KeepHeight isWaiting={!changes}>
+    {changes && <Changes changes={changes} />}
+  </KeepHeight>
+);
 
 const styles = StyleSheet.create({
   difference: {

@@ -9,8 +9,8 @@ import {Fields} from '../generic/Field';
 import {useLocale} from '../generic/locale';
 import {NumberField} from '../generic/NumberField';
 import {TimeField} from '../generic/TimeField';
+import {StartFields} from '../trips/StartFields';
 import {type DivedForm, endsTooSoon, RUN_TIME} from './form';
-import {StartFields} from './StartFields';
 
 interface Props {
   form: DivedForm;
@@ -108,14 +108,21 @@ const EndFields = ({form, neededMin, onChange}: Props) => {
 };
 
 /** The real start, depths, times and surfacing time. A log has only its start to correct. */
-export const DivedFields = (props: Props) => (
-  <>
-    <StartFields value={props.form} onChange={props.onChange} />
-    {props.form.levels.length > 0 && (
-      <>
-        <LevelFields {...props} />
-        <EndFields {...props} />
-      </>
-    )}
-  </>
-);
+export const DivedFields = (props: Props) => {
+  const {t} = useLocale();
+  return (
+    <>
+      <StartFields
+        timeLabel={t('dived.started')}
+        value={props.form}
+        onChange={props.onChange}
+      />
+      {props.form.levels.length > 0 && (
+        <>
+          <LevelFields {...props} />
+          <EndFields {...props} />
+        </>
+      )}
+    </>
+  );
+};

@@ -6,7 +6,7 @@ import {ProfileChart} from '../chart/ProfileChart';
 import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {breathedText} from './dived-text';
+import {gasesAlongText} from './dived-text';
 
 interface Props {
   tripDive: PlannedDive;
@@ -22,10 +22,6 @@ export const DivedProfile = ({tripDive, member}: Props) => {
     return null;
   }
   const plan = wasPlanned(tripDive.dive) ? planOf(tripDive, member) : null;
-  const breathed = dived.segments.map(({gas, setpoint}) => ({
-    ...gas,
-    setpoint,
-  }));
   return (
     <View style={layout.tightStack}>
       <ProfileChart
@@ -35,7 +31,10 @@ export const DivedProfile = ({tripDive, member}: Props) => {
         height={132}
       />
       <View style={layout.pairs}>
-        <Pair label={t('dived.gases')} value={breathedText(locale, breathed)} />
+        <Pair
+          label={t('dived.gases')}
+          value={gasesAlongText(locale, dived.segments)}
+        />
         <Pair
           label={t('plan.surfacingGf')}
           value={f.load(dived.surfacingGfPct)}

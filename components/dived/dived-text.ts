@@ -3,6 +3,7 @@ import {
   type PlannedDive,
   plannedReport,
   planOf,
+  type Segment,
 } from '../../engine';
 import {roundNearest} from '../../format/rounding';
 import {surfacingMin} from '../../models/clock';
@@ -33,6 +34,12 @@ export const breathedText = (locale: Locale, steps: Breathed[]): string => {
         .join(f.dot)
     : open;
 };
+
+export const gasesAlongText = (locale: Locale, segments: Segment[]): string =>
+  breathedText(
+    locale,
+    segments.map(({gas, setpoint}) => ({...gas, setpoint})),
+  );
 
 export const timesText = ({f}: Locale, startMin: number, runTimeMin: number) =>
   `${f.clock(startMin)} – ${f.clock(surfacingMin(startMin, runTimeMin))}`;

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {DAY_MIN, midnightOf} from '../../models/clock';
 import {isInRange, RANGES} from '../../models/limits';
-import {StartFields} from '../dived/StartFields';
 import {Aside} from '../generic/Aside';
 import {EditorSheet} from '../generic/EditorSheet';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {useForm} from '../generic/useForm';
+import {StartFields} from '../trips/StartFields';
 import {dateAndTime} from './log-text';
 
 interface Props {
@@ -44,7 +44,11 @@ const ClockSheet = ({
       <Text kind="small">
         {t('logs.correctText', {logged: dateAndTime(locale, loggedMin)})}
       </Text>
-      <StartFields value={value} onChange={change} />
+      <StartFields
+        timeLabel={t('dived.started')}
+        value={value}
+        onChange={change}
+      />
     </EditorSheet>
   );
 };

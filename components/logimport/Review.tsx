@@ -11,6 +11,7 @@ import type {Message} from '../generic/Note';
 import {Screen} from '../generic/Screen';
 import {useSave} from '../generic/useSave';
 import {useRoutes} from '../routes';
+import {useShowTrip} from '../tripdetail/useShowTrip';
 import {LogRow} from './LogRow';
 import {LogSheet} from './LogSheet';
 import {Progress} from './Progress';
@@ -38,6 +39,7 @@ export const Review = ({log, tripId}: {log: Log; tripId?: string}) => {
   const locale = useLocale();
   const {t} = locale;
   const navigation = useRoutes();
+  const showTrip = useShowTrip();
   const library = useLibrary();
   const {save, notice} = useSave();
   const {percent, start, cancel} = useProgress();
@@ -46,17 +48,12 @@ export const Review = ({log, tripId}: {log: Log; tripId?: string}) => {
   const [openNumber, setOpenNumber] = useState<number>();
   const open = rows.find(row => row.logged.number === openNumber);
 
-  // A tapped file may have opened over an editor, which stays as it is.
-  const showTrip = (id: string) =>
-    navigation.getState().routes.at(-2)?.name === 'TripDetail'
-      ? navigation.popTo('TripDetail', {tripId: id})
-      : navigation.replace('TripDetail', {tripId: id});
   const add = () =>
     start(divesFromLogs(ticked, {trip, diverId}, library), {
       onDone: dives =>
         save(
           saveLoggedDives(trip, dives),
-          () => showTrip(trip.id),
+          () => showTrip({tripId: trip.id, saved: {diveId: dives[0].id}}),
           t('logs.added', {count: dives.length}),
         ).then(cancel),
       onError: error =>
@@ -101,7 +98,7 @@ export const Review = ({log, tripId}: {log: Log; tripId?: string}) => {
               row={item}
               onOpen={() =>
                 knownIn && knownIn !== 'file'
-                  ? showTrip(knownIn.id)
+                  ? showTrip({tripId: knownIn.id})
                   : setOpenNumber(knownIn ? undefined : logged.number)
               }
               onTick={isTicked => decide(logged.number, {isTicked})}

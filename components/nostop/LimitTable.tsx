@@ -1,7 +1,7 @@
 import {dequal} from 'dequal';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {noStopRow, type PlannedDive} from '../../engine';
+import type {NoStopRow} from '../../engine';
 import {partsOf} from '../../format';
 import type {Mix} from '../../models/gas';
 import {layout, useRules} from '../../stylesheets/layout';
@@ -19,10 +19,8 @@ const DEPTH_FLEX = 1.6;
 
 export type OnPick = (mix: Mix, depthM: number, limitMin: number) => void;
 
-interface RowProps {
-  depthM: number;
+interface RowProps extends NoStopRow {
   mixes: Mix[];
-  limitsMin: (number | null)[];
   /** The column of the plan on screen, in the row of its depth. */
   planned?: number;
   onPick: OnPick;
@@ -76,27 +74,17 @@ const LimitRow = memo(
 );
 
 interface Props {
-  /** Gives the tissues, the GFs and the options. */
-  tripDive: PlannedDive;
-  member: number;
+  rows: NoStopRow[];
   mixes: Mix[];
-  depthsM: number[];
+  isLoop: boolean;
   planned?: {depthM: number; column: number};
   onPick: OnPick;
 }
 
 /** No-stop limits by depth and mix. A depth that no mix reaches is left out. */
-export const LimitTable = ({
-  tripDive,
-  member,
-  mixes,
-  depthsM,
-  planned,
-  onPick,
-}: Props) => {
+export const LimitTable = ({rows, mixes, isLoop, planned, onPick}: Props) => {
   const locale = useLocale();
   const {t} = locale;
-  const isLoop = tripDive.dive.team[member].rebreather !== null;
   const headOf = (mix: Mix) =>
     isLoop ? t('onLoop.title') : fractionsName(locale, mix);
   return (
@@ -104,8 +92,7 @@ export const LimitTable = ({
       label={t('noStop.title')}
       heads={[t('noStop.head'), ...mixes.map(headOf)]}
       widths={[DEPTH_FLEX, ...mixes.map(() => 1)]}>
-      {depthsM
-        .map(depthM => noStopRow(tripDive, member, mixes, depthM))
+      {rows
         .filter(row => row.limitsMin.some(Boolean))
         .map((row, index) => (
           <LimitRow

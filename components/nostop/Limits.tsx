@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {planAt} from '../../engine';
+import {countedDives, planAt} from '../../engine';
 import {
   afterInterval,
   DEFAULT_INTERVAL_MIN,
@@ -31,10 +31,11 @@ const ANY_LEVELS = [newLevel(1, 10)];
 interface Props {
   diverId?: string;
   onDiver(diverId: string): void;
+  onOpen(dive: Dive): void;
 }
 
 /** The open dive's no-stop table for one diver, under what can be varied in it. */
-export const Limits = ({diverId, onDiver}: Props) => {
+export const Limits = ({diverId, onDiver, onOpen}: Props) => {
   const locale = useLocale();
   const {t} = locale;
   const divers = useDivers();
@@ -48,23 +49,25 @@ export const Limits = ({diverId, onDiver}: Props) => {
   if (!original || !place || !trip) {
     return null;
   }
-  const isClean = isQuickPlan(original);
+  const isNow = isQuickPlan(original);
   const shownId = diverId ?? original.team[0].diverId;
   const profile = divers.find(({id}) => id === shownId);
   const teamed =
-    profile && (isClean || memberOf(original, shownId) < 0)
+    profile && (isNow || memberOf(original, shownId) < 0)
       ? withTeam(original, [kitFromProfile(profile, gases)])
       : original;
   const member = Math.max(0, memberOf(teamed, shownId));
   const dive: Dive = {
     ...withKit(teamed, member, gradients),
     levels: ANY_LEVELS,
-    start: isClean ? original.start : afterInterval(intervalMin),
+    start: isNow ? original.start : afterInterval(intervalMin),
   };
+  const tripDive = isValidDive(dive) ? planAt(place, dive) : null;
+  const isRested = tripDive !== null && countedDives(tripDive).length === 0;
 
   return (
     <>
-      {(divers.length > 1 || !isClean) && (
+      {(divers.length > 1 || !isNow) && (
         <Fields>
           {divers.length > 1 && (
             <Picker
@@ -74,7 +77,7 @@ export const Limits = ({diverId, onDiver}: Props) => {
               onChange={onDiver}
             />
           )}
-          {!isClean && (
+          {!isNow && (
             <TimeField
               kind="duration"
               label={t('dive.interval')}
@@ -88,21 +91,21 @@ export const Limits = ({diverId, onDiver}: Props) => {
         value={dive.team[member]}
         onChange={change => setGradients({...gradients, ...change})}
       />
-      {isClean && (
+      {isNow && (
         <View style={layout.snug}>
           <Opener
             label={t('quickPlan.site')}
             value={[
               siteName(locale, trip),
               t(`options.waterWord.${dive.options.waterType}`),
-              t('quickPlan.noEarlier'),
+              ...(isRested ? [t('quickPlan.noEarlier')] : []),
             ].join(locale.f.dot)}
             onPress={() => setSiteOpen(true)}
           />
         </View>
       )}
-      {isValidDive(dive) ? (
-        <Tables tripDive={planAt(place, dive)} member={member} />
+      {tripDive ? (
+        <Tables tripDive={tripDive} member={member} onOpen={onOpen} />
       ) : (
         <Note kind="danger" title={t('plan.checkInput')} />
       )}

@@ -1,4 +1,9 @@
-import {noStopDive, type PlannedDive, stopDepthM} from '../../engine';
+import {
+  noStopDive,
+  noStopRow,
+  type PlannedDive,
+  stopDepthM,
+} from '../../engine';
 import {roundNearest} from '../../format/rounding';
 import {useEditDive} from '../../state/open-dive';
 import {useLocale} from '../generic/locale';
@@ -7,7 +12,7 @@ import {LimitTable, type OnPick} from './LimitTable';
 import {useTableMixes} from './mixes';
 
 const STEPS = [-2, -1, 0, 1, 2];
-const MOST_MIXES = 3;
+const COLUMNS = 3;
 
 interface Props {
   tripDive: PlannedDive;
@@ -21,7 +26,7 @@ export const NearbyLimits = ({tripDive, member}: Props) => {
   const pauseTaps = usePauseTaps();
   const kit = tripDive.dive.team[member];
   const {depthM} = tripDive.dive.levels[0];
-  const mixes = useTableMixes(kit, MOST_MIXES);
+  const mixes = useTableMixes(kit, COLUMNS);
   const depthsM = STEPS.map(steps =>
     steps ? roundNearest(depthM + stopDepthM(f.units, steps), 6) : depthM,
   ).filter(each => each >= Math.min(depthM, stopDepthM(f.units, 2)));
@@ -32,10 +37,9 @@ export const NearbyLimits = ({tripDive, member}: Props) => {
   };
   return (
     <LimitTable
-      tripDive={tripDive}
-      member={member}
+      rows={depthsM.map(each => noStopRow(tripDive, member, mixes, each))}
       mixes={mixes}
-      depthsM={depthsM}
+      isLoop={kit.rebreather !== null}
       planned={{depthM, column: mixes.indexOf(kit.gases[0])}}
       onPick={adopt}
     />

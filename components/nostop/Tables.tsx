@@ -1,32 +1,29 @@
-import {noStopDepths, noStopDive, type PlannedDive} from '../../engine';
-import {newId} from '../../models/ids';
-import {isQuickPlan} from '../../models/quick-plan';
+import {noStopDive, noStopTable, type PlannedDive} from '../../engine';
+import type {Dive} from '../../models/dive';
 import {useDivers} from '../../state/library';
-import {useDiveIds, useShowDiver} from '../../state/open-dive';
+import {useShowDiver} from '../../state/open-dive';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
 import {Notes} from '../plan/Notes';
 import {dangersOf} from '../plan/team-warnings';
 import {History} from '../planner/History';
-import {useRoutes} from '../routes';
 import {inTables} from '../sidebyside/text';
 import {LimitTable, type OnPick} from './LimitTable';
 import {useTableMixes} from './mixes';
 
 /** What fits a screen of 320 points. */
-const MOST_COLUMNS = 4;
+const MAX_COLUMNS = 4;
 
-export const Tables = ({
-  tripDive,
-  member,
-}: {
+interface Props {
   tripDive: PlannedDive;
   member: number;
-}) => {
+  /** With the dive that a cell stands for. */
+  onOpen(dive: Dive): void;
+}
+
+export const Tables = ({tripDive, member, onOpen}: Props) => {
   const locale = useLocale();
   const {t, f} = locale;
-  const navigation = useRoutes();
-  const ids = useDiveIds();
   const divers = useDivers();
   const showDiver = useShowDiver();
   const {dive} = tripDive;
@@ -36,30 +33,29 @@ export const Tables = ({
     return <Notes messages={dangersOf(locale, divers, tripDive)} />;
   }
   const open: OnPick = (...cell) => {
-    const diveId = isQuickPlan(ids) ? ids.diveId : newId();
-    const preset = {...noStopDive(dive, member, ...cell), id: diveId};
     showDiver(team[member].diverId);
-    navigation.navigate('Planner', {...ids, diveId, preset});
+    onOpen(noStopDive(dive, member, ...cell));
   };
+  const about = [
+    t('noStop.about', {ppO2: f.amount('ppO2', options.ppO2Bottom)}),
+    mixes.some(mix => mix.hePct > 0) && t('noStopTable.trimixOnly'),
+    options.sharedSchedule && team.length > 1 && t('noStop.forTeam'),
+  ];
   return (
     <>
-      <Text kind="small" tone="muted">
-        {t('noStop.about', {
-          ppO2: f.amount('ppO2', options.ppO2Bottom),
-        })}
-        {options.sharedSchedule && team.length > 1 && ` ${t('noStop.forTeam')}`}
-      </Text>
-      {inTables(mixes, MOST_COLUMNS).map((some, index) => (
+      <History tripDive={tripDive} />
+      {inTables(mixes, MAX_COLUMNS).map((some, index) => (
         <LimitTable
           key={index}
-          tripDive={tripDive}
-          member={member}
+          rows={noStopTable(tripDive, member, some, f.units)}
           mixes={some}
-          depthsM={noStopDepths(f.units)}
+          isLoop={team[member].rebreather !== null}
           onPick={open}
         />
       ))}
-      <History tripDive={tripDive} />
+      <Text kind="small" tone="muted">
+        {about.filter(Boolean).join(' ')}
+      </Text>
     </>
   );
 };

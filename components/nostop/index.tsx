@@ -7,18 +7,21 @@ import {FormScroll} from '../generic/FormScroll';
 import {useLocale} from '../generic/locale';
 import {Picker} from '../generic/Picker';
 import {Screen} from '../generic/Screen';
+import {Terms} from '../generic/Terms';
 import {Text} from '../generic/Text';
 import {diveName} from '../plan/names';
 import type {ScreenProps} from '../routes';
+import {useNowMin} from '../trips/useNowMin';
 import {Limits} from './Limits';
+import {useOpenCell} from './useOpenCell';
 
 export type NoStopParams = {
   tripId?: string;
   afterDiveId?: string;
-  diverId?: string;
 };
 
-/** No trip has this id, since ids hold no spaces. */
+/** No trip has these ids, since ids hold no spaces. */
+const NOW = 'tissues now';
 const CLEAN = 'clean tissues';
 
 export const NoStopScreen = ({route: {params}}: ScreenProps<'NoStop'>) => {
@@ -27,15 +30,16 @@ export const NoStopScreen = ({route: {params}}: ScreenProps<'NoStop'>) => {
   const trips = useTrips().filter(each => each.diveIds.length > 0);
   const dives = byId(useLibrary().dives);
   const [{tripId, afterDiveId}, setAfter] = useState<NoStopParams>(params);
-  const [diverId, setDiverId] = useState(params.diverId);
-  const [restedIds] = useState(() => ({...quickPlanIds(), isRested: true}));
+  const [diverId, setDiverId] = useState<string>();
+  const nowMin = useNowMin();
   const [diveId] = useState(newId);
   const trip = trips.find(({id}) => id === tripId);
   const afterId = afterDiveId ?? trip?.diveIds.at(-1);
   // The table is that of a new dive in this place, which a cell then opens.
   const ids = trip
     ? {tripId: trip.id, diveId, afterDiveId: afterId}
-    : restedIds;
+    : {...quickPlanIds(), nowMin, isRested: tripId === CLEAN};
+  const open = useOpenCell(ids, trip);
 
   return (
     <Screen>
@@ -45,12 +49,13 @@ export const NoStopScreen = ({route: {params}}: ScreenProps<'NoStop'>) => {
           <Picker
             label={t('noStop.tissues')}
             options={[
+              {value: NOW, label: t('noStopTable.now')},
               {value: CLEAN, label: t('noStop.clean')},
               ...trips
                 .map(({id, name}) => ({value: id, label: name}))
                 .reverse(),
             ]}
-            value={trip?.id ?? CLEAN}
+            value={tripId ?? NOW}
             onChange={id => setAfter({tripId: id})}
           />
         )}
@@ -73,8 +78,10 @@ export const NoStopScreen = ({route: {params}}: ScreenProps<'NoStop'>) => {
             key={[afterId, diverId].join()}
             diverId={diverId}
             onDiver={setDiverId}
+            onOpen={open}
           />
         </OpenDive>
+        <Terms />
       </FormScroll>
     </Screen>
   );

@@ -14,7 +14,7 @@ const distinct = (mixes: Mix[]) =>
   );
 
 /** A diver's bottom gas and their profile's mixes, the leanest first. A loop has its diluent. */
-export const useTableMixes = (kit: Kit, most = Infinity): Mix[] => {
+export const useTableMixes = (kit: Kit, maxCount = Infinity): Mix[] => {
   const gases = useGases();
   const profile = useDivers().find(({id}) => id === kit.diverId);
   const [bottom] = kit.gases;
@@ -28,6 +28,6 @@ export const useTableMixes = (kit: Kit, most = Infinity): Mix[] => {
     ),
   ]);
   return distinct([...own, ...COMMON_MIXES])
-    .slice(0, Math.min(most, Math.max(own.length, COMMON_MIXES.length)))
+    .slice(0, Math.min(maxCount, Math.max(own.length, COMMON_MIXES.length)))
     .sort((a, b) => a.o2Pct - b.o2Pct || a.hePct - b.hePct);
 };

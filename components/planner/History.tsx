@@ -16,6 +16,7 @@ import {
 import {diverName} from '../plan/names';
 
 const CORRECTIONS = [
+  {part: 'assumed', key: 'history.useAssumed'},
   {part: 'ownGases', key: 'history.useOwnGases'},
   {part: 'satOut', key: 'history.useSatOut'},
 ] as const;

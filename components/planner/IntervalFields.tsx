@@ -1,66 +1,17 @@
 import {useState} from 'react';
-import {type Place, startMinOf} from '../../engine';
-import {midnightOf, tripStartMin} from '../../models/clock';
-import {afterInterval, atClock, type DiveStart} from '../../models/dive';
-import {isInRange, RANGES} from '../../models/limits';
-import {DateField, OpenerField} from '../generic/DateField';
-import {EditorSheet} from '../generic/EditorSheet';
+import {startMinOf} from '../../engine';
+import {afterInterval, atClock} from '../../models/dive';
+import {RANGES} from '../../models/limits';
+import {OpenerField} from '../generic/DateField';
 import {Fields} from '../generic/Field';
 import {useLocale} from '../generic/locale';
 import {TimeField} from '../generic/TimeField';
-import {useForm} from '../generic/useForm';
+import {type StartProps, StartSheet, surfacedMinAt} from './StartSheet';
 
-interface Props {
-  place: Place;
-  start: DiveStart;
-  onChange(start: DiveStart): void;
-}
-
-const surfacedMinAt = ({site, previous}: Place) =>
-  previous?.endMin ?? tripStartMin(site.trip);
-
-/** Gives a dive a day and a time, which it then keeps. */
-export const StartSheet = ({
-  place,
-  start,
-  onChange,
-  onClose,
-}: Props & {onClose(): void}) => {
-  const {t} = useLocale();
-  const afterMin = surfacedMinAt(place);
-  const startMin = startMinOf(start, afterMin) || afterMin;
-  const form = useForm({
-    dayMin: midnightOf(startMin),
-    timeMin: Math.floor(startMin) - midnightOf(startMin),
-  });
-  const {dayMin, timeMin} = form.value;
-  return (
-    <EditorSheet
-      title={t('dive.startsAt')}
-      isEdited={form.isEdited}
-      canSave={isInRange(timeMin, RANGES.timeOfDayMin)}
-      onSave={() => {
-        onClose();
-        onChange(atClock(dayMin + timeMin));
-      }}
-      onClose={onClose}>
-      <DateField
-        label={t('dive.day')}
-        value={dayMin}
-        onChange={day => form.change({dayMin: day})}
-      />
-      <TimeField
-        kind="clock"
-        label={t('dive.time')}
-        value={timeMin}
-        onChange={time => form.change({timeMin: time})}
-      />
-    </EditorSheet>
-  );
-};
+export {StartSheet};
 
 /** The surface interval, and the start time as a second way to enter it. A trip's first dive has neither. */
-export const IntervalFields = (props: Props) => {
+export const IntervalFields = (props: StartProps) => {
   const {place, start, onChange} = props;
   const {t, f} = useLocale();
   const [isOpen, setOpen] = useState(false);

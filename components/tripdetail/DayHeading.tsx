@@ -4,7 +4,7 @@ import {GUTTER} from '../../stylesheets/metrics';
 import {IconButton} from '../generic/Button';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
-import {Today} from '../trips/TripRow';
+import {Today} from '../trips/Today';
 
 interface Props {
   midnightMin: number;

@@ -1,8 +1,10 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {hasDive, hasOutcome, type TripDive} from '../../engine';
+import {isDived} from '../../models/dived';
 import {isFull} from '../../models/trip';
 import {canMove, deleteDive, duplicateDive} from '../../state/edits/dives';
+import {useTrips} from '../../state/library';
 import type {OpenTrip} from '../../state/open-trip';
 import {DivedSheet} from '../dived/DivedSheet';
 import {LinkButton} from '../generic/Button';
@@ -35,6 +37,11 @@ export const DiveMenu = ({trip, chain, tripDive, first, onClose}: Props) => {
   const [step, setStep] = useState(first);
   const {id, index, dive} = tripDive;
   const name = diveName(locale, tripDive);
+  const hasOtherTrips = useTrips().some(
+    each => each.id !== trip.id && !isFull(each),
+  );
+  const keepsTime = dive !== null && isDived(dive);
+  const isReorderable = !keepsTime && chain.slots.length > 1;
   const moveTo = (to: number) => ({
     disabled: !canMove(chain.slots, index, to),
     onPress: () => moving.move(index, to),
@@ -59,26 +66,38 @@ export const DiveMenu = ({trip, chain, tripDive, first, onClose}: Props) => {
                     leaveFor('NoStop', {tripId: trip.id, afterDiveId: id})
                   }
                 />
-                <LinkButton
-                  icon="up"
-                  label={t('dive.moveUp')}
-                  {...moveTo(index - 1)}
-                />
-                <LinkButton
-                  icon="down"
-                  label={t('dive.moveDown')}
-                  {...moveTo(index + 1)}
-                />
-                <LinkButton
-                  icon="calendar"
-                  label={t('trip.transfer')}
-                  onPress={() => setStep('transfer')}
-                />
+                {isReorderable && (
+                  <>
+                    <LinkButton
+                      icon="up"
+                      label={t('dive.moveUp')}
+                      {...moveTo(index - 1)}
+                    />
+                    <LinkButton
+                      icon="down"
+                      label={t('dive.moveDown')}
+                      {...moveTo(index + 1)}
+                    />
+                  </>
+                )}
+                {(!keepsTime || hasOtherTrips) && (
+                  <LinkButton
+                    icon="calendar"
+                    label={t('trip.transfer')}
+                    onPress={() => setStep('transfer')}
+                  />
+                )}
                 <LinkButton
                   icon="copy"
                   label={t('dive.duplicate')}
                   disabled={isFull(trip)}
-                  onPress={() => save(duplicateDive(dive), onClose)}
+                  onPress={() =>
+                    save(
+                      duplicateDive(dive),
+                      onClose,
+                      t('trip.duplicated', {name}),
+                    )
+                  }
                 />
               </>
             )}

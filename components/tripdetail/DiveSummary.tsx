@@ -10,6 +10,7 @@ import {
 import {deepestM} from '../../models/levels';
 import {useDivers} from '../../state/library';
 import {layout} from '../../stylesheets/layout';
+import {gasesAlongText} from '../dived/dived-text';
 import {Tag} from '../generic/Chip';
 import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
@@ -58,6 +59,7 @@ export const DiveSummary = ({tripDive}: {tripDive: PlannedDive}) => {
         )}
         {hasPlan(plan) && (
           <>
+            <Text kind="small">{gasesAlongText(locale, plan.segments)}</Text>
             <Pair label={t('plan.run')} value={f.time(plan.totalRunTimeMin)} />
             {plan.kind === 'deco' ? (
               <Pair label={t('plan.stops')} value={f.time(stopTimeMin(plan))} />

@@ -28,7 +28,13 @@ export const RepeatDaySheet = ({trip, chain, midnightMin, onClose}: Props) => {
       canSave={fits && isInRange(times, RANGES.repeats)}
       saveLabel={t('trip.repeat')}
       notice={notice}
-      onSave={() => save(repeatDay(trip.id, midnightMin, times), onClose)}
+      onSave={() =>
+        save(
+          repeatDay(trip.id, midnightMin, times),
+          onClose,
+          t('trip.repeated', {day: f.shortDay(midnightMin)}),
+        )
+      }
       onClose={onClose}>
       <Text>{t('trip.repeatText')}</Text>
       <NumberField

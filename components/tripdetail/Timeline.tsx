@@ -7,9 +7,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import type {Chain, Slot} from '../../engine';
 import {midnightOf} from '../../models/clock';
+import {isDived} from '../../models/dived';
+import type {TripChanges} from '../../state/dived-changes';
 import {layout} from '../../stylesheets/layout';
 import {GAP, GUTTER, RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {DivedChanges} from '../dived/DivedChanges';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
 import {diveName} from '../plan/names';
@@ -17,7 +20,7 @@ import {useNowMin} from '../trips/useNowMin';
 import {type EntryActions, TimelineEntry} from './TimelineEntry';
 import {type Drag, EDGE, useReorder} from './useReorder';
 import {useScrollToRow} from './useScrollToRow';
-import {useShownDive} from './useShownDive';
+import {type SavedDive, useShownDive} from './useShownDive';
 
 interface LiftedProps extends Pick<Drag, 'top' | 'bottom'> {
   name: string;
@@ -49,6 +52,9 @@ const Lifted = ({name, fingerY, top, bottom}: LiftedProps) => {
 
 interface Props {
   chain: Chain;
+  saved?: SavedDive;
+  /** What the dives as dived have changed; null if there are none. */
+  changes?: TripChanges | null;
   head: ReactElement;
   foot: ReactElement;
   actions: EntryActions;
@@ -56,7 +62,15 @@ interface Props {
 }
 
 /** A trip's dives by day. */
-export const Timeline = ({chain, head, foot, actions, onMove}: Props) => {
+export const Timeline = ({
+  chain,
+  saved,
+  changes,
+  head,
+  foot,
+  actions,
+  onMove,
+}: Props) => {
   const locale = useLocale();
   const nowMin = useNowMin();
   const list = useRef<FlatList<Slot>>(null);
@@ -67,8 +81,13 @@ export const Timeline = ({chain, head, foot, actions, onMove}: Props) => {
   );
   const scrolling = useScrollToRow(
     list,
-    useShownDive(chain.slots, midnightOf(nowMin)),
+    useShownDive(chain.slots, midnightOf(nowMin), saved),
   );
+  // The note stands between what was dived and what is still to come.
+  const lastDived = chain.slots.findLastIndex(
+    ({dive}) => dive && isDived(dive),
+  );
+  const note = changes !== null && <DivedChanges changes={changes} />;
 
   return (
     <View ref={frame} collapsable={false} style={layout.fill}>
@@ -85,18 +104,26 @@ export const Timeline = ({chain, head, foot, actions, onMove}: Props) => {
         scrollEnabled={!drag}
         scrollEventThrottle={16}
         onScroll={onScroll}
-        ListHeaderComponent={head}
+        ListHeaderComponent={
+          <>
+            {head}
+            {lastDived < 0 && note}
+          </>
+        }
         ListFooterComponent={foot}
         renderItem={({index}) => (
-          <TimelineEntry
-            tripDive={chain.diveAt(index)}
-            nowMin={nowMin}
-            actions={actions}
-            grip={grip}
-            isLifted={drag?.from === index}
-            dropSide={drag && to === index ? Math.sign(to - drag.from) : 0}
-            onHeight={onRowHeight}
-          />
+          <>
+            <TimelineEntry
+              tripDive={chain.diveAt(index)}
+              nowMin={nowMin}
+              actions={actions}
+              grip={chain.slots.length > 1 ? grip : null}
+              isLifted={drag?.from === index}
+              dropSide={drag && to === index ? Math.sign(to - drag.from) : 0}
+              onHeight={onRowHeight}
+            />
+            {index === lastDived && note}
+          </>
         )}
       />
       {drag && (

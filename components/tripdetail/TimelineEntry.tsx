@@ -38,7 +38,8 @@ interface Props {
   tripDive: TripDive;
   nowMin: number;
   actions: EntryActions;
-  grip: Grip;
+  /** Null where there is nothing to reorder. */
+  grip: Grip | null;
   isLifted: boolean;
   /** Where a dragged dive would land: -1 above this one, 1 below. */
   dropSide: number;

@@ -15,14 +15,14 @@ import {deleteDive, transferDive} from '../../state/edits/dives';
 import {useTrips} from '../../state/library';
 import {useTripsAndDives} from '../../state/open-trip';
 import {useTripDays} from '../../state/summaries';
-import {DateField} from '../generic/DateField';
 import {EditorSheet} from '../generic/EditorSheet';
 import {useLocale} from '../generic/locale';
 import {Picker} from '../generic/Picker';
-import {TimeField} from '../generic/TimeField';
 import {useForm} from '../generic/useForm';
 import {useSave} from '../generic/useSave';
 import {diveName} from '../plan/names';
+import {useRoutes} from '../routes';
+import {StartFields} from '../trips/StartFields';
 
 /** After the dives that a day has, or else at the dive's own time of day. */
 const proposal = (
@@ -42,13 +42,13 @@ const proposal = (
         tripId,
         dayMin,
         start,
-        timeMin: startMinOf(start, previous.endMin) % DAY_MIN,
+        timeOfDayMin: startMinOf(start, previous.endMin) % DAY_MIN,
       }
     : {
         tripId,
         dayMin,
         start: null,
-        timeMin: Math.floor(startMin - midnightOf(startMin)),
+        timeOfDayMin: Math.floor(startMin - midnightOf(startMin)),
       };
 };
 
@@ -61,7 +61,9 @@ interface Props {
 export const TransferSheet = ({tripDive, onClose}: Props) => {
   const locale = useLocale();
   const {t} = locale;
+  const navigation = useRoutes();
   const {dive} = tripDive;
+  const name = diveName(locale, tripDive);
   const library = useTripsAndDives();
   const trips = useTrips().filter(
     trip => trip.id === dive.tripId || !isFull(trip),
@@ -72,7 +74,7 @@ export const TransferSheet = ({tripDive, onClose}: Props) => {
   const {value, change, isEdited} = useForm(() =>
     proposal(tripDive, library, dive.tripId, ownDayMin),
   );
-  const {tripId, dayMin, timeMin} = value;
+  const {tripId, dayMin, timeOfDayMin} = value;
   const chooseTrip = (id: Trip['id']) => {
     const {firstMin, lastMin} = days[id];
     const nearestMin = Math.min(lastMin, Math.max(firstMin, ownDayMin));
@@ -80,19 +82,23 @@ export const TransferSheet = ({tripDive, onClose}: Props) => {
       proposal(tripDive, library, id, isDived(dive) ? ownDayMin : nearestMin),
     );
   };
-  const start = value.start ?? atClock(dayMin + timeMin);
+  const start = value.start ?? atClock(dayMin + timeOfDayMin);
+  const showMoved = () => {
+    onClose();
+    navigation.setParams({saved: {diveId: dive.id}});
+  };
   return (
     <EditorSheet
-      title={t('trip.transfer')}
+      title={t('trip.moveNamed', {name})}
       isEdited={false}
-      canSave={isEdited && isInRange(timeMin, RANGES.timeOfDayMin)}
+      canSave={isEdited && isInRange(timeOfDayMin, RANGES.timeOfDayMin)}
       saveLabel={t('trip.move')}
       notice={notice}
       onSave={() =>
         save(
           transferDive(dive, {tripId, start}, {dayMin}),
-          onClose,
-          t('trip.moved', {name: diveName(locale, tripDive)}),
+          showMoved,
+          t('trip.moved', {name}),
         )
       }
       onClose={onClose}>
@@ -105,19 +111,17 @@ export const TransferSheet = ({tripDive, onClose}: Props) => {
         />
       )}
       {!isDived(dive) && (
-        <>
-          <DateField
-            label={t('dive.day')}
-            value={dayMin}
-            onChange={day => change(proposal(tripDive, library, tripId, day))}
-          />
-          <TimeField
-            kind="clock"
-            label={t('dive.time')}
-            value={timeMin}
-            onChange={time => change({timeMin: time, start: null})}
-          />
-        </>
+        <StartFields
+          timeLabel={t('dive.time')}
+          value={value}
+          onChange={typed =>
+            change(
+              typed.dayMin === undefined
+                ? {...typed, start: null}
+                : proposal(tripDive, library, tripId, typed.dayMin),
+            )
+          }
+        />
       )}
     </EditorSheet>
   );

@@ -4,7 +4,6 @@ import {ALTITUDE_FROM_M, hasValidSite} from '../../models/trip';
 import type {OpenTrip} from '../../state/open-trip';
 import {layout} from '../../stylesheets/layout';
 import {GUTTER} from '../../stylesheets/metrics';
-import {DivedChanges} from '../dived/DivedChanges';
 import {IconButton, LinkButton} from '../generic/Button';
 import {Figure, Figures} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
@@ -64,7 +63,6 @@ export const TripHead = ({trip, site, chain, tripDives, onOpen}: Props) => {
       {trip.diveIds.length > 0 && (
         <>
           <AfterDiving trip={trip} last={tripDives?.at(-1)} onOpen={onOpen} />
-          <DivedChanges trip={trip} />
           <OtherTrips trip={trip} tripDives={tripDives ?? [chain.diveAt(0)]} />
         </>
       )}

@@ -15,6 +15,7 @@ import {Fold} from '../generic/Fold';
 import {useLocale} from '../generic/locale';
 import {Note} from '../generic/Note';
 import {Pending} from '../generic/Pending';
+import {Terms} from '../generic/Terms';
 import {DiverChips} from '../plan/DiverChips';
 import {diverName} from '../plan/names';
 import {Notes} from '../plan/Notes';
@@ -94,10 +95,11 @@ export const TripTotals = ({tripDives}: {tripDives?: TripDive[]}) => {
         {tripDives && oxygen && (
           <>
             <OxygenWarnings oxygen={oxygen} />
-
             <Fold
               title={t('trip.whole')}
-              startsOpen={tripDives.length <= OPEN_UP_TO_DIVES}>
+              startsOpen={
+                tripDives.length > 1 && tripDives.length <= OPEN_UP_TO_DIVES
+              }>
               {divesWithPlans(tripDives).length < tripDives.length && (
                 <Note kind="caution" text={t('trip.partial')} />
               )}
@@ -108,12 +110,13 @@ export const TripTotals = ({tripDives}: {tripDives?: TripDive[]}) => {
           </>
         )}
       </Pending>
+      <Terms />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   // The fold's hairline lies on that of the last row.
-  totals: {paddingTop: 0, marginTop: -1},
+  totals: {gap: 0, paddingTop: 0, marginTop: -1},
   warnings: {paddingTop: GUTTER},
 });

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {planGradually} from '../../engine';
 import {newId} from '../../models/ids';
@@ -9,6 +9,7 @@ import {useDivers} from '../../state/library';
 import {type OpenTrip, useOpenTrip} from '../../state/open-trip';
 import {useWork} from '../../state/work';
 import {layout} from '../../stylesheets/layout';
+import {useDivedChanges} from '../dived/useDivedChanges';
 import {Button, IconButton} from '../generic/Button';
 import {Empty} from '../generic/Empty';
 import {useLocale} from '../generic/locale';
@@ -25,6 +26,7 @@ import type {EntryActions} from './TimelineEntry';
 import {TripHead, type TripSheetName} from './TripHead';
 import {TripTotals} from './TripTotals';
 import {useMoveDive} from './useMoveDive';
+import type {SavedDive} from './useShownDive';
 
 /** The trip's, a dive's or a day's. */
 interface OpenSheet {
@@ -34,14 +36,16 @@ interface OpenSheet {
   midnightMin?: number;
 }
 
-const TripDetail = (open: OpenTrip) => {
+const TripDetail = ({open, saved}: {open: OpenTrip; saved?: SavedDive}) => {
   const {trip, chain} = open;
   const tripId = trip.id;
+  const isFocused = useIsFocused();
   // Rows plan their own dives. Only the totals wait for the whole trip.
   const tripDives = useWork(
     useCallback(() => planGradually(chain), [chain]),
-    useIsFocused(),
+    isFocused,
   );
+  const changes = useDivedChanges(trip, isFocused);
   // Earlier trips can be many, so on opening they are not planned in one go.
   const [isWaiting, setWaiting] = useState(() => Boolean(chain.waitsFor()));
   if (isWaiting && tripDives) {
@@ -78,6 +82,7 @@ const TripDetail = (open: OpenTrip) => {
 
   return (
     <Screen
+      showsLastEdit={saved !== undefined}
       right={
         <IconButton
           icon="export"
@@ -104,6 +109,8 @@ const TripDetail = (open: OpenTrip) => {
       ) : (
         <Timeline
           chain={chain}
+          saved={saved}
+          changes={changes}
           head={
             <TripHead
               {...open}
@@ -155,9 +162,24 @@ const TripDetail = (open: OpenTrip) => {
   );
 };
 
-export type TripDetailParams = {tripId: string};
+export type TripDetailParams = {tripId: string; saved?: SavedDive};
 
-export const TripDetailScreen = ({route}: ScreenProps<'TripDetail'>) => {
-  const open = useOpenTrip(route.params.tripId);
-  return open ? <TripDetail key={open.trip.id} {...open} /> : <Screen />;
+export const TripDetailScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'TripDetail'>) => {
+  const {tripId, saved} = route.params;
+  const open = useOpenTrip(tripId);
+  // Undoing an import takes away the trip that it started.
+  const isGone = useIsFocused() && !open;
+  useEffect(() => {
+    if (isGone) {
+      navigation.goBack();
+    }
+  }, [isGone, navigation]);
+  return open ? (
+    <TripDetail key={tripId} open={open} saved={saved} />
+  ) : (
+    <Screen />
+  );
 };

@@ -4,6 +4,12 @@ import type {Slot} from '../../engine';
 
 const RETRY_MS = 60;
 
+/** The first row is shown under the list's head. */
+const scrollTo = (list: FlatList<Slot> | null, index: number) =>
+  index
+    ? list?.scrollToIndex({index, animated: false})
+    : list?.scrollToOffset({offset: 0, animated: false});
+
 /**
  * Scrolls to a row whenever `target` is a new one. Rows differ in height, so
  * the list goes as far as it has measured until it has measured that row.
@@ -19,7 +25,7 @@ export const useScrollToRow = (
       timer.current = setTimeout(
         () =>
           index < (list.current?.props.data?.length ?? 0) &&
-          list.current?.scrollToIndex({index, animated: false}),
+          scrollTo(list.current, index),
         RETRY_MS,
       );
     },

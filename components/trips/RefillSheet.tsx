@@ -113,7 +113,7 @@ export const RefillSheet = ({refills: offered, onClose}: Props) => {
         </View>
       ))}
       <Text kind="heading">{t('refill.plans')}</Text>
-      <Pending>{plans && <PlanChanges changes={plans} />} </Pending>
+      <Pending>{plans && <PlanChanges changes={plans} />}</Pending>
     </EditorSheet>
   );
 };

@@ -10,15 +10,7 @@ import {Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
 import {Row} from '../generic/Row';
 import {Text} from '../generic/Text';
-
-export const Today = () => {
-  const {t} = useLocale();
-  return (
-    <Text kind="small" bold tone="good">
-      {t('trips.today')}
-    </Text>
-  );
-};
+import {Today} from './Today';
 
 const FirstProfile = ({trip}: {trip: Trip}) => {
   const summary = useTripSummary(trip, useIsFocused());

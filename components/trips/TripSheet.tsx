@@ -1,9 +1,12 @@
 import {isoDate, midnightOfDate, tripStartMin} from '../../models/clock';
+import {isDived} from '../../models/dived';
 import {arrivalOf, type Trip, tripSchema} from '../../models/trip';
 import {saveTrip, saveTripCopy} from '../../state/edits/trips';
+import {useTripsAndDives} from '../../state/open-trip';
 import {DateField} from '../generic/DateField';
 import {EditorSheet} from '../generic/EditorSheet';
 import {useLocale} from '../generic/locale';
+import {Note} from '../generic/Note';
 import {TextField} from '../generic/TextField';
 import {TimeField} from '../generic/TimeField';
 import {useForm} from '../generic/useForm';
@@ -23,6 +26,10 @@ export const TripSheet = ({purpose, trip, onSaved, onClose}: Props) => {
   const {save, notice} = useSave();
   const result = {...value, name: value.name.trim(), arrival: arrivalOf(value)};
   const midnightMin = midnightOfDate(value.startDate);
+  const {dives} = useTripsAndDives();
+  const isRedated = purpose === 'edit' && value.startDate !== trip.startDate;
+  const movesDived =
+    isRedated && dives.some(dive => dive.tripId === trip.id && isDived(dive));
   const moveTo = (dayMin: number) =>
     change({
       startDate: isoDate(dayMin),
@@ -41,6 +48,9 @@ export const TripSheet = ({purpose, trip, onSaved, onClose}: Props) => {
         save(
           (purpose === 'duplicate' ? saveTripCopy : saveTrip)(result),
           onSaved,
+          purpose === 'edit'
+            ? t('trips.changed', {name: result.name})
+            : undefined,
         )
       }
       onClose={onClose}>
@@ -57,6 +67,7 @@ export const TripSheet = ({purpose, trip, onSaved, onClose}: Props) => {
         value={midnightMin}
         onChange={moveTo}
       />
+      {movesDived && <Note kind="caution" text={t('trip.movesDived')} />}
       <SiteFields
         value={value}
         startMin={tripStartMin(value) || midnightMin + trip.dayStartMin}

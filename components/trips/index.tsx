@@ -106,7 +106,9 @@ export const TripsScreen = ({navigation}: ScreenProps<'Trips'>) => {
           </>
         }
         ListEmptyComponent={
-          <Empty title={t('trips.empty')} text={t('trips.emptyText')} />
+          trips.length ? null : (
+            <Empty title={t('trips.empty')} text={t('trips.emptyText')} />
+          )
         }
         ListFooterComponent={
           <View style={[layout.padded, layout.middle]}>

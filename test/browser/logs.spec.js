@@ -55,6 +55,15 @@ test('a dive as dived changes the next one, and keeps its plan', async ({
   await app.sees(/Dived: 09:20 · 32.m · 38.min/);
   await app.tap('Save');
   await expect(app.row('Wall')).toContainText(/32.m.*GF line crossed/);
+
+  await app.tap('Edit trip');
+  await app.tap(/^Start date/);
+  await app.choose('19 June 2027');
+  await app.sees('Dives that were already dived move too');
+  await app.tap('Save');
+  await app.sees('Saturday 19 June');
+  await app.tap(/^Undo/);
+  await app.sees('Saturday 12 June');
 });
 
 test('a log is matched to its plan, asks for its gas, and is added once', async ({
@@ -118,6 +127,8 @@ test('a logbook can be cancelled, and a FIT file starts a trip in an empty app',
   await app.tap('Add 1 dive');
   await app.sees('June 2027');
   await expect(app.row('Dive 1')).toContainText(/24.m.*09:00 – 09:40.*EAN32/);
+  await app.tap(/^Undo/);
+  await app.sees('No trips yet');
 });
 
 test("export from a buddy's view writes the buddy's plan", async ({app}) => {

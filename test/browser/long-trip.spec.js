@@ -89,14 +89,18 @@ test('a save far down a trip returns to the same place, with no empty row', asyn
   expect(await app.row('D20').boundingBox()).toEqual(before);
 });
 
-test('a new dive is shown after saving, however far down it is', async ({
-  app,
-}) => {
+test('a new or moved dive is shown, however far away it is', async ({app}) => {
   await app.start(libraryWith(DIVES));
   await app.tap(/^Reef/);
   await app.tap('Add dive');
   await app.tap('Save');
   await expect(app.row('Dive 41')).toBeInViewport();
+  await app.tap('Actions for Dive 41');
+  await app.tap('Move to another day or trip');
+  await app.tap(/^Day/);
+  await app.choose('14 June 2027');
+  await app.tap('Move');
+  await expect(app.row('Dive 13')).toBeInViewport();
 });
 
 test('the result cache stays small, and is not used for other inputs', async ({

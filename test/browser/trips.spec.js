@@ -93,7 +93,7 @@ test('after a dive is deleted the next keeps its start time', async ({app}) => {
   await app.tap('Actions for B');
   await app.tap('Delete dive');
   await app.tap('Delete');
-  await app.sees('Surface interval 4:32');
+  await app.sees('Surface interval 4 h 32 min');
   await expect(app.row('C')).toContainText('13:55');
 });
 
@@ -111,6 +111,8 @@ test('a repeated day lays out a week, with oxygen by day and a time to fly', asy
   await expect(app.text('09:00 – 09:23')).toHaveCount(6);
   await expect.poll(() => app.table('Oxygen by day')).toHaveLength(6);
   await app.sees('Fri 18 Jun · 08:36');
+  await app.tap(/^Undo/);
+  await expect(app.text('09:00 – 09:23')).toHaveCount(1);
 });
 
 test('a trip is renamed, re-dated, duplicated and deleted', async ({
@@ -215,6 +217,8 @@ test('what is assumed of a newcomer names the gas, and is corrected in a tap', a
   await app.sees('depths and times, on Air.');
   await app.tap('Buddy: Sat out');
   await app.sees('Buddy: sat out 1 earlier dive.');
+  await app.tap('Buddy: On the lead’s gases');
+  await app.sees('as its lead diver did, on EAN32.');
 });
 
 test('going up from a lake gives both times, and the trip keeps the pass', async ({
@@ -254,6 +258,11 @@ test('the list opens at today’s trip, and that at today’s dives', async ({
   await app.tap(/^Year 2027/);
   await expect(app.row('D7')).toBeInViewport();
   await app.tap('Back');
+  await app.tap('Actions for Year 2027');
+  await app.tap('Delete trip');
+  await app.tap('Delete');
+  await app.sees('17 trips');
+  await app.lacks('No trips yet');
   await app.tap(/^Earlier trips/);
   await app.sees('Year 2010');
 });

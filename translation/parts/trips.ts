@@ -21,9 +21,9 @@ const en = {
     count_other: '{{count, number}} trips',
     exportAll: 'Export all dives',
     unknown: 'Missing trip',
-    unfinished: 'A dive has changes that are not saved.',
     today: 'Today',
     earlier: 'Earlier trips',
+    changed: 'Changed “{{name}}”',
   },
   trip: {
     startDate: 'Start date',
@@ -35,8 +35,6 @@ const en = {
     arrived:
       'Plans assume arrival from {{elevation}}, {{hours}} before the first dive.',
     setArrival: 'Set arrival',
-    uncounted:
-      'The trip “{{name}}” has a dive less than 48\u00a0h earlier. Its tissue loading is not counted.',
     empty: 'No dives yet',
     emptyText: 'Add the first dive to see its stops, run time and gas.',
     addDive: 'Add dive',
@@ -74,6 +72,11 @@ const en = {
     addToDay: 'Add a dive to this day',
     repeatDay: 'Repeat this day',
     isOver: 'How did this dive go?',
+    duplicated: 'Duplicated “{{name}}”',
+    repeated: 'Repeated {{day}}',
+    moveNamed: 'Move “{{name}}”',
+    movesDived:
+      'Dives that were already dived move too, and no longer count on their real day. To dive this trip again, duplicate it instead.',
   },
   flying: {
     title: 'Earliest time to fly',
@@ -109,6 +112,11 @@ const en = {
     satOut_other: '{{name}}: sat out {{count}} earlier dives.',
     useOwnGases: 'On their own gases',
     useSatOut: 'Sat out',
+    useAssumed: 'On the lead’s gases',
+  },
+  noStopTable: {
+    now: 'Now, after any recent dives',
+    trimixOnly: 'The deepest rows are for trimix only.',
   },
   goingUp: {
     title: 'Going up afterwards',
@@ -150,9 +158,9 @@ const fr: typeof en = {
     count_other: '{{count, number}} voyages',
     exportAll: 'Exporter toutes les plongées',
     unknown: 'Voyage introuvable',
-    unfinished: 'Une plongée a des modifications non enregistrées.',
     today: 'Aujourd’hui',
     earlier: 'Voyages précédents',
+    changed: '«\u00a0{{name}}\u00a0» modifié',
   },
   trip: {
     startDate: 'Date de début',
@@ -164,8 +172,6 @@ const fr: typeof en = {
     arrived:
       'Les plans supposent une arrivée depuis {{elevation}} d’altitude, {{hours}} avant la première plongée.',
     setArrival: 'Définir l’arrivée',
-    uncounted:
-      'Le voyage «\u00a0{{name}}\u00a0» comporte une plongée moins de 48\u00a0h plus tôt. La charge des tissus qui en résulte n’est pas prise en compte.',
     empty: 'Pas encore de plongée',
     emptyText:
       'Ajoutez la première plongée pour voir ses paliers, son runtime et ses gaz.',
@@ -204,6 +210,11 @@ const fr: typeof en = {
     addToDay: 'Ajouter une plongée à cette journée',
     repeatDay: 'Répéter cette journée',
     isOver: 'Comment s’est passée cette plongée\u00a0?',
+    duplicated: '«\u00a0{{name}}\u00a0» dupliquée',
+    repeated: 'Journée répétée\u00a0: {{day}}',
+    moveNamed: 'Déplacer «\u00a0{{name}}\u00a0»',
+    movesDived:
+      'Les plongées déjà faites sont déplacées aussi, et ne comptent plus à leur vraie date. Pour refaire ce voyage, dupliquez-le plutôt.',
   },
   flying: {
     title: 'Pas d’avion avant',
@@ -245,6 +256,11 @@ const fr: typeof en = {
       '{{name}}\u00a0: n’a pas participé à {{count}} plongées précédentes.',
     useOwnGases: 'Avec ses propres gaz',
     useSatOut: 'N’a pas plongé',
+    useAssumed: 'Avec les gaz du plongeur principal',
+  },
+  noStopTable: {
+    now: 'Maintenant, plongées récentes comprises',
+    trimixOnly: 'Les lignes les plus profondes sont réservées au trimix.',
   },
   goingUp: {
     title: 'Monter en altitude ensuite',
@@ -287,9 +303,9 @@ const de: typeof en = {
     count_other: '{{count, number}} Reisen',
     exportAll: 'Alle Tauchgänge exportieren',
     unknown: 'Fehlende Reise',
-    unfinished: 'Ein Tauchgang hat ungespeicherte Änderungen.',
     today: 'Heute',
     earlier: 'Frühere Reisen',
+    changed: '„{{name}}“ geändert',
   },
   trip: {
     startDate: 'Startdatum',
@@ -301,8 +317,6 @@ const de: typeof en = {
     arrived:
       'Die Pläne setzen eine Ankunft aus {{elevation}} Höhe voraus, {{hours}} vor dem ersten Tauchgang.',
     setArrival: 'Ankunft festlegen',
-    uncounted:
-      'Die Reise „{{name}}“ enthält einen Tauchgang weniger als 48\u00a0h zuvor. Seine Gewebesättigung ist nicht eingerechnet.',
     empty: 'Noch keine Tauchgänge',
     emptyText:
       'Füge den ersten Tauchgang hinzu, um Stopps, Laufzeit und Gasbedarf zu sehen.',
@@ -341,6 +355,11 @@ const de: typeof en = {
     addToDay: 'Tauchgang an diesem Tag hinzufügen',
     repeatDay: 'Diesen Tag wiederholen',
     isOver: 'Wie lief dieser Tauchgang?',
+    duplicated: '„{{name}}“ dupliziert',
+    repeated: '{{day}} wiederholt',
+    moveNamed: '„{{name}}“ verschieben',
+    movesDived:
+      'Auch schon getauchte Tauchgänge werden verschoben und zählen nicht mehr an ihrem wirklichen Tag. Um die Reise noch einmal zu tauchen, dupliziere sie stattdessen.',
   },
   flying: {
     title: 'Frühester Abflug',
@@ -377,6 +396,11 @@ const de: typeof en = {
     satOut_other: '{{name}}: bei {{count}} früheren Tauchgängen ausgesetzt.',
     useOwnGases: 'Mit eigenen Gasen',
     useSatOut: 'Hat ausgesetzt',
+    useAssumed: 'Mit den Gasen des Haupttauchers',
+  },
+  noStopTable: {
+    now: 'Jetzt, mit allen Vortauchgängen',
+    trimixOnly: 'Die tiefsten Zeilen gelten nur für Trimix.',
   },
   goingUp: {
     title: 'Danach in die Höhe',
@@ -418,9 +442,9 @@ const es: typeof en = {
     count_other: '{{count, number}} viajes',
     exportAll: 'Exportar todas las inmersiones',
     unknown: 'Viaje no encontrado',
-    unfinished: 'Una inmersión tiene cambios sin guardar.',
     today: 'Hoy',
     earlier: 'Viajes anteriores',
+    changed: 'Se ha modificado «{{name}}»',
   },
   trip: {
     startDate: 'Fecha de inicio',
@@ -432,8 +456,6 @@ const es: typeof en = {
     arrived:
       'Los planes suponen una llegada desde {{elevation}} de altitud, {{hours}} antes de la primera inmersión.',
     setArrival: 'Indicar llegada',
-    uncounted:
-      'El viaje «{{name}}» tiene una inmersión menos de 48\u00a0h antes. Su carga de tejidos no se tiene en cuenta.',
     empty: 'Aún no hay inmersiones',
     emptyText:
       'Añade la primera inmersión para ver sus paradas, su tiempo acumulado y su gas.',
@@ -471,6 +493,11 @@ const es: typeof en = {
     addToDay: 'Añadir una inmersión a este día',
     repeatDay: 'Repetir este día',
     isOver: '¿Cómo fue esta inmersión?',
+    duplicated: 'Se ha duplicado «{{name}}»',
+    repeated: 'Día repetido: {{day}}',
+    moveNamed: 'Mover «{{name}}»',
+    movesDived:
+      'Las inmersiones ya realizadas también se mueven y dejan de contar en su día real. Para repetir este viaje, duplícalo.',
   },
   flying: {
     title: 'No volar antes de',
@@ -507,6 +534,11 @@ const es: typeof en = {
     satOut_other: '{{name}}: no participó en {{count}} inmersiones anteriores.',
     useOwnGases: 'Con sus propios gases',
     useSatOut: 'No buceó',
+    useAssumed: 'Con los gases del buceador principal',
+  },
+  noStopTable: {
+    now: 'Ahora, con el buceo reciente',
+    trimixOnly: 'Las filas más profundas son solo para trimix.',
   },
   goingUp: {
     title: 'Subir de altitud después',
@@ -549,9 +581,9 @@ const it: typeof en = {
     count_other: '{{count, number}} viaggi',
     exportAll: 'Esporta tutte le immersioni',
     unknown: 'Viaggio mancante',
-    unfinished: 'Un’immersione ha modifiche non salvate.',
     today: 'Oggi',
     earlier: 'Viaggi precedenti',
+    changed: '«{{name}}» modificato',
   },
   trip: {
     startDate: 'Data di inizio',
@@ -563,8 +595,6 @@ const it: typeof en = {
     arrived:
       'I piani presuppongono l’arrivo da {{elevation}} di altitudine, con {{hours}} di anticipo sulla prima immersione.',
     setArrival: 'Imposta l’arrivo',
-    uncounted:
-      'Il viaggio «{{name}}» ha un’immersione meno di 48\u00a0h prima. Il relativo carico dei tessuti non è conteggiato.',
     empty: 'Ancora nessuna immersione',
     emptyText: 'Aggiungi la prima immersione per vederne tappe, runtime e gas.',
     addDive: 'Aggiungi immersione',
@@ -602,6 +632,11 @@ const it: typeof en = {
     addToDay: 'Aggiungi un’immersione a questo giorno',
     repeatDay: 'Ripeti questo giorno',
     isOver: 'Com’è andata questa immersione?',
+    duplicated: '«{{name}}» duplicata',
+    repeated: 'Giorno ripetuto: {{day}}',
+    moveNamed: 'Sposta «{{name}}»',
+    movesDived:
+      'Si spostano anche le immersioni già fatte, che non contano più nel loro giorno reale. Per rifare questo viaggio, duplicalo.',
   },
   flying: {
     title: 'Non volare prima di',
@@ -638,6 +673,11 @@ const it: typeof en = {
     satOut_other: '{{name}}: ha saltato {{count}} immersioni precedenti.',
     useOwnGases: 'Con le proprie miscele',
     useSatOut: 'Non ha partecipato',
+    useAssumed: 'Con le miscele del sub principale',
+  },
+  noStopTable: {
+    now: 'Ora, con le immersioni recenti',
+    trimixOnly: 'Le righe più profonde sono solo per il trimix.',
   },
   goingUp: {
     title: 'Salire di quota dopo',
@@ -678,9 +718,9 @@ const ja: WithoutSingulars<typeof en> = {
     count_other: 'ツアー{{count, number}}件',
     exportAll: '全ダイブをエクスポート',
     unknown: '見つからないツアー',
-    unfinished: '変更が保存されていないダイブがあります。',
     today: '今日',
     earlier: '過去のツアー',
+    changed: '「{{name}}」を変更しました',
   },
   trip: {
     startDate: '開始日',
@@ -692,8 +732,6 @@ const ja: WithoutSingulars<typeof en> = {
     arrived:
       'プランは、1本目の{{hours}}前に標高{{elevation}}の場所から到着することを前提としています。',
     setArrival: '到着を設定',
-    uncounted:
-      'ツアー「{{name}}」に、間隔が48時間未満の先行ダイブがあります。その組織のガス蓄積は計算に含まれていません。',
     empty: 'ダイブはまだありません',
     emptyText:
       '最初のダイブを追加すると、停止、ランタイム、ガス量が表示されます。',
@@ -730,9 +768,14 @@ const ja: WithoutSingulars<typeof en> = {
     addToDay: 'この日にダイブを追加',
     repeatDay: 'この日を繰り返す',
     isOver: '実際のダイブはどうでしたか？',
+    duplicated: '「{{name}}」を複製しました',
+    repeated: '{{day}}を繰り返しました',
+    moveNamed: '「{{name}}」を移動',
+    movesDived:
+      '潜水済みのダイブも移動し、実際の日付では計算されなくなります。同じツアーをもう一度計画する場合は、複製してください。',
   },
   flying: {
-    title: '飛行機に乗れる最も早い日時',
+    title: '飛行機搭乗可能',
     single: '1本のみの無減圧ダイブから{{hours}}後です。',
     repetitive: '反復潜水または複数日の潜水から{{hours}}後です。',
     stops:
@@ -759,6 +802,11 @@ const ja: WithoutSingulars<typeof en> = {
     satOut_other: '{{name}}：先行ダイブ{{count}}本に不参加です。',
     useOwnGases: '自分のガスで潜った',
     useSatOut: '不参加だった',
+    useAssumed: 'メインと同じガスで潜った',
+  },
+  noStopTable: {
+    now: '現在（直近のダイブを含む）',
+    trimixOnly: '特に深い行はトライミックスのみです。',
   },
   goingUp: {
     title: 'ダイブ後の高所移動',

@@ -8,22 +8,23 @@ interface Start {
 }
 
 interface Props {
+  timeLabel: string;
   value: Start;
   onChange(change: Partial<Start>): void;
 }
 
-/** When a dive really started. */
-export const StartFields = ({value, onChange}: Props) => {
+/** A dive's day and time. */
+export const StartFields = ({timeLabel, value, onChange}: Props) => {
   const {t} = useLocale();
   return (
     <>
       <DateField
-        label={t('dived.day')}
+        label={t('dive.day')}
         value={value.dayMin}
         onChange={dayMin => onChange({dayMin})}
       />
       <TimeField
-        label={t('dived.started')}
+        label={timeLabel}
         kind="clock"
         value={value.timeOfDayMin}
         onChange={timeOfDayMin => onChange({timeOfDayMin})}

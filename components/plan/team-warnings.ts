@@ -44,10 +44,12 @@ export const warningsOf = (
     .filter(({warning}) => warning.severity === severity)
     .sort((a, b) => rankOf(a.warning) - rankOf(b.warning))
     .map(({diverId, warning}) => ({...wordWarning(locale, warning), diverId}));
-  const namesIn = (group: Worded[]) =>
-    [...new Set(group.map(each => each.diverId))]
-      .map(id => diverName(locale, divers, id))
-      .join(locale.f.dot);
+  const namesIn = (group: Worded[]) => {
+    const ids = [...new Set(group.map(each => each.diverId))];
+    return ids.length > 2 && ids.length === results.length
+      ? locale.t('team.everyone')
+      : ids.map(id => diverName(locale, divers, id)).join(locale.f.dot);
+  };
   const named = (group: Worded[], value: string) =>
     locale.t('common.labelled', {label: namesIn(group), value});
 

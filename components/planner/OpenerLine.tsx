@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {UNIT_SPACE} from '../../format';
 import {defaultOptions, type DiveOptions} from '../../models/dive-options';
 import type {Kit} from '../../models/kit';
 import type {Level} from '../../models/levels';
@@ -9,6 +10,7 @@ import {useDiveTrip} from '../../state/open-dive';
 import {useRules} from '../../stylesheets/layout';
 import {GAP, GUTTER} from '../../stylesheets/metrics';
 import {Aside} from '../generic/Aside';
+import type {LabelledText} from '../generic/Figures';
 import {type Locale, useLocale} from '../generic/locale';
 import {Opener} from '../generic/Opener';
 import {fractionsName} from '../plan/gas-names';
@@ -34,6 +36,10 @@ const levelsText = (locale: Locale, levels: Level[], kit: Kit) => {
   });
   return [levels.length, ...details].filter(Boolean).join(f.dot);
 };
+
+/** A line may break after the label, but not between two figures. */
+const optionText = ([label, value]: LabelledText) =>
+  `${label} ${value.replaceAll(' ', UNIT_SPACE)}`;
 
 const TWO_LINE_WIDTH = {base: 60, perLetter: 4.5};
 
@@ -63,9 +69,9 @@ const OptionsOpener = ({
     locale,
     {options: {...defaultOptions(settings), waterType}},
     profile ?? defaultKit(settings.units),
-  ).map(pair => pair.join(' '));
+  ).map(optionText);
   const changed = optionPairs(locale, {options}, {sacBottom, sacDeco, maxEndM})
-    .map(pair => pair.join(' '))
+    .map(optionText)
     .filter(text => !usual.includes(text) && !text.includes('NaN'));
   const value = [t(`options.waterWord.${waterType}`), ...changed].join(f.dot);
   // Two lines of text fit beside the others. More take a line of their own.

@@ -14,8 +14,9 @@ import {dayAndTime} from '../plan/history-text';
 import {diveName} from '../plan/names';
 import {DiverPicker} from './DiverPicker';
 import {useEditing} from './editing';
-import {IntervalFields, StartSheet} from './IntervalFields';
+import {IntervalFields} from './IntervalFields';
 import {NameSheet} from './NameSheet';
+import {StartSheet} from './StartSheet';
 import {Title} from './Title';
 
 interface Props {

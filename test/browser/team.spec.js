@@ -138,16 +138,14 @@ test('a team’s warning is said once, with the figures of each diver', async ({
   await app.start(library);
   await app.tap(/^Reef/);
   await app.openRow('Liner');
-  await expect(app.status).toContainText(
-    'Me · Buddy · Guide: 15/55 is hypoxic',
-  );
+  await expect(app.status).toContainText('Everyone: 15/55 is hypoxic');
   await app.tap('Use 35/25 as travel gas');
   await expect(app.status).toContainText(/stopsBuddy · Guide: 15\/55 is hyp/);
   expect((await app.table())[0]).toBe('0 m Travel gas – 0 35/25');
   await expect(app.text(/Too little to share: 15\/55/)).toHaveCount(1);
   await app.sees(/^Me: A direct ascent.*Buddy: A direct ascent/s);
-  await app.sees('Me · Buddy · Guide: 15/55 is dense');
-  await app.tap(/^\d cautions/);
+  await app.sees('Everyone: 15/55 is dense');
+  await app.tap('Cautions in full');
   await expect(app.text(/over the recommended/)).toHaveCount(1);
 });
 

@@ -96,6 +96,7 @@ const en = {
     needsProfile:
       'Everyone on a team has a profile. Yours starts from this plan.',
     instead: '{{name}}, instead of {{other}}',
+    everyone: 'Everyone',
   },
   gas: {
     air: 'Air',
@@ -346,6 +347,7 @@ const fr: typeof en = {
     needsProfile:
       'Chaque membre d’une équipe a un profil. Le vôtre part de ce plan.',
     instead: '{{name}}, à la place de {{other}}',
+    everyone: 'Tous',
   },
   gas: {
     air: 'Air',
@@ -602,6 +604,7 @@ const de: typeof en = {
     needsProfile:
       'Jeder im Team hat ein Profil. Deines entsteht aus diesem Plan.',
     instead: '{{name}} statt {{other}}',
+    everyone: 'Alle',
   },
   gas: {
     air: 'Luft',
@@ -858,6 +861,7 @@ const es: typeof en = {
     needsProfile:
       'Todos los miembros de un equipo tienen un perfil. El tuyo parte de este plan.',
     instead: '{{name}}, en lugar de {{other}}',
+    everyone: 'Todos',
   },
   gas: {
     air: 'Aire',
@@ -1115,6 +1119,7 @@ const it: typeof en = {
     needsProfile:
       'Ogni membro di un team ha un profilo. Il tuo parte da questo piano.',
     instead: '{{name}}, al posto di {{other}}',
+    everyone: 'Tutti',
   },
   gas: {
     air: 'Aria',
@@ -1372,6 +1377,7 @@ const ja: WithoutSingulars<typeof en> = {
     needsProfile:
       'チームでは全員にプロフィールが必要です。自分のプロフィールをこのプランから作成します。',
     instead: '{{name}}（{{other}}と交代）',
+    everyone: '全員',
   },
   gas: {
     air: '空気',

@@ -124,6 +124,7 @@ const en = {
       limit: 'no-stop limit',
       limitAt: 'limit at {{depth}}',
     },
+    cautionsInFull: 'Cautions in full',
   },
   table: {
     title: 'Stop table',
@@ -383,6 +384,7 @@ const fr: typeof en = {
       limit: 'max. sans déco',
       limitAt: 'max. à {{depth}}',
     },
+    cautionsInFull: 'Avertissements en détail',
   },
   table: {
     title: 'Table des paliers',
@@ -641,6 +643,7 @@ const de: typeof en = {
       limit: 'Nullzeit',
       limitAt: 'Nullzeit auf {{depth}}',
     },
+    cautionsInFull: 'Warnungen im Detail',
   },
   table: {
     title: 'Stopptabelle',
@@ -902,6 +905,7 @@ const es: typeof en = {
       limit: 'máx. sin deco',
       limitAt: 'máx. a {{depth}}',
     },
+    cautionsInFull: 'Avisos en detalle',
   },
   table: {
     title: 'Tabla de paradas',
@@ -1163,6 +1167,7 @@ const it: typeof en = {
       limit: 'max in curva',
       limitAt: 'max a {{depth}}',
     },
+    cautionsInFull: 'Avvisi in dettaglio',
   },
   table: {
     title: 'Tabella delle tappe',
@@ -1418,6 +1423,7 @@ const ja: WithoutSingulars<typeof en> = {
       limit: 'まで無減圧',
       limitAt: 'まで無減圧（{{depth}}）',
     },
+    cautionsInFull: '注意の詳細',
   },
   table: {
     title: '停止スケジュール',

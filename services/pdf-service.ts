@@ -1,5 +1,6 @@
 import type {Device} from './device';
 import {fileName} from './export/file-name';
+import {pause} from './pdf/pause';
 import type {Printout} from './pdf/printout';
 import type {OutgoingFile} from './share-service';
 
@@ -7,6 +8,7 @@ export const pdfFile = async (
   device: Device,
   printout: Printout,
 ): Promise<OutgoingFile> => {
+  await pause();
   // The libraries are large, and unpack tables as they load.
   const {writePdf} = await import('./pdf/write');
   return {

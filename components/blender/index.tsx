@@ -1,8 +1,7 @@
 import {View} from 'react-native';
 import {blend, type Contents, type Order, toppedUp} from '../../engine';
-import type {Mix} from '../../models/gas';
+import {isValidMix} from '../../models/gas';
 import {isInRange, RANGES} from '../../models/limits';
-import {mixProblems} from '../../models/rules';
 import {AIR, defaultCylinder} from '../../models/standards';
 import {layout} from '../../stylesheets/layout';
 import {FormScroll} from '../generic/FormScroll';
@@ -22,11 +21,6 @@ export type BlenderParams = {start?: Contents; wanted: Contents} | undefined;
 
 const EAN32 = {o2Pct: 32, hePct: 0};
 const FROM_EMPTY = {...RANGES.pressureBar, min: 0};
-
-const isValidMix = (mix: Mix) =>
-  isInRange(mix.o2Pct, RANGES.o2Pct) &&
-  isInRange(mix.hePct, RANGES.hePct) &&
-  !mixProblems(mix).length;
 
 export const BlenderScreen = ({route: {params}}: ScreenProps<'Blender'>) => {
   const locale = useLocale();

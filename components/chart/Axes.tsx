@@ -14,12 +14,12 @@ export const axesOf = (
   const scale = scaleOf(width, height, timeMin, depthM * 1.04);
   const {left, right, top, bottom} = scale;
   const {perStored} = unitOf('depth', units);
-  const room = Math.min(5, Math.floor((bottom - top) / CAPTION_HEIGHT) - 1);
+  const maxTicks = Math.min(5, Math.floor((bottom - top) / CAPTION_HEIGHT) - 1);
   const times = ticks(timeMin * 0.97, 6).map(value => ({
     value,
     x: Math.round(scale.x(value)),
   }));
-  const depths = ticks(depthM * perStored, room).map(value => ({
+  const depths = ticks(depthM * perStored, maxTicks).map(value => ({
     value,
     y: Math.round(scale.y(value / perStored)),
   }));

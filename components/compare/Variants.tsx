@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {
   adopting,
   type Lineup,
-  MOST_VARIANTS,
+  MAX_VARIANTS,
   pinning,
   planAt,
   type PlannedDive,
@@ -20,9 +20,9 @@ import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {Terms} from '../generic/Terms';
 import {Text} from '../generic/Text';
-import {titleFor} from '../plan/what-if-text';
 import {useRoutes} from '../routes';
 import {SideBySide} from '../sidebyside';
+import {titleFor} from '../whatif/case-text';
 import {GradientChips} from './GradientChips';
 import {comparisonOf} from './text';
 import {VariantRow} from './VariantRow';
@@ -52,7 +52,7 @@ export const Variants = ({tripDive, member}: Props) => {
   );
   const {diverId} = dive.team[member];
   const {columns, totals} = comparisonOf(locale, divers, variants, diverId);
-  const isFull = lineup.length >= MOST_VARIANTS;
+  const isFull = lineup.length >= MAX_VARIANTS;
 
   const change = (next: Lineup, nextDive = dive, label?: string) => {
     setUndo(label ? {label, lineup, dive} : undefined);
@@ -86,7 +86,7 @@ export const Variants = ({tripDive, member}: Props) => {
       footer={
         <>
           <Button label={t('compare.add')} disabled={isFull} onPress={pin} />
-          <Button look="primary" label={t('compare.pdf')} onPress={print} />
+          <Button look="primary" label={t('pdf.open')} onPress={print} />
         </>
       }>
       <FormScroll>

@@ -42,6 +42,7 @@ export const differencesOf = (
   divers: DiverProfile[],
   subjects: Subject[],
 ): string[][] => {
+  const {t, f} = locale;
   const lists = subjects.map((subject): Fact[] => {
     const {dive, member} = subject;
     const kit = dive.team[member];
@@ -54,6 +55,16 @@ export const differencesOf = (
         text: `${label} ${value}`,
         what: label,
       })),
+      {
+        key: 'longer',
+        text: `${t('fields.whatIfMin')} ${f.minutes(dive.options.whatIfMin)}`,
+      },
+      {
+        key: 'deeper',
+        text: `${t('fields.whatIfDepthM')} ${f.depth(
+          dive.options.whatIfDepthM,
+        )}`,
+      },
       ...teamFacts(locale, divers, subject, subjects),
     ];
   });

@@ -77,7 +77,7 @@ export const levelFacts = (locale: Locale, dive: Dive, kit: Kit): Fact[] => {
     return [
       f.depth(depthM),
       gas && fractionsName(locale, gas),
-      isResting && t('compare.resting'),
+      isResting && t('card.resting'),
     ]
       .filter(Boolean)
       .join(' ');

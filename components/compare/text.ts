@@ -12,12 +12,12 @@ import type {Locale} from '../generic/locale';
 import {fractionsName} from '../plan/gas-names';
 import {gradientsName} from '../plan/names';
 import {limitText} from '../plan/plan-text';
-import {concernsText} from '../plan/what-if-text';
 import type {Total} from '../sidebyside';
+import {dangerTitles} from '../whatif/case-text';
 import {differencesOf} from './differences';
 
 /** A head has room for this many differences. A variant's name has them all. */
-const MOST_IN_HEAD = 3;
+const MAX_IN_HEAD = 3;
 const NOTHING = {text: '–'};
 
 const gasTotals = (locale: Locale, plans: (Surfaced | null)[]): Total[] => {
@@ -87,11 +87,11 @@ export const comparisonOf = (
   return {
     columns: differences.map((texts, i) => ({
       head:
-        texts.slice(0, MOST_IN_HEAD).join(f.dot) +
-        (texts.length > MOST_IN_HEAD ? '…' : ''),
+        texts.slice(0, MAX_IN_HEAD).join(f.dot) +
+        (texts.length > MAX_IN_HEAD ? '…' : ''),
       name: texts.join(f.dot),
       plan: plans[i],
-      concerns: concernsText(locale, variants[i], subjects[i].member),
+      dangers: dangerTitles(locale, divers, variants[i], subjects[i].member),
     })),
     totals: totalsOf(locale, plans),
   };

@@ -13,7 +13,7 @@ import {type FillFacts, fillText} from './fill-text';
 import {Totals} from './Totals';
 
 /** A phone draws the whole picture in memory, and a chat app shrinks a longer one past reading. */
-const MOST_ROWS = 160;
+const MAX_ROWS = 160;
 
 interface Props {
   facts: FillFacts;
@@ -33,7 +33,7 @@ export const PictureSheet = ({facts, fileTitle, onClose}: Props) => {
     .flatMap(diver => diver.dives)
     .reduce((sum, dive) => sum + 1 + dive.lines.length, 0);
   const frame = {title: t('fills.asPicture'), notice, onClose};
-  return rows > MOST_ROWS ? (
+  return rows > MAX_ROWS ? (
     <Sheet {...frame} footer={<Button look="primary" {...asText} />}>
       <Note
         kind="info"

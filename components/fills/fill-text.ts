@@ -85,7 +85,7 @@ export const fillHeads = ({t}: Locale) => [
   t('cylinder.title'),
   t('table.gas'),
   t('blender.pressure'),
-  t('fills.atLeast'),
+  t('fills.least'),
 ];
 
 export const totalLines = (locale: Locale, {totals}: FillFacts) =>

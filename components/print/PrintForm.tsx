@@ -16,7 +16,7 @@ import {Screen} from '../generic/Screen';
 import {Text} from '../generic/Text';
 import {useAction} from '../generic/useAction';
 import {useForm} from '../generic/useForm';
-import {contentsOf, type Request} from './contents';
+import type {Request} from './contents';
 import {type Choices, ContentsFields} from './ContentsFields';
 import {printoutOf, usualPaper} from './printout';
 
@@ -44,20 +44,32 @@ export const PrintForm = (props: Props) => {
   });
   const start = useMemo(() => {
     const chosen = dive && choices.scope === 'dive' ? [dive] : day;
-    return () => contentsOf({...choices, tripDives, chosen, steps, variants});
-  }, [choices, tripDives, day, dive, steps, variants]);
-  const contents = useWork(start);
+    return () =>
+      printoutOf(locale, divers, {
+        ...choices,
+        tripDives,
+        chosen,
+        steps,
+        variants,
+      });
+  }, [locale, divers, choices, tripDives, day, dive, steps, variants]);
+  const printout = useWork(start);
+  const [isWriting, setWriting] = useState(false);
   const subject = useMemo(() => ({start, paper}), [start, paper]);
   const {run, notice, isBusy} = useAction(subject);
 
-  const file = () =>
-    pdfFile(device, printoutOf(locale, divers, contents!, paper));
+  const file = () => {
+    setWriting(true);
+    return pdfFile(device, {...printout!, paper}).finally(() =>
+      setWriting(false),
+    );
+  };
   const toFiles = async (): Promise<Message | void> =>
     (await saveToFiles(device, await file())) === 'saved'
       ? {kind: 'good', title: t('pdf.saved')}
       : undefined;
   const doing = (action: () => Promise<Message | void>) => ({
-    disabled: isBusy || !(contents?.dives.length || contents?.fills.length),
+    disabled: isBusy || !printout,
     onPress: () =>
       run(action, () => ({
         kind: 'danger',
@@ -68,7 +80,7 @@ export const PrintForm = (props: Props) => {
 
   return (
     <Screen
-      notice={notice}
+      notice={isWriting ? {kind: 'info', title: t('pdf.writing')} : notice}
       footer={
         <>
           <Button label={t('pdf.save')} {...doing(toFiles)} />
@@ -96,7 +108,7 @@ export const PrintForm = (props: Props) => {
           value={paper}
           onChange={setPaper}
         />
-        {(isBusy || !contents) && <Calculating />}
+        {printout === undefined && <Calculating />}
       </FormScroll>
     </Screen>
   );

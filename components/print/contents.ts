@@ -41,7 +41,7 @@ export interface DiveContents {
   variants: PlannedDive[];
 }
 
-export interface Contents {
+interface Contents {
   dives: DiveContents[];
   fills: DiveFills[];
 }

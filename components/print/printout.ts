@@ -1,9 +1,10 @@
+import type {Work} from '../../engine';
 import {isoDate} from '../../models/clock';
 import type {DiverProfile} from '../../models/diver';
 import type {Paper, Printout} from '../../services/pdf/printout';
 import type {Locale} from '../generic/locale';
 import {diveName, tripName} from '../plan/names';
-import type {Contents} from './contents';
+import {contentsOf, type Request} from './contents';
 import {fillSection} from './fill-section';
 import {slateSection} from './slate-section';
 
@@ -13,14 +14,24 @@ const LETTER_REGIONS = /-(BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)\b/;
 export const usualPaper = ([tag = '']: readonly string[]): Paper =>
   LETTER_REGIONS.test(tag) ? 'Letter' : 'A4';
 
-/** Each dive's slates, and then the day's fill list. One of them must be there. */
-export const printoutOf = (
+/** Each dive's slates, and then the day's fill list; null if there is neither. */
+export function* printoutOf(
   locale: Locale,
   divers: DiverProfile[],
-  {dives, fills}: Contents,
-  paper: Paper,
-): Printout => {
-  const {tripDive} = dives[0] ?? fills[0];
+  request: Request,
+): Work<Omit<Printout, 'paper'> | null> {
+  const {dives, fills} = yield* contentsOf(request);
+  const tripDive = (dives.at(0) ?? fills.at(0))?.tripDive;
+  if (!tripDive) {
+    return null;
+  }
+  const sections = [];
+  for (const dive of dives) {
+    sections.push(yield* slateSection(locale, divers, dive));
+  }
+  if (fills.length) {
+    sections.push(fillSection(locale, divers, fills));
+  }
   const name =
     dives.length === 1
       ? diveName(locale, tripDive)
@@ -28,10 +39,6 @@ export const printoutOf = (
   return {
     title: `${isoDate(tripDive.startMin)} ${name}`,
     language: locale.language,
-    paper,
-    sections: [
-      ...dives.map(dive => slateSection(locale, divers, dive)),
-      ...(fills.length ? [fillSection(locale, divers, fills)] : []),
-    ],
+    sections,
   };
-};
+}

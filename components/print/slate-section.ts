@@ -1,20 +1,18 @@
-import type {RangeTable} from '../../engine';
+import type {RangeTable, Work} from '../../engine';
 import {UNIT_SPACE} from '../../format';
 import type {DiverProfile} from '../../models/diver';
 import type {Line, Panel, Section} from '../../services/pdf/printout';
 import {comparisonOf} from '../compare/text';
 import type {Locale} from '../generic/locale';
 import {diveName, gradientsName} from '../plan/names';
-import {contingencyTables} from '../plan/what-if-text';
 import {rangeKey, rangeText} from '../range/text';
 import {assumptionsFor} from '../share/assumptions';
+import {contingencyTables} from '../share/contingencies';
 import {type Facts, slateFacts, type Subject} from '../share/facts';
 import {gasLines, messageLines, pairLine, pairsText} from '../share/plain-text';
 import {inTables} from '../sidebyside/text';
 import type {DiveContents} from './contents';
 import {runTimesTable, stopsTable} from './tables';
-
-const MOST_COLUMNS = 4;
 
 export const plainLines = (texts: string[]): Line[] =>
   texts.map(text => ({text}));
@@ -25,7 +23,7 @@ const withBriefing = (locale: Locale, facts: Facts, panel: Panel): Panel => ({
   title: facts.name,
   above: [
     ...plainLines(gasLines(locale, facts.gases)),
-    {text: pairsText(locale, facts.pairs)},
+    ...plainLines(facts.pairs.map(pair => pairLine(locale, pair))),
     ...facts.messages.flatMap(message =>
       messageLines(message).map((text, index) => ({
         text,
@@ -45,7 +43,7 @@ const rangePanels = (
   table: RangeTable,
   hasStops: boolean,
 ): Panel[] => {
-  const range = rangeText(locale, tripDive, member, table);
+  const range = rangeText(locale, divers, tripDive, member, table);
   const key = rangeKey(locale, divers, tripDive.dive, member);
   return [
     {title: locale.t('range.title'), ...runTimesTable(locale, range, key)},
@@ -56,7 +54,7 @@ const rangePanels = (
         cells.map((cell, index) => ({
           head: range.times[index],
           plan: cell?.tripDive.results[member] ?? null,
-          concerns: cell?.concerns,
+          dangers: cell?.dangers,
         })),
       ),
     })),
@@ -72,9 +70,9 @@ const panelsOf = (
   const {t, f} = locale;
   const subject = {tripDive, member, plan, divers};
   const facts = slateFacts(locale, subject);
-  const panels = contingencyTables(locale, tripDive, member, cases).flatMap(
+  const panels = contingencyTables(locale, subject, cases).flatMap(
     ({title, columns}) =>
-      inTables(columns, MOST_COLUMNS).map(
+      inTables(columns).map(
         (some): Panel => ({
           title,
           figures: facts.figures,
@@ -94,7 +92,12 @@ const panelsOf = (
     );
     panels.push({
       title: t('compare.title'),
-      ...stopsTable(locale, columns, totals),
+      // Paper has no list of the variants, so its heads say all that differs.
+      ...stopsTable(
+        locale,
+        columns.map(each => ({...each, head: each.name})),
+        totals,
+      ),
     });
   }
   const gradients = `${t('plan.gf')}${UNIT_SPACE}${gradientsName(
@@ -110,13 +113,18 @@ const panelsOf = (
 };
 
 /** One dive's slates, with what they assume at the foot of each page. */
-export const slateSection = (
+export function* slateSection(
   locale: Locale,
   divers: DiverProfile[],
   contents: DiveContents,
-): Section => {
+): Work<Section> {
   const {t, f} = locale;
   const {tripDive, slates} = contents;
+  const panels = [];
+  for (const slate of slates) {
+    panels.push(...panelsOf(locale, divers, contents, slate));
+    yield;
+  }
   const assumptions = assumptionsFor(
     locale,
     divers,
@@ -126,7 +134,7 @@ export const slateSection = (
   return {
     title: diveName(locale, tripDive) + f.dot + f.day(tripDive.startMin),
     kind: 'slates',
-    panels: slates.flatMap(slate => panelsOf(locale, divers, contents, slate)),
+    panels,
     footer: [
       ...plainLines([
         pairsText(locale, assumptions.settings),
@@ -140,4 +148,4 @@ export const slateSection = (
       {text: t('safety.text'), isBold: true},
     ],
   };
-};
+}

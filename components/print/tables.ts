@@ -1,7 +1,7 @@
 import type {Cell, Line, Panel} from '../../services/pdf/printout';
 import type {Locale} from '../generic/locale';
 import type {RangeText} from '../range/text';
-import {type Column, concernLines, sideBySideText} from '../sidebyside/text';
+import {type Column, dangerLines, sideBySideText} from '../sidebyside/text';
 
 type Table = Required<Pick<Panel, 'table' | 'below'>>;
 
@@ -22,7 +22,7 @@ export const stopsTable = (
   totals: {label: string; values: {text: string}[]}[] = [],
 ): Table => {
   const {t} = locale;
-  const {heads, rows, runTimes, concerns} = sideBySideText(locale, columns);
+  const {heads, rows, runTimes, hasDanger} = sideBySideText(locale, columns);
   const depthRows = rows.map((row): Cell[] => [
     {text: row.depth, isBold: row.isStop, tag: row.gas, note: row.remark},
     ...row.cells.map(cell => ({
@@ -36,7 +36,7 @@ export const stopsTable = (
   const runTimeRow = [
     {text: t('plan.runTime')},
     ...runTimes.map((time, column) => ({
-      text: concerns[column] ? `▲${time}` : time,
+      text: hasDanger[column] ? `▲${time}` : time,
       isBold: true,
     })),
   ];
@@ -50,7 +50,7 @@ export const stopsTable = (
       ],
     },
     below: [
-      ...concernLines(locale, columns).map(dangerLine),
+      ...dangerLines(locale, columns).map(dangerLine),
       {text: t('sideBySide.key')},
     ],
   };

@@ -20,6 +20,7 @@ import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
 import {useRoutes} from '../routes';
 import {Answer} from '../whatif/Answer';
+import {titleFor} from '../whatif/case-text';
 import {CasePlan} from '../whatif/CasePlan';
 import {RangeGrid} from './RangeGrid';
 import {rangeKey, rangeText} from './text';
@@ -38,9 +39,16 @@ const Cells = ({tripDive, member, table}: Props & {table: RangeTable}) => {
   const locale = useLocale();
   const {t} = locale;
   const navigation = useRoutes();
+  const divers = useDivers();
   const edit = useEditDive();
   const [open, setOpen] = useState<{name: string; tripDive: PlannedDive}>();
-  const {times, rows, dangers} = rangeText(locale, tripDive, member, table);
+  const {times, rows, dangers} = rangeText(
+    locale,
+    divers,
+    tripDive,
+    member,
+    table,
+  );
   const adopt = (name: string, {dive: {levels}}: PlannedDive) => {
     setOpen(undefined);
     edit(dive => ({...dive, levels}), t('compare.adopted', {name}));
@@ -95,13 +103,15 @@ export const Range = ({tripDive, member}: Props) => {
       footer={
         <Button
           look="primary"
-          label={t('compare.pdf')}
+          label={t('pdf.open')}
           disabled={!isValid}
           onPress={() => navigation.navigate('Print', {...ids, member, steps})}
         />
       }>
       <FormScroll>
-        <Text kind="title">{t('range.title')}</Text>
+        <Text kind="title">
+          {titleFor(locale, t('range.title'), divers, tripDive.dive, member)}
+        </Text>
         <NumberFields
           ranges={STEP_RANGES}
           value={steps}

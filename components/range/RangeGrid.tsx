@@ -11,7 +11,7 @@ import {Touchable} from '../generic/Touchable';
 import type {RangeCellText, RangeText} from './text';
 
 /** Six columns cannot stack, so their text grows only this far. */
-const MOST_SCALE = 1.2;
+const MAX_SCALE = 1.2;
 
 interface CellProps {
   name: string;
@@ -27,7 +27,7 @@ const RangeCell = ({name, cell, onPress}: CellProps) => {
     `${t('plan.runTime')} ${cell.runTime}`,
     cell.hasStops && t('plan.stops'),
     cell.bailout && `${t('whatIf.bailoutTable')} ${cell.bailout}`,
-    cell.concerns,
+    ...cell.dangers,
     cell.isPlan && t('compare.inUse'),
   ];
   return (
@@ -61,7 +61,7 @@ export const RangeGrid = ({times, rows, onOpen}: Props) => {
   const rules = useRules();
   const {f} = useLocale();
   return (
-    <TextScale value={MOST_SCALE}>
+    <TextScale value={MAX_SCALE}>
       <View>
         {/* Each cell says its own depth and time. */}
         <View aria-hidden style={[styles.row, rules.below]}>

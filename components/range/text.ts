@@ -9,7 +9,7 @@ import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
 import type {Locale} from '../generic/locale';
 import {diverName} from '../plan/names';
-import {concernTitles} from '../plan/what-if-text';
+import {dangerTitles} from '../whatif/case-text';
 
 const figuresOf = ({f}: Locale, tripDive: PlannedDive, member: number) => {
   const plan = planOf(tripDive, member);
@@ -27,6 +27,7 @@ const letterOf = (index: number) => String.fromCharCode(65 + index);
 /** A range table in words, for its screen and the PDF. A cell names its dangers by letters. */
 export const rangeText = (
   locale: Locale,
+  divers: DiverProfile[],
   base: PlannedDive,
   member: number,
   table: RangeTable,
@@ -38,10 +39,10 @@ export const rangeText = (
     return letter;
   };
   const cellOf = (tripDive: PlannedDive) => {
-    const titles = concernTitles(locale, tripDive, member);
+    const titles = dangerTitles(locale, divers, tripDive, member);
     return {
       ...figuresOf(locale, tripDive, member),
-      concerns: titles.join(locale.f.dot),
+      dangers: titles,
       letters: titles.map(letterFor).sort().join(''),
       tripDive,
       isPlan: tripDive === base,

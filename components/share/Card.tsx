@@ -12,7 +12,6 @@ import {Cautions, Gases, Headline, Pairs, SmallPrint, spacing} from './parts';
 /** The plan for a chat or the photo library: one diver's table, and the whole team's kit. */
 export const Card = ({subject}: {subject: Subject}) => {
   const locale = useLocale();
-  const {t} = locale;
   const {tripDive, plan} = subject;
   const facts = cardFacts(locale, subject);
   return (
@@ -32,11 +31,6 @@ export const Card = ({subject}: {subject: Subject}) => {
         <Notes messages={facts.messages} />
         <ProfileChart tripDive={tripDive} plan={plan} height={130} />
         <PlanTable plan={plan} />
-        {plan.bailout && (
-          <Text kind="caption" tone="muted">
-            {t('sideBySide.key')}
-          </Text>
-        )}
         <Cautions cautions={facts.cautions} />
         {facts.divers.length > 0 && (
           <View style={layout.tightStack}>

@@ -24,7 +24,7 @@ export interface Capturable {
 interface Props {
   ref: Ref<Capturable>;
   /** A picture that would be taller is laid out wider, so in smaller type. */
-  mostHeightPx?: number;
+  maxHeightPx?: number;
 }
 
 /**
@@ -33,13 +33,13 @@ interface Props {
  */
 export const Picture = ({
   ref,
-  mostHeightPx = Infinity,
+  maxHeightPx = Infinity,
   children,
 }: PropsWithChildren<Props>) => {
   const {language} = useLocale();
   const {device} = useServices();
   const view = useRef<View>(null);
-  const [room, setRoom] = useState(NARROWEST);
+  const [screenWidth, setScreenWidth] = useState(NARROWEST);
   const [width, setWidth] = useState(NARROWEST);
   const [height, setHeight] = useState(0);
   useImperativeHandle(ref, () => ({
@@ -50,16 +50,16 @@ export const Picture = ({
       }),
   }));
   const fit = (measured: number) => {
-    const needed = Math.ceil((measured * WIDTH_PX) / mostHeightPx);
+    const needed = Math.ceil((measured * WIDTH_PX) / maxHeightPx);
     setHeight(measured);
     setWidth(Math.min(WIDEST, Math.max(width, needed)));
   };
-  const scale = Math.min(1, room / width);
+  const scale = Math.min(1, screenWidth / width);
 
   return (
     <View
       style={styles.window}
-      onLayout={event => setRoom(event.nativeEvent.layout.width)}>
+      onLayout={event => setScreenWidth(event.nativeEvent.layout.width)}>
       <View
         style={{
           transform: [{scale}],

@@ -99,7 +99,7 @@ export const Preview = ({subject, first, onMember}: Props) => {
         <Picture
           key={card + member}
           ref={pictureRef}
-          mostHeightPx={isSlate ? undefined : CARD_HEIGHT_PX}>
+          maxHeightPx={isSlate ? undefined : CARD_HEIGHT_PX}>
           {isSlate ? (
             cases && <Slate subject={subject} cases={cases} />
           ) : (

@@ -4,9 +4,9 @@ import {layout} from '../../stylesheets/layout';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
 import {Notes} from '../plan/Notes';
-import {contingencyTables} from '../plan/what-if-text';
 import {SideBySideTables} from '../sidebyside';
 import {SafetyBand} from './Banner';
+import {contingencyTables} from './contingencies';
 import {slateFacts, type Subject} from './facts';
 import {Cautions, Gases, Headline, SmallPrint, spacing} from './parts';
 
@@ -21,7 +21,6 @@ export const Slate = ({
   const locale = useLocale();
   const {t, f} = locale;
   const facts = slateFacts(locale, subject);
-  const {tripDive, member} = subject;
   return (
     <>
       <View style={spacing.body}>
@@ -34,7 +33,7 @@ export const Slate = ({
         <Headline figures={facts.figures} />
         <Gases gases={facts.gases} />
         <Notes messages={facts.messages} />
-        {contingencyTables(locale, tripDive, member, cases).map(
+        {contingencyTables(locale, subject, cases).map(
           ({title, columns}, index) => (
             <View key={title} style={layout.tightStack}>
               {index > 0 && <Text kind="heading">{title}</Text>}

@@ -1,5 +1,6 @@
 import {type PlannedDive, planOf} from '../../engine';
 import type {DiverProfile} from '../../models/diver';
+import {isQuickPlan} from '../../models/quick-plan';
 import {ALTITUDE_FROM_M} from '../../models/trip';
 import type {LabelledText} from '../generic/Figures';
 import type {Locale} from '../generic/locale';
@@ -8,14 +9,25 @@ import {diverName} from '../plan/names';
 import {shared} from './in-common';
 import {settingPairs} from './kit-facts';
 
-const historyLine = ({t, f}: Locale, tripDive: PlannedDive, member: number) => {
-  const {intervalMin} = tripDive.starts[member];
-  return intervalMin === null
-    ? t('card.firstDive')
-    : t(tripDive.index ? 'card.repetitive' : 'card.afterEarlier', {
-        number: tripDive.index + 1,
-        interval: f.duration(Math.max(0, intervalMin)),
-      });
+const intervalLines = (
+  {t, f}: Locale,
+  tripDive: PlannedDive,
+  member: number,
+) => {
+  const {dive, starts, index} = tripDive;
+  const {intervalMin} = starts[member];
+  if (intervalMin === null) {
+    // A quick plan that counts nobody's dives says so itself.
+    const isSaid =
+      isQuickPlan(dive) && starts.every(each => each.intervalMin === null);
+    return isSaid ? [] : [t('card.firstDive')];
+  }
+  return [
+    t(index ? 'card.repetitive' : 'card.afterEarlier', {
+      number: index + 1,
+      interval: f.duration(Math.max(0, intervalMin)),
+    }),
+  ];
 };
 
 /** The small print for these divers: what they share once, and the rest for each. */
@@ -31,7 +43,7 @@ export const assumptionsFor = (
   const names = kits.map(kit => diverName(locale, divers, kit.diverId));
   const settings = shared(kits.map(kit => settingPairs(locale, dive, kit)));
   const history = shared(
-    members.map(member => [historyLine(locale, tripDive, member)]),
+    members.map(member => intervalLines(locale, tripDive, member)),
   );
   const hasMinimum = members.some(member =>
     planOf(tripDive, member)?.cylinders.some(use => use.minimum),

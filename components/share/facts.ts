@@ -64,9 +64,12 @@ const factsOf = (
     })),
     pairs: pairs.common,
     messages: verdictOf(locale, divers, tripDive, member),
-    cautions: warningsOf(locale, divers, results, 'caution').map(
-      ({title}) => title,
-    ),
+    cautions: warningsOf(
+      locale,
+      divers,
+      members.map(each => results[each]),
+      'caution',
+    ).map(({title}) => title),
     /** What sets each apart; empty for one diver. */
     divers: (members.length > 1 ? assumptions.divers : []).map(
       (diver, index) => ({

@@ -1,10 +1,11 @@
 import type {Segment, WhatIf} from '../../engine';
+import {UNIT_SPACE} from '../../format';
 import type {LabelledText} from '../generic/Figures';
 import type {Locale} from '../generic/locale';
 import type {Message} from '../generic/Note';
 import {loopColumns, tableText} from '../plan/table-text';
-import {contingencyTables} from '../plan/what-if-text';
 import {sideBySideLines} from '../sidebyside/text';
+import {contingencyTables} from './contingencies';
 import {cardFacts, type Facts, slateFacts, type Subject} from './facts';
 import type {GasFact} from './kit-facts';
 
@@ -13,7 +14,7 @@ export const pairLine = ({t}: Locale, [label, value]: LabelledText) =>
 
 /** On one line. */
 export const pairsText = ({f}: Locale, pairs: LabelledText[]) =>
-  pairs.map(pair => pair.join(' ')).join(f.dot);
+  pairs.map(pair => pair.join(UNIT_SPACE)).join(f.dot);
 
 export const gasLines = (locale: Locale, gases: GasFact[]) =>
   gases.flatMap(({label, cylinders}) =>
@@ -82,7 +83,8 @@ export const slateText = (
 ): string =>
   textAround(locale, slateFacts(locale, subject), [
     [locale.t('sideBySide.key')],
-    ...contingencyTables(locale, subject.tripDive, subject.member, cases).map(
-      ({title, columns}) => [title, ...sideBySideLines(locale, columns)],
-    ),
+    ...contingencyTables(locale, subject, cases).map(({title, columns}) => [
+      title,
+      ...sideBySideLines(locale, columns),
+    ]),
   ]);

@@ -35,8 +35,16 @@ const StopCell = ({
   remark,
   isTight,
   digits,
-}: CellText & Look) => (
-  <View role="cell" style={[styles.cell, styles.stop]}>
+  isStacked,
+}: CellText & Look & {isStacked: boolean}) => (
+  <View
+    role="cell"
+    style={[styles.cell, styles.stop, isStacked && styles.stacked]}>
+    {remark !== '' && (
+      <Text tone="muted" style={[styles.fine, styles.remark, layout.right]}>
+        {remark}
+      </Text>
+    )}
     {gas !== '' && <GasTag gas={gas} tone={tone} />}
     <View style={styles.figures}>
       <Text bold kind={isTight ? 'small' : 'body'} style={styles.tabular}>
@@ -53,50 +61,55 @@ const StopCell = ({
         {runTime}
       </Text>
     </View>
-    {remark !== '' && (
-      <Text tone="muted" style={[styles.fine, styles.remark, layout.right]}>
-        {remark}
-      </Text>
-    )}
   </View>
 );
 
 type Props = Look & {row: DepthText; depthFlex: number};
 
-export const DepthRow = ({row, depthFlex, ...look}: Props) => (
-  <TableRow>
-    <View role="cell" style={[styles.cell, {flexGrow: depthFlex}]}>
-      {row.isStop ? (
-        <Amount kind={look.isTight ? 'small' : 'body'}>{row.depth}</Amount>
-      ) : (
-        <Text kind={look.isTight ? 'small' : 'body'} tone="muted">
-          {row.depth}
-        </Text>
+/** Among more columns than this, a gas beside its stop could pass for the neighbour's. */
+const MAX_COLUMNS_WITH_GAS_BESIDE = 2;
+
+export const DepthRow = ({row, depthFlex, ...look}: Props) => {
+  const isStacked =
+    row.cells.length > MAX_COLUMNS_WITH_GAS_BESIDE &&
+    row.cells.some(cell => cell?.gas);
+  return (
+    <TableRow>
+      <View
+        role="cell"
+        style={[styles.cell, {flexGrow: depthFlex}, isStacked && styles.low]}>
+        {row.isStop ? (
+          <Amount kind={look.isTight ? 'small' : 'body'}>{row.depth}</Amount>
+        ) : (
+          <Text kind={look.isTight ? 'small' : 'body'} tone="muted">
+            {row.depth}
+          </Text>
+        )}
+        {row.gas !== '' && <GasTag gas={row.gas} tone={row.tone} />}
+        {row.remark !== '' && (
+          <Text tone="muted" style={[styles.fine, styles.remark]}>
+            {row.remark}
+          </Text>
+        )}
+      </View>
+      {row.cells.map((cell, column) =>
+        cell ? (
+          <StopCell key={column} {...cell} {...look} isStacked={isStacked} />
+        ) : (
+          // A screen reader reads a row as one line, and must not skip a column.
+          <Text
+            key={column}
+            role="cell"
+            kind="caption"
+            tone="muted"
+            style={[layout.fill, layout.right, isStacked && styles.low]}>
+            –
+          </Text>
+        ),
       )}
-      {row.gas !== '' && <GasTag gas={row.gas} tone={row.tone} />}
-      {row.remark !== '' && (
-        <Text tone="muted" style={[styles.fine, styles.remark]}>
-          {row.remark}
-        </Text>
-      )}
-    </View>
-    {row.cells.map((cell, column) =>
-      cell ? (
-        <StopCell key={column} {...cell} {...look} />
-      ) : (
-        // A screen reader reads a row as one line, and must not skip a column.
-        <Text
-          key={column}
-          role="cell"
-          kind="caption"
-          tone="muted"
-          style={[layout.fill, layout.right]}>
-          –
-        </Text>
-      ),
-    )}
-  </TableRow>
-);
+    </TableRow>
+  );
+};
 
 const DIGIT_WIDTH = 8.5;
 
@@ -111,6 +124,13 @@ const styles = StyleSheet.create({
     columnGap: 4,
   },
   stop: {justifyContent: 'flex-end'},
+  stacked: {
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'flex-end',
+    alignSelf: 'flex-end',
+  },
+  low: {alignSelf: 'flex-end'},
   figures: {flexDirection: 'row', alignItems: 'baseline', gap: 3},
   tabular: {fontVariant: ['tabular-nums']},
   fine: {fontSize: 11, lineHeight: 15},

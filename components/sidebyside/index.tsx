@@ -6,10 +6,13 @@ import {useLocale} from '../generic/locale';
 import {Flag} from '../generic/Note';
 import {Cell, Table, TableRow} from '../generic/Table';
 import {DepthRow} from './DepthRow';
-import {type Column, concernLines, inTables, sideBySideText} from './text';
-
-/** What fits a screen of 320 points. */
-const MOST_COLUMNS = 4;
+import {
+  type Column,
+  dangerLines,
+  inTables,
+  MAX_COLUMNS,
+  sideBySideText,
+} from './text';
 
 /** A figure for each column, under the run times. */
 export interface Total {
@@ -31,9 +34,9 @@ interface Props {
 export const SideBySide = ({label, columns, totals = []}: Props) => {
   const locale = useLocale();
   const {t, f} = locale;
-  const {heads, rows, runTimes, concerns} = sideBySideText(locale, columns);
+  const {heads, rows, runTimes, hasDanger} = sideBySideText(locale, columns);
   const depthFlex = depthFlexFor(columns.length);
-  const isTight = columns.length >= MOST_COLUMNS;
+  const isTight = columns.length >= MAX_COLUMNS;
   const digits = Math.max(...runTimes.map(time => time.length));
   const kind = isTight ? 'small' : 'body';
   return (
@@ -65,8 +68,8 @@ export const SideBySide = ({label, columns, totals = []}: Props) => {
               flex={1}
               bold
               kind={kind}
-              tone={concerns[column] ? 'danger' : 'text'}>
-              {concerns[column] ? `▲\u00a0${time}` : time}
+              tone={hasDanger[column] ? 'danger' : 'text'}>
+              {hasDanger[column] ? `▲\u00a0${time}` : time}
             </Cell>
           ))}
         </TableRow>
@@ -83,7 +86,7 @@ export const SideBySide = ({label, columns, totals = []}: Props) => {
           </TableRow>
         ))}
       </Table>
-      {concernLines(locale, columns).map(line => (
+      {dangerLines(locale, columns).map(line => (
         <Flag key={line} kind="danger" title={line} />
       ))}
     </View>
@@ -95,6 +98,6 @@ export const SideBySideTables = ({
   label,
   columns,
 }: Omit<Props, 'totals'>): ReactNode =>
-  inTables(columns, MOST_COLUMNS).map((some, index) => (
+  inTables(columns).map((some, index) => (
     <SideBySide key={index} label={label} columns={some} />
   ));

@@ -17,8 +17,7 @@ export interface Column {
   head: string;
   /** A column stays empty if this is null or has no way up. */
   plan: PlanResult | Bailout | null;
-  /** Its dangers in words. */
-  concerns?: string;
+  dangers?: string[];
 }
 
 /** What is said of a whole row, or else of one of its cells. Unused words are empty. */
@@ -97,23 +96,31 @@ export const sideBySideText = (locale: Locale, columns: Column[]) => {
       f.shown('depth', depthM, roundNearest),
     ).map(row => depthText(locale, row)),
     runTimes: plans.map(plan => (plan ? f.runTime(plan.totalRunTimeMin) : '–')),
-    concerns: columns.map(column => column.concerns ?? ''),
+    hasDanger: columns.map(column => Boolean(column.dangers?.length)),
   };
 };
 
-/** Each different set of dangers once, after the heads that have it unless all do. */
-export const concernLines = ({t}: Locale, columns: Column[]): string[] =>
-  [...new Set(columns.flatMap(column => column.concerns || []))].map(value => {
-    const having = columns.filter(column => column.concerns === value);
-    const label = having.map(column => column.head).join(' | ');
-    return having.length > 1 && having.length === columns.length
-      ? value
-      : t('common.labelled', {label, value});
+/** Each danger once, after the heads that have it unless all do. */
+export const dangerLines = ({t, f}: Locale, columns: Column[]): string[] => {
+  const byHeads = new Map<string, string[]>();
+  for (const title of new Set(columns.flatMap(({dangers = []}) => dangers))) {
+    const having = columns.filter(({dangers}) => dangers?.includes(title));
+    const isOfAll = having.length > 1 && having.length === columns.length;
+    const heads = isOfAll ? '' : having.map(({head}) => head).join(' | ');
+    byHeads.set(heads, [...(byHeads.get(heads) ?? []), title]);
+  }
+  return [...byHeads].map(([label, titles]) => {
+    const value = titles.join(f.dot);
+    return label ? t('common.labelled', {label, value}) : value;
   });
+};
 
-/** At most `most` columns to a table, in tables as equal as can be. */
-export const inTables = <T>(columns: T[], most: number): T[][] => {
-  const count = Math.ceil(columns.length / most);
+/** What fits a screen of 320 points, and a wrist slate. */
+export const MAX_COLUMNS = 4;
+
+/** In as few tables as will do, as equal as can be. */
+export const inTables = (columns: Column[]): Column[][] => {
+  const count = Math.ceil(columns.length / MAX_COLUMNS);
   const size = Math.ceil(columns.length / count);
   return Array.from({length: count}, (_, table) =>
     columns.slice(table * size, (table + 1) * size),
@@ -140,6 +147,6 @@ export const sideBySideLines = (locale: Locale, columns: Column[]) => {
       ),
     ),
     line(t('plan.runTime'), runTimes),
-    ...concernLines(locale, columns).map(each => `▲ ${each}`),
+    ...dangerLines(locale, columns).map(each => `▲ ${each}`),
   ];
 };

@@ -7,8 +7,8 @@ import {useLocale} from '../generic/locale';
 import {Screen} from '../generic/Screen';
 import {Terms} from '../generic/Terms';
 import {Text} from '../generic/Text';
-import {titleFor} from '../plan/what-if-text';
 import type {ScreenProps} from '../routes';
+import {titleFor} from '../whatif/case-text';
 import {TissueLoading} from './TissueLoading';
 
 const Tissues = ({member}: {member: number}) => {

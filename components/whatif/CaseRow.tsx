@@ -2,6 +2,7 @@ import {type PropsWithChildren, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../assets/icons';
 import {bailoutOf, type PlannedDive, planOf} from '../../engine';
+import {useDivers} from '../../state/library';
 import {layout, useRules} from '../../stylesheets/layout';
 import {Amount, Pair} from '../generic/Figures';
 import {useLocale} from '../generic/locale';
@@ -9,7 +10,7 @@ import {Flag} from '../generic/Note';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
 import {firstStopText} from '../plan/plan-text';
-import {concernTitles} from '../plan/what-if-text';
+import {dangerTitles} from './case-text';
 import {CasePlan} from './CasePlan';
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
   /** The run time that the change is measured from. */
   baseMin?: number;
   /** What it costs that is no danger, such as stops that the plan has none of. */
-  caution?: string;
+  cautions?: string[];
   /** The case changes only the bailout, so its figures are the bailout's. */
   isBailout?: boolean;
 }
@@ -31,18 +32,19 @@ export const CaseRow = ({
   tripDive,
   member,
   baseMin,
-  caution,
+  cautions = [],
   isBailout,
   children,
 }: PropsWithChildren<Props>) => {
   const rules = useRules();
   const locale = useLocale();
   const {t, f} = locale;
+  const divers = useDivers();
   const [isOpen, setOpen] = useState(false);
   const planned = tripDive && planOf(tripDive, member);
   const bailout = tripDive && bailoutOf(tripDive, member);
   const plan = isBailout ? bailout : planned;
-  const concerns = concernTitles(locale, tripDive, member);
+  const dangers = dangerTitles(locale, divers, tripDive, member);
   return (
     <>
       <Touchable
@@ -67,11 +69,13 @@ export const CaseRow = ({
               {children}
             </View>
           )}
-          {concerns.map(title => (
+          {dangers.map(title => (
             <Flag key={title} kind="danger" title={title} />
           ))}
-          {caution !== undefined && <Flag kind="caution" title={caution} />}
-          {concerns.length === 0 && caution === undefined && (
+          {cautions.map(title => (
+            <Flag key={title} kind="caution" title={title} />
+          ))}
+          {dangers.length + cautions.length === 0 && (
             <Flag kind="good" title={t('whatIf.holds')} />
           )}
         </View>

@@ -2,24 +2,28 @@ import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {
   bailoutOf,
+  cautionsAdded,
   type PlannedDive,
   planOf,
+  type PlanResult,
   stopsGained,
   type WhatIf,
   whatIfs,
 } from '../../engine';
 import type {DiveOptions} from '../../models/dive-options';
 import {isInRange, RANGES} from '../../models/limits';
+import {useDivers} from '../../state/library';
 import {useDiveIds, useOpenPlan} from '../../state/open-dive';
 import {Button} from '../generic/Button';
-import {useLocale} from '../generic/locale';
+import {type Locale, useLocale} from '../generic/locale';
 import {NumberFields} from '../generic/NumberFields';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
-import {variationName} from '../plan/what-if-text';
+import {wordWarning} from '../plan/warning-text';
 import type {Editing} from '../planner/editing';
 import {useRoutes} from '../routes';
 import {Answer} from './Answer';
+import {caseName, titleFor} from './case-text';
 import {CaseRow} from './CaseRow';
 
 const EXTRA_RANGES = {
@@ -39,26 +43,49 @@ interface CasesProps {
   cases: WhatIf[];
 }
 
+/** What a case costs that is no danger: new stops, and cautions that the plan has not. */
+const cautionTitles = (
+  locale: Locale,
+  before: PlanResult,
+  after: PlanResult,
+) => {
+  const gain = stopsGained(before, after);
+  const titles = cautionsAdded(before, after)
+    .filter(({code}) => code !== gain)
+    .map(caution => wordWarning(locale, caution).title);
+  return [
+    ...(gain ? [locale.t(`whatIf.gains.${gain}`)] : []),
+    ...new Set(titles),
+  ];
+};
+
 const Cases = ({base, member, cases}: CasesProps) => {
   const locale = useLocale();
+  const divers = useDivers();
   return (
     <View>
-      {cases.map(({variation, tripDive}, index) => {
-        const gain =
-          tripDive &&
-          stopsGained(base.results[member], tripDive.results[member]);
+      {cases.map((each, index) => {
+        const {variation, tripDive} = each;
         const isBailout = variation.kind === 'bailoutLost';
         return (
           <CaseRow
             key={index}
-            name={variationName(locale, base.dive, variation)}
+            name={caseName(locale, divers, base.dive, member, each)}
             tripDive={tripDive}
             member={member}
             isBailout={isBailout}
             baseMin={
               (isBailout ? bailoutOf : planOf)(base, member)?.totalRunTimeMin
             }
-            caution={gain ? locale.t(`whatIf.gains.${gain}`) : undefined}
+            cautions={
+              tripDive
+                ? cautionTitles(
+                    locale,
+                    base.results[member],
+                    tripDive.results[member],
+                  )
+                : []
+            }
           />
         );
       })}
@@ -69,7 +96,9 @@ const Cases = ({base, member, cases}: CasesProps) => {
 type Props = Editing & {onClose(): void};
 
 export const WhatIfs = ({dive, member, changeOptions, onClose}: Props) => {
-  const {t} = useLocale();
+  const locale = useLocale();
+  const {t} = locale;
+  const divers = useDivers();
   const navigation = useRoutes();
   const ids = useDiveIds();
   const {plan} = useOpenPlan(member);
@@ -94,7 +123,7 @@ export const WhatIfs = ({dive, member, changeOptions, onClose}: Props) => {
   const isValid = areValidExtras(extras);
   return (
     <Sheet
-      title={t('whatIf.title')}
+      title={titleFor(locale, t('whatIf.title'), divers, dive, member)}
       onClose={onClose}
       footer={
         <Button

@@ -8,7 +8,7 @@ import {wordWarning} from '../plan/warning-text';
 export type SolverName = 'longest' | 'shortest';
 
 export const solvedText = ({f}: Locale, solver: SolverName, minutes: number) =>
-  solver === 'longest' ? f.minutes(minutes) : f.interval(minutes);
+  solver === 'longest' ? f.minutes(minutes) : f.duration(minutes);
 
 const causeText = (locale: Locale, obstacle: Obstacle) => {
   switch (obstacle.kind) {
@@ -38,7 +38,7 @@ export const obstacleText = (
   const isOneDivers =
     kind === 'warning' ||
     kind === 'bailoutStops' ||
-    (kind !== 'order' && !dive?.options.sharedSchedule);
+    (kind !== 'order' && kind !== 'arrival' && !dive?.options.sharedSchedule);
   const parts = [
     later &&
       kind !== 'order' &&

@@ -17,11 +17,26 @@ export const hasDangerLike = ({warnings}: PlanResult, danger: Warning) =>
 export const dangersAdded = (before: PlanResult, after: PlanResult) =>
   after.warnings.filter(each => isDanger(each) && !hasDangerLike(before, each));
 
-/** Each danger to a diver or to anyone on their schedule, once. */
+/** The cautions that a plan gains. */
+export const cautionsAdded = (before: PlanResult, after: PlanResult) => {
+  const known = new Set(before.warnings.map(warningKey));
+  return after.warnings.filter(
+    each => !isDanger(each) && !known.has(warningKey(each)),
+  );
+};
+
+/** Each danger to a diver or to anyone on their schedule, once, with those who have it. */
 export const dangersFor = ({dive, results}: PlannedDive, member: number) => {
   const together = dive.options.sharedSchedule ? results : [results[member]];
   const dangers = together.flatMap(result => result.warnings.filter(isDanger));
-  return [...new Map(dangers.map(each => [warningKey(each), each])).values()];
+  return [
+    ...new Map(dangers.map(each => [warningKey(each), each])).values(),
+  ].map(danger => ({
+    ...danger,
+    diverIds: together
+      .filter(result => hasDangerLike(result, danger))
+      .map(result => result.diverId),
+  }));
 };
 
 /** A diver's bailout, if they are on the loop and it has a way up. */

@@ -28,7 +28,8 @@ type Cause =
         | 'bailoutStops'
         | 'runTime'
         | 'outOfRange'
-        | 'order';
+        | 'order'
+        | 'arrival';
     };
 
 /** What goes wrong, for which diver of this dive or of a later one. */

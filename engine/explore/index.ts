@@ -1,5 +1,11 @@
 export {ceilingLine} from './ceiling';
-export {bailoutOf, dangersAdded, dangersFor, stopsGained} from './concerns';
+export {
+  bailoutOf,
+  cautionsAdded,
+  dangersAdded,
+  dangersFor,
+  stopsGained,
+} from './concerns';
 export type {Obstacle, Solution, Solutions} from './goal';
 export {longestBottomTime} from './longest-bottom-time';
 export {
@@ -27,7 +33,7 @@ export {
   gradientVariant,
   isInLineup,
   type Lineup,
-  MOST_VARIANTS,
+  MAX_VARIANTS,
   pinning,
   type Variant,
   withVariant,

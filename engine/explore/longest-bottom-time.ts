@@ -19,6 +19,19 @@ const limitsTime = (warning: Warning) =>
   isDanger(warning) || warning.code === 'pastTurn';
 
 /**
+ * The dangers that an answer may leave standing. Gas or bailout that falls short is
+ * never one, or a diver with less of it would be offered more time.
+ */
+const MAY_STAND: Warning['code'][] = [
+  'ppO2High',
+  'setpointHigh',
+  'hypoxic',
+  'hypoxicAtSurface',
+  'overlap',
+  'afterOverMValue',
+];
+
+/**
  * The longest time at the first level that suits every diver, without stops and with.
  * Counts up to the first failure, because a longer bottom time can give a shorter run
  * time, and a diver may always leave early.
@@ -40,7 +53,7 @@ export function* longestBottomTime(
   const standing = dangersInBoth(
     results,
     resultsAt(shortestMin + (plannedMin === shortestMin ? 1 : 0)),
-  );
+  ).map(dangers => dangers.filter(({code}) => MAY_STAND.includes(code)));
 
   function* countUp(goal: Goal, passedMin: number | null): Work<Reach> {
     let minutes = passedMin;

@@ -12,6 +12,7 @@ import {
   dangersInBoth,
   type Goal,
   obstacleTo,
+  type Reach,
   type Solution,
   type Solutions,
   type SolverOptions,
@@ -41,9 +42,12 @@ export function* shortestInterval(
     previous?.endMin ??
     (surfaced.length ? Math.max(...surfaced) : tripDive.startMin);
   const arrivalMin = arrivalOf(site.trip)?.clockMin ?? afterMin;
-  const earliest = {
-    minutes: Math.max(0, Math.ceil(arrivalMin - afterMin)),
-    obstacle: null,
+  const earliestMin = Math.max(0, Math.ceil(arrivalMin - afterMin));
+  const earliest: Reach = {
+    minutes: earliestMin,
+    obstacle: earliestMin
+      ? {kind: 'arrival', member: 0, atMin: earliestMin - 1}
+      : null,
   };
   const plannedMin = Math.ceil(tripDive.startMin - afterMin);
 

@@ -25,7 +25,7 @@ export interface AlignedRow {
 interface Entry {
   cell: AlignedCell;
   /** Counts the changes of direction: even on a way down, and odd on a way up. */
-  leg: number;
+  phase: number;
   depth: number;
   /** Orders what happens at one depth. */
   rank: number;
@@ -47,16 +47,16 @@ const breatheAlike = (a: TableRow, b: TableRow) =>
 
 const entriesOf = (segments: Segment[], shown: (depthM: number) => number) => {
   const rows = tableOf(segments);
-  let leg = 0;
+  let phase = 0;
   return rows.slice(0, -1).map((row, index): Entry => {
     const {kind, depthM, setpoint} = row;
     const isUnderWay = kind === 'travel' || kind === 'passing';
     if (isUnderWay && rows[index + 1].depthM > depthM) {
-      leg += leg % 2;
-    } else if (leg % 2 === 0) {
-      leg += 1;
+      phase += phase % 2;
+    } else if (phase % 2 === 0) {
+      phase += 1;
     } else if (depthM > rows[index - 1].depthM) {
-      leg += 2;
+      phase += 2;
     }
     const isChange =
       row.isSwitch ||
@@ -64,7 +64,7 @@ const entriesOf = (segments: Segment[], shown: (depthM: number) => number) => {
       setpoint !== (rows[index - 1]?.setpoint ?? null);
     return {
       cell: {...row, isChange},
-      leg,
+      phase,
       depth: shown(depthM),
       rank: RANKS[kind],
     };
@@ -79,8 +79,8 @@ const fromBailout = (entries: Entry[], fromMin: number) => {
 };
 
 const order = (a: Entry, b: Entry) =>
-  a.leg - b.leg ||
-  (a.leg % 2 ? b.depth - a.depth : a.depth - b.depth) ||
+  a.phase - b.phase ||
+  (a.phase % 2 ? b.depth - a.depth : a.depth - b.depth) ||
   a.rank - b.rank;
 
 const queuesOf = (
@@ -90,14 +90,16 @@ const queuesOf = (
   const queues = courses.map(each =>
     each ? entriesOf(each.segments, shown) : [],
   );
-  const lastLegs = queues.map(queue => queue.at(-1)?.leg ?? 0);
-  const lastLeg = Math.max(...lastLegs);
+  const lastPhases = queues.map(queue => queue.at(-1)?.phase ?? 0);
+  const lastPhase = Math.max(...lastPhases);
   return queues.map((queue, column) => {
     const fromMin = courses[column]?.fromMin;
     // Last ascents belong together, however often each plan went down again.
     return fromMin === undefined
       ? queue.map(each =>
-          each.leg === lastLegs[column] ? {...each, leg: lastLeg} : each,
+          each.phase === lastPhases[column]
+            ? {...each, phase: lastPhase}
+            : each,
         )
       : fromBailout(queue, fromMin);
   });
@@ -115,7 +117,7 @@ const withoutCommonBottom = (rows: AlignedRow[], plans: number) => {
     );
   const rest = rows.slice(1);
   const isLone = rest.every(row => row.cells.every(c => c?.kind !== 'level'));
-  return isCommon && isLone ? rest : rows;
+  return isCommon && isLone && rest.length ? rest : rows;
 };
 
 /**
@@ -129,7 +131,8 @@ export const alignPlans = (
   const queues = queuesOf(courses, shown);
   const heads = () => queues.flatMap(queue => queue.slice(0, 1));
   const firsts = heads().map(({cell}) => cell);
-  if (firsts.some(cell => !breatheAlike(cell, firsts[0]))) {
+  const startAlike = firsts.every(cell => breatheAlike(cell, firsts[0]));
+  if (!startAlike) {
     firsts.forEach(cell => (cell.isChange = true));
   }
 
@@ -142,10 +145,14 @@ export const alignPlans = (
     const changes = cells.filter(
       cell => cell?.isChange && breatheAlike(cell, next.cell),
     );
+    // Plans that begin alike share that, also if they begin at different depths.
+    const isSharedStart =
+      startAlike &&
+      cells.every(cell => !cell || (cell.isChange && firsts.includes(cell)));
     rows.push({
       depthM: next.cell.depthM,
       cells,
-      isChangeShared: changes.length === firsts.length,
+      isChangeShared: changes.length === firsts.length || isSharedStart,
     });
   }
   return withoutCommonBottom(rows, firsts.length);

@@ -8,7 +8,7 @@ export type Variant = Pick<Dive, 'levels' | 'team' | 'options'>;
 /** A comparison's columns: pinned variants, and one null for the dive as it is now. */
 export type Lineup = (Variant | null)[];
 
-export const MOST_VARIANTS = 3;
+export const MAX_VARIANTS = 3;
 
 const variantOf = ({levels, team, options}: Variant): Variant => ({
   levels,

@@ -1,7 +1,8 @@
 import type {Dive} from '../../models/dive';
+import {isAssessed, type PlanResult} from '../results';
 import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
-import {dangersFirst} from '../warning';
+import {dangersFirst, type Warning} from '../warning';
 import type {Work} from '../work';
 import {dangersAdded} from './concerns';
 import {afterFailure, type Failure, failuresOf} from './failures';
@@ -11,6 +12,8 @@ export type Variation = {kind: 'longer' | 'deeper' | 'both'} | Failure;
 
 export interface WhatIf {
   variation: Variation;
+  /** Those to whom it can happen. */
+  diverIds: string[];
   /** Null when the case is deeper or longer than a dive may be. */
   tripDive: PlannedDive | null;
 }
@@ -25,6 +28,32 @@ export const variationsOf = (
   {kind: 'both'},
   ...failuresOf(team[member], options.sharedSchedule ? team : [team[member]]),
 ];
+
+const isMinimumGas = ({code}: Warning) => code === 'minimumGas';
+
+/**
+ * Minimum gas worked out after one failure would be for a second on the same dive.
+ * So a case lacks it only where the plan itself does.
+ */
+const withoutSecondFailure = (
+  result: PlanResult,
+  planned: PlanResult,
+): PlanResult => {
+  if (!isAssessed(result) || planned.warnings.some(isMinimumGas)) {
+    return result;
+  }
+  return {
+    ...result,
+    warnings: result.warnings.filter(each => !isMinimumGas(each)),
+    cylinders: result.cylinders.map(use => ({
+      ...use,
+      minimum: null,
+      hasDanger:
+        use.hasDanger &&
+        (use.usedL > use.availableL || use.endBar < use.cylinder.reserveBar),
+    })),
+  };
+};
 
 /**
  * A team has one table for a failure, whoever has it. So each diver that it can
@@ -47,14 +76,18 @@ const planFailure = (
   const spared = struck.length > 1 ? struck : [];
   const planned = planAt(tripDive, {...dive, team: [...team, ...spared]});
 
-  const results = planned.results.slice(0, team.length).map(result => {
+  const results = planned.results.slice(0, team.length).map((result, index) => {
     const whenSpared = planned.results
       .filter(other => other.diverId === result.diverId)
       .flatMap(other => dangersAdded(result, other));
-    return {
+    const either = {
       ...result,
       warnings: dangersFirst([...result.warnings, ...whenSpared]),
     };
+    // Without a stage, the plan itself can take the back gas under its minimum.
+    return failure.kind === 'stageLost'
+      ? either
+      : withoutSecondFailure(either, tripDive.results[index]);
   });
   return {
     ...planned,
@@ -64,12 +97,15 @@ const planFailure = (
   };
 };
 
+const isFailure = (variation: Variation): variation is Failure =>
+  'gas' in variation || variation.kind === 'lowSetpoint';
+
 const planVariation = (
   tripDive: PlannedDive,
   member: number,
   variation: Variation,
 ) => {
-  if ('gas' in variation || variation.kind === 'lowSetpoint') {
+  if (isFailure(variation)) {
     return planFailure(tripDive, member, variation);
   }
   const {whatIfMin, whatIfDepthM} = tripDive.dive.options;
@@ -90,6 +126,9 @@ export function* whatIfs(
   for (const variation of variationsOf(tripDive.dive, member)) {
     cases.push({
       variation,
+      diverIds: tripDive.dive.team
+        .filter(kit => !isFailure(variation) || afterFailure(kit, variation))
+        .map(kit => kit.diverId),
       tripDive: planVariation(tripDive, member, variation),
     });
     yield;

@@ -87,9 +87,9 @@ const mostKept = (order: Order) => {
 const portionsOf = (order: Order, kept: number): Portion[] => {
   const {start, wanted, topUp} = order;
   const lack = missing(order, kept);
-  const room = amountOf(wanted) - kept;
-  const oxygen = clamp(lack.pureOxygen, room);
-  const rest = room - oxygen;
+  const added = amountOf(wanted) - kept;
+  const oxygen = clamp(lack.pureOxygen, added);
+  const rest = added - oxygen;
   const share = topUp.hePct / 100;
   const helium = clamp((lack.helium - rest * share) / (1 - share), rest);
   return [

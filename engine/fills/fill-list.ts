@@ -1,5 +1,5 @@
 import {isValidDive} from '../../models/dive';
-import {wasPlanned} from '../../models/dived';
+import {isDived, wasPlanned} from '../../models/dived';
 import {
   type CarriedCylinder,
   isSameMix,
@@ -7,7 +7,13 @@ import {
   totalVolumeL,
 } from '../../models/gas';
 import {AIR} from '../../models/standards';
-import {type Draw, gasUse, gaugeOf, litresLeft} from '../breathing/gas-use';
+import {
+  type Draw,
+  gasUse,
+  gaugeOf,
+  litresLeft,
+  supplyOf,
+} from '../breathing/gas-use';
 import {hasPlan} from '../results';
 import {
   hasDive,
@@ -72,13 +78,34 @@ const recognise = (draws: Draw[], rack: Kept[]) => {
   return found;
 };
 
+/**
+ * A diver's gauges after the dive, as dived if it was. Null if that is not known: it
+ * has no plan, or they breathed something that their kit does not hold.
+ */
+const gaugesAfter = (tripDive: PlannedDive, member: number, full: Draw[]) => {
+  const kit = tripDive.dive.team[member];
+  const followed = isDived(tripDive.dive)
+    ? tripDive.dived.at(member)
+    : planOf(tripDive, member);
+  const isOnKit = followed?.segments.every(({gas, setpoint}) =>
+    setpoint === null ? supplyOf(full, kit, gas).length : kit.rebreather,
+  );
+  return followed && isOnKit
+    ? gasUse(kit, followed.segments, waterAt(tripDive)).map(draw =>
+        draw.usedL
+          ? gaugeOf(draw, litresLeft(draw))
+          : startBarOf(draw.cylinder),
+      )
+    : null;
+};
+
 /** Takes the team's cylinders from their racks, and puts them back as the dive leaves them. */
 const fillsFor = (tripDive: PlannedDive, racks: Map<string, Kept[]>) => {
   const {dive, results} = tripDive;
   const least = results.every(hasPlan) ? leastFills(tripDive, results) : null;
   return dive.team.map((kit, member) => {
-    const plan = planOf(tripDive, member);
-    const draws = gasUse(kit, plan?.segments ?? [], waterAt(tripDive));
+    const draws = gasUse(kit, [], waterAt(tripDive));
+    const endBars = gaugesAfter(tripDive, member, draws);
     const rack = racks.get(kit.diverId) ?? [];
     const taken = recognise(draws, rack);
     const fills = draws.map(
@@ -90,13 +117,12 @@ const fillsFor = (tripDive: PlannedDive, racks: Map<string, Kept[]>) => {
         left: taken[place]?.left ?? null,
       }),
     );
-    const returned = fills.map((fill, place): Kept => {
-      const draw = draws[place];
-      const bar = draw.usedL
-        ? gaugeOf(draw, litresLeft(draw))
-        : fill.wanted.bar;
-      return {...fill, left: plan && {mix: fill.wanted.mix, bar}};
-    });
+    const returned = fills.map(
+      (fill, place): Kept => ({
+        ...fill,
+        left: endBars && {mix: fill.wanted.mix, bar: endBars[place]},
+      }),
+    );
     racks.set(kit.diverId, [
       ...returned,
       ...rack.filter(kept => !taken.includes(kept)),
@@ -109,11 +135,18 @@ const fillsFor = (tripDive: PlannedDive, racks: Map<string, Kept[]>) => {
 export function* fillList(tripDives: TripDive[]): Work<DiveFills[]> {
   const racks = new Map<string, Kept[]>();
   const list: DiveFills[] = [];
-  for (const tripDive of tripDives.filter(
-    ({dive}) => !dive || wasPlanned(dive),
-  )) {
-    const isReadable = hasDive(tripDive) && isValidDive(tripDive.dive);
-    list.push({tripDive, team: isReadable ? fillsFor(tripDive, racks) : []});
+  for (const tripDive of tripDives) {
+    const {dive} = tripDive;
+    const isListed = !dive || wasPlanned(dive);
+    const isReadable =
+      isListed && hasDive(tripDive) && isValidDive(tripDive.dive);
+    if (!isReadable) {
+      // Nobody knows which cylinders it emptied.
+      racks.clear();
+    }
+    if (isListed) {
+      list.push({tripDive, team: isReadable ? fillsFor(tripDive, racks) : []});
+    }
     yield;
   }
   return list;

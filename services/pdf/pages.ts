@@ -1,3 +1,4 @@
+import {pause} from './pause';
 import type {Panel, Section} from './printout';
 import {
   type Column,
@@ -17,8 +18,8 @@ const SLATE_WIDTH = 90 * POINTS_PER_MM;
 const SLATE_PADDING = 7;
 const GAP = 10;
 
-/** A panel in as few pieces as are no taller than `most`. */
-const piecesOf = (column: Column, panel: Panel, most: number): Strip[] => {
+/** A panel in as few pieces as are no taller than `maxHeight`. */
+const piecesOf = (column: Column, panel: Panel, maxHeight: number): Strip[] => {
   const table = panel.table && tableStrips(column, panel.table);
   const heading = stacked([
     paragraph(column, panel.title, {size: SIZES.title, isBold: true}),
@@ -30,7 +31,7 @@ const piecesOf = (column: Column, panel: Panel, most: number): Strip[] => {
   const pieces = [[heading]];
   let height = heading.height;
   const add = (strip: Strip, repeated = space(0)) => {
-    if (height + strip.height > most) {
+    if (height + strip.height > maxHeight) {
       pieces.push([heading, repeated]);
       height = heading.height + repeated.height;
     }
@@ -62,11 +63,11 @@ const framed = (piece: Strip): Strip => {
 };
 
 /** The marks of each of a section's pages, within an area of this width and height. */
-export const pagesOf = (
+export const pagesOf = async (
   section: Section,
   area: Column,
   height: number,
-): Mark[][] => {
+): Promise<Mark[][]> => {
   const title = paragraph(area, section.title, {size: 13, isBold: true});
   const footer = stacked([
     rule(area.width, 'rule'),
@@ -79,11 +80,15 @@ export const pagesOf = (
   const isSlates = section.kind === 'slates';
   const lefts = isSlates ? [0, SLATE_WIDTH + GAP] : [0];
   const inside = {...area, width: SLATE_WIDTH - 2 * SLATE_PADDING};
-  const pieces = section.panels.flatMap(panel =>
-    isSlates
-      ? piecesOf(inside, panel, bottom - top - 2 * SLATE_PADDING).map(framed)
-      : piecesOf(area, panel, bottom - top),
-  );
+  const pieces = [];
+  for (const panel of section.panels) {
+    await pause();
+    pieces.push(
+      ...(isSlates
+        ? piecesOf(inside, panel, bottom - top - 2 * SLATE_PADDING).map(framed)
+        : piecesOf(area, panel, bottom - top)),
+    );
+  }
 
   const pages: Mark[][] = [];
   let tops = [Infinity];

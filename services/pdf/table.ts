@@ -14,8 +14,8 @@ import {lineHeight, paragraph, SIZES} from './text';
 const GAP = 3.5;
 const TAG = {size: SIZES.note, isBold: true};
 const TAG_PADDING = 1.5;
-const ASIDE = {size: SIZES.text};
-/** Lowers smaller text to the baseline of a cell's own. */
+const ASIDE = {size: SIZES.aside};
+/** Lowers a tag to the middle of a cell's line. */
 const DROP = 2;
 
 const tagged = (text: string, width: number): Strip => ({
@@ -38,7 +38,10 @@ const cellStrip = (
   const line = abreast(
     [
       paragraph(own, text, style, isRight),
-      stacked([space(DROP), paragraph(column, aside, ASIDE, true)]),
+      stacked([
+        space(SIZES.cell - SIZES.aside),
+        paragraph(column, aside, ASIDE, true),
+      ]),
     ],
     [0, 0],
   );

@@ -2,7 +2,14 @@ import type {Line, Panel} from './printout';
 import {abreast, type Column, divided, stacked, type Strip} from './strip';
 import type {Style} from './typeface';
 
-export const SIZES = {title: 11, figure: 11, cell: 9.5, text: 7.5, note: 6.5};
+export const SIZES = {
+  title: 11,
+  figure: 11,
+  cell: 9.5,
+  aside: 8.5,
+  text: 7.5,
+  note: 6.5,
+};
 
 export const lineHeight = (size: number) => 1.3 * size;
 
@@ -10,7 +17,7 @@ export const lineHeight = (size: number) => 1.3 * size;
  * A word with the spaces after it. In Japanese that is one character, with any opening
  * bracket before it, and any stop, closing bracket or long vowel sign after it.
  */
-const WORDS =
+const WORD =
   /[\u300c\uff08]?(?:[\u3000-\u9fff\uff00-\uffef]|[^ \u3000-\u9fff\uff00-\uffef]+)[\u3001\u3002\u300d\u30fc\uff09\uff1a]* */g;
 
 const wrapped = ({width, widthOf}: Column, text: string, style: Style) => {
@@ -20,7 +27,7 @@ const wrapped = ({width, widthOf}: Column, text: string, style: Style) => {
   }
   const lines = [''];
   let used = 0;
-  for (const word of text.match(WORDS) ?? []) {
+  for (const word of text.match(WORD) ?? []) {
     for (const piece of fits(word) ? [word] : Array.from(word)) {
       if (used && used + widthOf(piece.trimEnd(), style) > width) {
         lines.push('');

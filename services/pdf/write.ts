@@ -3,6 +3,7 @@ import {displayName} from '../../app.json';
 import type {Device} from '../device';
 import {draw, MARGIN} from './draw';
 import {pagesOf} from './pages';
+import {pause} from './pause';
 import {PAPERS, type Printout} from './printout';
 import {moved} from './strip';
 import {paragraph, SIZES} from './text';
@@ -24,10 +25,12 @@ export const writePdf = async (
   const [width, height] = PAPERS[printout.paper];
   const area = {width: width - 2 * MARGIN, widthOf: typeface.widthOf};
   const bottom = height - 2 * MARGIN;
-  const pages = printout.sections.flatMap(section =>
-    pagesOf(section, area, bottom),
-  );
-  pages.forEach((marks, index) => {
+  const pages = [];
+  for (const section of printout.sections) {
+    pages.push(...(await pagesOf(section, area, bottom)));
+  }
+  for (const [index, marks] of pages.entries()) {
+    await pause();
     const number = paragraph(
       area,
       `${displayName} ${index + 1} / ${pages.length}`,
@@ -39,6 +42,7 @@ export const writePdf = async (
       marks.concat(moved(number, 0, bottom)),
       typeface,
     );
-  });
-  return pdf.saveAsBase64();
+  }
+  // Pauses after compressing each page.
+  return pdf.saveAsBase64({objectsPerTick: 1});
 };

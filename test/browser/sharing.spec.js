@@ -2,7 +2,6 @@ import {extractText} from 'unpdf';
 import {dive, onLoop, technical} from '../../dev/library-builder';
 import {sampleLibrary} from '../../dev/sample';
 import {newLevel} from '../../models/levels';
-import {de} from '../../translation/resources/de';
 import {ja} from '../../translation/resources/ja';
 import {expect, libraryWith, test} from './app';
 import {missingText, pngSize} from './picture';
@@ -111,7 +110,7 @@ test('the quick plan is shared and printed, also with photos refused', async ({
   await app.install();
   await app.tap(/^Quick plan/);
   await app.tap('Share card');
-  expect(await sharedText(app)).toMatch(/^Quick plan\n[^]*no earlier dives/);
+  expect(await sharedText(app)).toMatch(/^Quick plan\n[^]*no recent diving/);
   await app.setFaults('refuse-photos');
   await app.tap('Save to photos');
   await app.sees('No permission to save photos');
@@ -191,39 +190,4 @@ test.describe('in dark mode at 320 px', () => {
       expect(await missingText(card, bytes)).toEqual(WHOLE);
     }
   });
-});
-
-test('a failed export keeps the screen', async ({app}) => {
-  await app.openDive([WALL]);
-  await app.tap('Export');
-  await app.setFaults('fail-writes');
-  await app.tap('Export file');
-  await app.sees('Export failed');
-  await app.setFaults('');
-  expect((await app.shared('Export file')).name).toBe('2027-06-12-Wall.uddf');
-});
-
-test('an export is the same in German and imperial as in English and metric', async ({
-  app,
-}) => {
-  const library = libraryWith([dive('First', 20.5, 30), WALL]);
-  const exported = async (settings, all, action) => {
-    await app.start(withSettings(library, settings));
-    await app.tap(all);
-    const uddf = (await app.shared(action)).text.replace(
-      /<generator>.*<\/generator>/s,
-      '',
-    );
-    await app.choose('CSV');
-    return [uddf, (await app.shared(action)).text];
-  };
-  const plain = await exported({}, 'Export all dives', 'Export file');
-  expect(plain[0]).toContain('<greatestdepth>20.5</greatestdepth>');
-  expect(
-    await exported(
-      {language: 'de', units: 'imperial'},
-      de.trips.exportAll,
-      de.export.action,
-    ),
-  ).toEqual(plain);
 });

@@ -69,7 +69,6 @@ const en = {
     emptyText: 'Add a dive, and its cylinders are listed here.',
     wholeTrip: 'Whole trip',
     dive: 'Dive',
-    atLeast: 'Least fill',
     asPicture: 'Share as picture',
   },
   blender: {
@@ -123,6 +122,7 @@ const en = {
     paper: 'Paper',
     share: 'Share PDF',
     save: 'Save to files',
+    writing: 'Making the PDF…',
     saved: 'PDF saved',
   },
 };
@@ -198,7 +198,6 @@ const fr: typeof en = {
     emptyText: 'Ajoutez une plongée pour voir ses blocs ici.',
     wholeTrip: 'Tout le voyage',
     dive: 'Plongée',
-    atLeast: 'Au moins',
     asPicture: 'Partager l’image',
   },
   blender: {
@@ -253,6 +252,7 @@ const fr: typeof en = {
     paper: 'Papier',
     share: 'Partager le PDF',
     save: 'Enregistrer',
+    writing: 'Création du PDF…',
     saved: 'PDF enregistré',
   },
 };
@@ -328,7 +328,6 @@ const de: typeof en = {
     emptyText: 'Füge einen Tauchgang hinzu, dann stehen seine Flaschen hier.',
     wholeTrip: 'Ganze Reise',
     dive: 'Tauchgang',
-    atLeast: 'Mindestens',
     asPicture: 'Als Bild teilen',
   },
   blender: {
@@ -383,6 +382,7 @@ const de: typeof en = {
     paper: 'Papier',
     share: 'PDF teilen',
     save: 'Als Datei sichern',
+    writing: 'PDF wird erstellt…',
     saved: 'PDF gesichert',
   },
 };
@@ -456,7 +456,6 @@ const es: typeof en = {
     emptyText: 'Añade una inmersión y sus botellas aparecerán aquí.',
     wholeTrip: 'Todo el viaje',
     dive: 'Inmersión',
-    atLeast: 'Mínimo',
     asPicture: 'Compartir imagen',
   },
   blender: {
@@ -511,6 +510,7 @@ const es: typeof en = {
     paper: 'Papel',
     share: 'Compartir PDF',
     save: 'Guardar archivo',
+    writing: 'Creando el PDF…',
     saved: 'PDF guardado',
   },
 };
@@ -584,7 +584,6 @@ const it: typeof en = {
     emptyText: 'Aggiungi un’immersione e le sue bombole compariranno qui.',
     wholeTrip: 'Tutto il viaggio',
     dive: 'Immersione',
-    atLeast: 'Almeno',
     asPicture: 'Condividi immagine',
   },
   blender: {
@@ -639,6 +638,7 @@ const it: typeof en = {
     paper: 'Carta',
     share: 'Condividi PDF',
     save: 'Salva su file',
+    writing: 'Creazione del PDF…',
     saved: 'PDF salvato',
   },
 };
@@ -712,7 +712,6 @@ const ja: WithoutSingulars<typeof en> = {
     emptyText: 'ダイブを追加すると、そのタンクがここに表示されます。',
     wholeTrip: 'ツアー全体',
     dive: 'ダイブ',
-    atLeast: '最低充填圧',
     asPicture: '画像で共有',
   },
   blender: {
@@ -767,6 +766,7 @@ const ja: WithoutSingulars<typeof en> = {
     paper: '用紙',
     share: 'PDFを共有',
     save: 'ファイルに保存',
+    writing: 'PDFを作成しています…',
     saved: 'PDFを保存しました',
   },
 };

@@ -173,6 +173,28 @@ test('losing a gas is losing its fullest cylinder, and a stage can be lost too',
   ]);
 });
 
+describe('minimum gas', () => {
+  const withBackGas = volumeL =>
+    tripDiveOf('40/25', {gases: [[...AIR, cylinder(volumeL, 200, 20)], EAN50]});
+
+  test('is not asked for a second failure after a lost deco gas', () => {
+    const [{tripDive, plan}] = failures(withBackGas(24));
+    expect(dangersFor(planAt(tripDive, tripDive.dive), 0)).toMatchObject([
+      {code: 'minimumGas'},
+    ]);
+    expect(dangersFor(tripDive, 0)).toEqual([]);
+    expect(plan.cylinders).toMatchObject([{minimum: null, hasDanger: false}]);
+  });
+
+  test('stays a danger of the case if the plan itself lacks it', () => {
+    const tripDive = tripDiveOf('40/12', {
+      gases: [[...AIR, cylinder(9, 200, 20)], EAN50],
+    });
+    expect(dangersFor(tripDive, 0)).toMatchObject([{code: 'minimumGas'}]);
+    expect(concerns(tripDive)[3]).toEqual(['minimumGas']);
+  });
+});
+
 describe('on the loop', () => {
   const gases = [[21, 35], [21, 35], EAN50];
 

@@ -7,6 +7,7 @@ import {
 } from '../../../engine';
 import {withFills} from '../../../engine/fills/least-fill';
 import {isValidDive} from '../../../models/dive';
+import {asDived, withLog} from '../../support/dived';
 import {
   AIR,
   cylinder,
@@ -149,6 +150,16 @@ test('a cylinder brings what its last dive left, over dives that do not use it',
     {mix: {o2Pct: 21, hePct: 35}, bar: ends[0]},
     {mix: {o2Pct: 50, hePct: 0}, bar: ends[1]},
   ]);
+});
+
+test('what is left follows the dive as dived, and is unknown after another gas', () => {
+  const leftAfter = dive => leadFills(dive, diveOf('15/30'))[1][0].left;
+  const planned = diveOf('15/30');
+  expect(leftAfter(asDived(planned, {levels: '12/50'})).bar).toBeCloseTo(
+    leftAfter(diveOf('12/50')).bar,
+    0,
+  );
+  expect(leftAfter(withLog(planned, '1:15:32/0 30:15 2:0'))).toBeNull();
 });
 
 test('a loop lists diluent, bailout and oxygen, and its bailout stays full', () => {

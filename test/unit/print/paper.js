@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import {contentsOf, onDayOf} from '../../../components/print/contents';
+import {onDayOf} from '../../../components/print/contents';
 import {printoutOf} from '../../../components/print/printout';
 import {createFormat} from '../../../format';
 import {writePdf} from '../../../services/pdf/write';
@@ -32,8 +32,8 @@ export const printed = async (
   divers,
   {locale = localeOf(), paper = 'A4', ...request} = {},
 ) => {
-  const contents = finish(
-    contentsOf({
+  const printout = finish(
+    printoutOf(locale, divers, {
       tripDives,
       chosen: onDayOf(tripDives, tripDives[0].startMin),
       diverId: null,
@@ -42,8 +42,7 @@ export const printed = async (
       ...request,
     }),
   );
-  const printout = printoutOf(locale, divers, contents, paper);
-  return Buffer.from(await writePdf(printout, readFont), 'base64');
+  return Buffer.from(await writePdf({...printout, paper}, readFont), 'base64');
 };
 
 /** Each page's size, its text in the order drawn, and the box of each piece of text. */

@@ -3,9 +3,10 @@ import type {Dive} from '../../models/dive';
 import {type CarriedGas, startBarOf} from '../../models/gas';
 import type {Kit} from '../../models/kit';
 import type {Locale} from '../generic/locale';
-import {cylinderSizes, fractionsName} from '../plan/gas-names';
+import {cylinderSizes, fractionsName, setpointsName} from '../plan/gas-names';
 import {gradientsName} from '../plan/names';
 import {bottomTimeText} from '../plan/plan-text';
+import {loopFacts} from '../team/kit-changes';
 
 /** One input of a dive in words. Variants are compared by those of the same key. */
 export interface Fact {
@@ -31,6 +32,7 @@ const gasFacts = (locale: Locale, gas: CarriedGas, index: number): Fact[] => {
       pressure: cylinders.map(each => f.pressure(each.reserveBar)).join(' + '),
     }),
     switchDepthM === null ? '' : f.stopDepth(switchDepthM),
+    gas.name,
     gas.isTravel ? t('table.travel') : '',
   ];
   return [
@@ -46,26 +48,23 @@ const gasFacts = (locale: Locale, gas: CarriedGas, index: number): Fact[] => {
 export const kitFacts = (locale: Locale, kit: Kit): Fact[] => {
   const {t, f} = locale;
   const loop = kit.rebreather;
-  const setpoints = [
-    loop?.lowSetpoint,
-    loop?.highSetpoint,
-    loop?.deco?.setpoint,
-  ]
-    .flatMap(bar => (bar ? f.plain(bar) : []))
-    .join('/');
-  const bailoutGf = gradientsName(loop?.bailoutGf ?? kit);
   return [
     {key: 'gf', text: t('plan.gf') + UNIT_SPACE + gradientsName(kit)},
     {
       key: 'loop',
       text: loop
-        ? t('sideBySide.setpoint', {setpoint: setpoints})
+        ? t('sideBySide.setpoint', {setpoint: setpointsName(locale, loop)})
         : t('compare.openCircuit'),
     },
-    {
-      key: 'bailoutGf',
-      text: loop?.bailoutGf ? `${t('whatIf.bailoutTable')} ${bailoutGf}` : '',
-    },
+    ...(loop
+      ? [
+          ...loopFacts(locale, loop),
+          [
+            t('gas.oxygen') + f.dot + t('cylinder.startPressure'),
+            f.pressure(startBarOf(loop.oxygenCylinder)),
+          ],
+        ].map(pair => ({key: pair[0], text: pair.join(' ')}))
+      : []),
     ...kit.gases.flatMap((gas, index) => gasFacts(locale, gas, index)),
   ];
 };

@@ -42,7 +42,11 @@ export const stopsTable = (
   ];
   return {
     table: {
-      columns: columnsOf(t('table.depth'), 0.5 + heads.length / 4, heads),
+      columns: columnsOf(
+        t('table.depth'),
+        Math.min(1.5, 0.5 + heads.length / 3),
+        heads,
+      ),
       rows: [
         ...depthRows,
         runTimeRow,
@@ -69,8 +73,10 @@ export const runTimesTable = (
       ...cells.map(cell => ({
         text: cell?.runTime ?? '–',
         isBold: cell?.hasStops,
-        aside: cell?.bailout,
-        note: cell?.letters && `▲${cell.letters}`,
+        // Beside the run time, a bailout's would read as a stop and its run time.
+        note: [cell?.bailout, cell?.letters && `▲${cell.letters}`]
+          .filter(Boolean)
+          .join(' '),
       })),
     ]),
   },

@@ -119,8 +119,8 @@ export const dangerLines = ({t, f}: Locale, columns: Column[]): string[] => {
 export const MAX_COLUMNS = 4;
 
 /** In as few tables as will do, as equal as can be. */
-export const inTables = (columns: Column[]): Column[][] => {
-  const count = Math.ceil(columns.length / MAX_COLUMNS);
+export const inTables = <T>(columns: T[], maxColumns = MAX_COLUMNS): T[][] => {
+  const count = Math.ceil(columns.length / maxColumns);
   const size = Math.ceil(columns.length / count);
   return Array.from({length: count}, (_, table) =>
     columns.slice(table * size, (table + 1) * size),

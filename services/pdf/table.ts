@@ -34,17 +34,17 @@ const cellStrip = (
 ): Strip => {
   const {width, widthOf} = column;
   const style = {size: SIZES.cell, isBold};
-  const own = {widthOf, width: aside ? width - asideWidth : width};
-  const line = abreast(
-    [
-      paragraph(own, text, style, isRight),
-      stacked([
-        space(SIZES.cell - SIZES.aside),
-        paragraph(column, aside, ASIDE, true),
-      ]),
-    ],
-    [0, 0],
-  );
+  // A figure is never broken, so its aside goes under one that is too wide.
+  const isBeside = aside !== '' && widthOf(text, style) + asideWidth <= width;
+  const own = {widthOf, width: isBeside ? width - asideWidth : width};
+  const parts = [
+    paragraph(own, text, style, isRight),
+    stacked([
+      space(SIZES.cell - SIZES.aside),
+      paragraph(column, aside, ASIDE, true),
+    ]),
+  ];
+  const line = aside && !isBeside ? stacked(parts) : abreast(parts, [0, 0]);
   const small = paragraph(column, note, {size: SIZES.note}, isRight);
   if (!tag) {
     return stacked([line, small]);

@@ -89,6 +89,7 @@ test('a team’s card says its kit once, and its slate holds for whoever loses a
 
 test('a loop’s card and slate carry setpoints and the bailout', async ({
   app,
+  page,
 }) => {
   await app.openDive([
     {...dive('Hull', 48, 25), ...onLoop([18, 45], [21, 35], [50])},
@@ -97,6 +98,9 @@ test('a loop’s card and slate carry setpoints and the bailout', async ({
   const card = await sharedText(app);
   expect(card).toContain('Setpoints: 0.7 / 1.3');
   expect(card).toContain('Depth: On the loop | Bailout at 25 min');
+  await expect(
+    page.getByTestId('card').getByText(/^Minutes at the stop/),
+  ).toHaveCount(1);
   const [, bailoutMin] = card.match(/Run time: \d+ \| (\d+)/);
   await app.choose('Slate');
   expect((await app.table('Bailout')).at(-1)).toMatch(

@@ -28,7 +28,7 @@ test.each([
     {gases: [AIR, [...EAN50, {switchDepthM: 18}]]},
   ],
   [['Last stop 3 m', 'Last stop 6 m'], {}, {lastStopM: 6}],
-  [['Open circuit', 'SP 0.7/1.3'], {}, loop()],
+  [['Open circuit', 'SP 0.7 → 1.3'], {}, loop()],
   [['Without Buddy', 'Buddy'], {}, withBuddy()],
   [
     ['GF 30/70 (Buddy)', 'GF 20/60 (Buddy)'],
@@ -40,7 +40,8 @@ test.each([
     withBuddy(),
     {gf: [50, 80], ...withBuddy({gf: [50, 80]})},
   ],
-  [['Variant 1', 'Variant 2'], loop(), loop({loopVolumeL: 9})],
+  [['Loop volume 7 L', 'Loop volume 9 L'], loop(), loop({loopVolumeL: 9})],
+  [['Longer by 5 min', 'Longer by 8 min'], {}, {whatIfMin: 8}],
 ])('the heads %j say what differs, and no more', (heads, ...variants) => {
   const planned = variants.map(each =>
     tripDiveOf(each.profile ?? '40/20', each),

@@ -203,6 +203,21 @@ test('variants stand side by side, and a reserve over the minimum is named', asy
   expect(text).toMatch(/Minimum Reserve 15 m 30 min 4\d bar 50 bar/);
 });
 
+test('a stop of three digits stays whole among five columns', async () => {
+  const [tripDive] = tripDivesOf([diveOf('40/50', {lastStopM: 6})]);
+  const pages = await readBack(
+    await printed([tripDive], DIVERS, {range: 'stops', hasFills: false}),
+  );
+  const {timeMin, runTimeMin} = tripDive.results[0].stops.at(-1);
+  expect(timeMin).toBeGreaterThan(99);
+  expect(
+    pages
+      .map(page => page.text)
+      .join(' ')
+      .split('Dive 1 · 40 m')[1],
+  ).toContain(` ${timeMin} ${minutes(runTimeMin)} `);
+});
+
 test('a table longer than a page goes on with its heads, under a name of any length', async () => {
   const dive = diveOf('120/12 30/12 100/8', {
     name: `${'W'.repeat(39)}🐙${'沈'.repeat(40)}`,

@@ -30,6 +30,8 @@ const phone = platform => ({
 });
 
 module.exports = {
+  // On a cold cache, a test compiles each screen and library as it first needs it.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'unit',

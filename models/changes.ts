@@ -1,39 +1,59 @@
 import {dequal} from 'dequal';
 import type {Dive} from './dive';
-import {uncuredNotices} from './gaps';
+import {type TripsAndDives, uncuredNotices} from './gaps';
 import {byId, type Changes, type Library} from './library';
 import type {Trip} from './trip';
 
-/** Gives `now` to each trip that differs from what it was, or has a dive that does. */
-const stampedTrips = (before: Library, after: Library, now: string): Trip[] => {
+/** Later than the stamp before, even if that came from a phone whose clock is ahead. */
+const nextStamp = (now: string, last?: string | null) =>
+  last && Date.parse(last) >= Date.parse(now)
+    ? new Date(Date.parse(last) + 1).toISOString()
+    : now;
+
+/** Stamps each trip that differs from what it was, or has a dive that does. */
+const stampedTrips = (
+  before: Library,
+  {trips, dives}: TripsAndDives,
+  now: string,
+): Trip[] => {
   const tripsBefore = byId(before.trips);
-  const [divesBefore, divesAfter] = [before.dives, after.dives].map(byId);
-  return after.trips.map(trip => {
+  const moved = (list: Dive[], other: Dive[]) =>
+    list.filter((dive, index) => dive !== other[index]);
+  const divesBefore = byId(moved(before.dives, dives));
+  const changedIds = new Set(
+    moved(dives, before.dives)
+      .filter(dive => !dequal(dive, divesBefore.get(dive.id)))
+      .map(dive => dive.tripId),
+  );
+  return trips.map(trip => {
     const was = tripsBefore.get(trip.id);
     const isUnchanged =
       was &&
-      (was === trip || dequal(was, {...trip, changedAt: was.changedAt})) &&
-      trip.diveIds.every(id => dequal(divesBefore.get(id), divesAfter.get(id)));
-    return isUnchanged ? was : {...trip, changedAt: now};
+      !changedIds.has(trip.id) &&
+      dequal(was, {...trip, changedAt: was.changedAt});
+    return isUnchanged
+      ? was
+      : {...trip, changedAt: nextStamp(now, was?.changedAt)};
   });
 };
 
 /** Dives as they are stored: naming their trip and in its order, so that both outlive it. */
-export const divesInTripOrder = ({
-  trips,
-  dives,
-}: Pick<Library, 'trips' | 'dives'>): Dive[] => {
+export const divesInTripOrder = ({trips, dives}: TripsAndDives): Dive[] => {
   const unlisted = byId(dives);
-  const listed = trips.flatMap(({id: tripId, diveIds}) =>
-    diveIds
-      .flatMap(id => unlisted.get(id) ?? [])
-      .map(dive => (dive.tripId === tripId ? dive : {...dive, tripId})),
-  );
-  listed.forEach(dive => unlisted.delete(dive.id));
+  const listed: Dive[] = [];
+  for (const {id: tripId, diveIds} of trips) {
+    for (const id of diveIds) {
+      const dive = unlisted.get(id);
+      if (dive) {
+        listed.push(dive.tripId === tripId ? dive : {...dive, tripId});
+        unlisted.delete(id);
+      }
+    }
+  }
   return [...listed, ...unlisted.values()];
 };
 
-const isSame = (a: unknown, b: unknown) =>
+const hasSameRecords = (a: unknown, b: unknown) =>
   Array.isArray(a) && Array.isArray(b)
     ? a.length === b.length && a.every((each, index) => each === b[index])
     : a === b;
@@ -42,7 +62,7 @@ const isSame = (a: unknown, b: unknown) =>
 const realChanges = (before: Library, changes: Changes): Changes =>
   Object.fromEntries(
     Object.entries(changes).filter(
-      ([key, value]) => !isSame(value, before[key as keyof Library]),
+      ([key, value]) => !hasSameRecords(value, before[key as keyof Library]),
     ),
   );
 
@@ -60,12 +80,13 @@ export const completeChanges = (
   now: string | null,
 ): Changes => {
   const after = {...before, ...changes};
-  return realChanges(before, {
-    notices: uncuredNotices(before, after),
-    ...changes,
-    ...((changes.trips || changes.dives) && {
-      trips: now ? stampedTrips(before, after, now) : after.trips,
-      dives: divesInTripOrder(after),
-    }),
-  });
+  const completed = {notices: uncuredNotices(before, after), ...changes};
+  if (changes.trips || changes.dives) {
+    const dives = divesInTripOrder(after);
+    const trips = now
+      ? stampedTrips(before, {...after, dives}, now)
+      : after.trips;
+    return realChanges(before, {...completed, trips, dives});
+  }
+  return realChanges(before, completed);
 };

@@ -9,7 +9,7 @@ import {
 } from './library';
 import {isLoss, type Notice, type UserCollection} from './notices';
 
-type TripsAndDives = Pick<Library, 'trips' | 'dives'>;
+export type TripsAndDives = Pick<Library, 'trips' | 'dives'>;
 
 /** The dives that no trip lists, in their order, by the id of the trip that they were in. */
 export const strayDives = ({

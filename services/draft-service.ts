@@ -1,3 +1,4 @@
+import {dequal} from 'dequal';
 import {z} from 'zod';
 import {diveSchema} from '../models/dive';
 import {idField, parseShape} from '../models/fields';
@@ -20,27 +21,27 @@ const draftSchema = z.object({
 
 type Draft = z.infer<typeof draftSchema>;
 
-/** Keeps the dive that is being edited, in case the system kills the app. */
+/** Keeps the dives that are being edited, in case the system kills the app. */
 export interface DraftStore {
-  /** What the last run left unsaved. */
-  left: Draft | undefined;
-  /** Undefined clears it. Never rejects: the planner still has the dive. */
-  keep(draft: Draft | undefined): Promise<void>;
+  /** What earlier runs left unsaved. */
+  left: Draft[];
+  /** Never rejects: the planner still has the dives. */
+  keep(drafts: Draft[]): Promise<void>;
 }
 
 const FILE = 'draft.json';
-/** Written first, so that a kill while writing leaves the draft before. */
+/** Written first, so that a kill while writing leaves the drafts before. */
 const STAGED_FILE = 'draft.next.json';
 
 /** JSON would write null, which several fields use for "not set". */
 const NOT_A_NUMBER = '\u0000NaN';
 
-const draftText = (draft: Draft) =>
-  JSON.stringify(wrap(draft), (_, value) =>
+const draftsText = (drafts: Draft[]) =>
+  JSON.stringify(wrap(drafts), (_, value) =>
     typeof value === 'number' && !Number.isFinite(value) ? NOT_A_NUMBER : value,
   );
 
-const readDraft = async (folder: Folder, name: string) => {
+const readDrafts = async (folder: Folder, name: string) => {
   const text = await folder.readText(name);
   const parseWith = (unreadable: number) =>
     currentData(
@@ -48,28 +49,35 @@ const readDraft = async (folder: Folder, name: string) => {
         value === NOT_A_NUMBER ? unreadable : value,
       ),
     );
-  return parseShape(draftSchema, parseWith(0)) && (parseWith(NaN) as Draft);
+  return parseShape(z.array(draftSchema), parseWith(0))
+    ? (parseWith(NaN) as Draft[])
+    : [];
 };
 
-export const openDraft = async (files: Files): Promise<DraftStore> => {
+export const openDrafts = async (files: Files): Promise<DraftStore> => {
   const folder = dataFolder(files);
   const inTurn = newQueue();
-  const left = await readDraft(folder, STAGED_FILE)
-    .catch(() => readDraft(folder, FILE))
-    .catch(() => undefined);
-  // One that this start failed to read is left for the next.
-  let isKept = left !== undefined;
+  // A staged file that is whole may be the only one.
+  await readDrafts(folder, STAGED_FILE)
+    .then(() => moveOver(folder, STAGED_FILE, FILE))
+    .catch(() => {});
+  const left = await readDrafts(folder, FILE).catch(() => []);
+  let kept: Draft[] | undefined = left;
 
-  const write = async (draft: Draft | undefined) => {
-    if (draft) {
-      isKept = true;
-      await folder.write(STAGED_FILE, draftText(draft));
+  const write = async (drafts: Draft[]) => {
+    // So a file that this start failed to read is left for the next, too.
+    if (dequal(drafts, kept)) {
+      return;
+    }
+    kept = undefined;
+    if (drafts.length > 0) {
+      await folder.write(STAGED_FILE, draftsText(drafts));
       await moveOver(folder, STAGED_FILE, FILE);
-    } else if (isKept) {
+    } else {
       await folder.discard(FILE);
       await folder.discard(STAGED_FILE);
-      isKept = false;
     }
+    kept = drafts;
   };
-  return {left, keep: draft => inTurn(() => write(draft)).catch(() => {})};
+  return {left, keep: drafts => inTurn(() => write(drafts)).catch(() => {})};
 };

@@ -3,12 +3,7 @@ import {USER_COLLECTIONS} from '../models/notices';
 import type {Files} from './device';
 import type {Collection} from './storage/collections';
 import {dataFolder, type Folder} from './storage/folder';
-import {
-  hasLastGood,
-  type LastGood,
-  lastGoodWriter,
-  readLastGood,
-} from './storage/last-good';
+import {type LastGood, lastGoodWriter, readLastGood} from './storage/last-good';
 import {type Loaded, loadLibrary} from './storage/loading';
 import {newQueue} from './storage/queue';
 import {savingTo} from './storage/saving';
@@ -37,26 +32,20 @@ export interface Storage {
   readKept(name: string): Promise<string>;
 }
 
+const isWhole = ({notices, settings}: Library) =>
+  settings.noticeAccepted && notices.every(({kind}) => kind === 'rulesChanged');
+
 const keepingLastGood = (folder: Folder, loaded: Loaded) => {
-  const {newer} = loaded;
-  let kept = loaded.library;
-  const isUpgrading = loaded.files.some(isOldFormat);
-  const write = lastGoodWriter(folder);
+  const needsOldFiles =
+    loaded.files.some(isOldFormat) || !isWhole(loaded.library);
+  const write = lastGoodWriter(folder, loaded.library);
   const inTurn = newQueue();
   const keep = async (library: Library) => {
-    const isGood = library.notices.every(({kind}) => kind === 'rulesChanged');
-    if (!isGood || newer.length > 0 || !library.settings.noticeAccepted) {
+    if (!isWhole(library) || loaded.newer.length > 0) {
       return;
     }
-    // The quick plan changes with every keystroke, and goes along with the next copy.
-    const isStale = USER_COLLECTIONS.some(
-      each => each !== 'quickPlan' && library[each] !== kept[each],
-    );
-    if (isStale || !(await hasLastGood(folder))) {
-      await write(library);
-      kept = library;
-    }
-    if (!isUpgrading) {
+    await write(library);
+    if (!needsOldFiles) {
       await discardOldFiles(folder);
     }
   };

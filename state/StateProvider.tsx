@@ -1,10 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {RecoilRoot} from 'recoil';
 import {applyChanges} from './atoms';
-import {CacheFlush} from './cache-flush';
-import {DraftKeeper} from './DraftKeeper';
-import {LastGoodKeeper} from './last-good';
-import {resumeEdits} from './open-dive';
+import {BackgroundWrites} from './BackgroundWrites';
+import {editsState} from './draft';
 import {type Services, ServicesContext} from './services';
 
 export const StateProvider = ({
@@ -15,13 +13,9 @@ export const StateProvider = ({
     <RecoilRoot
       initializeState={({set}) => {
         applyChanges(set, services.storage.library);
-        if (services.draft.left) {
-          resumeEdits(set, services.draft.left);
-        }
+        set(editsState, services.drafts.left);
       }}>
-      <CacheFlush />
-      <DraftKeeper />
-      <LastGoodKeeper />
+      <BackgroundWrites />
       {children}
     </RecoilRoot>
   </ServicesContext>

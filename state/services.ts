@@ -1,7 +1,7 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import {openCache, type ResultCache} from '../services/cache-service';
 import type {Device} from '../services/device';
-import {type DraftStore, openDraft} from '../services/draft-service';
+import {type DraftStore, openDrafts} from '../services/draft-service';
 import {newQueue} from '../services/storage/queue';
 import {
   type Collection,
@@ -15,7 +15,7 @@ export interface Services {
   device: Device;
   storage: Storage;
   cache: ResultCache;
-  draft: DraftStore;
+  drafts: DraftStore;
   inTurn: ReturnType<typeof newQueue>;
 }
 
@@ -30,12 +30,12 @@ export const useServices = (): Services => {
 };
 
 const openServices = async (device: Device, givenUp: Collection[]) => {
-  const [storage, cache, draft] = await Promise.all([
+  const [storage, cache, drafts] = await Promise.all([
     openStorage(device.files, givenUp),
     openCache(device.files),
-    openDraft(device.files),
+    openDrafts(device.files),
   ]);
-  return {device, storage, cache, draft, inTurn: newQueue()};
+  return {device, storage, cache, drafts, inTurn: newQueue()};
 };
 
 export interface OpeningFailure {
@@ -60,7 +60,9 @@ export const useOpening = (device: Device) => {
           failure: {
             unreadable:
               retried && error instanceof ReadFailure ? error.collections : [],
-            retry: givenUp => setRetried({givenUp}),
+            // Only once: two openings side by side would undo each other's repairs.
+            retry: givenUp =>
+              setRetried(last => (last === retried ? {givenUp} : last)),
           },
         }),
     );

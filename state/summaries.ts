@@ -1,14 +1,11 @@
-import hash from '@emotion/hash';
 import {useRecoilCallback, useRecoilValue} from 'recoil';
 import {
   chainOf,
-  ENGINE_VERSION,
   fixedMinOf,
   outlineOf,
   planFollowed,
   planGradually,
   type Trips,
-  tripsReaching,
   type Work,
 } from '../engine';
 import {midnightOf, tripStartMin} from '../models/clock';
@@ -17,6 +14,7 @@ import type {TripSummary} from '../services/cache-service';
 import {derived, derivedFamily, divesByIdState, tripsState} from './atoms';
 import {tripsAndDivesState} from './open-trip';
 import {useServices} from './services';
+import {summaryKey} from './summary-key';
 import {useWork} from './work';
 
 /** The midnights of a trip's first and last day. */
@@ -46,19 +44,10 @@ const tripDaysState = derived('tripDays', get => {
 
 export const useTripDays = () => useRecoilValue(tripDaysState);
 
-/** Stands for all that a trip's first plan rests on: `changedAt` for the earlier dives that are there. */
 const summaryKeyState = derivedFamily('summaryKey', (tripId: string, get) => {
   const library = get(tripsAndDivesState);
-  const dives = get(divesByIdState);
   const trip = library.trips.find(({id}) => id === tripId);
-  const inputs = trip && [
-    dives.get(trip.diveIds[0]),
-    tripsReaching(trip, library).map(({diveIds, ...rest}) => [
-      rest,
-      diveIds.filter(id => dives.has(id)).length,
-    ]),
-  ];
-  return hash(JSON.stringify([ENGINE_VERSION, inputs]));
+  return trip ? summaryKey(trip, library, get(divesByIdState)) : '';
 });
 
 /** A trip's first profile, from the result cache where it can be. */

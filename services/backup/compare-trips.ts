@@ -1,11 +1,20 @@
 import {dequal} from 'dequal';
+import {chainOf, type TripDive} from '../../engine';
 import {originOf} from '../../models/copies';
-import type {Dive} from '../../models/dive';
+import type {Dive, DiveStart} from '../../models/dive';
 import {isSameButForNumber} from '../../models/free-name';
-import {groupedBy} from '../../models/library';
+import {byId, groupedBy, type Records} from '../../models/library';
 import type {Trip} from '../../models/trip';
+import {countingIn} from './alternatives';
 
-type DivesById = Map<string, Dive>;
+/** What a comparison looks up on this phone, or in the file. */
+export const sideOf = ({trips, dives}: Records) => ({
+  dives: byId(dives),
+  counting: countingIn(trips),
+  chainOf: (trip: Trip) => chainOf(trip, {trips, dives}),
+});
+
+type Compared = [Trip, ReturnType<typeof sideOf>];
 
 export interface DiveDifference {
   /** `lostHere` is no disagreement: the trip lists it, and storage has lost it. */
@@ -20,7 +29,7 @@ export interface TripComparison {
   here: Trip;
   /** This phone's id for each of the file's dives that both trips list. */
   hereIds: Map<string, string>;
-  details: ('name' | 'date' | 'site' | 'order')[];
+  details: ('name' | 'date' | 'site' | 'order' | 'alternatives')[];
   dives: DiveDifference[];
 }
 
@@ -34,7 +43,11 @@ const pairIds = (here: Trip, sent: Trip) => {
   );
 };
 
-const detailsOf = (here: Trip, sent: Trip, sharedIds: Set<string>) => {
+const detailsOf = (
+  [here, onPhone]: Compared,
+  [sent, inFile]: Compared,
+  sharedIds: Set<string>,
+) => {
   const differ = (...keys: (keyof Trip)[]) =>
     keys.some(key => !dequal(here[key], sent[key]));
   const hereOrder = here.diveIds.filter(id => sharedIds.has(id));
@@ -44,14 +57,30 @@ const detailsOf = (here: Trip, sent: Trip, sharedIds: Set<string>) => {
     differ('startDate', 'dayStartMin') && 'date',
     differ('elevationM', 'arrival', 'highestPointM') && 'site',
     !dequal(hereOrder, [...sharedIds]) && 'order',
+    // Of two alternatives, only the one that lists the other was changed for it.
+    (here.alternativeIds.some(inFile.counting(sent)) ||
+      sent.alternativeIds.some(onPhone.counting(here))) &&
+      'alternatives',
   ];
   return details.filter(detail => detail !== false);
 };
 
+/** As much as today's rules add to a run time of format 1, with the longest safety stop. */
+const UPGRADE_SLACK_MIN = 10;
+
+/** The upgrade found no time for a morning whose trip, or an earlier dive, was lost. */
+const isSameMorning = (here: DiveStart, {startMin, previous}: TripDive) =>
+  here.kind === 'interval' &&
+  (!previous ||
+    Math.abs(startMin - previous.endMin - here.intervalMin) <=
+      UPGRADE_SLACK_MIN);
+
 export const compareTrips = (
-  [here, hereDives]: [Trip, DivesById],
-  [sent, sentDives]: [Trip, DivesById],
+  mine: Compared,
+  theirs: Compared,
 ): TripComparison => {
+  const [here, {dives: hereDives}] = mine;
+  const [sent, {dives: sentDives, chainOf: chainInFile}] = theirs;
   const hereIds = pairIds(here, sent);
   const sharedIds = new Set(hereIds.values());
 
@@ -64,7 +93,13 @@ export const compareTrips = (
     if (!pair.here) {
       return [{kind: hereId ? 'lostHere' : 'onlySent', ...pair, index}];
     }
-    return dequal(pair.here, {...pair.sent, id: hereId, tripId: here.id})
+    const {start} = pair.here;
+    const hasSameTime =
+      sent.changedAt === null &&
+      start.kind !== pair.sent?.start.kind &&
+      isSameMorning(start, chainInFile(sent).diveAt(index));
+    const asHere = {id: hereId, tripId: here.id, ...(hasSameTime && {start})};
+    return dequal(pair.here, {...pair.sent, ...asHere})
       ? []
       : [{kind: 'changed', ...pair, index}];
   });
@@ -76,7 +111,7 @@ export const compareTrips = (
   return {
     here,
     hereIds,
-    details: detailsOf(here, sent, sharedIds),
+    details: detailsOf(mine, theirs, sharedIds),
     dives: [...inFile, ...onlyHere],
   };
 };

@@ -55,8 +55,16 @@ const refuse = (reason: BackupRefused['reason']): never => {
  * Our records take ten characters or more for each value. A file of far denser
  * ones would need hundreds of times its size in memory to be parsed and checked.
  */
-const isTooDense = (text: string) =>
-  text.replace(/[^,{[]+/g, '').length > 1000 + text.length / 6;
+const isTooDense = (text: string) => {
+  const maxValues = 1000 + text.replace(/\s+/g, '').length / 6;
+  const hasTooMany = (json: string) =>
+    json.replace(/[^,{[]+/g, '').length > maxValues;
+  // Commas in a diver's notes are no values, but take longer to tell apart.
+  return (
+    hasTooMany(text) &&
+    hasTooMany(text.replace(/\\./g, '').replace(/"[^"]*"/g, ''))
+  );
+};
 
 /** encodeURI spells each byte beyond ASCII as three characters. */
 const utf8Bytes = (text: string) => {

@@ -1,16 +1,15 @@
-import {originOf} from '../../models/copies';
-import {isDived} from '../../models/dived';
-import {byId, groupedBy, type Records} from '../../models/library';
+import {dequal} from 'dequal';
+import {entryOf} from '../../models/dived';
+import {byId, type Records} from '../../models/library';
 import type {Trip} from '../../models/trip';
+import {versionsIn} from './alternatives';
 import type {Choices, TripChoice} from './choices';
 import {
   compareTrips,
   disagreements,
+  sideOf,
   type TripComparison,
 } from './compare-trips';
-
-/** How many copies of one trip are compared with a file's. */
-const MOST_COPIES = 20;
 
 /** The file's trip, beside this phone's. */
 type Age = 'newer' | 'older' | 'unknownAge';
@@ -37,8 +36,10 @@ const usualChoice = (age: Age, {dives}: TripComparison): TripChoice => {
   if (age === 'older') {
     return 'keepMine';
   }
-  const dropsHistory = dives.some(
-    ({here, sent}) => here && isDived(here) && !(sent && isDived(sent)),
+  const dropsHistory = dives.some(({here, sent}) =>
+    here?.dived.some(
+      entry => !dequal(entry, sent && entryOf(sent, entry.diverId)),
+    ),
   );
   return age === 'newer' && !dropsHistory ? 'update' : 'keepBoth';
 };
@@ -50,19 +51,19 @@ export const matchTrips = (
   choices: Choices,
 ): TripMatch[] => {
   const trips = byId(library.trips);
-  const copies = groupedBy(library.trips, trip => originOf(trip.id));
-  const [hereDives, sentDives] = [library.dives, file.dives].map(byId);
+  const versionsOf = versionsIn(library.trips);
+  const [onPhone, inFile] = [library, file].map(sideOf);
   // Two of the file's trips must never update the same one here.
   const claimedIds = new Set(file.trips.map(trip => trip.id));
 
   const closestTo = (sent: Trip): TripComparison | undefined => {
-    const others = copies.get(originOf(sent.id))?.slice(-MOST_COPIES) ?? [];
+    const others = versionsOf(sent);
     return [
       trips.get(sent.id) ?? [],
       others.filter(({id}) => !claimedIds.has(id)),
     ]
       .flat()
-      .map(here => compareTrips([here, hereDives], [sent, sentDives]))
+      .map(here => compareTrips([here, onPhone], [sent, inFile]))
       .sort((a, b) => disagreements(a) - disagreements(b))[0];
   };
 

@@ -1,9 +1,11 @@
 import type {Library} from '../../models/library';
+import {USER_COLLECTIONS} from '../../models/notices';
 import {backupJson, parseBackup} from '../backup/file';
 import {COLLECTIONS, oldFormatFileOf} from './collections';
 import {type Folder, moveOver} from './folder';
 import {readLibrary} from './migrations';
 import {envelopesOf, fileReader} from './reading';
+import {parseJson} from './versioned';
 
 // A backup of everything, kept beside the files. Nothing is synced, so a power
 // cut can take the newest one along with a save: the one before it is kept too.
@@ -20,8 +22,12 @@ export interface LastGood {
   savedAt: string | null;
 }
 
-const readOldFiles = async (folder: Folder): Promise<LastGood | null> => {
-  const files = await fileReader(folder, [])(COLLECTIONS, oldFormatFileOf);
+/** The library that an upgrade started from, for as long as its files are kept. Never rejects. */
+export const readOldFiles = async (
+  folder: Folder,
+): Promise<LastGood | null> => {
+  const readFiles = fileReader(folder, []);
+  const files = await readFiles(COLLECTIONS, oldFormatFileOf).catch(() => []);
   return files.length
     ? {library: readLibrary(envelopesOf(files), () => {}), savedAt: null}
     : null;
@@ -32,22 +38,34 @@ export const readLastGood = (folder: Folder): Promise<LastGood | null> => {
   const read = (name: string) => folder.readText(name).then(parseBackup);
   return read(NEWEST)
     .catch(() => read(OLDER))
-    .catch(() => readOldFiles(folder))
-    .catch(() => null);
+    .catch(() => readOldFiles(folder));
 };
 
-export const hasLastGood = (folder: Folder) => folder.has(NEWEST);
+/** Gives the function that copies a library, unless that is still the one `opened` or last copied. */
+export const lastGoodWriter = (folder: Folder, opened: Library) => {
+  let kept = opened;
+  let writtenAtMs: number | undefined;
+  // Only a copy that is whole, and on the disk, may take the older one's place.
+  const isNewestSafe = async () =>
+    writtenAtMs === undefined
+      ? parseJson(await folder.readText(NEWEST).catch(() => '')) !== undefined
+      : Date.now() - writtenAtMs > ON_DISK_AFTER_MS;
 
-export const lastGoodWriter = (folder: Folder) => {
-  let writtenAtMs = 0;
   return async (library: Library): Promise<void> => {
-    const isOnDisk = Date.now() - writtenAtMs > ON_DISK_AFTER_MS;
-    if (isOnDisk && (await folder.has(NEWEST))) {
+    // The quick plan changes with every keystroke, and goes along with the next copy.
+    const isStale = USER_COLLECTIONS.some(
+      each => each !== 'quickPlan' && library[each] !== kept[each],
+    );
+    const hasNewest = await folder.has(NEWEST);
+    if (hasNewest && !isStale) {
+      return;
+    }
+    if (hasNewest && (await isNewestSafe())) {
       await moveOver(folder, NEWEST, OLDER);
     }
-    // A write that fails halfway must never become the older one.
     writtenAtMs = Infinity;
     await folder.write(NEWEST, backupJson(library));
     writtenAtMs = Date.now();
+    kept = library;
   };
 };

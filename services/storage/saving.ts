@@ -1,5 +1,4 @@
 import type {Changes} from '../../models/library';
-import {isLoss} from '../../models/notices';
 import {type Collection, COLLECTIONS, fileOf} from './collections';
 import type {Folder} from './folder';
 import type {Loaded} from './loading';
@@ -41,7 +40,7 @@ const unstoredChanges = ({library, files, newer, repaired}: Loaded) => {
 /** Makes sure that the first save replaces nothing but what was read or is kept. */
 const protectOriginals = async (
   folder: Folder,
-  {files, newer, newNotices}: Loaded,
+  {files, newer, losses}: Loaded,
   texts: Replacement['texts'],
 ) => {
   const seen = new Set([...files.map(file => file.collection), ...newer]);
@@ -51,7 +50,7 @@ const protectOriginals = async (
       throw new Error(`The file of ${collection} was hidden at the start`);
     }
   }
-  for (const {collection, keptAs} of newNotices.filter(isLoss)) {
+  for (const {collection, keptAs} of losses) {
     const partlyRead = files.find(file => file.collection === collection);
     if (partlyRead && keptAs) {
       await folder.write(keptAs, partlyRead.text);

@@ -6,6 +6,7 @@ import {
 } from './collections';
 import {type Folder, moveOver} from './folder';
 import type {ReadFiles} from './reading';
+import {setAside} from './set-aside';
 
 // A save writes its files beside the current ones while a marker exists.
 // Removing the marker is the one step at which the whole save takes effect:
@@ -62,9 +63,12 @@ export const recover = async (
   if (files[0].envelope && !(await folder.has(fileOf(staged[0])))) {
     await rollForward(folder, [staged[0]]);
   }
-  // The broken ones go last, so that a further crash finds the save still void.
-  for (const {name} of [...whole, ...files]) {
+  for (const {name} of whole) {
     await folder.discard(name);
+  }
+  // The broken ones go last, so that a further crash finds the save still void.
+  for (const file of files.filter(({envelope}) => !envelope)) {
+    await setAside(folder, file);
   }
   return true;
 };

@@ -3,7 +3,7 @@ import {isoDate, midnightOf, wallClockMin} from '../../models/clock';
 import {copyIdOf} from '../../models/copies';
 import type {Dive} from '../../models/dive';
 import {freeNames} from '../../models/free-name';
-import {lackedIds} from '../../models/gaps';
+import {lackedIds, strayDives} from '../../models/gaps';
 import {byId, type Changes, type Library} from '../../models/library';
 import {lostCollections, type Notice} from '../../models/notices';
 import {newTrip, type Trip} from '../../models/trip';
@@ -19,6 +19,24 @@ const lacked = <T extends {id: string}>(
   return good.filter(record => wanted.has(record.id));
 };
 
+/** Lost trips with the dives that outlived them, which may have been added or moved since. */
+const withTheirDives = (trips: Trip[], library: Library): Trip[] => {
+  const strays = strayDives(library);
+  const placed = new Set([
+    ...library.trips.flatMap(trip => trip.diveIds),
+    ...library.dives.map(dive => dive.id),
+  ]);
+  return trips.map(trip => {
+    const diveIds = strays.get(trip.id)?.map(dive => dive.id) ?? [];
+    trip.diveIds.forEach((id, index) => {
+      if (!placed.has(id)) {
+        diveIds.splice(index, 0, id);
+      }
+    });
+    return {...trip, diveIds};
+  });
+};
+
 /** Puts back what was lost, and leaves everything that is here as it is. */
 export const putBack =
   (good: Library) =>
@@ -26,12 +44,11 @@ export const putBack =
     const lost = lostCollections(library.notices);
     const lostIds = (collection: 'trips' | 'divers') =>
       lost.has(collection) ? good[collection].map(({id}) => id) : [];
-    const listed = new Set(library.trips.flatMap(trip => trip.diveIds));
     const trips = library.trips.concat(
-      lacked(library.trips, good.trips, lostIds('trips')).map(trip => ({
-        ...trip,
-        diveIds: trip.diveIds.filter(id => !listed.has(id)),
-      })),
+      withTheirDives(
+        lacked(library.trips, good.trips, lostIds('trips')),
+        library,
+      ),
     );
     const freeName = freeNames(library.divers);
     const divers = library.divers.concat(

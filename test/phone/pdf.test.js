@@ -24,4 +24,4 @@ test('a PDF is written without the TextDecoder and crypto that Hermes lacks', as
   expect(pdf.getPages().map(page => page.getSize())).toEqual([
     {width: 612, height: 792},
   ]);
-}, 30_000);
+});

@@ -24,8 +24,6 @@ const press = name =>
   act(async () => fireEvent.press(screen.getByRole('button', {name})));
 const ignore = () => {};
 
-jest.setTimeout(60_000);
-
 test('no input keeps a swipe from the form, or opens the full-screen editor', () => {
   show(
     <>

@@ -1,10 +1,16 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
 import {DeviceEventEmitter, Keyboard, Platform} from 'react-native';
 import * as table from '../../engine/table';
 import {fr} from '../../translation/resources/fr';
 import {ja} from '../../translation/resources/ja';
-import {disk, photoLibrary, shareSheet, system} from '../phone/native';
-import {enter, field, firstDive, launch, settle, tap} from './phone';
+import {
+  disk,
+  photoLibrary,
+  screenshots,
+  shareSheet,
+  system,
+} from '../phone/native';
+import {enter, field, firstDive, launch, layOut, settle, tap} from './phone';
 
 const status = () => screen.getByTestId('status');
 
@@ -26,9 +32,11 @@ test('a dive is planned, saved, found after a restart, shared and exported', asy
   expect(screen.getByText('Air · 15 L')).toBeOnTheScreen();
 
   await tap('Share card');
+  layOut(screen.getByTestId('card'), 432, 800);
   await tap('Share');
   await tap('Save to photos');
   expect(photoLibrary.saved).toHaveLength(1);
+  expect(screenshots.taken[0]).toMatchObject({widthPx: 1080, heightPx: 2000});
   await tap('Back');
   await tap('Export');
   shareSheet.outcome = 'cancelled';
@@ -119,17 +127,9 @@ test('after a crash there is a way back, and the unsaved dive is still there', a
 });
 
 test('the charts and the remaining screens draw with native components', async () => {
-  const layOutCharts = () =>
-    screen.getAllByRole('img').forEach(chart =>
-      fireEvent(chart, 'layout', {
-        nativeEvent: {layout: {x: 0, y: 0, width: 358, height: 170}},
-        persist() {},
-      }),
-    );
-
   await firstDive();
   await tap('Open the profile and tissues');
-  layOutCharts();
+  screen.getAllByRole('img').forEach(chart => layOut(chart, 358, 170));
   // A chart is one image to a screen reader, which its labels are hidden in.
   const [profile] = screen.getAllByRole('img', {name: /^Dive profile/});
   expect(

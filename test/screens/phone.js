@@ -11,7 +11,6 @@ const register = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
 const PhoneApp = register.mock.calls[0][1]();
 
-jest.setTimeout(120_000);
 beforeEach(() => jest.useFakeTimers());
 
 /** Lets saves, debounces, background work and the tap guard finish. */
@@ -30,6 +29,13 @@ export const tap = async (name, role = 'button') => {
   await settle();
   await settle();
 };
+
+/** Nothing has a size until a test gives it one. */
+export const layOut = (view, width, height) =>
+  fireEvent(view, 'layout', {
+    nativeEvent: {layout: {x: 0, y: 0, width, height}},
+    persist() {},
+  });
 
 export const field = label =>
   screen.getAllByLabelText(new RegExp(`^${label}(,|$)`)).at(-1);

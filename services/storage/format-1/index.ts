@@ -2,9 +2,10 @@ import {midnightOfDate} from '../../../models/clock';
 import {atClock} from '../../../models/dive';
 import {byId, type Library} from '../../../models/library';
 import {withRulesChanged} from '../../../models/notices';
+import {withUnits} from '../../../models/settings';
 import type {Trip} from '../../../models/trip';
+import {versionsIn} from '../../backup/alternatives';
 import {listReader, type OnDamage, type RawLibrary, READERS} from '../records';
-import {withDuplicatesAsAlternatives} from './alternatives';
 import {diveFrom} from './dive';
 import {diverFrom, gasMixFrom} from './kit';
 import {
@@ -14,7 +15,7 @@ import {
   type OldTrip,
   tripSchema,
 } from './schemas';
-import {timingOf} from './times';
+import {dayStartsOf} from './times';
 
 const readOld = (raw: RawLibrary, onDamage: OnDamage) => ({
   trips: listReader(tripSchema)(raw.trips, () => onDamage('trips')),
@@ -40,6 +41,17 @@ const tripFrom = ({startTimeMin, arrival, ...trip}: OldTrip): Trip => ({
   changedAt: null,
 });
 
+/** Format 1 added each revised trip from a file as a copy, as "Keep both" does now. */
+const withRevisionsLinked = (trips: Trip[]): Trip[] => {
+  const versionsOf = versionsIn(trips);
+  return trips.map(trip => ({
+    ...trip,
+    alternativeIds: versionsOf(trip).flatMap(({id}) =>
+      id === trip.id ? [] : id,
+    ),
+  }));
+};
+
 export const fromFormat1 = (
   raw: RawLibrary,
   onDamage: OnDamage,
@@ -50,11 +62,13 @@ export const fromFormat1 = (
     .sort((a, b) => a.order - b.order)
     .map(dive => diveFrom(dive, settings, mixIds));
   const dives = byId(untimed);
-  const timings = old.trips.map(trip => timingOf(tripFrom(trip), dives));
-  const dayStarts = new Map(timings.flatMap(timing => [...timing.dayStarts]));
+  const trips = withRevisionsLinked(old.trips.map(tripFrom));
+  const dayStarts = new Map(
+    trips.flatMap(trip => [...dayStartsOf(trip, dives)]),
+  );
   const isUsed = old.dives.length + old.divers.length > 0;
   return {
-    trips: withDuplicatesAsAlternatives(timings, dives),
+    trips,
     dives: untimed.map(dive => {
       const clockMin = dayStarts.get(dive.id);
       return clockMin === undefined
@@ -63,7 +77,8 @@ export const fromFormat1 = (
     }),
     divers: old.divers.map(diverFrom),
     gases: old.gases.map(mix => gasMixFrom(mix, settings.units)),
-    settings,
+    // Format 1 had the metric default rates in either units.
+    settings: withUnits({...settings, units: 'metric'}, settings.units),
     notices: isUsed ? withRulesChanged([], [...dives.keys()]) : [],
   };
 };

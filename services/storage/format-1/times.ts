@@ -15,15 +15,6 @@ import {
 } from '../../../models/dive';
 import {type Trip, tripSchema} from '../../../models/trip';
 
-/** The times that format 1 showed for a trip. */
-export interface Timing {
-  trip: Trip;
-  /** The start of each day's first dive, by its id. */
-  dayStarts: Map<string, number>;
-  startMin: number;
-  endMin: number;
-}
-
 /** Today's engine, except that only a no-stop dive had a safety stop. */
 const scheduleAsBefore: DecoEngine<Schedule> = (dive, ...conditions) => {
   const schedules = scheduleDive(dive, ...conditions);
@@ -35,8 +26,11 @@ const scheduleAsBefore: DecoEngine<Schedule> = (dive, ...conditions) => {
       );
 };
 
-/** Format 1 planned each trip alone. After a dive that is lost or invalid, no time is known. */
-export const timingOf = (trip: Trip, dives: Map<string, Dive>): Timing => {
+/**
+ * When format 1, which planned each trip alone, started each day's first dive,
+ * by its id. After a dive that is lost or invalid, no time is known.
+ */
+export const dayStartsOf = (trip: Trip, dives: Map<string, Dive>) => {
   const site = siteOf(trip);
   const startMin = tripStartMin(trip);
   const dayStarts = new Map([[trip.diveIds[0], startMin]]);
@@ -52,5 +46,5 @@ export const timingOf = (trip: Trip, dives: Map<string, Dive>): Timing => {
       dayStarts.set(id, last.startMin);
     }
   }
-  return {trip, dayStarts, startMin, endMin: last?.endMin ?? startMin};
+  return dayStarts;
 };

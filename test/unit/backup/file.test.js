@@ -58,6 +58,15 @@ test('one trip takes its buddies and those who sat out', () => {
   expect(backup.gases).toEqual(library.gases);
 });
 
+test('notes full of commas and brackets are no damage', () => {
+  const notes = ',[{,,"'.repeat(300);
+  const noted = {
+    ...library,
+    dives: library.dives.map(dive => ({...dive, notes})),
+  };
+  expect(parseBackup(backupText(noted)).library).toEqual(noted);
+});
+
 test('a dive outside the limits opens, to be corrected', () => {
   const beyond = edited(library, 'dives', 'r1', atDepth(151));
   expect(parseBackup(backupText(beyond)).library).toEqual(beyond);

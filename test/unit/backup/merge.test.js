@@ -15,6 +15,8 @@ const onDay = (base, day) =>
   edited(base, 'trips', 'reef', {changedAt: `2027-05-0${day}T12:00:00.000Z`});
 const library = onDay(aLibrary(), 2);
 const deeper = onDay(edited(library, 'dives', 'r2', atDepth(30)), 3);
+const dived = (base, source) =>
+  edited(base, 'dives', 'r1', {dived: [{diverId: 'me', source}]});
 const BOTH = {trips: {reef: 'keepBoth'}};
 
 test('a new phone gets everything, settings and quick plan too', () => {
@@ -53,11 +55,9 @@ describe('a revised trip', () => {
     ['Reef: older, keepMine', deeper, library],
     ['Reef (2): unknownAge, keepBoth', deeper, aLibrary()],
     ['Reef (2): unknownAge, keepBoth', aLibrary(), deeper],
-    [
-      'Reef (2): newer, keepBoth',
-      edited(library, 'dives', 'r1', {dived: [{diverId: 'me', levels: []}]}),
-      deeper,
-    ],
+    ['Reef (2): newer, keepBoth', dived(library, 'plan'), deeper],
+    ['Reef (2): newer, keepBoth', dived(library, 'log'), dived(deeper, 'plan')],
+    ['Reef: newer, update', dived(library, 'log'), dived(deeper, 'log')],
   ])('is met with “%s”', (outcome, here, sent) => {
     expect(open(here, sent).outcomes).toEqual([outcome, 'Lake: present']);
   });
@@ -131,6 +131,32 @@ describe('a revised trip', () => {
   });
 });
 
+describe('a trip that counts another on only one of the phones', () => {
+  const apart = base =>
+    edited(base, 'trips', 'reef', {alternativeIds: ['lake']});
+
+  test.each([
+    ['the sender', apart(library), onDay(library, 3)],
+    ['this one', library, apart(onDay(library, 3))],
+  ])(
+    'differs, and becomes the same trip, if that is %s',
+    (_who, here, sent) => {
+      const {trips, outcomes, after} = open(here, sent);
+      expect(outcomes).toEqual(['Reef: newer, update', 'Lake: present']);
+      expect(trips[0].comparison.details).toEqual(['alternatives']);
+      expect(after).toEqual(sent);
+      expect(open(open(here, sent, BOTH).after, sent, BOTH).changes).toEqual(
+        {},
+      );
+    },
+  );
+
+  test('stays the alternative of a trip that the file does not hold', () => {
+    const sent = without(without(deeper, 'trips', 'lake'), 'dives', 'l1');
+    expect(open(apart(library), sent).after).toEqual(apart(deeper));
+  });
+});
+
 describe('after a loss', () => {
   test.each(['trips', 'dives', 'divers', 'gases'])(
     'a backup restores the %s, and the notice goes',
@@ -184,4 +210,15 @@ test('dives from format 1 bring the notice about changed rules, once', () => {
   const {after} = open(EMPTY, old);
   expect(after.notices).toMatchObject([{diveIds: ['r1', 'r2', 'l1']}]);
   expect(open({...after, notices: []}, old).changes).toEqual({});
+});
+
+test('a backup of format 1 restores the trips that format 1 lost, and doubles none', () => {
+  const file = JSON.parse(fixturesOf(1).backup);
+  const upgraded = data => parseBackup(JSON.stringify({...file, data})).library;
+  const overnight = surfaceIntervalMin =>
+    edited(file.data, 'dives', 'r2', {surfaceIntervalMin});
+  const here = upgraded({...overnight(1200), trips: []});
+  const sent = upgraded(overnight(1200));
+  expect(open(here, sent).after).toEqual(sent);
+  expect(open(here, upgraded(overnight(1260))).trips[0].conflict).toBeDefined();
 });

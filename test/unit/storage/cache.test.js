@@ -1,6 +1,9 @@
+import {byId} from '../../../models/library';
 import {openCache} from '../../../services/cache-service';
+import {summaryKey} from '../../../state/summary-key';
 import {memoryFiles, UNREADABLE} from '../../support/memory-files';
 import {diskWith, storedText, textsOn, underEveryFault} from './disk';
+import {aLibrary, atDepth, edited} from './records';
 
 const summary = {
   outline: [
@@ -70,4 +73,15 @@ test('a flush resolves under any fault, and the next one writes', async () => {
     await job();
     expect(await reread(files)).toEqual(summary);
   }
+});
+
+test('a key changes with an earlier trip’s dive, even under the same stamp', () => {
+  const keyOf = library =>
+    summaryKey(library.trips[1], library, byId(library.dives));
+  const withLakeOn = startDate =>
+    edited(aLibrary(), 'trips', 'lake', {startDate});
+  const deeper = library => edited(library, 'dives', 'r2', atDepth(30));
+  const [nextDay, nextMonth] = ['2027-06-13', '2027-07-13'].map(withLakeOn);
+  expect(keyOf(deeper(nextDay))).not.toBe(keyOf(nextDay));
+  expect(keyOf(deeper(nextMonth))).toBe(keyOf(nextMonth));
 });

@@ -28,6 +28,17 @@ test('a trip from a file keeps its own age', () => {
   expect(stamps(sent, null)).toEqual([changedAt, null]);
 });
 
+test('an edit is newer than the file before it, even on a clock that is behind', () => {
+  const changedAt = '2027-06-12T08:05:00.000Z';
+  const taken = edited(library, 'trips', 'reef', {changedAt});
+  const {trips} = completeChanges(
+    taken,
+    edited(taken, 'dives', 'r2', atDepth(30)),
+    NOW,
+  );
+  expect(Date.parse(trips[0].changedAt)).toBeGreaterThan(Date.parse(changedAt));
+});
+
 test('dives are stored in the order of their trip', () => {
   const {trips} = edited(library, 'trips', 'reef', {diveIds: ['r2', 'r1']});
   expect(idsOf(completeChanges(library, {trips}, NOW).dives)).toEqual([

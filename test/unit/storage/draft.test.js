@@ -1,38 +1,41 @@
-import {openDraft} from '../../../services/draft-service';
+import {openDrafts} from '../../../services/draft-service';
 import {PLATFORMS} from '../../support/memory-files';
-import {diskWith, underEveryFault} from './disk';
+import {diskWith, textsOn, underEveryFault} from './disk';
 import {aDive, aLibrary, atDepth} from './records';
 
-const draftAt = depthM => ({
-  ids: {tripId: 'reef', diveId: 'new', afterDiveId: 'r1'},
-  dive: aDive('new', 'reef', {...atDepth(depthM), notes: 'NaN'}),
+const draftAt = (depthM, diveId = 'new') => ({
+  ids: {tripId: 'reef', diveId, afterDiveId: 'r1'},
+  dive: aDive(diveId, 'reef', {...atDepth(depthM), notes: 'NaN'}),
 });
 
 test.each([30, 999, NaN])(
-  'a draft at %d m is there at the next start, until it is cleared',
+  'drafts at %d m are there at the next start, until they are cleared',
   async depthM => {
+    const drafts = [draftAt(depthM), draftAt(depthM, 'r2')];
     const files = diskWith('ios', aLibrary());
-    await (await openDraft(files)).keep(draftAt(depthM));
-    const next = await openDraft(files);
-    expect(next.left).toEqual(draftAt(depthM));
-    await next.keep(undefined);
-    expect((await openDraft(files)).left).toBeUndefined();
+    await (await openDrafts(files)).keep(drafts);
+    const next = await openDrafts(files);
+    expect(next.left).toEqual(drafts);
+    await next.keep([]);
+    expect((await openDrafts(files)).left).toEqual([]);
   },
 );
 
 test.each(PLATFORMS)(
-  'on %s a kill while writing leaves this draft or the one before',
+  'on %s two kills in a row while writing leave one of the drafts',
   async platform => {
-    const runs = await underEveryFault(async () => {
-      const files = diskWith(platform, aLibrary());
-      const {keep} = await openDraft(files);
-      await keep(draftAt(20));
-      return {files, job: () => keep(draftAt(30))};
-    });
-    for (const {files} of runs) {
-      expect([20, 30].map(draftAt)).toContainEqual(
-        (await openDraft(files)).left,
-      );
+    const first = diskWith(platform, {trips: []});
+    await (await openDrafts(first)).keep([draftAt(20)]);
+    const writing = (before, depthM) => () => {
+      const files = diskWith(platform, {}, textsOn(before));
+      const job = async () => (await openDrafts(files)).keep([draftAt(depthM)]);
+      return {files, job};
+    };
+    for (const once of await underEveryFault(writing(first, 30))) {
+      for (const {files} of await underEveryFault(writing(once.files, 40))) {
+        const [{dive}] = (await openDrafts(files)).left;
+        expect([20, 30, 40]).toContain(dive.levels[0].depthM);
+      }
     }
   },
 );

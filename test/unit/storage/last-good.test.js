@@ -2,7 +2,7 @@ import {strayDives} from '../../../models/gaps';
 import {openStorage} from '../../../services/storage-service';
 import {putBack, tripForStrays} from '../../../state/edits/recovery';
 import {diskWith, pathOf, told} from './disk';
-import {aLibrary, atDepth, edited, idsOf, without} from './records';
+import {aDive, aLibrary, atDepth, edited, idsOf, without} from './records';
 
 const library = aLibrary();
 
@@ -45,6 +45,17 @@ test('it undoes no later edit or deletion', async () => {
   expect(await restored(storage)).toEqual(without(later, 'dives', 'l1'));
 });
 
+test('a lost trip gets back the dives that were added or moved since', async () => {
+  const [r1, r2, l1] = library.dives;
+  const later = {
+    ...edited(library, 'trips', 'reef', {diveIds: ['r2', 'r3', 'r1']}),
+    dives: [r2, aDive('r3', 'reef'), r1, l1],
+  };
+  expect(await restored(await afterDamage({'trips.json': ''}, later))).toEqual(
+    later,
+  );
+});
+
 test('a power cut that takes the newest copy leaves the one before', async () => {
   const files = diskWith('ios', library);
   await (await openStorage(files)).keepLastGood(library);
@@ -57,6 +68,33 @@ test('a power cut that takes the newest copy leaves the one before', async () =>
   );
   files.contents.set(pathOf('last-good.json'), '');
   expect((await storage.readLastGood()).library).toEqual(library);
+});
+
+test('it outlasts a power cut after each of several restores', async () => {
+  const files = diskWith('ios', library);
+  await (await openStorage(files)).keepLastGood(library);
+  await (await openStorage(files)).keepLastGood(library);
+  for (let cut = 0; cut < 3; cut++) {
+    files.contents.set(pathOf('dives.json'), '');
+    files.contents.set(pathOf('last-good.json'), '');
+    const storage = await openStorage(files);
+    const whole = await restored(storage);
+    expect(whole).toEqual(library);
+    await storage.save(whole);
+    await storage.keepLastGood(whole);
+  }
+});
+
+test('a loss is told again if a power cut takes its notice', async () => {
+  const files = diskWith('ios', library);
+  await (await openStorage(files)).keepLastGood(library);
+  files.contents.set(pathOf('trips.json'), '');
+  files.contents.set(pathOf('dives.json'), '');
+  await openStorage(files);
+  files.contents.set(pathOf('notices.json'), '');
+  const storage = await openStorage(files);
+  expect(told(storage.library)).toEqual(['missing trips', 'missing dives']);
+  expect(await restored(storage)).toEqual(library);
 });
 
 test('without one, dives are regrouped in order, at an elevation yet to be given', () => {

@@ -127,6 +127,14 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(told(opened)).toEqual(['lostSave']);
   });
 
+  test('a staged file that is cut short is kept, as it may be the only one', async () => {
+    const text = storedText(library.dives).slice(0, -9);
+    const files = diskWith(platform, library, {'dives.next.json': text});
+    files.contents.delete(pathOf('dives.json'));
+    const {library: opened, readKept} = await openStorage(files);
+    expect(await readKept(opened.notices[1].keptAs)).toBe(text);
+  });
+
   test('a kept file never replaces an earlier one, and all can be read', async () => {
     const files = diskWith(platform, {}, {'trips.unreadable-2.json': 'old'});
     for (const text of ['a', 'b', 'c']) {

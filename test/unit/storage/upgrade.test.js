@@ -1,5 +1,6 @@
 import {parseBackup} from '../../../services/backup-service';
 import {openStorage} from '../../../services/storage-service';
+import {putBack} from '../../../state/edits/recovery';
 import {PLATFORMS} from '../../support/memory-files';
 import {
   diskWith,
@@ -64,9 +65,12 @@ describe.each(PLATFORMS)('upgrading format 1 on %s', platform => {
   test('offers the old files if a power cut empties the new', async () => {
     const files = oldDisk();
     await openStorage(files);
-    files.contents.set(pathOf('dives.json'), '');
-    const {readLastGood} = await openStorage(files);
-    expect((await readLastGood()).library).toEqual(library);
+    for (const collection of Object.keys(library)) {
+      files.contents.set(pathOf(`${collection}.json`), '');
+    }
+    const {library: left, ...storage} = await openStorage(files);
+    const good = (await storage.readLastGood()).library;
+    expect({...left, ...putBack(good)(left)}).toEqual(library);
   });
 
   test('waits if the new files do not read back, and goes with the next save', async () => {

@@ -1,10 +1,5 @@
 import {createContext, useContext} from 'react';
-import {
-  type SetRecoilState,
-  useRecoilCallback,
-  useRecoilValue,
-  useSetRecoilState,
-} from 'recoil';
+import {useRecoilCallback, useRecoilValue, useSetRecoilState} from 'recoil';
 import {countedDives, planOf} from '../engine';
 import type {Dive} from '../models/dive';
 import {
@@ -19,7 +14,6 @@ import {
   placeState,
   plannedDiveState,
   shownDiverState,
-  type UnsavedDive,
   unsavedState,
   withEdit,
 } from './draft';
@@ -72,8 +66,6 @@ export const useEarlierDives = () => {
 
 /** A trip's dive that has unsaved edits, whichever screen is open. */
 export const useUnsaved = () => useRecoilValue(unsavedState);
-export const resumeEdits = (set: SetRecoilState, {ids, dive}: UnsavedDive) =>
-  set(editsState, [{ids, dive}]);
 
 export const useDropEdits = () => {
   const setEdits = useSetRecoilState(editsState);

@@ -8,8 +8,6 @@ import {useLocale} from '../generic/locale';
 import {TimeField} from '../generic/TimeField';
 import {type StartProps, StartSheet, surfacedMinAt} from './StartSheet';
 
-export {StartSheet};
-
 /** The surface interval, and the start time as a second way to enter it. A trip's first dive has neither. */
 export const IntervalFields = (props: StartProps) => {
   const {place, start, onChange} = props;

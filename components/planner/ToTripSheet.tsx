@@ -53,7 +53,7 @@ const TripChoice = ({dive, purpose, onClose}: Props & {dive: Dive}) => {
 
   const openTrip = () => {
     onClose();
-    navigation.replace('TripDetail', {tripId});
+    navigation.replace('TripDetail', {tripId, saved: {}});
     if (purpose === 'next') {
       navigation.push('Planner', {tripId, diveId: newId()});
     }

@@ -9,6 +9,7 @@ import {EditorSheet} from '../generic/EditorSheet';
 import {useLocale} from '../generic/locale';
 import {Text} from '../generic/Text';
 import {useSave} from '../generic/useSave';
+import {DiverRow} from './DiverRow';
 import {kitChanges} from './kit-changes';
 import {KitChanges} from './KitChanges';
 
@@ -80,13 +81,21 @@ export const SaveToProfileSheet = ({
         )
       }
       onClose={onClose}>
-      {!profile && <Text>{reason ?? t('divers.emptyText')}</Text>}
-      <KitChanges
-        changes={kitChanges(locale, kitOf(before), kitOf({diver, mixes}))}
-      />
-      <Text kind="small" tone="muted">
-        {t('refill.saveText')}
-      </Text>
+      {profile ? (
+        <>
+          <KitChanges
+            changes={kitChanges(locale, kitOf(profile), kitOf({diver, mixes}))}
+          />
+          <Text kind="small" tone="muted">
+            {t('refill.saveText')}
+          </Text>
+        </>
+      ) : (
+        <>
+          <Text>{reason ?? t('divers.emptyText')}</Text>
+          <DiverRow name={name} kit={kit} />
+        </>
+      )}
     </EditorSheet>
   );
 };

@@ -174,6 +174,37 @@ test('a level keeps its gas and its rest', async ({app, page}) => {
   expect(await app.table()).toEqual(table);
 });
 
+test('a best mix, a switch depth, oxygen breaks and a safety stop reach the table and the card', async ({
+  app,
+  page,
+}) => {
+  await app.openDive([
+    {...dive('Wreck', 52, 30), ...technical([21], [50], [100])},
+  ]);
+  await app.tap(/^Bottom gas,/);
+  await app.tap(/^Best mix for 52\sm: 22\/36/);
+  await app.tap(/^Deco gas, EAN50/);
+  await app.lacks('Travel gas');
+  await app.pick('Switch depth', '15 m');
+  await app.tap('Save');
+  await app.tap(/^Options/);
+  await app.choose('6 m');
+  await app.tick('Oxygen breaks');
+  await app.tick('Safety stop');
+  await app.tap('Done');
+  expect((await app.table()).join()).toMatch(
+    /,18 m [^,]+ 22\/36,15 m [^,]+ EAN50,.*,6 m 12 min \d+ O₂,6 m O₂ break 6 min/,
+  );
+  await app.tap('Share card');
+  await expect(page.getByTestId('card')).toContainText(
+    /O₂ break.*Last stop 6\sm.*ppO₂ limits 1.4/s,
+  );
+  await app.tap('Back');
+  await app.enter({'Max depth': 12});
+  await app.sees('No decompression required');
+  expect((await app.table()).join()).toMatch(/,5 m Safety stop 3 min 34/);
+});
+
 test('what looks contradictory is explained under the table', async ({app}) => {
   await app.openDive([{...dive('Wall', 40, 12), ...technical([21], [50])}]);
   await app.sees(/^The hold at 21\sm is only for a gas switch/);

@@ -384,7 +384,7 @@ const fr: typeof en = {
       limit: 'max. sans déco',
       limitAt: 'max. à {{depth}}',
     },
-    cautionsInFull: 'Avertissements en détail',
+    cautionsInFull: 'Alertes en détail',
   },
   table: {
     title: 'Table des paliers',
@@ -1476,7 +1476,7 @@ const ja: WithoutSingulars<typeof en> = {
     noTrip: 'ツアーの作成は不要です',
     site: '潜水地',
     seaLevel: '海抜ゼロ',
-    noEarlier: '直近のダイブなしと想定',
+    noEarlier: '直近の潜水なし',
     counts_other: '先行ダイブ{{count}}本を計算に含みます（{{time}}終了）',
     leavesOut_other: '先行ダイブ{{count}}本を除外しています',
     leaveOut: '除外する',
@@ -1486,7 +1486,7 @@ const ja: WithoutSingulars<typeof en> = {
     keep: 'このダイブをツアーに保存',
     next: '次のダイブを計画',
     trip: 'ツアー',
-    tripName: '{{day}}のダイブ',
+    tripName: '{{day}}の潜水',
     intoNew:
       'このプランが今日{{time}}開始の1本目になります。以降のダイブは、その組織のガス蓄積を引き継ぎます。',
     intoExisting:

@@ -158,32 +158,35 @@ export const withGasListed = <G extends CarriedGas | GasMix>(
     : listed;
 };
 
-/** What divers call a mix. Only air and oxygen differ between languages. */
+/** The only names of mixes that differ between languages. */
+type PlainNames = {air: string; oxygen: string};
+
+/** What divers call a mix. */
 export const mixName = (
   {o2Pct, hePct}: Mix,
-  words: {air: string; oxygen: string},
+  names: PlainNames,
   number: (value: number) => string = String,
 ): string => {
   if (hePct > 0) {
     return `${number(o2Pct)}/${number(hePct)}`;
   }
   if (o2Pct === 100) {
-    return words.oxygen;
+    return names.oxygen;
   }
-  return o2Pct === 21 ? words.air : `EAN${number(o2Pct)}`;
+  return o2Pct === 21 ? names.air : `EAN${number(o2Pct)}`;
 };
 
 /** Typed fractions keep a name such as "Left stage", but not one that states the old mix. */
 export const withFractions = (
   mix: NamedMix,
   typed: Partial<Mix>,
-  words: {air: string; oxygen: string},
+  names: PlainNames,
 ): NamedMix => {
   const next = {...mix, ...typed};
   const plain = (text: string) => text.normalize('NFKC').toLowerCase();
   const name = plain(mix.name);
   const statesMix =
-    name.split(/\s+/).includes(plain(mixName(mix, words))) ||
+    name.split(/\s+/).includes(plain(mixName(mix, names))) ||
     name.match(/\d+/g)?.some(n => +n === mix.o2Pct || +n === mix.hePct);
   return statesMix && !isSameMix(mix, next) ? {...next, name: ''} : next;
 };

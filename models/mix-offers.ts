@@ -30,7 +30,7 @@ export const bottomOffers = (ownMixes: GasMix[]): MixOffer[] =>
   distinctMixes(mixOffers(ownMixes).filter(mix => mix.role === 'bottom'));
 
 /** A deco mix in the diver's own cylinders for it, or else in a small stage. */
-export const newDecoMix = (
+const newDecoMix = (
   offer: Mix & Partial<GasMix>,
   units: UnitSystem,
   stage = smallStage(units),

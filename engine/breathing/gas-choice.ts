@@ -89,7 +89,7 @@ export const levelGas = (
     return chosen || inUse;
   }
   return isHypoxic(gases[0], water, depthM)
-    ? leanestBreathable(gases, water, depthM) ?? inUse
+    ? leanestBreathable([inUse, ...gases], water, depthM) ?? inUse
     : gases[0];
 };
 

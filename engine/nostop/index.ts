@@ -1,8 +1,2 @@
 export {passedLimit} from './limit';
-export {
-  noStopDepths,
-  type NoStopRow,
-  noStopRow,
-  noStopDive,
-  noStopTable,
-} from './table';
+export {type NoStopRow, noStopDive, noStopTable} from './table';

@@ -13,11 +13,6 @@ const SHALLOWEST = 3;
 const DEEPEST = 14;
 const DEEPEST_WITH_HELIUM = 22;
 
-export const noStopDepths = (units: DiveOptions['units']): number[] =>
-  Array.from({length: DEEPEST - SHALLOWEST + 1}, (_, index) =>
-    stopDepthM(units, SHALLOWEST + index),
-  );
-
 /** The dive that a cell stands for: one level, with this mix as the diver's bottom gas. */
 export const noStopDive = (
   dive: Dive,
@@ -42,44 +37,28 @@ export interface NoStopRow {
   limitsMin: (number | null)[];
 }
 
-/** The limits at one depth, on the tissues, GFs and options of a dive that has a start. */
-export const noStopRow = (
-  tripDive: PlannedDive,
-  member: number,
-  mixes: Mix[],
-  depthM: number,
-): NoStopRow => {
-  const {dive} = tripDive;
-  const water = waterAt(tripDive);
-  const isBreathable = (mix: Mix) =>
-    ppO2(mix, water, depthM) <= dive.options.ppO2Bottom + NOISE &&
-    (dive.team[member].rebreather !== null || !isHypoxic(mix, water, 0));
-  const limitOn = (mix: Mix) =>
-    lastLevelLimitMin(
-      tripDive,
-      noStopDive(dive, member, mix, depthM, 1),
-      member,
-    );
-  return {
-    depthM,
-    limitsMin: mixes.map(mix => (isBreathable(mix) && limitOn(mix)) || null),
-  };
-};
-
-/** Every depth at which one of the mixes has time without stops. */
+/** Every depth at which one of the mixes has time without stops, on the tissues, GFs and options of a dive. */
 export const noStopTable = (
   tripDive: PlannedDive,
   member: number,
   mixes: Mix[],
   units: DiveOptions['units'],
-): NoStopRow[] =>
-  Array.from({length: DEEPEST_WITH_HELIUM - SHALLOWEST + 1}, (_, index) => {
-    const steps = SHALLOWEST + index;
-    const depthM = stopDepthM(units, steps);
-    const limitsMin = mixes.map(mix =>
-      steps <= DEEPEST || mix.hePct > 0
-        ? noStopRow(tripDive, member, [mix], depthM).limitsMin[0]
-        : null,
-    );
-    return {depthM, limitsMin};
-  }).filter(row => row.limitsMin.some(Boolean));
+): NoStopRow[] => {
+  const {dive} = tripDive;
+  const water = waterAt(tripDive);
+  const limitOn = (mix: Mix, depthM: number) => {
+    const isBreathable =
+      (mix.hePct > 0 || depthM <= stopDepthM(units, DEEPEST)) &&
+      ppO2(mix, water, depthM) <= dive.options.ppO2Bottom + NOISE &&
+      (dive.team[member].rebreather !== null || !isHypoxic(mix, water, 0));
+    const cell = isBreathable && noStopDive(dive, member, mix, depthM, 1);
+    return (cell && lastLevelLimitMin(tripDive, cell, member)) || null;
+  };
+  return Array.from(
+    {length: DEEPEST_WITH_HELIUM - SHALLOWEST + 1},
+    (_, index) => {
+      const depthM = stopDepthM(units, SHALLOWEST + index);
+      return {depthM, limitsMin: mixes.map(mix => limitOn(mix, depthM))};
+    },
+  ).filter(row => row.limitsMin.some(Boolean));
+};

@@ -1,6 +1,7 @@
 import {inspired} from '../breathing';
 import {gfAt} from '../gf-line';
 import {pressureAt} from '../pressure';
+import type {StopKind} from '../segments';
 import {namedStopM, stepsTo, stopDepthM} from '../stop-grid';
 import {minutesUntilTolerated, tolerates} from '../tolerance';
 import {carryBreaksTo, countOxygen, takeBreaks} from './oxygen-breaks';
@@ -47,21 +48,20 @@ const minutesUntilAllMay = (
   return minutes;
 };
 
-/** Holds at least `leastMin` and until everyone may go up, a row for each gas. */
+/** Holds at least `leastMin` for `cause`, and until everyone may go up, a row for each gas. */
 const hold = (
   sim: Simulation,
   nextM: number,
   leastMin: number,
-  isRow: boolean,
+  cause: StopKind,
 ) => {
   for (let heldMin = 0; !sim.failure; ) {
     const spanMin = Math.min(takeBreaks(sim), MAX_DECO_MIN + 1 - sim.stopsMin);
     const owedMin = Math.max(0, leastMin - heldMin);
     const neededMin = minutesUntilAllMay(sim, nextM, owedMin, spanMin);
     const minutes = Math.min(neededMin, spanMin);
-    if (minutes > 0 || isRow) {
+    if (minutes > 0 || cause === 'switch') {
       const isDeco = neededMin > owedMin || sim.isPastFirstStop;
-      const cause = isRow ? 'switch' : 'safety';
       advance(sim, isDeco ? 'deco' : cause, sim.depthM, minutes);
       countOxygen(sim, minutes);
     }
@@ -155,7 +155,8 @@ export const ascendByStops = (
     );
     if (hasSwitched || leastMin > 0) {
       startDecoSetpoints(sim);
-      hold(sim, nextM, leastMin, hasSwitched);
+      const cause = isDue ? 'deco' : 'safety';
+      hold(sim, nextM, leastMin, hasSwitched ? 'switch' : cause);
     }
     carryBreaksTo(sim, nextM);
     travelUp(sim, nextM);

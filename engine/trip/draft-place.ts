@@ -6,6 +6,7 @@ import {
   type DiveStart,
   newDive,
 } from '../../models/dive';
+import {defaultKit} from '../../models/profile-fill';
 import {DEFAULT_SETTINGS} from '../../models/settings';
 import type {Trip} from '../../models/trip';
 import {indexFor, type Position, slotsWith} from './arrange';
@@ -13,18 +14,23 @@ import {chainOf, chainWith, type Trips} from './calendar';
 import {planAtOnce} from './chain';
 import {opensDay, type Place} from './trip-dive';
 
-/** The place that a dive, saved or not, will have once it is saved with this start. */
+/** What decides a dive's place. A diver who is new to the trip brings its earlier dives into their other trips. */
+type Placing = Pick<Dive, 'id' | 'start'> & {diverIds?: string[]};
+
+/** The place that a dive, saved or not, will have once it is saved like this. */
 export const placeOf = (
   trip: Trip,
   library: Trips,
-  {id, start}: Pick<Dive, 'id' | 'start'>,
+  {id, start, diverIds}: Placing,
   position?: Position,
 ): Place => {
   const chain = chainOf(trip, library);
   const saved = chain.slots.find(slot => slot.id === id)?.dive;
-  // Only its time matters here, since it is not planned.
+  // Only its time and divers matter here, since it is not planned.
   const dive = saved ?? newDive({tripId: trip.id, start}, [], DEFAULT_SETTINGS);
-  const slots = slotsWith(chain, {...dive, id, start}, position);
+  const team =
+    diverIds?.map(diverId => ({...defaultKit('metric'), diverId})) ?? dive.team;
+  const slots = slotsWith(chain, {...dive, id, start, team}, position);
   const index = slots.findIndex(slot => slot.id === id);
   const {site, diveAt} = chainWith(trip, library, slots, index);
   return {site, previous: index ? diveAt(index - 1) : null};

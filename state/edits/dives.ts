@@ -19,7 +19,6 @@ import {DAY_MIN, midnightOf} from '../../models/clock';
 import {afterInterval, atClock, type Dive} from '../../models/dive';
 import {isDived} from '../../models/dived';
 import {newId} from '../../models/ids';
-import {upsert} from '../../models/library';
 import type {Edit} from '../library';
 import {arranged, tripIn} from './arranged';
 
@@ -48,11 +47,6 @@ export const saveDivesIn = (tripId: string, dives: Dive[]) =>
       dives.map(dive => ({...dive, tripId})),
     ),
   );
-
-/** For dives that keep their places. */
-export const saveDives =
-  (changed: Dive[]): Edit =>
-  ({dives}) => ({dives: upsert(dives, changed)});
 
 /** The copy follows its original on the same day. */
 export const duplicateDive = (dive: Dive): Edit =>

@@ -110,3 +110,8 @@ describe('the gas of a level', () => {
   test('falls back to the default if the chosen one is no longer carried', () =>
     expect(lineOf(planOf('30/20 6/10@2'))).toBe(lineOf(planOf('30/20 6/10'))));
 });
+
+test('a minute that is owed at a level between stop depths is no safety stop', () =>
+  expect(lineOf(planOf('27/16 8/3'))).toBe(
+    '[27:14.5] [8:0.9] 8:1 6:1 3:1 = 22.9',
+  ));

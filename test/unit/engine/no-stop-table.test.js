@@ -1,8 +1,7 @@
 import {
   explanationsOf,
-  noStopDepths,
   noStopDive,
-  noStopRow,
+  noStopTable,
   passedLimit,
   planAt,
 } from '../../../engine';
@@ -46,13 +45,13 @@ describe('the no-stop table', () => {
   ])(
     'each cell is its plan’s last minute without stops: %s',
     (_, tripDive, units) => {
-      const cells = noStopDepths(units).flatMap(depthM =>
-        noStopRow(tripDive, 0, MIXES, depthM).limitsMin.flatMap(
-          (limitMin, column) =>
+      const cells = noStopTable(tripDive, 0, MIXES, units).flatMap(
+        ({depthM, limitsMin}) =>
+          limitsMin.flatMap((limitMin, column) =>
             limitMin && limitMin < 300
               ? {mix: MIXES[column], depthM, limitMin}
               : [],
-        ),
+          ),
       );
       expect(cells.length).toBeGreaterThan(30);
       for (const {mix, depthM, limitMin} of cells) {
@@ -70,14 +69,26 @@ describe('the no-stop table', () => {
 
   test('leaves out a mix beyond the dive’s ppO2 limit, and a hypoxic one', () => {
     const at30 = fields =>
-      noStopRow(
+      noStopTable(
         tripDiveOf('18/20', fields),
         0,
         mixesOf([21], [32], [36], [10, 70]),
-        30,
-      ).limitsMin;
+        'metric',
+      ).find(row => row.depthM === 30).limitsMin;
     expect(at30()).toEqual([11, 18, null, null]);
     expect(at30({ppO2Bottom: 1.2})).toEqual([11, null, null, null]);
+  });
+
+  test('goes deeper than 42 m only on helium', () => {
+    const deepestOn = mix =>
+      noStopTable(
+        tripDiveOf('18/20', {gf: [90, 90]}),
+        0,
+        mixesOf(mix),
+        'metric',
+      ).at(-1).depthM;
+    expect(deepestOn([21])).toBe(42);
+    expect(deepestOn([21, 35])).toBeGreaterThan(42);
   });
 });
 

@@ -5,6 +5,7 @@ import {withMixesOf} from '../../../models/same-mixes';
 import {withPart} from '../../../models/team';
 import {deleteDiver, saveDiver} from '../../../state/edits/divers';
 import {safeRefills} from '../../../state/refills';
+import {withLog} from '../../support/dived';
 import {
   cylinder,
   diveOf,
@@ -15,6 +16,7 @@ import {
   nameOf,
   OXYGEN,
   tripDiveOf,
+  tripDivesOf,
   warningsOf,
 } from '../../support/planning';
 import {applied, libraryOf} from './library';
@@ -126,3 +128,16 @@ test.each([' ana  maría ', 'ＡＮＡ María', 'Ana Mari\u0301a'])(
     expect(diverNamed(name, divers)).toBe(divers[1]);
   },
 );
+
+test('a dive stays as dived when the only diver with a record of it is deleted', () => {
+  const dive = withLog(
+    diveOf('18/20', {buddies: [kitOf('buddy')]}),
+    '2:30 20:30 4:0',
+  );
+  const library = libraryOf(dive);
+  const heir = {diver: library.divers[1], bringsOwnKit: true};
+  const [left] = deleteDiver('me', heir)(library).dives;
+  expect(tripDivesOf([left])[0].dived).toMatchObject([
+    {diverId: 'buddy', maxDepthM: 30},
+  ]);
+});

@@ -116,8 +116,10 @@ test('a draft shows the plan that it has once saved, whatever its time and team'
         ),
         tripId: saved.tripId,
       };
+      const diverIds = draft.team.map(kit => kit.diverId);
+      const place = placeOf(site.trip, library, {...draft, diverIds});
       return (
-        figuresOf(planAt(placeOf(site.trip, library, draft), draft)) ===
+        figuresOf(planAt(place, draft)) ===
         figuresOf(allPlanned(edited(library, saveDive(draft)))[draft.id])
       );
     }),

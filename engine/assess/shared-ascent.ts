@@ -86,7 +86,7 @@ export const sharedAscents = (
           }
         : [];
     });
-    const {ascents, isSound} = emergencyAscentUntil(
+    const {ascents, hasWayUp} = emergencyAscentUntil(
       options,
       water,
       divers,
@@ -96,7 +96,7 @@ export const sharedAscents = (
     ascents.forEach((ascent, index) => {
       const {member, before} = divers[index];
       const planned = schedules[member];
-      if (isSound) {
+      if (hasWayUp) {
         byMember[member] = ascent;
       } else if (hasPlan(planned)) {
         const [end, ...rest] = planned.segments.slice(before.length - 1);

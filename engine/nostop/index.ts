@@ -1,2 +1,2 @@
 export {passedLimit} from './limit';
-export {type NoStopRow, noStopDive, noStopTable} from './table';
+export {type NoStopRow, noStopDive, noStopRow, noStopTable} from './table';

@@ -37,28 +37,46 @@ export interface NoStopRow {
   limitsMin: (number | null)[];
 }
 
-/** Every depth at which one of the mixes has time without stops, on the tissues, GFs and options of a dive. */
+const limitOn = (
+  tripDive: PlannedDive,
+  member: number,
+  mix: Mix,
+  depthM: number,
+) => {
+  const {dive} = tripDive;
+  const water = waterAt(tripDive);
+  const isBreathable =
+    ppO2(mix, water, depthM) <= dive.options.ppO2Bottom + NOISE &&
+    (dive.team[member].rebreather !== null || !isHypoxic(mix, water, 0));
+  const cell = noStopDive(dive, member, mix, depthM, 1);
+  return (isBreathable && lastLevelLimitMin(tripDive, cell, member)) || null;
+};
+
+/** The limits at one depth, on the tissues, GFs and options of a dive that has a start. */
+export const noStopRow = (
+  tripDive: PlannedDive,
+  member: number,
+  mixes: Mix[],
+  depthM: number,
+): NoStopRow => ({
+  depthM,
+  limitsMin: mixes.map(mix => limitOn(tripDive, member, mix, depthM)),
+});
+
+/** Every depth at which one of the mixes has time without stops. */
 export const noStopTable = (
   tripDive: PlannedDive,
   member: number,
   mixes: Mix[],
   units: DiveOptions['units'],
-): NoStopRow[] => {
-  const {dive} = tripDive;
-  const water = waterAt(tripDive);
-  const limitOn = (mix: Mix, depthM: number) => {
-    const isBreathable =
-      (mix.hePct > 0 || depthM <= stopDepthM(units, DEEPEST)) &&
-      ppO2(mix, water, depthM) <= dive.options.ppO2Bottom + NOISE &&
-      (dive.team[member].rebreather !== null || !isHypoxic(mix, water, 0));
-    const cell = isBreathable && noStopDive(dive, member, mix, depthM, 1);
-    return (cell && lastLevelLimitMin(tripDive, cell, member)) || null;
-  };
-  return Array.from(
-    {length: DEEPEST_WITH_HELIUM - SHALLOWEST + 1},
-    (_, index) => {
-      const depthM = stopDepthM(units, SHALLOWEST + index);
-      return {depthM, limitsMin: mixes.map(mix => limitOn(mix, depthM))};
-    },
-  ).filter(row => row.limitsMin.some(Boolean));
-};
+): NoStopRow[] =>
+  Array.from({length: DEEPEST_WITH_HELIUM - SHALLOWEST + 1}, (_, index) => {
+    const steps = SHALLOWEST + index;
+    const depthM = stopDepthM(units, steps);
+    const limitsMin = mixes.map(mix =>
+      steps <= DEEPEST || mix.hePct > 0
+        ? limitOn(tripDive, member, mix, depthM)
+        : null,
+    );
+    return {depthM, limitsMin};
+  }).filter(row => row.limitsMin.some(Boolean));

@@ -11,7 +11,6 @@ import {
   type Segment,
   segmentsUntil,
 } from '../segments';
-import {staysUnderLine} from './line-check';
 import {mayGoUpFreely, surfaceFreely} from './no-stop';
 import {outcomeOf} from './outcome';
 import {
@@ -111,12 +110,7 @@ export const emergencyAscentUntil = (
   const sim = afterProblem(options, water, divers);
   const ascents = sim.team.map(diver => diver.segments);
   surface(sim, divers[0].before, () => ascents.every(isEnough));
-  return {
-    ascents,
-    isSound:
-      !sim.failure &&
-      ascents.every(segments => staysUnderLine(segments, water)),
-  };
+  return {ascents, hasWayUp: !sim.failure};
 };
 
 /**

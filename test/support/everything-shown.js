@@ -1,12 +1,23 @@
-import {ceilingLine, heatColumns, momentAt} from '../../engine/explore/moments';
-import {compareTeam} from '../../engine/explore/team-limits';
-import {whatIfs} from '../../engine/explore/what-if';
-import {endMin} from '../../engine/segments';
-import {tableOf} from '../../engine/table';
-import {exposureTrack, oxygenByDay} from '../../engine/trip/exposure';
-import {earliestFlight} from '../../engine/trip/flying';
-import {residualCost} from '../../engine/trip/residual-cost';
-import {waterAt} from '../../engine/trip/trip-dive';
+import {
+  ceilingLine,
+  compareTeam,
+  departureAfter,
+  earliestFlight,
+  endMin,
+  explanationsOf,
+  exposureTrack,
+  hasPlan,
+  heatColumns,
+  momentAt,
+  oxygenByDay,
+  passedLimit,
+  readingAt,
+  residualCost,
+  scrubbersOn,
+  tableOf,
+  waterAt,
+  whatIfs,
+} from '../../engine';
 import {finish} from './planning';
 
 const {isFinite} = Number;
@@ -21,6 +32,15 @@ const chartOf = ({segments}, water) =>
     ),
   };
 
+const factsOf = (tripDive, plan, member) =>
+  hasPlan(plan) && [
+    explanationsOf(tripDive, member, plan),
+    passedLimit(tripDive, member),
+    [0, 0.3, 1].map(share =>
+      readingAt(tripDive, plan, share * plan.totalRunTimeMin),
+    ),
+  ];
+
 /** All that the screens ask of the engine for a trip, the solvers aside. */
 export const everythingShown = (tripDives, diverIds) => ({
   flight: earliestFlight(tripDives),
@@ -30,7 +50,12 @@ export const everythingShown = (tripDives, diverIds) => ({
     results: tripDive.results,
     clock: [tripDive.startMin, tripDive.endMin],
     charts: tripDive.results.map(plan => chartOf(plan, waterAt(tripDive))),
+    facts: tripDive.results.map((plan, member) =>
+      factsOf(tripDive, plan, member),
+    ),
     cost: residualCost(tripDive),
+    departure: departureAfter(tripDive, 3000),
+    scrubbers: scrubbersOn(tripDive),
     team: finish(compareTeam(tripDive)),
     whatIfs: finish(whatIfs(tripDive, 0)).map(each => each.tripDive?.results),
   })),

@@ -1,5 +1,4 @@
-import {longestBottomTime} from '../../../engine/explore/longest-bottom-time';
-import {shortestInterval} from '../../../engine/explore/shortest-interval';
+import {longestBottomTime, shortestInterval} from '../../../engine';
 import {everythingShown, nonFiniteIn} from '../../support/everything-shown';
 import {
   cylinder,
@@ -8,12 +7,17 @@ import {
   OXYGEN,
   tripDivesOf,
 } from '../../support/planning';
-import {EXTREME, randomTrip} from '../../support/random-trips';
+import {
+  EXTREME,
+  randomTrip,
+  withLoopsAndFeet,
+} from '../../support/random-trips';
 
 test('random trips at the bounds of the schemas give finite figures', () => {
   for (let seed = 1; seed <= 60; seed++) {
     const shape = {dives: 3, levels: seed % 5 ? 2 : 10, divers: 3};
-    const {site, dives, diverIds} = randomTrip(seed, EXTREME, shape);
+    const style = seed % 2 ? EXTREME : withLoopsAndFeet(EXTREME);
+    const {site, dives, diverIds} = randomTrip(seed, style, shape);
     const found = nonFiniteIn(
       everythingShown(tripDivesOf(dives, site), diverIds),
     );

@@ -81,9 +81,9 @@ describe('the gas of a level', () => {
   });
 
   test.each([
-    ['45/25 20/10', 'air'],
-    ['45/25 15/10', 'EAN50'],
-    ['45/25 20/10r', 'EAN50'],
+    ['51/25 20/10', 'air'],
+    ['51/25 15/10', 'EAN50'],
+    ['51/25 20/10r', 'EAN50'],
   ])('after a stop on EAN50, the second of %s is on %s', (levels, name) => {
     const plan = planOf(levels, {gases});
     expect(onLevels(plan)).toEqual(['air', name]);

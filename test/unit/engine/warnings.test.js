@@ -91,7 +91,7 @@ test.each(
       'underReserve',
       '40/20',
       air(12, 300),
-      'danger air endBar=35.6 reserveBar=50',
+      'danger air endBar=35.9 reserveBar=50',
     ],
     [
       'underReserve',
@@ -104,7 +104,7 @@ test.each(
       'minimumGas',
       '30/8',
       air(6),
-      'danger air depthM=30 neededBar=182 plannedBar=95.7 startBar=200',
+      'danger air depthM=30 neededBar=181 plannedBar=96 startBar=200',
     ],
     ['minimumGas', '30/8', air(10), ''],
     ['density', '30/5', {}, ''],

@@ -1,11 +1,11 @@
 // Redraws the pictures in the docs from the sample data.
 import {en} from '../translation/resources/en';
 import {withBuild} from './drive/serve';
-import {guideOn, row, starting, type TourPart} from './drive/tour/guide';
+import {guideOn, row, starting, type Visit} from './drive/tour/guide';
 
 const TRIP = 'Red Sea liveaboard';
 
-const PICTURES: Record<string, TourPart> = {
+const PICTURES: Record<string, Visit> = {
   overview: async ({t, at, back, page, ...guide}) => {
     await guide.tap(starting(t.quickPlan.title));
     await guide.type(t.dive.maxDepth, 24);

@@ -1,9 +1,4 @@
-export type TypingError =
-  | 'empty'
-  | 'notNumber'
-  | 'notWhole'
-  | 'ambiguous'
-  | 'notTime';
+type TypingError = 'empty' | 'notNumber' | 'notWhole' | 'ambiguous' | 'notTime';
 
 export type Reading = {value: number} | {error: TypingError};
 

@@ -88,7 +88,8 @@ export const DropdownList = ({
       selectedTextProps={{
         role: 'button',
         'aria-label': `${label}, ${shown}`,
-        numberOfLines: 1,
+        // Names can differ only at their end, as in “Red Sea (2)”.
+        numberOfLines: 3,
         maxFontSizeMultiplier: 2,
       }}
       containerStyle={[

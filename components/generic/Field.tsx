@@ -59,7 +59,7 @@ export const Field = ({
         </Text>
       ) : (
         hint !== undefined && (
-          <Text kind="small" tone="muted">
+          <Text kind="small" tone="muted" style={styles.hint}>
             {hint}
           </Text>
         )
@@ -91,6 +91,8 @@ export const Fields = ({children}: PropsWithChildren) => {
 
 export const useFieldStyles = themedStyles(colors => ({
   field: {gap: 1},
+  // An empty hint holds its line, so that nothing jumps when it fills.
+  hint: {minHeight: 20},
   fields: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -56,14 +56,13 @@ export const TimeField = ({
         max: writeTime(range.max, kind),
       });
   const problem = typingError ? t(`errors.${typingError}`) : outOfRange;
-  const reading =
-    kind === 'clock'
-      ? t('common.atTime', {time: writeTime(value, kind)})
-      : f.duration(value);
+  const time = writeTime(value, kind);
+  const atTime = text === time ? '' : t('common.atTime', {time});
+  const reading = kind === 'clock' ? atTime : f.duration(value);
   return (
     <Field
       label={label}
-      hint={isCompact && text === writeTime(value, kind) ? undefined : reading}
+      hint={isCompact && text === time ? undefined : reading}
       error={problem}>
       <InputBox isInvalid={Boolean(problem)}>
         <Input

@@ -31,6 +31,17 @@ const misfits = () => {
   ].map(({name}) => name);
 };
 
+/** Labels and entries that end in an ellipsis, or are wider than their box. */
+const clippedTexts = () =>
+  [...document.querySelectorAll('[dir=auto]')]
+    .filter(
+      each =>
+        each.scrollWidth > each.clientWidth + 1 ||
+        (getComputedStyle(each).webkitLineClamp !== 'none' &&
+          each.scrollHeight > each.clientHeight + 2),
+    )
+    .map(each => each.value || each.textContent);
+
 /** Words, and numbers with their unit, that run over two lines but for a soft hyphen. */
 const splitWords = () => {
   const split = [];
@@ -56,7 +67,9 @@ for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({colorScheme});
     for (const part of TOUR_PARTS) {
-      test(`${part} passes the accessibility check`, async ({page}) => {
+      test(`${part}: every screen passes the accessibility check`, async ({
+        page,
+      }) => {
         test.slow();
         await tour(part, page, en, async name => {
           // What lies under a sheet is out of reach, and has had its own check.
@@ -93,9 +106,13 @@ for (const [locale, words] of Object.entries({
   test.describe(locale, () => {
     test.use({locale, viewport: {width: 320, height: 568}});
     for (const part of TOUR_PARTS) {
-      test(`${part} fits 320 px, with targets of 44`, async ({page}) => {
+      test(`${part}: every screen fits 320 px, with targets of 44`, async ({
+        page,
+      }) => {
+        test.slow();
         await tour(part, page, words, async name => {
           expect.soft(await page.evaluate(misfits), name).toEqual([]);
+          expect.soft(await page.evaluate(clippedTexts), name).toEqual([]);
           expect.soft(await page.evaluate(splitWords), name).toEqual([]);
         });
       });

@@ -1,6 +1,6 @@
 import {backupText} from '../../../services/backup-service';
 import {sampleLibrary} from '../../sample';
-import {row, starting, type TourPart} from './guide';
+import {row, starting, type Visit} from './guide';
 
 const WAYPOINTS = [
   [0, 0],
@@ -21,7 +21,7 @@ const LOG = `<uddf version="3.2.3"><profiledata><repetitiongroup><dive>
   <samples>${WAYPOINTS.join('')}</samples>
 </dive></repetitiongroup></profiledata></uddf>`;
 
-export const logs: TourPart = async ({t, at, close, menuOf, ...guide}) => {
+export const logs: Visit = async ({t, at, close, menuOf, ...guide}) => {
   await guide.start();
   await at('log-file', t.logs.open);
   await guide.pickFile(t.logs.choose, 'lake.uddf', LOG);
@@ -34,7 +34,7 @@ export const logs: TourPart = async ({t, at, close, menuOf, ...guide}) => {
   await at('dived-planner', row('Drop-off'));
 };
 
-export const handOver: TourPart = async ({t, at, ...guide}) => {
+export const handOver: Visit = async ({t, at, ...guide}) => {
   const library = sampleLibrary();
   const [me, ...others] = library.divers;
   const sent = backupText({
@@ -54,7 +54,7 @@ export const handOver: TourPart = async ({t, at, ...guide}) => {
   await at('hand-over');
 };
 
-export const recovery: TourPart = async ({t, at, page, ...guide}) => {
+export const recovery: Visit = async ({t, at, page, ...guide}) => {
   const library = sampleLibrary();
   const diveIds = [library.dives[0].id];
   await guide.start({

@@ -73,6 +73,6 @@ export const guideOn = async (page: Page, t: Translation, look: Look) => {
   };
 };
 
-export type TourPart = (
+export type Visit = (
   guide: Awaited<ReturnType<typeof guideOn>>,
 ) => Promise<void>;

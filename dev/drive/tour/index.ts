@@ -8,19 +8,10 @@ import {sharing} from './sharing';
 import {trip, trips} from './trips';
 
 const PARTS = {
-  quickPlan,
-  planner,
-  team,
-  rebreather,
-  explore,
-  sharing,
-  trips,
-  trip,
-  logs,
-  handOver,
-  recovery,
-  divers,
-  settings,
+  planning: [quickPlan, team, rebreather, planner],
+  results: [explore, sharing],
+  trips: [trips, trip, logs],
+  setup: [handOver, divers, settings, recovery],
 };
 
 /** Together they visit every screen and sheet. */
@@ -32,4 +23,9 @@ export const tour = async (
   page: Page,
   t: Translation,
   look: Look,
-) => PARTS[part](await guideOn(page, t, look));
+) => {
+  const guide = await guideOn(page, t, look);
+  for (const visit of PARTS[part]) {
+    await visit(guide);
+  }
+};

@@ -1,6 +1,6 @@
-import {row, starting, type TourPart} from './guide';
+import {row, starting, type Visit} from './guide';
 
-export const quickPlan: TourPart = async ({t, at, back, close, ...guide}) => {
+export const quickPlan: Visit = async ({t, at, back, close, ...guide}) => {
   await guide.open();
   await at('notice');
   await at('empty', t.safety.action);
@@ -17,7 +17,7 @@ export const quickPlan: TourPart = async ({t, at, back, close, ...guide}) => {
   await at('to-trip');
 };
 
-export const planner: TourPart = async ({t, at, back, close, ...guide}) => {
+export const planner: Visit = async ({t, at, back, close, ...guide}) => {
   await guide.start();
   await at('planner', row('Red Sea liveaboard'), row('North plateau'));
   await at('dive-name', /^North plateau/);
@@ -35,7 +35,7 @@ export const planner: TourPart = async ({t, at, back, close, ...guide}) => {
   await at('leave', back);
 };
 
-export const team: TourPart = async ({t, at, close, ...guide}) => {
+export const team: Visit = async ({t, at, close, ...guide}) => {
   await guide.start();
   await guide.tap(row('Red Sea liveaboard'), row('Deep wreck'));
   await at('team-planner', guide.radio(/^Buddy/));
@@ -45,7 +45,7 @@ export const team: TourPart = async ({t, at, close, ...guide}) => {
   await at('add-buddy', t.team.add, guide.checkbox('Guide'));
 };
 
-export const rebreather: TourPart = async ({t, at, close, ...guide}) => {
+export const rebreather: Visit = async ({t, at, close, ...guide}) => {
   await guide.start();
   await at('loop-trip', row('Rebreather wrecks'));
   await at('loop-planner', row('Freighter'));
@@ -56,7 +56,7 @@ export const rebreather: TourPart = async ({t, at, close, ...guide}) => {
   await at('loop-slate', guide.radio(t.share.slate));
 };
 
-export const explore: TourPart = async ({t, at, back, close, ...guide}) => {
+export const explore: Visit = async ({t, at, back, close, ...guide}) => {
   await guide.start();
   await guide.tap(row('Red Sea liveaboard'), row('North plateau'));
   await at('tissues', t.tissues.open, t.tissues.table);

@@ -1,6 +1,6 @@
-import {named, type TourPart} from './guide';
+import {named, type Visit} from './guide';
 
-export const divers: TourPart = async ({t, at, close, ...guide}) => {
+export const divers: Visit = async ({t, at, close, ...guide}) => {
   await guide.start();
   await at('divers', t.divers.title);
   await at('delete-diver', named(t.common.deleteNamed, 'Guide'));
@@ -10,7 +10,7 @@ export const divers: TourPart = async ({t, at, close, ...guide}) => {
   await at('loop-diver', close, guide.checkbox(t.loop.dives));
 };
 
-export const settings: TourPart = async ({t, at, close, radio, ...guide}) => {
+export const settings: Visit = async ({t, at, close, radio, ...guide}) => {
   await guide.start();
   await at('settings', t.settings.title, t.terms.title, radio(/^6\sm/));
   await at('apply-limits', t.replan.title);

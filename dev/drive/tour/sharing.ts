@@ -1,6 +1,6 @@
-import {row, type TourPart} from './guide';
+import {row, type Visit} from './guide';
 
-export const sharing: TourPart = async ({t, at, back, close, ...guide}) => {
+export const sharing: Visit = async ({t, at, back, close, ...guide}) => {
   const trip = 'Red Sea liveaboard';
   await guide.start();
   await at('card', row(trip), row('Deep wreck'), t.share.open);

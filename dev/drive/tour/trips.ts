@@ -1,6 +1,6 @@
-import {row, starting, type TourPart} from './guide';
+import {row, starting, type Visit} from './guide';
 
-export const trips: TourPart = async ({t, at, close, menuOf, ...guide}) => {
+export const trips: Visit = async ({t, at, close, menuOf, ...guide}) => {
   await guide.open('?sample');
   await at('trips');
   await at('trip-menu', menuOf('Mountain lake'));
@@ -11,7 +11,7 @@ export const trips: TourPart = async ({t, at, close, menuOf, ...guide}) => {
   await at('going-up', starting(t.goingUp.title));
 };
 
-export const trip: TourPart = async ({t, at, close, menuOf, ...guide}) => {
+export const trip: Visit = async ({t, at, close, menuOf, ...guide}) => {
   await guide.start();
   await at('trip', row('Red Sea liveaboard'));
   await at('flying', starting(t.flying.title));

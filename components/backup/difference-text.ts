@@ -6,6 +6,7 @@ import type {Trip} from '../../models/trip';
 import type {DiveDifference, TripOutcome} from '../../services/backup-service';
 import type {Locale} from '../generic/locale';
 import {diveName} from '../plan/names';
+import {optionPairs} from '../plan/option-pairs';
 
 /** A moment, on this phone's clock. */
 export const momentText = ({f}: Locale, isoTime: string) => {
@@ -33,6 +34,25 @@ const DIVE_PARTS = {
   dived: ['dived'],
 } as const;
 
+/** Empty if they differ only in what the planner does not list. */
+const optionsText = (locale: Locale, sent: Dive, here: Dive) => {
+  const [sentValues, hereValues] = [sent, here].map(
+    dive => new Map(optionPairs(locale, dive, here.team[0])),
+  );
+  const none = locale.t('handOver.notSet');
+  return [...new Set([...sentValues.keys(), ...hereValues.keys()])]
+    .filter(label => sentValues.get(label) !== hereValues.get(label))
+    .map(label =>
+      insteadText(
+        locale,
+        label,
+        sentValues.get(label) ?? none,
+        hereValues.get(label) ?? none,
+      ),
+    )
+    .join(locale.f.dot);
+};
+
 const changesText = (locale: Locale, sent: Dive, here: Dive) => {
   const {t, f} = locale;
   const [sentSize, hereSize] = [sent, here].map(
@@ -43,7 +63,8 @@ const changesText = (locale: Locale, sent: Dive, here: Dive) => {
     .map(part =>
       part === 'levels' && sentSize !== hereSize
         ? t('handOver.insteadOf', {sent: sentSize, here: hereSize})
-        : t(`handOver.dive.${part}`),
+        : (part === 'options' && optionsText(locale, sent, here)) ||
+          t(`handOver.dive.${part}`),
     )
     .join(f.dot);
 };

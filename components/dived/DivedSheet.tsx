@@ -26,6 +26,7 @@ import {
   storedForm,
 } from './form';
 import {hasUsableKit, outcomeOf} from './outcome';
+import {OwnAscents} from './OwnAscents';
 import {ScopeChips} from './ScopeChips';
 
 /** The head and foot. The rest fills the screen, so that no stepper moves when a warning comes. */
@@ -70,6 +71,7 @@ export const DivedSheet = ({tripDive, onClose}: Props) => {
   const preview = followed && hasDive(followed) ? followed : null;
   const [member] = membersIn(dive, scope);
 
+  const change = (typed: Partial<DivedForm>) => setEdits({...edits, ...typed});
   const store = (changed: Dive) =>
     save(saveDive(changed), onClose, t('dived.saved', {name}));
 
@@ -112,8 +114,11 @@ export const DivedSheet = ({tripDive, onClose}: Props) => {
         <DivedFields
           form={form}
           neededMin={outcome ? runTimeMinOf(outcome.entry.steps) : undefined}
-          onChange={change => setEdits({...edits, ...change})}
+          onChange={change}
         />
+        {outcome && !form.end && form.levels.length > 0 && (
+          <OwnAscents dive={outcome.dive} scope={scope} onChange={change} />
+        )}
         {outcome && preview && (
           <Notes
             messages={[

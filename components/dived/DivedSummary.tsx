@@ -18,7 +18,7 @@ import {
   plannedText,
   timesText,
 } from './dived-text';
-import {hasOwnEntry} from './form';
+import {hasOwnEntry, surfacingApart} from './form';
 
 export const DivedThumbnail = ({tripDive}: {tripDive: PlannedDive}) => (
   <Thumbnail
@@ -36,8 +36,10 @@ export const DivedSummary = ({tripDive}: {tripDive: PlannedDive}) => {
   const {source, startMin, steps} = entryFor(dive, 0);
   const runTimeMin = runTimeMinOf(steps);
   const lead = tripDive.dived.at(0);
+  const onOwnStops = surfacingApart(dive, null);
   const apart = tripDive.dived.filter(
-    (_, member) => member > 0 && hasOwnEntry(dive, member),
+    (_, member) =>
+      onOwnStops.includes(member) || (member > 0 && hasOwnEntry(dive, member)),
   );
   return (
     <>

@@ -29,6 +29,17 @@ export const membersIn = (dive: Dive, scope: Scope): number[] =>
     ? [...dive.team.keys()].filter(member => !hasOwnEntry(dive, member))
     : [scope];
 
+const runTimeOf = (dive: Dive, member: number) =>
+  roundUp(runTimeMinOf(entryFor(dive, member).steps));
+
+/** Those of a dived dive whose own stops bring them up at another time than the first of them. */
+export const surfacingApart = (dive: Dive, scope: Scope): number[] => {
+  const [first, ...others] = membersIn(dive, scope);
+  return others.filter(
+    each => runTimeOf(dive, each) !== runTimeOf(dive, first),
+  );
+};
+
 const formOf = ({startMin, levels, runTimeMin}: Report): DivedForm => ({
   dayMin: midnightOf(startMin),
   timeOfDayMin: Math.round(startMin - midnightOf(startMin)),
@@ -44,8 +55,12 @@ export const storedForm = (tripDive: PlannedDive, scope: Scope): DivedForm => {
   if (!isDived(dive)) {
     return plannedForm(tripDive);
   }
-  const entry = entryFor(dive, membersIn(dive, scope)[0]);
-  return formOf({...entry, runTimeMin: roundUp(runTimeMinOf(entry.steps))});
+  const [first] = membersIn(dive, scope);
+  const isTogether = surfacingApart(dive, scope).length === 0;
+  return formOf({
+    ...entryFor(dive, first),
+    runTimeMin: isTogether ? runTimeOf(dive, first) : null,
+  });
 };
 
 /** A surfacing time before the start is on the next day. */

@@ -1,6 +1,12 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {countedDives, planAt} from '../../engine';
+import {
+  type Chain,
+  countedDives,
+  opensDay,
+  type Place,
+  planAt,
+} from '../../engine';
 import {
   afterInterval,
   DEFAULT_INTERVAL_MIN,
@@ -28,6 +34,17 @@ import {Tables} from './Tables';
 /** The table ignores the levels, so these need only be valid. */
 const ANY_LEVELS = [newLevel(1, 10)];
 
+/** That of the day's next dive, if one is planned. */
+const usualIntervalMin = (chain: Chain, {previous}: Place) => {
+  const next =
+    previous &&
+    chain.slots.length > previous.index + 1 &&
+    chain.diveAt(previous.index + 1);
+  return next && !opensDay(next)
+    ? Math.max(0, Math.round(next.startMin - previous.endMin))
+    : DEFAULT_INTERVAL_MIN;
+};
+
 interface Props {
   diverId?: string;
   onDiver(diverId: string): void;
@@ -42,13 +59,15 @@ export const Limits = ({diverId, onDiver, onOpen}: Props) => {
   const gases = useGases();
   const original = useDraft()?.original;
   const place = usePlace();
-  const trip = useDiveTrip()?.trip;
+  const open = useDiveTrip();
   const [gradients, setGradients] = useState<Partial<Kit>>({});
-  const [intervalMin, setIntervalMin] = useState(DEFAULT_INTERVAL_MIN);
+  const [typedMin, setIntervalMin] = useState<number>();
   const [isSiteOpen, setSiteOpen] = useState(false);
-  if (!original || !place || !trip) {
+  if (!original || !place || !open) {
     return null;
   }
+  const {trip, chain} = open;
+  const intervalMin = typedMin ?? usualIntervalMin(chain, place);
   const isNow = isQuickPlan(original);
   const shownId = diverId ?? original.team[0].diverId;
   const profile = divers.find(({id}) => id === shownId);

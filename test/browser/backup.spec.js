@@ -71,6 +71,9 @@ test('a trip that is sent twice is recognised and updated, and that can be undon
   await app.tap(/^Wall/);
   await app.openRow('B');
   await app.enter({'Max depth': 21});
+  await app.tap(/^Options/);
+  await app.choose('Fresh');
+  await app.tap('Done');
   await app.tap('Save');
   await app.tap('Back');
   await app.tap('Actions for Wall');
@@ -94,7 +97,9 @@ test('a trip that is sent twice is recognised and updated, and that can be undon
   await handIn(page, second.text);
   await app.sees('the file is newer');
   await app.sees('Name: Wall instead of Reef');
-  await app.sees('B: 21 m / 30 min instead of 18 m / 30 min');
+  await app.sees(
+    'B: 21 m / 30 min instead of 18 m / 30 min · Water: Fresh instead of Salt',
+  );
   await app.lacks('Who is');
   await app.tick(/^GF: .* instead of 55/);
   await app.tap('Apply');

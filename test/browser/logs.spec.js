@@ -1,4 +1,4 @@
-import {dive, startLibrary} from '../../dev/library-builder';
+import {dive, startLibrary, technical} from '../../dev/library-builder';
 import {isoDateTime} from '../../models/clock';
 import {diveXml, fit, fitOf, square, switchTo, uddfOf} from '../support/logs';
 import {expect, libraryWith, test} from './app';
@@ -64,6 +64,34 @@ test('a dive as dived changes the next one, and keeps its plan', async ({
   await app.sees('Saturday 19 June');
   await app.tap(/^Undo/);
   await app.sees('Saturday 12 June');
+});
+
+test('a buddy who is credited with longer stops of their own is named', async ({
+  app,
+}) => {
+  const {library, addTrip, buddies} = startLibrary();
+  addTrip({name: 'Reef', startDate: '2027-06-12'}, [
+    {
+      ...dive('Wall', 40, 22),
+      ...technical([28], [50]),
+      buddies: [{...buddies[0], ...technical([21]).lead}],
+    },
+  ]);
+  await app.start(library);
+  await app.tap(/^Reef/);
+  await app.tap('Actions for Wall');
+  await app.tap('As dived…');
+  await app.sees(/^Buddy: surfaces at \d\d:\d\d, after their own stops/);
+  await app.tap('Dived as planned');
+  await expect(app.row('Wall')).toContainText(/Buddy 40.m · \d+.min/);
+
+  await app.tap('Actions for Wall');
+  await app.tap('As dived…');
+  await app.enter({'Bottom time': 23});
+  await app.lacks('Over the model’s limit');
+  await app.tap(/^All surfaced at/);
+  await app.tap('Save');
+  await expect(app.row('Wall')).toContainText('Buddy: Over the model’s limit');
 });
 
 test('a log is matched to its plan, asks for its gas, and is added once', async ({

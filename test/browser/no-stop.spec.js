@@ -12,7 +12,9 @@ test('the table counts this morning’s dive unasked, and a saved cell shows in 
 }) => {
   const cell = /^18\sm, EAN32/;
   await page.clock.setSystemTime(new Date('2027-06-12T10:00'));
-  await app.start(libraryWith([dive('Done', 28, 20)]));
+  await app.start(
+    libraryWith([dive('Done', 28, 20), dive('Next', 12, 30, 70)]),
+  );
   await app.tap('No-stop table');
   await app.sees('Counts 1 earlier dive of “Reef”.');
   await app.lacks('assumes no recent diving');
@@ -22,6 +24,8 @@ test('the table counts this morning’s dive unasked, and a saved cell shows in 
   expect(await limitMin(app, cell)).toBeGreaterThan(now);
 
   await app.pick('Tissues', 'Reef');
+  await app.pick('After dive', /Done/);
+  await expect(app.field('Surface interval')).toHaveValue('1:10');
   await app.tap(cell);
   await app.tap('Save');
   await expect(app.row('Dive 2')).toContainText(/18\sm.*EAN32.*No stops/);

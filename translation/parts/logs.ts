@@ -76,6 +76,8 @@ const en = {
       flying: 'Fly from',
       spoken: '{{label}}: {{now}}, not {{was}}',
     },
+    ownAscent: '{{name}}: surfaces at {{time}}, after their own stops.',
+    allSurfaced: 'All surfaced at {{time}}',
   },
   logs: {
     open: 'Open a dive log',
@@ -240,6 +242,8 @@ const fr: typeof en = {
       flying: 'Avion dès',
       spoken: '{{label}}\u00a0: {{now}} au lieu de {{was}}',
     },
+    ownAscent: '{{name}}\u00a0: sortie à {{time}}, après ses propres paliers.',
+    allSurfaced: 'Tous sortis à {{time}}',
   },
   logs: {
     open: 'Ouvrir un journal de plongée',
@@ -407,6 +411,8 @@ const de: typeof en = {
       flying: 'Fliegen ab',
       spoken: '{{label}}: {{now}} statt {{was}}',
     },
+    ownAscent: '{{name}}: taucht nach eigenen Stopps um {{time}} auf.',
+    allSurfaced: 'Alle um {{time}} aufgetaucht',
   },
   logs: {
     open: 'Tauchcomputer-Log öffnen',
@@ -574,6 +580,8 @@ const es: typeof en = {
       flying: 'Volar desde',
       spoken: '{{label}}: {{now}} en vez de {{was}}',
     },
+    ownAscent: '{{name}}: sale a las {{time}}, tras sus propias paradas.',
+    allSurfaced: 'Todos salieron a las {{time}}',
   },
   logs: {
     open: 'Abrir un registro de buceo',
@@ -736,6 +744,8 @@ const it: typeof en = {
       flying: 'Volo da',
       spoken: '{{label}}: {{now}} anziché {{was}}',
     },
+    ownAscent: '{{name}}: riemerge alle {{time}}, dopo le proprie tappe.',
+    allSurfaced: 'Tutti riemersi alle {{time}}',
   },
   logs: {
     open: 'Apri un log del computer',
@@ -897,6 +907,8 @@ const ja: WithoutSingulars<typeof en> = {
       flying: '搭乗可能',
       spoken: '{{label}}：{{was}}から{{now}}に変更',
     },
+    ownAscent: '{{name}}：自分の減圧停止を行い、{{time}}に浮上します。',
+    allSurfaced: '全員{{time}}に浮上した',
   },
   logs: {
     open: 'ダイブログを開く',

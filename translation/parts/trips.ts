@@ -762,7 +762,7 @@ const ja: WithoutSingulars<typeof en> = {
     move: '移動',
     one: 'ツアー',
     divedStay: '実施済みのダイブの順番は変更できません。',
-    noStopAfter: 'このダイブ後の無減圧テーブル',
+    noStopAfter: 'このダイブ後の無減圧限界表',
     scrubber: 'スクラバー',
     repack: 'このダイブの前にスクラバーを詰め替えてください',
     addToDay: 'この日にダイブを追加',

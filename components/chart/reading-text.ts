@@ -12,7 +12,12 @@ export const readingText = (locale: Locale, reading: Reading) => {
       t('chart.toSurface'),
       toSurfaceMin === null ? '–' : f.time(toSurfaceMin),
     ],
-    gauge: [fractionsName(locale, cylinder.gas), f.pressureLeft(gaugeBar)],
+    gauge: [
+      cylinder.role === 'stage'
+        ? t('card.roles.stage')
+        : fractionsName(locale, cylinder.gas),
+      f.pressureLeft(gaugeBar),
+    ],
     ceiling: [t('chart.ceiling'), f.ceiling(ceilingM)],
   } satisfies Record<string, LabelledText>;
 };

@@ -8,7 +8,12 @@ import {diveName, gradientsName} from '../plan/names';
 import {rangeKey, rangeText} from '../range/text';
 import {assumptionsFor} from '../share/assumptions';
 import {contingencyTables} from '../share/contingencies';
-import {type Facts, slateFacts, type Subject} from '../share/facts';
+import {
+  type Facts,
+  slateFacts,
+  slateRemarks,
+  type Subject,
+} from '../share/facts';
 import {gasLines, messageLines, pairLine, pairsText} from '../share/plain-text';
 import {inTables} from '../sidebyside/text';
 import type {DiveContents} from './contents';
@@ -143,7 +148,7 @@ export function* slateSection(
           .map(({name, pairs}) =>
             pairLine(locale, [name, pairsText(locale, pairs)]),
           ),
-        assumptions.remarks,
+        slateRemarks(locale, tripDive.dive, assumptions.remarks),
       ]),
       {text: t('safety.text'), isBold: true},
     ],

@@ -1,5 +1,6 @@
 import {dequal} from 'dequal';
 import {type PlannedDive, planOf, type Surfaced} from '../../engine';
+import type {Dive} from '../../models/dive';
 import type {DiverProfile} from '../../models/diver';
 import {deepestM} from '../../models/levels';
 import type {LabelledText} from '../generic/Figures';
@@ -98,7 +99,17 @@ export const cardFacts = (locale: Locale, subject: Subject): Facts => {
   );
 };
 
-/** The same for one diver's slate, as a picture, as text and on paper. */
+/** A team's slate says first for whom its cases hold. */
+export const slateRemarks = (
+  {t}: Locale,
+  {team, options}: Dive,
+  remarks: string,
+) =>
+  team.length > 1 && options.sharedSchedule
+    ? `${t('whatIf.forWhoever')} ${remarks}`
+    : remarks;
+
+/** All that is said around the tables of one diver's slate, as a picture, as text and on paper. */
 export const slateFacts = (locale: Locale, subject: Subject): Facts => {
   const {t, f} = locale;
   const {dive} = subject.tripDive;
@@ -119,7 +130,5 @@ export const slateFacts = (locale: Locale, subject: Subject): Facts => {
       ...gaugePairs(locale, subject.plan),
     ],
   );
-  return dive.team.length > 1 && dive.options.sharedSchedule
-    ? {...facts, remarks: `${t('whatIf.forWhoever')} ${facts.remarks}`}
-    : facts;
+  return {...facts, remarks: slateRemarks(locale, dive, facts.remarks)};
 };

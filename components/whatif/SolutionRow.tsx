@@ -74,7 +74,12 @@ export const SolutionRow = ({
         <Text bold tone="label" style={layout.fill}>
           {t(`solver.${name}`)}
         </Text>
-        <Amount kind="figure">{value}</Amount>
+        {/* An interval is two amounts: hours and minutes. */}
+        {value.split(' ').map(amount => (
+          <Amount key={amount} kind="figure">
+            {amount}
+          </Amount>
+        ))}
       </View>
       {dive ? (
         <Outcome {...subject} dive={dive} />

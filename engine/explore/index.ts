@@ -25,7 +25,7 @@ export {type Reading, readingAt} from './reading';
 export {shortestInterval} from './shortest-interval';
 export {type AlignedCell, type AlignedRow, alignPlans} from './side-by-side';
 export {deepestLevel} from './stretch';
-export {compareTeam, type TeamComparison} from './team-limits';
+export {compareTeam} from './team-limits';
 export {type Variation, variationsOf, type WhatIf, whatIfs} from './what-if';
 export {
   adopting,

@@ -10,7 +10,7 @@ import {planAt} from '../trip/place';
 import type {PlannedDive} from '../trip/trip-dive';
 import type {Work} from '../work';
 
-export interface TeamComparison {
+interface TeamComparison {
   /** Each diver's plan if they dived alone. */
   alone: PlanResult[];
   /** Each diver's plan on the one schedule. */

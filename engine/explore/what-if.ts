@@ -55,6 +55,12 @@ const withoutSecondFailure = (
   };
 };
 
+/** Nobody goes down without their travel gas, so a case leaves the surface as the plan does. */
+const withPlannedStart = (warnings: Warning[], planned: PlanResult) => [
+  ...warnings.filter(({code}) => code !== 'hypoxicAtSurface'),
+  ...planned.warnings.filter(({code}) => code === 'hypoxicAtSurface'),
+];
+
 /**
  * A team has one table for a failure, whoever has it. So each diver that it can
  * befall is planned twice on one schedule, with it and without. Their result is the
@@ -82,7 +88,12 @@ const planFailure = (
       .flatMap(other => dangersAdded(result, other));
     const either = {
       ...result,
-      warnings: dangersFirst([...result.warnings, ...whenSpared]),
+      warnings: dangersFirst(
+        withPlannedStart(
+          [...result.warnings, ...whenSpared],
+          tripDive.results[index],
+        ),
+      ),
     };
     // Without a stage, the plan itself can take the back gas under its minimum.
     return failure.kind === 'stageLost'

@@ -1,12 +1,6 @@
 import {isValidDive} from '../../models/dive';
 import {isDived, wasPlanned} from '../../models/dived';
-import {
-  type CarriedCylinder,
-  isSameMix,
-  startBarOf,
-  totalVolumeL,
-} from '../../models/gas';
-import {AIR} from '../../models/standards';
+import {type CarriedCylinder, isSameMix, startBarOf} from '../../models/gas';
 import {
   type Draw,
   gasUse,
@@ -23,7 +17,7 @@ import {
   waterAt,
 } from '../trip';
 import type {Work} from '../work';
-import {type Contents, pureGasFor} from './blend';
+import type {Contents} from './blend';
 import {leastFills} from './least-fill';
 
 /** One cylinder, or one pair, as a dive needs it. */
@@ -155,20 +149,3 @@ export function* fillList(tripDives: TripDive[]): Work<DiveFills[]> {
 /** As a bailout cylinder is, which the dive before did not touch. */
 export const isStillFull = ({left, wanted}: Fill): boolean =>
   left !== null && isSameMix(left.mix, wanted.mix) && left.bar >= wanted.bar;
-
-/** The pure gas that these fills take when topped up with air: from empty, and onto what is left. */
-export const pureGasTotals = (fills: Fill[]) => {
-  const total = (startOf: (fill: Fill) => Contents | null) =>
-    fills.reduce(
-      (sum, fill) => {
-        const {wanted, cylinder} = fill;
-        const {oxygenL, heliumL} = pureGasFor(
-          {start: startOf(fill) ?? {...wanted, bar: 0}, wanted, topUp: AIR},
-          totalVolumeL(cylinder),
-        );
-        return {oxygenL: sum.oxygenL + oxygenL, heliumL: sum.heliumL + heliumL};
-      },
-      {oxygenL: 0, heliumL: 0},
-    );
-  return {fromEmpty: total(() => null), ontoLeft: total(fill => fill.left)};
-};

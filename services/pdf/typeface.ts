@@ -2,6 +2,7 @@ import '../text-decoder';
 import {create} from '@cantoo/fontkit';
 import type {PDFDocument, PDFFont} from '@cantoo/pdf-lib';
 import type {Device} from '../device';
+import {pause} from './pause';
 import type {Printout} from './printout';
 
 export interface Style {
@@ -41,6 +42,7 @@ const embedWeight = async (
     printout.language === 'ja' ? [JAPANESE, LATIN] : [LATIN, JAPANESE];
   for (const family of families) {
     if ([...wanted].some(character => !fonts.has(character))) {
+      await pause();
       const bytes = await readFont(`${family}-${weight}`);
       const font = await pdf.embedFont(bytes, {
         subset: true,

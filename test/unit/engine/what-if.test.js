@@ -195,6 +195,18 @@ describe('minimum gas', () => {
   });
 });
 
+test('a lost travel gas is a danger only if nothing else can be breathed near the surface', () => {
+  const dangersWith = (...deco) =>
+    concerns(
+      tripDiveOf('60/8', {
+        gases: [[12, 60, cylinder(60)], [35, 25], ...deco],
+        travel: 1,
+      }),
+    )[3];
+  expect(dangersWith(EAN50)).toEqual([]);
+  expect(dangersWith()).toContain('hypoxic');
+});
+
 describe('on the loop', () => {
   const gases = [[21, 35], [21, 35], EAN50];
 

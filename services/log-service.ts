@@ -10,7 +10,7 @@ export const MAX_LOG_BYTES = 20_000_000;
 const FIT_HEADER_BYTES = 12;
 
 /** A FIT file's bytes, or any other's text. */
-export type LogContent = Uint8Array | string;
+type LogContent = Uint8Array | string;
 
 export const loadLog = async (file: PickedFile): Promise<LogContent> => {
   if (file.sizeBytes > MAX_LOG_BYTES) {

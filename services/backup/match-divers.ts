@@ -10,25 +10,31 @@ import {withDiverId} from '../../models/team';
 import type {Choices} from './choices';
 import {diverIdsOn} from './some-trips';
 
-/**
- * A sender with no profile gets one, so that they can be asked about like any
- * diver. Its id comes from their trip, since all such senders share their own.
- */
-export const withSenderNamed = (sent: Library, name: string): Library => {
-  const [first] = sent.dives.flatMap(({tripId, team}) =>
+const unnamedKits = ({dives}: Library) =>
+  dives.flatMap(({tripId, team}) =>
     team
       .filter(kit => kit.diverId === NO_PROFILE_ID)
       .map(kit => ({tripId, kit})),
   );
-  if (!first) {
+
+/**
+ * A sender with no profile gets one, so that they can be asked about like any
+ * diver. Its ids come from their trips, since all such senders share their own.
+ */
+export const withSenderNamed = (sent: Library, name: string): Library => {
+  const unnamed = unnamedKits(sent);
+  if (unnamed.length === 0) {
     return sent;
   }
-  const id = `${NO_PROFILE_ID}-${originOf(first.tripId)}`;
-  const {sacBottom, sacDeco, gfLow, gfHigh} = first.kit;
+  const [id, ...aliasIds] = new Set(
+    unnamed.map(({tripId}) => `${NO_PROFILE_ID}-${originOf(tripId)}`),
+  );
+  const {sacBottom, sacDeco, gfLow, gfHigh} = unnamed[0].kit;
   const air = {...newAir(), id};
   const diver = {
-    ...newDiver(name, [air]),
+    ...newDiver(name, [air], sent.settings.units),
     id,
+    aliasIds,
     sacBottom,
     sacDeco,
     gfLow,
@@ -41,6 +47,17 @@ export const withSenderNamed = (sent: Library, name: string): Library => {
     gases: [air, ...sent.gases],
   };
 };
+
+/**
+ * The first profile is taken for the user's own. So before a file's divers arrive,
+ * one who has planned without gets theirs, and those dives go on counting for them.
+ */
+export const withOwnerNamed = (here: Library, sent: Library, name: string) =>
+  here.divers.length === 0 &&
+  sent.divers.length > 0 &&
+  unnamedKits(sent).length === 0
+    ? withSenderNamed(here, name)
+    : here;
 
 export interface DiverMatches {
   /** This phone's diver for an id in the file. No two ids have the same one. */

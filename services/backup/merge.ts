@@ -7,7 +7,7 @@ import {lostCollections, withRulesChanged} from '../../models/notices';
 import {withDiverIds} from '../../models/team';
 import {type Choices, NO_CHOICES, type Offer, offerOf} from './choices';
 import type {Backup} from './file';
-import {matchDivers} from './match-divers';
+import {matchDivers, withOwnerNamed} from './match-divers';
 import {type DiverOutcome, mergeDivers} from './merge-divers';
 import {mergeTrips, type TripOutcome} from './merge-trips';
 
@@ -25,10 +25,12 @@ export interface BackupMerge {
 
 /** What opening a backup does, given the user's choices so far. */
 export const mergeBackup = (
-  library: Library,
+  stored: Library,
   {library: file, hasSettings}: Backup,
   choices: Choices = NO_CHOICES,
+  ownerName = 'Me',
 ): BackupMerge => {
+  const library = withOwnerNamed(stored, file, ownerName);
   const matched = matchDivers(library.divers, file, choices);
   const withIdsHere = (dive: Dive) =>
     withDiverIds(dive, id => matched.matches.get(id)?.id ?? id);
@@ -71,7 +73,7 @@ export const mergeBackup = (
         : library.notices,
   };
   return {
-    changes: restoring(library, after),
+    changes: restoring(stored, after),
     trips: plans.outcomes,
     divers: people.outcomes,
     unmatched: matched.unmatched,

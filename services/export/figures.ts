@@ -25,7 +25,7 @@ export const isOnLoop = ({profile}: Entry): boolean =>
   profile.segments.some(segment => segment.setpoint !== null);
 
 /** What is not known of a cylinder is left out. */
-export interface Tank {
+interface Tank {
   gas: Mix;
   role?: CylinderRole;
   volumeL?: number;

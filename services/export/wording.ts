@@ -8,7 +8,7 @@ import {asGiven, isOnLoop} from './figures';
 /** Opens a plan's notes. The log reader knows our own plans by it. */
 export const PLANNED_MARK = 'PLANNED DIVE - not dived.';
 
-const MIX_WORDS = {air: 'Air', oxygen: 'Oxygen'};
+const PLAIN_GAS_NAMES = {air: 'Air', oxygen: 'Oxygen'};
 
 const STOP_REMARKS: Record<StopKind, string> = {
   deco: '',
@@ -23,7 +23,7 @@ export const listed = (items: string[]): string => items.join(' | ');
 
 /** By its fractions: a mix's own name tells another program nothing. */
 export const gasName = (mix: Mix): string =>
-  `${mix.hePct > 0 ? 'Tx ' : ''}${mixName(mix, MIX_WORDS)}`;
+  `${mix.hePct > 0 ? 'Tx ' : ''}${mixName(mix, PLAIN_GAS_NAMES)}`;
 
 export const breathingName = ({gas, setpoint}: Segment): string =>
   setpoint === null ? gasName(gas) : `setpoint ${asGiven(setpoint)}`;

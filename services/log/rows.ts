@@ -94,7 +94,7 @@ export const importRows = (
   const likely = ofThisTrip(fresh, tripDives);
   const targetsById = byId(targets);
   const taken = new Set<PlannedDive | null>();
-  let room = LIMITS.divesInTrip - tripDives.length;
+  let freePlaces = LIMITS.divesInTrip - tripDives.length;
 
   return [...candidates].reverse().map(candidate => {
     const {logged, knownIn} = candidate;
@@ -109,9 +109,9 @@ export const importRows = (
     const isTicked =
       !knownIn &&
       (decision.isTicked ??
-        (isOffered && !replacesLog && (!!target || room > 0)));
+        (isOffered && !replacesLog && (!!target || freePlaces > 0)));
     // Dives ticked by hand do not push others out unseen.
-    room -= isOffered && !knownIn && !target ? 1 : 0;
+    freePlaces -= isOffered && !knownIn && !target ? 1 : 0;
     taken.add(isTicked ? target : null);
     const gas = decision.gas ?? (logged.lacksGas ? {mix} : {});
     return {...candidate, target, replacesLog, gas, isTicked};

@@ -8,9 +8,9 @@ import {useOpening} from '../../state/services';
 import {StateProvider} from '../../state/StateProvider';
 import {useUndo} from '../../state/undo';
 import {useWriteWhenIdle} from '../../state/when-idle';
-import {launch, settle, tap} from '../screens/phone';
+import {enter, field, launch, settle, tap} from '../screens/phone';
 import {aLibrary, edited} from '../unit/storage/records';
-import {otherApps} from './native';
+import {disk, otherApps} from './native';
 
 test('a backup that launches a new install opens after the safety notice', async () => {
   otherApps.launchWith({name: 'All.shotline', content: backupText(aLibrary())});
@@ -18,6 +18,38 @@ test('a backup that launches a new install opens after the safety notice', async
   await tap('I understand');
   await settle();
   await tap('Apply');
+  expect(screen.getByText('2 trips · 3 dives')).toBeOnTheScreen();
+});
+
+const withLibrary = async () =>
+  (await openStorage(phone.files)).save(aLibrary());
+
+test('every unsaved dive outlives the app being killed', async () => {
+  await withLibrary();
+  for (const [trip, depthM] of [
+    [/^Reef/, 21],
+    [/^Lake/, 22],
+  ]) {
+    await launch();
+    await tap(trip);
+    await tap(/^Dive 1/);
+    await enter({'Max depth': depthM});
+    screen.unmount();
+  }
+  await launch();
+  await tap('Discard');
+  await tap('Keep editing');
+  expect(field('Max depth')).toHaveDisplayValue('21');
+});
+
+test('files that could not be read open on trying again', async () => {
+  await withLibrary();
+  [...disk.files.keys()].forEach(path => disk.locked.add(path));
+  await launch();
+  await tap('Try again');
+  expect(screen.getByText('Set them aside and go on')).toBeOnTheScreen();
+  disk.locked.clear();
+  await tap('Try again');
   expect(screen.getByText('2 trips · 3 dives')).toBeOnTheScreen();
 });
 
@@ -38,7 +70,7 @@ describe('undo', () => {
   const naming = (id, name) => library => edited(library, 'trips', id, {name});
 
   const afterRenaming = async () => {
-    await (await openStorage(phone.files)).save(aLibrary());
+    await withLibrary();
     const {result} = renderHook(
       () => ({
         commit: useCommit(),

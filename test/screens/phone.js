@@ -11,7 +11,8 @@ const register = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
 const PhoneApp = register.mock.calls[0][1]();
 
-beforeEach(() => jest.useFakeTimers());
+// Before a new trip's first dive, which would otherwise ask how it went.
+beforeEach(() => jest.useFakeTimers({now: new Date(2027, 5, 12, 8)}));
 
 /** Lets saves, debounces, background work and the tap guard finish. */
 export const settle = () => act(() => jest.advanceTimersByTimeAsync(400));

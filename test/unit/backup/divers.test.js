@@ -1,6 +1,6 @@
 import {NO_PROFILE_ID} from '../../../models/diver';
 import {withDiverId} from '../../../models/team';
-import {withSenderNamed} from '../../../services/backup-service';
+import {someTrips, withSenderNamed} from '../../../services/backup-service';
 import {
   aDiver,
   aKit,
@@ -91,6 +91,20 @@ test('a sender with no profile is asked about once', () => {
   });
   expect(after.dives[0].team[0].diverId).toBe('anna');
   expect(open(after, named()).changes).toEqual({});
+});
+
+test('a user with no profile stays one diver when their trip comes back', () => {
+  const dives = library.dives.map(dive =>
+    withDiverId(dive, 'me', NO_PROFILE_ID),
+  );
+  const own = {...EMPTY, trips: library.trips, dives};
+  const lake = withSenderNamed({...EMPTY, ...someTrips(own, ['lake'])}, 'Ben');
+  const {after, outcomes} = open(own, open(annas, lake).after);
+  expect(outcomes).toEqual(['Lake: present']);
+  expect(after.divers).toHaveLength(annas.divers.length + 1);
+  expect(new Set(after.dives.map(dive => dive.team[0].diverId))).toEqual(
+    new Set([after.divers[0].id]),
+  );
 });
 
 test('5,000 divers of one name each get their own', () => {

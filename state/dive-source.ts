@@ -79,16 +79,16 @@ const tripsAndDives = (get: GetRecoilValue) => ({
   dives: get(divesState),
 });
 
-export const quickPlaceState = derivedFamily(
+const quickPlaceState = derivedFamily(
   'quickPlace',
   ({nowMin = 0, isRested}: DiveIds, get) =>
     quickPlace(get(quickTripState(nowMin)), tripsAndDives(get), !isRested),
 );
 
-/** Where a dive is with this start; null if its trip is gone. */
+/** Where a dive is with this start and team; null if its trip is gone. */
 export const placeFor = (
   ids: DiveIds,
-  start: DiveStart,
+  draft: {start: DiveStart; diverIds?: string[]},
   get: GetRecoilValue,
 ): Place | null => {
   if (isQuickPlan(ids)) {
@@ -96,7 +96,8 @@ export const placeFor = (
   }
   const open = get(openTripState(ids.tripId));
   return (
-    open && placeOf(open.trip, tripsAndDives(get), {id: ids.diveId, start}, ids)
+    open &&
+    placeOf(open.trip, tripsAndDives(get), {id: ids.diveId, ...draft}, ids)
   );
 };
 
@@ -115,7 +116,7 @@ export const originalState = derivedFamily(
     }
     const library = get(libraryState);
     const start = newStartIn(open.trip, library, ids);
-    const before = placeFor(ids, start, get)?.previous ?? open.chain.slots[0];
+    const before = placeFor(ids, {start}, get)?.previous ?? open.chain.slots[0];
     return {...diveAfter(before?.dive, {tripId, start}, library), id: diveId};
   },
 );

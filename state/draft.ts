@@ -68,9 +68,17 @@ const startState = derivedFamily(
   (ids: DiveIds, get) => get(draftState(ids))?.dive.start,
 );
 
+/** Joined by spaces, which no id holds, so that other edits of the team keep the place. */
+const diverIdsState = derivedFamily('diverIds', (ids: DiveIds, get) =>
+  get(draftState(ids))
+    ?.dive.team.map(kit => kit.diverId)
+    .join(' '),
+);
+
 export const placeState = derivedFamily('place', (ids: DiveIds, get) => {
   const start = get(startState(ids));
-  return start ? placeFor(ids, start, get) : null;
+  const diverIds = get(diverIdsState(ids))?.split(' ');
+  return start ? placeFor(ids, {start, diverIds}, get) : null;
 });
 
 export const plannedDiveState = derivedFamily(

@@ -23,7 +23,7 @@ import type {GasSetting} from './gas-setting';
 import {LoopSheet} from './LoopSheet';
 
 /** A gas stands for its editor. */
-export type KitStep = 'bottom' | 'add' | 'loop' | 'bailout' | CarriedGas;
+type KitStep = 'bottom' | 'add' | 'loop' | 'bailout' | CarriedGas;
 
 interface Props {
   editing: Editing;

@@ -8,12 +8,11 @@ import {diverName} from './names';
 interface Props {
   diverIds: string[];
   member: number;
-  disabled?: boolean;
   onChange(member: number): void;
 }
 
 /** Chooses whose figures are shown. A single diver needs no choice. */
-export const DiverChips = ({diverIds, member, disabled, onChange}: Props) => {
+export const DiverChips = ({diverIds, member, onChange}: Props) => {
   const locale = useLocale();
   const divers = useDivers();
   return (
@@ -28,7 +27,6 @@ export const DiverChips = ({diverIds, member, disabled, onChange}: Props) => {
             label={diverName(locale, divers, id)}
             group={locale.t('team.shown')}
             chosen={index === member}
-            disabled={disabled && index !== member}
             onPress={() => onChange(index)}
           />
         ))}

@@ -1,23 +1,18 @@
 import {StyleSheet, View} from 'react-native';
-import {UNIT_SPACE} from '../../format';
-import {defaultOptions, type DiveOptions} from '../../models/dive-options';
 import type {Kit} from '../../models/kit';
 import type {Level} from '../../models/levels';
-import {defaultKit} from '../../models/profile-fill';
 import {ALTITUDE_FROM_M} from '../../models/trip';
-import {useDivers, useSettings} from '../../state/library';
 import {useDiveTrip} from '../../state/open-dive';
 import {useRules} from '../../stylesheets/layout';
 import {GAP, GUTTER} from '../../stylesheets/metrics';
 import {Aside} from '../generic/Aside';
-import type {LabelledText} from '../generic/Figures';
 import {type Locale, useLocale} from '../generic/locale';
 import {Opener} from '../generic/Opener';
 import {fractionsName} from '../plan/gas-names';
-import {optionPairs} from '../plan/option-pairs';
 import {TeamOpener} from '../team';
 import {useEditing} from './editing';
 import type {SheetName} from './fault';
+import {OptionsOpener} from './OptionsOpener';
 
 /** Their number, and all of them that the pinned fields do not show. */
 const levelsText = (locale: Locale, levels: Level[], kit: Kit) => {
@@ -37,62 +32,11 @@ const levelsText = (locale: Locale, levels: Level[], kit: Kit) => {
   return [levels.length, ...details].filter(Boolean).join(f.dot);
 };
 
-/** A line may break after the label, but not between two figures. */
-const optionText = ([label, value]: LabelledText) =>
-  `${label} ${value.replaceAll(' ', UNIT_SPACE)}`;
-
-const TWO_LINE_WIDTH = {base: 60, perLetter: 4.5};
-
-type OptionsProps = Pick<
-  Kit,
-  'diverId' | 'sacBottom' | 'sacDeco' | 'maxEndM'
-> & {
-  options: DiveOptions;
-  onPress(): void;
-};
-
-/** Names the water, and whatever a new dive of this diver would not have. */
-const OptionsOpener = ({
-  options,
-  diverId,
-  sacBottom,
-  sacDeco,
-  maxEndM,
-  onPress,
-}: OptionsProps) => {
-  const locale = useLocale();
-  const {t, f} = locale;
-  const settings = useSettings();
-  const profile = useDivers().find(({id}) => id === diverId);
-  const {waterType} = options;
-  const usual = optionPairs(
-    locale,
-    {options: {...defaultOptions(settings), waterType}},
-    profile ?? defaultKit(settings.units),
-  ).map(optionText);
-  const changed = optionPairs(locale, {options}, {sacBottom, sacDeco, maxEndM})
-    .map(optionText)
-    .filter(text => !usual.includes(text) && !text.includes('NaN'));
-  const value = [t(`options.waterWord.${waterType}`), ...changed].join(f.dot);
-  // Two lines of text fit beside the others. More take a line of their own.
-  const room = {
-    flexGrow: 1,
-    paddingVertical: 3,
-    flexBasis: TWO_LINE_WIDTH.base + TWO_LINE_WIDTH.perLetter * value.length,
-  };
-  return (
-    <View style={[styles.opener, changed.length > 0 && room]}>
-      <Opener label={t('options.title')} value={value} onPress={onPress} />
-    </View>
-  );
-};
-
 /** The one line from which levels, team and options open. */
 export const OpenerLine = ({onOpen}: {onOpen(sheet: SheetName): void}) => {
   const locale = useLocale();
   const {t, f} = locale;
   const rules = useRules();
-
   const editing = useEditing();
   const elevationM = useDiveTrip()?.trip.elevationM ?? 0;
   if (!editing) {
@@ -147,7 +91,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginBottom: -4,
   },
-
   opener: {maxWidth: '100%'},
   aside: {paddingVertical: GAP},
 });

@@ -14,6 +14,7 @@ import {
   countedLines,
 } from '../plan/history-text';
 import {diverName} from '../plan/names';
+import {HigherSite} from './HigherSite';
 
 const CORRECTIONS = [
   {part: 'assumed', key: 'history.useAssumed'},
@@ -69,6 +70,7 @@ export const History = ({tripDive}: {tripDive: PlannedDive}) => {
   return (
     <>
       {counted !== '' && <Note kind="info" text={counted} />}
+      {counted !== '' && <HigherSite tripDive={tripDive} />}
       {assumptionsAbout(locale, divers, tripDive).map(each => (
         <AssumptionNote key={each.kits[0].diverId + each.part} {...each} />
       ))}

@@ -13,12 +13,18 @@ test('the table counts this morning’s dive unasked, and a saved cell shows in 
   const cell = /^18\sm, EAN32/;
   await page.clock.setSystemTime(new Date('2027-06-12T10:00'));
   await app.start(
-    libraryWith([dive('Done', 28, 20), dive('Next', 12, 30, 70)]),
+    libraryWith([dive('Done', 28, 20), dive('Next', 12, 30, 70)], {
+      elevationM: 1800,
+    }),
   );
   await app.tap('No-stop table');
   await app.sees('Counts 1 earlier dive of “Reef”.');
   await app.lacks('assumes no recent diving');
+  const atSea = await limitMin(app, cell);
+  await app.tap(/^Use 1,800/);
+  await app.sees('Elevation 1,800 m');
   const now = await limitMin(app, cell);
+  expect(now).toBeLessThan(atSea);
   await app.pick('Tissues', 'Clean tissues');
   await app.sees('assumes no recent diving');
   expect(await limitMin(app, cell)).toBeGreaterThan(now);

@@ -113,6 +113,8 @@ const en = {
     useOwnGases: 'On their own gases',
     useSatOut: 'Sat out',
     useAssumed: 'On the lead’s gases',
+    lastSite:
+      'The last dive was at an elevation of {{elevation}}, but this plan is for a lower site.',
   },
   noStopTable: {
     now: 'Now, after any recent dives',
@@ -257,6 +259,8 @@ const fr: typeof en = {
     useOwnGases: 'Avec ses propres gaz',
     useSatOut: 'N’a pas plongé',
     useAssumed: 'Avec les gaz du plongeur principal',
+    lastSite:
+      'La dernière plongée était à {{elevation}} d’altitude, mais ce plan vaut pour un site plus bas.',
   },
   noStopTable: {
     now: 'Maintenant, plongées récentes comprises',
@@ -397,6 +401,8 @@ const de: typeof en = {
     useOwnGases: 'Mit eigenen Gasen',
     useSatOut: 'Hat ausgesetzt',
     useAssumed: 'Mit den Gasen des Haupttauchers',
+    lastSite:
+      'Der letzte Tauchgang war auf {{elevation}} Höhe, dieser Plan gilt aber für einen tiefer gelegenen Ort.',
   },
   noStopTable: {
     now: 'Jetzt, mit allen Vortauchgängen',
@@ -535,6 +541,8 @@ const es: typeof en = {
     useOwnGases: 'Con sus propios gases',
     useSatOut: 'No buceó',
     useAssumed: 'Con los gases del buceador principal',
+    lastSite:
+      'La última inmersión fue a {{elevation}} de altitud, pero este plan es para un lugar más bajo.',
   },
   noStopTable: {
     now: 'Ahora, con el buceo reciente',
@@ -674,6 +682,8 @@ const it: typeof en = {
     useOwnGases: 'Con le proprie miscele',
     useSatOut: 'Non ha partecipato',
     useAssumed: 'Con le miscele del sub principale',
+    lastSite:
+      'L’ultima immersione era a {{elevation}} di quota, ma questo piano vale per un sito più in basso.',
   },
   noStopTable: {
     now: 'Ora, con le immersioni recenti',
@@ -803,6 +813,8 @@ const ja: WithoutSingulars<typeof en> = {
     useOwnGases: '自分のガスで潜った',
     useSatOut: '不参加だった',
     useAssumed: 'メインと同じガスで潜った',
+    lastSite:
+      '直前のダイブは標高{{elevation}}でしたが、このプランはそれより低い場所のものです。',
   },
   noStopTable: {
     now: '現在（直近のダイブを含む）',

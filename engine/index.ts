@@ -1,7 +1,7 @@
 // The engine's one entry. ESLint keeps the other layers from reaching past it.
 
 export {cnsLimitPassed} from './assess/warnings';
-export {type Breathing, breathedMix, breathedPpO2} from './breathing';
+export {type Breathing, breathedMix} from './breathing';
 export {
   bestMix,
   deepestDecoM,
@@ -15,11 +15,7 @@ export {
   n2Pct,
   narcoticDepthM,
 } from './breathing/mix';
-export {
-  bailoutGases,
-  leanestBreathable,
-  suitsLevel,
-} from './breathing/gas-choice';
+export {bailoutGases, leanestBreathable} from './breathing/gas-choice';
 export {type CylinderRole, gasUse, gaugesAt} from './breathing/gas-use';
 export {COMPARTMENTS} from './coefficients';
 export * from './dived';
@@ -29,7 +25,6 @@ export * from './fills';
 export * from './nostop';
 export {ENGINE_VERSION, planDive} from './plan-dive';
 export {
-  pressureAt,
   SEA_LEVEL_BAR,
   surfacePressureBar,
   type Water,

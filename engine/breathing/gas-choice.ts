@@ -65,7 +65,7 @@ export const leanestBreathable = (
     .sort((a, b) => a.o2Pct - b.o2Pct)[0];
 
 /** Whether a gas is within the ppO2 limit that a level is held to. */
-export const suitsLevel = (
+const suitsLevel = (
   gas: CarriedGas,
   {isResting}: Level,
   {options, water, depthM}: Position,

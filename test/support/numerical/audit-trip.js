@@ -61,7 +61,10 @@ export const auditTrip = (tripDives, {elevationM, arrival}, diverIds) => {
     return rest(body, surfaceBar, max(0, clockMin - outMin));
   };
   const surface = (id, body, plan) =>
-    states.set(id, {body, outMin: clockMin + shownMin(plan)});
+    states.set(id, {
+      body,
+      outMin: max(states.get(id).outMin, clockMin + shownMin(plan)),
+    });
 
   for (const {dive, results, index} of tripDives) {
     if (!results.every(hasSurfaced)) {

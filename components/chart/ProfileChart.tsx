@@ -10,7 +10,7 @@ import {useTheme} from '../../stylesheets/theme';
 import {useLocale} from '../generic/locale';
 import {axesOf, AxisCaptions} from './Axes';
 import {Caption, CAPTION_HEIGHT} from './Caption';
-import {marksOf} from './marks';
+import {isClearOf, marksOf} from './marks';
 import {Line, Picture, Water} from './parts';
 import {extentOf, type Point} from './scale';
 
@@ -42,6 +42,11 @@ const Drawing = (props: DrawingProps) => {
   const ceilingPath = first > 0 && scale.path(ceiling.slice(first - 1));
   const [peakMin, peakM] = deepestOf(ceiling);
   const isThin = scale.y(peakM) - scale.top < 1.5 * CAPTION_HEIGHT;
+  const wordX = Math.max(scale.x(peakMin) - 4, scale.left + CEILING_WORD_WIDTH);
+  const wordY = (isThin ? scale.y(peakM) : scale.top) + 8;
+  const isWordClear = names.every(name =>
+    isClearOf(name, wordX - CEILING_WORD_WIDTH, wordY, CEILING_WORD_WIDTH),
+  );
   return (
     <>
       <Svg width={width} height={height}>
@@ -71,12 +76,8 @@ const Drawing = (props: DrawingProps) => {
         ))}
       </Svg>
       <AxisCaptions axes={axes} />
-      {ceilingPath && (
-        <Caption
-          x={Math.max(scale.x(peakMin) - 4, scale.left + CEILING_WORD_WIDTH)}
-          y={(isThin ? scale.y(peakM) : scale.top) + 8}
-          anchor="end"
-          tone="danger">
+      {ceilingPath && isWordClear && (
+        <Caption x={wordX} y={wordY} anchor="end" tone="danger">
           {locale.t('chart.ceiling')}
         </Caption>
       )}

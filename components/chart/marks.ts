@@ -13,6 +13,12 @@ interface Dot {
   tone: Tone;
 }
 
+/** Whether a caption of this width, from `x` on, stays off a name. */
+export const isClearOf = (name: Dot, x: number, y: number, width: number) =>
+  Math.abs(name.y - y) >= CAPTION_HEIGHT - 2 ||
+  x >= name.x + NAME_WIDTH ||
+  x + width <= name.x;
+
 /** A dot at each change of gas or setpoint. Each is named once, and only where its name has room. */
 export const marksOf = (locale: Locale, scale: Scale, segments: Segment[]) => {
   const dots: Dot[] = [];
@@ -25,10 +31,7 @@ export const marksOf = (locale: Locale, scale: Scale, segments: Segment[]) => {
     const x = Math.min(atX + 6, scale.right - NAME_WIDTH);
     const y = isOnBottom ? atY - 10 : atY + 10;
     const hasRoom = names.every(
-      other =>
-        other.name !== name &&
-        (Math.abs(other.y - y) >= CAPTION_HEIGHT - 2 ||
-          Math.abs(other.x - x) >= NAME_WIDTH),
+      other => other.name !== name && isClearOf(other, x, y, NAME_WIDTH),
     );
     if (hasRoom) {
       const tone = isInside ? 'onProfile' : breathingTone(segment);

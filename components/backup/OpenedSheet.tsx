@@ -42,10 +42,11 @@ export const OpenedSheet = ({backup, onTaken, onClose}: Props) => {
   const library = useLibrary();
   const {save, notice} = useSave();
   const [choices, onChoose] = useState(NO_CHOICES);
+  const ownName = t('divers.me');
   const choosing = {choices, onChoose};
   const {changes, trips, divers, unmatched, settings, quickPlan} = useMemo(
-    () => mergeBackup(library, backup, choices),
-    [library, backup, choices],
+    () => mergeBackup(library, backup, choices, ownName),
+    [library, backup, choices, ownName],
   );
   const changesAnything = Object.keys(changes).length > 0;
   const differs =
@@ -57,7 +58,7 @@ export const OpenedSheet = ({backup, onTaken, onClose}: Props) => {
   const take = () =>
     save(
       current => ({
-        ...mergeBackup(current, backup, choices).changes,
+        ...mergeBackup(current, backup, choices, ownName).changes,
         keepsStamps: true,
       }),
       onTaken,

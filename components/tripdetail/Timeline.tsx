@@ -1,4 +1,4 @@
-import {type ReactElement, useRef} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {FlatList, View} from 'react-native';
 import Animated, {
   clamp,
@@ -79,6 +79,9 @@ export const Timeline = ({
     chain.slots.length,
     onMove,
   );
+  // Each save plans and draws every mounted row again, so few are until the list moves.
+  const [scrolledChain, setScrolledChain] = useState<Chain>();
+  const windowSize = scrolledChain === chain ? 3 : 2;
   const scrolling = useScrollToRow(
     list,
     useShownDive(chain.slots, midnightOf(nowMin), saved),
@@ -99,11 +102,14 @@ export const Timeline = ({
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         // A lifted dive's own row holds the gesture, and must stay mounted and attached.
-        windowSize={drag ? 7 : 3}
+        windowSize={drag ? 7 : windowSize}
         removeClippedSubviews={false}
         scrollEnabled={!drag}
         scrollEventThrottle={16}
-        onScroll={onScroll}
+        onScroll={event => {
+          onScroll(event);
+          setScrolledChain(chain);
+        }}
         ListHeaderComponent={
           <>
             {head}

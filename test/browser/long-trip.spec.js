@@ -41,8 +41,8 @@ const watchRows = page =>
 test('after a save, no row shows an older plan', async ({app, page}) => {
   await app.start(libraryWith(DIVES));
   await app.tap(/^Reef/);
-  await expect(app.control('button', 'Actions for D5')).toBeAttached();
-  await expect(app.row('D5')).not.toBeInViewport();
+  await expect(app.control('button', 'Actions for D4')).toBeAttached();
+  await expect(app.row('D4')).not.toBeInViewport();
   await app.openRow('D0');
   await app.enter({'Bottom time': 47});
   const drawn = await watchRows(page);

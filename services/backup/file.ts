@@ -4,6 +4,7 @@ import {LIMITS} from '../../models/limits';
 import {USER_COLLECTIONS} from '../../models/notices';
 import type {PickedFile} from '../device';
 import {readLibrary} from '../storage/migrations';
+import {recordsJson} from '../storage/records-json';
 import {
   envelopeOf,
   FORMAT_VERSION,
@@ -73,7 +74,7 @@ const utf8Bytes = (text: string) => {
 };
 
 export const backupJson = (contents: Records & Partial<Library>): string =>
-  JSON.stringify({
+  recordsJson({
     format: FORMAT,
     savedAt: new Date().toISOString(),
     ...wrap({...contents, notices: undefined}),

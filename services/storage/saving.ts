@@ -4,6 +4,7 @@ import type {Folder} from './folder';
 import type {Loaded} from './loading';
 import {newQueue} from './queue';
 import {READERS} from './records';
+import {recordsJson} from './records-json';
 import {type Replacement, replaceTogether} from './transaction';
 import {isOldFormat, retireOldFiles} from './upgrade';
 import {wrap} from './versioned';
@@ -24,7 +25,7 @@ const textOf = (collection: Collection, data: unknown) => {
   const checked = READERS[collection](data, () => {
     throw new TypeError(`Not the shape of ${collection}`);
   });
-  return {collection, text: JSON.stringify(wrap(checked))};
+  return {collection, text: recordsJson(wrap(checked))};
 };
 
 /** The collections that opening has upgraded or repaired, so far only in memory. */

@@ -44,13 +44,17 @@ const compiler = babel(['react-compiler', {}], {
     include: /\/(assets|components|state)\/.*\.tsx?$/,
     exclude: /node_modules/,
   },
+  code: /\buse[A-Z]|<\/|\/>/,
 });
 
-// Libraries that use Reanimated need its plugin too.
+// Libraries that use Reanimated need its plugin too. In a browser it does not itself.
 const worklets = babel(
   ['react-native-worklets/plugin', {omitNativeOnlyData: true}],
   {
-    id: {include: /\.[jt]sx?$/, exclude: /\/\.vite\//},
+    id: {
+      include: /\.[jt]sx?$/,
+      exclude: /\/(\.vite|react-native-(worklets|reanimated))\//,
+    },
     code: /['"]worklet['"]|react-native-(worklets|reanimated|gesture-handler)/,
   },
 );
@@ -65,6 +69,8 @@ export default defineConfig(({mode}): UserConfig => {
       extensions,
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     },
+    // Compiling starts with the server, and not with the first visit.
+    server: {warmup: {clientFiles: ['./main.tsx']}},
     oxc: {jsx: {runtime: 'automatic'}},
     // The dropdown imports type names as if they were values.
     optimizeDeps: {

@@ -51,7 +51,11 @@ export const filesOf = (library: Library): DataFiles =>
 /** Stores files before the app has started. */
 export const storeFiles = async (page: Page, files: DataFiles) => {
   await page.route('**/blank', route =>
-    route.fulfill({contentType: 'text/html', body: ''}),
+    // Without an icon of its own, the browser would ask the server for one.
+    route.fulfill({
+      contentType: 'text/html',
+      body: '<link rel="icon" href="data:,">',
+    }),
   );
   await page.goto('blank');
   await page.unrouteAll();

@@ -139,13 +139,11 @@ for (const seed of SEEDS) {
         }
         await (chance(0.25) ? restart() : savePlan());
       }
+      // Left to chance alone, a walk might never save a valid plan.
       do {
+        await goTo('home', [/^Export all dives$/]);
         await goTo('planner', WAYS.planner);
-        const fields = usable().filter(({isInput}) => isInput);
-        await operate(
-          fields.find(each => each.isInvalid) ?? pick(...fields),
-          LIKELY,
-        );
+        await operate(pick(...usable().filter(each => each.isInput)), LIKELY);
       } while (!(await savePlan()));
       await restart();
     } catch (error) {

@@ -3,7 +3,13 @@ import {planAt} from '../engine';
 import {type Dive, isValidDive} from '../models/dive';
 import {isQuickPlan} from '../models/quick-plan';
 import {memberOf} from '../models/team';
-import {derived, derivedFamily, divesByIdState, stored} from './atoms';
+import {
+  derived,
+  derivedFamily,
+  divesByIdState,
+  stored,
+  tripsState,
+} from './atoms';
 import {type DiveIds, originalState, placeFor} from './dive-source';
 
 export interface UnsavedDive {
@@ -93,7 +99,11 @@ export const plannedDiveState = derivedFamily(
 export const unsavedState = derived(
   'unsaved',
   (get): UnsavedDive | undefined => {
-    const unsaved = get(editsState).find(({ids}) => !isQuickPlan(ids));
+    const unsaved = get(editsState).find(
+      ({ids}) =>
+        get(divesByIdState).has(ids.diveId) ||
+        get(tripsState).some(({id}) => id === ids.tripId),
+    );
     const tripId = unsaved && get(divesByIdState).get(unsaved.dive.id)?.tripId;
     return unsaved && tripId && tripId !== unsaved.ids.tripId
       ? {...unsaved, ids: {tripId, diveId: unsaved.dive.id}}

@@ -23,7 +23,7 @@ const WORST_FIRST: Warning['code'][] = [
 const rankOf = ({code}: Warning) =>
   WORST_FIRST.indexOf(code) + 1 || WORST_FIRST.length + 1;
 
-type Worded = Required<Message> & {diverId: string};
+type Worded = Required<Message> & {diverId: string; code: Warning['code']};
 
 const groupedBy = (part: 'title' | 'text', all: Worded[]) =>
   [...new Set(all.map(each => each[part]))].map(words =>
@@ -43,7 +43,11 @@ export const warningsOf = (
     )
     .filter(({warning}) => warning.severity === severity)
     .sort((a, b) => rankOf(a.warning) - rankOf(b.warning))
-    .map(({diverId, warning}) => ({...wordWarning(locale, warning), diverId}));
+    .map(({diverId, warning}) => ({
+      ...wordWarning(locale, warning),
+      diverId,
+      code: warning.code,
+    }));
   const namesIn = (group: Worded[]) => {
     const ids = [...new Set(group.map(each => each.diverId))];
     return ids.length > 2 && ids.length === results.length
@@ -55,7 +59,11 @@ export const warningsOf = (
 
   return groupedBy('title', worded).map(group => ({
     kind: severity,
-    title: results.length > 1 ? named(group, group[0].title) : group[0].title,
+    // All have the overlap of whoever is still under water.
+    title:
+      results.length > 1 && group[0].code !== 'overlap'
+        ? named(group, group[0].title)
+        : group[0].title,
     text: groupedBy('text', group)
       .map(some =>
         namesIn(some) === namesIn(group)

@@ -182,7 +182,7 @@ test('a best mix, a switch depth, oxygen breaks and a safety stop reach the tabl
     {...dive('Wreck', 52, 30), ...technical([21], [50], [100])},
   ]);
   await app.tap(/^Bottom gas,/);
-  await app.tap(/^Best mix for 52\sm: 22\/3\d/);
+  await app.tap(/^Best mix for 52\sm: 22\/41/);
   await app.tap(/^Deco gas, EAN50/);
   await app.lacks('Travel gas');
   await app.pick('Switch depth', '15 m');
@@ -193,7 +193,7 @@ test('a best mix, a switch depth, oxygen breaks and a safety stop reach the tabl
   await app.tick('Safety stop');
   await app.tap('Done');
   expect((await app.table()).join()).toMatch(
-    /,18 m [^,]+ 22\/3\d,15 m [^,]+ EAN50,.*,6 m 12 min \d+ O₂,6 m O₂ break 6 min/,
+    /,18 m [^,]+ 22\/41,15 m [^,]+ EAN50,.*,6 m 12 min \d+ O₂,6 m O₂ break 6 min/,
   );
   await app.tap('Share card');
   await expect(page.getByTestId('card')).toContainText(

@@ -19,8 +19,8 @@ const en = {
       text: 'A dive in the 48\u00a0h before this one reached GF {{gf}}. The model does not hold after that.',
     },
     overlap: {
-      title: 'Still under water',
-      text: 'A diver is still on the dive before for another {{time}}. Start later.',
+      title: 'A diver is still under water',
+      text: 'Their dive before ends {{time}} after this one starts. Start later.',
     },
     overfill: {
       title: 'Overfilled cylinder: {{gas}}',
@@ -174,8 +174,8 @@ const fr: typeof en = {
       text: 'Une plongée des 48\u00a0h précédentes a atteint GF {{gf}}. Le modèle n’est plus valable ensuite.',
     },
     overlap: {
-      title: 'Encore sous l’eau',
-      text: 'Un plongeur est encore sur la plongée précédente pendant {{time}}. Partez plus tard.',
+      title: 'Un plongeur est encore sous l’eau',
+      text: 'Sa plongée précédente finit {{time}} après le début de celle-ci. Partez plus tard.',
     },
     overfill: {
       title: 'Bloc surgonflé\u00a0: {{gas}}',
@@ -332,8 +332,8 @@ const de: typeof en = {
       text: 'Ein Tauchgang in den 48\u00a0h davor erreichte GF {{gf}}. Danach gilt das Modell nicht mehr.',
     },
     overlap: {
-      title: 'Noch unter Wasser',
-      text: 'Ein Taucher ist noch {{time}} lang im vorigen Tauchgang. Beginne später.',
+      title: 'Ein Taucher ist noch unter Wasser',
+      text: 'Sein voriger Tauchgang endet erst {{time}} nach dem Start dieses Tauchgangs. Starte später.',
     },
     overfill: {
       title: 'Überfüllte Flasche: {{gas}}',
@@ -491,8 +491,8 @@ const es: typeof en = {
       text: 'Una inmersión de las 48\u00a0h anteriores llegó a GF {{gf}}. Después de eso el modelo ya no es válido.',
     },
     overlap: {
-      title: 'Todavía bajo el agua',
-      text: 'Un buceador sigue {{time}} más en la inmersión anterior. Empieza más tarde.',
+      title: 'Un buceador sigue bajo el agua',
+      text: 'Su inmersión anterior termina {{time}} después de que empiece esta. Empieza más tarde.',
     },
     overfill: {
       title: 'Botella sobrecargada: {{gas}}',
@@ -648,8 +648,8 @@ const it: typeof en = {
       text: 'Un’immersione nelle 48\u00a0h precedenti ha raggiunto GF {{gf}}. Dopo, il modello non è più valido.',
     },
     overlap: {
-      title: 'Ancora sott’acqua',
-      text: 'Un subacqueo è ancora nell’immersione precedente per altri {{time}}. Inizia più tardi.',
+      title: 'Un subacqueo è ancora sott’acqua',
+      text: 'La sua immersione precedente finisce {{time}} dopo l’inizio di questa. Parti più tardi.',
     },
     overfill: {
       title: 'Bombola sovraccarica: {{gas}}',
@@ -805,8 +805,8 @@ const ja: WithoutSingulars<typeof en> = {
       text: '直前48時間のダイブがGF {{gf}}に達しました。その後はモデルが当てはまりません。',
     },
     overlap: {
-      title: 'まだ潜水中です',
-      text: '前のダイブがあと{{time}}続くダイバーがいます。開始を遅らせてください。',
+      title: 'まだ潜水中のダイバーがいます',
+      text: '前のダイブは、このダイブの開始から{{time}}後に終わります。開始を遅らせてください。',
     },
     overfill: {
       title: 'タンクの過充填：{{gas}}',

@@ -1,3 +1,4 @@
+import {writeFile} from 'node:fs/promises';
 import {dive, startLibrary} from '../../dev/library-builder';
 import {sampleLibrary} from '../../dev/sample';
 import {backupText} from '../../services/backup-service';
@@ -12,11 +13,10 @@ const pick = async (app, page, content) => {
     page.waitForEvent('filechooser'),
     app.tap('Open a file'),
   ]);
-  await chooser.setFiles({
-    name: 'trip.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(content),
-  });
+  // A large file is far quicker to hand over by its path than as bytes.
+  const path = test.info().outputPath('trip.json');
+  await writeFile(path, content);
+  await chooser.setFiles(path);
 };
 
 /** As if it were tapped in another app. */

@@ -291,7 +291,7 @@ test('the whole trip returns to the lead when the diver shown leaves it', async 
   await app.tap('Delete dive');
   await app.tap('Delete');
   await app.lacks('Surface interval');
-  await app.settled();
+  await app.tap('Whole trip');
   await app.sees('Oxygen by day');
   await app.lacks(/^Guide$/);
 });

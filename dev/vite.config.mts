@@ -69,8 +69,6 @@ export default defineConfig(({mode}): UserConfig => {
       extensions,
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     },
-    // Compiling starts with the server, and not with the first visit.
-    server: {warmup: {clientFiles: ['./main.tsx']}},
     oxc: {jsx: {runtime: 'automatic'}},
     // The dropdown imports type names as if they were values.
     optimizeDeps: {

@@ -29,11 +29,3 @@ export const resolveLocale = (
   const tag = deviceTags.find(each => languageOf(each) === language);
   return {language, tag: tag ?? language};
 };
-
-/** Japanese has no singular forms. */
-export type WithoutSingulars<Group> = {
-  [Key in keyof Group as Exclude<
-    Key,
-    `${string}_one`
-  >]: Group[Key] extends string ? string : WithoutSingulars<Group[Key]>;
-};

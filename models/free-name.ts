@@ -8,7 +8,7 @@ const numbered = (name: string, number: number) => {
   );
 };
 
-export const withoutNumber = (name: string): string =>
+const withoutNumber = (name: string): string =>
   name.replace(/( \(\d+\))+$/, '');
 
 /** Allows for a long name having been cut to make room for its number. */

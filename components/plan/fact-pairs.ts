@@ -68,12 +68,12 @@ export const loopPairs = (
     .filter(({kind}) => kind === 'level')
     .reduce((a, b) => (b.toM > a.toM ? b : a));
   const mix = breathedMix(deepest, water, deepest.toM);
-  const endM = Math.max(0, narcoticDepthM(mix, water, deepest.toM));
+  const narcoticM = Math.max(0, narcoticDepthM(mix, water, deepest.toM));
   return [
     [t('onLoop.oxygenUsed'), f.gasUsed(cylinders[cylinders.length - 1].usedL)],
     [t('onLoop.diluentUsed'), f.gasUsed(gasUseL[deepest.gas.id])],
     [t('onLoop.density'), f.density(density(mix, water, deepest.toM))],
-    [t('onLoop.end'), f.depthFelt(endM)],
+    [t('onLoop.end'), f.depthFelt(narcoticM)],
   ];
 };
 

@@ -8,6 +8,13 @@ import {mismatches} from './mismatches';
 
 declare const print: (line: string) => void;
 
+// This VM is older than React Native's, which has `at`.
+Object.assign(Array.prototype, {
+  at(this: unknown[], index: number) {
+    return this[index < 0 ? this.length + index : index];
+  },
+});
+
 const plans = [...metric, ...feet, ...loop];
 const results = readTrips(plans).map(replay);
 const problems = plans.flatMap(({id, expected}, trip) =>

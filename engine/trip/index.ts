@@ -32,7 +32,7 @@ export {
   type OxygenDay,
   peakCnsPct,
 } from './exposure';
-export {earliestFlight, type Flight, flightAfter} from './flying';
+export {earliestFlight, flightAfter} from './flying';
 export {planFollowed} from './followed';
 export {type Departure, departureAfter, GUIDELINE_CLIMB_M} from './going-up';
 export {type Slot, slotOf} from './itinerary';

@@ -14,10 +14,14 @@ export const residualCost = (
 ): ResidualCost | null => {
   const {dive, site} = tripDive;
   const actual = tripDive.results[member];
-  if (!hasPlan(actual) || tripDive.starts.every(start => start.intervalMin === null)) {
+  if (
+    !hasPlan(actual) ||
+    tripDive.starts.every(start => start.intervalMin === null)
+  ) {
     return null;
   }
-  const starts = dive.team.map(() => startAfter(null, site, tripDive.starts[member].tissues.timestampMin)
+  const starts = dive.team.map(() =>
+    startAfter(null, site, tripDive.starts[member].tissues.timestampMin),
   );
   const rested = scheduleDive(dive, site.surfaceBar, starts)[member];
   if (actual.kind === 'noStop' && rested.kind === 'noStop') {

@@ -1,4 +1,4 @@
-import {roundUp} from '../../format/rounding';
+import {surfacingMin} from '../../models/clock';
 import {planFollowed} from './followed';
 import {divesBefore, type TripDive} from './trip-dive';
 
@@ -19,13 +19,14 @@ const scrubberAfter = (
   const {team = [], offTeam = []} = tripDive.dive ?? {};
   const kit =
     team.find(each => each.diverId === diverId) ??
-    offTeam.find(each => each.diverId === diverId && each.part === 'ownGases')?.kit;
+    offTeam.find(each => each.diverId === diverId && each.part === 'ownGases')
+      ?.kit;
   const followed = planFollowed(tripDive, diverId);
   if (!kit?.rebreather || !followed) {
     return before;
   }
   const {scrubberMin} = kit.rebreather;
-  const diveMin = roundUp(followed.totalRunTimeMin);
+  const diveMin = surfacingMin(0, followed.totalRunTimeMin);
   const sumMin = (before?.usedMin ?? 0) + diveMin;
   const needsRepack = before !== null && sumMin > scrubberMin;
   const usedMin = needsRepack ? diveMin : sumMin;

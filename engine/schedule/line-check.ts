@@ -16,9 +16,16 @@ const mayLoadFurther = (segment: Segment, water: Water) => {
   if (n2Bar + heBar > lowestBar) {
     return true;
   }
+  // Only a compartment with less helium than is breathed takes on more.
+  if (
+    heBar === 0 ||
+    (toM <= fromM && Math.max(...before.pN2) + heBar <= lowestBar)
+  ) {
+    return false;
+  }
   // On a descent, helium has to come in faster than the water pressure rises.
   const risePerMin = toM > fromM ? (toBar - fromBar) / durationMin : 0;
-  for (let i = 0; heBar > 0 && i < COMPARTMENTS; i++) {
+  for (let i = 0; i < COMPARTMENTS; i++) {
     if (
       before.pN2[i] + after.pHe[i] > lowestBar &&
       HELIUM.rates[i] * (heBar - before.pHe[i]) > risePerMin

@@ -32,6 +32,7 @@ const OPTIONS = {headerShown: false};
 const DRAGS_SIDEWAYS = {gestureEnabled: false};
 const TITLE = {formatter: () => APP_NAME};
 
+/** Metro inlines requires, so a screen's code first runs when `getComponent` asks for it. */
 export const Screens = () => {
   const {colors} = useTheme();
   const {page} = colors;
@@ -46,31 +47,34 @@ export const Screens = () => {
     <NavigationContainer theme={theme} documentTitle={TITLE}>
       <Stack.Navigator screenOptions={OPTIONS}>
         <Stack.Screen name="Trips" component={TripsScreen} />
-        <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+        <Stack.Screen name="TripDetail" getComponent={() => TripDetailScreen} />
         <Stack.Screen
           name="Planner"
-          component={PlannerScreen}
+          getComponent={() => PlannerScreen}
           options={DRAGS_SIDEWAYS}
         />
         <Stack.Screen
           name="Tissues"
-          component={TissuesScreen}
+          getComponent={() => TissuesScreen}
           options={DRAGS_SIDEWAYS}
         />
-        <Stack.Screen name="Share" component={ShareScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="Divers" component={DiversScreen} />
-        <Stack.Screen name="DiverEditor" component={DiverEditorScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Licences" component={LicencesScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="NoStop" component={NoStopScreen} />
-        <Stack.Screen name="Compare" component={CompareScreen} />
-        <Stack.Screen name="Range" component={RangeScreen} />
-        <Stack.Screen name="Print" component={PrintScreen} />
-        <Stack.Screen name="Fills" component={FillsScreen} />
-        <Stack.Screen name="Blender" component={BlenderScreen} />
-        <Stack.Screen name="LogImport" component={LogImportScreen} />
+        <Stack.Screen name="Share" getComponent={() => ShareScreen} />
+        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+        <Stack.Screen name="Divers" getComponent={() => DiversScreen} />
+        <Stack.Screen
+          name="DiverEditor"
+          getComponent={() => DiverEditorScreen}
+        />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Stack.Screen name="NoStop" getComponent={() => NoStopScreen} />
+        <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+        <Stack.Screen name="Range" getComponent={() => RangeScreen} />
+        <Stack.Screen name="Print" getComponent={() => PrintScreen} />
+        <Stack.Screen name="Fills" getComponent={() => FillsScreen} />
+        <Stack.Screen name="Blender" getComponent={() => BlenderScreen} />
+        <Stack.Screen name="LogImport" getComponent={() => LogImportScreen} />
       </Stack.Navigator>
       <FileRouter />
     </NavigationContainer>
